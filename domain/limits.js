@@ -1,0 +1,20 @@
+// Input limits shared by the app's forms and the server's schemas.
+
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_NAME_LENGTH = 80;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_COURT_LENGTH = 40;
+export const MAX_SEARCH_LENGTH = 100;
+export const MIN_BIRTH_DATE = '1920-01-01';
+
+/** 6 to 17 digits, with an optional leading plus sign and the usual separators. */
+export const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[\s.()/-]{0,3}\d){6,17}\)?$/;
+
+export const MAX_ROSTER_SIZE = 200;
+export const MAX_SESSION_DURATION_HOURS = 24;
+export const MAX_SERIES_DURATION_DAYS = 400;
+export const MAX_SKIPPED_RANGE_COUNT = 30;
+export const MAX_ATTENDANCE_UPDATE_COUNT = 500;
+export const MAX_PAGE_SIZE = 100;

@@ -1,0 +1,51 @@
+export const notificationTexts = {
+  attendance_absent: {
+    title: '{{player_name}} was marked absent',
+    body: 'Session of {{date}} at {{time}}.',
+  },
+  attendance_late: {
+    title: '{{player_name}} was marked late',
+    body: 'Session of {{date}} at {{time}}.',
+  },
+  attendance_corrected: {
+    title: 'Attendance corrected for {{player_name}}',
+    body_present: '{{player_name}} did attend the session of {{date}} at {{time}}.',
+    body_excused: 'The absence of {{date}} at {{time}} is now excused.',
+    body_expected: 'The mark for the session of {{date}} at {{time}} was removed.',
+  },
+  absence_reported: {
+    title: 'Absence reported for {{player_name}}',
+    body_one: 'Session of {{date}} at {{time}}.',
+    body_other: '{{count}} sessions, starting {{date}}.',
+  },
+  absence_withdrawn: {
+    title: '{{player_name}} is coming after all',
+    body_one: 'Session of {{date}} at {{time}}.',
+    body_other: '{{count}} sessions, starting {{date}}.',
+  },
+  session_cancelled: {
+    title_family_one: 'Session cancelled for {{player_name}}',
+    title_family_other: 'Sessions cancelled for {{player_name}}',
+    title_staff_one: 'Your session is cancelled',
+    title_staff_other: 'Your sessions are cancelled',
+    body_one: 'The session of {{date}} at {{time}} will not take place.',
+    body_other: '{{count}} sessions will not take place, starting {{date}}.',
+  },
+  session_restored: {
+    title_family: 'Session back on for {{player_name}}',
+    title_staff: 'Your session is back on',
+    body: 'The session of {{date}} at {{time}} will take place after all.',
+  },
+  session_changed: {
+    title_family_one: 'Session changed for {{player_name}}',
+    title_family_other: 'Sessions changed for {{player_name}}',
+    title_staff_one: 'Your session has changed',
+    title_staff_other: 'Your sessions have changed',
+    body_one: 'Now {{date}}, {{time}} – {{end_time}} · {{court}}',
+    body_other: 'Every week from {{date}}, {{time}} – {{end_time}} · {{court}}',
+  },
+  guardian_linked: {
+    title: 'A family member now follows {{player_name}}',
+    body: 'The club gave {{guardian_name}} access. Contact the club if this is a mistake.',
+  },
+};

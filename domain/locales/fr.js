@@ -1,0 +1,51 @@
+export const notificationTexts = {
+  attendance_absent: {
+    title: 'Absence notée pour {{player_name}}',
+    body: 'Séance du {{date}} à {{time}}.',
+  },
+  attendance_late: {
+    title: 'Retard noté pour {{player_name}}',
+    body: 'Séance du {{date}} à {{time}}.',
+  },
+  attendance_corrected: {
+    title: 'Appel corrigé pour {{player_name}}',
+    body_present: '{{player_name}} était bien à la séance du {{date}} à {{time}}.',
+    body_excused: 'L’absence du {{date}} à {{time}} est désormais excusée.',
+    body_expected: 'La mention portée sur la séance du {{date}} à {{time}} a été retirée.',
+  },
+  absence_reported: {
+    title: 'Absence signalée pour {{player_name}}',
+    body_one: 'Séance du {{date}} à {{time}}.',
+    body_other: '{{count}} séances, à partir du {{date}}.',
+  },
+  absence_withdrawn: {
+    title: '{{player_name}} viendra finalement',
+    body_one: 'Séance du {{date}} à {{time}}.',
+    body_other: '{{count}} séances, à partir du {{date}}.',
+  },
+  session_cancelled: {
+    title_family_one: 'Séance annulée pour {{player_name}}',
+    title_family_other: 'Séances annulées pour {{player_name}}',
+    title_staff_one: 'Votre séance est annulée',
+    title_staff_other: 'Vos séances sont annulées',
+    body_one: 'La séance du {{date}} à {{time}} n’aura pas lieu.',
+    body_other: '{{count}} séances n’auront pas lieu, à partir du {{date}}.',
+  },
+  session_restored: {
+    title_family: 'Séance rétablie pour {{player_name}}',
+    title_staff: 'Votre séance est rétablie',
+    body: 'La séance du {{date}} à {{time}} aura finalement lieu.',
+  },
+  session_changed: {
+    title_family_one: 'Séance modifiée pour {{player_name}}',
+    title_family_other: 'Séances modifiées pour {{player_name}}',
+    title_staff_one: 'Votre séance est modifiée',
+    title_staff_other: 'Vos séances sont modifiées',
+    body_one: 'Désormais le {{date}}, {{time}} – {{end_time}} · {{court}}',
+    body_other: 'Chaque semaine à partir du {{date}}, {{time}} – {{end_time}} · {{court}}',
+  },
+  guardian_linked: {
+    title: 'Un proche suit désormais {{player_name}}',
+    body: 'Le club a donné l’accès à {{guardian_name}}. Contactez le club en cas d’erreur.',
+  },
+};

@@ -1,0 +1,31 @@
+import { notificationTexts as en } from './locales/en.js';
+import { notificationTexts as fr } from './locales/fr.js';
+import { formatCourt } from './sessions.js';
+
+export const NOTIFICATION_NAMESPACE = 'notificationTexts';
+
+/** i18next resources of `NOTIFICATION_NAMESPACE` by locale, shared by pushes, mail and the inbox. */
+export const NOTIFICATION_TEXTS = { en, fr };
+
+export const NOTIFICATION_TYPES = Object.keys(en);
+
+/**
+ * Returns the `title` and `body` of a notification. `t` is an i18next translation function, and
+ * `formatDate` and `formatTime` format an ISO timestamp in the reader's locale and time zone.
+ */
+export function formatNotification({ type, audience, data }, { t, formatDate, formatTime }) {
+  const options = {
+    ns: NOTIFICATION_NAMESPACE,
+    context: data.status ?? audience,
+    count: data.session_count,
+    replace: {
+      ...data,
+      count: data.session_count,
+      court: data.court && formatCourt(data.court),
+      date: data.starts_at && formatDate(data.starts_at),
+      time: data.starts_at && formatTime(data.starts_at),
+      end_time: data.ends_at && formatTime(data.ends_at),
+    },
+  };
+  return { title: t(`${type}.title`, options), body: t(`${type}.body`, options) };
+}
