@@ -1,0 +1,4 @@
+export const haptics = {
+  playSelection: async () => {},
+  playSuccess: async () => {},
+};

@@ -1,0 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const DEFAULT_ICONS = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: TriangleAlert,
+};
+
+export function Banner({
+  message,
+  tone = 'info',
+  icon: Icon = DEFAULT_ICONS[tone],
+  actionLabel,
+  onAction,
+  onDismiss,
+  style,
+}) {
+  const { t } = useTranslation();
+  const { foreground, background } = useTheme().colors.tones[tone];
+  useAnnouncement(message);
+
+  return (
+    <View style={[styles.banner, { backgroundColor: background }, style]}>
+      <Icon size={18} color={foreground} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="captionStrong"
+        style={[styles.message, { color: foreground }]}
+      >
+        {message}
+      </Text>
+      {onAction && (
+        <Touchable style={styles.control} onPress={onAction}>
+          <Text variant="captionStrong" isCentered style={[styles.actionLabel, { color: foreground }]}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+      {onDismiss && (
+        <Touchable aria-label={t('dismiss')} style={[styles.control, styles.dismiss]} onPress={onDismiss}>
+          <X size={18} color={foreground} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  control: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+});

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MAX_BADGE_COUNT = 99;
+const ICON_COLOR_NAMES = { outline: 'text', link: 'link', primary: 'onPrimary', plain: 'textSecondary' };
+
+/** `label` is the accessible name, so it should mention `badgeCount` when there is one. */
+export function IconButton({
+  icon: Icon,
+  label,
+  variant = 'outline',
+  badgeCount = 0,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...touchableProps}>
+      <Icon size={20} color={colors[ICON_COLOR_NAMES[variant]]} />
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="micro" tone="onPrimary" isTabular isCentered>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+  },
+  outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  link: { backgroundColor: colors.tint },
+  primary: { backgroundColor: colors.primary },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    right: -3,
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.dangerFill,
+  },
+}));

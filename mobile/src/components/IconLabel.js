@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { Text } from './Text';
+
+/** A short fact after its icon, such as a court or a coach. `tone` names a theme colour. */
+export function IconLabel({ icon: Icon, label, tone = 'textSecondary' }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.row}>
+      <Icon size={15} color={colors[tone]} />
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+});

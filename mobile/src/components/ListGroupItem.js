@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '../theme';
+
+/** One slice of a grouped card, so that the rows of a virtualised list look like a single card. */
+export function ListGroupItem({ isFirst, isLast, children }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.item, isFirst && styles.first, isLast ? styles.last : styles.overlap]}>
+      {!isFirst && <View style={styles.divider} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  item: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // Extends under the next slice, so that fractional row offsets leave no gap.
+  overlap: { marginBottom: -1, paddingBottom: 1 },
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,60 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * A row of a ListGroup or a ListGroupItem. A pressable row without `trailing` shows a chevron.
+ * `trailing` is part of the row; `action` is a separate control, which screen readers reach on its own.
+ */
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  children,
+  ...containerProps
+}) {
+  const { colors } = useTheme();
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Touchable : View;
+
+  return (
+    <View style={styles.row}>
+      <Container style={styles.content} {...containerProps}>
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" tone={titleTone}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {isPressable && !trailing && !action && <ChevronRight size={18} color={colors.textSecondary} />}
+      </Container>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 1 },
+  trailing: { maxWidth: '42%' },
+});

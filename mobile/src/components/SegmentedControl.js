@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const THUMB_INSET = 3;
+
+/** Switches between views. `options` is `[{ value, label }]`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.segment}
+            onPress={() => onChange(option.value)}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="captionStrong"
+                tone={isSelected ? 'default' : 'secondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.muted,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
+  thumb: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs / 2,
+    borderRadius: radii.control - THUMB_INSET,
+  },
+  selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
+}));

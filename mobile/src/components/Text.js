@@ -1,0 +1,36 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { typography, useTheme } from '../theme';
+
+const COLOR_NAMES = { default: 'text', secondary: 'textSecondary' };
+
+// As in the platforms' own type scales, large styles grow less with the system text size.
+const MAX_FONT_SCALES = { display: 1.2, title: 1.3, subtitle: 1.4, heading: 1.6, badge: 1.5, micro: 1.4 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+/**
+ * `variant` is a key of `typography`. `tone` is `default`, `secondary` or the name of a theme colour
+ * (`link`, `danger`, `onHero`…). `isTabular` gives digits equal widths, for times and scores.
+ */
+export function Text({ variant = 'body', tone = 'default', isTabular, isCentered, style, ...textProps }) {
+  const { colors } = useTheme();
+  const color = colors[COLOR_NAMES[tone] ?? tone];
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,9 @@
+import common from './common.json';
+import errors from './errors.json';
+import validation from './validation.json';
+
+export const fr = {
+  common,
+  errors,
+  validation,
+};

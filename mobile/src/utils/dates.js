@@ -1,0 +1,112 @@
+// Each `value` is an ISO timestamp, a Date or a calendar date (`YYYY-MM-DD`). Timestamps are shown in the
+// device's time zone. dayjs parses a calendar date as local midnight, so it never shifts to another day.
+
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { i18n } from '../i18n';
+
+dayjs.extend(relativeTime);
+
+const RELATIVE_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
+
+function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Formats `value` with a dayjs `template`, writing the first of the month as "1er" in French. */
+function formatWithTemplate(value, template) {
+  const date = dayjs(value);
+  const hasOrdinal = date.locale() === 'fr' && date.date() === 1;
+  return date.format(hasOrdinal ? template.replace('D', 'D[er]') : template);
+}
+
+export function toCalendarDate(value) {
+  return dayjs(value).format('YYYY-MM-DD');
+}
+
+/** Returns the API's `HH:mm` form. */
+export function toClockTime(value) {
+  return dayjs(value).format('HH:mm');
+}
+
+/** Returns the ISO timestamp of `clockTime` (`HH:mm`) on `calendarDate` in the device's time zone. */
+export function toTimestamp(calendarDate, clockTime) {
+  return dayjs(`${calendarDate}T${clockTime}`).toISOString();
+}
+
+export function getTodayDate() {
+  return toCalendarDate(new Date());
+}
+
+/** "16 January 2027" */
+export function formatDate(value) {
+  return formatWithTemplate(value, 'D MMMM YYYY');
+}
+
+/** "16 Jan" */
+export function formatShortDate(value) {
+  return formatWithTemplate(value, 'D MMM');
+}
+
+/** "16 Jan 2027" */
+export function formatMediumDate(value) {
+  return formatWithTemplate(value, 'D MMM YYYY');
+}
+
+/** "samedi 16 janvier", for use inside a sentence. */
+export function formatDay(value) {
+  return formatWithTemplate(value, 'dddd D MMMM');
+}
+
+/** "Samedi 16 janvier", for the start of a line. */
+export function formatDayTitle(value) {
+  return capitalizeText(formatDay(value));
+}
+
+/** "Yesterday", "Today", "Tomorrow", otherwise the result of `formatDayTitle`. */
+export function formatRelativeDay(value, now = new Date()) {
+  const dayOffset = dayjs(value).startOf('day').diff(dayjs(now).startOf('day'), 'day');
+  const key = RELATIVE_DAY_KEYS[dayOffset];
+  return key ? i18n.t(key) : formatDayTitle(value);
+}
+
+/** "20 Feb – 7 Mar", or one date when both bounds fall on the same day. */
+export function formatDateRange(startValue, endValue) {
+  if (dayjs(startValue).isSame(endValue, 'day')) return formatShortDate(startValue);
+  return `${formatShortDate(startValue)} – ${formatShortDate(endValue)}`;
+}
+
+/** "Wednesday"; `weekdayIndex` 0 is Sunday. */
+export function formatWeekday(weekdayIndex) {
+  return capitalizeText(dayjs().day(weekdayIndex).format('dddd'));
+}
+
+/** "Wed"; `weekdayIndex` 0 is Sunday. */
+export function formatShortWeekday(weekdayIndex) {
+  return formatWeekday(weekdayIndex).slice(0, 3);
+}
+
+/** "9:30" */
+export function formatTime(value) {
+  return dayjs(value).format('H:mm');
+}
+
+/** "9:30" for the `clockTime` "09:30". */
+export function formatClockTime(clockTime) {
+  return clockTime.replace(/^0/, '');
+}
+
+/** "9:30 – 11:00" */
+export function formatTimeRange(startValue, endValue) {
+  return `${formatTime(startValue)} – ${formatTime(endValue)}`;
+}
+
+/** "in 7 hours" or "5 minutes ago" */
+export function formatRelativeTime(value, now = new Date()) {
+  return dayjs(value).from(now);
+}
+
+/** "11 years" */
+export function formatAge(birthDate, now = new Date()) {
+  return i18n.t('dates.age', { count: dayjs(now).diff(birthDate, 'year') });
+}
