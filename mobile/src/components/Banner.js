@@ -31,14 +31,9 @@ export function Banner({
   useAnnouncement(message);
 
   return (
-    <View style={[styles.banner, { backgroundColor: background }, style]}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: background }, style]}>
       <Icon size={18} color={foreground} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="captionStrong"
-        style={[styles.message, { color: foreground }]}
-      >
+      <Text role="alert" variant="captionStrong" style={[styles.message, { color: foreground }]}>
         {message}
       </Text>
       {onAction && (

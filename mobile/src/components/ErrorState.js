@@ -1,0 +1,19 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../utils/errors';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="danger"
+      title={t('query.errorTitle')}
+      message={getErrorMessage(error)}
+      actionLabel={t('retry')}
+      onAction={onRetry}
+    />
+  );
+}

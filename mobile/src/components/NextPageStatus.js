@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing, useTheme } from '../theme';
+import { Banner } from './Banner';
+import { Text } from './Text';
+
+/** The end of an infinite list while its next page is loading, paused or failed. */
+export function NextPageStatus({ query }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('loading')} color={colors.link} style={styles.status} />;
+  }
+  if (query.hasNextPage && query.isPaused) {
+    return (
+      <Text variant="caption" tone="secondary" isCentered style={styles.status}>
+        {t('query.nextPageOffline')}
+      </Text>
+    );
+  }
+  if (query.isFetchNextPageError) {
+    return (
+      <Banner
+        tone="danger"
+        message={t('query.nextPageError')}
+        actionLabel={t('retry')}
+        style={styles.status}
+        onAction={() => query.fetchNextPage()}
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  status: { marginTop: spacing.lg },
+});

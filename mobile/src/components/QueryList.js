@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { ListGroupItem } from './ListGroupItem';
+import { NextPageStatus } from './NextPageStatus';
+import { QueryFallback } from './QueryFallback';
+import { SectionHeader } from './SectionHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+function getItemId(item) {
+  return item.id;
+}
+
+/**
+ * A virtualised list of a query whose `data` is a flat array; pass `items` to show a derived array instead.
+ * Rows form one card unless `isGrouped` is false. A section starts wherever `getSectionTitle(item)` changes.
+ */
+export function QueryList({
+  query,
+  items = query.data,
+  renderItem,
+  getSectionTitle,
+  isGrouped = true,
+  header,
+  footer,
+  empty,
+  skeleton,
+  onRefresh = query.refetch,
+  ...listProps
+}) {
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function isSameSection(item, adjacentItem) {
+    return adjacentItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(adjacentItem);
+  }
+
+  function renderRow({ item, index }) {
+    const isFirst = !isSameSection(item, items[index - 1]);
+    const isLast = !isSameSection(item, items[index + 1]);
+    const content = renderItem({ item, index });
+
+    return (
+      <>
+        {isFirst && getSectionTitle && (
+          <SectionHeader
+            title={getSectionTitle(item)}
+            style={index === 0 ? styles.firstSection : styles.section}
+          />
+        )}
+        {isGrouped ? (
+          <ListGroupItem isFirst={isFirst} isLast={isLast}>
+            {content}
+          </ListGroupItem>
+        ) : (
+          <View style={styles.separateItem}>{content}</View>
+        )}
+      </>
+    );
+  }
+
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Fetching a page cancels a running refetch, and FlashList reports the end only once: wait for it.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemId}
+      renderItem={renderRow}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty
+      }
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </>
+      }
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // By default FlashList anchors the visible row, which hides rows that a new search adds above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  firstSection: { marginBottom: spacing.xs },
+  section: { marginTop: spacing.md, marginBottom: spacing.xs },
+  separateItem: { paddingBottom: spacing.md },
+});

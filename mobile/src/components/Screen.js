@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../theme';
+import { ScreenBannersContext } from './ScreenBannersContext';
+import { ScreenHeader } from './ScreenHeader';
+import { StickyFooter } from './StickyFooter';
+import { setToastBottomOffset } from './toast';
+import { useRefreshControl } from './useRefreshControl';
+
+/**
+ * The frame of a screen: a large title in a tab, a back button elsewhere. With `isScrollable`, children get
+ * the screen margin, gaps and `onRefresh`; without it they fill the screen, as QueryList needs.
+ */
+export function Screen({ title, subtitle, actions, footer, isScrollable = false, onRefresh, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const banners = useContext(ScreenBannersContext);
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+
+  const isTab = tabBarHeight !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const toastBottomOffset = (tabBarHeight ?? 0) + footerHeight;
+  useFocusEffect(useCallback(() => setToastBottomOffset(toastBottomOffset), [toastBottomOffset]));
+
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: footer ? 0 : bottomInset,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      <View style={styles.header}>
+        <ScreenHeader title={title} subtitle={subtitle} actions={actions} isLarge={isTab} />
+        {banners}
+      </View>
+      <View style={styles.body}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxl}
+            contentContainerStyle={styles.scrollContent}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer && (
+        <StickyFooter
+          bottomInset={bottomInset}
+          onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </StickyFooter>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+}));

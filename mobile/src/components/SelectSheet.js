@@ -1,0 +1,105 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme';
+import { Avatar } from './Avatar';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
+import { QueryList } from './QueryList';
+import { SearchField } from './SearchField';
+import { SelectionMark } from './SelectionMark';
+import { Sheet } from './Sheet';
+import { StickyFooter } from './StickyFooter';
+
+/**
+ * Chooses people among the records of `query`, which the caller filters with the text from `onSearch`.
+ * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when nobody exists.
+ */
+export function SelectSheet({
+  isOpen,
+  title,
+  query,
+  value,
+  isMultiple = false,
+  getLabel,
+  getDescription,
+  empty,
+  onSearch,
+  onChange,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [hasSearch, setHasSearch] = useState(false);
+  const selectedIds = new Set(isMultiple ? value.map(({ id }) => id) : [value?.id]);
+
+  function handleSearch(search) {
+    setHasSearch(search !== '');
+    onSearch(search);
+  }
+
+  function selectItem(item) {
+    onChange(item);
+    onClose();
+  }
+
+  function toggleItem(item) {
+    onChange(selectedIds.has(item.id) ? value.filter(({ id }) => id !== item.id) : [...value, item]);
+  }
+
+  function renderOption({ item }) {
+    const isSelected = selectedIds.has(item.id);
+    return (
+      <ListRow
+        role={isMultiple ? 'checkbox' : 'radio'}
+        aria-checked={isSelected}
+        title={getLabel(item)}
+        subtitle={getDescription?.(item)}
+        leading={<Avatar name={getLabel(item)} size={36} />}
+        trailing={<SelectionMark isSelected={isSelected} isCheckbox={isMultiple} />}
+        onPress={() => (isMultiple ? toggleItem(item) : selectItem(item))}
+      />
+    );
+  }
+
+  const noMatchState = (
+    <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+  );
+
+  return (
+    <Sheet
+      isFullHeight
+      isOpen={isOpen}
+      title={title}
+      subtitle={isMultiple && t('selection.count', { count: value.length })}
+      onClose={onClose}
+    >
+      <View style={styles.search}>
+        <SearchField onSearch={handleSearch} />
+      </View>
+      <QueryList
+        query={query}
+        empty={empty && !hasSearch ? empty : noMatchState}
+        renderItem={renderOption}
+        renderScrollComponent={BottomSheetScrollView}
+        // Pulling down closes the sheet.
+        onRefresh={null}
+      />
+      {isMultiple ? (
+        <StickyFooter bottomInset={insets.bottom}>
+          <Button label={t('done')} onPress={() => onClose()} />
+        </StickyFooter>
+      ) : (
+        <View style={{ height: insets.bottom }} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { PickerField } from './PickerField';
+
+/**
+ * The base of DateField and TimeField. The form holds a string: `parseValue` converts it to the Date on
+ * which the platform's picker opens, and `serializeDate` converts the picked Date back.
+ */
+export function DateTimeField({
+  name,
+  label,
+  pickerProps,
+  formatValue,
+  parseValue,
+  serializeDate,
+  ...fieldProps
+}) {
+  const { DateTimePicker } = useAdapters();
+  const { field, fieldState } = useController({ name });
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleConfirm(date) {
+    setIsOpen(false);
+    field.onChange(serializeDate(date));
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        valueText={field.value && formatValue(field.value)}
+        errorMessage={fieldState.error?.message}
+        onClear={() => field.onChange(null)}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <DateTimePicker
+          title={label}
+          value={parseValue(field.value)}
+          onCancel={() => setIsOpen(false)}
+          onConfirm={handleConfirm}
+          {...pickerProps}
+        />
+      )}
+    </>
+  );
+}

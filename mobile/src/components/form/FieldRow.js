@@ -1,0 +1,25 @@
+import { Children } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme';
+
+const MIN_COLUMN_WIDTH = 136;
+
+/** Puts short fields side by side, and stacks them when large text leaves no room. */
+export function FieldRow({ children }) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((field) => (
+        <View key={field.key} style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

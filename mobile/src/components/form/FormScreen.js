@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errors';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { useDiscardGuard } from './useDiscardGuard';
+
+/**
+ * A screen for `form`, the result of `useForm`. `onSubmit(values)` saves, and rejects on failure; the error
+ * shows beside the field that `fieldNamesByErrorCode` gives for its code, otherwise above the button.
+ * `onSuccess(result)` then navigates without the discard prompt; by default the screen goes back.
+ */
+export function FormScreen({
+  form,
+  submitLabel,
+  fieldNamesByErrorCode = {},
+  onSubmit,
+  onSuccess,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const navigation = useNavigation();
+  const { errors, isDirty, isSubmitted, isSubmitting } = useFormState({ control: form.control });
+  const bypassGuard = useDiscardGuard(isDirty);
+  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
+
+  async function saveValues(values) {
+    let result;
+    try {
+      result = await onSubmit(values);
+    } catch (error) {
+      const fieldName = fieldNamesByErrorCode[error.code] ?? 'root';
+      form.setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
+      return;
+    }
+    haptics.playSuccess();
+    form.reset(form.getValues());
+    // The user may have left during the save; navigating then would remove another screen.
+    if (navigation.isFocused()) bypassGuard(() => (onSuccess ? onSuccess(result) : navigation.goBack()));
+  }
+
+  const footer = (
+    <>
+      {hasErrors && <Banner tone="danger" message={errors.root?.message ?? t('form.invalid')} />}
+      <Button
+        label={submitLabel ?? t('save')}
+        isLoading={isSubmitting}
+        onPress={form.handleSubmit(saveValues)}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen isScrollable footer={footer} {...screenProps}>
+        <View style={styles.fields}>{children}</View>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,64 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, spacing, useTheme } from '../../theme';
+import { IconButton } from '../IconButton';
+import { InputFrame } from '../InputFrame';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Field } from './Field';
+
+/** A button in the shape of a field. When `isOptional` and filled in, it offers `onClear`. */
+export function PickerField({
+  label,
+  valueText,
+  placeholder,
+  icon: Icon = ChevronDown,
+  hint,
+  errorMessage,
+  isOptional,
+  isDisabled,
+  onPress,
+  onClear,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isClearable = Boolean(isOptional && onClear && valueText) && !isDisabled;
+
+  return (
+    <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
+      <InputFrame isInvalid={Boolean(errorMessage)}>
+        <Touchable
+          aria-label={label}
+          aria-valuetext={valueText || undefined}
+          accessibilityHint={errorMessage ?? hint}
+          isDisabled={isDisabled}
+          style={styles.button}
+          onPress={onPress}
+        >
+          <Text tone={valueText ? 'default' : 'secondary'} style={styles.value}>
+            {valueText || (placeholder ?? t('form.choose'))}
+          </Text>
+          {!isClearable && <Icon size={18} color={colors.textSecondary} />}
+        </Touchable>
+        {isClearable && (
+          <IconButton icon={X} label={t('form.clearField', { label })} variant="plain" onPress={onClear} />
+        )}
+      </InputFrame>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  value: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { Input } from '../Input';
+import { Field } from './Field';
+
+/** With `nextFieldName`, the keyboard's Next key moves the focus to that field. */
+export function TextField({ name, label, hint, isOptional, nextFieldName, ...inputProps }) {
+  const { setFocus } = useFormContext();
+  const {
+    field: { ref, value, onBlur, onChange },
+    fieldState: { error, invalid },
+  } = useController({ name });
+  const returnKeyProps = nextFieldName
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextFieldName) }
+    : { enterKeyHint: 'done' };
+
+  return (
+    <Field label={label} hint={hint} errorMessage={error?.message} isOptional={isOptional}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        accessibilityHint={error?.message ?? hint}
+        isInvalid={invalid}
+        value={value ?? ''}
+        onBlur={onBlur}
+        onChangeText={onChange}
+        {...returnKeyProps}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../adapters/AdaptersContext';
+
+/**
+ * Asks for confirmation before the screen is removed while `hasUnsavedChanges`.
+ * Returns `bypassGuard(navigate)`, for leaving right after a save.
+ */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const { t } = useTranslation();
+  const { dialogs } = useAdapters();
+  const navigation = useNavigation();
+  const isBypassedRef = useRef(false);
+
+  function confirmDiscard() {
+    return dialogs.confirm({
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isBypassedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return function bypassGuard(navigate) {
+    isBypassedRef.current = true;
+    navigate();
+    isBypassedRef.current = false;
+  };
+}
