@@ -1,0 +1,34 @@
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as accountsService from '../services/accounts.service.js';
+
+export function listAccounts(context, { query }) {
+  return accountsRepo.listAccounts(context, query);
+}
+
+export function listCoaches(context, { query }) {
+  return accountsRepo.listCoaches(context, query);
+}
+
+export async function getAccount(context, { params }) {
+  return { data: await accountsRepo.getAccount(context, params.id) };
+}
+
+export async function createAccount(context, { body }) {
+  return { status: 201, data: await accountsService.createAccount(context, body) };
+}
+
+export async function updateAccount(context, { params, body }) {
+  return { data: await accountsService.updateAccount(context, params.id, body) };
+}
+
+export async function resendActivation(context, { params }) {
+  return { data: await accountsService.resendActivation(context, params.id) };
+}
+
+export async function suspendAccount(context, { params }) {
+  return { data: await accountsService.suspendAccount(context, params.id) };
+}
+
+export async function reactivateAccount(context, { params }) {
+  return { data: await accountsService.reactivateAccount(context, params.id) };
+}

@@ -1,0 +1,4 @@
+export async function checkHealth({ database }) {
+  await database.request.authenticate();
+  return { data: { status: 'ok' } };
+}

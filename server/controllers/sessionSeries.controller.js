@@ -1,0 +1,22 @@
+import * as seriesRepo from '../repos/sessionSeries.repo.js';
+import * as seriesService from '../services/sessionSeries.service.js';
+
+export function listSeries(context, { query }) {
+  return seriesRepo.listSeries(context, query);
+}
+
+export async function getSeries(context, { params }) {
+  return { data: await seriesRepo.getSeries(context, params.id) };
+}
+
+export async function createSeries(context, { body }) {
+  return { status: 201, data: await seriesService.createSeries(context, body) };
+}
+
+export async function updateSeries(context, { params, body }) {
+  return { data: await seriesService.updateSeries(context, params.id, body) };
+}
+
+export async function endSeries(context, { params, query }) {
+  await seriesService.endSeries(context, params.id, query.from_date);
+}

@@ -1,0 +1,49 @@
+export const texts = {
+  tagline: 'Every player’s progress, shared with the people behind it.',
+  mail: {
+    greeting: 'Hello {{display_name}},',
+    footer: 'Sent by Tamis on behalf of {{organisation_name}}.',
+    activation: {
+      subject: '{{organisation_name}} invites you to Tamis',
+      message:
+        '{{organisation_name}} has created your account on Tamis, the app that follows its players’ sessions and progress. Open this link on your phone to choose your password.',
+      action: 'Activate my account',
+      note: 'The link works once and lasts 14 days. If you were not expecting it, you can ignore this message.',
+    },
+    password_reset: {
+      subject: 'Reset your Tamis password',
+      message:
+        'Open this link on your phone to choose a new password for your {{organisation_name}} account.',
+      action: 'Choose a new password',
+      note: 'The link works once and lasts 1 hour. If you did not ask for it, ignore this message: your password stays the same.',
+    },
+    email_changed: {
+      subject: 'Your Tamis sign-in address has changed',
+      message:
+        '{{organisation_name}} changed the address of your account to {{email}}. Sign in with that address and your usual password.',
+      note: 'If that address is not yours, do not confirm it in the app, and contact {{organisation_name}}. Nobody can reset your password until you confirm it.',
+    },
+    notification: {
+      note: 'You are receiving this e-mail because Tamis cannot send notifications to your phone. You can turn them on in the app.',
+    },
+  },
+  linkPage: {
+    openApp: 'Open Tamis',
+    installHint: 'Nothing happens? Install Tamis on your phone, then open this link on it again.',
+    activation: {
+      valid: { title: 'Activate your account', message: 'Continue in the app to choose your password.' },
+      invalid: {
+        title: 'This link no longer works',
+        message:
+          'It has expired, was replaced by a newer one, or was already used. If you have not chosen a password yet, ask your club for a new link.',
+      },
+    },
+    password_reset: {
+      valid: { title: 'Reset your password', message: 'Continue in the app to choose a new password.' },
+      invalid: {
+        title: 'This link no longer works',
+        message: 'It lasts 1 hour and works once. In the app, tap “Forgot your password?” to get a new one.',
+      },
+    },
+  },
+};

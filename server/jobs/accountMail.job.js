@@ -1,0 +1,52 @@
+import { runInTransaction } from '../database/context.js';
+import { getTranslator } from '../i18n/index.js';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import { issueLinkToken } from '../services/linkTokens.service.js';
+import { composeMail } from '../templates/index.js';
+
+function composeAccountMail(account, textKey, actionUrl) {
+  const t = getTranslator(account.locale);
+  const replace = { organisation_name: account.organisation.name, email: account.email };
+  return composeMail(account, {
+    subject: t(`mail.${textKey}.subject`, { replace }),
+    message: t(`mail.${textKey}.message`, { replace }),
+    action: actionUrl && { label: t(`mail.${textKey}.action`), url: actionUrl },
+    note: t(`mail.${textKey}.note`, { replace }),
+  });
+}
+
+// The lock stops the token from reaching an address that an admin is replacing at the same time.
+async function sendLinkMail(ownerContext, accountId, { purpose, path, isEligible }) {
+  const mail = await runInTransaction(ownerContext, async (context) => {
+    const account = await accountsRepo.lockAccount(context, accountId);
+    if (!isEligible(account)) {
+      return null;
+    }
+    const token = await issueLinkToken(context, account, purpose);
+    return composeAccountMail(account, purpose, `${context.config.PUBLIC_URL}/${path}?token=${token}`);
+  });
+  if (mail) {
+    await ownerContext.mailer.send(mail);
+  }
+}
+
+export function sendActivationMail(context, { account_id }) {
+  return sendLinkMail(context, account_id, {
+    purpose: 'activation',
+    path: 'activate',
+    isEligible: (account) => account.status === 'invited',
+  });
+}
+
+export function sendPasswordResetMail(context, { account_id }) {
+  return sendLinkMail(context, account_id, {
+    purpose: 'password_reset',
+    path: 'reset-password',
+    isEligible: (account) => account.status === 'active' && account.is_email_confirmed,
+  });
+}
+
+export async function sendEmailChangedMail(context, { account_id, previous_email }) {
+  const account = await accountsRepo.getAccount(context, account_id);
+  await context.mailer.send({ ...composeAccountMail(account, 'email_changed'), to: previous_email });
+}

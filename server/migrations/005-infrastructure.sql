@@ -1,0 +1,23 @@
+-- The columns of these two tables are defined by rate-limiter-flexible and @socket.io/postgres-adapter.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+ALTER TABLE rate_limits ENABLE ROW LEVEL SECURITY;
+
+CREATE TABLE socket_io_attachments (
+  id bigserial PRIMARY KEY,
+  created_at timestamptz DEFAULT now(),
+  payload bytea
+);
+ALTER TABLE socket_io_attachments ENABLE ROW LEVEL SECURITY;
+
+-- Lets the request role add jobs, one per element of payloads, without access to the job tables.
+CREATE FUNCTION enqueue_jobs(task_name text, payloads json) RETURNS void
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM graphile_worker.add_job(task_name, payload) FROM json_array_elements(payloads) AS payload;
+END $$;
+
+ALTER TABLE schema_migrations ENABLE ROW LEVEL SECURITY;

@@ -1,0 +1,146 @@
+-- The caller, as set for the transaction by runAsAccount. Outside such a transaction every function
+-- here returns NULL or an empty list, so no policy matches.
+--
+-- Policies wrap each call in (SELECT ...), which runs it once per query instead of once per row.
+-- The SECURITY DEFINER functions use plpgsql because it caches their plans.
+
+CREATE FUNCTION get_account_id() RETURNS uuid LANGUAGE sql STABLE
+  RETURN nullif(current_setting('tamis.account_id', true), '')::uuid;
+
+CREATE FUNCTION get_org_id() RETURNS uuid LANGUAGE sql STABLE
+  RETURN nullif(current_setting('tamis.org_id', true), '')::uuid;
+
+CREATE FUNCTION get_role() RETURNS text LANGUAGE sql STABLE
+  RETURN nullif(current_setting('tamis.role', true), '');
+
+-- The caller's organisation if the caller has one of the roles, otherwise NULL.
+CREATE FUNCTION get_administered_org_id() RETURNS uuid LANGUAGE sql STABLE
+  RETURN CASE WHEN get_role() = 'admin' THEN get_org_id() END;
+
+CREATE FUNCTION get_managed_org_id() RETURNS uuid LANGUAGE sql STABLE
+  RETURN CASE WHEN get_role() IN ('admin', 'section_head') THEN get_org_id() END;
+
+CREATE FUNCTION get_coaching_org_id() RETURNS uuid LANGUAGE sql STABLE
+  RETURN CASE WHEN get_role() IN ('admin', 'section_head', 'coach') THEN get_org_id() END;
+
+-- The caller's children.
+CREATE FUNCTION get_linked_player_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(SELECT player_id FROM family_links WHERE account_id = get_account_id());
+END $$;
+
+-- Players whose share with the caller's organisation was revoked.
+CREATE FUNCTION get_revoked_player_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT player_id FROM player_organisations WHERE org_id = get_org_id() AND revoked_at IS NOT NULL
+  );
+END $$;
+
+-- Players whose club coach the caller is, or who are in one of the caller's sessions this season.
+CREATE FUNCTION get_taught_player_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  season_start timestamptz;
+BEGIN
+  IF get_coaching_org_id() IS NULL THEN
+    RETURN '{}';
+  END IF;
+  -- 1 September is 8 months after the start of its year.
+  SELECT (date_trunc('year', now() AT TIME ZONE time_zone - interval '8 months') + interval '8 months')
+    AT TIME ZONE time_zone
+  INTO season_start
+  FROM organisations
+  WHERE id = get_org_id();
+  RETURN ARRAY(
+    SELECT player_id FROM player_profiles WHERE club_coach_id = get_account_id()
+    UNION
+    SELECT player_id FROM attendance
+    WHERE coach_id = get_account_id() AND is_listed
+      AND starts_at >= season_start AND starts_at < season_start + interval '1 year'
+    EXCEPT
+    SELECT unnest(get_revoked_player_ids())
+  );
+END $$;
+
+-- Players of the sharing groups that the caller belongs to.
+CREATE FUNCTION get_group_player_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT player_id
+    FROM sharing_groups
+    JOIN player_organisations USING (player_id, org_id)
+    JOIN group_members ON group_id = sharing_groups.id
+    WHERE account_id = get_account_id() AND get_role() <> 'family'
+      AND archived_at IS NULL AND revoked_at IS NULL
+  );
+END $$;
+
+-- Players whose full record a coach or a specialist reads. Managers need no assignment.
+CREATE FUNCTION get_assigned_player_ids() RETURNS uuid[] LANGUAGE sql STABLE
+  RETURN get_taught_player_ids() || get_group_player_ids();
+
+-- Whether the caller's organisation may read what record_org_id recorded about a player. Both must
+-- follow the player now, and they must be the same organisation or one must be the player's own:
+-- a committee and a league never read each other's records.
+CREATE FUNCTION can_organisation_read(record_player_id uuid, record_org_id uuid) RETURNS boolean
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN EXISTS (
+    SELECT
+    FROM player_organisations AS reader
+    JOIN player_organisations AS writer USING (player_id)
+    WHERE player_id = record_player_id
+      AND reader.org_id = get_org_id() AND reader.revoked_at IS NULL
+      AND writer.org_id = record_org_id AND writer.revoked_at IS NULL
+      AND (reader.org_id = writer.org_id OR reader.home_org_id IN (reader.org_id, writer.org_id))
+  );
+END $$;
+
+-- The committee and league above the caller's organisation.
+CREATE FUNCTION get_ancestor_org_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN (
+    SELECT array_remove(ARRAY[own.parent_id, parent.parent_id], NULL)
+    FROM organisations AS own
+    LEFT JOIN organisations AS parent ON parent.id = own.parent_id
+    WHERE own.id = get_org_id()
+  );
+END $$;
+
+-- Organisations that follow, or followed, the caller's children; for staff, also the other party of
+-- each active share of their organisation.
+CREATE FUNCTION get_related_org_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT org_id FROM player_organisations WHERE player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
+    UNION
+    SELECT org_id FROM player_organisations
+    WHERE home_org_id = get_org_id() AND org_id <> home_org_id AND revoked_at IS NULL
+      AND get_role() <> 'family'
+    UNION
+    SELECT home_org_id FROM player_organisations
+    WHERE org_id = get_org_id() AND revoked_at IS NULL AND get_role() <> 'family'
+  );
+END $$;
+
+-- The active guardians to notify about players. A substitute coach notifies a family without being
+-- allowed to read family_links.
+CREATE FUNCTION list_guardians(player_ids uuid[]) RETURNS TABLE (player_id uuid, account_id uuid)
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY
+    SELECT link.player_id, link.account_id
+    FROM family_links AS link
+    JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.status = 'active'
+    WHERE link.player_id = ANY (player_ids)
+      AND (
+        (get_coaching_org_id() IS NOT NULL AND can_organisation_read(link.player_id, link.org_id))
+        OR link.player_id = ANY ((SELECT get_linked_player_ids() || get_group_player_ids())::uuid[])
+      );
+END $$;

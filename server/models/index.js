@@ -1,0 +1,14 @@
+import { defineAccountModels } from './accounts.model.js';
+import { defineOrganisationModels } from './organisations.model.js';
+import { definePlayerModels } from './players.model.js';
+import { defineSessionModels } from './sessions.model.js';
+import { defineTokenModels } from './tokens.model.js';
+
+/** Models map columns for writes and simple reads. Constraints and defaults live in the migrations. */
+export function defineModels(sequelize) {
+  defineAccountModels(sequelize);
+  defineOrganisationModels(sequelize);
+  definePlayerModels(sequelize);
+  defineSessionModels(sequelize);
+  defineTokenModels(sequelize);
+}

@@ -1,0 +1,137 @@
+import { COACHING_ROLES } from '@tamis/domain';
+import { UniqueConstraintError } from 'sequelize';
+import sql from 'sql-template-tag';
+import { findRow, includeIf, runQuery } from '../database/query.js';
+import { HttpError, requireRecord } from '../utils/errors.js';
+import { createPage } from '../utils/pagination.js';
+import { matchSearch, paginateBy } from './fragments.js';
+
+const SELECT_ACCOUNTS = sql`
+  SELECT account.id, account.org_id, account.id AS auth_subject, email, is_email_confirmed, display_name,
+    search_name, role, status, locale, invited_at, activated_at,
+    (
+      SELECT json_build_object('id', id, 'name', name, 'type', type, 'time_zone', time_zone)
+      FROM organisations
+      WHERE id = account.org_id
+    ) AS organisation,
+    (
+      SELECT coalesce(json_agg(child), '[]')
+      FROM (
+        SELECT players.id, first_name, last_name
+        FROM family_links
+        JOIN players ON players.id = player_id
+        WHERE family_links.account_id = account.id
+        ORDER BY players.search_name
+      ) AS child
+    ) AS players
+  FROM accounts AS account
+  JOIN account_emails ON account_id = account.id
+`;
+
+export async function getAccount(context, accountId) {
+  const account = await findRow(context, sql`${SELECT_ACCOUNTS} WHERE account.id = ${accountId}`);
+  return requireRecord(account, `Account ${accountId}`);
+}
+
+/** Returns the account after locking it, so that its address and status hold until the commit. */
+export async function lockAccount(context, accountId) {
+  await runQuery(context, sql`SELECT FROM accounts WHERE id = ${accountId} FOR NO KEY UPDATE`);
+  return getAccount(context, accountId);
+}
+
+export async function listAccounts(context, { search, status, role, player_id, ...page }) {
+  const rows = await runQuery(
+    context,
+    sql`
+      ${SELECT_ACCOUNTS}
+      WHERE account.org_id = ${context.account.org_id}
+      ${includeIf(search, sql`AND ${matchSearch(sql`search_name || ' ' || to_search_text(email)`, search)}`)}
+      ${includeIf(status, sql`AND status = ${status}`)}
+      ${includeIf(role, sql`AND role = ${role}`)}
+      ${includeIf(
+        player_id,
+        sql`AND account.id IN (SELECT account_id FROM family_links WHERE player_id = ${player_id})`,
+      )}
+      ${paginateBy(sql`search_name`, sql`account.id`, page)}
+    `,
+  );
+  return createPage(rows, page.limit, (account) => [account.search_name, account.id]);
+}
+
+/** Returns the fields that any staff member may read of an account of their own organisation. */
+export async function getOrganisationMember({ account, models, transaction }, accountId) {
+  const member = await models.Account.findOne({
+    attributes: ['id', 'display_name', 'role', 'status'],
+    where: { id: accountId, org_id: account.org_id },
+    raw: true,
+    transaction,
+  });
+  return requireRecord(member, `Account ${accountId}`);
+}
+
+export async function listCoaches(context, { search, ...page }) {
+  const rows = await runQuery(
+    context,
+    sql`
+      SELECT id, display_name, search_name, role, status
+      FROM accounts
+      WHERE org_id = ${context.account.org_id} AND role = ANY (${COACHING_ROLES}) AND status <> 'suspended'
+      ${includeIf(search, sql`AND ${matchSearch(sql`search_name`, search)}`)}
+      ${paginateBy(sql`search_name`, sql`id`, page)}
+    `,
+  );
+  return createPage(rows, page.limit, (coach) => [coach.search_name, coach.id]);
+}
+
+export function listActiveCoaches({ models, transaction }, orgIds) {
+  return models.Account.findAll({
+    attributes: ['id', 'org_id'],
+    where: { org_id: orgIds, role: COACHING_ROLES, status: 'active' },
+    raw: true,
+    transaction,
+  });
+}
+
+/** Returns the ids of the active admins after locking them, so that two cannot remove each other. */
+export async function lockActiveAdmins(context) {
+  const admins = await runQuery(
+    context,
+    sql`
+      SELECT id
+      FROM accounts
+      WHERE org_id = ${context.account.org_id} AND role = 'admin' AND status = 'active'
+      ORDER BY id
+      FOR NO KEY UPDATE
+    `,
+  );
+  return admins.map((admin) => admin.id);
+}
+
+function translateEmailConflict(error, email) {
+  if (error instanceof UniqueConstraintError) {
+    return new HttpError(409, 'EMAIL_TAKEN', `Another account of this organisation has the email ${email}`);
+  }
+  return error;
+}
+
+export async function insertAccount({ models, transaction }, { email, ...fields }) {
+  const { id, org_id } = await models.Account.create(fields, { returning: false, transaction });
+  try {
+    await models.AccountEmail.create({ account_id: id, org_id, email }, { transaction });
+  } catch (error) {
+    throw translateEmailConflict(error, email);
+  }
+  return id;
+}
+
+export async function updateAccount({ models, transaction }, accountId, changes) {
+  await models.Account.update(changes, { where: { id: accountId }, transaction });
+}
+
+export async function updateAccountEmail({ models, transaction }, accountId, changes) {
+  try {
+    await models.AccountEmail.update(changes, { where: { account_id: accountId }, transaction });
+  } catch (error) {
+    throw translateEmailConflict(error, changes.email);
+  }
+}

@@ -1,0 +1,20 @@
+import sql from 'sql-template-tag';
+import { runQuery } from '../database/query.js';
+
+export async function insertFamilyLinks({ account, models, transaction }, links) {
+  await models.FamilyLink.bulkCreate(
+    links.map((link) => ({ ...link, org_id: account.org_id })),
+    { transaction },
+  );
+}
+
+/** Returns whether the link existed. */
+export async function deleteFamilyLink({ models, transaction }, link) {
+  const deletedCount = await models.FamilyLink.destroy({ where: link, transaction });
+  return deletedCount > 0;
+}
+
+/** Returns `{ player_id, account_id }` for each active guardian, even one hidden from the caller. */
+export function listGuardians(context, playerIds) {
+  return runQuery(context, sql`SELECT player_id, account_id FROM list_guardians(${playerIds})`);
+}

@@ -1,0 +1,93 @@
+import sql from 'sql-template-tag';
+import { findRow, runQuery } from '../database/query.js';
+import { requireRecord } from '../utils/errors.js';
+import { createPage } from '../utils/pagination.js';
+import { paginateBy } from './fragments.js';
+
+const MAX_UNREAD_COUNT = 100;
+
+const NOTIFICATION_COLUMNS = sql`id, type, audience, player_id, session_id, data, created_at, read_at`;
+
+export async function insertNotifications(context, notifications) {
+  await runQuery(
+    context,
+    sql`
+      INSERT INTO notifications (org_id, id, account_id, type, audience, player_id, session_id, data)
+      SELECT ${context.account.org_id}, id, account_id, type, audience, player_id, session_id, data
+      FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
+    `,
+  );
+}
+
+export function findNotification(context, notificationId) {
+  return findRow(
+    context,
+    sql`SELECT ${NOTIFICATION_COLUMNS} FROM notifications WHERE id = ${notificationId}`,
+  );
+}
+
+/** Tells whether the caller has a later notification of one of `types` for the same session and player. */
+export async function hasLaterNotification(context, { session_id, player_id, created_at }, types) {
+  const laterNotification = await findRow(
+    context,
+    sql`
+      SELECT id
+      FROM notifications
+      WHERE account_id = ${context.account.id} AND created_at > ${created_at} AND type = ANY (${types})
+        AND session_id = ${session_id} AND player_id IS NOT DISTINCT FROM ${player_id}
+      LIMIT 1
+    `,
+  );
+  return Boolean(laterNotification);
+}
+
+export async function listNotifications(context, page) {
+  const rows = await runQuery(
+    context,
+    sql`
+      SELECT ${NOTIFICATION_COLUMNS}
+      FROM notifications
+      WHERE account_id = ${context.account.id}
+      ${paginateBy(sql`created_at`, sql`id`, { ...page, order: 'desc' })}
+    `,
+  );
+  return createPage(rows, page.limit, (notification) => [notification.created_at, notification.id]);
+}
+
+export function countUnreadNotifications(context) {
+  return findRow(
+    context,
+    sql`
+      SELECT count(*)::int AS unread_count
+      FROM (
+        SELECT FROM notifications
+        WHERE account_id = ${context.account.id} AND read_at IS NULL
+        LIMIT ${MAX_UNREAD_COUNT}
+      ) AS unread
+    `,
+  );
+}
+
+export async function markNotificationRead(context, notificationId) {
+  const notification = await findRow(
+    context,
+    sql`
+      UPDATE notifications
+      SET read_at = coalesce(read_at, ${context.now})
+      WHERE id = ${notificationId}
+      RETURNING ${NOTIFICATION_COLUMNS}
+    `,
+  );
+  return requireRecord(notification, `Notification ${notificationId}`);
+}
+
+export async function markAllNotificationsRead(context) {
+  await runQuery(
+    context,
+    sql`
+      UPDATE notifications
+      SET read_at = ${context.now}
+      WHERE account_id = ${context.account.id} AND read_at IS NULL
+    `,
+  );
+}

@@ -1,0 +1,36 @@
+import sql from 'sql-template-tag';
+import { findRow } from '../database/query.js';
+
+export function findOrganisation({ models, transaction }, organisationId) {
+  return models.Organisation.findByPk(organisationId, { raw: true, transaction });
+}
+
+export async function insertOrganisation({ models, transaction }, fields) {
+  const organisation = await models.Organisation.create(fields, { transaction });
+  return organisation.id;
+}
+
+export function getSetupProgress(context) {
+  const orgId = context.account.org_id;
+  return findRow(
+    context,
+    sql`
+      SELECT account_counts.*, player_counts.*,
+        EXISTS (SELECT FROM sessions WHERE org_id = ${orgId}) AS has_sessions
+      FROM (
+        SELECT count(*) FILTER (WHERE role IN ('coach', 'section_head'))::int AS coach_count,
+          count(*) FILTER (WHERE role = 'family')::int AS family_count,
+          count(*) FILTER (WHERE role = 'family' AND status = 'invited')::int AS invited_family_count
+        FROM accounts
+        WHERE org_id = ${orgId} AND status <> 'suspended'
+      ) AS account_counts, (
+        SELECT count(*)::int AS player_count,
+          count(*) FILTER (
+            WHERE NOT EXISTS (SELECT FROM family_links WHERE player_id = players.id)
+          )::int AS unlinked_player_count
+        FROM players
+        WHERE org_id = ${orgId}
+      ) AS player_counts
+    `,
+  );
+}

@@ -1,0 +1,105 @@
+import sql from 'sql-template-tag';
+import { findRow, includeIf, runQuery } from '../database/query.js';
+import { requireRecord } from '../utils/errors.js';
+import { createPage } from '../utils/pagination.js';
+import { matchSearch, paginateBy } from './fragments.js';
+
+const PLAYER_COLUMNS = sql`
+  player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
+  profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
+  (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name
+`;
+
+export async function getPlayer(context, playerId) {
+  const player = await findRow(
+    context,
+    sql`
+      SELECT ${PLAYER_COLUMNS},
+        (
+          SELECT coalesce(json_agg(class), '[]')
+          FROM (
+            SELECT series.id, title, weekday_index,
+              to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
+            FROM series_players
+            JOIN session_series AS series ON series.id = series_id
+            WHERE series_players.player_id = player.id AND end_date >= current_date
+            ORDER BY (weekday_index + 6) % 7, start_time
+          ) AS class
+        ) AS classes,
+        (
+          SELECT coalesce(json_agg(guardian), '[]')
+          FROM (
+            SELECT accounts.id, display_name
+            FROM family_links
+            JOIN accounts ON accounts.id = account_id
+            WHERE family_links.player_id = player.id
+            ORDER BY accounts.search_name
+          ) AS guardian
+        ) AS guardians
+      FROM players AS player
+      LEFT JOIN player_profiles AS profile ON profile.player_id = player.id
+      WHERE player.id = ${playerId}
+    `,
+  );
+  return requireRecord(player, `Player ${playerId}`);
+}
+
+export async function listPlayers(context, { search, session_id, series_id, ...page }) {
+  const rows = await runQuery(
+    context,
+    sql`
+      SELECT ${PLAYER_COLUMNS}
+      FROM player_organisations AS membership
+      JOIN players AS player ON player.id = membership.player_id
+      LEFT JOIN player_profiles AS profile ON profile.player_id = player.id
+      WHERE membership.org_id = ${context.account.org_id} AND membership.revoked_at IS NULL
+      ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
+      ${includeIf(
+        session_id,
+        sql`AND player.id IN (SELECT player_id FROM attendance WHERE session_id = ${session_id} AND is_listed)`,
+      )}
+      ${includeIf(
+        series_id,
+        sql`AND player.id IN (SELECT player_id FROM series_players WHERE series_id = ${series_id})`,
+      )}
+      ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
+    `,
+  );
+  return createPage(rows, page.limit, (player) => [player.search_name, player.id]);
+}
+
+/** Returns the players in the order of `playerIds`; 404 unless the caller's organisation follows all. */
+export async function getOrganisationPlayers(context, playerIds) {
+  const players = await runQuery(
+    context,
+    sql`
+      SELECT players.id, players.org_id, first_name
+      FROM player_organisations AS membership
+      JOIN players ON players.id = player_id
+      WHERE player_id = ANY (${playerIds})
+        AND membership.org_id = ${context.account.org_id} AND revoked_at IS NULL
+    `,
+  );
+  const playersById = new Map(players.map((player) => [player.id, player]));
+  return playerIds.map((playerId) => requireRecord(playersById.get(playerId), `Player ${playerId}`));
+}
+
+export async function insertPlayer(
+  { account, models, transaction },
+  { birth_date, club_coach_id, ...fields },
+) {
+  const { org_id } = account;
+  const { id } = await models.Player.create({ ...fields, org_id }, { transaction });
+  await models.PlayerOrganisation.create({ player_id: id, org_id, home_org_id: org_id }, { transaction });
+  await models.PlayerProfile.create({ player_id: id, org_id, birth_date, club_coach_id }, { transaction });
+  return id;
+}
+
+export async function updatePlayer({ models, transaction }, playerId, changes) {
+  const { birth_date, club_coach_id, ...playerChanges } = changes;
+  await models.Player.update(playerChanges, { where: { id: playerId }, transaction });
+  await models.PlayerProfile.update(
+    { birth_date, club_coach_id },
+    { where: { player_id: playerId }, transaction },
+  );
+}

@@ -1,0 +1,86 @@
+import { WEEKDAY_INDEXES } from '@tamis/domain';
+import sql from 'sql-template-tag';
+import { findRow, includeIf, runQuery } from '../database/query.js';
+import { requireRecord } from '../utils/errors.js';
+import { createPage } from '../utils/pagination.js';
+import { matchSearch, paginateBy } from './fragments.js';
+
+const SELECT_SERIES = sql`
+  SELECT series.id, org_id, title, weekday_index,
+    to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time,
+    start_date, end_date, skipped_ranges, court, coach_id, roster.player_ids, roster.players,
+    (SELECT display_name FROM accounts WHERE id = series.coach_id) AS coach_name,
+    (
+      SELECT count(*)::int
+      FROM sessions
+      WHERE series_id = series.id AND starts_at > now() AND cancelled_at IS NULL
+    ) AS upcoming_session_count
+  FROM session_series AS series
+  CROSS JOIN LATERAL (
+    SELECT coalesce(json_agg(player.id), '[]') AS player_ids, coalesce(json_agg(player), '[]') AS players
+    FROM (
+      SELECT players.id, first_name, last_name
+      FROM series_players
+      JOIN players ON players.id = player_id
+      WHERE series_id = series.id
+      ORDER BY search_name
+    ) AS player
+  ) AS roster
+`;
+
+// Sorts Monday first, then by start time: "0 17:00" is Monday at 17:00.
+const WEEKLY_SLOT = sql`concat((weekday_index + 6) % 7, ' ', to_char(start_time, 'HH24:MI')) COLLATE "C"`;
+
+function getWeeklySlot(series) {
+  return `${WEEKDAY_INDEXES.indexOf(series.weekday_index)} ${series.start_time}`;
+}
+
+export async function getSeries(context, seriesId) {
+  const series = await findRow(context, sql`${SELECT_SERIES} WHERE series.id = ${seriesId}`);
+  return requireRecord(series, `Series ${seriesId}`);
+}
+
+export async function listSeries(context, { search, coach_id, from_date, ...page }) {
+  const rows = await runQuery(
+    context,
+    sql`
+      ${SELECT_SERIES}
+      WHERE org_id = ${context.account.org_id}
+      ${includeIf(search, sql`AND ${matchSearch(sql`to_search_text(title)`, search)}`)}
+      ${includeIf(coach_id, sql`AND coach_id = ${coach_id}`)}
+      ${includeIf(from_date, sql`AND end_date >= ${from_date}`)}
+      ${paginateBy(WEEKLY_SLOT, sql`series.id`, page)}
+    `,
+  );
+  return createPage(rows, page.limit, (series) => [getWeeklySlot(series), series.id]);
+}
+
+export async function insertSeries({ account, models, transaction }, fields) {
+  const series = await models.SessionSeries.create({ ...fields, org_id: account.org_id }, { transaction });
+  return series.id;
+}
+
+export async function updateSeries({ models, transaction }, seriesId, changes) {
+  await models.SessionSeries.update(changes, { where: { id: seriesId }, transaction });
+}
+
+export async function deleteSeriesIfEmpty(context, seriesId) {
+  await runQuery(
+    context,
+    sql`
+      DELETE FROM session_series
+      WHERE id = ${seriesId} AND NOT EXISTS (SELECT FROM sessions WHERE series_id = ${seriesId})
+    `,
+  );
+}
+
+export async function addSeriesPlayers({ account, models, transaction }, seriesId, playerIds) {
+  await models.SeriesPlayer.bulkCreate(
+    playerIds.map((playerId) => ({ series_id: seriesId, player_id: playerId, org_id: account.org_id })),
+    { ignoreDuplicates: true, transaction },
+  );
+}
+
+export async function removeSeriesPlayers({ models, transaction }, seriesId, playerIds) {
+  await models.SeriesPlayer.destroy({ where: { series_id: seriesId, player_id: playerIds }, transaction });
+}

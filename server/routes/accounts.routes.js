@@ -1,0 +1,66 @@
+import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
+import { Router } from 'express';
+import * as controller from '../controllers/accounts.controller.js';
+import { allowRoles } from '../middlewares/allowRoles.js';
+import { parseInput } from '../middlewares/parseInput.js';
+import { respondAsAccount } from '../middlewares/respond.js';
+import * as schemas from '../validations/accounts.schema.js';
+import { idParams } from '../validations/common.schema.js';
+
+export const accountsRouter = Router();
+
+accountsRouter.get(
+  '/accounts',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ query: schemas.listAccountsQuery }),
+  respondAsAccount(controller.listAccounts),
+);
+
+accountsRouter.post(
+  '/accounts',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ body: schemas.createAccountBody }),
+  respondAsAccount(controller.createAccount),
+);
+
+accountsRouter.get(
+  '/accounts/:id',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.getAccount),
+);
+
+accountsRouter.patch(
+  '/accounts/:id',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams, body: schemas.updateAccountBody }),
+  respondAsAccount(controller.updateAccount),
+);
+
+accountsRouter.post(
+  '/accounts/:id/resend-activation',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.resendActivation),
+);
+
+accountsRouter.post(
+  '/accounts/:id/suspend',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.suspendAccount),
+);
+
+accountsRouter.post(
+  '/accounts/:id/reactivate',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.reactivateAccount),
+);
+
+accountsRouter.get(
+  '/coaches',
+  allowRoles(COACHING_ROLES),
+  parseInput({ query: schemas.listCoachesQuery }),
+  respondAsAccount(controller.listCoaches),
+);

@@ -1,0 +1,37 @@
+import { Router } from 'express';
+import swaggerUi from 'swagger-ui-express';
+import { authenticate } from '../middlewares/authenticate.js';
+import { createOpenApiDocument } from '../utils/openApi.js';
+import { accountsRouter } from './accounts.routes.js';
+import { attendanceRouter } from './attendance.routes.js';
+import { authRouter } from './auth.routes.js';
+import { healthRouter } from './health.routes.js';
+import { linkPagesRouter } from './linkPages.routes.js';
+import { notificationsRouter } from './notifications.routes.js';
+import { organisationsRouter } from './organisations.routes.js';
+import { ownAccountRouter } from './ownAccount.routes.js';
+import { playersRouter } from './players.routes.js';
+import { sessionsRouter } from './sessions.routes.js';
+import { sessionSeriesRouter } from './sessionSeries.routes.js';
+
+const publicRouters = [healthRouter, authRouter, linkPagesRouter];
+
+const authenticatedRouters = [
+  sessionsRouter,
+  attendanceRouter,
+  notificationsRouter,
+  ownAccountRouter,
+  playersRouter,
+  sessionSeriesRouter,
+  accountsRouter,
+  organisationsRouter,
+];
+
+const openApiDocument = createOpenApiDocument({ publicRouters, authenticatedRouters });
+
+export const router = Router();
+
+router.get('/openapi.json', (_request, response) => response.json(openApiDocument));
+router.use('/docs', swaggerUi.serve, swaggerUi.setup(openApiDocument));
+router.use(publicRouters);
+router.use(authenticate, authenticatedRouters);

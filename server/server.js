@@ -1,0 +1,26 @@
+import { createGatewayPushSender } from './adapters/gatewayPushSender.js';
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { loadConfig } from './config/index.js';
+import { connectDatabase } from './database/connection.js';
+import { startRuntime } from './runtime.js';
+import { createLogger } from './utils/logger.js';
+import { runMain, waitForShutdownSignal } from './utils/process.js';
+
+await runMain(async () => {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = await connectDatabase(config, logger);
+  const runtime = await startRuntime({
+    config,
+    logger,
+    database,
+    mailer: createSmtpMailer(config),
+    pushSender: createGatewayPushSender({ config, database }),
+  });
+  logger.info({ port: runtime.port }, 'Server started');
+
+  await waitForShutdownSignal();
+  await runtime.stop();
+  await database.close();
+  logger.info('Server stopped');
+});

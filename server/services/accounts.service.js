@@ -1,0 +1,120 @@
+import * as accessTokensRepo from '../repos/accessTokens.repo.js';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
+import * as devicesRepo from '../repos/devices.repo.js';
+import * as jobsRepo from '../repos/jobs.repo.js';
+import * as linkTokensRepo from '../repos/linkTokens.repo.js';
+import { HttpError } from '../utils/errors.js';
+import { publishEvent } from './events.service.js';
+import { linkGuardian } from './familyLinks.service.js';
+
+function recordAccountAction(context, action, accountId) {
+  return auditRepo.insertAuditEntries(context, action, [{ account_id: accountId }]);
+}
+
+// The job creates the new token, so that no token is ever stored in a job payload.
+async function inviteAccount(context, accountId) {
+  await accountsRepo.updateAccount(context, accountId, { status: 'invited', invited_at: context.now });
+  await linkTokensRepo.deleteLinkToken(context, accountId);
+  await jobsRepo.enqueueJobs(context, 'sendActivationMail', [{ account_id: accountId }]);
+}
+
+async function assertNotLastAdmin(context, accountId) {
+  const adminIds = await accountsRepo.lockActiveAdmins(context);
+  if (adminIds.every((adminId) => adminId === accountId)) {
+    throw new HttpError(
+      409,
+      'LAST_ADMIN',
+      `Account ${accountId} is the last active admin of its organisation`,
+    );
+  }
+}
+
+// An unconfirmed address receives no reset link, so an admin cannot take an account over through it.
+async function changeEmail(context, account, email) {
+  await accountsRepo.updateAccountEmail(context, account.id, { email, is_email_confirmed: false });
+  await linkTokensRepo.deleteLinkToken(context, account.id);
+  await recordAccountAction(context, 'account_email_changed', account.id);
+  if (account.status === 'invited') {
+    await inviteAccount(context, account.id);
+  }
+  if (account.activated_at) {
+    const payload = { account_id: account.id, previous_email: account.email };
+    await jobsRepo.enqueueJobs(context, 'sendEmailChangedMail', [payload]);
+  }
+}
+
+export async function createAccount(context, { player_ids, ...fields }) {
+  const accountId = await accountsRepo.insertAccount(context, { ...fields, org_id: context.account.org_id });
+  await inviteAccount(context, accountId);
+  await recordAccountAction(context, 'account_created', accountId);
+  if (player_ids.length > 0) {
+    await linkGuardian(context, accountId, player_ids);
+  }
+  return accountsRepo.getAccount(context, accountId);
+}
+
+export async function updateAccount(context, accountId, { email, ...changes }) {
+  if (changes.role && changes.role !== 'admin') {
+    await assertNotLastAdmin(context, accountId);
+  }
+  const account = await accountsRepo.lockAccount(context, accountId);
+  await accountsRepo.updateAccount(context, accountId, changes);
+  if (changes.role && changes.role !== account.role) {
+    await recordAccountAction(context, 'account_role_changed', accountId);
+  }
+  if (email && email !== account.email) {
+    await changeEmail(context, account, email);
+  }
+  publishEvent(context, [accountId], 'account.changed');
+  return accountsRepo.getAccount(context, accountId);
+}
+
+export async function resendActivation(context, accountId) {
+  const { status } = await accountsRepo.lockAccount(context, accountId);
+  if (status !== 'invited') {
+    throw new HttpError(409, 'ACCOUNT_NOT_INVITED', `Account ${accountId} is ${status}, not invited`);
+  }
+  await inviteAccount(context, accountId);
+  await recordAccountAction(context, 'activation_resent', accountId);
+  return accountsRepo.getAccount(context, accountId);
+}
+
+export async function suspendAccount(context, accountId) {
+  await assertNotLastAdmin(context, accountId);
+  const account = await accountsRepo.lockAccount(context, accountId);
+  if (account.status === 'suspended') {
+    return account;
+  }
+  await accountsRepo.updateAccount(context, accountId, { status: 'suspended' });
+  await linkTokensRepo.deleteLinkToken(context, accountId);
+  await devicesRepo.deleteAccountDevices(context, accountId);
+  const revokedTokenIds = await accessTokensRepo.revokeAccessTokens(context, accountId);
+  context.afterCommit(() => context.realtime.disconnectTokens(revokedTokenIds));
+  await recordAccountAction(context, 'account_suspended', accountId);
+  return accountsRepo.getAccount(context, accountId);
+}
+
+export async function reactivateAccount(context, accountId) {
+  const account = await accountsRepo.lockAccount(context, accountId);
+  if (account.status !== 'suspended') {
+    return account;
+  }
+  if (account.activated_at) {
+    await accountsRepo.updateAccount(context, accountId, { status: 'active' });
+  } else {
+    await inviteAccount(context, accountId);
+  }
+  await recordAccountAction(context, 'account_reactivated', accountId);
+  return accountsRepo.getAccount(context, accountId);
+}
+
+/** `email` is the address that the holder saw, in case an admin has changed it again since. */
+export async function confirmOwnEmail(context, email) {
+  const account = await accountsRepo.lockAccount(context, context.account.id);
+  if (email !== account.email) {
+    throw new HttpError(409, 'EMAIL_MISMATCH', `${email} is not the current email of account ${account.id}`);
+  }
+  await accountsRepo.updateAccountEmail(context, account.id, { is_email_confirmed: true });
+  return accountsRepo.getAccount(context, account.id);
+}

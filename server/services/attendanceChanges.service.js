@@ -1,0 +1,73 @@
+import { getAttendanceNotificationType } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import { groupBy, removeDuplicates } from '../utils/collections.js';
+import { publishEvent } from './events.service.js';
+import { notifyGuardians, notifyStaff } from './notifications.service.js';
+
+function createDraft(type, row, data) {
+  const { player_id, session_id, first_name, starts_at } = row;
+  return { type, player_id, session_id, data: { player_name: first_name, starts_at, ...data } };
+}
+
+function createFamilyDrafts(changes) {
+  return changes.flatMap(({ previous, current }) => {
+    const type = getAttendanceNotificationType(previous.status, current.status);
+    return type ? [createDraft(type, current, { status: current.status })] : [];
+  });
+}
+
+function getCoachNotificationType({ previous, current }) {
+  // A staff update can also uncover an earlier family report, which the coach already knows about.
+  if (!current.is_own_child) {
+    return null;
+  }
+  if (current.source === 'family' && previous.source !== 'family') {
+    return 'absence_reported';
+  }
+  return previous.source === 'family' && current.status === 'expected' ? 'absence_withdrawn' : null;
+}
+
+// An absence over a date range gives each coach one notification per player.
+function createCoachDrafts(changes) {
+  const reports = changes
+    .map((change) => ({ type: getCoachNotificationType(change), row: change.current }))
+    .filter((report) => report.type);
+  const groups = groupBy(reports, ({ type, row }) => `${type} ${row.coach_id} ${row.player_id}`);
+  return [...groups.values()].map((group) => {
+    const { type, row } = group[0];
+    return { ...createDraft(type, row, { session_count: group.length }), account_id: row.coach_id };
+  });
+}
+
+async function publishAttendanceChanges(context, rows) {
+  const coaches = await accountsRepo.listActiveCoaches(
+    context,
+    removeDuplicates(rows.map((row) => row.org_id)),
+  );
+  const guardians = await familyLinksRepo.listGuardians(
+    context,
+    rows.map((row) => row.player_id),
+  );
+  const guardiansByPlayerId = groupBy(guardians, (guardian) => guardian.player_id);
+
+  for (const [sessionId, sessionRows] of groupBy(rows, (row) => row.session_id)) {
+    const coachIds = coaches
+      .filter((coach) => coach.org_id === sessionRows[0].org_id)
+      .map((coach) => coach.id);
+    const guardianIds = sessionRows
+      .flatMap((row) => guardiansByPlayerId.get(row.player_id) ?? [])
+      .map((guardian) => guardian.account_id);
+    publishEvent(context, [...coachIds, ...guardianIds], 'attendance.changed', { session_id: sessionId });
+  }
+}
+
+/** Each of `changes` is `{ previous, current }`, two states of an attendance row; they are in date order. */
+export async function announceAttendanceChanges(context, changes) {
+  await notifyGuardians(context, createFamilyDrafts(changes));
+  await notifyStaff(context, createCoachDrafts(changes));
+  await publishAttendanceChanges(
+    context,
+    changes.map((change) => change.current),
+  );
+}

@@ -1,0 +1,38 @@
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import * as playersRepo from '../repos/players.repo.js';
+import { requireRecord } from '../utils/errors.js';
+import { publishEvent } from './events.service.js';
+import { notifyGuardians } from './notifications.service.js';
+import { assertOwnPlayer } from './players.service.js';
+
+export async function linkGuardian(context, accountId, playerIds) {
+  const players = await playersRepo.getOrganisationPlayers(context, playerIds);
+  players.forEach((player) => assertOwnPlayer(context, player));
+  const guardian = await accountsRepo.lockAccount(context, accountId);
+  const linkedPlayerIds = new Set(guardian.players.map((player) => player.id));
+  const newPlayers = players.filter((player) => !linkedPlayerIds.has(player.id));
+
+  // Before the insert, so that only the existing guardians are told.
+  await notifyGuardians(
+    context,
+    newPlayers.map((player) => ({
+      type: 'guardian_linked',
+      player_id: player.id,
+      data: { player_name: player.first_name, guardian_name: guardian.display_name },
+    })),
+  );
+  const links = newPlayers.map((player) => ({ account_id: accountId, player_id: player.id }));
+  await familyLinksRepo.insertFamilyLinks(context, links);
+  await auditRepo.insertAuditEntries(context, 'guardian_linked', links);
+  publishEvent(context, [accountId], 'account.changed');
+}
+
+export async function unlinkGuardian(context, accountId, playerId) {
+  const link = { account_id: accountId, player_id: playerId };
+  const wasLinked = await familyLinksRepo.deleteFamilyLink(context, link);
+  requireRecord(wasLinked, `Link between account ${accountId} and player ${playerId}`);
+  await auditRepo.insertAuditEntries(context, 'guardian_unlinked', [link]);
+  publishEvent(context, [accountId], 'account.changed');
+}

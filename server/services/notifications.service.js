@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import * as jobsRepo from '../repos/jobs.repo.js';
+import * as notificationsRepo from '../repos/notifications.repo.js';
+import { groupBy, removeDuplicates } from '../utils/collections.js';
+import { publishEvent } from './events.service.js';
+
+// A notification's `data` ends up on lock screens and in mail: it holds first names, dates and courts,
+// never the text of a message, remark or absence reason.
+
+async function createNotifications(context, audience, drafts) {
+  const notifications = drafts
+    .filter((draft) => draft.account_id !== context.account.id)
+    .map((draft) => ({ ...draft, id: randomUUID(), audience }));
+  if (notifications.length === 0) {
+    return;
+  }
+  await notificationsRepo.insertNotifications(context, notifications);
+  await jobsRepo.enqueueJobs(
+    context,
+    'deliverNotification',
+    notifications.map(({ id, account_id }) => ({ notification_id: id, account_id })),
+  );
+  publishEvent(
+    context,
+    removeDuplicates(notifications.map(({ account_id }) => account_id)),
+    'notification.new',
+  );
+}
+
+/** Sends each draft, `{ type, player_id, session_id?, data }`, to its player's guardians but the caller. */
+export async function notifyGuardians(context, drafts) {
+  if (drafts.length === 0) {
+    return;
+  }
+  const draftsByPlayerId = groupBy(drafts, (draft) => draft.player_id);
+  const guardians = await familyLinksRepo.listGuardians(context, [...draftsByPlayerId.keys()]);
+  const addressedDrafts = guardians.flatMap(({ player_id, account_id }) =>
+    draftsByPlayerId.get(player_id).map((draft) => ({ ...draft, account_id })),
+  );
+  await createNotifications(context, 'family', addressedDrafts);
+}
+
+/** Sends each draft, `{ account_id, type, player_id?, session_id?, data }`, unless it is to the caller. */
+export async function notifyStaff(context, drafts) {
+  await createNotifications(context, 'staff', drafts);
+}

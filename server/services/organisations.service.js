@@ -1,0 +1,32 @@
+import { runInTransaction } from '../database/context.js';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as jobsRepo from '../repos/jobs.repo.js';
+import * as organisationsRepo from '../repos/organisations.repo.js';
+import { OperatorError } from '../utils/errors.js';
+
+const PARENT_TYPES = { club: ['committee', 'league'], committee: ['league'], league: [] };
+
+async function assertValidParent(context, { type, parent_id }) {
+  const parent = await organisationsRepo.findOrganisation(context, parent_id);
+  if (!parent) {
+    throw new OperatorError(`Parent organisation ${parent_id} was not found`);
+  }
+  if (!PARENT_TYPES[type].includes(parent.type)) {
+    throw new OperatorError(
+      `Organisation ${parent_id} is a ${parent.type} and cannot be the parent of a ${type}`,
+    );
+  }
+}
+
+/** Creates an organisation, queues the invitation of its first admin, and returns its id. */
+export function createOrganisation(ownerContext, { organisation, admin }) {
+  return runInTransaction(ownerContext, async (context) => {
+    if (organisation.parent_id) {
+      await assertValidParent(context, organisation);
+    }
+    const orgId = await organisationsRepo.insertOrganisation(context, organisation);
+    const adminId = await accountsRepo.insertAccount(context, { ...admin, org_id: orgId, role: 'admin' });
+    await jobsRepo.enqueueJobs(context, 'sendActivationMail', [{ account_id: adminId }]);
+    return orgId;
+  });
+}

@@ -1,0 +1,72 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { HttpError } from '../utils/errors.js';
+import { hashToken } from '../utils/tokens.js';
+
+const QUARTER_HOUR_S = 15 * 60;
+const HOUR_S = 60 * 60;
+
+// The limits per client address are wide, because a clubhouse's families share one address.
+export function createRateLimiters(database) {
+  function createLimiter(keyPrefix, points, duration) {
+    return new RateLimiterPostgres({
+      storeClient: database.owner,
+      tableName: 'rate_limits',
+      tableCreated: true,
+      keyPrefix,
+      points,
+      duration,
+    });
+  }
+
+  return {
+    passwordFailuresByAddress: createLimiter('password_address', 500, QUARTER_HOUR_S),
+    passwordFailuresByEmailAndAddress: createLimiter('password_email_address', 10, QUARTER_HOUR_S),
+    passwordFailuresByEmail: createLimiter('password_email', 50, HOUR_S),
+    resetRequestsByAddress: createLimiter('reset_address', 200, HOUR_S),
+    resetRequestsByEmail: createLimiter('reset_email', 3, HOUR_S),
+  };
+}
+
+// Keys are hashed so that the table holds no e-mail or client address.
+async function consumeQuotas(quotas) {
+  try {
+    for (const { limiter, key } of quotas) {
+      await limiter.consume(hashToken(key));
+    }
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw rejection;
+    }
+    const retryAfterS = Math.ceil(rejection.msBeforeNext / 1000);
+    throw new HttpError(429, 'RATE_LIMITED', `Too many attempts; retry in ${retryAfterS} s`, {
+      retry_after_s: retryAfterS,
+    });
+  }
+}
+
+function listPasswordQuotas({ rateLimiters, clientAddress }, email) {
+  return [
+    { limiter: rateLimiters.passwordFailuresByEmailAndAddress, key: `${email} ${clientAddress}` },
+    { limiter: rateLimiters.passwordFailuresByAddress, key: clientAddress },
+    { limiter: rateLimiters.passwordFailuresByEmail, key: email },
+  ];
+}
+
+/** Counts an attempt before its password is checked, so that parallel guesses count too. */
+export async function countPasswordAttempt(context, email) {
+  await consumeQuotas(listPasswordQuotas(context, email));
+}
+
+/** Takes back the count of an attempt whose password was correct. */
+export async function refundPasswordAttempt(context, email) {
+  await Promise.all(
+    listPasswordQuotas(context, email).map(({ limiter, key }) => limiter.reward(hashToken(key))),
+  );
+}
+
+export async function countResetRequest({ rateLimiters, clientAddress }, email) {
+  await consumeQuotas([
+    { limiter: rateLimiters.resetRequestsByEmail, key: email },
+    { limiter: rateLimiters.resetRequestsByAddress, key: clientAddress },
+  ]);
+}

@@ -1,0 +1,67 @@
+import {
+  getDateInSameWeek,
+  getWeekStartDate,
+  hasSessionStarted,
+  isSeriesActiveOn,
+  listSeriesDates,
+} from '@tamis/domain';
+import { toInstant } from '../utils/timeZones.js';
+
+// Works out which sessions a weekly series has, without touching the database. A series has at most one
+// session per Monday-to-Sunday week.
+
+function planTimes(series, date, timeZone) {
+  const startsAt = toInstant(date, series.start_time, timeZone);
+  // A fixed duration keeps ends_at after starts_at even on the night that the clocks change.
+  const durationMs = toInstant(date, series.end_time, 'UTC') - toInstant(date, series.start_time, 'UTC');
+  return { series_date: date, starts_at: startsAt, ends_at: new Date(startsAt.getTime() + durationMs) };
+}
+
+export function planSessions(series, timeZone) {
+  const { id, title, court, coach_id } = series;
+  return listSeriesDates(series).map((date) => ({
+    series_id: id,
+    title,
+    court,
+    coach_id,
+    ...planTimes(series, date, timeZone),
+  }));
+}
+
+function applyChanges(session, changes, { timeZone, now }) {
+  const { title = session.title, court = session.court, coach_id = session.coach_id } = changes;
+  const editedSession = { ...session, title, court, coach_id };
+  if (!changes.start_time) {
+    return editedSession;
+  }
+  const times = planTimes(changes, getDateInSameWeek(session.series_date, changes.weekday_index), timeZone);
+  // When this week's new slot has already passed, this week's session keeps its time.
+  return hasSessionStarted(times, now) ? editedSession : { ...editedSession, ...times };
+}
+
+/**
+ * Plans a "this and following" edit of `series`, whose stored sessions are `sessions`. Sessions that have
+ * started never change, and a session that was deleted by hand does not come back.
+ */
+export function planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now }) {
+  const editedSeries = { ...series, ...changes };
+  const edits = sessions
+    .filter((session) => !hasSessionStarted(session, now))
+    .map((previous) => ({
+      previous,
+      current:
+        previous.series_date >= fromDate ? applyChanges(previous, changes, { timeZone, now }) : previous,
+    }));
+  const isKept = ({ current }) => isSeriesActiveOn(editedSeries, current.series_date);
+
+  const knownDates = [...listSeriesDates(series), ...sessions.map((session) => session.series_date)];
+  const knownWeeks = new Set(knownDates.map(getWeekStartDate));
+
+  return {
+    edits: edits.filter(isKept),
+    droppedSessions: edits.filter((edit) => !isKept(edit)).map((edit) => edit.previous),
+    addedSessions: planSessions(editedSeries, timeZone).filter(
+      (session) => !knownWeeks.has(getWeekStartDate(session.series_date)) && !hasSessionStarted(session, now),
+    ),
+  };
+}

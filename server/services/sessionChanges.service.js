@@ -1,0 +1,68 @@
+import { hasSessionEnded } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import { groupBy, removeDuplicates } from '../utils/collections.js';
+import { publishEvent } from './events.service.js';
+import { notifyGuardians, notifyStaff } from './notifications.service.js';
+
+export function hasTimeChanged(previous, current) {
+  return (
+    previous.starts_at.getTime() !== current.starts_at.getTime() ||
+    previous.ends_at.getTime() !== current.ends_at.getTime()
+  );
+}
+
+/** Tells whether families need to hear about an edit. */
+export function isNotableChange(previous, current) {
+  return !current.cancelled_at && (hasTimeChanged(previous, current) || previous.court !== current.court);
+}
+
+function describeSessions(sessions) {
+  const { starts_at, ends_at, court } = sessions[0];
+  return { starts_at, ends_at, court, session_count: sessions.length };
+}
+
+function createFamilyDrafts(type, sessions) {
+  const entries = sessions.flatMap((session) =>
+    session.players
+      .filter(({ id }) => session.player_ids.includes(id))
+      .map((player) => ({ player, session })),
+  );
+  return [...groupBy(entries, ({ player }) => player.id).values()].map((playerEntries) => {
+    const { player, session } = playerEntries[0];
+    const playerSessions = playerEntries.map((entry) => entry.session);
+    return {
+      type,
+      player_id: player.id,
+      session_id: session.id,
+      data: { ...describeSessions(playerSessions), player_name: player.first_name },
+    };
+  });
+}
+
+function createCoachDrafts(type, sessions) {
+  return [...groupBy(sessions, (session) => session.coach_id)].map(([coachId, coachSessions]) => ({
+    type,
+    account_id: coachId,
+    session_id: coachSessions[0].id,
+    data: describeSessions(coachSessions),
+  }));
+}
+
+/** Sends one notification per child and per coach about `sessions`, which are in date order. */
+export async function notifySessionChange(context, type, sessions) {
+  const upcomingSessions = sessions.filter((session) => !hasSessionEnded(session, context.now));
+  await notifyGuardians(context, createFamilyDrafts(type, upcomingSessions));
+  await notifyStaff(context, createCoachDrafts(type, upcomingSessions));
+}
+
+/** Makes the coaching staff and the families of `playerIds` fetch their sessions again. */
+export async function publishSessionChange(context, playerIds) {
+  const coaches = await accountsRepo.listActiveCoaches(context, [context.account.org_id]);
+  const guardians = await familyLinksRepo.listGuardians(context, removeDuplicates(playerIds));
+  const accountIds = [
+    ...coaches.map((coach) => coach.id),
+    ...guardians.map((guardian) => guardian.account_id),
+  ];
+  publishEvent(context, accountIds, 'session.changed');
+}

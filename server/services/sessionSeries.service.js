@@ -1,0 +1,132 @@
+import {
+  addDays,
+  countDaysBetween,
+  hasSessionStarted,
+  listSeriesDates,
+  MAX_SERIES_DURATION_DAYS,
+} from '@tamis/domain';
+import * as attendanceRepo from '../repos/attendance.repo.js';
+import * as organisationsRepo from '../repos/organisations.repo.js';
+import * as playersRepo from '../repos/players.repo.js';
+import * as sessionsRepo from '../repos/sessions.repo.js';
+import * as seriesRepo from '../repos/sessionSeries.repo.js';
+import { HttpError } from '../utils/errors.js';
+import { toCalendarDate } from '../utils/timeZones.js';
+import { assertEligibleCoach } from './coaches.service.js';
+import { planSeriesEdit, planSessions } from './seriesPlan.service.js';
+import { isNotableChange, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
+
+async function getTimeZone(context) {
+  const organisation = await organisationsRepo.findOrganisation(context, context.account.org_id);
+  return organisation.time_zone;
+}
+
+function assertValidDates(series) {
+  const period = `${series.start_date} to ${series.end_date}`;
+  if (countDaysBetween(series.start_date, series.end_date) > MAX_SERIES_DURATION_DAYS) {
+    throw new HttpError(409, 'SERIES_TOO_LONG', `${period} exceeds ${MAX_SERIES_DURATION_DAYS} days`);
+  }
+  if (listSeriesDates(series).length === 0) {
+    throw new HttpError(
+      409,
+      'SERIES_EMPTY',
+      `${period} has no unskipped weekday_index ${series.weekday_index}`,
+    );
+  }
+}
+
+async function addSessions(context, sessions, playerIds) {
+  const sessionIds = await sessionsRepo.insertSessions(context, sessions);
+  await attendanceRepo.addToRosters(context, sessionIds, playerIds);
+}
+
+/** Deletes the sessions, except those with attendance, which stay as cancelled. */
+async function dropSessions(context, sessions) {
+  const cancelledSessions = sessions
+    .filter((session) => !session.cancelled_at)
+    .map((session) => ({ ...session, cancelled_at: context.now }));
+  await notifySessionChange(context, 'session_cancelled', cancelledSessions);
+  await sessionsRepo.saveSessions(context, cancelledSessions);
+  await sessionsRepo.deleteSessions(
+    context,
+    sessions.map((session) => session.id),
+  );
+}
+
+/** `followingSessions` are those that have not started, from `requestedFromDate` or else today. */
+async function lockSeries(context, seriesId, requestedFromDate) {
+  await sessionsRepo.lockSchedule(context);
+  const series = await seriesRepo.getSeries(context, seriesId);
+  const sessions = await sessionsRepo.listSeriesSessions(context, seriesId);
+  const timeZone = await getTimeZone(context);
+  const fromDate = requestedFromDate ?? toCalendarDate(context.now, timeZone);
+  const followingSessions = sessions.filter(
+    (session) => session.series_date >= fromDate && !hasSessionStarted(session, context.now),
+  );
+  return { series, sessions, followingSessions, fromDate, timeZone };
+}
+
+async function changeRoster(context, { series, followingSessions }, addedPlayerIds, removedPlayerIds) {
+  const sessionIds = followingSessions.map((session) => session.id);
+  await playersRepo.getOrganisationPlayers(context, addedPlayerIds);
+  await seriesRepo.removeSeriesPlayers(context, series.id, removedPlayerIds);
+  await seriesRepo.addSeriesPlayers(context, series.id, addedPlayerIds);
+  await attendanceRepo.removeFromRosters(context, sessionIds, removedPlayerIds);
+  await attendanceRepo.addToRosters(context, sessionIds, addedPlayerIds);
+}
+
+export async function createSeries(context, { player_ids, ...fields }) {
+  assertValidDates(fields);
+  await assertEligibleCoach(context, fields.coach_id);
+  await playersRepo.getOrganisationPlayers(context, player_ids);
+
+  const id = await seriesRepo.insertSeries(context, fields);
+  await seriesRepo.addSeriesPlayers(context, id, player_ids);
+  await addSessions(context, planSessions({ ...fields, id }, await getTimeZone(context)), player_ids);
+  await publishSessionChange(context, player_ids);
+  return seriesRepo.getSeries(context, id);
+}
+
+export async function updateSeries(context, seriesId, body) {
+  const { from_date, added_player_ids, removed_player_ids, ...changes } = body;
+  const lockedSeries = await lockSeries(context, seriesId, from_date);
+  const { series, fromDate, timeZone } = lockedSeries;
+  assertValidDates({ ...series, ...changes });
+  await assertEligibleCoach(context, changes.coach_id, series.coach_id);
+
+  await seriesRepo.updateSeries(context, seriesId, changes);
+  await changeRoster(context, lockedSeries, added_player_ids, removed_player_ids);
+  // Read after the roster change, so that the notifications go to the new roster.
+  const { player_ids } = await seriesRepo.getSeries(context, seriesId);
+  const sessions = await sessionsRepo.listSeriesSessions(context, seriesId);
+  const plan = planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now: context.now });
+  const notableEdits = plan.edits.filter(({ previous, current }) => isNotableChange(previous, current));
+
+  await dropSessions(context, plan.droppedSessions);
+  await addSessions(context, plan.addedSessions, player_ids);
+  await sessionsRepo.saveSessions(
+    context,
+    plan.edits.map((edit) => edit.current),
+  );
+  await notifySessionChange(
+    context,
+    'session_changed',
+    notableEdits.map((edit) => edit.current),
+  );
+  const rosteredPlayerIds = sessions.flatMap((session) => session.player_ids);
+  await publishSessionChange(context, [...player_ids, ...removed_player_ids, ...rosteredPlayerIds]);
+  return seriesRepo.getSeries(context, seriesId);
+}
+
+export async function endSeries(context, seriesId, requestedFromDate) {
+  const { series, followingSessions, fromDate } = await lockSeries(context, seriesId, requestedFromDate);
+  await dropSessions(context, followingSessions);
+  if (fromDate <= series.end_date) {
+    await seriesRepo.updateSeries(context, seriesId, { end_date: addDays(fromDate, -1) });
+  }
+  await seriesRepo.deleteSeriesIfEmpty(context, seriesId);
+  await publishSessionChange(
+    context,
+    followingSessions.flatMap((session) => session.player_ids),
+  );
+}

@@ -1,0 +1,38 @@
+import * as passwordsRepo from '../repos/passwords.repo.js';
+import { HttpError } from '../utils/errors.js';
+import { hashPassword, verifyPassword } from '../utils/passwords.js';
+import { createSuspendedError, issueAccessToken } from './accessTokens.service.js';
+import { countPasswordAttempt, refundPasswordAttempt } from './rateLimits.service.js';
+
+async function filterByPassword(accounts, password) {
+  if (accounts.length === 0) {
+    // Takes as long as a verification, so that the response time does not reveal an unknown address.
+    await hashPassword(password);
+  }
+  const results = await Promise.all(
+    accounts.map((account) => verifyPassword(account.password_hash, password)),
+  );
+  return accounts.filter((_account, index) => results[index]);
+}
+
+export async function signIn(context, { email, password, org_id }) {
+  await countPasswordAttempt(context, email);
+  const accounts = await passwordsRepo.listCredentials(context, email);
+  const candidates = accounts.filter((account) => !org_id || account.org_id === org_id);
+  const matches = await filterByPassword(candidates, password);
+  if (matches.length === 0) {
+    throw new HttpError(401, 'INVALID_CREDENTIALS', 'Invalid credentials');
+  }
+  await refundPasswordAttempt(context, email);
+
+  const activeMatches = matches.filter((account) => account.status === 'active');
+  if (activeMatches.length === 0) {
+    throw createSuspendedError();
+  }
+  if (activeMatches.length > 1) {
+    throw new HttpError(409, 'ORGANISATION_REQUIRED', 'The credentials match several accounts; send org_id', {
+      organisations: activeMatches.map((account) => account.organisation),
+    });
+  }
+  return issueAccessToken(context, activeMatches[0].id);
+}

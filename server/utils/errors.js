@@ -1,0 +1,20 @@
+/** A refusal that the API reports to its client. `code` is one of the domain's `ERROR_CODES`. */
+export class HttpError extends Error {
+  constructor(status, code, message, details) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** A start-up or command failure that the operator can fix; printed without a stack trace. */
+export class OperatorError extends Error {}
+
+/** Returns `record`, or answers 404. A record hidden by a policy looks the same as a missing one. */
+export function requireRecord(record, description) {
+  if (!record) {
+    throw new HttpError(404, 'NOT_FOUND', `${description} was not found`);
+  }
+  return record;
+}

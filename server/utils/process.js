@@ -1,0 +1,22 @@
+import { OperatorError } from './errors.js';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Runs an entry point, and exits with status 1 if it fails. */
+export async function runMain(main) {
+  try {
+    await main();
+  } catch (error) {
+    console.error(error instanceof OperatorError ? error.message : error);
+    process.exit(1);
+  }
+}
+
+/** Resolves at the first SIGINT or SIGTERM, and ends the process if it outlives the shutdown timeout. */
+export async function waitForShutdownSignal() {
+  await new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+}

@@ -1,0 +1,30 @@
+import { ACCOUNT_STATUSES, LOCALES, MAX_NAME_LENGTH, ROLES } from '@tamis/domain';
+import Joi from 'joi';
+import { createLineSchema, email, pageByText, playerIds, search, uuid } from './common.schema.js';
+
+const displayName = createLineSchema(MAX_NAME_LENGTH);
+const role = Joi.string().valid(...ROLES);
+const locale = Joi.string().valid(...LOCALES);
+
+export const listAccountsQuery = pageByText.keys({
+  search,
+  status: Joi.string().valid(...ACCOUNT_STATUSES),
+  role,
+  player_id: uuid,
+});
+
+export const listCoachesQuery = pageByText.keys({ search });
+
+export const createAccountBody = Joi.object({
+  email: email.required(),
+  display_name: displayName.required(),
+  role: role.required(),
+  locale: locale.default('fr'),
+  player_ids: playerIds.default([]),
+});
+
+export const updateAccountBody = Joi.object({ email, display_name: displayName, role, locale }).min(1);
+
+export const updateOwnAccountBody = Joi.object({ locale: locale.required() });
+
+export const confirmEmailBody = Joi.object({ email: email.required() });

@@ -1,0 +1,73 @@
+import {
+  isCalendarDate,
+  MAX_EMAIL_LENGTH,
+  MAX_PAGE_SIZE,
+  MAX_ROSTER_SIZE,
+  MAX_SEARCH_LENGTH,
+} from '@tamis/domain';
+import Joi from 'joi';
+import { decodeCursor } from '../utils/pagination.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_CURSOR_LENGTH = 2000;
+const TIMESTAMP_PATTERN =
+  /^(19|20|21)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
+
+function requireCalendarDate(text) {
+  if (!isCalendarDate(text)) {
+    throw new Error(`${text} is not a calendar date`);
+  }
+  return text;
+}
+
+function parseTimestamp(text) {
+  requireCalendarDate(text.slice(0, 10));
+  return new Date(text);
+}
+
+/** One line of text. PostgreSQL cannot store NUL or an unpaired surrogate. */
+export function createLineSchema(maxLength) {
+  return Joi.string()
+    .trim()
+    .normalize()
+    .max(maxLength)
+    .pattern(/^[^\p{Cc}\p{Cs}]*$/u, 'single line of text');
+}
+
+export const uuid = Joi.string().guid({ separator: '-', wrapper: false }).lowercase();
+
+export const playerIds = Joi.array().items(uuid).max(MAX_ROSTER_SIZE).unique();
+
+export const email = createLineSchema(MAX_EMAIL_LENGTH).lowercase().email({ tlds: false });
+
+export const search = createLineSchema(MAX_SEARCH_LENGTH).empty('');
+
+/** Stays a string, so that no time zone shifts it. */
+export const calendarDate = Joi.string()
+  .pattern(/^(19|20|21)\d\d-\d\d-\d\d$/, 'YYYY-MM-DD')
+  .custom(requireCalendarDate);
+
+export const clockTime = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
+
+/** Becomes a Date. The offset is required, because a timestamp without one is ambiguous. */
+export const timestamp = Joi.string()
+  .pattern(TIMESTAMP_PATTERN, 'ISO 8601 timestamp with offset')
+  .custom(parseTimestamp);
+
+export const idParams = Joi.object({ id: uuid.required() });
+
+/** The `limit` and `cursor` of a list whose ORDER BY columns have the given schemas. */
+function createPageSchema(...sortKeySchemas) {
+  const sortKey = Joi.array().ordered(...sortKeySchemas.map((schema) => schema.required()));
+  return Joi.object({
+    limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    cursor: Joi.string()
+      .max(MAX_CURSOR_LENGTH)
+      .custom((cursor) => Joi.attempt(decodeCursor(cursor), sortKey))
+      .message('"cursor" must be a next_cursor of this list'),
+  });
+}
+
+export const pageByText = createPageSchema(createLineSchema(MAX_CURSOR_LENGTH).trim(false).allow(''), uuid);
+
+export const pageByTime = createPageSchema(timestamp, uuid);
