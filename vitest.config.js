@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/test/**/*.test.js'] } },
+      {
+        test: {
+          name: 'server',
+          include: ['{server,dev}/test/**/*.test.js'],
+          globalSetup: 'server/test/support/globalSetup.js',
+          // Each file has its own server and database, so files can share loaded modules.
+          isolate: false,
+          testTimeout: 30_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
+  },
+});
