@@ -18,7 +18,7 @@ export function Logo({ size = 64, tone = 'onHero' }) {
           <Path d={BALL_CUTOUT_PATH} clipRule="evenodd" />
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#${clipPathId})`}>
+      <G clipPath={`url(#${clipPathId})`} clipRule="evenodd">
         <G transform="translate(29 31) rotate(32)" fill="none" stroke={colors[tone]}>
           <Path d={STRINGS_PATH} strokeWidth={1.5} strokeOpacity={0.85} />
           <Ellipse rx={21} ry={27} strokeWidth={4} />

@@ -15,6 +15,10 @@ import { SelectionMark } from './SelectionMark';
 import { Sheet } from './Sheet';
 import { StickyFooter } from './StickyFooter';
 
+function renderSheetScrollView(scrollViewProps) {
+  return <BottomSheetScrollView {...scrollViewProps} />;
+}
+
 /**
  * Chooses people among the records of `query`, which the caller filters with the text from `onSearch`.
  * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when nobody exists.
@@ -85,7 +89,7 @@ export function SelectSheet({
         query={query}
         empty={empty && !hasSearch ? empty : noMatchState}
         renderItem={renderOption}
-        renderScrollComponent={BottomSheetScrollView}
+        renderScrollComponent={renderSheetScrollView}
         // Pulling down closes the sheet.
         onRefresh={null}
       />

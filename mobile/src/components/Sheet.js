@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { SheetHeader } from './SheetHeader';
+import { hideToast } from './toast';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 220 };
@@ -36,6 +37,8 @@ function PresentedSheet({
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
+    // An earlier toast or the keyboard would cover the sheet's controls.
+    hideToast();
     Keyboard.dismiss();
     modal.present();
     isPresentedRef.current = true;

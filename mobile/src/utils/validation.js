@@ -61,5 +61,6 @@ export function createOptionalPhoneSchema() {
 
 /** For a required chip, date, time or select field. */
 export function createRequiredSelectionSchema() {
-  return mixed().required(createMessage('validation:selectionRequired'));
+  const message = createMessage('validation:selectionRequired');
+  return mixed().required(message).notOneOf([''], message);
 }

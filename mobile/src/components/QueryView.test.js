@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { QueryView } from './QueryView';
+import { Text } from './Text';
+
+function renderQuery(query) {
+  render(
+    <QueryView query={query} empty={<Text>No players yet</Text>}>
+      {(names) => <Text>{names.join()}</Text>}
+    </QueryView>,
+  );
+}
+
+it('shows a skeleton during the first load', () => {
+  renderQuery({});
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+it('explains that nothing is cached when offline', () => {
+  renderQuery({ isPaused: true });
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+it('refetches a failed query on Retry', () => {
+  const refetch = jest.fn();
+  renderQuery({ isError: true, error: { code: 'TIMEOUT' }, refetch });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+it('shows cached data in place of an error', () => {
+  renderQuery({ data: ['Léa'], isError: true, error: { code: 'TIMEOUT' } });
+
+  expect(screen.getByText('Léa')).toBeOnTheScreen();
+});
+
+it('shows the empty state for an empty array', () => {
+  renderQuery({ data: [] });
+
+  expect(screen.getByText('No players yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,129 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import { AdaptersContext } from '../../adapters/AdaptersContext';
+import { createEmailSchema } from '../../utils/validation';
+import { Text } from '../Text';
+import { EmailField } from './EmailField';
+import { FormScreen } from './FormScreen';
+
+const Stack = createNativeStackNavigator();
+const schema = object({ email: createEmailSchema() });
+
+function AccountForm({ onSubmit }) {
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
+  return (
+    <FormScreen
+      title="New account"
+      form={form}
+      fieldNamesByErrorCode={{ EMAIL_TAKEN: 'email' }}
+      onSubmit={onSubmit}
+    >
+      <EmailField name="email" label="E-mail" />
+    </FormScreen>
+  );
+}
+
+async function renderForm({ email = 'claire@example.org', onSubmit = jest.fn(), confirm = jest.fn() }) {
+  await renderAsync(
+    <AdaptersContext value={{ dialogs: { confirm }, haptics: { playSuccess: jest.fn() } }}>
+      <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="List">{() => <Text>Accounts</Text>}</Stack.Screen>
+          <Stack.Screen name="Form">{() => <AccountForm onSubmit={onSubmit} />}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AdaptersContext>,
+  );
+  await fireEventAsync.changeText(screen.getByLabelText('E-mail'), email);
+}
+
+function pressButton(name) {
+  return fireEventAsync.press(screen.getByRole('button', { name }));
+}
+
+it('submits the values that the schema casts', async () => {
+  const onSubmit = jest.fn();
+  await renderForm({ email: ' claire@example.org ', onSubmit });
+
+  await pressButton('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith({ email: 'claire@example.org' });
+});
+
+it('shows a validation error in place of submitting', async () => {
+  const onSubmit = jest.fn();
+  await renderForm({ email: '', onSubmit });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it('shows a failed save and keeps the input', async () => {
+  await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'FORBIDDEN' }) });
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Your account isn’t allowed to do this.');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('claire@example.org');
+});
+
+it('saves on a second attempt after a failure', async () => {
+  await renderForm({ onSubmit: jest.fn().mockRejectedValueOnce({ code: 'TIMEOUT' }) });
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('New account')).toBeNull();
+});
+
+it('attaches a mapped error code to its field', async () => {
+  await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'EMAIL_TAKEN' }) });
+
+  await pressButton('Save');
+
+  expect(screen.getByHintText('Another account already uses this e-mail address.')).toHaveAccessibleName(
+    'E-mail',
+  );
+});
+
+it('goes back without a prompt after a save', async () => {
+  const confirm = jest.fn();
+  await renderForm({ confirm });
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('New account')).toBeNull();
+  expect(confirm).not.toHaveBeenCalled();
+});
+
+it('goes back without a prompt when nothing changed', async () => {
+  const confirm = jest.fn();
+  await renderForm({ email: '', confirm });
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('New account')).toBeNull();
+  expect(confirm).not.toHaveBeenCalled();
+});
+
+it('stays when the user declines to discard changes', async () => {
+  await renderForm({ confirm: jest.fn().mockResolvedValue(false) });
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('claire@example.org');
+});
+
+it('goes back when the user discards changes', async () => {
+  await renderForm({ confirm: jest.fn().mockResolvedValue(true) });
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('New account')).toBeNull();
+});

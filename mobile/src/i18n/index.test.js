@@ -1,0 +1,45 @@
+import { ERROR_CODES, ROLES } from '@tamis/domain';
+import { getLocales } from 'expo-localization';
+import { en } from './en';
+import { fr } from './fr';
+import { getDeviceLocale, i18n } from '.';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+
+function listKeys(resources, prefix = '') {
+  return Object.entries(resources)
+    .flatMap(([key, value]) =>
+      typeof value === 'string' ? prefix + key : listKeys(value, `${prefix}${key}.`),
+    )
+    .sort();
+}
+
+it('has the same keys in French and English', () => {
+  expect(listKeys(fr)).toEqual(listKeys(en));
+});
+
+it('translates every error code', () => {
+  const codes = [...ERROR_CODES, 'NETWORK_ERROR', 'TIMEOUT'];
+
+  expect(codes.filter((code) => !en.errors[code])).toEqual([]);
+});
+
+it('translates every role', () => {
+  expect(Object.keys(en.common.roles)).toEqual(ROLES);
+});
+
+it('uses the singular for a count of 0 in French', () => {
+  expect(i18n.t('dates.age', { count: 0, lng: 'fr' })).toBe('0 an');
+});
+
+it('takes the first supported language of the device', () => {
+  getLocales.mockReturnValueOnce([{ languageCode: 'de' }, { languageCode: 'fr' }, { languageCode: 'en' }]);
+
+  expect(getDeviceLocale()).toBe('fr');
+});
+
+it('falls back to English when no device language is supported', () => {
+  getLocales.mockReturnValueOnce([{ languageCode: 'de' }]);
+
+  expect(getDeviceLocale()).toBe('en');
+});

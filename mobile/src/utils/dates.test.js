@@ -1,0 +1,89 @@
+import { runInThisContext } from 'node:vm';
+import { setLanguage } from '../i18n';
+import {
+  formatAge,
+  formatClockTime,
+  formatDate,
+  formatDateRange,
+  formatDayTitle,
+  formatRelativeDay,
+  formatRelativeTime,
+  formatShortWeekday,
+  formatTimeRange,
+  toTimestamp,
+} from './dates';
+
+// Jest gives each test file a copy of process.env; only the original changes Node's time zone.
+const hostEnvironment = runInThisContext('process.env');
+const hostTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+function setTimeZone(timeZone) {
+  hostEnvironment.TZ = timeZone;
+}
+
+beforeEach(async () => {
+  setTimeZone('Europe/Paris');
+  await setLanguage('en');
+});
+
+afterAll(() => setTimeZone(hostTimeZone));
+
+it.each(['America/Martinique', 'Pacific/Noumea'])('does not shift a calendar date in %s', (timeZone) => {
+  setTimeZone(timeZone);
+
+  expect(formatDate('2015-01-01')).toBe('1 January 2015');
+});
+
+it('shows timestamps in the time zone of the device', () => {
+  setTimeZone('America/Martinique');
+
+  expect(formatTimeRange('2027-01-13T13:30:00Z', '2027-01-13T15:00:00Z')).toBe('9:30 – 11:00');
+});
+
+it.each([
+  ['2027-03-24', '2027-03-24T16:00:00.000Z'],
+  ['2027-03-31', '2027-03-31T15:00:00.000Z'],
+])('converts 17:00 on %s with the UTC offset of that day', (date, expectedTimestamp) => {
+  expect(toTimestamp(date, '17:00')).toBe(expectedTimestamp);
+});
+
+it.each([
+  ['2027-02-01', 'Lundi 1er février'],
+  ['2027-02-21', 'Dimanche 21 février'],
+])('writes %s as "%s" in French', async (date, expectedText) => {
+  await setLanguage('fr');
+
+  expect(formatDayTitle(date)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-03-27', 'Yesterday'],
+  ['2027-03-28', 'Today'],
+  ['2027-03-29', 'Tomorrow'],
+  ['2027-03-30', 'Tuesday 30 March'],
+])('names %s "%s" on a day of 23 hours', (date, expectedText) => {
+  expect(formatRelativeDay(date, '2027-03-28T21:30:00Z')).toBe(expectedText);
+});
+
+it.each([
+  ['2026-12-31', '11 years'],
+  ['2027-01-01', '12 years'],
+])('counts completed years on %s', (now, expectedText) => {
+  expect(formatAge('2015-01-01', now)).toBe(expectedText);
+});
+
+it('formats a relative time', () => {
+  expect(formatRelativeTime('2027-01-13T16:00:00Z', '2027-01-13T09:00:00Z')).toBe('in 7 hours');
+});
+
+it('writes a one-day range as one date', () => {
+  expect(formatDateRange('2027-02-20', '2027-02-20')).toBe('20 Feb');
+});
+
+it('keeps the hour of a clock time after midnight', () => {
+  expect(formatClockTime('00:05')).toBe('0:05');
+});
+
+it('reads weekday index 0 as Sunday', () => {
+  expect(formatShortWeekday(0)).toBe('Sun');
+});
