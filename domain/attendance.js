@@ -33,6 +33,11 @@ function findCurrentUpdate(updates, source) {
   return latestUpdate && latestUpdate.status !== 'expected' ? latestUpdate : null;
 }
 
+/** Tells whether the family's latest update is a report, even one that a staff mark overrides. */
+export function hasFamilyReport(updates) {
+  return findCurrentUpdate(updates, 'family') !== null;
+}
+
 /**
  * Returns the update that decides one player's attendance at one session, or null when the player is
  * still expected. Each of `updates` has `id`, `source`, `status`, `updated_at` and `client_version`.

@@ -34,9 +34,8 @@ export function lockAttendanceRows(context, updates) {
   return runQuery(
     context,
     sql`
-      SELECT session_id, player_id, attendance.org_id, status, update_id, attendance.starts_at,
+      SELECT session_id, player_id, attendance.org_id, is_rostered, attendance.starts_at,
         attendance.coach_id, cancelled_at, first_name,
-        (SELECT source FROM attendance_updates WHERE id = update_id) AS source,
         player_id = ANY ((SELECT get_linked_player_ids())::uuid[]) AS is_own_child
       FROM ${selectKeys(updates)} AS target
       JOIN attendance USING (session_id, player_id)

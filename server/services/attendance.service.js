@@ -1,4 +1,10 @@
-import { COACHING_ROLES, FAMILY_STATUSES, findDecidingUpdate, hasSessionStarted } from '@tamis/domain';
+import {
+  COACHING_ROLES,
+  FAMILY_STATUSES,
+  findDecidingUpdate,
+  hasFamilyReport,
+  hasSessionStarted,
+} from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
@@ -59,6 +65,23 @@ function deriveAttendance(updates = []) {
   };
 }
 
+/** Returns `{ previous, current }` for each of `rows` whose deciding update or family report changes. */
+function listChanges(rows, previousUpdatesByKey, updatesByKey) {
+  function getRowState(row, updates = []) {
+    return { ...row, ...deriveAttendance(updates), has_family_report: hasFamilyReport(updates) };
+  }
+
+  return rows
+    .map((row) => ({
+      previous: getRowState(row, previousUpdatesByKey.get(getRowKey(row))),
+      current: getRowState(row, updatesByKey.get(getRowKey(row))),
+    }))
+    .filter(
+      ({ previous, current }) =>
+        previous.update_id !== current.update_id || previous.has_family_report !== current.has_family_report,
+    );
+}
+
 /** Applies each update that the rules allow, and returns one result per update, in the same order. */
 export async function saveAttendance(context, requestedUpdates) {
   const updates = requestedUpdates.map((update) => completeUpdate(context, update));
@@ -85,12 +108,7 @@ export async function saveAttendance(context, requestedUpdates) {
   );
 
   const updatesByKey = groupBy([...storedUpdates, ...insertedUpdates], getRowKey);
-  const attendanceByKey = new Map(
-    removeDuplicates(updates.map(getRowKey)).map((key) => [key, deriveAttendance(updatesByKey.get(key))]),
-  );
-  const changes = rows
-    .map((row) => ({ previous: row, current: { ...row, ...attendanceByKey.get(getRowKey(row)) } }))
-    .filter(({ previous, current }) => previous.update_id !== current.update_id);
+  const changes = listChanges(rows, groupBy(storedUpdates, getRowKey), updatesByKey);
   if (changes.length > 0) {
     await attendanceRepo.saveStatuses(
       context,
@@ -99,6 +117,9 @@ export async function saveAttendance(context, requestedUpdates) {
     await announceAttendanceChanges(context, changes);
   }
 
+  const attendanceByKey = new Map(
+    removeDuplicates(updates.map(getRowKey)).map((key) => [key, deriveAttendance(updatesByKey.get(key))]),
+  );
   return decisions.map(({ update, error }) => {
     const { id, session_id, player_id } = update;
     return { id, session_id, player_id, ...(error ? { error } : attendanceByKey.get(getRowKey(update))) };

@@ -18,14 +18,10 @@ function createFamilyDrafts(changes) {
 }
 
 function getCoachNotificationType({ previous, current }) {
-  // A staff update can also uncover an earlier family report, which the coach already knows about.
-  if (!current.is_own_child) {
+  if (!current.is_rostered || previous.has_family_report === current.has_family_report) {
     return null;
   }
-  if (current.source === 'family' && previous.source !== 'family') {
-    return 'absence_reported';
-  }
-  return previous.source === 'family' && current.status === 'expected' ? 'absence_withdrawn' : null;
+  return current.has_family_report ? 'absence_reported' : 'absence_withdrawn';
 }
 
 // An absence over a date range gives each coach one notification per player.
