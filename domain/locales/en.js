@@ -32,9 +32,12 @@ export const notificationTexts = {
     body_other: '{{count}} sessions will not take place, starting {{date}}.',
   },
   session_restored: {
-    title_family: 'Session back on for {{player_name}}',
-    title_staff: 'Your session is back on',
-    body: 'The session of {{date}} at {{time}} will take place after all.',
+    title_family_one: 'Session back on for {{player_name}}',
+    title_family_other: 'Sessions added for {{player_name}}',
+    title_staff_one: 'Your session is back on',
+    title_staff_other: 'Sessions added to your class',
+    body_one: 'The session of {{date}} at {{time}} will take place after all.',
+    body_other: '{{count}} sessions will take place after all, starting {{date}}.',
   },
   session_changed: {
     title_family_one: 'Session changed for {{player_name}}',

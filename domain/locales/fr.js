@@ -32,9 +32,12 @@ export const notificationTexts = {
     body_other: '{{count}} séances n’auront pas lieu, à partir du {{date}}.',
   },
   session_restored: {
-    title_family: 'Séance rétablie pour {{player_name}}',
-    title_staff: 'Votre séance est rétablie',
-    body: 'La séance du {{date}} à {{time}} aura finalement lieu.',
+    title_family_one: 'Séance rétablie pour {{player_name}}',
+    title_family_other: 'Séances ajoutées pour {{player_name}}',
+    title_staff_one: 'Votre séance est rétablie',
+    title_staff_other: 'Séances ajoutées à votre cours',
+    body_one: 'La séance du {{date}} à {{time}} aura finalement lieu.',
+    body_other: '{{count}} séances auront finalement lieu, à partir du {{date}}.',
   },
   session_changed: {
     title_family_one: 'Séance modifiée pour {{player_name}}',

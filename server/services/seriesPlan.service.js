@@ -39,29 +39,55 @@ function applyChanges(session, changes, { timeZone, now }) {
   return hasSessionStarted(times, now) ? editedSession : { ...editedSession, ...times };
 }
 
+function editSession(session, { series, editedSeries, changes, fromDate, timeZone, now }) {
+  const editedSession =
+    session.series_date >= fromDate ? applyChanges(session, changes, { timeZone, now }) : session;
+  const isBackInSeries =
+    !isSeriesActiveOn(series, session.series_date) &&
+    isSeriesActiveOn(editedSeries, editedSession.series_date);
+  return isBackInSeries ? { ...editedSession, cancelled_at: null } : editedSession;
+}
+
+// A session that was restored by hand on a skipped date stays, until the series ends before it.
+function isDropped({ previous, current }, { series, editedSeries }) {
+  if (isSeriesActiveOn(series, previous.series_date)) {
+    return !isSeriesActiveOn(editedSeries, current.series_date);
+  }
+  return editedSeries.end_date < series.end_date && editedSeries.end_date < current.series_date;
+}
+
+function planAddedSessions(sessions, { series, editedSeries, fromDate, timeZone, now }) {
+  const knownDates = [...listSeriesDates(series), ...sessions.map((session) => session.series_date)];
+  const knownWeeks = new Set(knownDates.map(getWeekStartDate));
+  const isAdded = (session) =>
+    !knownWeeks.has(getWeekStartDate(session.series_date)) && !hasSessionStarted(session, now);
+  const isFollowing = (session) => getDateInSameWeek(session.series_date, series.weekday_index) >= fromDate;
+
+  // Before fromDate, only the dates of the series change.
+  const { end_date, skipped_ranges } = editedSeries;
+  return {
+    addedEarlierSessions: planSessions({ ...series, end_date, skipped_ranges }, timeZone).filter(
+      (session) => isAdded(session) && !isFollowing(session),
+    ),
+    addedFollowingSessions: planSessions(editedSeries, timeZone).filter(
+      (session) => isAdded(session) && isFollowing(session),
+    ),
+  };
+}
+
 /**
  * Plans a "this and following" edit of `series`, whose stored sessions are `sessions`. Sessions that have
  * started never change, and a session that was deleted by hand does not come back.
  */
 export function planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now }) {
-  const editedSeries = { ...series, ...changes };
+  const seriesEdit = { series, editedSeries: { ...series, ...changes }, changes, fromDate, timeZone, now };
   const edits = sessions
     .filter((session) => !hasSessionStarted(session, now))
-    .map((previous) => ({
-      previous,
-      current:
-        previous.series_date >= fromDate ? applyChanges(previous, changes, { timeZone, now }) : previous,
-    }));
-  const isKept = ({ current }) => isSeriesActiveOn(editedSeries, current.series_date);
-
-  const knownDates = [...listSeriesDates(series), ...sessions.map((session) => session.series_date)];
-  const knownWeeks = new Set(knownDates.map(getWeekStartDate));
+    .map((session) => ({ previous: session, current: editSession(session, seriesEdit) }));
 
   return {
-    edits: edits.filter(isKept),
-    droppedSessions: edits.filter((edit) => !isKept(edit)).map((edit) => edit.previous),
-    addedSessions: planSessions(editedSeries, timeZone).filter(
-      (session) => !knownWeeks.has(getWeekStartDate(session.series_date)) && !hasSessionStarted(session, now),
-    ),
+    keptSessions: edits.filter((edit) => !isDropped(edit, seriesEdit)).map((edit) => edit.current),
+    droppedSessions: edits.filter((edit) => isDropped(edit, seriesEdit)).map((edit) => edit.previous),
+    ...planAddedSessions(sessions, seriesEdit),
   };
 }

@@ -2,7 +2,9 @@ import {
   addDays,
   countDaysBetween,
   hasSessionStarted,
+  isSeriesActiveOn,
   listSeriesDates,
+  MAX_ROSTER_SIZE,
   MAX_SERIES_DURATION_DAYS,
 } from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
@@ -66,13 +68,44 @@ async function lockSeries(context, seriesId, requestedFromDate) {
   return { series, sessions, followingSessions, fromDate, timeZone };
 }
 
+function assertRosterSize({ player_ids }, addedPlayerIds, removedPlayerIds) {
+  const keptPlayerIds = player_ids.filter((playerId) => !removedPlayerIds.includes(playerId));
+  const playerCount = new Set([...keptPlayerIds, ...addedPlayerIds]).size;
+  if (playerCount > MAX_ROSTER_SIZE) {
+    const message = `added_player_ids makes a roster of ${playerCount} players; the limit is ${MAX_ROSTER_SIZE}`;
+    throw new HttpError(422, 'VALIDATION_FAILED', message, [
+      { field: 'added_player_ids', type: 'array.max', message },
+    ]);
+  }
+}
+
 async function changeRoster(context, { series, followingSessions }, addedPlayerIds, removedPlayerIds) {
+  [series, ...followingSessions].forEach((roster) =>
+    assertRosterSize(roster, addedPlayerIds, removedPlayerIds),
+  );
   const sessionIds = followingSessions.map((session) => session.id);
   await playersRepo.getOrganisationPlayers(context, addedPlayerIds);
   await seriesRepo.removeSeriesPlayers(context, series.id, removedPlayerIds);
   await seriesRepo.addSeriesPlayers(context, series.id, addedPlayerIds);
   await attendanceRepo.removeFromRosters(context, sessionIds, removedPlayerIds);
   await attendanceRepo.addToRosters(context, sessionIds, addedPlayerIds);
+}
+
+async function notifySeriesEdit(context, previousSeries, previousSessions) {
+  const sessions = await sessionsRepo.listSeriesSessions(context, previousSeries.id);
+  const previousSessionsById = new Map(previousSessions.map((session) => [session.id, session]));
+  const changedSessions = sessions.filter((session) => {
+    const previous = previousSessionsById.get(session.id);
+    return previous && !previous.cancelled_at && isNotableChange(previous, session);
+  });
+  const restoredSessions = sessions.filter((session) => {
+    const previous = previousSessionsById.get(session.id);
+    return previous
+      ? previous.cancelled_at && !session.cancelled_at
+      : !isSeriesActiveOn(previousSeries, session.series_date);
+  });
+  await notifySessionChange(context, 'session_changed', changedSessions);
+  await notifySessionChange(context, 'session_restored', restoredSessions);
 }
 
 export async function createSeries(context, { player_ids, ...fields }) {
@@ -100,19 +133,12 @@ export async function updateSeries(context, seriesId, body) {
   const { player_ids } = await seriesRepo.getSeries(context, seriesId);
   const sessions = await sessionsRepo.listSeriesSessions(context, seriesId);
   const plan = planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now: context.now });
-  const notableEdits = plan.edits.filter(({ previous, current }) => isNotableChange(previous, current));
 
   await dropSessions(context, plan.droppedSessions);
-  await addSessions(context, plan.addedSessions, player_ids);
-  await sessionsRepo.saveSessions(
-    context,
-    plan.edits.map((edit) => edit.current),
-  );
-  await notifySessionChange(
-    context,
-    'session_changed',
-    notableEdits.map((edit) => edit.current),
-  );
+  await sessionsRepo.saveSessions(context, plan.keptSessions);
+  await addSessions(context, plan.addedEarlierSessions, series.player_ids);
+  await addSessions(context, plan.addedFollowingSessions, player_ids);
+  await notifySeriesEdit(context, series, sessions);
   const rosteredPlayerIds = sessions.flatMap((session) => session.player_ids);
   await publishSessionChange(context, [...player_ids, ...removed_player_ids, ...rosteredPlayerIds]);
   return seriesRepo.getSeries(context, seriesId);

@@ -102,8 +102,12 @@ export async function setSessionCancelled(context, sessionId, isCancelled) {
 }
 
 export async function deleteSession(context, sessionId) {
+  const session = await lockEditableSession(context, sessionId);
   // For families and the coach, a deletion is a cancellation.
-  await setSessionCancelled(context, sessionId, true);
+  if (!session.cancelled_at) {
+    await notifySessionChange(context, 'session_cancelled', [session]);
+  }
+  await publishSessionChange(context, session.player_ids);
   const deletedIds = await sessionsRepo.deleteSessions(context, [sessionId]);
   if (deletedIds.length === 0) {
     throw new HttpError(
