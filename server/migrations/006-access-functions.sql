@@ -65,6 +65,13 @@ BEGIN
   );
 END $$;
 
+-- The sharing groups that the caller belongs to.
+CREATE FUNCTION get_group_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(SELECT group_id FROM group_members WHERE account_id = get_account_id());
+END $$;
+
 -- Players of the sharing groups that the caller belongs to.
 CREATE FUNCTION get_group_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$

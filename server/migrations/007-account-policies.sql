@@ -53,6 +53,7 @@ GRANT SELECT, INSERT, UPDATE (read_at) ON notifications TO :request_role;
 -- A notification disappears with the family link, role or group that it was addressed to.
 CREATE POLICY select_own ON notifications FOR SELECT USING (
   account_id = (SELECT get_account_id())
+  AND (player_id IS NOT NULL OR org_id = (SELECT get_org_id()))
   AND CASE audience
     WHEN 'family' THEN player_id IS NULL OR player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
     WHEN 'staff' THEN (SELECT get_role()) <> 'family'

@@ -62,6 +62,12 @@ CREATE POLICY delete_as_admin ON family_links FOR DELETE USING (org_id = (SELECT
 
 CALL add_player_record_policy('sharing_groups');
 GRANT SELECT ON sharing_groups TO :request_role;
+-- A share does not extend to groups, and a specialist reads only their own.
+CREATE POLICY exclude_other_groups ON sharing_groups AS RESTRICTIVE FOR SELECT USING (
+  player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
+  OR org_id = (SELECT get_coaching_org_id())
+  OR id = ANY ((SELECT get_group_ids())::uuid[])
+);
 
 ALTER TABLE group_members ENABLE ROW LEVEL SECURITY;
 GRANT SELECT ON group_members TO :request_role;
