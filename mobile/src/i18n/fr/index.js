@@ -1,9 +1,25 @@
+import attendance from './attendance.json';
+import auth from './auth.json';
 import common from './common.json';
+import dataNotice from './dataNotice.json';
 import errors from './errors.json';
+import me from './me.json';
+import notifications from './notifications.json';
+import recovery from './recovery.json';
+import sync from './sync.json';
+import tabs from './tabs.json';
 import validation from './validation.json';
 
 export const fr = {
+  attendance,
+  auth,
   common,
+  dataNotice,
   errors,
+  me,
+  notifications,
+  recovery,
+  sync,
+  tabs,
   validation,
 };

@@ -1,0 +1,32 @@
+import { findDecidingUpdate } from '@tamis/domain';
+
+const EXPECTED_ATTENDANCE = { status: 'expected', source: null, updated_at: null };
+
+/** Returns the attendance fields that a roster row and an entry of a session's `players` share. */
+export function pickAttendanceFields({ status, reason = null, source, updated_at }) {
+  return { status, reason, source, updated_at };
+}
+
+/**
+ * Returns `record`, a roster row or a session's player, as it will be once `pendingUpdates` are applied,
+ * with `is_pending: true`. Without pending updates it returns the same object.
+ */
+export function overlayAttendance(record, pendingUpdates) {
+  if (pendingUpdates.length === 0) {
+    return record;
+  }
+  const savedUpdate = { ...pickAttendanceFields(record), id: '', client_version: record.client_version ?? 0 };
+  const decidingUpdate = findDecidingUpdate([savedUpdate, ...pendingUpdates]) ?? EXPECTED_ATTENDANCE;
+  return { ...record, ...pickAttendanceFields(decidingUpdate), is_pending: true };
+}
+
+export function overlayRosterRow(row, listPendingUpdates) {
+  return overlayAttendance(row, listPendingUpdates(row.session_id, row.player_id));
+}
+
+export function overlaySession(session, listPendingUpdates) {
+  const players = session.players.map((player) =>
+    overlayAttendance(player, listPendingUpdates(session.id, player.id)),
+  );
+  return players.some((player) => player.is_pending) ? { ...session, players } : session;
+}

@@ -1,0 +1,26 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/form/Field';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SelectionMark } from '../../components/SelectionMark';
+import { DataNoticeRow } from './DataNoticeRow';
+
+export function DataNoticeField({ name, organisationName }) {
+  const { t } = useTranslation('dataNotice');
+  const { field, fieldState } = useController({ name });
+  return (
+    <Field label={t('fieldLabel')} errorMessage={fieldState.error?.message}>
+      <ListGroup>
+        <DataNoticeRow organisationName={organisationName} />
+        <ListRow
+          role="checkbox"
+          aria-checked={field.value}
+          title={t('accept')}
+          trailing={<SelectionMark isCheckbox isSelected={field.value} />}
+          onPress={() => field.onChange(!field.value)}
+        />
+      </ListGroup>
+    </Field>
+  );
+}

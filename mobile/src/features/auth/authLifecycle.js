@@ -1,0 +1,111 @@
+import {
+  readAccountState,
+  removeAccountState,
+  useAccountStore,
+  writeAccountState,
+} from '../../services/accountStore';
+import { createMutex, ignoreError } from '../../services/async';
+import { removePersistedCache, restoreCache, startCachePersistence } from '../../services/cachePersistence';
+import { loadQueue, unloadQueue } from '../../services/offlineQueue';
+import { queryClient } from '../../services/queryClient';
+import { startQueueReplay } from '../../services/queueReplay';
+import { startSocket } from '../../services/socket';
+import { startAccountRefresh } from '../me/accountRefresh';
+import { startLocaleSync } from '../me/language';
+import { startDeviceRegistration } from '../notifications/deviceRegistration';
+import { QUEUE_HANDLERS } from '../sync/queueHandlers';
+import { addPendingRevocation, sendPendingRevocations } from './tokenRevocation';
+
+const CREDENTIALS_KEY = 'credentials';
+
+const runExclusive = createMutex();
+let stopFunctions = [];
+
+export function stopAccountServices() {
+  stopFunctions.forEach((stop) => stop());
+  stopFunctions = [];
+}
+
+// An activation link can be open while another account is signed in, and outlives that account.
+function removeAccountQueries() {
+  queryClient.removeQueries({ predicate: (query) => query.queryKey[0] !== 'invitation' });
+}
+
+async function startAccountServices(adapters, state) {
+  removeAccountQueries();
+  await Promise.all([restoreCache(state.account.id), loadQueue(state.account.id)]);
+  useAccountStore.setState(state);
+  stopFunctions = [
+    useAccountStore.subscribe((nextState) => writeAccountState(nextState).catch(ignoreError)),
+    startCachePersistence(),
+    startAccountRefresh(),
+    startLocaleSync(),
+    startQueueReplay(QUEUE_HANDLERS),
+    startSocket(adapters.realtime, state.token),
+    startDeviceRegistration(adapters.pushNotifications),
+  ];
+}
+
+// Waits for storage only, so that signing out works offline. No failed step skips another.
+async function removeStoredAccount({ secureStore, pushNotifications }, { token, accountId }) {
+  pushNotifications.unregisterDevice();
+  await Promise.allSettled([
+    addPendingRevocation(secureStore, token),
+    secureStore.removeItem(CREDENTIALS_KEY),
+    removeAccountState(accountId),
+    removePersistedCache(accountId),
+  ]);
+  sendPendingRevocations(secureStore).catch(ignoreError);
+}
+
+async function removeCurrentAccount(adapters, signOutCode) {
+  const { token, account, signInCount } = useAccountStore.getState();
+  if (!token) {
+    return;
+  }
+  stopAccountServices();
+  useAccountStore.setState({ ...useAccountStore.getInitialState(), signInCount, signOutCode });
+  await unloadQueue();
+  await removeStoredAccount(adapters, { token, accountId: account.id });
+  removeAccountQueries();
+}
+
+/** Signs the last account back in from storage, without the network. */
+export function restoreSignIn(adapters) {
+  return runExclusive(async () => {
+    const credentials = await adapters.secureStore.readJson(CREDENTIALS_KEY);
+    if (!credentials) {
+      return;
+    }
+    const accountState = await readAccountState(credentials.accountId);
+    if (accountState) {
+      await startAccountServices(adapters, { ...accountState, token: credentials.token });
+    } else {
+      // The iOS Keychain outlives an uninstall; a reinstalled app starts signed out.
+      await removeStoredAccount(adapters, credentials);
+    }
+  });
+}
+
+/** Signs `account` in, after signing out the account that is signed in, if any. */
+export function signIn(adapters, { token, account }) {
+  return runExclusive(async () => {
+    await removeCurrentAccount(adapters, null);
+    await writeAccountState({ account });
+    await adapters.secureStore.writeJson(CREDENTIALS_KEY, { token, accountId: account.id });
+    const signInCount = useAccountStore.getState().signInCount + 1;
+    await startAccountServices(adapters, { token, account, signInCount, signOutCode: null });
+    sendPendingRevocations(adapters.secureStore).catch(ignoreError);
+  });
+}
+
+/** `signOutCode` is the server's error code when the server, not the user, ended the sign-in. */
+export function signOut(adapters, signOutCode = null) {
+  const { token } = useAccountStore.getState();
+  return runExclusive(async () => {
+    // Another account may have signed in while this call waited for the mutex.
+    if (token === useAccountStore.getState().token) {
+      await removeCurrentAccount(adapters, signOutCode);
+    }
+  });
+}

@@ -1,0 +1,163 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  listRequests,
+  mockAttendanceSave,
+  mockData,
+  mockError,
+  mockList,
+  mockRoute,
+} from '../../../test/apiMock';
+import { setAppState, setOnline } from '../../../test/device';
+import { buildAccount, buildNotification, buildPlayer, buildSession } from '../../../test/records';
+import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { submitSignInForm } from '../../../test/signIn';
+import { queueAttendanceChanges } from '../attendance/queueItems';
+
+function queueAbsence() {
+  return queueAttendanceChanges([
+    { session: buildSession(), player: buildPlayer(), status: 'excused', source: 'family' },
+  ]);
+}
+
+async function renderWithCachedInbox() {
+  mockList('GET /notifications', [buildNotification()]);
+  const adapters = await renderApp({ account: buildAccount() });
+  navigateTo('Inbox');
+  await screen.findByText('Léa was marked absent');
+  return adapters;
+}
+
+function pressSignOut() {
+  navigateTo('Account');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+}
+
+async function signOut() {
+  pressSignOut();
+  await screen.findByRole('button', { name: 'Sign in' });
+}
+
+async function signIn(account) {
+  mockData('POST /auth/login', { token: 'second-token', account });
+  mockData('GET /me', account);
+  submitSignInForm();
+  await screen.findByLabelText('Profile');
+}
+
+it('starts offline, signed in, from the cache', async () => {
+  const adapters = await renderWithCachedInbox();
+  setOnline(false);
+  mockRoute('GET /notifications').networkError();
+
+  await restartApp(adapters);
+  navigateTo('Inbox');
+
+  expect(screen.getByText('Léa was marked absent')).toBeOnTheScreen();
+});
+
+it('sends a change queued before a restart', async () => {
+  setOnline(false);
+  const adapters = await renderApp({ account: buildAccount() });
+  await queueAbsence();
+  await restartApp(adapters);
+  mockAttendanceSave();
+
+  setOnline(true);
+
+  await waitFor(() => expect(listRequests('POST /attendance')).toHaveLength(1));
+});
+
+it('starts signed out after a reinstall that kept the Keychain', async () => {
+  const adapters = await renderApp({ account: buildAccount() });
+  await AsyncStorage.clear();
+
+  await restartApp(adapters);
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it.each([
+  [403, 'ACCOUNT_SUSPENDED', 'Account suspended'],
+  [401, 'UNAUTHENTICATED', 'You’ve been signed out. Please sign in again.'],
+])('returns to sign-in after %i %s', async (status, code, expectedMessage) => {
+  mockError('GET /notifications', status, code);
+  await renderApp({ account: buildAccount() });
+
+  navigateTo('Inbox');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('warns about unsent changes before signing out', async () => {
+  setOnline(false);
+  const { dialogs } = await renderApp({ account: buildAccount() });
+  dialogs.confirm.mockResolvedValue(false);
+  await queueAbsence();
+
+  pressSignOut();
+
+  expect(dialogs.confirm.mock.lastCall[0].message).toMatch(/^1 change hasn’t been sent yet/);
+});
+
+it('removes the stored account and cache at sign-out', async () => {
+  const { secureStore } = await renderWithCachedInbox();
+  setAppState('background');
+
+  await signOut();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await secureStore.readJson('credentials')).toBeNull();
+});
+
+it('stops pushes and socket events at sign-out', async () => {
+  const { pushNotifications, realtime } = await renderApp({ account: buildAccount() });
+
+  await signOut();
+
+  expect(pushNotifications.unregisterDevice).toHaveBeenCalledTimes(1);
+  expect(realtime.listConnectedTokens()).toEqual([]);
+});
+
+it('revokes the token of an offline sign-out on reconnection', async () => {
+  setOnline(false);
+  mockRoute('POST /auth/logout').networkError();
+  const { secureStore } = await renderApp({ account: buildAccount() });
+  await signOut();
+  mockData('POST /auth/logout');
+
+  setOnline(true);
+
+  await waitFor(async () => expect(await secureStore.readJson('tokensToRevoke')).toEqual([]));
+  expect(listRequests('POST /auth/logout')[1].authorization).toBe('Bearer test-token');
+});
+
+it('shows the next account none of the previous account’s data', async () => {
+  await renderWithCachedInbox();
+  await signOut();
+  await signIn(buildAccount());
+  setOnline(false);
+
+  navigateTo('Inbox');
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.queryByText('Léa was marked absent')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['the same account', (account) => account, 1],
+  ['another account', () => buildAccount(), 0],
+])('sends unsent changes only as their author, when %s signs in', async (_name, getAccount, requestCount) => {
+  const author = buildAccount();
+  setOnline(false);
+  mockAttendanceSave();
+  await renderApp({ account: author });
+  await queueAbsence();
+  await signOut();
+  setOnline(true);
+
+  await signIn(getAccount(author));
+
+  expect(listRequests('POST /attendance')).toHaveLength(requestCount);
+});

@@ -1,0 +1,59 @@
+import { formatNotification } from '@tamis/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { formatDay, formatTime } from '../../utils/dates';
+import { STATUS_APPEARANCES } from '../attendance/AttendanceBadge';
+import { openNotification } from './openNotification';
+
+const DEFAULT_APPEARANCE = { icon: Bell, tone: 'info' };
+
+const APPEARANCES_BY_TYPE = {
+  attendance_absent: STATUS_APPEARANCES.absent,
+  attendance_late: STATUS_APPEARANCES.late,
+  attendance_corrected: STATUS_APPEARANCES.present,
+  absence_reported: STATUS_APPEARANCES.excused,
+  absence_withdrawn: { icon: CalendarCheck, tone: 'success' },
+  session_cancelled: { icon: Ban, tone: 'danger' },
+  session_restored: { icon: CalendarCheck, tone: 'success' },
+  session_changed: { icon: CalendarClock, tone: 'warning' },
+  guardian_linked: { icon: UserPlus, tone: 'info' },
+};
+
+export function NotificationRow({ notification }) {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles();
+  const { title, body } = formatNotification(notification, { t, formatDate: formatDay, formatTime });
+
+  return (
+    <ListRow
+      leading={<IconTile {...(APPEARANCES_BY_TYPE[notification.type] ?? DEFAULT_APPEARANCE)} />}
+      title={title}
+      subtitle={body}
+      trailing={
+        <View style={styles.status}>
+          <Text variant="caption" tone="secondary" isTabular>
+            {formatTime(notification.created_at)}
+          </Text>
+          {!notification.read_at && (
+            <View accessible role="img" aria-label={t('unread')} style={styles.dot} />
+          )}
+        </View>
+      }
+      onPress={() => openNotification(notification)}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+  dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.link },
+}));

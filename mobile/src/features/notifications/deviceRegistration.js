@@ -1,0 +1,53 @@
+import { create } from 'zustand';
+import { createMutex, ignoreError } from '../../services/async';
+import { runNowAndOnResume } from '../../services/connectivity';
+import { registerDevice } from './api';
+
+const usePermissionStore = create(() => ({ permission: null }));
+
+/** Returns `granted`, `undetermined` or `denied`, or null until the system has answered. */
+export function usePushPermission() {
+  return usePermissionStore((state) => state.permission);
+}
+
+export async function requestPushPermission(pushNotifications) {
+  usePermissionStore.setState({ permission: await pushNotifications.requestPermission() });
+}
+
+/** Registers the phone's push token for the signed-in account when permitted. Returns a stop function. */
+export function startDeviceRegistration(pushNotifications) {
+  const runExclusive = createMutex();
+  let isStopped = false;
+  let registeredToken = null;
+
+  function canRegister() {
+    return !isStopped && usePermissionStore.getState().permission === 'granted';
+  }
+
+  function sendDevice(device) {
+    runExclusive(async () => {
+      if (canRegister() && device.token !== registeredToken) {
+        await registerDevice(device);
+        registeredToken = device.token;
+      }
+    }).catch(ignoreError);
+  }
+
+  // Runs after every permission check, changed or not, which retries a failed registration.
+  const unsubscribeFromPermission = usePermissionStore.subscribe(() => {
+    if (canRegister()) {
+      pushNotifications.getDevice().then(sendDevice).catch(ignoreError);
+    }
+  });
+  const stopPermissionChecks = runNowAndOnResume(async () => {
+    usePermissionStore.setState({ permission: await pushNotifications.getPermission() });
+  });
+  const removeDeviceListener = pushNotifications.addDeviceListener(sendDevice);
+
+  return () => {
+    isStopped = true;
+    unsubscribeFromPermission();
+    stopPermissionChecks();
+    removeDeviceListener();
+  };
+}

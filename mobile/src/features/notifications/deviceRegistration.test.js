@@ -1,0 +1,50 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listRequests } from '../../../test/apiMock';
+import { setAppState } from '../../../test/device';
+import { buildAccount } from '../../../test/records';
+import { navigateTo, renderApp } from '../../../test/renderApp';
+
+function listRegisteredTokens() {
+  return listRequests('POST /devices').map((request) => request.body.token);
+}
+
+async function renderAccountScreen(pushPermission) {
+  const { pushNotifications } = await renderApp({ account: buildAccount(), pushPermission });
+  navigateTo('Account');
+  return pushNotifications;
+}
+
+it('registers each device token once', async () => {
+  const pushNotifications = await renderAccountScreen('granted');
+
+  pushNotifications.rotateToken('device-token');
+  pushNotifications.rotateToken('rotated-token');
+
+  await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token', 'rotated-token']));
+});
+
+it('registers only after the user turns alerts on', async () => {
+  await renderAccountScreen('undetermined');
+  expect(listRegisteredTokens()).toEqual([]);
+
+  fireEvent.press(screen.getByText('Turn on alerts'));
+
+  await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
+});
+
+it('opens the system settings when the permission is denied', async () => {
+  const pushNotifications = await renderAccountScreen('denied');
+
+  fireEvent.press(screen.getByText('Alerts are off'));
+
+  expect(pushNotifications.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('registers on return from the system settings', async () => {
+  const pushNotifications = await renderAccountScreen('denied');
+  pushNotifications.getPermission.mockResolvedValue('granted');
+
+  setAppState('active');
+
+  await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
+});

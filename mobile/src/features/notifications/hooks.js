@@ -1,0 +1,50 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { useAccountStore } from '../../services/accountStore';
+import { useCursorList } from '../../services/pagination';
+import { invalidateResources } from '../../services/queryClient';
+import { fetchNotificationPage, fetchUnreadCount, markAllNotificationsRead } from './api';
+import { openNotification } from './openNotification';
+
+export function useNotifications() {
+  return useCursorList({ queryKey: ['notifications', 'list'], fetchPage: fetchNotificationPage });
+}
+
+export function useUnreadCount() {
+  const query = useQuery({ queryKey: ['notifications', 'unread-count'], queryFn: fetchUnreadCount });
+  return query.data ?? 0;
+}
+
+export function useMarkAllRead() {
+  return useMutation({
+    mutationFn: markAllNotificationsRead,
+    onSuccess: () => invalidateResources(['notifications']),
+  });
+}
+
+function isForSignedInAccount(pushData) {
+  const { account } = useAccountStore.getState();
+  return account !== null && pushData.account_id === account.id;
+}
+
+/** Presents and opens the signed-in account's pushes, and ignores those of any other account. */
+export function usePushHandlers() {
+  const { pushNotifications } = useAdapters();
+  const { t } = useTranslation('notifications');
+  const channelName = t('channelName');
+
+  useEffect(() => {
+    pushNotifications.setChannelName(channelName);
+  }, [pushNotifications, channelName]);
+
+  useEffect(() => {
+    pushNotifications.setForegroundFilter(isForSignedInAccount);
+    return pushNotifications.addTapListener((pushData) => {
+      if (isForSignedInAccount(pushData)) {
+        openNotification({ ...pushData, id: pushData.notification_id });
+      }
+    });
+  }, [pushNotifications]);
+}

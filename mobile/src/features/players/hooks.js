@@ -1,0 +1,25 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCursorList } from '../../services/pagination';
+import { fetchPlayer, fetchPlayerPage } from './api';
+
+/**
+ * Queries players page by page, with the parameters of `GET /players`. A blank `search` is left out, and
+ * the previous results stay on screen while new ones load.
+ */
+export function usePlayers({ search, ...otherFilters } = {}, options) {
+  const filters = { ...otherFilters, search: search?.trim() || undefined };
+  return useCursorList({
+    queryKey: ['players', 'list', filters],
+    fetchPage: (page) => fetchPlayerPage({ ...filters, ...page }),
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}
+
+export function usePlayer(playerId) {
+  return useQuery({
+    queryKey: ['players', 'detail', playerId],
+    queryFn: () => fetchPlayer(playerId),
+    enabled: Boolean(playerId),
+  });
+}

@@ -1,0 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { retryConnection, useConnectionStatus } from '../../services/connectivity';
+import { queryClient } from '../../services/queryClient';
+
+function retryRequests() {
+  retryConnection();
+  queryClient.invalidateQueries();
+}
+
+export function ConnectionBanner() {
+  const { t } = useTranslation('sync');
+  const status = useConnectionStatus();
+
+  if (status === 'offline') {
+    return <Banner tone="warning" icon={CloudOff} message={t('offline')} />;
+  }
+  if (status === 'degraded') {
+    return (
+      <Banner
+        tone="danger"
+        message={t('degraded')}
+        actionLabel={t('common:retry')}
+        onAction={retryRequests}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { mockAttendanceSave, mockData, mockRoute } from '../../../test/apiMock';
+import { setNetworkState, setOnline } from '../../../test/device';
+import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { queueAttendanceChanges } from '../attendance/queueItems';
+
+const LATE_REPORT_MESSAGE =
+  'Léa Martin’s absence on Wednesday 13 January at 17:00 wasn’t reported. ' +
+  'The session has already started. Please tell the coach directly.';
+
+async function renderWithLateReports(firstNames) {
+  const session = buildSession({ starts_at: dayjs('2027-01-13T17:00').toISOString() });
+  mockAttendanceSave(() => 'SESSION_STARTED');
+  const adapters = await renderApp({ account: buildAccount() });
+  await queueAttendanceChanges(
+    firstNames.map((first_name) => ({
+      session,
+      player: buildPlayer({ first_name }),
+      status: 'excused',
+      source: 'family',
+    })),
+  );
+  return adapters;
+}
+
+it('shows the offline banner without a network', async () => {
+  await renderApp({ account: buildAccount() });
+
+  setOnline(false);
+
+  expect(screen.getByText('Offline — changes will sync')).toBeOnTheScreen();
+});
+
+it('shows the retry banner when the network is up and the server is unreachable', async () => {
+  await renderApp({ account: buildAccount() });
+
+  setNetworkState({ isConnected: true, isInternetReachable: false });
+
+  expect(screen.getByText('Tamis is slow to answer')).toBeOnTheScreen();
+});
+
+it('removes the retry banner after a successful retry', async () => {
+  const account = buildAccount();
+  const { realtime } = await renderApp({ account });
+  mockRoute('GET /me').timeout();
+  realtime.closeSockets();
+  await screen.findByText('Tamis is slow to answer');
+
+  mockData('GET /me', account);
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(screen.queryByText('Tamis is slow to answer')).not.toBeOnTheScreen());
+});
+
+it('explains a report that arrived too late', async () => {
+  await renderWithLateReports(['Léa']);
+
+  expect(await screen.findByText(LATE_REPORT_MESSAGE)).toBeOnTheScreen();
+});
+
+it('keeps a refusal after a restart', async () => {
+  const adapters = await renderWithLateReports(['Léa']);
+  await screen.findByText(LATE_REPORT_MESSAGE);
+
+  await restartApp(adapters);
+
+  expect(screen.getByText(LATE_REPORT_MESSAGE)).toBeOnTheScreen();
+});
+
+it('does not restore a dismissed refusal', async () => {
+  const adapters = await renderWithLateReports(['Léa']);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  await restartApp(adapters);
+
+  expect(screen.queryByText(LATE_REPORT_MESSAGE)).not.toBeOnTheScreen();
+});
+
+it('lists several refusals in a sheet', async () => {
+  await renderWithLateReports(['Léa', 'Zoé']);
+  await screen.findByText('2 changes weren’t saved');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Details' }));
+
+  expect(screen.getByText(LATE_REPORT_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(/^Zoé Martin’s absence/)).toBeOnTheScreen();
+});

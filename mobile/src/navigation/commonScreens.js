@@ -1,0 +1,15 @@
+import { AccountScreen } from '../screens/common/AccountScreen';
+import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
+import { InboxScreen } from '../screens/common/InboxScreen';
+import { Stack } from './navigators';
+
+/** The screens that the family and staff stacks share. */
+export const commonScreens = (
+  <>
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="Inbox" component={InboxScreen} />
+  </>
+);

@@ -1,0 +1,9 @@
+export const linking = {
+  prefixes: ['tamis://'],
+  config: {
+    screens: {
+      Activation: 'activate',
+      ResetPassword: 'reset-password',
+    },
+  },
+};

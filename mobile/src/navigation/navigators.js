@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { typography, useTheme } from '../theme';
+
+const TAB_BAR_HEIGHT = 54;
+
+export const navigationRef = createNavigationContainerRef();
+export const Stack = createNativeStackNavigator();
+export const Tab = createBottomTabNavigator();
+
+/** `Screen` draws every header. */
+export const STACK_SCREEN_OPTIONS = { headerShown: false };
+
+export function useTabScreenOptions() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarActiveTintColor: colors.link,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: typography.micro,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+}
+
+export function createTabOptions(title, Icon) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
+  };
+}

@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { mockData, mockList } from '../../../test/apiMock';
+import { buildAccount, buildNotification } from '../../../test/records';
+import { renderApp } from '../../../test/renderApp';
+
+function mockInbox(notifications) {
+  const unreadNotifications = notifications.filter((notification) => !notification.read_at);
+  mockList('GET /notifications', notifications);
+  mockData('GET /notifications/unread-count', { unread_count: unreadNotifications.length });
+}
+
+async function openInbox(bellLabel) {
+  await renderApp({ account: buildAccount() });
+  fireEvent.press(await screen.findByRole('button', { name: bellLabel }));
+}
+
+it('describes each notification', async () => {
+  mockInbox([buildNotification()]);
+
+  await openInbox('Notifications, 1 unread');
+
+  expect(await screen.findByText('Session of Wednesday 13 January at 17:00.')).toBeOnTheScreen();
+});
+
+it('explains an empty inbox', async () => {
+  mockInbox([]);
+
+  await openInbox('Notifications');
+
+  expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
+});
+
+it('marks every notification read', async () => {
+  const notification = buildNotification();
+  mockInbox([notification]);
+  await openInbox('Notifications, 1 unread');
+  await screen.findByLabelText('Unread');
+  mockData('POST /notifications/read-all');
+  mockInbox([{ ...notification, read_at: '2027-01-13T18:00:00.000Z' }]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Mark all as read' }));
+
+  await waitFor(() => expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen());
+});

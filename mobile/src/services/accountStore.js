@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { STAFF_ROLES } from '@tamis/domain';
+import { create } from 'zustand';
+import { readJson, writeJson } from './storage';
+
+export const useAccountStore = create(() => ({
+  token: null,
+  account: null,
+  preferredAudience: null,
+  preferredPlayerId: null,
+  /** The error code with which the server ended the last sign-in, if it did. */
+  signOutCode: null,
+  /** The number of sign-ins since launch. */
+  signInCount: 0,
+}));
+
+/** Lists the sets of tabs that `account` can use, the default first. */
+export function listAudiences(account) {
+  if (!STAFF_ROLES.includes(account.role)) {
+    return ['family'];
+  }
+  return account.players.length > 0 ? ['staff', 'family'] : ['staff'];
+}
+
+export function selectAudience(audience) {
+  useAccountStore.setState({ preferredAudience: audience });
+}
+
+export function selectPlayer(playerId) {
+  useAccountStore.setState({ preferredPlayerId: playerId });
+}
+
+/** Returns the signed-in account, or null. */
+export function useAccount() {
+  return useAccountStore((state) => state.account);
+}
+
+/** Returns `staff` or `family`, or null while signed out. */
+export function useAudience() {
+  return useAccountStore(({ account, preferredAudience }) => {
+    if (!account) {
+      return null;
+    }
+    const audiences = listAudiences(account);
+    return audiences.includes(preferredAudience) ? preferredAudience : audiences[0];
+  });
+}
+
+/** Returns the linked child that the family tabs show, or null when the account has none. */
+export function useSelectedPlayer() {
+  return useAccountStore(({ account, preferredPlayerId }) => {
+    const players = account?.players ?? [];
+    return players.find((player) => player.id === preferredPlayerId) ?? players[0] ?? null;
+  });
+}
+
+function getStorageKey(accountId) {
+  return `account:${accountId}`;
+}
+
+export function readAccountState(accountId) {
+  return readJson(getStorageKey(accountId));
+}
+
+export function writeAccountState({ account, preferredAudience, preferredPlayerId }) {
+  return writeJson(getStorageKey(account.id), { account, preferredAudience, preferredPlayerId });
+}
+
+export function removeAccountState(accountId) {
+  return AsyncStorage.removeItem(getStorageKey(accountId));
+}

@@ -1,0 +1,56 @@
+import { apiClient } from './apiClient';
+import { addResumeListener } from './connectivity';
+import { invalidateResources, queryClient } from './queryClient';
+
+const REOPEN_DELAY_MS = 15_000;
+
+/** The resources that each server event makes stale. */
+const RESOURCES_BY_EVENT = {
+  'attendance.changed': ['attendance', 'sessions'],
+  'session.changed': ['attendance', 'players', 'session-series', 'sessions'],
+  'notification.new': ['notifications'],
+};
+
+function invalidateAllQueries() {
+  queryClient.invalidateQueries();
+}
+
+/** Keeps a socket of the `realtime` adapter open for `token`. Returns a stop function. */
+export function startSocket(realtime, token) {
+  const socket = realtime.createSocket(apiClient.defaults.baseURL, token);
+  let reopenTimer = null;
+
+  function reopenSocket() {
+    if (!socket.connected) {
+      // disconnect() cancels socket.io's backoff, which connect() alone would wait for.
+      socket.disconnect().connect();
+    }
+  }
+
+  // socket.io reconnects by itself, unless the server closed or refused the socket.
+  function handleClose() {
+    if (!socket.active) {
+      invalidateResources(['me']);
+      clearTimeout(reopenTimer);
+      reopenTimer = setTimeout(reopenSocket, REOPEN_DELAY_MS);
+    }
+  }
+
+  for (const [event, resources] of Object.entries(RESOURCES_BY_EVENT)) {
+    socket.on(event, () => invalidateResources(resources));
+  }
+  // A new role or family link changes what every route returns.
+  socket.on('account.changed', invalidateAllQueries);
+  // The server does not replay the events that a closed socket missed.
+  socket.on('connect', invalidateAllQueries);
+  socket.on('connect_error', handleClose);
+  socket.on('disconnect', handleClose);
+  const removeResumeListener = addResumeListener(reopenSocket);
+
+  return () => {
+    clearTimeout(reopenTimer);
+    removeResumeListener();
+    socket.removeAllListeners();
+    socket.disconnect();
+  };
+}

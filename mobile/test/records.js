@@ -1,0 +1,114 @@
+import dayjs from 'dayjs';
+import { randomUUID } from 'expo-crypto';
+
+// Builders of the records of docs/api.md. Each call returns a new id.
+
+const ORGANISATION = { id: randomUUID(), name: 'TC Les Tilleuls', type: 'club', time_zone: 'Europe/Paris' };
+const EXPECTED_ATTENDANCE = { status: 'expected', reason: null, source: null, updated_at: null };
+
+export function buildAccount(overrides) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    auth_subject: randomUUID(),
+    email: 'claire.martin@example.org',
+    is_email_confirmed: true,
+    display_name: 'Claire Martin',
+    role: 'family',
+    status: 'active',
+    locale: 'en',
+    invited_at: '2026-09-01T08:00:00.000Z',
+    activated_at: '2026-09-02T08:00:00.000Z',
+    organisation: ORGANISATION,
+    players: [],
+    ...overrides,
+  };
+}
+
+export function buildPlayer(overrides) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    first_name: 'Léa',
+    last_name: 'Martin',
+    birth_date: '2015-01-01',
+    club_coach_id: null,
+    club_coach_name: null,
+    emergency_name: null,
+    emergency_phone: null,
+    has_full_record: true,
+    classes: [],
+    guardians: [],
+    ...overrides,
+  };
+}
+
+/**
+ * By default the session starts in two hours. Each of `players` is a player, with any of `status`,
+ * `reason`, `source` and `updated_at`.
+ */
+export function buildSession({
+  players = [],
+  starts_at = dayjs().add(2, 'hour').toISOString(),
+  ...overrides
+} = {}) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
+    series_id: null,
+    series_date: null,
+    title: 'U12 Competition',
+    starts_at,
+    ends_at: dayjs(starts_at).add(90, 'minute').toISOString(),
+    court: '3',
+    coach_id: randomUUID(),
+    coach_name: 'Julien Roche',
+    cancelled_at: null,
+    player_ids: players.map((player) => player.id),
+    players: players.map(buildSessionPlayer),
+    ...overrides,
+  };
+}
+
+function buildSessionPlayer(player) {
+  const { id, first_name, last_name, status, reason, source, updated_at } = {
+    ...EXPECTED_ATTENDANCE,
+    ...player,
+  };
+  return { id, first_name, last_name, status, reason, source, updated_at };
+}
+
+export function buildAttendanceRow({ session = buildSession(), player = buildPlayer(), ...overrides } = {}) {
+  return {
+    session_id: session.id,
+    player_id: player.id,
+    first_name: player.first_name,
+    last_name: player.last_name,
+    emergency_name: player.emergency_name,
+    emergency_phone: player.emergency_phone,
+    ...EXPECTED_ATTENDANCE,
+    reported_by: null,
+    client_version: null,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides) {
+  return {
+    id: randomUUID(),
+    type: 'attendance_absent',
+    audience: 'family',
+    player_id: randomUUID(),
+    session_id: randomUUID(),
+    data: { player_name: 'Léa', starts_at: dayjs('2027-01-13T17:00').toISOString() },
+    created_at: dayjs('2027-01-13T17:10').toISOString(),
+    read_at: null,
+    ...overrides,
+  };
+}
+
+/** Returns the data of the push that delivers `notification` to `account`. */
+export function buildPushData(account, { id, type, audience, player_id, session_id }) {
+  return { notification_id: id, account_id: account.id, type, audience, player_id, session_id };
+}

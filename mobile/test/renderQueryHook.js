@@ -1,0 +1,15 @@
+import './resetState';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { renderHook } from '@testing-library/react-native';
+import { loadQueue } from '../src/services/offlineQueue';
+import { queryClient } from '../src/services/queryClient';
+
+function QueryProvider({ children }) {
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+/** Renders a data hook without the app: it has the query client, and a queue that nothing replays. */
+export async function renderQueryHook(useHook) {
+  await loadQueue('test-account');
+  return renderHook(useHook, { wrapper: QueryProvider });
+}

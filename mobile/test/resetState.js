@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { hideToast } from '../src/components/toast';
+import { useOpenedNotificationStore } from '../src/features/notifications/openNotification';
+import { setLanguage } from '../src/i18n';
+import { useAccountStore } from '../src/services/accountStore';
+import { setAuthFailureHandler } from '../src/services/apiClient';
+import { setServerResponsive } from '../src/services/connectivity';
+import { unloadQueue } from '../src/services/offlineQueue';
+import { queryClient } from '../src/services/queryClient';
+import { restoreClockOffset } from '../src/services/serverClock';
+
+// The default of one second is too short for a whole app on a busy machine.
+configure({ asyncUtilTimeout: 5_000 });
+
+// Retries and garbage collection would leave timers running after a test.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retry: false },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+/** Discards what the app holds in memory, as when its process ends. Storage is kept. */
+export async function resetMemoryState() {
+  useAccountStore.setState(useAccountStore.getInitialState());
+  useOpenedNotificationStore.setState({ notification: null });
+  setAuthFailureHandler(null);
+  setServerResponsive(true);
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  hideToast();
+  await Promise.all([unloadQueue(), setLanguage('en')]);
+}
+
+beforeEach(async () => {
+  // Queries and services update state in the background, outside any act() scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await resetMemoryState();
+  await AsyncStorage.clear();
+  await restoreClockOffset();
+});
