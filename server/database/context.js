@@ -24,19 +24,24 @@ export async function runInTransaction(context, work) {
   return result;
 }
 
+/** Makes `account` the caller that the policies and access functions see, until the transaction ends. */
+export async function setTransactionAccount(context, account) {
+  await runQuery(
+    context,
+    sql`
+        SELECT set_config('tamis.account_id', ${account.id}, true),
+          set_config('tamis.org_id', ${account.org_id}, true),
+          set_config('tamis.role', ${account.role}, true)
+      `,
+  );
+}
+
 /** Runs `work` in a transaction that row-level security restricts to what `account` may see and do. */
 export function runAsAccount(ownerContext, account, work) {
   const { request } = ownerContext.database;
   const accountContext = { ...ownerContext, account, sequelize: request, models: request.models };
   return runInTransaction(accountContext, async (context) => {
-    await runQuery(
-      context,
-      sql`
-        SELECT set_config('tamis.account_id', ${account.id}, true),
-          set_config('tamis.org_id', ${account.org_id}, true),
-          set_config('tamis.role', ${account.role}, true)
-      `,
-    );
+    await setTransactionAccount(context, account);
     return work(context);
   });
 }

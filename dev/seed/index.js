@@ -1,0 +1,35 @@
+import { createOwnerContext, runInTransaction } from '@tamis/server/database/context.js';
+import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
+import { seedAccounts } from './accounts.js';
+import { seedAttendance } from './attendance.js';
+import { seedClasses } from './classes.js';
+import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
+import { seedOrganisations } from './organisations.js';
+import { seedPlayers } from './players.js';
+import { seedSessionChanges } from './sessionChanges.js';
+import { seedGroups, seedShares } from './sharing.js';
+
+export async function isDatabaseEmpty(server) {
+  return (await server.database.owner.models.Organisation.count()) === 0;
+}
+
+/**
+ * Fills the empty database of `server` with a season around `now`, in one transaction. Returns `today`
+ * and the `organisations`, `accounts`, `players` and `classes`, each by the keys of its file.
+ */
+export function seedDemoData(server, now = new Date()) {
+  return runInTransaction({ ...createOwnerContext(server), now }, async (context) => {
+    const demo = { today: toCalendarDate(now, 'Europe/Paris') };
+    demo.organisations = await seedOrganisations(context);
+    demo.accounts = await seedAccounts(context, demo);
+    demo.players = await seedPlayers(context, demo);
+    await seedShares(context, demo);
+    await seedGroups(context, demo);
+    demo.classes = await seedClasses(context, demo);
+    await seedSessionChanges(context, demo);
+    await seedAttendance(context, demo);
+    await backdateNotifications(context);
+    await discardDeliveryJobs(context);
+    return demo;
+  });
+}
