@@ -4,9 +4,10 @@ ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON FUNCTIONS FROM PUBLIC;
 ALTER DEFAULT PRIVILEGES IN SCHEMA public GRANT EXECUTE ON FUNCTIONS TO :request_role;
 
 -- Lower case without accents or apostrophes: "Éloïse N'Diaye-Roy" becomes "eloise ndiaye roy".
+-- Non-breaking spaces, which pasted French text often has, separate words too.
 CREATE FUNCTION to_search_text(source_text text) RETURNS text
   LANGUAGE sql IMMUTABLE
-  RETURN translate(lower(public.unaccent('public.unaccent', source_text)), '-''', ' ');
+  RETURN translate(lower(public.unaccent('public.unaccent', source_text)), U&'-\00A0\202F''', '   ');
 
 -- One LIKE pattern per word of search_text, with the LIKE metacharacters escaped.
 CREATE FUNCTION to_search_patterns(search_text text) RETURNS text[]
