@@ -1,0 +1,48 @@
+import { createOwnerContext } from '@tamis/server/database/context.js';
+import { createActiveAccount, createClubFixture, createOrganisation } from './clubFixtures.js';
+
+export async function sharePlayer(server, player, organisation) {
+  const share = { player_id: player.id, org_id: organisation.id, home_org_id: player.org_id };
+  await createOwnerContext(server).models.PlayerOrganisation.create(share);
+}
+
+/** Creates a sharing group around `player`, in the organisation of its only member. Returns its id. */
+export async function createSharingGroup(server, player, member) {
+  const { group_id } = await server.database.owner.query(
+    `
+      WITH sharing_group AS (
+        INSERT INTO sharing_groups (player_id, org_id, name) VALUES ($1, $2, 'Care team') RETURNING id, org_id
+      )
+      INSERT INTO group_members (group_id, org_id, account_id, role_label)
+      SELECT id, org_id, $3, 'Osteopath' FROM sharing_group
+      RETURNING group_id
+    `,
+    { bind: [player.id, member.org_id, member.id], plain: true },
+  );
+  return group_id;
+}
+
+async function createStaffedOrganisation(server, fields) {
+  const organisation = await createOrganisation(server, fields);
+  const [admin, coach] = await Promise.all([
+    createActiveAccount(server, organisation, { role: 'admin' }),
+    createActiveAccount(server, organisation, { role: 'coach', display_name: 'Nadia Perrin' }),
+  ]);
+  return { organisation, admin, coach };
+}
+
+/**
+ * Creates a club fixture under a committee and a league. Each has an `organisation`, an `admin`, a `coach`
+ * and the club's `player`, who is not shared yet.
+ */
+export async function createLeagueFixture(server) {
+  const league = await createStaffedOrganisation(server, { name: 'Ligue de Bretagne', type: 'league' });
+  const committee = await createStaffedOrganisation(server, {
+    name: 'Comité du Finistère',
+    type: 'committee',
+    parent_id: league.organisation.id,
+  });
+  const club = await createClubFixture(server, { parent_id: committee.organisation.id });
+  const { player } = club;
+  return { club, committee: { ...committee, player }, league: { ...league, player } };
+}

@@ -1,0 +1,31 @@
+import { getData } from '@tamis/dev/testing/apiClient.js';
+import {
+  createActiveAccount,
+  createClubFixture,
+  createOrganisation,
+} from '@tamis/dev/testing/clubFixtures.js';
+import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+
+/** Creates an account that is linked to the club fixture's player. */
+export async function createGuardian(server, { organisation, admin, player }, fields) {
+  const guardian = await createActiveAccount(server, organisation, { role: 'family', ...fields });
+  await getData(admin.client.post(`/players/${player.id}/family-links`, { account_id: guardian.id }));
+  return guardian;
+}
+
+/** A club fixture with one account for each way of relating to its player. */
+export async function createRolesFixture(server) {
+  const club = await createClubFixture(server);
+  const createMember = (role) => createActiveAccount(server, club.organisation, { role });
+  const [sectionHead, substitute, specialist, otherSpecialist, otherFamily, otherClubAdmin] =
+    await Promise.all([
+      createMember('section_head'),
+      createMember('coach'),
+      createMember('specialist'),
+      createMember('specialist'),
+      createMember('family'),
+      createActiveAccount(server, await createOrganisation(server), { role: 'admin' }),
+    ]);
+  await createSharingGroup(server, club.player, specialist);
+  return { ...club, sectionHead, substitute, specialist, otherSpecialist, otherFamily, otherClubAdmin };
+}
