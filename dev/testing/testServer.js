@@ -11,10 +11,11 @@ export async function createTestDatabase(templateUrl) {
   return databaseUrl;
 }
 
-/** Creates a migrated database for test servers to copy, and returns its address. */
-export async function createTemplateDatabase() {
+/** Creates a migrated database for test servers to copy, filled by `seedData(server)` if given. */
+export async function createTemplateDatabase(seedData) {
   const databaseUrl = await createTestDatabase();
   const server = await startDevServer({ settings: { ...LOOPBACK_SETTINGS, DATABASE_URL: databaseUrl } });
+  await seedData?.(server);
   await server.stop();
   return databaseUrl;
 }

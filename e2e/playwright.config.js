@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    which.sync('chromium', { nothrow: true }) ||
+    which.sync('chromium-browser', { nothrow: true });
+  if (!executablePath) {
+    throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: 'tests',
+  globalSetup: './support/globalSetup.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,23 @@
+import { expect } from '@playwright/test';
+
+// Scenes use these actions too, so they work in both languages.
+
+export async function submitSignInForm(page, { email, password }) {
+  await page.locator('[autocomplete=username]').fill(email);
+  await page.locator('[autocomplete=current-password]').fill(password);
+  await page.getByRole('button', { name: /^(Sign in|Se connecter)$/ }).click();
+}
+
+export async function signIn(page, account) {
+  await submitSignInForm(page, account);
+  await expect(page.locator('[autocomplete=current-password]')).toBeHidden();
+}
+
+/** Sets the date or time field named `label` to `value`, which is `YYYY-MM-DD` or `HH:mm`. */
+export async function pickDateTime(page, label, value) {
+  await page.getByRole('button', { name: label }).click();
+  const input = page.getByTestId('date-time-input');
+  await input.fill(value);
+  await input.press('Enter');
+  await expect(input).toBeHidden();
+}
