@@ -3,6 +3,7 @@ export const texts = {
   mail: {
     greeting: 'Hello {{display_name}},',
     footer: 'Sent by Tamis on behalf of {{organisation_name}}.',
+    linkHint: 'If the button does not work, open this address on your phone:',
     activation: {
       subject: '{{organisation_name}} invites you to Tamis',
       message:

@@ -3,6 +3,7 @@ export const texts = {
   mail: {
     greeting: 'Bonjour {{display_name}},',
     footer: 'Envoyé par Tamis pour {{organisation_name}}.',
+    linkHint: 'Si le bouton ne fonctionne pas, ouvrez cette adresse sur votre téléphone :',
     activation: {
       subject: '{{organisation_name}} vous invite sur Tamis',
       message:
@@ -15,7 +16,7 @@ export const texts = {
       message:
         'Ouvrez ce lien sur votre téléphone pour choisir le nouveau mot de passe de votre compte {{organisation_name}}.',
       action: 'Choisir un mot de passe',
-      note: 'Ce lien à usage unique est valable 1 heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste le même.',
+      note: 'Ce lien à usage unique est valable 1 heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste le même.',
     },
     email_changed: {
       subject: 'Votre adresse de connexion à Tamis a changé',
@@ -30,7 +31,7 @@ export const texts = {
   linkPage: {
     openApp: 'Ouvrir Tamis',
     installHint:
-      'Rien ne se passe ? Installez Tamis sur votre téléphone, puis rouvrez ce lien depuis celui-ci.',
+      'Rien ne se passe ? Installez Tamis sur votre téléphone, puis rouvrez ce lien depuis celui-ci.',
     activation: {
       valid: {
         title: 'Activez votre compte',
@@ -50,7 +51,7 @@ export const texts = {
       invalid: {
         title: 'Ce lien ne fonctionne plus',
         message:
-          'Il est valable 1 heure et ne sert qu’une fois. Dans l’application, touchez « Mot de passe oublié ? » pour en recevoir un nouveau.',
+          'Il est valable 1 heure et ne sert qu’une fois. Dans l’application, touchez « Mot de passe oublié ? » pour en recevoir un nouveau.',
       },
     },
   },

@@ -16,11 +16,12 @@ export function composeMail(account, { subject, message, action, note }) {
   const t = getTranslator(locale);
   const greeting = t('mail.greeting', { display_name });
   const footer = t('mail.footer', { organisation_name: organisation.name });
+  const linkHint = t('mail.linkHint');
   return {
     to: email,
     subject,
     text: [greeting, subject, message, action?.url, note, footer].filter(Boolean).join('\n\n'),
-    html: mailTemplate({ locale, subject, greeting, message, action, note, footer }),
+    html: mailTemplate({ locale, subject, greeting, message, action, note, linkHint, footer }),
     attachments: [{ cid: 'logo', filename: 'tamis.png', content: logo }],
   };
 }
