@@ -37,5 +37,5 @@ export async function startRuntime({ config, logger, database, mailer, pushSende
     clearInterval(timer);
   }
 
-  return { port: httpServer.address().port, dependencies, stop };
+  return { port: httpServer.address().port, dependencies, workerPromise: worker.promise, stop };
 }

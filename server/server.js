@@ -14,12 +14,13 @@ await runMain(async () => {
     config,
     logger,
     database,
-    mailer: createSmtpMailer(config),
+    mailer: createSmtpMailer(config, logger),
     pushSender: createGatewayPushSender({ config, database }),
   });
   logger.info({ port: runtime.port }, 'Server started');
 
-  await waitForShutdownSignal();
+  // A worker that cannot record a result stops for good; exiting lets the supervisor start a new one.
+  await Promise.race([waitForShutdownSignal(), runtime.workerPromise]);
   await runtime.stop();
   await database.close();
   logger.info('Server stopped');

@@ -31,7 +31,7 @@ export function createGatewayPushSender({ config, database }) {
       { notifications },
       { timeout: GATEWAY_TIMEOUT_MS },
     );
-    return response.data.logs ?? [];
+    return response.data;
   }
 
   async function send(accountId, message) {
@@ -40,7 +40,8 @@ export function createGatewayPushSender({ config, database }) {
     if (devices.length === 0) {
       return false;
     }
-    const logs = await postToGateway(devices, message);
+    // `counts` leaves out the devices of a platform that is disabled in the gateway, which logs nothing.
+    const { counts: attemptedCount = devices.length, logs = [] } = await postToGateway(devices, message);
     const failures = logs.filter((log) => log.type === 'failed-push');
     const deadTokens = failures
       .filter((log) => DEAD_TOKEN_ERROR_PATTERN.test(log.error))
@@ -49,7 +50,7 @@ export function createGatewayPushSender({ config, database }) {
       await devicesRepo.deleteDevices(context, deadTokens);
     }
 
-    const isDelivered = failures.length < devices.length;
+    const isDelivered = failures.length < attemptedCount;
     // The gateway's error text is left out because it can contain the device token.
     if (!isDelivered && deadTokens.length < failures.length) {
       throw new Error(`The push gateway failed for all ${devices.length} devices of account ${accountId}`);

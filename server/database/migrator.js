@@ -25,13 +25,24 @@ function createUmzug({ owner, requestRole }) {
 }
 
 async function createRequestRole({ owner, requestRole }) {
-  const existingRole = await owner.query('SELECT rolname FROM pg_roles WHERE rolname = $1', {
-    bind: [requestRole],
-    plain: true,
-  });
-  if (!existingRole) {
-    const role = pg.escapeIdentifier(requestRole);
-    await owner.query(`CREATE ROLE ${role} NOLOGIN; GRANT ${role} TO current_user`);
+  const { owner_name, is_member } = await owner.query(
+    `SELECT current_user AS owner_name,
+      (SELECT pg_has_role(oid, 'MEMBER') FROM pg_roles WHERE rolname = $1) AS is_member`,
+    { bind: [requestRole], plain: true },
+  );
+  if (is_member) {
+    return;
+  }
+  const role = pg.escapeIdentifier(requestRole);
+  const grantStatement = `GRANT ${role} TO ${pg.escapeIdentifier(owner_name)};`;
+  const isRoleMissing = is_member === null;
+  const statements = isRoleMissing ? `CREATE ROLE ${role} NOLOGIN; ${grantStatement}` : grantStatement;
+  try {
+    await owner.query(statements);
+  } catch (error) {
+    throw new OperatorError(
+      `The user of DATABASE_URL cannot set up the request role (${error.message}); run as a superuser: ${statements}`,
+    );
   }
 }
 

@@ -7,32 +7,47 @@ import { composeMail } from '../templates/index.js';
 
 const ATTENDANCE_TYPES = ['attendance_absent', 'attendance_late', 'attendance_corrected'];
 const CANCELLATION_TYPES = ['session_cancelled', 'session_restored'];
+const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
 
 /** Types that go by e-mail to an account that cannot receive a push. */
 const MAIL_FALLBACK_TYPES = [...ATTENDANCE_TYPES, ...CANCELLATION_TYPES, 'session_changed'];
 
-/** Within a group, a later notification about the same session and player replaces an earlier one. */
-const SUPERSEDING_TYPE_GROUPS = [
-  ATTENDANCE_TYPES,
-  CANCELLATION_TYPES,
-  ['session_changed'],
-  ['absence_reported', 'absence_withdrawn'],
-];
+/** For each type, the types of a later notification about the same session and player that replace it. */
+const SUPERSEDING_TYPES = {
+  attendance_absent: ATTENDANCE_TYPES,
+  attendance_late: ATTENDANCE_TYPES,
+  attendance_corrected: ATTENDANCE_TYPES,
+  session_cancelled: CANCELLATION_TYPES,
+  session_restored: CANCELLATION_TYPES,
+  session_changed: ['session_changed', 'session_cancelled'],
+  absence_reported: ABSENCE_REPORT_TYPES,
+  absence_withdrawn: ABSENCE_REPORT_TYPES,
+};
+
+const BACKLOG_THRESHOLD_MS = 2000;
+
+function isJobDelayed(job, now) {
+  return job.attempts > 1 || now - job.created_at > BACKLOG_THRESHOLD_MS;
+}
 
 async function isSuperseded(context, notification) {
-  const types = SUPERSEDING_TYPE_GROUPS.find((group) => group.includes(notification.type));
-  if (!types || notification.data.session_count > 1) {
+  const { type, session_id, data } = notification;
+  if (!SUPERSEDING_TYPES[type] || data.session_count > 1) {
     return false;
   }
-  return notificationsRepo.hasLaterNotification(context, notification, types);
+  // Deleting a session clears session_id in its notifications and announces a cancellation.
+  if (!session_id) {
+    return type === 'session_changed' || type === 'session_restored';
+  }
+  return notificationsRepo.hasLaterNotification(context, notification, SUPERSEDING_TYPES[type]);
 }
 
 // Reads as the recipient, so that one who has lost access since the job was queued receives nothing.
-function findDeliverableNotification(ownerContext, account, notificationId, isRetry) {
+function findDeliverableNotification(ownerContext, account, notificationId, isDelayed) {
   return runAsAccount(ownerContext, account, async (context) => {
     const notification = await notificationsRepo.findNotification(context, notificationId);
-    // After an outage, a retried "absent" could otherwise arrive after its own correction.
-    if (notification && isRetry && (await isSuperseded(context, notification))) {
+    // After an outage or a backlog, "absent" could otherwise arrive after its own correction.
+    if (notification && isDelayed && (await isSuperseded(context, notification))) {
       return null;
     }
     return notification;
@@ -41,7 +56,8 @@ function findDeliverableNotification(ownerContext, account, notificationId, isRe
 
 export async function deliverNotification(context, { notification_id, account_id }, job) {
   const account = await accountsRepo.getAccount(context, account_id);
-  const notification = await findDeliverableNotification(context, account, notification_id, job.attempts > 1);
+  const isDelayed = isJobDelayed(job, context.now);
+  const notification = await findDeliverableNotification(context, account, notification_id, isDelayed);
   if (account.status !== 'active' || !notification) {
     return;
   }

@@ -14,10 +14,12 @@ CREATE TABLE socket_io_attachments (
 ALTER TABLE socket_io_attachments ENABLE ROW LEVEL SECURITY;
 
 -- Lets the request role add jobs, one per element of payloads, without access to the job tables.
+-- A failed job is retried every minute, so max_attempts covers an outage of three days.
 CREATE FUNCTION enqueue_jobs(task_name text, payloads json) RETURNS void
   LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  PERFORM graphile_worker.add_job(task_name, payload) FROM json_array_elements(payloads) AS payload;
+  PERFORM graphile_worker.add_job(task_name, payload, max_attempts => 3 * 24 * 60)
+  FROM json_array_elements(payloads) AS payload;
 END $$;
 
 ALTER TABLE schema_migrations ENABLE ROW LEVEL SECURITY;

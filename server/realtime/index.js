@@ -7,12 +7,25 @@ import { HttpError } from '../utils/errors.js';
 // Clients send only their handshake.
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
 
+// The adapter replaces a lost LISTEN connection without releasing it, so each PostgreSQL restart would
+// take a connection from the pool for good.
+function createAdapterPool(pool) {
+  return {
+    query: (text, values) => pool.query(text, values),
+    async connect() {
+      const client = await pool.connect();
+      client.once('end', () => client.release(true));
+      return client;
+    },
+  };
+}
+
 export function createRealtime({ database, logger }) {
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_INCOMING_MESSAGE_BYTES,
-    adapter: createAdapter(database.listenerPool, {
+    adapter: createAdapter(createAdapterPool(database.listenerPool), {
       errorHandler: (error) => logger.error({ err: error }, 'Socket adapter failed'),
     }),
   });

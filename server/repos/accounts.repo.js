@@ -28,9 +28,18 @@ const SELECT_ACCOUNTS = sql`
   JOIN account_emails ON account_id = account.id
 `;
 
+function omitSortKey({ search_name, ...account }) {
+  return account;
+}
+
+function createAccountPage(rows, limit) {
+  const { data, meta } = createPage(rows, limit, (account) => [account.search_name, account.id]);
+  return { data: data.map(omitSortKey), meta };
+}
+
 export async function getAccount(context, accountId) {
   const account = await findRow(context, sql`${SELECT_ACCOUNTS} WHERE account.id = ${accountId}`);
-  return requireRecord(account, `Account ${accountId}`);
+  return omitSortKey(requireRecord(account, `Account ${accountId}`));
 }
 
 /** Returns the account after locking it, so that its address and status hold until the commit. */
@@ -55,7 +64,7 @@ export async function listAccounts(context, { search, status, role, player_id, .
       ${paginateBy(sql`search_name`, sql`account.id`, page)}
     `,
   );
-  return createPage(rows, page.limit, (account) => [account.search_name, account.id]);
+  return createAccountPage(rows, page.limit);
 }
 
 /** Returns the fields that any staff member may read of an account of their own organisation. */
@@ -80,7 +89,7 @@ export async function listCoaches(context, { search, ...page }) {
       ${paginateBy(sql`search_name`, sql`id`, page)}
     `,
   );
-  return createPage(rows, page.limit, (coach) => [coach.search_name, coach.id]);
+  return createAccountPage(rows, page.limit);
 }
 
 export function listActiveCoaches({ models, transaction }, orgIds) {

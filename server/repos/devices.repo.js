@@ -32,13 +32,18 @@ export async function saveDevice(context, { token, platform }) {
   );
 }
 
-export function listDevices({ models, transaction }, accountId) {
-  return models.DeviceToken.findAll({
-    attributes: ['token', 'platform'],
-    where: { account_id: accountId },
-    raw: true,
-    transaction,
-  });
+/** Lists the devices on which the account is still signed in. */
+export function listDevices(context, accountId) {
+  return runQuery(
+    context,
+    sql`
+      SELECT token, platform
+      FROM device_tokens AS device
+      JOIN access_tokens ON access_tokens.id = access_token_id
+      WHERE device.account_id = ${accountId} AND NOT is_revoked AND expires_at > ${context.now}
+      ORDER BY registered_at
+    `,
+  );
 }
 
 export async function deleteDevices({ models, transaction }, tokens) {

@@ -5,3 +5,25 @@ import { runQuery } from '../database/query.js';
 export async function enqueueJobs(context, taskName, payloads) {
   await runQuery(context, sql`SELECT enqueue_jobs(${taskName}, ${JSON.stringify(payloads)})`);
 }
+
+/** Makes every failed job due now, at a lower priority than new jobs so that a backlog cannot starve them. */
+export async function rescheduleFailedJobs(context) {
+  await runQuery(
+    context,
+    sql`
+      SELECT FROM graphile_worker.reschedule_jobs(
+        ARRAY(
+          SELECT id FROM graphile_worker.jobs
+          WHERE attempts > 0 AND attempts < max_attempts AND run_at > now()
+        ),
+        run_at => now(),
+        priority => 1
+      )
+    `,
+  );
+}
+
+/** Waits until no other transaction holds the recipient's lock, and holds it until this one ends. */
+export async function lockRecipient(context, accountId) {
+  await runQuery(context, sql`SELECT pg_advisory_xact_lock(hashtext('recipient'), hashtext(${accountId}))`);
+}

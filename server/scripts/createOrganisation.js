@@ -35,7 +35,7 @@ await runMain(async () => {
   const logger = createLogger('warn', process.stderr);
   const database = await connectDatabase(config, logger);
   await assertDatabaseMigrated(database);
-  const dependencies = { config, logger, database, mailer: createSmtpMailer(config) };
+  const dependencies = { config, logger, database, mailer: createSmtpMailer(config, logger) };
 
   const orgId = await createOrganisation(createOwnerContext(dependencies), {
     organisation: {

@@ -1,8 +1,14 @@
+import { runInTransaction } from '../database/context.js';
+import * as accountsRepo from '../repos/accounts.repo.js';
 import * as passwordsRepo from '../repos/passwords.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { createSuspendedError, issueAccessToken } from './accessTokens.service.js';
 import { countPasswordAttempt, refundPasswordAttempt } from './rateLimits.service.js';
+
+function createInvalidCredentialsError() {
+  return new HttpError(401, 'INVALID_CREDENTIALS', 'Invalid credentials');
+}
 
 async function filterByPassword(accounts, password) {
   if (accounts.length === 0) {
@@ -15,13 +21,27 @@ async function filterByPassword(accounts, password) {
   return accounts.filter((_account, index) => results[index]);
 }
 
+// A reset or a suspension that committed during the verification could not revoke the new token.
+function issueTokenIfUnchanged(ownerContext, { id, password_hash }) {
+  return runInTransaction(ownerContext, async (context) => {
+    const { status } = await accountsRepo.lockAccount(context, id);
+    if ((await passwordsRepo.getPasswordHash(context, id)) !== password_hash) {
+      throw createInvalidCredentialsError();
+    }
+    if (status === 'suspended') {
+      throw createSuspendedError();
+    }
+    return issueAccessToken(context, id);
+  });
+}
+
 export async function signIn(context, { email, password, org_id }) {
   await countPasswordAttempt(context, email);
   const accounts = await passwordsRepo.listCredentials(context, email);
   const candidates = accounts.filter((account) => !org_id || account.org_id === org_id);
   const matches = await filterByPassword(candidates, password);
   if (matches.length === 0) {
-    throw new HttpError(401, 'INVALID_CREDENTIALS', 'Invalid credentials');
+    throw createInvalidCredentialsError();
   }
   await refundPasswordAttempt(context, email);
 
@@ -34,5 +54,5 @@ export async function signIn(context, { email, password, org_id }) {
       organisations: activeMatches.map((account) => account.organisation),
     });
   }
-  return issueAccessToken(context, activeMatches[0].id);
+  return issueTokenIfUnchanged(context, activeMatches[0]);
 }
