@@ -1,0 +1,74 @@
+import { dropDatabase } from '@tamis/dev/databases.js';
+import { waitForJobs } from '@tamis/dev/testing/jobs.js';
+import { createTestDatabase } from '@tamis/dev/testing/testServer.js';
+import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
+import { loadDatabaseConfig } from '../../config/index.js';
+import { connectDatabase } from '../../database/connection.js';
+import { createLogger } from '../../utils/logger.js';
+import { startMockGateway } from './mockGateway.js';
+import { queryAsOwner } from './ownerQueries.js';
+import { createProductionSettings, startServerProcess } from './processes.js';
+import { startSmtpServer } from './smtpServer.js';
+
+/** Starts the production entry with its own database, SMTP server (`mailer`) and push `gateway`. */
+export async function startProductionServer() {
+  const databaseUrl = await createTestDatabase(inject('templateUrl'));
+  const [smtpServer, gateway] = await Promise.all([startSmtpServer(), startMockGateway()]);
+  const settings = {
+    ...createProductionSettings({ databaseUrl, smtpServer }),
+    PUSH_GATEWAY_URL: gateway.url,
+  };
+  const database = await connectDatabase(loadDatabaseConfig(settings), createLogger('silent'));
+  const serverProcess = await startServerProcess(settings);
+
+  async function tearDown() {
+    await serverProcess.stop();
+    await Promise.all([smtpServer.stop(), gateway.stop(), database.close()]);
+    await dropDatabase(databaseUrl);
+  }
+
+  return { ...serverProcess, database, mailer: smtpServer, gateway, tearDown };
+}
+
+/** Runs the production entry for the calling test file, and empties its job queue after each test. */
+export function setUpProductionServer() {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startProductionServer());
+  });
+  afterEach(async () => {
+    server.mailer.isDown = false;
+    server.mailer.rejectionCodes.clear();
+    server.gateway.tokenErrors.clear();
+    Object.assign(server.gateway, { isDown: false, disabledPlatform: null, onRequest: null });
+    await retryFailedJobs(server);
+  });
+  afterAll(() => server.tearDown());
+  return server;
+}
+
+export function listQueuedJobs(server) {
+  return queryAsOwner(
+    server,
+    "SELECT last_error FROM graphile_worker.jobs WHERE task_identifier <> 'rescheduleFailedJobs'",
+  );
+}
+
+/** Queues the job that the crontab queues every minute, and waits until the failed jobs have succeeded. */
+export async function retryFailedJobs(server) {
+  await queryAsOwner(server, "SELECT graphile_worker.add_job('rescheduleFailedJobs')");
+  await expect.poll(() => listQueuedJobs(server)).toEqual([]);
+}
+
+/** Gives the failed jobs the attempt count and the backoff of an outage of one day. */
+export async function simulateLongOutage(server) {
+  await waitForJobs(server);
+  await queryAsOwner(
+    server,
+    `SELECT graphile_worker.reschedule_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE last_error IS NOT NULL),
+      attempts => 24 * 60,
+      run_at => now() + interval '6 hours'
+    )`,
+  );
+}
