@@ -14,13 +14,14 @@ export const NOTIFICATION_TYPES = Object.keys(en);
  * `formatDate` and `formatTime` format an ISO timestamp in the reader's locale and time zone.
  */
 export function formatNotification({ type, audience, data }, { t, formatDate, formatTime }) {
+  const count = data.session_count ?? data.record_count;
   const options = {
     ns: NOTIFICATION_NAMESPACE,
     context: data.status ?? audience,
-    count: data.session_count,
+    count,
     replace: {
       ...data,
-      count: data.session_count,
+      count,
       court: data.court && formatCourt(data.court),
       date: data.starts_at && formatDate(data.starts_at),
       time: data.starts_at && formatTime(data.starts_at),

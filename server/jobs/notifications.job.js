@@ -65,8 +65,8 @@ export async function deliverNotification(context, { notification_id, account_id
   const t = getTranslator(account.locale);
   const formatters = createDateFormatters(account.locale, account.organisation.time_zone);
   const { title, body } = formatNotification(notification, { t, ...formatters });
-  const { type, audience, player_id, session_id } = notification;
-  const data = { notification_id, account_id, type, audience, player_id, session_id };
+  const { type, audience, player_id, session_id, subject_id } = notification;
+  const data = { notification_id, account_id, type, audience, player_id, session_id, subject_id };
 
   const isDelivered = await context.pushSender.send(account_id, { title, body, data });
   if (!isDelivered && MAIL_FALLBACK_TYPES.includes(type)) {

@@ -7,6 +7,8 @@ CREATE TABLE notifications (
   audience text NOT NULL CHECK (audience IN ('family', 'staff')),
   player_id uuid REFERENCES players ON DELETE CASCADE,
   session_id uuid REFERENCES sessions ON DELETE SET NULL,
+  -- Any other record that the notification opens; see delete_notifications_with.
+  subject_id uuid,
   data jsonb NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   read_at timestamptz(3)
@@ -15,6 +17,24 @@ CREATE INDEX ON notifications (account_id, created_at, id);
 CREATE INDEX ON notifications (account_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (session_id);
 CREATE INDEX ON notifications (player_id);
+CREATE INDEX ON notifications (subject_id) WHERE subject_id IS NOT NULL;
+
+CREATE FUNCTION delete_subject_notifications() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM notifications WHERE subject_id = OLD.id;
+  RETURN NULL;
+END $$;
+
+-- Makes the deletion of a row of table_name delete the notifications whose subject it is.
+CREATE PROCEDURE delete_notifications_with(table_name regclass) LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format(
+    'CREATE TRIGGER delete_notifications AFTER DELETE ON %s
+      FOR EACH ROW EXECUTE FUNCTION delete_subject_notifications()',
+    table_name
+  );
+END $$;
 
 CREATE TABLE audit_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

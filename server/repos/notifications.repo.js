@@ -6,14 +6,16 @@ import { paginateBy } from './fragments.js';
 
 const MAX_UNREAD_COUNT = 100;
 
-const NOTIFICATION_COLUMNS = sql`id, type, audience, player_id, session_id, data, created_at, read_at`;
+const NOTIFICATION_COLUMNS = sql`
+  id, type, audience, player_id, session_id, subject_id, data, created_at, read_at
+`;
 
 export async function insertNotifications(context, notifications) {
   await runQuery(
     context,
     sql`
-      INSERT INTO notifications (org_id, id, account_id, type, audience, player_id, session_id, data)
-      SELECT ${context.account.org_id}, id, account_id, type, audience, player_id, session_id, data
+      INSERT INTO notifications (org_id, id, account_id, type, audience, player_id, session_id, subject_id, data)
+      SELECT ${context.account.org_id}, id, account_id, type, audience, player_id, session_id, subject_id, data
       FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
     `,
   );

@@ -5,8 +5,8 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
 
-// A notification's `data` ends up on lock screens and in mail: it holds first names, dates and courts,
-// never the text of a message, remark or absence reason.
+// A draft is `{ type, player_id?, session_id?, subject_id?, data }`. Its `data` ends up on lock screens and
+// in mail: it holds first names, dates and courts, never the text of a message, remark or absence reason.
 
 async function createNotifications(context, audience, drafts) {
   const notifications = drafts
@@ -28,7 +28,7 @@ async function createNotifications(context, audience, drafts) {
   );
 }
 
-/** Sends each draft, `{ type, player_id, session_id?, data }`, to its player's guardians but the caller. */
+/** Sends each draft to its player's guardians but the caller. */
 export async function notifyGuardians(context, drafts) {
   if (drafts.length === 0) {
     return;
@@ -41,7 +41,7 @@ export async function notifyGuardians(context, drafts) {
   await createNotifications(context, 'family', addressedDrafts);
 }
 
-/** Sends each draft, `{ account_id, type, player_id?, session_id?, data }`, unless it is to the caller. */
+/** Sends each draft to its `account_id`, unless that is the caller. */
 export async function notifyStaff(context, drafts) {
   await createNotifications(context, 'staff', drafts);
 }

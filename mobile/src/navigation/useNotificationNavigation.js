@@ -2,20 +2,7 @@ import { useEffect } from 'react';
 import { useOpenedNotificationStore } from '../features/notifications/openNotification';
 import { useAudience } from '../services/accountStore';
 import { navigationRef } from './navigators';
-
-function getNotificationRoute({ audience, session_id }) {
-  const params = { sessionId: session_id || undefined };
-  if (audience === 'family') {
-    return {
-      name: 'Family',
-      params: { screen: 'FamilyTabs', pop: true, params: { screen: 'Schedule', params } },
-    };
-  }
-  if (session_id) {
-    return { name: 'Staff', params: { screen: 'Roster', initial: false, params } };
-  }
-  return { name: 'Staff', params: { screen: 'StaffTabs', pop: true } };
-}
+import { getNotificationRoute } from './notificationRoutes';
 
 /** Shows the screen of the notification passed to `openNotification`. */
 export function useNotificationNavigation(isNavigationReady) {

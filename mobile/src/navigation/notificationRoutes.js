@@ -1,0 +1,32 @@
+const NAVIGATOR_NAMES = {
+  family: { stackName: 'Family', tabsName: 'FamilyTabs' },
+  staff: { stackName: 'Staff', tabsName: 'StaffTabs' },
+};
+
+function getSessionTarget({ audience, session_id }) {
+  const params = { sessionId: session_id || undefined };
+  if (audience === 'family') {
+    return { tab: 'Schedule', params };
+  }
+  return session_id ? { screen: 'Roster', params } : { tab: 'Today' };
+}
+
+/** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
+function getTarget(notification) {
+  switch (notification.type) {
+    case 'guardian_linked':
+      return { tab: 'Profile' };
+    default:
+      return getSessionTarget(notification);
+  }
+}
+
+/** Returns the root navigator's route for a notification from the inbox or the data of a push. */
+export function getNotificationRoute(notification) {
+  const { stackName, tabsName } = NAVIGATOR_NAMES[notification.audience];
+  const { tab, screen, params } = getTarget(notification);
+  if (tab) {
+    return { name: stackName, params: { screen: tabsName, pop: true, params: { screen: tab, params } } };
+  }
+  return { name: stackName, params: { screen, initial: false, params } };
+}
