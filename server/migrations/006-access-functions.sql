@@ -30,6 +30,16 @@ BEGIN
   RETURN ARRAY(SELECT player_id FROM family_links WHERE account_id = get_account_id());
 END $$;
 
+-- Players that other organisations share with the caller's, if the caller is coaching staff.
+CREATE FUNCTION get_shared_player_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT player_id FROM player_organisations
+    WHERE org_id = get_coaching_org_id() AND org_id <> home_org_id AND revoked_at IS NULL
+  );
+END $$;
+
 -- Players whose share with the caller's organisation was revoked.
 CREATE FUNCTION get_revoked_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$

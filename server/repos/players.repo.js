@@ -44,28 +44,37 @@ export async function getPlayer(context, playerId) {
   return requireRecord(player, `Player ${playerId}`);
 }
 
-export async function listPlayers(context, { search, session_id, series_id, ...page }) {
+function selectPlayerPage(account, { search, session_id, series_id, ...page }) {
+  return sql`
+    SELECT player.*
+    FROM player_organisations AS membership
+    JOIN players AS player ON player.id = membership.player_id
+    WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
+    ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
+    ${includeIf(
+      session_id,
+      sql`AND player.id IN (SELECT player_id FROM attendance WHERE session_id = ${session_id} AND is_listed)`,
+    )}
+    ${includeIf(
+      series_id,
+      sql`AND player.id IN (SELECT player_id FROM series_players WHERE series_id = ${series_id})`,
+    )}
+    ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
+  `;
+}
+
+export async function listPlayers(context, filters) {
+  // Joining after the limit runs the profile's policy for one page, not for every player.
   const rows = await runQuery(
     context,
     sql`
       SELECT ${PLAYER_COLUMNS}
-      FROM player_organisations AS membership
-      JOIN players AS player ON player.id = membership.player_id
+      FROM (${selectPlayerPage(context.account, filters)}) AS player
       LEFT JOIN player_profiles AS profile ON profile.player_id = player.id
-      WHERE membership.org_id = ${context.account.org_id} AND membership.revoked_at IS NULL
-      ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
-      ${includeIf(
-        session_id,
-        sql`AND player.id IN (SELECT player_id FROM attendance WHERE session_id = ${session_id} AND is_listed)`,
-      )}
-      ${includeIf(
-        series_id,
-        sql`AND player.id IN (SELECT player_id FROM series_players WHERE series_id = ${series_id})`,
-      )}
-      ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
+      ORDER BY player.search_name, player.id
     `,
   );
-  return createPage(rows, page.limit, (player) => [player.search_name, player.id]);
+  return createPage(rows, filters.limit, (player) => [player.search_name, player.id]);
 }
 
 /** Returns the players in the order of `playerIds`; 404 unless the caller's organisation follows all. */
