@@ -26,6 +26,7 @@ async function sendAbsentPush(platform) {
     audience: 'family',
     player_id: player.id,
     session_id: session.id,
+    subject_id: null,
   };
   return { token, expectedData };
 }
