@@ -1,0 +1,23 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useCursorList } from '../../services/pagination';
+import { fetchAccountPage, fetchCoachPage } from './api';
+
+/** Queries accounts page by page, with the parameters of `GET /accounts`. A blank `search` is left out. */
+export function useAccounts({ search, ...otherFilters }, options) {
+  const filters = { ...otherFilters, search: search || undefined };
+  return useCursorList({
+    queryKey: ['accounts', 'list', filters],
+    fetchPage: (page) => fetchAccountPage({ ...filters, ...page }),
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}
+
+export function useCoaches(search) {
+  const filters = { search: search || undefined };
+  return useCursorList({
+    queryKey: ['coaches', 'list', filters],
+    fetchPage: (page) => fetchCoachPage({ ...filters, ...page }),
+    placeholderData: keepPreviousData,
+  });
+}
