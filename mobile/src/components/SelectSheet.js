@@ -20,8 +20,8 @@ function renderSheetScrollView(scrollViewProps) {
 }
 
 /**
- * Chooses people among the records of `query`, which the caller filters with the text from `onSearch`.
- * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when nobody exists.
+ * Chooses among the records of `query`, which the caller filters with the text from `onSearch`.
+ * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when none exists.
  */
 export function SelectSheet({
   isOpen,
@@ -31,6 +31,7 @@ export function SelectSheet({
   isMultiple = false,
   getLabel,
   getDescription,
+  renderLeading = (item) => <Avatar name={getLabel(item)} size={36} />,
   empty,
   onSearch,
   onChange,
@@ -63,7 +64,7 @@ export function SelectSheet({
         aria-checked={isSelected}
         title={getLabel(item)}
         subtitle={getDescription?.(item)}
-        leading={<Avatar name={getLabel(item)} size={36} />}
+        leading={renderLeading(item)}
         trailing={<SelectionMark isSelected={isSelected} isCheckbox={isMultiple} />}
         onPress={() => (isMultiple ? toggleItem(item) : selectItem(item))}
       />

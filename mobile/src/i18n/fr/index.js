@@ -5,6 +5,7 @@ import dataNotice from './dataNotice.json';
 import errors from './errors.json';
 import me from './me.json';
 import notifications from './notifications.json';
+import playerPicker from './playerPicker.json';
 import recovery from './recovery.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
@@ -18,6 +19,7 @@ export const fr = {
   errors,
   me,
   notifications,
+  playerPicker,
   recovery,
   sync,
   tabs,
