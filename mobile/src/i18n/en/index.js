@@ -3,6 +3,7 @@ import auth from './auth.json';
 import common from './common.json';
 import dataNotice from './dataNotice.json';
 import errors from './errors.json';
+import family from './family.json';
 import me from './me.json';
 import notifications from './notifications.json';
 import playerPicker from './playerPicker.json';
@@ -17,6 +18,7 @@ export const en = {
   common,
   dataNotice,
   errors,
+  family,
   me,
   notifications,
   playerPicker,

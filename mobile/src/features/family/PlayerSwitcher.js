@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAccount } from '../../services/accountStore';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
+
+/** Shows the selected `player`. With several linked children, it is a button that opens the choice. */
+export function PlayerSwitcher({ player, isNameVisible }) {
+  const { t } = useTranslation('family');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { players } = useAccount();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const avatar = <PlayerAvatar player={player} size={32} />;
+  const name = isNameVisible && (
+    <Text variant="label" numberOfLines={1} style={styles.name}>
+      {player.first_name}
+    </Text>
+  );
+
+  if (players.length === 1) {
+    return (
+      <View style={styles.pill}>
+        {avatar}
+        {name}
+      </View>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('switcher.label', { name: player.first_name })}
+        style={styles.pill}
+        onPress={() => setIsSheetOpen(true)}
+      >
+        {avatar}
+        {name}
+        <View style={styles.chevron}>
+          <ChevronDown size={18} color={colors.text} />
+        </View>
+      </Touchable>
+      <PlayerSwitcherSheet
+        isOpen={isSheetOpen}
+        players={players}
+        selectedPlayerId={player.id}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 5,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  name: { maxWidth: 72, marginLeft: 6, marginRight: spacing.xs },
+  chevron: { marginRight: spacing.xs },
+}));
