@@ -3,7 +3,7 @@ import * as familyLinksService from '../services/familyLinks.service.js';
 import * as playersService from '../services/players.service.js';
 
 export function listPlayers(context, { query }) {
-  return playersRepo.listPlayers(context, query);
+  return playersService.listPlayers(context, query);
 }
 
 export async function getPlayer(context, { params }) {

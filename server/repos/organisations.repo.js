@@ -16,7 +16,11 @@ export function getSetupProgress(context) {
     context,
     sql`
       SELECT account_counts.*, player_counts.*,
-        EXISTS (SELECT FROM sessions WHERE org_id = ${orgId}) AS has_sessions
+        EXISTS (SELECT FROM sessions WHERE org_id = ${orgId}) AS has_sessions,
+        EXISTS (
+          SELECT FROM player_organisations
+          WHERE org_id = ${orgId} AND home_org_id <> org_id AND revoked_at IS NULL
+        ) AS has_shared_players
       FROM (
         SELECT count(*) FILTER (WHERE role IN ('coach', 'section_head'))::int AS coach_count,
           count(*) FILTER (WHERE role = 'family')::int AS family_count,

@@ -1,3 +1,4 @@
+import { ADMIN_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
@@ -9,6 +10,8 @@ const PLAYER_COLUMNS = sql`
   profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name
 `;
+
+const HAS_FAMILY = sql`EXISTS (SELECT FROM family_links WHERE family_links.player_id = player.id)`;
 
 export async function getPlayer(context, playerId) {
   const player = await findRow(
@@ -44,13 +47,15 @@ export async function getPlayer(context, playerId) {
   return requireRecord(player, `Player ${playerId}`);
 }
 
-function selectPlayerPage(account, { search, session_id, series_id, ...page }) {
+function selectPlayerPage(account, { search, org_id, has_family, session_id, series_id, ...page }) {
   return sql`
     SELECT player.*
     FROM player_organisations AS membership
     JOIN players AS player ON player.id = membership.player_id
     WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
     ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
+    ${includeIf(org_id, sql`AND player.org_id = ${org_id}`)}
+    ${includeIf(has_family !== undefined, sql`AND ${HAS_FAMILY} = ${has_family}`)}
     ${includeIf(
       session_id,
       sql`AND player.id IN (SELECT player_id FROM attendance WHERE session_id = ${session_id} AND is_listed)`,
@@ -69,6 +74,7 @@ export async function listPlayers(context, filters) {
     context,
     sql`
       SELECT ${PLAYER_COLUMNS}
+        ${includeIf(ADMIN_ROLES.includes(context.account.role), sql`, ${HAS_FAMILY} AS has_family`)}
       FROM (${selectPlayerPage(context.account, filters)}) AS player
       LEFT JOIN player_profiles AS profile ON profile.player_id = player.id
       ORDER BY player.search_name, player.id

@@ -20,7 +20,13 @@ const playerBody = Joi.object({
   emergency_phone: line.pattern(PHONE_NUMBER_PATTERN, 'phone number').allow(null),
 });
 
-export const listPlayersQuery = pageByText.keys({ search, session_id: uuid, series_id: uuid });
+export const listPlayersQuery = pageByText.keys({
+  search,
+  org_id: uuid,
+  has_family: Joi.boolean(),
+  session_id: uuid,
+  series_id: uuid,
+});
 
 export const createPlayerBody = playerBody.fork(['first_name', 'last_name', 'birth_date'], (field) =>
   field.required(),

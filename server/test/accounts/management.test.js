@@ -199,6 +199,7 @@ describe('the set-up checklist', () => {
       family_count: 2,
       invited_family_count: 1,
       has_sessions: false,
+      has_shared_players: false,
     });
   });
 });
