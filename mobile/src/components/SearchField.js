@@ -7,8 +7,11 @@ import { useDebouncedValue } from '../utils/useDebouncedValue';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-/** Holds its own text. Calls `onSearch` with '' on mount, then with the trimmed text, debounced. */
-export function SearchField({ label, onSearch }) {
+/**
+ * Holds its own text. Calls `onSearch` with '' on mount, then with the trimmed text, debounced.
+ * `accessory` is a control at the end of the field, such as a filter button.
+ */
+export function SearchField({ label, accessory, onSearch }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
@@ -31,9 +34,12 @@ export function SearchField({ label, onSearch }) {
       enterKeyHint="search"
       maxLength={MAX_SEARCH_LENGTH}
       trailing={
-        text !== '' && (
-          <IconButton icon={X} label={t('search.clear')} variant="plain" onPress={() => setText('')} />
-        )
+        <>
+          {text !== '' && (
+            <IconButton icon={X} label={t('search.clear')} variant="plain" onPress={() => setText('')} />
+          )}
+          {accessory}
+        </>
       }
       onChangeText={setText}
     />

@@ -1,3 +1,5 @@
+import accounts from './accounts.json';
+import admin from './admin.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import common from './common.json';
@@ -6,6 +8,7 @@ import errors from './errors.json';
 import family from './family.json';
 import me from './me.json';
 import notifications from './notifications.json';
+import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import recovery from './recovery.json';
 import sync from './sync.json';
@@ -13,6 +16,8 @@ import tabs from './tabs.json';
 import validation from './validation.json';
 
 export const fr = {
+  accounts,
+  admin,
   attendance,
   auth,
   common,
@@ -21,6 +26,7 @@ export const fr = {
   family,
   me,
   notifications,
+  playerAdmin,
   playerPicker,
   recovery,
   sync,

@@ -1,0 +1,47 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryList } from '../../components/QueryList';
+import { SearchField } from '../../components/SearchField';
+import { invalidateResources } from '../../services/queryClient';
+import { AccountFilterButton, ActiveAccountFilters } from './AccountFilters';
+import { AccountRow } from './AccountRow';
+import { useAccounts } from './hooks';
+
+export function AccountList({ header, search, filters, onSearch, onFiltersChange }) {
+  const { t } = useTranslation('accounts');
+  const accountsQuery = useAccounts({ search, ...filters });
+  const hasFilters = Boolean(filters.status || filters.role);
+
+  const listHeader = (
+    <>
+      {header}
+      <SearchField
+        label={t('search')}
+        accessory={<AccountFilterButton filters={filters} onChange={onFiltersChange} />}
+        onSearch={onSearch}
+      />
+      <ActiveAccountFilters filters={filters} onChange={onFiltersChange} />
+    </>
+  );
+  // The unfiltered list is never empty: it holds the admin's own account.
+  const noMatchState = (
+    <EmptyState
+      icon={SearchX}
+      title={t('common:search.emptyTitle')}
+      message={hasFilters ? t('filters.emptyMessage') : t('common:search.emptyMessage')}
+      actionLabel={t('filters.clear')}
+      onAction={hasFilters ? () => onFiltersChange({}) : undefined}
+    />
+  );
+
+  return (
+    <QueryList
+      query={accountsQuery}
+      header={listHeader}
+      empty={noMatchState}
+      renderItem={({ item }) => <AccountRow account={item} />}
+      onRefresh={() => invalidateResources(['accounts', 'setup'])}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { i18n } from '../../i18n';
+
+/** "Family · Léa, Hugo", or the role alone for an account without children. */
+export function formatRoleAndChildren({ role, players }) {
+  const childNames = players.map((player) => player.first_name).join(', ');
+  return [i18n.t(`roles.${role}`), childNames].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,64 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { AccountList } from '../../features/accounts/AccountList';
+import { AccountButton } from '../../features/me/AccountButton';
+import { PlayerAdminList } from '../../features/players/PlayerAdminList';
+
+const SEGMENTS = ['accounts', 'players'];
+
+export function AdminScreen({ navigation }) {
+  const { t } = useTranslation('admin');
+  const [segment, setSegment] = useState('accounts');
+  const [search, setSearch] = useState('');
+  const [accountFilters, setAccountFilters] = useState({});
+
+  function selectSegment(nextSegment) {
+    if (nextSegment === segment) return;
+    setSegment(nextSegment);
+    setSearch('');
+  }
+
+  const actions = (
+    <>
+      {segment === 'accounts' && (
+        <AddButton label={t('accounts:add')} onPress={() => navigation.navigate('NewAccount')} />
+      )}
+      {segment === 'players' && (
+        <AddButton label={t('playerAdmin:add')} onPress={() => navigation.navigate('NewPlayer')} />
+      )}
+      <AccountButton />
+    </>
+  );
+  // Each segment renders this at the top of its list, so that it scrolls away with the rows.
+  const header = (
+    <SegmentedControl
+      label={t('tabs:admin')}
+      options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+      value={segment}
+      onChange={selectSegment}
+    />
+  );
+
+  return (
+    <Screen title={t('tabs:admin')} actions={actions}>
+      {segment === 'accounts' && (
+        <AccountList
+          header={header}
+          search={search}
+          filters={accountFilters}
+          onSearch={setSearch}
+          onFiltersChange={setAccountFilters}
+        />
+      )}
+      {segment === 'players' && <PlayerAdminList header={header} search={search} onSearch={setSearch} />}
+    </Screen>
+  );
+}
+
+function AddButton({ label, onPress }) {
+  return <IconButton icon={Plus} variant="primary" label={label} onPress={onPress} />;
+}
