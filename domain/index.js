@@ -4,4 +4,5 @@ export * from './calendar.js';
 export * from './errorCodes.js';
 export * from './limits.js';
 export * from './notifications.js';
+export * from './recordPermissions.js';
 export * from './sessions.js';

@@ -37,6 +37,7 @@ export function buildPlayer(overrides) {
     emergency_name: null,
     emergency_phone: null,
     has_full_record: true,
+    relations: ['coach'],
     classes: [],
     guardians: [],
     ...overrides,

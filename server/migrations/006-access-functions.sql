@@ -100,6 +100,29 @@ END $$;
 CREATE FUNCTION get_assigned_player_ids() RETURNS uuid[] LANGUAGE sql STABLE
   RETURN get_taught_player_ids() || get_group_player_ids();
 
+-- The caller's relations to a player, which decide what the caller writes about that player:
+-- guardian: the player is the caller's child;
+-- coach: the caller is a manager of an organisation that follows the player, or an assigned coach;
+-- specialist: the caller is a specialist in one of the player's sharing groups.
+CREATE FUNCTION get_player_relations(target_player_id uuid) RETURNS text[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  relations text[] := '{}';
+BEGIN
+  IF target_player_id = ANY (get_linked_player_ids()) THEN
+    relations := array_append(relations, 'guardian');
+  END IF;
+  IF EXISTS (
+    SELECT FROM player_organisations
+    WHERE player_id = target_player_id AND org_id = get_managed_org_id() AND revoked_at IS NULL
+  ) THEN
+    relations := array_append(relations, 'coach');
+  ELSIF get_role() IN ('coach', 'specialist') AND target_player_id = ANY (get_assigned_player_ids()) THEN
+    relations := array_append(relations, get_role());
+  END IF;
+  RETURN relations;
+END $$;
+
 -- Whether the caller's organisation may read what record_org_id recorded about a player. Both must
 -- follow the player now, and they must be the same organisation or one must be the player's own:
 -- a committee and a league never read each other's records.

@@ -33,6 +33,32 @@ BEGIN
   );
 END $$;
 
+-- Gives a table with player_id, org_id and author_id columns its writers: the accounts that have one of
+-- the relations in writers (see get_player_relations), in the name of their own organisation. They edit
+-- and delete their own rows, and managers delete any of their organisation's. A collaborative table needs
+-- no author_id: every writer of the row's organisation edits and deletes the row.
+CREATE PROCEDURE add_player_record_write_policies(
+  table_name regclass, writers text[] DEFAULT '{coach}', is_collaborative boolean DEFAULT false
+) LANGUAGE plpgsql AS $$
+DECLARE
+  writer_condition text := format(
+    'org_id = (SELECT get_org_id()) AND get_player_relations(player_id) && %L::text[]', writers
+  );
+BEGIN
+  IF NOT is_collaborative THEN
+    writer_condition := 'author_id = (SELECT get_account_id()) AND ' || writer_condition;
+  END IF;
+  EXECUTE format('CREATE POLICY insert_as_writer ON %s FOR INSERT WITH CHECK (%s)', table_name, writer_condition);
+  EXECUTE format('CREATE POLICY update_as_writer ON %s FOR UPDATE USING (%s)', table_name, writer_condition);
+  EXECUTE format('CREATE POLICY delete_as_writer ON %s FOR DELETE USING (%s)', table_name, writer_condition);
+  EXECUTE format(
+    'CREATE POLICY delete_as_manager ON %s FOR DELETE USING (
+      org_id = (SELECT get_managed_org_id()) AND player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
+    )',
+    table_name
+  );
+END $$;
+
 CALL add_player_record_policy('player_profiles');
 GRANT SELECT, INSERT, UPDATE (birth_date, club_coach_id) ON player_profiles TO :request_role;
 CREATE POLICY insert_as_admin ON player_profiles FOR INSERT

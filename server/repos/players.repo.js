@@ -17,7 +17,7 @@ export async function getPlayer(context, playerId) {
   const player = await findRow(
     context,
     sql`
-      SELECT ${PLAYER_COLUMNS},
+      SELECT ${PLAYER_COLUMNS}, get_player_relations(player.id) AS relations,
         (
           SELECT coalesce(json_agg(class), '[]')
           FROM (
@@ -83,6 +83,11 @@ export async function listPlayers(context, filters) {
   return createPage(rows, filters.limit, (player) => [player.search_name, player.id]);
 }
 
+function requirePlayers(players, playerIds) {
+  const playersById = new Map(players.map((player) => [player.id, player]));
+  return playerIds.map((playerId) => requireRecord(playersById.get(playerId), `Player ${playerId}`));
+}
+
 /** Returns the players in the order of `playerIds`; 404 unless the caller's organisation follows all. */
 export async function getOrganisationPlayers(context, playerIds) {
   const players = await runQuery(
@@ -95,8 +100,20 @@ export async function getOrganisationPlayers(context, playerIds) {
         AND membership.org_id = ${context.account.org_id} AND revoked_at IS NULL
     `,
   );
-  const playersById = new Map(players.map((player) => [player.id, player]));
-  return playerIds.map((playerId) => requireRecord(playersById.get(playerId), `Player ${playerId}`));
+  return requirePlayers(players, playerIds);
+}
+
+/** Returns the players in the order of `playerIds`, with the caller's `relations`; 404 unless all are visible. */
+export async function getPlayersWithRelations(context, playerIds) {
+  const players = await runQuery(
+    context,
+    sql`
+      SELECT id, org_id, first_name, get_player_relations(id) AS relations
+      FROM players
+      WHERE id = ANY (${playerIds})
+    `,
+  );
+  return requirePlayers(players, playerIds);
 }
 
 export async function insertPlayer(
