@@ -2,6 +2,7 @@ export * from './accounts.js';
 export * from './attendance.js';
 export * from './calendar.js';
 export * from './errorCodes.js';
+export * from './files.js';
 export * from './limits.js';
 export * from './notifications.js';
 export * from './recordPermissions.js';
