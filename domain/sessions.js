@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { MANAGER_ROLES } from './accounts.js';
 import { addDays, getDateInSameWeek, isDateInRange } from './calendar.js';
 
 export function hasSessionStarted(session, now) {
@@ -7,6 +8,29 @@ export function hasSessionStarted(session, now) {
 
 export function hasSessionEnded(session, now) {
   return !dayjs(now).isBefore(session.ends_at);
+}
+
+export function hasTimeChanged(previousSession, session) {
+  return (
+    !dayjs(previousSession.starts_at).isSame(session.starts_at) ||
+    !dayjs(previousSession.ends_at).isSame(session.ends_at)
+  );
+}
+
+/** Tells whether families need to hear about an edit. */
+export function isNotableChange(previousSession, session) {
+  const hasChanged = hasTimeChanged(previousSession, session) || previousSession.court !== session.court;
+  return hasChanged && !session.cancelled_at;
+}
+
+/** A manager changes any field of a session, and deletes it. */
+export function canManageSession(account, session) {
+  return MANAGER_ROLES.includes(account.role) && session.org_id === account.org_id;
+}
+
+/** A session's own coach also changes its time and court, and cancels or restores it. */
+export function canRescheduleSession(account, session) {
+  return canManageSession(account, session) || session.coach_id === account.id;
 }
 
 /** Clubs type either a number ("3") or a name ("Gymnase"). "Court" is the same word in both locales. */

@@ -17,6 +17,10 @@ export async function updateSeries(context, { params, body }) {
   return { data: await seriesService.updateSeries(context, params.id, body) };
 }
 
+export async function transferPlayer(context, { params, body }) {
+  await seriesService.transferPlayer(context, params.id, body);
+}
+
 export async function endSeries(context, { params, query }) {
   await seriesService.endSeries(context, params.id, query.from_date);
 }

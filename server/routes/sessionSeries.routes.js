@@ -37,6 +37,13 @@ sessionSeriesRouter.patch(
   respondAsAccount(controller.updateSeries),
 );
 
+sessionSeriesRouter.post(
+  '/session-series/:id/transfers',
+  allowRoles(MANAGER_ROLES),
+  parseInput({ params: idParams, body: schemas.transferPlayerBody }),
+  respondAsAccount(controller.transferPlayer),
+);
+
 sessionSeriesRouter.delete(
   '/session-series/:id',
   allowRoles(MANAGER_ROLES),

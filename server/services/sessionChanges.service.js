@@ -5,18 +5,6 @@ import { groupBy, removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
-export function hasTimeChanged(previous, current) {
-  return (
-    previous.starts_at.getTime() !== current.starts_at.getTime() ||
-    previous.ends_at.getTime() !== current.ends_at.getTime()
-  );
-}
-
-/** Tells whether families need to hear about an edit. */
-export function isNotableChange(previous, current) {
-  return !current.cancelled_at && (hasTimeChanged(previous, current) || previous.court !== current.court);
-}
-
 function describeSessions(sessions) {
   const { starts_at, ends_at, court } = sessions[0];
   return { starts_at, ends_at, court, session_count: sessions.length };
@@ -54,6 +42,14 @@ export async function notifySessionChange(context, type, sessions) {
   const upcomingSessions = sessions.filter((session) => !hasSessionEnded(session, context.now));
   await notifyGuardians(context, createFamilyDrafts(type, upcomingSessions));
   await notifyStaff(context, createCoachDrafts(type, upcomingSessions));
+}
+
+/** Tells one player's guardians that `sessions`, which are in date order, are now that player's. */
+export async function notifyPlayerTransfer(context, playerId, sessions) {
+  const playerSessions = sessions
+    .filter((session) => !session.cancelled_at)
+    .map((session) => ({ ...session, player_ids: [playerId] }));
+  await notifyGuardians(context, createFamilyDrafts('session_changed', playerSessions));
 }
 
 /** Makes the coaching staff and the families of `playerIds` fetch their sessions again. */

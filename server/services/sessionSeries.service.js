@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   hasSessionStarted,
+  isNotableChange,
   isSeriesActiveOn,
   listSeriesDates,
   MAX_ROSTER_SIZE,
@@ -16,7 +17,7 @@ import { HttpError } from '../utils/errors.js';
 import { toCalendarDate } from '../utils/timeZones.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { planSeriesEdit, planSessions } from './seriesPlan.service.js';
-import { isNotableChange, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
+import { notifyPlayerTransfer, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
 
 async function getTimeZone(context) {
   const organisation = await organisationsRepo.findOrganisation(context, context.account.org_id);
@@ -55,6 +56,10 @@ async function dropSessions(context, sessions) {
   );
 }
 
+function listFollowingSessions(sessions, fromDate, now) {
+  return sessions.filter((session) => session.series_date >= fromDate && !hasSessionStarted(session, now));
+}
+
 /** `followingSessions` are those that have not started, from `requestedFromDate` or else today. */
 async function lockSeries(context, seriesId, requestedFromDate) {
   await sessionsRepo.lockSchedule(context);
@@ -62,9 +67,7 @@ async function lockSeries(context, seriesId, requestedFromDate) {
   const sessions = await sessionsRepo.listSeriesSessions(context, seriesId);
   const timeZone = await getTimeZone(context);
   const fromDate = requestedFromDate ?? toCalendarDate(context.now, timeZone);
-  const followingSessions = sessions.filter(
-    (session) => session.series_date >= fromDate && !hasSessionStarted(session, context.now),
-  );
+  const followingSessions = listFollowingSessions(sessions, fromDate, context.now);
   return { series, sessions, followingSessions, fromDate, timeZone };
 }
 
@@ -142,6 +145,29 @@ export async function updateSeries(context, seriesId, body) {
   const rosteredPlayerIds = sessions.flatMap((session) => session.player_ids);
   await publishSessionChange(context, [...player_ids, ...removed_player_ids, ...rosteredPlayerIds]);
   return seriesRepo.getSeries(context, seriesId);
+}
+
+/** Moves a player between two series in one transaction, so that the player is never in both or neither. */
+export async function transferPlayer(context, seriesId, { player_id, target_series_id, from_date }) {
+  const source = await lockSeries(context, seriesId, from_date);
+  const target = await lockSeries(context, target_series_id, from_date);
+  if (!source.series.player_ids.includes(player_id)) {
+    throw new HttpError(404, 'NOT_FOUND', `Player ${player_id} is not in series ${seriesId}`);
+  }
+  if (target.followingSessions.every((session) => session.cancelled_at)) {
+    const message = `Series ${target_series_id} has no session from ${target.fromDate}`;
+    throw new HttpError(409, 'SERIES_ENDED', message);
+  }
+
+  await changeRoster(context, source, [], [player_id]);
+  await changeRoster(context, target, [player_id], []);
+  const sessions = await sessionsRepo.listSeriesSessions(context, target_series_id);
+  await notifyPlayerTransfer(
+    context,
+    player_id,
+    listFollowingSessions(sessions, target.fromDate, context.now),
+  );
+  await publishSessionChange(context, [player_id]);
 }
 
 export async function endSeries(context, seriesId, requestedFromDate) {

@@ -1,15 +1,16 @@
-import { hasSessionEnded, MANAGER_ROLES } from '@tamis/domain';
+import {
+  canRescheduleSession,
+  hasSessionEnded,
+  hasTimeChanged,
+  isNotableChange,
+  MANAGER_ROLES,
+} from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
-import {
-  hasTimeChanged,
-  isNotableChange,
-  notifySessionChange,
-  publishSessionChange,
-} from './sessionChanges.service.js';
+import { notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
 
 const COACH_EDITABLE_FIELDS = ['starts_at', 'ends_at', 'court'];
 
@@ -17,8 +18,7 @@ async function lockEditableSession(context, sessionId) {
   const { account } = context;
   await sessionsRepo.lockSchedule(context);
   const session = await sessionsRepo.getSession(context, sessionId);
-  const isManager = MANAGER_ROLES.includes(account.role) && session.org_id === account.org_id;
-  if (!isManager && session.coach_id !== account.id) {
+  if (!canRescheduleSession(account, session)) {
     throw new HttpError(
       403,
       'FORBIDDEN',

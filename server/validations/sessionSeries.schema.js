@@ -70,4 +70,10 @@ export const updateSeriesBody = seriesBody.keys({
   removed_player_ids: playerIds.default([]),
 });
 
+export const transferPlayerBody = Joi.object({
+  player_id: uuid.required(),
+  target_series_id: uuid.required(),
+  from_date: calendarDate,
+});
+
 export const endSeriesQuery = Joi.object({ from_date: calendarDate });
