@@ -95,6 +95,28 @@ export function buildAttendanceRow({ session = buildSession(), player = buildPla
   };
 }
 
+/** By default a Wednesday class that began four weeks ago and runs for twenty more. */
+export function buildSeries({ players = [], ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    title: 'U12 Competition',
+    weekday_index: 3,
+    start_time: '17:00',
+    end_time: '18:30',
+    start_date: dayjs().subtract(4, 'week').format('YYYY-MM-DD'),
+    end_date: dayjs().add(20, 'week').format('YYYY-MM-DD'),
+    skipped_ranges: [],
+    court: '3',
+    coach_id: randomUUID(),
+    coach_name: 'Julien Roche',
+    player_ids: players.map((player) => player.id),
+    players,
+    upcoming_session_count: 20,
+    ...overrides,
+  };
+}
+
 export function buildNotification(overrides) {
   return {
     id: randomUUID(),

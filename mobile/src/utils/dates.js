@@ -7,6 +7,7 @@ import { i18n } from '../i18n';
 
 dayjs.extend(relativeTime);
 
+const MINUTES_PER_DAY = 24 * 60;
 const RELATIVE_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
 
 function capitalizeText(text) {
@@ -32,6 +33,24 @@ export function toClockTime(value) {
 /** Returns the ISO timestamp of `clockTime` (`HH:mm`) on `calendarDate` in the device's time zone. */
 export function toTimestamp(calendarDate, clockTime) {
   return dayjs(`${calendarDate}T${clockTime}`).toISOString();
+}
+
+function toMinuteOfDay(clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+/** Counts the minutes from `startTime` to the next `endTime`, which may fall after midnight. */
+export function countClockMinutes(startTime, endTime) {
+  return (toMinuteOfDay(endTime) - toMinuteOfDay(startTime) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Returns the `HH:mm` that is `minuteCount` minutes after `clockTime`, wrapping at midnight. */
+export function addClockMinutes(clockTime, minuteCount) {
+  const minuteOfDay = (toMinuteOfDay(clockTime) + minuteCount) % MINUTES_PER_DAY;
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
 }
 
 export function getTodayDate() {
@@ -99,6 +118,11 @@ export function formatClockTime(clockTime) {
 /** "9:30 – 11:00" */
 export function formatTimeRange(startValue, endValue) {
   return `${formatTime(startValue)} – ${formatTime(endValue)}`;
+}
+
+/** "9:30 – 11:00" for a record with the clock times `start_time` and `end_time`. */
+export function formatClockTimeRange({ start_time, end_time }) {
+  return `${formatClockTime(start_time)} – ${formatClockTime(end_time)}`;
 }
 
 /** "in 7 hours" or "5 minutes ago" */

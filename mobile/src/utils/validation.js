@@ -64,3 +64,19 @@ export function createRequiredSelectionSchema() {
   const message = createMessage('validation:selectionRequired');
   return mixed().required(message).notOneOf([''], message);
 }
+
+/** For a required `end_time` that follows the `start_time` of the same day. */
+export function createEndTimeSchema() {
+  return createRequiredSelectionSchema().test({
+    message: createMessage('validation:endTime'),
+    test: (endTime, { parent }) => !endTime || !parent.start_time || parent.start_time < endTime,
+  });
+}
+
+/** For a required calendar date that is not before the field named `startName`. */
+export function createEndDateSchema(startName = 'start_date') {
+  return createRequiredSelectionSchema().test({
+    message: createMessage('validation:endDate'),
+    test: (endDate, { parent }) => !endDate || !parent[startName] || parent[startName] <= endDate,
+  });
+}

@@ -6,6 +6,7 @@ import { PickerField } from './PickerField';
 /**
  * The base of DateField and TimeField. The form holds a string: `parseValue` converts it to the Date on
  * which the platform's picker opens, and `serializeDate` converts the picked Date back.
+ * `onChange(value, previousValue)` is called after each pick.
  */
 export function DateTimeField({
   name,
@@ -14,6 +15,7 @@ export function DateTimeField({
   formatValue,
   parseValue,
   serializeDate,
+  onChange,
   ...fieldProps
 }) {
   const { DateTimePicker } = useAdapters();
@@ -22,7 +24,9 @@ export function DateTimeField({
 
   function handleConfirm(date) {
     setIsOpen(false);
-    field.onChange(serializeDate(date));
+    const value = serializeDate(date);
+    field.onChange(value);
+    onChange?.(value, field.value);
   }
 
   return (

@@ -8,16 +8,20 @@ import { getErrorMessage } from '../../utils/errors';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
+import { Text } from '../Text';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /**
  * A screen for `form`, the result of `useForm`. `onSubmit(values)` saves, and rejects on failure; the error
  * shows beside the field that `fieldNamesByErrorCode` gives for its code, otherwise above the button.
  * `onSuccess(result)` then navigates without the discard prompt; by default the screen goes back.
+ * `footerNote` says under the button what saving will do.
  */
 export function FormScreen({
   form,
   submitLabel,
+  submitVariant,
+  footerNote,
   fieldNamesByErrorCode = {},
   onSubmit,
   onSuccess,
@@ -51,9 +55,15 @@ export function FormScreen({
       {hasErrors && <Banner tone="danger" message={errors.root?.message ?? t('form.invalid')} />}
       <Button
         label={submitLabel ?? t('save')}
+        variant={submitVariant}
         isLoading={isSubmitting}
         onPress={form.handleSubmit(saveValues)}
       />
+      {Boolean(footerNote) && (
+        <Text aria-live="polite" variant="caption" tone="secondary" isCentered>
+          {footerNote}
+        </Text>
+      )}
     </>
   );
 
