@@ -1,4 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { listRecords } from './cachedRecords';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
@@ -28,4 +29,28 @@ export const queryClient = new QueryClient({
 /** Refetches the queries whose key starts with one of `resources`, such as `['sessions', 'attendance']`. */
 export function invalidateResources(resources) {
   return queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+}
+
+function findCachedRecord(resource, recordId) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [resource], predicate: (query) => query.state.data !== undefined })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap((query) => listRecords(query.state.data))
+    .find((record) => record.id === recordId);
+}
+
+/**
+ * Returns the query options of one record of `resource`, whose lists hold whole records. The query starts
+ * from the newest cached list that holds the record, so it opens at once, and offline.
+ */
+export function createDetailQueryOptions(resource, recordId) {
+  const queryKey = [resource, 'detail', recordId];
+  return {
+    queryKey,
+    // Only for a new query: a stale list must not bring back a record that answered 404.
+    initialData: () =>
+      queryClient.getQueryState(queryKey) ? undefined : findCachedRecord(resource, recordId),
+    initialDataUpdatedAt: 0,
+  };
 }

@@ -15,6 +15,8 @@ import { useDiscardGuard } from './useDiscardGuard';
  * A screen for `form`, the result of `useForm`. `onSubmit(values)` saves, and rejects on failure; the error
  * shows beside the field that `fieldNamesByErrorCode` gives for its code, otherwise above the button.
  * `onSuccess(result)` then navigates without the discard prompt; by default the screen goes back.
+ * `secondarySubmit` (`{ label, onSuccess }`) adds a button that saves with another `onSuccess`.
+ * `confirmSubmit(values)` cancels the save by resolving to false.
  * `footerNote` says under the button what saving will do.
  */
 export function FormScreen({
@@ -23,6 +25,8 @@ export function FormScreen({
   submitVariant,
   footerNote,
   fieldNamesByErrorCode = {},
+  secondarySubmit,
+  confirmSubmit,
   onSubmit,
   onSuccess,
   children,
@@ -35,7 +39,8 @@ export function FormScreen({
   const bypassGuard = useDiscardGuard(isDirty);
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
 
-  async function saveValues(values) {
+  async function saveValues(values, handleSuccess) {
+    if (confirmSubmit && !(await confirmSubmit(values))) return;
     let result;
     try {
       result = await onSubmit(values);
@@ -47,7 +52,11 @@ export function FormScreen({
     haptics.playSuccess();
     form.reset(form.getValues());
     // The user may have left during the save; navigating then would remove another screen.
-    if (navigation.isFocused()) bypassGuard(() => (onSuccess ? onSuccess(result) : navigation.goBack()));
+    if (navigation.isFocused()) bypassGuard(() => handleSuccess(result));
+  }
+
+  function submitForm(handleSuccess = () => navigation.goBack()) {
+    return form.handleSubmit((values) => saveValues(values, handleSuccess))();
   }
 
   const footer = (
@@ -57,8 +66,16 @@ export function FormScreen({
         label={submitLabel ?? t('save')}
         variant={submitVariant}
         isLoading={isSubmitting}
-        onPress={form.handleSubmit(saveValues)}
+        onPress={() => submitForm(onSuccess)}
       />
+      {secondarySubmit && (
+        <Button
+          variant="link"
+          label={secondarySubmit.label}
+          isDisabled={isSubmitting}
+          onPress={() => submitForm(secondarySubmit.onSuccess)}
+        />
+      )}
       {Boolean(footerNote) && (
         <Text aria-live="polite" variant="caption" tone="secondary" isCentered>
           {footerNote}
