@@ -2,6 +2,8 @@ export const ORGANISATION_TYPES = ['club', 'committee', 'league'];
 
 export const ACCOUNT_STATUSES = ['invited', 'active', 'suspended'];
 
+export const ACTIVATION_LINK_LIFETIME_HOURS = 14 * 24;
+
 export const LOCALES = ['fr', 'en'];
 
 export const ROLES = ['family', 'coach', 'section_head', 'specialist', 'admin'];

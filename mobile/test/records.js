@@ -25,6 +25,20 @@ export function buildAccount(overrides) {
   };
 }
 
+/** By default every set-up step is done. */
+export function buildSetupProgress(overrides) {
+  return {
+    coach_count: 2,
+    player_count: 30,
+    unlinked_player_count: 0,
+    family_count: 25,
+    invited_family_count: 0,
+    has_sessions: true,
+    has_shared_players: false,
+    ...overrides,
+  };
+}
+
 export function buildPlayer(overrides) {
   return {
     id: randomUUID(),

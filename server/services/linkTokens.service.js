@@ -1,10 +1,11 @@
+import { ACTIVATION_LINK_LIFETIME_HOURS } from '@tamis/domain';
 import dayjs from 'dayjs';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { generateToken, hashToken } from '../utils/tokens.js';
 
-const LIFETIME_HOURS = { activation: 14 * 24, password_reset: 1 };
+const LIFETIME_HOURS = { activation: ACTIVATION_LINK_LIFETIME_HOURS, password_reset: 1 };
 
 /** Returns a new token, which voids the account's previous one. */
 export async function issueLinkToken(context, account, purpose) {

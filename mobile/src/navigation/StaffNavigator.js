@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { useAccount } from '../services/accountStore';
+import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 
@@ -30,9 +31,11 @@ function StaffTabs() {
 }
 
 export function StaffNavigator() {
+  const isAdmin = useIsAdmin();
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
+      {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>
   );

@@ -7,7 +7,7 @@ const REOPEN_DELAY_MS = 15_000;
 /** The resources that each server event makes stale. */
 const RESOURCES_BY_EVENT = {
   'attendance.changed': ['attendance', 'sessions'],
-  'session.changed': ['attendance', 'players', 'session-series', 'sessions'],
+  'session.changed': ['attendance', 'players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],
 };
 

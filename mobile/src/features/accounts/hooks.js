@@ -1,6 +1,7 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCursorList } from '../../services/pagination';
-import { fetchAccountPage, fetchCoachPage } from './api';
+import { createDetailQueryOptions } from '../../services/queryClient';
+import { fetchAccount, fetchAccountPage, fetchCoachPage } from './api';
 
 /** Queries accounts page by page, with the parameters of `GET /accounts`. A blank `search` is left out. */
 export function useAccounts({ search, ...otherFilters }, options) {
@@ -10,6 +11,14 @@ export function useAccounts({ search, ...otherFilters }, options) {
     fetchPage: (page) => fetchAccountPage({ ...filters, ...page }),
     placeholderData: keepPreviousData,
     ...options,
+  });
+}
+
+/** Queries any account of the organisation. `useAccount` returns the signed-in one. */
+export function useManagedAccount(accountId) {
+  return useQuery({
+    ...createDetailQueryOptions('accounts', accountId),
+    queryFn: () => fetchAccount(accountId),
   });
 }
 

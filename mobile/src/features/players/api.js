@@ -9,3 +9,13 @@ export async function fetchPlayer(playerId) {
   const response = await apiClient.get(`/players/${playerId}`);
   return response.data.data;
 }
+
+export async function createPlayer(fields) {
+  const response = await apiClient.post('/players', fields);
+  return response.data.data;
+}
+
+export async function updatePlayer(playerId, changes) {
+  const response = await apiClient.patch(`/players/${playerId}`, changes);
+  return response.data.data;
+}

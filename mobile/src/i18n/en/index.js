@@ -11,6 +11,7 @@ import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import recovery from './recovery.json';
+import setup from './setup.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
 import validation from './validation.json';
@@ -29,6 +30,7 @@ export const en = {
   playerAdmin,
   playerPicker,
   recovery,
+  setup,
   sync,
   tabs,
   validation,

@@ -1,12 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { AccountList } from '../../features/accounts/AccountList';
 import { AccountButton } from '../../features/me/AccountButton';
 import { PlayerAdminList } from '../../features/players/PlayerAdminList';
+import { SetupChecklist } from '../../features/setup/SetupChecklist';
 
 const SEGMENTS = ['accounts', 'players'];
 
@@ -15,11 +17,18 @@ export function AdminScreen({ navigation }) {
   const [segment, setSegment] = useState('accounts');
   const [search, setSearch] = useState('');
   const [accountFilters, setAccountFilters] = useState({});
+  // The checklist would push the search field and its results under the keyboard.
+  const isSearching = useKeyboardState((keyboard) => keyboard.isVisible) || search !== '';
 
   function selectSegment(nextSegment) {
     if (nextSegment === segment) return;
     setSegment(nextSegment);
     setSearch('');
+  }
+
+  function showInvitedFamilies() {
+    selectSegment('accounts');
+    setAccountFilters({ status: 'invited', role: 'family' });
   }
 
   const actions = (
@@ -35,12 +44,15 @@ export function AdminScreen({ navigation }) {
   );
   // Each segment renders this at the top of its list, so that it scrolls away with the rows.
   const header = (
-    <SegmentedControl
-      label={t('tabs:admin')}
-      options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
-      value={segment}
-      onChange={selectSegment}
-    />
+    <>
+      {!isSearching && <SetupChecklist onShowInvitedFamilies={showInvitedFamilies} />}
+      <SegmentedControl
+        label={t('tabs:admin')}
+        options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+        value={segment}
+        onChange={selectSegment}
+      />
+    </>
   );
 
   return (

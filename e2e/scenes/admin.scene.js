@@ -1,0 +1,161 @@
+import { expect } from '@playwright/test';
+import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { pickDateTime } from '../support/actions.js';
+import { scene } from '../support/scenes.js';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+// A segment has the same role as a tab of the tab bar, and comes before it.
+function selectTab(page, name) {
+  return page.getByRole('tab', { name }).first().click();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+function answerDialog(page, name) {
+  return pressButton(page.getByRole('alertdialog'), name);
+}
+
+scene('admin account list', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.admin);
+  await selectTab(page, t('tabs:admin'));
+  await expect(page.getByRole('button', { name: 'Aurélie Bernard' })).toBeVisible();
+  await captureScreen(page, 'admin-accounts');
+
+  await pressButton(page, t('setup:steps.activations.title'));
+  await captureScreen(page, 'admin-accounts-filtered');
+  await pressButton(page, t('accounts:filters.title'));
+  await captureScreen(page, 'admin-accounts-filter-sheet');
+  await pressButton(page, t('accounts:filters.apply'));
+  await page.getByRole('searchbox').fill('Zidane');
+  await expect(page.getByText(t('common:search.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'admin-accounts-no-match');
+
+  await pressButton(page, t('accounts:add'));
+  await captureScreen(page, 'admin-new-account');
+  await fillField(page, t('accounts:fields.displayName'), 'Claire Martin');
+  await fillField(page, t('accounts:fields.email'), TEST_LOGINS.family.email);
+  await pressButton(page, t('accounts:children.title'));
+  await page.getByRole('checkbox', { name: 'Adam Diallo' }).click();
+  await pressButton(page, t('common:done'));
+  await pressButton(page, t('accounts:create.submit'));
+  await expect(page.getByText(t('errors:EMAIL_TAKEN'))).toBeVisible();
+  await captureScreen(page, 'admin-new-account-email-taken');
+});
+
+scene('admin account statuses', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.admin);
+  await selectTab(page, t('tabs:admin'));
+
+  async function openAccount(name) {
+    await page.getByRole('searchbox').fill(name);
+    await expect(page.getByRole('button', { name: 'Aurélie Bernard' })).toBeHidden();
+    await pressButton(page, name);
+  }
+
+  await openAccount('Moussa Diallo');
+  await captureScreen(page, 'admin-account-invited');
+  await pressButton(page, t('accounts:fields.email'));
+  await captureScreen(page, 'admin-correct-email-invited');
+  await pressButton(page, t('common:back'));
+  await pressButton(page, t('common:back'));
+
+  await openAccount('Paul Fabre');
+  await captureScreen(page, 'admin-account-suspended');
+  await pressButton(page, t('common:back'));
+
+  await openAccount('Marie-Charlotte');
+  await captureScreen(page, 'admin-account-active');
+  await pressButton(page, t('accounts:suspend.action'));
+  await captureScreen(page, 'admin-account-suspend-dialog');
+  await answerDialog(page, t('common:cancel'));
+  await pressButton(page, t('accounts:fields.email'));
+  await fillField(page, t('accounts:fields.email'), 'mc.swiatek@example.org');
+  await captureScreen(page, 'admin-correct-email-active');
+  await pressButton(page, t('common:save'));
+  await expect(page.getByText(t('accounts:emailUnconfirmed'))).toBeVisible();
+  await captureScreen(page, 'admin-account-email-unconfirmed');
+  await pressButton(page, t('common:back'));
+
+  await openAccount('Marc Girard');
+  await captureScreen(page, 'admin-account-own');
+  await pressButton(page, t('accounts:edit.title'));
+  await page.getByRole('radio', { name: t('common:roles.coach') }).click();
+  await pressButton(page, t('common:save'));
+  await answerDialog(page, t('accounts:demotion.confirm'));
+  await expect(page.getByText(t('errors:LAST_ADMIN'))).toBeVisible();
+  await captureScreen(page, 'admin-edit-account-last-admin');
+});
+
+scene('admin players', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.admin);
+  await selectTab(page, t('tabs:admin'));
+  await selectTab(page, t('admin:segments.players'));
+  await pressButton(page, t('playerAdmin:add'));
+  await pressButton(page, t('common:save'));
+  await captureScreen(page, 'admin-new-player-invalid');
+  await fillField(page, t('playerAdmin:fields.firstName'), 'Agathe');
+  await fillField(page, t('playerAdmin:fields.lastName'), 'Bernard');
+  await pickDateTime(page, t('playerAdmin:fields.birthDate'), '2016-03-01');
+  await pressButton(page, t('playerAdmin:create.submitAndContinue'));
+  await expect(page.getByText(t('playerAdmin:create.addedCount', { count: 1 }))).toBeVisible();
+  await captureScreen(page, 'admin-new-player-next');
+  await pressButton(page, t('common:back'));
+  await expect(page.getByRole('status')).toBeHidden();
+  await captureScreen(page, 'admin-players');
+
+  await pressButton(page, 'Agathe Bernard');
+  await captureScreen(page, 'admin-player-no-family');
+  await pressButton(page, t('accounts:guardians.link'));
+  await captureScreen(page, 'admin-player-link-sheet');
+  await page.getByRole('radio', { name: 'Aurélie Bernard' }).click();
+  await captureScreen(page, 'admin-player-link-dialog');
+  await answerDialog(page, t('accounts:link.confirm'));
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen(page, 'admin-player');
+  await pressButton(page, t('common:back'));
+
+  await pressButton(page, 'Adam Diallo');
+  await pressButton(page, t('playerAdmin:edit.title'));
+  await captureScreen(page, 'admin-edit-player');
+});
+
+scene('admin of an empty club', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.emptyClubAdmin);
+  await selectTab(page, t('tabs:admin'));
+  await expect(page.getByText(t('setup:title'))).toBeVisible();
+  await captureScreen(page, 'admin-empty-club');
+  await selectTab(page, t('admin:segments.players'));
+  await page.getByText(t('playerAdmin:add')).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin-players-empty');
+});
+
+scene('admin of a league', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.leagueAdmin);
+  await selectTab(page, t('tabs:admin'));
+  await selectTab(page, t('admin:segments.players'));
+  await expect(page.getByText(t('playerAdmin:list.sharedOnlyTitle'))).toBeVisible();
+  await captureScreen(page, 'admin-league');
+});
+
+scene('admin without the server', async ({ launchApp, captureScreen, server, t }) => {
+  const page = await launchApp(TEST_LOGINS.admin);
+  const pendingRoutes = [];
+  await page.route(`${server.url}/accounts`, (route) => pendingRoutes.push(route));
+  await selectTab(page, t('tabs:admin'));
+  await captureScreen(page, 'admin-loading');
+
+  await page.route(`${server.url}/accounts`, (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'admin-error');
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('Martin');
+  await expect(page.getByText(t('common:query.offlineTitle'))).toBeVisible();
+  await captureScreen(page, 'admin-offline');
+});

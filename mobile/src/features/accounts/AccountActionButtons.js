@@ -1,0 +1,74 @@
+import Ban from 'lucide-react-native/icons/ban';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { Button } from '../../components/Button';
+import { useReactivateAccount, useResendActivation, useSuspendAccount } from './mutations';
+import { reportOutcome } from './reportOutcome';
+
+export function ResendActivationButton({ account }) {
+  const { t } = useTranslation('accounts');
+  const resendActivation = useResendActivation();
+
+  function handlePress() {
+    reportOutcome(resendActivation.mutateAsync(account.id), t('resend.success', { email: account.email }));
+  }
+
+  return (
+    <Button
+      icon={Send}
+      label={t('resend.action')}
+      isLoading={resendActivation.isPending}
+      onPress={handlePress}
+    />
+  );
+}
+
+export function SuspendButton({ account }) {
+  const { t } = useTranslation('accounts');
+  const { dialogs } = useAdapters();
+  const suspendAccount = useSuspendAccount();
+  const name = account.display_name;
+
+  async function handlePress() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('suspend.title', { name }),
+      message: account.status === 'invited' ? t('suspend.invitedMessage') : t('suspend.activeMessage'),
+      confirmLabel: t('suspend.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) reportOutcome(suspendAccount.mutateAsync(account.id), t('suspend.success', { name }));
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon={Ban}
+      label={t('suspend.action')}
+      isLoading={suspendAccount.isPending}
+      onPress={handlePress}
+    />
+  );
+}
+
+export function ReactivateButton({ account }) {
+  const { t } = useTranslation('accounts');
+  const reactivateAccount = useReactivateAccount();
+
+  function handlePress() {
+    const successMessage = account.activated_at
+      ? t('reactivate.success', { name: account.display_name })
+      : t('invitationSent', { email: account.email });
+    reportOutcome(reactivateAccount.mutateAsync(account.id), successMessage);
+  }
+
+  return (
+    <Button
+      icon={RotateCcw}
+      label={t('reactivate.action')}
+      isLoading={reactivateAccount.isPending}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../services/accountStore';
+import { spacing } from '../../theme';
+import { useSetupProgress } from './hooks';
+import { listSetupSteps } from './steps';
+
+/** The remaining set-up steps. Renders nothing once all are done. */
+export function SetupChecklist({ onShowInvitedFamilies }) {
+  const { t } = useTranslation('setup');
+  const navigation = useNavigation();
+  const { organisation } = useAccount();
+  const { data: progress } = useSetupProgress();
+  const steps = progress ? listSetupSteps(progress, organisation.type) : [];
+  const remainingSteps = steps.filter((step) => !step.isDone);
+  const doneCount = steps.length - remainingSteps.length;
+
+  if (remainingSteps.length === 0) return null;
+
+  const actionsByStep = {
+    coaches: { icon: UserRoundPlus, onPress: () => navigation.navigate('NewAccount', { role: 'coach' }) },
+    players: { icon: Users, onPress: () => navigation.navigate('NewPlayer') },
+    sharedPlayers: { icon: Users, onPress: () => navigation.navigate('NewPlayer') },
+    sessions: { icon: CalendarPlus, onPress: () => navigation.navigate('NewSeries') },
+    families: { icon: Mail, onPress: () => navigation.navigate('NewAccount', { role: 'family' }) },
+    activations: { icon: Mail, onPress: onShowInvitedFamilies },
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="bodyStrong" style={styles.title}>
+          {t('title')}
+        </Text>
+        <Text variant="caption" tone="secondary" isTabular>
+          {t('progress', { doneCount, stepCount: steps.length })}
+        </Text>
+      </View>
+      <ProgressBar label={t('title')} value={doneCount} max={steps.length} />
+      <View>
+        {remainingSteps.map(({ name, count }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={actionsByStep[name].icon} />}
+            title={t(`steps.${name}.title`)}
+            subtitle={t(`steps.${name}.detail`, { count })}
+            onPress={actionsByStep[name].onPress}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, marginBottom: spacing.sm },
+  title: { flex: 1 },
+});
