@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '../utils/errors';
 
 /** `bottomOffset` is the height of the focused screen's tab bar and footer. */
 export const useToastStore = create(() => ({ toast: null, bottomOffset: 0 }));
@@ -6,6 +7,10 @@ export const useToastStore = create(() => ({ toast: null, bottomOffset: 0 }));
 /** Confirms an action for a few seconds, replacing the visible toast. */
 export function showToast({ message, actionLabel, onAction }) {
   useToastStore.setState({ toast: { message, actionLabel, onAction } });
+}
+
+export function showErrorToast(error) {
+  showToast({ message: getErrorMessage(error) });
 }
 
 export function hideToast() {

@@ -1,6 +1,9 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import { useTranslation } from 'react-i18next';
+import { AbsenceRangeScreen } from '../screens/family/AbsenceRangeScreen';
 import { ProfileScreen } from '../screens/family/ProfileScreen';
+import { ScheduleScreen } from '../screens/family/ScheduleScreen';
 import { commonScreens } from './commonScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 
@@ -8,6 +11,11 @@ function FamilyTabs() {
   const { t } = useTranslation('tabs');
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
+      <Tab.Screen
+        name="Schedule"
+        component={ScheduleScreen}
+        options={createTabOptions(t('schedule'), CalendarDays)}
+      />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
@@ -21,6 +29,7 @@ export function FamilyNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="FamilyTabs" component={FamilyTabs} />
+      <Stack.Screen name="AbsenceRange" component={AbsenceRangeScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

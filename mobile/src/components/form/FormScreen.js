@@ -24,6 +24,7 @@ export function FormScreen({
   submitLabel,
   submitVariant,
   footerNote,
+  isSubmitDisabled = false,
   fieldNamesByErrorCode = {},
   secondarySubmit,
   confirmSubmit,
@@ -66,6 +67,7 @@ export function FormScreen({
         label={submitLabel ?? t('save')}
         variant={submitVariant}
         isLoading={isSubmitting}
+        isDisabled={isSubmitDisabled}
         onPress={() => submitForm(onSuccess)}
       />
       {secondarySubmit && (

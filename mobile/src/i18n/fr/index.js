@@ -1,3 +1,4 @@
+import absences from './absences.json';
 import accounts from './accounts.json';
 import admin from './admin.json';
 import attendance from './attendance.json';
@@ -11,12 +12,14 @@ import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import recovery from './recovery.json';
+import schedule from './schedule.json';
 import setup from './setup.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
 import validation from './validation.json';
 
 export const fr = {
+  absences,
   accounts,
   admin,
   attendance,
@@ -30,6 +33,7 @@ export const fr = {
   playerAdmin,
   playerPicker,
   recovery,
+  schedule,
   setup,
   sync,
   tabs,

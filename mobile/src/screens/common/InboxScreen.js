@@ -6,14 +6,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/toast';
+import { showErrorToast } from '../../components/toast';
 import { usePushPermission } from '../../features/notifications/deviceRegistration';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../features/notifications/hooks';
 import { NotificationRow } from '../../features/notifications/NotificationRow';
 import { PushPermissionRow } from '../../features/notifications/PushPermissionRow';
 import { useServerNow } from '../../services/serverClock';
 import { formatRelativeDay } from '../../utils/dates';
-import { getErrorMessage } from '../../utils/errors';
 
 export function InboxScreen() {
   const { t } = useTranslation('notifications');
@@ -24,7 +23,7 @@ export function InboxScreen() {
   const permission = usePushPermission();
 
   function handleMarkAllRead() {
-    markAllRead.mutate(undefined, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
+    markAllRead.mutate(undefined, { onError: showErrorToast });
   }
 
   const markAllButton = (

@@ -1,0 +1,38 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/form/Field';
+import { spacing } from '../../theme';
+
+/** Chooses any number of the account's `players`. The form holds their ids. */
+export function LinkedPlayersField({ name, label, players }) {
+  const { field, fieldState } = useController({ name });
+  const selectedIds = field.value;
+
+  function togglePlayer(playerId) {
+    const isSelected = selectedIds.includes(playerId);
+    field.onChange(isSelected ? selectedIds.filter((id) => id !== playerId) : [...selectedIds, playerId]);
+  }
+
+  return (
+    <Field label={label} errorMessage={fieldState.error?.message}>
+      <View role="group" aria-label={label} style={styles.chips}>
+        {players.map((player) => (
+          <Chip
+            key={player.id}
+            role="checkbox"
+            label={player.first_name}
+            isSelected={selectedIds.includes(player.id)}
+            style={styles.chip}
+            onPress={() => togglePlayer(player.id)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import { countDaysBetween, formatCourt, hasSessionStarted } from '@tamis/domain';
+import dayjs from 'dayjs';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { HeroCard } from '../../components/HeroCard';
+import { IconLabel } from '../../components/IconLabel';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import {
+  formatRelativeTime,
+  formatShortDate,
+  formatShortWeekday,
+  formatTimeRange,
+  toCalendarDate,
+} from '../../utils/dates';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+import { SessionStatusBadge } from './SessionStatusBadge';
+
+function describeTiming(session, now, t) {
+  if (hasSessionStarted(session, now)) {
+    return t('hero.inProgress');
+  }
+  const start = dayjs(session.starts_at);
+  switch (countDaysBetween(toCalendarDate(now), toCalendarDate(start))) {
+    case 0:
+      return t('hero.next', { when: formatRelativeTime(start, now) });
+    case 1:
+      return t('hero.tomorrow');
+    default:
+      return t('hero.next', { when: `${formatShortWeekday(start.day())} ${formatShortDate(start)}` });
+  }
+}
+
+export function NextSessionCard({ session, playerId, now, onPress }) {
+  const { t } = useTranslation('schedule');
+
+  return (
+    <HeroCard onPress={onPress}>
+      <Badge tone="accent" label={describeTiming(session, now, t)} style={styles.timing} />
+      <Text variant="display" tone="onHero" isTabular>
+        {formatTimeRange(session.starts_at, session.ends_at)}
+      </Text>
+      <View style={styles.titleRow}>
+        <Text variant="bodyStrong" tone="onHero" style={styles.title}>
+          {formatSessionTitle(session)}
+        </Text>
+        <SessionStatusBadge session={session} playerId={playerId} now={now} />
+      </View>
+      <View style={styles.facts}>
+        <IconLabel icon={MapPin} label={formatCourt(session.court)} tone="onHeroSecondary" />
+        {Boolean(session.coach_name) && (
+          <IconLabel icon={UserRound} label={session.coach_name} tone="onHeroSecondary" />
+        )}
+        <OrganisationLabel record={session} tone="onHeroSecondary" />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  timing: { marginBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

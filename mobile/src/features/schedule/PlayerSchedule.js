@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryList } from '../../components/QueryList';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { useServerNow } from '../../services/serverClock';
+import { useSchedule } from './hooks';
+import { ScheduleEmptyState } from './ScheduleEmptyState';
+import { ScheduleHeader } from './ScheduleHeader';
+import { ScheduleRow } from './ScheduleRow';
+import { SessionSheet } from './SessionSheet';
+import { formatWeekTitle } from './weekTitle';
+
+const PERIODS = ['upcoming', 'past'];
+
+/** One child's sessions, with the sheet of `openSessionId` above them. */
+export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSession }) {
+  const { t } = useTranslation('schedule');
+  const now = useServerNow();
+  const schedule = useSchedule(player.id, now);
+  const [selectedPeriod, setSelectedPeriod] = useState('upcoming');
+
+  const loadedSessions = PERIODS.flatMap((name) => schedule[name].sessions ?? []);
+  const hasSegments = !schedule.upcoming.query.isLoading && loadedSessions.length > 0;
+  const period = hasSegments ? selectedPeriod : 'upcoming';
+  const nextSession = schedule.upcoming.sessions?.find((session) => !session.cancelled_at);
+
+  const header = (
+    <>
+      <ScheduleHeader player={player} nextSession={nextSession} now={now} onOpenSession={onOpenSession} />
+      {hasSegments && (
+        <SegmentedControl
+          label={t('periods.label')}
+          options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+          value={period}
+          onChange={setSelectedPeriod}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <QueryList
+        query={schedule[period].query}
+        items={schedule[period].sessions?.filter((session) => session !== nextSession)}
+        header={header}
+        skeleton={<Skeleton hasHero={period === 'upcoming'} />}
+        empty={<ScheduleEmptyState player={player} period={period} hasNextSession={Boolean(nextSession)} />}
+        getSectionTitle={(session) => formatWeekTitle(session.starts_at, now)}
+        renderItem={({ item }) => (
+          <ScheduleRow session={item} playerId={player.id} now={now} onPress={() => onOpenSession(item.id)} />
+        )}
+        onRefresh={() => Promise.all(PERIODS.map((name) => schedule[name].query.refetch()))}
+      />
+      {Boolean(openSessionId) && (
+        <SessionSheet
+          sessionId={openSessionId}
+          loadedSession={loadedSessions.find((session) => session.id === openSessionId)}
+          playerId={player.id}
+          onClose={onCloseSession}
+        />
+      )}
+    </>
+  );
+}

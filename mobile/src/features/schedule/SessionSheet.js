@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Sheet } from '../../components/Sheet';
+import { useServerNow } from '../../services/serverClock';
+import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
+import { AbsenceSection } from '../absences/AbsenceSection';
+import { useSession } from '../sessions/hooks';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+import { SessionDetails } from './SessionDetails';
+import { findSessionPlayer } from './sessionLists';
+
+// The reason chips must be disabled as soon as the server would refuse a report.
+const CLOCK_INTERVAL_MS = 1_000;
+
+/** One child's view of a session. It fetches `sessionId` unless the caller has it as `loadedSession`. */
+export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useServerNow(CLOCK_INTERVAL_MS);
+  const sessionQuery = useSession(loadedSession ? null : sessionId);
+  const session = loadedSession ?? sessionQuery.data;
+  const player = session && findSessionPlayer(session, playerId);
+
+  if (!player) {
+    return (
+      <Sheet isOpen title={t('session.untitled')} onClose={onClose}>
+        <SessionFallback query={sessionQuery} />
+      </Sheet>
+    );
+  }
+
+  function openRangeForm() {
+    navigation.navigate('AbsenceRange', { startDate: toCalendarDate(session.starts_at) });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={formatSessionTitle(session)}
+      subtitle={`${formatDayTitle(session.starts_at)} · ${formatTimeRange(session.starts_at, session.ends_at)}`}
+      onClose={onClose}
+    >
+      <SessionDetails session={session} player={player} now={now} />
+      <AbsenceSection
+        session={session}
+        player={player}
+        now={now}
+        onOpenRangeForm={openRangeForm}
+        onDone={onClose}
+      />
+    </Sheet>
+  );
+}
+
+function SessionFallback({ query }) {
+  const { t } = useTranslation('schedule');
+
+  // A session that the child has left still loads when the account sees it through a sibling or as staff.
+  if (query.data || query.error?.code === 'NOT_FOUND') {
+    return <EmptyState icon={CalendarOff} title={t('removed.title')} message={t('removed.message')} />;
+  }
+  return <QueryFallback query={query} />;
+}
