@@ -87,11 +87,11 @@ export function buildSession({
 }
 
 function buildSessionPlayer(player) {
-  const { id, first_name, last_name, status, reason, source, updated_at } = {
+  const { id, first_name, last_name, emergency_name, emergency_phone, status, reason, source, updated_at } = {
     ...EXPECTED_ATTENDANCE,
     ...player,
   };
-  return { id, first_name, last_name, status, reason, source, updated_at };
+  return { id, first_name, last_name, emergency_name, emergency_phone, status, reason, source, updated_at };
 }
 
 export function buildAttendanceRow({ session = buildSession(), player = buildPlayer(), ...overrides } = {}) {

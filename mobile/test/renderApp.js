@@ -18,6 +18,7 @@ export function mockBackgroundRoutes(account) {
     'GET /me': { data: account },
     'GET /notifications': EMPTY_PAGE,
     'GET /notifications/unread-count': { data: { unread_count: 0 } },
+    'GET /players': EMPTY_PAGE,
     'GET /sessions': EMPTY_PAGE,
     'POST /auth/logout': { data: null },
     'POST /devices': { data: null },

@@ -1,9 +1,13 @@
-import { ADMIN_ROLES } from '@tamis/domain';
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Settings2 from 'lucide-react-native/icons/settings-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { AdminScreen } from '../screens/admin/AdminScreen';
-import { AccountScreen } from '../screens/common/AccountScreen';
+import { PlayerScreen } from '../screens/staff/PlayerScreen';
+import { PlayersScreen } from '../screens/staff/PlayersScreen';
+import { RosterScreen } from '../screens/staff/RosterScreen';
+import { TodayScreen } from '../screens/staff/TodayScreen';
 import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
@@ -16,12 +20,20 @@ function useIsAdmin() {
 function StaffTabs() {
   const { t } = useTranslation('tabs');
   const isAdmin = useIsAdmin();
+  const isCoaching = COACHING_ROLES.includes(useAccount().role);
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
+      {isCoaching && (
+        <Tab.Screen
+          name="Today"
+          component={TodayScreen}
+          options={createTabOptions(t('today'), ClipboardCheck)}
+        />
+      )}
       <Tab.Screen
-        name="Profile"
-        component={AccountScreen}
-        options={createTabOptions(t('profile'), CircleUserRound)}
+        name="Players"
+        component={PlayersScreen}
+        options={createTabOptions(t('players'), UsersRound)}
       />
       {isAdmin && (
         <Tab.Screen name="Admin" component={AdminScreen} options={createTabOptions(t('admin'), Settings2)} />
@@ -35,6 +47,9 @@ export function StaffNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
+      {/* With getId, a notification about another session leaves the open roster and its marks alone. */}
+      <Stack.Screen name="Roster" component={RosterScreen} getId={({ params }) => params.sessionId} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

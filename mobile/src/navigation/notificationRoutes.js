@@ -28,5 +28,5 @@ export function getNotificationRoute(notification) {
   if (tab) {
     return { name: stackName, params: { screen: tabsName, pop: true, params: { screen: tab, params } } };
   }
-  return { name: stackName, params: { screen, initial: false, params } };
+  return { name: stackName, params: { screen, initial: false, pop: true, params } };
 }

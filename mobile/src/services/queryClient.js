@@ -31,7 +31,8 @@ export function invalidateResources(resources) {
   return queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
 }
 
-function findCachedRecord(resource, recordId) {
+/** Returns the most recently fetched copy of a record among the queries of `resource`, if there is one. */
+export function findCachedRecord(resource, recordId) {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: [resource], predicate: (query) => query.state.data !== undefined })

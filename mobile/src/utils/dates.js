@@ -72,6 +72,11 @@ export function formatMediumDate(value) {
   return formatWithTemplate(value, 'D MMM YYYY');
 }
 
+/** "January 2027" */
+export function formatMonth(value) {
+  return capitalizeText(dayjs(value).format('MMMM YYYY'));
+}
+
 /** "samedi 16 janvier", for use inside a sentence. */
 export function formatDay(value) {
   return formatWithTemplate(value, 'dddd D MMMM');

@@ -14,6 +14,7 @@ import { startAccountRefresh } from '../me/accountRefresh';
 import { startLocaleSync } from '../me/language';
 import { startDeviceRegistration } from '../notifications/deviceRegistration';
 import { QUEUE_HANDLERS } from '../sync/queueHandlers';
+import { startSessionPrefetch } from '../today/sessionPrefetch';
 import { addPendingRevocation, sendPendingRevocations } from './tokenRevocation';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -41,6 +42,7 @@ async function startAccountServices(adapters, state) {
     startAccountRefresh(),
     startLocaleSync(),
     startQueueReplay(QUEUE_HANDLERS),
+    startSessionPrefetch(),
     startSocket(adapters.realtime, state.token),
     startDeviceRegistration(adapters.pushNotifications),
   ];

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { listRecords } from '../../services/cachedRecords';
 import { useCursorList } from '../../services/pagination';
-import { queryClient } from '../../services/queryClient';
+import { createDetailQueryOptions } from '../../services/queryClient';
 import { useSessionOverlay } from '../attendance/hooks';
 import { fetchSession, fetchSessionPage } from './api';
 
@@ -22,25 +22,12 @@ export function useSessions(filters, options) {
   });
 }
 
-function findCachedSession(sessionId) {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['sessions'], predicate: (query) => query.state.data !== undefined })
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap((query) => listRecords(query.state.data))
-    .find((session) => session.id === sessionId);
-}
-
 /** Queries one session. It starts from the newest cached list that holds it, so it opens offline. */
 export function useSession(sessionId) {
-  const queryKey = ['sessions', 'detail', sessionId];
   return useQuery({
-    queryKey,
+    ...createDetailQueryOptions('sessions', sessionId),
     queryFn: () => fetchSession(sessionId),
     enabled: Boolean(sessionId),
-    // Only for a new query: a stale list must not bring back a session that answered 404.
-    initialData: () => (queryClient.getQueryState(queryKey) ? undefined : findCachedSession(sessionId)),
-    initialDataUpdatedAt: 0,
     select: useSessionOverlay(),
   });
 }

@@ -11,11 +11,13 @@ import me from './me.json';
 import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
+import players from './players.json';
 import recovery from './recovery.json';
 import schedule from './schedule.json';
 import setup from './setup.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
+import today from './today.json';
 import validation from './validation.json';
 
 export const fr = {
@@ -32,10 +34,12 @@ export const fr = {
   notifications,
   playerAdmin,
   playerPicker,
+  players,
   recovery,
   schedule,
   setup,
   sync,
   tabs,
+  today,
   validation,
 };

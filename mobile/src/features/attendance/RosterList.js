@@ -1,0 +1,69 @@
+import { MANAGER_ROLES } from '@tamis/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryList } from '../../components/QueryList';
+import { Skeleton } from '../../components/Skeleton';
+import { useAccount } from '../../services/accountStore';
+import { RosterPlayerSheet } from './RosterPlayerSheet';
+import { RosterProgress } from './RosterProgress';
+import { RosterRow } from './RosterRow';
+
+/** The players of the session in `sessionQuery`. `draft` is the result of `useRosterDraft`. */
+export function RosterList({ sessionQuery, draft, isReadOnly }) {
+  const { t } = useTranslation('attendance');
+  const isManager = MANAGER_ROLES.includes(useAccount().role);
+  const [openedPlayer, setOpenedPlayer] = useState(null);
+  const session = sessionQuery.data;
+
+  function renderHeader() {
+    if (session?.cancelled_at) {
+      return <Banner tone="danger" icon={Ban} message={t('roster.cancelled')} />;
+    }
+    if (isReadOnly) {
+      return null;
+    }
+    return (
+      <RosterProgress
+        markedCount={draft.markedCount}
+        playerCount={session.players.length}
+        onMarkRestPresent={draft.markRestPresent}
+      />
+    );
+  }
+
+  function renderRow({ item: player }) {
+    return (
+      <RosterRow
+        player={player}
+        status={isReadOnly ? player.status : draft.getStatus(player)}
+        isReadOnly={isReadOnly}
+        onToggle={draft.toggleStatus}
+        onOpen={setOpenedPlayer}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryList
+        query={sessionQuery}
+        items={session?.players}
+        header={renderHeader()}
+        skeleton={<Skeleton rowCount={6} />}
+        empty={
+          <EmptyState
+            icon={UsersRound}
+            title={t('roster.emptyTitle')}
+            message={t(isManager ? 'roster.emptyManagerMessage' : 'roster.emptyCoachMessage')}
+          />
+        }
+        renderItem={renderRow}
+      />
+      {openedPlayer && <RosterPlayerSheet player={openedPlayer} onClose={() => setOpenedPlayer(null)} />}
+    </>
+  );
+}

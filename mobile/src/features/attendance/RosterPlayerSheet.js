@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { formatFullName } from '../../utils/names';
+import { EmergencyContactRow } from '../players/EmergencyContactRow';
+
+export function RosterPlayerSheet({ player, onClose }) {
+  const { t } = useTranslation('attendance');
+  const navigation = useNavigation();
+
+  return (
+    <Sheet isOpen title={formatFullName(player)} onClose={onClose}>
+      <ListGroup>
+        <EmergencyContactRow player={player} />
+        <ListRow
+          leading={<IconTile icon={UserRound} />}
+          title={t('roster.openPlayer')}
+          onPress={() => navigation.navigate('Player', { playerId: player.id })}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { IconLabel } from '../../components/IconLabel';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { getErrorMessage } from '../../utils/errors';
+import { useQueueAttendance } from './hooks';
+import { countNotifiedFamilies, summarizeAttendance } from './summary';
+
+/** Saves the changes of `draft`, the result of `useRosterDraft`, to the offline queue. */
+export function RosterSaveBar({ session, draft }) {
+  const { t } = useTranslation('attendance');
+  const { haptics } = useAdapters();
+  const queueAttendance = useQueueAttendance();
+
+  function handleSuccess() {
+    haptics.playSuccess();
+    draft.removeSavedMarks();
+  }
+
+  function saveChanges() {
+    const marks = draft.changes.map((change) => ({ ...change, session, source: 'staff' }));
+    queueAttendance.mutate(marks, { onSuccess: handleSuccess });
+  }
+
+  return (
+    <>
+      {queueAttendance.isError && <Banner tone="danger" message={getErrorMessage(queueAttendance.error)} />}
+      <Button
+        label={t('roster.save')}
+        isDisabled={draft.changes.length === 0}
+        isLoading={queueAttendance.isPending}
+        onPress={saveChanges}
+      />
+      <View aria-live="polite" style={styles.status}>
+        <SaveStatus players={session.players} changes={draft.changes} />
+      </View>
+    </>
+  );
+}
+
+function SaveStatus({ players, changes }) {
+  const { t } = useTranslation('attendance');
+  const { hasStaffMarks, hasPendingChanges } = summarizeAttendance(players);
+
+  if (changes.length > 0) {
+    return <Caption text={t('roster.notifiedFamilies', { count: countNotifiedFamilies(changes) })} />;
+  }
+  if (hasPendingChanges) {
+    return <Confirmation icon={CloudUpload} tone="warning" label={t('roster.savedOnDevice')} />;
+  }
+  if (hasStaffMarks) {
+    return <Confirmation icon={CircleCheck} tone="success" label={t('roster.saved')} />;
+  }
+  return <Caption text={t('roster.clearHint')} />;
+}
+
+function Caption({ text }) {
+  return (
+    <Text variant="caption" tone="secondary" isCentered>
+      {text}
+    </Text>
+  );
+}
+
+function Confirmation(labelProps) {
+  useAnnouncement(labelProps.label);
+  return <IconLabel {...labelProps} />;
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center' },
+});

@@ -1,0 +1,109 @@
+import { COACHING_ROLES } from '@tamis/domain';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { QueryList } from '../../components/QueryList';
+import { SearchField } from '../../components/SearchField';
+import { useAccount } from '../../services/accountStore';
+import { spacing } from '../../theme';
+import { formatAge } from '../../utils/dates';
+import { formatFullName } from '../../utils/names';
+import { PlayerAvatar } from './PlayerAvatar';
+import { PlayerFilterSheet } from './PlayerFilterSheet';
+import { usePlayerSearch } from './usePlayerSearch';
+
+function formatSubtitle({ birth_date, club_coach_name }) {
+  return [birth_date && formatAge(birth_date), club_coach_name].filter(Boolean).join(' · ');
+}
+
+function getEmptyMessageKey({ role, organisation }) {
+  if (role === 'specialist') {
+    return 'empty.specialistMessage';
+  }
+  if (organisation.type !== 'club') {
+    return 'empty.sharedMessage';
+  }
+  return role === 'admin' ? 'empty.adminMessage' : 'empty.coachMessage';
+}
+
+/** The staff's players, with search and filter. It fills a Screen, and calls `onSelect(player)`. */
+export function PlayerList({ onSelect }) {
+  const { t } = useTranslation('players');
+  const account = useAccount();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState(null);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const playersQuery = usePlayerSearch(search, filter);
+  const clearFilter = () => setFilter(null);
+
+  function getEmptyContent() {
+    if (search) {
+      return {
+        icon: SearchX,
+        title: t('common:search.emptyTitle'),
+        message: t('common:search.emptyMessage'),
+      };
+    }
+    const message = t(filter ? 'empty.filterMessage' : getEmptyMessageKey(account));
+    return { icon: UsersRound, title: t('empty.title'), message };
+  }
+
+  const filterButton = COACHING_ROLES.includes(account.role) && (
+    <IconButton
+      icon={SlidersHorizontal}
+      variant="plain"
+      label={t('filter.title')}
+      onPress={() => setIsFilterSheetOpen(true)}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField label={t('search')} accessory={filterButton} onSearch={setSearch} />
+        {filter && (
+          <Banner
+            icon={SlidersHorizontal}
+            message={`${filter.label} · ${filter.description}`}
+            actionLabel={t('filter.clear')}
+            onAction={clearFilter}
+          />
+        )}
+      </View>
+      <QueryList
+        // New criteria start at the top of the list.
+        key={`${search}/${filter?.id}`}
+        query={playersQuery}
+        empty={
+          <EmptyState
+            {...getEmptyContent()}
+            actionLabel={t('filter.remove')}
+            onAction={filter && clearFilter}
+          />
+        }
+        renderItem={({ item: player }) => (
+          <ListRow
+            leading={<PlayerAvatar player={player} />}
+            title={formatFullName(player)}
+            subtitle={formatSubtitle(player)}
+            onPress={() => onSelect(player)}
+          />
+        )}
+      />
+      {isFilterSheetOpen && (
+        <PlayerFilterSheet value={filter} onChange={setFilter} onClose={() => setIsFilterSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { COACHING_ROLES, formatCourt, hasSessionEnded } from '@tamis/domain';
+import { useQuery } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { DateBlock } from '../../components/DateBlock';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useAccount } from '../../services/accountStore';
+import { getServerNow, useServerNow } from '../../services/serverClock';
+import { formatTimeRange } from '../../utils/dates';
+import { AttendanceBadge } from '../attendance/AttendanceBadge';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { fetchSessionPage } from '../sessions/api';
+import { CancelledBadge } from '../sessions/CancelledBadge';
+import { useSessionListSelector } from '../sessions/hooks';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+
+const SESSION_COUNT = 3;
+
+async function fetchNextSessions(playerId) {
+  const from = getServerNow().toISOString();
+  const page = await fetchSessionPage({ player_id: playerId, from, limit: SESSION_COUNT });
+  return page.data;
+}
+
+export function PlayerNextSessions({ playerId }) {
+  const { t } = useTranslation('players');
+  const now = useServerNow();
+  const sessionsQuery = useQuery({
+    queryKey: ['sessions', 'next', playerId],
+    queryFn: () => fetchNextSessions(playerId),
+    select: useSessionListSelector(),
+  });
+  // An offline copy can be days old.
+  const sessions = sessionsQuery.data?.filter((session) => !hasSessionEnded(session, now));
+
+  return (
+    <>
+      <SectionHeader title={t('nextSessions')} />
+      <QueryView query={sessionsQuery} skeleton={<Skeleton rowCount={SESSION_COUNT} />}>
+        {() => (
+          <ListGroup>
+            {sessions.map((session) => (
+              <NextSessionRow key={session.id} session={session} playerId={playerId} />
+            ))}
+            {sessions.length === 0 && (
+              <ListRow
+                leading={<IconTile icon={CalendarDays} tone="neutral" />}
+                title={t('noNextSessions')}
+              />
+            )}
+          </ListGroup>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+function renderBadge(session, playerId) {
+  if (session.cancelled_at) {
+    return <CancelledBadge />;
+  }
+  const entry = session.players.find((player) => player.id === playerId && player.status !== 'expected');
+  return entry && <AttendanceBadge status={entry.status} isPending={entry.is_pending} />;
+}
+
+function NextSessionRow({ session, playerId }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const canOpenRoster = COACHING_ROLES.includes(account.role) && session.org_id === account.org_id;
+  const openRoster = () => navigation.navigate('Roster', { sessionId: session.id }, { pop: true });
+
+  return (
+    <ListRow
+      leading={<DateBlock date={session.starts_at} />}
+      title={formatSessionTitle(session)}
+      subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+      trailing={renderBadge(session, playerId)}
+      onPress={canOpenRoster ? openRoster : undefined}
+    >
+      <OrganisationLabel record={session} />
+    </ListRow>
+  );
+}

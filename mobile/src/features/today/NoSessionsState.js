@@ -1,0 +1,32 @@
+import { MANAGER_ROLES } from '@tamis/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useAccount } from '../../services/accountStore';
+
+function getMessageKey(scope, role) {
+  if (scope === 'own') {
+    return 'empty.ownMessage';
+  }
+  return MANAGER_ROLES.includes(role) ? 'empty.managerMessage' : 'empty.coachMessage';
+}
+
+/** A day without sessions. It is one row if `isCompact`, as it is under the hero card. */
+export function NoSessionsState({ scope, isToday, isCompact }) {
+  const { t } = useTranslation('today');
+  const { role } = useAccount();
+  const title = t(isToday ? 'empty.todayTitle' : 'empty.otherDayTitle');
+  const message = t(getMessageKey(scope, role));
+
+  if (!isCompact) {
+    return <EmptyState icon={CalendarDays} title={title} message={message} />;
+  }
+  return (
+    <ListGroup>
+      <ListRow leading={<IconTile icon={CalendarDays} tone="neutral" />} title={title} subtitle={message} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatCourt, hasSessionStarted } from '@tamis/domain';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconLabel } from '../../components/IconLabel';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { spacing } from '../../theme';
+import { formatTime } from '../../utils/dates';
+import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
+import { summarizeAttendance } from '../attendance/summary';
+import { CancelledBadge } from '../sessions/CancelledBadge';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatPlayerNames } from './playerNames';
+
+export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
+  const { t } = useTranslation('today');
+  const isNarrowScreen = useIsNarrowScreen();
+  const { reportCount, hasStaffMarks } = summarizeAttendance(session.players);
+
+  function renderBadge() {
+    if (session.cancelled_at) {
+      return <CancelledBadge />;
+    }
+    const isAttendanceDue = session.players.length > 0 && hasSessionStarted(session, now);
+    return isAttendanceDue || hasStaffMarks ? <AttendanceProgressBadge players={session.players} /> : null;
+  }
+
+  const badge = renderBadge();
+
+  return (
+    <ListRow
+      leading={
+        <Text variant="bodyStrong" isTabular style={styles.time}>
+          {formatTime(session.starts_at)}
+        </Text>
+      }
+      title={formatSessionTitle(session)}
+      subtitle={`${formatCourt(session.court)} · ${formatPlayerNames(session)}`}
+      trailing={isNarrowScreen ? null : badge}
+      onPress={onOpen}
+    >
+      {isCoachShown && session.coach_name && <IconLabel icon={UserRound} label={session.coach_name} />}
+      {!badge && reportCount > 0 && (
+        <IconLabel icon={CalendarX} tone="link" label={t('reportCount', { count: reportCount })} />
+      )}
+      {badge && isNarrowScreen && <View style={styles.badge}>{badge}</View>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 44 },
+  badge: { marginTop: spacing.xs },
+});

@@ -1,0 +1,110 @@
+import { addDays, getDateInSameWeek, WEEKDAY_INDEXES } from '@tamis/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { DateBlock } from '../../components/DateBlock';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { formatDayTitle, formatMonth, toCalendarDate } from '../../utils/dates';
+
+/** The week of `selectedDate`. A dot marks each day on which one of `sessions` takes place. */
+export function WeekStrip({ selectedDate, todayDate, sessions, onSelect }) {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const dates = WEEKDAY_INDEXES.map((weekdayIndex) => getDateInSameWeek(selectedDate, weekdayIndex));
+  const sessionDates = sessions
+    .filter((session) => !session.cancelled_at)
+    .map((session) => toCalendarDate(session.starts_at));
+
+  return (
+    <View>
+      <View style={styles.toolbar}>
+        <Text variant="bodyStrong" tone="secondary" style={styles.month}>
+          {formatMonth(selectedDate)}
+        </Text>
+        {selectedDate !== todayDate && (
+          <Button
+            variant="link"
+            label={t('common:dates.today')}
+            aria-label={t('week.backToToday')}
+            onPress={() => onSelect(todayDate)}
+          />
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          label={t('week.previous')}
+          onPress={() => onSelect(addDays(selectedDate, -7))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          label={t('week.next')}
+          onPress={() => onSelect(addDays(selectedDate, 7))}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('week.label')} style={styles.days}>
+        {dates.map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            isSelected={date === selectedDate}
+            isToday={date === todayDate}
+            sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
+            onPress={() => onSelect(date)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function getDateTones(isSelected, isToday) {
+  if (isSelected) {
+    return { weekdayTone: isToday ? 'accent' : 'onInverse', dayTone: 'onInverse' };
+  }
+  return isToday ? { weekdayTone: 'link', dayTone: 'link' } : {};
+}
+
+function DayButton({ date, isSelected, isToday, sessionCount, onPress }) {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={t('week.day', { day: formatDayTitle(date), count: sessionCount })}
+      style={styles.dayButton}
+      onPress={onPress}
+    >
+      <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+        <DateBlock date={date} {...getDateTones(isSelected, isToday)} />
+        <View style={[styles.dot, isSelected && styles.selectedDot, sessionCount === 0 && styles.hidden]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
+  month: { flex: 1 },
+  days: { flexDirection: 'row', marginHorizontal: -1 },
+  dayButton: { flex: 1, paddingHorizontal: 1 },
+  day: {
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+    paddingBottom: 6,
+    borderRadius: radii.control,
+  },
+  today: { backgroundColor: colors.tint },
+  selectedDay: { backgroundColor: colors.inverse },
+  dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.link },
+  selectedDot: { backgroundColor: colors.accent },
+  hidden: { opacity: 0 },
+}));

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
+import { usePlayer } from '../../features/players/hooks';
+import { PlayerClasses } from '../../features/players/PlayerClasses';
+import { PlayerDetails } from '../../features/players/PlayerDetails';
+import { PlayerIdentity } from '../../features/players/PlayerIdentity';
+import { PlayerNextSessions } from '../../features/players/PlayerNextSessions';
+import { findCachedRecord, invalidateResources } from '../../services/queryClient';
+
+export function PlayerScreen({ route }) {
+  const { t } = useTranslation('players');
+  const { playerId } = route.params;
+  const playerQuery = usePlayer(playerId);
+  // A list's record has no `classes` or `guardians`, but it shows the emergency contact at once and offline.
+  const isRefused = playerQuery.isError && !playerQuery.error.isTransient;
+  const player = playerQuery.data ?? (isRefused ? undefined : findCachedRecord('players', playerId));
+
+  return (
+    <Screen isScrollable title={t('player')} onRefresh={() => invalidateResources(['players', 'sessions'])}>
+      {player ? (
+        <>
+          <PlayerIdentity player={player} />
+          <ListGroup>
+            <EmergencyContactRow player={player} />
+          </ListGroup>
+          <PlayerDetails player={player} />
+          <PlayerNextSessions playerId={playerId} />
+          <PlayerClasses classes={player.classes} />
+        </>
+      ) : (
+        <QueryFallback query={playerQuery} />
+      )}
+    </Screen>
+  );
+}

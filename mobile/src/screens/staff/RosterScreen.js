@@ -1,0 +1,50 @@
+import { formatCourt } from '@tamis/domain';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { Screen } from '../../components/Screen';
+import { RosterList } from '../../features/attendance/RosterList';
+import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
+import { useRosterDraft } from '../../features/attendance/useRosterDraft';
+import { useSession } from '../../features/sessions/hooks';
+import { formatSessionTitle } from '../../features/sessions/sessionTitle';
+import { useServerNow } from '../../services/serverClock';
+import { formatShortDate, formatTimeRange, toCalendarDate } from '../../utils/dates';
+
+function formatSubtitle({ starts_at, ends_at, court }, now) {
+  const timeAndCourt = `${formatTimeRange(starts_at, ends_at)} · ${formatCourt(court)}`;
+  const isToday = toCalendarDate(starts_at) === toCalendarDate(now);
+  return isToday ? timeAndCourt : `${formatShortDate(starts_at)} · ${timeAndCourt}`;
+}
+
+export function RosterScreen({ navigation, route }) {
+  const { t } = useTranslation('attendance');
+  const now = useServerNow();
+  const sessionQuery = useSession(route.params.sessionId);
+  const session = sessionQuery.data;
+  const players = session?.players ?? [];
+  const draft = useRosterDraft(players);
+  const canMark = players.length > 0 && !session.cancelled_at;
+  useDiscardGuard(canMark && draft.changes.length > 0);
+
+  return (
+    <Screen
+      title={session ? formatSessionTitle(session) : t('roster.title')}
+      subtitle={session && formatSubtitle(session, now)}
+      footer={canMark && <RosterSaveBar session={session} draft={draft} />}
+    >
+      {sessionQuery.error?.code === 'NOT_FOUND' ? (
+        <EmptyState
+          icon={CalendarOff}
+          title={t('roster.deletedTitle')}
+          message={t('roster.deletedMessage')}
+          actionLabel={t('roster.leave')}
+          onAction={() => navigation.goBack()}
+        />
+      ) : (
+        <RosterList sessionQuery={sessionQuery} draft={draft} isReadOnly={!canMark} />
+      )}
+    </Screen>
+  );
+}

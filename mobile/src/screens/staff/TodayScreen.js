@@ -1,0 +1,87 @@
+import { getWeekStartDate } from '@tamis/domain';
+import { useTranslation } from 'react-i18next';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { AccountButton } from '../../features/me/AccountButton';
+import { BellButton } from '../../features/notifications/BellButton';
+import { useCurrentOrNextSession, useSelectedDate, useSessionScope } from '../../features/today/hooks';
+import { NoSessionsState } from '../../features/today/NoSessionsState';
+import { TodayHero } from '../../features/today/TodayHero';
+import { TodaySessionRow } from '../../features/today/TodaySessionRow';
+import { useWeekSessions } from '../../features/today/weekSessions';
+import { WeekStrip } from '../../features/today/WeekStrip';
+import { useAccount } from '../../services/accountStore';
+import { useServerNow } from '../../services/serverClock';
+import { formatDayTitle, toCalendarDate } from '../../utils/dates';
+
+export function TodayScreen({ navigation }) {
+  const { t } = useTranslation('today');
+  const account = useAccount();
+  const now = useServerNow();
+  const todayDate = toCalendarDate(now);
+  const [selectedDate, selectDate] = useSelectedDate(todayDate);
+  const [scope, selectScope] = useSessionScope(todayDate);
+  const coachId = scope === 'own' ? account.id : undefined;
+  const weekQuery = useWeekSessions(getWeekStartDate(selectedDate), coachId);
+  const currentOrNextSession = useCurrentOrNextSession(now, coachId);
+
+  const isToday = selectedDate === todayDate;
+  const heroSession = isToday ? currentOrNextSession : undefined;
+  const weekSessions = weekQuery.data ?? [];
+  const daySessions = weekSessions.filter((session) => toCalendarDate(session.starts_at) === selectedDate);
+  const listedSessions = daySessions.filter((session) => session.id !== heroSession?.id);
+  const listTitle =
+    listedSessions.length < daySessions.length ? t('alsoToday') : formatDayTitle(selectedDate);
+
+  function getCardProps(session) {
+    const onOpen = () => navigation.navigate('Roster', { sessionId: session.id });
+    return { session, now, isCoachShown: scope === 'organisation', onOpen };
+  }
+
+  const actions = (
+    <>
+      <BellButton />
+      <AccountButton />
+    </>
+  );
+  const header = (
+    <>
+      <WeekStrip
+        selectedDate={selectedDate}
+        todayDate={todayDate}
+        sessions={weekSessions}
+        onSelect={selectDate}
+      />
+      <SegmentedControl
+        label={t('scopes.label')}
+        options={[
+          { value: 'own', label: t('scopes.own') },
+          { value: 'organisation', label: t(`scopes.${account.organisation.type}`) },
+        ]}
+        value={scope}
+        onChange={selectScope}
+      />
+      {heroSession && <TodayHero {...getCardProps(heroSession)} />}
+    </>
+  );
+
+  return (
+    <Screen title={t('tabs:today')} actions={actions}>
+      <QueryList
+        query={weekQuery}
+        items={listedSessions}
+        header={header}
+        skeleton={<Skeleton hasHero={isToday} rowCount={3} />}
+        empty={
+          daySessions.length === 0 ? (
+            <NoSessionsState scope={scope} isToday={isToday} isCompact={Boolean(heroSession)} />
+          ) : null
+        }
+        getSectionTitle={() => listTitle}
+        renderItem={({ item }) => <TodaySessionRow {...getCardProps(item)} />}
+      />
+    </Screen>
+  );
+}
