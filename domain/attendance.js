@@ -64,3 +64,12 @@ export function getAttendanceNotificationType(previousStatus, status) {
   }
   return NOTIFIED_STATUSES.includes(previousStatus) ? 'attendance_corrected' : null;
 }
+
+/**
+ * Returns the whole percentage of marked sessions that a player attended, on time or late, or null when
+ * none is marked. An excused absence counts as a missed session. The argument counts sessions by status.
+ */
+export function getAttendanceRate({ present = 0, late = 0, absent = 0, excused = 0 }) {
+  const markedCount = present + late + absent + excused;
+  return markedCount === 0 ? null : Math.round((100 * (present + late)) / markedCount);
+}

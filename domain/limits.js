@@ -6,6 +6,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_COURT_LENGTH = 40;
+export const MAX_ROLE_LABEL_LENGTH = 40;
 export const MAX_SEARCH_LENGTH = 100;
 export const MIN_BIRTH_DATE = '1920-01-01';
 
@@ -17,4 +18,6 @@ export const MAX_SESSION_DURATION_HOURS = 24;
 export const MAX_SERIES_DURATION_DAYS = 400;
 export const MAX_SKIPPED_RANGE_COUNT = 30;
 export const MAX_ATTENDANCE_UPDATE_COUNT = 500;
+export const MAX_WEEK_SLOT_COUNT = 28;
+export const MAX_GROUP_MEMBER_COUNT = 20;
 export const MAX_PAGE_SIZE = 100;

@@ -1,4 +1,5 @@
 import { createOwnerContext } from '@tamis/server/database/context.js';
+import { getData } from './apiClient.js';
 import { createActiveAccount, createClubFixture, createOrganisation } from './clubFixtures.js';
 
 export async function sharePlayer(server, player, organisation) {
@@ -20,6 +21,18 @@ export async function createSharingGroup(server, player, member) {
     { bind: [player.id, member.org_id, member.id], plain: true },
   );
   return group_id;
+}
+
+/** Creates a sharing group through the API, as `coach`, and adds each account of `members`. */
+export async function formGroup(coach, player, { members = [], ...fields } = {}) {
+  let group = await getData(
+    coach.client.post('/groups', { player_id: player.id, name: 'Team Léa', ...fields }),
+  );
+  for (const member of members) {
+    const body = { account_id: member.id, role_label: 'Osteopath' };
+    group = await getData(coach.client.post(`/groups/${group.id}/members`, body));
+  }
+  return group;
 }
 
 async function createStaffedOrganisation(server, fields) {

@@ -47,6 +47,29 @@ export const notificationTexts = {
     body_one: 'Now {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Every week from {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  club_coach_changed: {
+    title_chosen: 'New club coach for {{player_name}}',
+    title_removed: '{{player_name}} no longer has a club coach',
+    title_staff: 'You are now {{player_name}}’s club coach',
+    body_chosen: '{{author_name}} chose {{coach_name}}, who now sees {{player_name}}’s record.',
+    body_removed: '{{author_name}} made this change.',
+    body_staff: '{{author_name}} chose you.',
+  },
+  consent_changed: {
+    title_given: 'Photos and videos allowed for {{player_name}}',
+    title_refused: 'Photos and videos refused for {{player_name}}',
+    body: '{{guardian_name}} answered for your family.',
+  },
+  group_created: {
+    title: 'A sharing group for {{player_name}}',
+    body: '{{member_name}} created it. You will be told about each new member.',
+  },
+  group_member_added: {
+    title_family: '{{member_name}} now follows {{player_name}}',
+    title_staff: 'You now follow {{player_name}}',
+    body_family: 'New member of a sharing group. Contact the coach if this is a mistake.',
+    body_staff: 'You were added to a sharing group.',
+  },
   guardian_linked: {
     title: 'A family member now follows {{player_name}}',
     body: 'The club gave {{guardian_name}} access. Contact the club if this is a mistake.',

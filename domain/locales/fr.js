@@ -47,6 +47,29 @@ export const notificationTexts = {
     body_one: 'Désormais le {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Chaque semaine à partir du {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  club_coach_changed: {
+    title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
+    title_removed: '{{player_name}} n’a plus d’entraîneur de club',
+    title_staff: 'Vous entraînez désormais {{player_name}} au club',
+    body_chosen: '{{author_name}} a choisi {{coach_name}}, qui a désormais accès au dossier.',
+    body_removed: 'Modification faite par {{author_name}}.',
+    body_staff: 'Choix enregistré par {{author_name}}.',
+  },
+  consent_changed: {
+    title_given: 'Photos et vidéos autorisées pour {{player_name}}',
+    title_refused: 'Photos et vidéos refusées pour {{player_name}}',
+    body: '{{guardian_name}} a répondu pour votre famille.',
+  },
+  group_created: {
+    title: 'Un groupe de partage pour {{player_name}}',
+    body: '{{member_name}} l’a créé. Chaque nouveau membre vous sera signalé.',
+  },
+  group_member_added: {
+    title_family: '{{member_name}} suit désormais {{player_name}}',
+    title_staff: 'Vous suivez désormais {{player_name}}',
+    body_family: 'Nouveau membre d’un groupe de partage. Contactez l’entraîneur en cas d’erreur.',
+    body_staff: 'Vous faites partie de son groupe de partage.',
+  },
   guardian_linked: {
     title: 'Un proche suit désormais {{player_name}}',
     body: 'Le club a donné l’accès à {{guardian_name}}. Contactez le club en cas d’erreur.',

@@ -1,7 +1,12 @@
 import { deliveryArbitrary } from '@tamis/dev/testing/attendanceArbitraries.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { findDecidingUpdate, getAttendanceNotificationType, hasFamilyReport } from '../attendance.js';
+import {
+  findDecidingUpdate,
+  getAttendanceNotificationType,
+  getAttendanceRate,
+  hasFamilyReport,
+} from '../attendance.js';
 
 function buildUpdate(source, status, time, client_version = 1) {
   return {
@@ -115,5 +120,17 @@ describe('getAttendanceNotificationType', () => {
     ['expected', 'excused', null],
   ])('from %s to %s is %s', (previousStatus, status, expectedType) => {
     expect(getAttendanceNotificationType(previousStatus, status)).toBe(expectedType);
+  });
+});
+
+describe('getAttendanceRate', () => {
+  it.each([
+    [{}, null],
+    [{ absent: 2 }, 0],
+    [{ present: 1, late: 1 }, 100],
+    [{ present: 1, absent: 1, excused: 1 }, 33],
+    [{ present: 15, excused: 1 }, 94],
+  ])('rates %j as %j', (counts, expectedRate) => {
+    expect(getAttendanceRate(counts)).toBe(expectedRate);
   });
 });

@@ -1,3 +1,4 @@
+import { COACHING_ROLES, STAFF_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as accountsService from '../services/accounts.service.js';
 
@@ -6,7 +7,11 @@ export function listAccounts(context, { query }) {
 }
 
 export function listCoaches(context, { query }) {
-  return accountsRepo.listCoaches(context, query);
+  return accountsRepo.listStaff(context, COACHING_ROLES, query);
+}
+
+export function listStaff(context, { query }) {
+  return accountsRepo.listStaff(context, STAFF_ROLES, query);
 }
 
 export async function getAccount(context, { params }) {

@@ -6,6 +6,10 @@ export async function getOwnAccount(context) {
   return { data: await accountsRepo.getAccount(context, context.account.id) };
 }
 
+export async function getOwnAccess(context) {
+  return { data: await accountsRepo.getOwnAccess(context) };
+}
+
 export async function updateOwnAccount(context, { body }) {
   await accountsRepo.updateAccount(context, context.account.id, body);
   return getOwnAccount(context);

@@ -1,6 +1,7 @@
 import * as playersRepo from '../repos/players.repo.js';
 import * as familyLinksService from '../services/familyLinks.service.js';
 import * as playersService from '../services/players.service.js';
+import * as profilesService from '../services/profiles.service.js';
 
 export function listPlayers(context, { query }) {
   return playersService.listPlayers(context, query);
@@ -16,6 +17,14 @@ export async function createPlayer(context, { body }) {
 
 export async function updatePlayer(context, { params, body }) {
   return { data: await playersService.updatePlayer(context, params.id, body) };
+}
+
+export async function updateProfile(context, { params, body }) {
+  return { data: await profilesService.updateProfile(context, params.id, body) };
+}
+
+export async function answerConsent(context, { params, body }) {
+  return { data: await profilesService.answerConsent(context, params.id, body.media_consent) };
 }
 
 export async function createFamilyLink(context, { params, body }) {

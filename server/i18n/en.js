@@ -1,5 +1,6 @@
 export const texts = {
   tagline: 'Every player’s progress, shared with the people behind it.',
+  defaultRoleLabel: 'Coach',
   mail: {
     greeting: 'Hello {{display_name}},',
     footer: 'Sent by Tamis on behalf of {{organisation_name}}.',

@@ -1,5 +1,6 @@
 export const texts = {
   tagline: 'Les progrès de chaque joueur, partagés avec ceux qui l’accompagnent.',
+  defaultRoleLabel: 'Entraîneur',
   mail: {
     greeting: 'Bonjour {{display_name}},',
     footer: 'Envoyé par Tamis pour {{organisation_name}}.',

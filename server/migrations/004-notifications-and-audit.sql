@@ -7,6 +7,8 @@ CREATE TABLE notifications (
   audience text NOT NULL CHECK (audience IN ('family', 'staff')),
   player_id uuid REFERENCES players ON DELETE CASCADE,
   session_id uuid REFERENCES sessions ON DELETE SET NULL,
+  -- The sharing group in which it happened. Staff read it only while they are members.
+  group_id uuid REFERENCES sharing_groups ON DELETE CASCADE,
   -- Any other record that the notification opens; see delete_notifications_with.
   subject_id uuid,
   data jsonb NOT NULL,
@@ -17,6 +19,7 @@ CREATE INDEX ON notifications (account_id, created_at, id);
 CREATE INDEX ON notifications (account_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (session_id);
 CREATE INDEX ON notifications (player_id);
+CREATE INDEX ON notifications (group_id) WHERE group_id IS NOT NULL;
 CREATE INDEX ON notifications (subject_id) WHERE subject_id IS NOT NULL;
 
 CREATE FUNCTION delete_subject_notifications() RETURNS trigger

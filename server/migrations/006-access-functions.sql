@@ -49,6 +49,11 @@ BEGIN
   );
 END $$;
 
+-- The latest 1 September, which is 8 months after the start of its year.
+CREATE FUNCTION get_season_start(time_zone text) RETURNS timestamptz LANGUAGE sql STABLE
+  RETURN (date_trunc('year', now() AT TIME ZONE time_zone - interval '8 months') + interval '8 months')
+    AT TIME ZONE time_zone;
+
 -- Players whose club coach the caller is, or who are in one of the caller's sessions this season.
 CREATE FUNCTION get_taught_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -58,12 +63,7 @@ BEGIN
   IF get_coaching_org_id() IS NULL THEN
     RETURN '{}';
   END IF;
-  -- 1 September is 8 months after the start of its year.
-  SELECT (date_trunc('year', now() AT TIME ZONE time_zone - interval '8 months') + interval '8 months')
-    AT TIME ZONE time_zone
-  INTO season_start
-  FROM organisations
-  WHERE id = get_org_id();
+  SELECT get_season_start(time_zone) INTO season_start FROM organisations WHERE id = get_org_id();
   RETURN ARRAY(
     SELECT player_id FROM player_profiles WHERE club_coach_id = get_account_id()
     UNION

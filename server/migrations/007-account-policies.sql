@@ -57,7 +57,13 @@ CREATE POLICY select_own ON notifications FOR SELECT USING (
   AND CASE audience
     WHEN 'family' THEN player_id IS NULL OR player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
     WHEN 'staff' THEN (SELECT get_role()) <> 'family'
-      AND (player_id IS NULL OR EXISTS (SELECT FROM players WHERE id = notifications.player_id))
+      AND (group_id IS NULL OR group_id = ANY ((SELECT get_group_ids())::uuid[]))
+      -- Every coach sees a player's sessions, but any other subject belongs to the full record.
+      AND CASE
+        WHEN player_id IS NULL THEN true
+        WHEN subject_id IS NULL THEN EXISTS (SELECT FROM players WHERE id = notifications.player_id)
+        ELSE EXISTS (SELECT FROM player_profiles WHERE player_id = notifications.player_id)
+      END
   END
 );
 CREATE POLICY insert_about_visible_player ON notifications FOR INSERT WITH CHECK (

@@ -21,6 +21,7 @@ export function definePlayerModels(sequelize) {
       org_id: DataTypes.UUID,
       birth_date: DataTypes.DATEONLY,
       club_coach_id: DataTypes.UUID,
+      typical_week: DataTypes.JSONB,
     },
     { tableName: 'player_profiles' },
   );

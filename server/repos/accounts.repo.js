@@ -67,6 +67,20 @@ export async function listAccounts(context, { search, status, role, player_id, .
   return createAccountPage(rows, page.limit);
 }
 
+/** Returns what the caller's access to players rests on. */
+export function getOwnAccess(context) {
+  return findRow(
+    context,
+    sql`
+      SELECT get_role() AS role,
+        get_linked_player_ids() AS linked_player_ids,
+        CASE WHEN get_managed_org_id() IS NULL THEN get_assigned_player_ids() ELSE '{}' END AS assigned_player_ids,
+        get_revoked_player_ids() AS revoked_player_ids,
+        get_group_ids() AS group_ids
+    `,
+  );
+}
+
 /** Returns the fields that any staff member may read of an account of their own organisation. */
 export async function getOrganisationMember({ account, models, transaction }, accountId) {
   const member = await models.Account.findOne({
@@ -78,13 +92,14 @@ export async function getOrganisationMember({ account, models, transaction }, ac
   return requireRecord(member, `Account ${accountId}`);
 }
 
-export async function listCoaches(context, { search, ...page }) {
+/** Lists the accounts of the caller's organisation that have one of `roles` and are not suspended. */
+export async function listStaff(context, roles, { search, ...page }) {
   const rows = await runQuery(
     context,
     sql`
       SELECT id, display_name, search_name, role, status
       FROM accounts
-      WHERE org_id = ${context.account.org_id} AND role = ANY (${COACHING_ROLES}) AND status <> 'suspended'
+      WHERE org_id = ${context.account.org_id} AND role = ANY (${roles}) AND status <> 'suspended'
       ${includeIf(search, sql`AND ${matchSearch(sql`search_name`, search)}`)}
       ${paginateBy(sql`search_name`, sql`id`, page)}
     `,

@@ -14,8 +14,10 @@ export async function insertNotifications(context, notifications) {
   await runQuery(
     context,
     sql`
-      INSERT INTO notifications (org_id, id, account_id, type, audience, player_id, session_id, subject_id, data)
-      SELECT ${context.account.org_id}, id, account_id, type, audience, player_id, session_id, subject_id, data
+      INSERT INTO notifications
+        (org_id, id, account_id, type, audience, player_id, session_id, group_id, subject_id, data)
+      SELECT ${context.account.org_id},
+        id, account_id, type, audience, player_id, session_id, group_id, subject_id, data
       FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
     `,
   );

@@ -1,4 +1,4 @@
-import { ADMIN_ROLES } from '@tamis/domain';
+import { ADMIN_ROLES, getAttendanceRate } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
@@ -7,17 +7,33 @@ import { matchSearch, paginateBy } from './fragments.js';
 
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
-  profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
+  media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name
 `;
 
 const HAS_FAMILY = sql`EXISTS (SELECT FROM family_links WHERE family_links.player_id = player.id)`;
+
+// Only the sessions of the player's own organisation, so that every reader gets the same figures.
+const SEASON_ATTENDANCE_COUNTS = sql`(
+  SELECT coalesce(json_object_agg(status, session_count), '{}')
+  FROM (
+    SELECT status, count(*) AS session_count
+    FROM attendance
+    JOIN sessions ON sessions.id = session_id AND cancelled_at IS NULL
+    WHERE attendance.player_id = player.id AND attendance.org_id = player.org_id AND status <> 'expected'
+      AND attendance.starts_at >= (SELECT get_season_start(time_zone) FROM organisations WHERE id = player.org_id)
+      AND attendance.starts_at <= now()
+    GROUP BY status
+  ) AS status_count
+)`;
 
 export async function getPlayer(context, playerId) {
   const player = await findRow(
     context,
     sql`
       SELECT ${PLAYER_COLUMNS}, get_player_relations(player.id) AS relations,
+        typical_week, consent_answered_at, ${SEASON_ATTENDANCE_COUNTS} AS attendance_counts,
+        (SELECT display_name FROM accounts WHERE id = consent_answered_by) AS consent_guardian_name,
         (
           SELECT coalesce(json_agg(class), '[]')
           FROM (
@@ -44,10 +60,18 @@ export async function getPlayer(context, playerId) {
       WHERE player.id = ${playerId}
     `,
   );
-  return requireRecord(player, `Player ${playerId}`);
+  requireRecord(player, `Player ${playerId}`);
+  return { ...player, attendance_rate: getAttendanceRate(player.attendance_counts) };
 }
 
-function selectPlayerPage(account, { search, org_id, has_family, session_id, series_id, ...page }) {
+/** Returns the player after locking it, so that concurrent edits are compared with each other's result. */
+export async function lockPlayer(context, playerId) {
+  await runQuery(context, sql`SELECT FROM players WHERE id = ${playerId} FOR NO KEY UPDATE`);
+  return getPlayer(context, playerId);
+}
+
+function selectPlayerPage(account, filters) {
+  const { search, org_id, has_family, session_id, series_id, group_id, in_own_group, ...page } = filters;
   return sql`
     SELECT player.*
     FROM player_organisations AS membership
@@ -64,6 +88,8 @@ function selectPlayerPage(account, { search, org_id, has_family, session_id, ser
       series_id,
       sql`AND player.id IN (SELECT player_id FROM series_players WHERE series_id = ${series_id})`,
     )}
+    ${includeIf(group_id, sql`AND player.id = (SELECT player_id FROM sharing_groups WHERE id = ${group_id})`)}
+    ${includeIf(in_own_group, sql`AND player.id = ANY ((SELECT get_group_player_ids())::uuid[])`)}
     ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
   `;
 }
@@ -128,10 +154,14 @@ export async function insertPlayer(
 }
 
 export async function updatePlayer({ models, transaction }, playerId, changes) {
-  const { birth_date, club_coach_id, ...playerChanges } = changes;
+  const { birth_date, club_coach_id, typical_week, ...playerChanges } = changes;
   await models.Player.update(playerChanges, { where: { id: playerId }, transaction });
   await models.PlayerProfile.update(
-    { birth_date, club_coach_id },
+    { birth_date, club_coach_id, typical_week },
     { where: { player_id: playerId }, transaction },
   );
+}
+
+export async function saveMediaConsent(context, playerId, answer) {
+  await runQuery(context, sql`SELECT set_media_consent(${playerId}, ${answer})`);
 }

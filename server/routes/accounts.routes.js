@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
+import { ADMIN_ROLES, STAFF_ROLES } from '@tamis/domain';
 import { Router } from 'express';
 import * as controller from '../controllers/accounts.controller.js';
 import { allowRoles } from '../middlewares/allowRoles.js';
@@ -60,7 +60,13 @@ accountsRouter.post(
 
 accountsRouter.get(
   '/coaches',
-  allowRoles(COACHING_ROLES),
-  parseInput({ query: schemas.listCoachesQuery }),
+  parseInput({ query: schemas.listStaffQuery }),
   respondAsAccount(controller.listCoaches),
+);
+
+accountsRouter.get(
+  '/staff',
+  allowRoles(STAFF_ROLES),
+  parseInput({ query: schemas.listStaffQuery }),
+  respondAsAccount(controller.listStaff),
 );

@@ -5,6 +5,7 @@ import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
+import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
 import { notificationsRouter } from './notifications.routes.js';
@@ -22,6 +23,7 @@ const authenticatedRouters = [
   notificationsRouter,
   ownAccountRouter,
   playersRouter,
+  groupsRouter,
   sessionSeriesRouter,
   accountsRouter,
   organisationsRouter,

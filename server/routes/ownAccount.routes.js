@@ -11,6 +11,8 @@ export const ownAccountRouter = Router();
 
 ownAccountRouter.get('/me', respondAsAccount(controller.getOwnAccount));
 
+ownAccountRouter.get('/me/access', respondAsAccount(controller.getOwnAccess));
+
 ownAccountRouter.patch(
   '/me',
   parseInput({ body: updateOwnAccountBody }),

@@ -31,6 +31,19 @@ playersRouter.patch(
   respondAsAccount(controller.updatePlayer),
 );
 
+// Any role can be a guardian, so the service checks the family link.
+playersRouter.patch(
+  '/players/:id/profile',
+  parseInput({ params: idParams, body: schemas.updateProfileBody }),
+  respondAsAccount(controller.updateProfile),
+);
+
+playersRouter.post(
+  '/players/:id/consent',
+  parseInput({ params: idParams, body: schemas.answerConsentBody }),
+  respondAsAccount(controller.answerConsent),
+);
+
 playersRouter.post(
   '/players/:id/family-links',
   allowRoles(ADMIN_ROLES),

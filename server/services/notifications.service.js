@@ -5,8 +5,9 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
 
-// A draft is `{ type, player_id?, session_id?, subject_id?, data }`. Its `data` ends up on lock screens and
-// in mail: it holds first names, dates and courts, never the text of a message, remark or absence reason.
+// A draft is `{ type, player_id?, session_id?, group_id?, subject_id?, data }`. Its `data` ends up on lock
+// screens and in mail: it holds first names, dates and courts, never the text of a message, remark or
+// absence reason.
 
 async function createNotifications(context, audience, drafts) {
   const notifications = drafts

@@ -1,7 +1,11 @@
 import { ADMIN_ROLES } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
+import { publishEvent } from './events.service.js';
+import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
 /** An organisation that only receives a share cannot change the player or the family's links. */
 export function assertOwnPlayer(context, player) {
@@ -25,10 +29,44 @@ export async function createPlayer(context, fields) {
   return playersRepo.getPlayer(context, playerId);
 }
 
+export async function publishPlayerChange(context, player) {
+  const coaches = await accountsRepo.listActiveCoaches(context, [player.org_id]);
+  const accountIds = [...player.guardians, ...coaches].map((account) => account.id);
+  publishEvent(context, accountIds, 'player.changed', { player_id: player.id });
+}
+
+// The club coach reads and writes the player's full record, so a change is announced like a new group member.
+async function announceClubCoach(context, player, previousCoachId) {
+  const { id: player_id, club_coach_id: coachId } = player;
+  const status = coachId ? 'chosen' : 'removed';
+  const author = await accountsRepo.getOrganisationMember(context, context.account.id);
+  const data = {
+    player_name: player.first_name,
+    coach_name: player.club_coach_name,
+    author_name: author.display_name,
+  };
+  const notification = { type: 'club_coach_changed', player_id, data };
+
+  await auditRepo.insertAuditEntries(context, `club_coach_${status}`, [
+    { player_id, account_id: coachId ?? previousCoachId },
+  ]);
+  await notifyGuardians(context, [{ ...notification, data: { ...data, status } }]);
+  if (coachId) {
+    await notifyStaff(context, [{ ...notification, account_id: coachId }]);
+  }
+  publishEvent(context, [previousCoachId, coachId].filter(Boolean), 'account.changed');
+}
+
 export async function updatePlayer(context, playerId, changes) {
-  const player = await playersRepo.getPlayer(context, playerId);
-  assertOwnPlayer(context, player);
-  await assertEligibleCoach(context, changes.club_coach_id, player.club_coach_id);
+  const previousPlayer = await playersRepo.lockPlayer(context, playerId);
+  assertOwnPlayer(context, previousPlayer);
+  await assertEligibleCoach(context, changes.club_coach_id, previousPlayer.club_coach_id);
   await playersRepo.updatePlayer(context, playerId, changes);
-  return playersRepo.getPlayer(context, playerId);
+
+  const player = await playersRepo.getPlayer(context, playerId);
+  if (player.club_coach_id !== previousPlayer.club_coach_id) {
+    await announceClubCoach(context, player, previousPlayer.club_coach_id);
+  }
+  await publishPlayerChange(context, player);
+  return player;
 }

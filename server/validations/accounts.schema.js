@@ -13,7 +13,7 @@ export const listAccountsQuery = pageByText.keys({
   player_id: uuid,
 });
 
-export const listCoachesQuery = pageByText.keys({ search });
+export const listStaffQuery = pageByText.keys({ search });
 
 export const createAccountBody = Joi.object({
   email: email.required(),

@@ -49,6 +49,8 @@ export const calendarDate = Joi.string()
 
 export const clockTime = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
+export const weekdayIndex = Joi.number().integer().min(0).max(6);
+
 /** Becomes a Date. The offset is required, because a timestamp without one is ambiguous. */
 export const timestamp = Joi.string()
   .pattern(TIMESTAMP_PATTERN, 'ISO 8601 timestamp with offset')

@@ -8,6 +8,7 @@ import {
   playerIds,
   search,
   uuid,
+  weekdayIndex,
 } from './common.schema.js';
 
 function requireOrderedDates(range) {
@@ -23,8 +24,6 @@ function requireOrderedTimes(series) {
   }
   return series;
 }
-
-const weekdayIndex = Joi.number().integer().min(0).max(6);
 
 const skippedRanges = Joi.array()
   .items(

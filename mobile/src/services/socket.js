@@ -7,6 +7,8 @@ const REOPEN_DELAY_MS = 15_000;
 /** The resources that each server event makes stale. */
 const RESOURCES_BY_EVENT = {
   'attendance.changed': ['attendance', 'sessions'],
+  'group.changed': ['groups'],
+  'player.changed': ['groups', 'me', 'players', 'sessions'],
   'session.changed': ['attendance', 'players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],
 };

@@ -150,7 +150,7 @@ describe('account permissions', () => {
 
     await admin.client.patch(`/accounts/${coach.id}`, { role: 'family' });
 
-    expect(await coach.client.get('/coaches')).toMatchObject({ status: 403 });
+    expect(await coach.client.get('/staff')).toMatchObject({ status: 403 });
   });
 
   it('refuses a role in PATCH /me', async () => {

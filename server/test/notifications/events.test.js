@@ -1,48 +1,12 @@
-import { once } from 'node:events';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { io } from 'socket.io-client';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createSessionFixture } from '../support/attendance.js';
+import { collectEvents } from '../support/events.js';
 import { createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
-
-const END_EVENT_NAME = 'test.end';
-
-async function openSocket(account) {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { token: account.token },
-    forceNew: true,
-  });
-  onTestFinished(() => socket.close());
-  await once(socket, 'connect');
-  return socket;
-}
-
-/** Runs `action`, and returns the payloads of `eventName` that each of `accountsByName` receives. */
-async function collectEvents(eventName, accountsByName, action) {
-  const payloadsByName = {};
-  const endEvents = [];
-  for (const [name, account] of Object.entries(accountsByName)) {
-    const socket = await openSocket(account);
-    payloadsByName[name] = [];
-    socket.on(eventName, (payload) => payloadsByName[name].push(payload));
-    endEvents.push(once(socket, END_EVENT_NAME));
-  }
-  await action();
-  // The round trip of one more event gives an unexpected event the time to arrive. It can overtake an
-  // expected one in the adapter's connection pool, so poll the result.
-  server.realtime.emitToAccounts(
-    Object.values(accountsByName).map((account) => account.id),
-    END_EVENT_NAME,
-    {},
-  );
-  await Promise.all(endEvents);
-  return payloadsByName;
-}
 
 describe('attendance.changed', () => {
   it("reaches only the coaching staff and the player's family", async () => {
@@ -52,6 +16,7 @@ describe('attendance.changed', () => {
     const session = await createSession(club, { player_ids: [player.id, hugo.id] });
 
     const events = await collectEvents(
+      server,
       'attendance.changed',
       { admin, substitute, family, otherFamily, otherSpecialist, otherClubAdmin },
       () => sendAttendanceUpdate(club.coach, { session, player, status: 'present' }),
@@ -73,7 +38,7 @@ describe('attendance.changed', () => {
   it("reaches the coach after a family's report", async () => {
     const { coach, family, session, player } = await createSessionFixture(server);
 
-    const events = await collectEvents('attendance.changed', { coach }, () =>
+    const events = await collectEvents(server, 'attendance.changed', { coach }, () =>
       sendAttendanceUpdate(family, { session, player, status: 'excused' }),
     );
 
@@ -84,7 +49,7 @@ describe('attendance.changed', () => {
     const { coach, family, session, player } = await createSessionFixture(server);
     const { id } = await sendAttendanceUpdate(coach, { session, player, status: 'absent' });
 
-    const events = await collectEvents('attendance.changed', { family }, () =>
+    const events = await collectEvents(server, 'attendance.changed', { family }, () =>
       sendAttendanceUpdate(coach, { id, session, player, status: 'absent' }),
     );
 
@@ -96,7 +61,7 @@ describe('session.changed', () => {
   it('reaches the family of a player who leaves the roster', async () => {
     const { admin, coach, family, session } = await createSessionFixture(server);
 
-    const events = await collectEvents('session.changed', { coach, family }, () =>
+    const events = await collectEvents(server, 'session.changed', { coach, family }, () =>
       admin.client.patch(`/sessions/${session.id}`, { player_ids: [] }),
     );
 
@@ -107,7 +72,7 @@ describe('session.changed', () => {
     const { admin, family, session } = await createSessionFixture(server);
     await admin.client.post(`/sessions/${session.id}/cancel`);
 
-    const events = await collectEvents('session.changed', { family }, () =>
+    const events = await collectEvents(server, 'session.changed', { family }, () =>
       admin.client.delete(`/sessions/${session.id}`),
     );
 
@@ -118,7 +83,7 @@ describe('session.changed', () => {
     const { admin, family, session, player } = await createSessionFixture(server);
     await sendAttendanceUpdate(family, { session, player, status: 'excused' });
 
-    const events = await collectEvents('session.changed', { family }, () =>
+    const events = await collectEvents(server, 'session.changed', { family }, () =>
       admin.client.delete(`/sessions/${session.id}`),
     );
 
@@ -130,7 +95,7 @@ describe('notification.new', () => {
   it('reaches only the recipients', async () => {
     const { admin, coach, family, session, player } = await createSessionFixture(server);
 
-    const events = await collectEvents('notification.new', { admin, coach, family }, () =>
+    const events = await collectEvents(server, 'notification.new', { admin, coach, family }, () =>
       sendAttendanceUpdate(coach, { session, player, status: 'absent' }),
     );
 
@@ -142,7 +107,7 @@ describe('account.changed', () => {
   it('reaches an unlinked guardian', async () => {
     const { admin, family, player } = await createClubFixture(server);
 
-    const events = await collectEvents('account.changed', { family }, () =>
+    const events = await collectEvents(server, 'account.changed', { family }, () =>
       admin.client.delete(`/players/${player.id}/family-links/${family.id}`),
     );
 

@@ -6,7 +6,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
 import * as permissionsService from '../../services/recordPermissions.service.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
-import { POLICY_VIOLATION, queryAs } from '../support/policies.js';
+import { canWriteAs, POLICY_VIOLATION, queryAs } from '../support/policies.js';
 import { createGuardian, createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
@@ -48,19 +48,13 @@ async function insertNote(tableName, player, author) {
   return { ...note, tableName };
 }
 
-async function isAllowedByPolicies(account, action, { tableName, id, player_id }) {
+function isAllowedByPolicies(account, action, { tableName, id, player_id }) {
   const statements = {
     create: `INSERT INTO ${tableName} (player_id, org_id, author_id) VALUES ('${player_id}', get_org_id(), get_account_id())`,
     edit: `UPDATE ${tableName} SET id = id WHERE id = '${id}'`,
     delete: `DELETE FROM ${tableName} WHERE id = '${id}'`,
   };
-  try {
-    const results = await queryAs(server, account, `SAVEPOINT test; ${statements[action]}; ROLLBACK TO test`);
-    return results[1].rowCount === 1;
-  } catch (error) {
-    expect(error.message).toMatch(POLICY_VIOLATION);
-    return false;
-  }
+  return canWriteAs(server, account, statements[action]);
 }
 
 async function isAllowedByService(account, action, note) {

@@ -20,3 +20,13 @@ export async function countLockWaiters(server) {
   );
   return rows.length;
 }
+
+/** Returns the audit entries about `player` whose action starts with `actionPrefix`, oldest first. */
+export function listAuditEntries(server, player, actionPrefix) {
+  return queryAsOwner(
+    server,
+    `SELECT action, actor_id, account_id FROM audit_entries
+      WHERE player_id = $1 AND starts_with(action, $2) ORDER BY created_at`,
+    [player.id, actionPrefix],
+  );
+}

@@ -11,6 +11,19 @@ export function queryAs(server, account, text, values) {
   );
 }
 
+/** Tells whether `statement`, run on behalf of `account`, writes a row. The write is rolled back. */
+export async function canWriteAs(server, account, statement) {
+  try {
+    const [, result] = await queryAs(server, account, `SAVEPOINT test; ${statement}; ROLLBACK TO test`);
+    return result.rowCount > 0;
+  } catch (error) {
+    if (!POLICY_VIOLATION.test(error.message)) {
+      throw error;
+    }
+    return false;
+  }
+}
+
 /** Returns how many rows `account` reads in each of `tableNames`, by table name. */
 export async function countVisibleRows(server, account, tableNames) {
   const columns = tableNames.map((name) => `(SELECT count(*)::int FROM ${name}) AS ${name}`);
