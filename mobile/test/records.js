@@ -52,6 +52,12 @@ export function buildPlayer(overrides) {
     emergency_phone: null,
     has_full_record: true,
     relations: ['coach'],
+    typical_week: [],
+    media_consent: 'unanswered',
+    consent_guardian_name: null,
+    consent_answered_at: null,
+    attendance_counts: {},
+    attendance_rate: null,
     classes: [],
     guardians: [],
     ...overrides,
@@ -127,6 +133,29 @@ export function buildSeries({ players = [], ...overrides } = {}) {
     player_ids: players.map((player) => player.id),
     players,
     upcoming_session_count: 20,
+    ...overrides,
+  };
+}
+
+export function buildGroupMember({
+  account = buildAccount({ role: 'coach', display_name: 'Julien Roche' }),
+  ...overrides
+} = {}) {
+  const { id, display_name, role } = account;
+  return { account_id: id, display_name, role, role_label: 'Coach', ...overrides };
+}
+
+export function buildGroup({ player = buildPlayer(), ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
+    player_id: player.id,
+    player,
+    name: 'Team Léa',
+    archived_at: null,
+    has_content: false,
+    members: [buildGroupMember()],
     ...overrides,
   };
 }
