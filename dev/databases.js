@@ -11,7 +11,7 @@ export function getDatabaseUrl(name) {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl) {
+export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

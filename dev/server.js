@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createDiskFileStorage } from '@tamis/server/adapters/diskFileStorage.js';
 import { loadConfig } from '@tamis/server/config/index.js';
 import { connectDatabase } from '@tamis/server/database/connection.js';
 import { migrateDatabase } from '@tamis/server/database/migrator.js';
@@ -18,6 +19,11 @@ export const DEV_SETTINGS = {
   LOG_LEVEL: 'error',
 };
 
+// A phone, the preview and the tests each reach the server at a different address.
+function getBaseUrl(request) {
+  return `${request.protocol}://${request.host}`;
+}
+
 /** Migrates the database and starts the real server with stand-ins for mail and push. */
 export async function startDevServer({
   settings,
@@ -28,7 +34,16 @@ export async function startDevServer({
   const logger = createLogger(config.LOG_LEVEL, process.stderr);
   const database = await connectDatabase(config, logger);
   await migrateDatabase(database);
-  const runtime = await startRuntime({ config, logger, database, mailer, pushSender });
+  const fileStorage = await createDiskFileStorage(config);
+  const runtime = await startRuntime({
+    config,
+    logger,
+    database,
+    mailer,
+    pushSender,
+    fileStorage,
+    getBaseUrl,
+  });
 
   async function stop() {
     await runtime.stop();

@@ -17,12 +17,15 @@ async function listen(httpServer, { HOST, PORT }) {
   }
 }
 
-/** Starts the API, the sockets and the job worker with the adapters that the entry point chose. */
-export async function startRuntime({ config, logger, database, mailer, pushSender }) {
+/**
+ * Starts the API, the sockets and the job worker with the `adapters` that the entry point chose: `mailer`,
+ * `pushSender`, `fileStorage`, and `getBaseUrl(request)` if signed URLs should not start with PUBLIC_URL.
+ */
+export async function startRuntime({ config, logger, database, ...adapters }) {
   await assertDatabaseMigrated(database);
   const realtime = createRealtime({ database, logger });
   const rateLimiters = createRateLimiters(database);
-  const dependencies = { config, logger, database, mailer, pushSender, realtime, rateLimiters };
+  const dependencies = { config, logger, database, ...adapters, realtime, rateLimiters };
 
   const worker = await startWorker(dependencies);
   const httpServer = createServer(createApp(dependencies));

@@ -1,3 +1,4 @@
+import { createDiskFileStorage } from './adapters/diskFileStorage.js';
 import { createGatewayPushSender } from './adapters/gatewayPushSender.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { loadConfig } from './config/index.js';
@@ -16,6 +17,7 @@ await runMain(async () => {
     database,
     mailer: createSmtpMailer(config, logger),
     pushSender: createGatewayPushSender({ config, database }),
+    fileStorage: await createDiskFileStorage(config),
   });
   logger.info({ port: runtime.port }, 'Server started');
 

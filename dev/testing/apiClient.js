@@ -1,18 +1,27 @@
 /** An HTTP client whose methods resolve to `{ status, headers, body }` for every status. */
 export function createApiClient(baseUrl, token) {
-  async function sendRequest(method, path, body) {
+  async function sendRequest(method, path, body, headers) {
     const response = await fetch(`${baseUrl}${path}`, {
       method,
-      headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
-      body: body && JSON.stringify(body),
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      body,
     });
     return { status: response.status, headers: response.headers, body: await response.json() };
   }
 
+  function sendJson(method, path, body) {
+    return sendRequest(method, path, body && JSON.stringify(body), { 'Content-Type': 'application/json' });
+  }
+
+  function sendBytes(method, path, bytes, headers) {
+    return sendRequest(method, path, bytes, { 'Content-Type': 'application/octet-stream', ...headers });
+  }
+
   return {
+    sendBytes,
     get: (path, query) => sendRequest('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
-    post: (path, body) => sendRequest('POST', path, body),
-    patch: (path, body) => sendRequest('PATCH', path, body),
+    post: (path, body) => sendJson('POST', path, body),
+    patch: (path, body) => sendJson('PATCH', path, body),
     delete: (path) => sendRequest('DELETE', path),
   };
 }

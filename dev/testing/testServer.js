@@ -1,20 +1,47 @@
 import { randomBytes } from 'node:crypto';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../databases.js';
+import { cp, mkdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createDatabase, dropDatabase, getDatabaseName, getDatabaseUrl } from '../databases.js';
 import { startDevServer } from '../server.js';
 
-const LOOPBACK_SETTINGS = { HOST: '127.0.0.1', PORT: 0 };
+/** Returns the temporary directory that holds the files of a test database. */
+export function getStorageDirectory(databaseUrl) {
+  return path.join(tmpdir(), getDatabaseName(databaseUrl));
+}
 
-/** Creates a database with a random name, empty or copied from `templateUrl`, and returns its address. */
+function createTestSettings(databaseUrl) {
+  return {
+    HOST: '127.0.0.1',
+    PORT: 0,
+    DATABASE_URL: databaseUrl,
+    STORAGE_DIRECTORY: getStorageDirectory(databaseUrl),
+  };
+}
+
+/**
+ * Creates a database with a random name and its storage directory, both empty or copied from
+ * `templateUrl`, and returns its address.
+ */
 export async function createTestDatabase(templateUrl) {
   const databaseUrl = getDatabaseUrl(`tamis_test_${randomBytes(6).toString('hex')}`);
   await createDatabase(databaseUrl, templateUrl);
+  await mkdir(getStorageDirectory(databaseUrl));
+  if (templateUrl) {
+    await cp(getStorageDirectory(templateUrl), getStorageDirectory(databaseUrl), { recursive: true });
+  }
   return databaseUrl;
+}
+
+export async function dropTestDatabase(databaseUrl) {
+  await dropDatabase(databaseUrl);
+  await rm(getStorageDirectory(databaseUrl), { recursive: true, force: true });
 }
 
 /** Creates a migrated database for test servers to copy, filled by `seedData(server)` if given. */
 export async function createTemplateDatabase(seedData) {
   const databaseUrl = await createTestDatabase();
-  const server = await startDevServer({ settings: { ...LOOPBACK_SETTINGS, DATABASE_URL: databaseUrl } });
+  const server = await startDevServer({ settings: createTestSettings(databaseUrl) });
   await seedData?.(server);
   await server.stop();
   return databaseUrl;
@@ -25,12 +52,12 @@ export async function startTestServer({ templateUrl, settings, ...adapters } = {
   const databaseUrl = await createTestDatabase(templateUrl);
   const server = await startDevServer({
     ...adapters,
-    settings: { ...LOOPBACK_SETTINGS, DATABASE_URL: databaseUrl, ...settings },
+    settings: { ...createTestSettings(databaseUrl), ...settings },
   });
 
   async function stop() {
     await server.stop();
-    await dropDatabase(databaseUrl);
+    await dropTestDatabase(databaseUrl);
   }
 
   return { ...server, stop };

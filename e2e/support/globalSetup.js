@@ -1,11 +1,10 @@
-import { dropDatabase } from '@tamis/dev/databases.js';
 import { seedDemoData } from '@tamis/dev/seed/index.js';
-import { createTemplateDatabase } from '@tamis/dev/testing/testServer.js';
+import { createTemplateDatabase, dropTestDatabase } from '@tamis/dev/testing/testServer.js';
 import { exportPreview } from './preview.js';
 
 export default async function setUpRun({ metadata }) {
   exportPreview();
   const templateUrl = await createTemplateDatabase(metadata.hasDemoData ? seedDemoData : undefined);
   process.env.TEMPLATE_DATABASE_URL = templateUrl;
-  return () => dropDatabase(templateUrl);
+  return () => dropTestDatabase(templateUrl);
 }

@@ -3,11 +3,14 @@ import { createOwnerContext, runInTransaction } from '../database/context.js';
 import { lockRecipient, rescheduleFailedJobs } from '../repos/jobs.repo.js';
 import { sendActivationMail, sendEmailChangedMail, sendPasswordResetMail } from './accountMail.job.js';
 import { deleteExpiredTokens } from './cleanUp.job.js';
+import { deleteAbandonedUploads, deleteUnusedBytes } from './files.job.js';
 import { deliverNotification } from './notifications.job.js';
 
 // A job takes `(context, payload, job)`. If it throws, it is retried.
 const JOBS = {
+  deleteAbandonedUploads,
   deleteExpiredTokens,
+  deleteUnusedBytes,
   deliverNotification,
   rescheduleFailedJobs,
   sendActivationMail,
@@ -18,6 +21,7 @@ const JOBS = {
 // Times are UTC. rescheduleFailedJobs caps graphile-worker's backoff, which grows to six hours.
 export const CRONTAB = `
   * * * * * rescheduleFailedJobs ?max=1
+  30 * * * * deleteAbandonedUploads ?max=1
   0 3 * * * deleteExpiredTokens
 `;
 

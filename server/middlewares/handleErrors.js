@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import { ConnectionError } from 'sequelize';
 import { HttpError } from '../utils/errors.js';
 
@@ -11,6 +12,9 @@ function toHttpError(error) {
   // Express and its body parser report a malformed URL or body with a 4xx status.
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(422, 'VALIDATION_FAILED', `Malformed request: ${error.message}`);
+  }
+  if (error.code === 'ENOSPC' || error.errno === -constants.errno.EDQUOT) {
+    return new HttpError(507, 'STORAGE_FULL', 'The file storage is full');
   }
   if (error instanceof ConnectionError) {
     return new HttpError(503, 'SERVICE_UNAVAILABLE', 'The database is unreachable');

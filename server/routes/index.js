@@ -5,6 +5,7 @@ import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
+import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
@@ -14,8 +15,9 @@ import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
+import { uploadsRouter } from './uploads.routes.js';
 
-const publicRouters = [healthRouter, authRouter, linkPagesRouter];
+const publicRouters = [healthRouter, downloadsRouter, authRouter, linkPagesRouter];
 
 const authenticatedRouters = [
   sessionsRouter,
@@ -25,6 +27,8 @@ const authenticatedRouters = [
   playersRouter,
   groupsRouter,
   sessionSeriesRouter,
+  filesRouter,
+  uploadsRouter,
   accountsRouter,
   organisationsRouter,
 ];

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { dropDatabase, getDatabaseUrl } from '@tamis/dev/databases.js';
+import { getDatabaseUrl } from '@tamis/dev/databases.js';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
-import { createTestDatabase } from '@tamis/dev/testing/testServer.js';
+import { createTestDatabase, dropTestDatabase } from '@tamis/dev/testing/testServer.js';
 import pg from 'pg';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
 import { activateAccount, getMailToken, postAccount } from '../support/accounts.js';
@@ -29,7 +29,7 @@ async function runAsSuperuser(statements) {
 async function createInstallation(templateUrl) {
   const databaseUrl = await createTestDatabase(templateUrl);
   const smtpServer = await startSmtpServer();
-  onTestFinished(() => Promise.all([dropDatabase(databaseUrl), smtpServer.stop()]));
+  onTestFinished(() => Promise.all([dropTestDatabase(databaseUrl), smtpServer.stop()]));
   return { smtpServer, settings: createProductionSettings({ databaseUrl, smtpServer }) };
 }
 

@@ -9,6 +9,7 @@ const server = setUpServer();
 
 const PUBLIC_ROUTES = [
   'GET /activate',
+  'GET /files/{key}/content',
   'GET /health',
   'GET /reset-password',
   'POST /auth/activate',

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getStorageDirectory } from '@tamis/dev/testing/testServer.js';
 import { vi } from 'vitest';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
@@ -15,7 +15,7 @@ export function createProductionSettings({ databaseUrl, smtpServer }) {
     PUBLIC_URL: 'https://tamis.example.org',
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'Tamis <tamis@example.org>',
-    STORAGE_DIRECTORY: tmpdir(),
+    STORAGE_DIRECTORY: getStorageDirectory(databaseUrl),
     URL_SIGNING_SECRET: randomUUID(),
     HOST: '127.0.0.1',
     PORT: '0',

@@ -1,6 +1,5 @@
-import { dropDatabase } from '@tamis/dev/databases.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
-import { createTestDatabase } from '@tamis/dev/testing/testServer.js';
+import { createTestDatabase, dropTestDatabase } from '@tamis/dev/testing/testServer.js';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { loadDatabaseConfig } from '../../config/index.js';
 import { connectDatabase } from '../../database/connection.js';
@@ -24,7 +23,7 @@ export async function startProductionServer() {
   async function tearDown() {
     await serverProcess.stop();
     await Promise.all([smtpServer.stop(), gateway.stop(), database.close()]);
-    await dropDatabase(databaseUrl);
+    await dropTestDatabase(databaseUrl);
   }
 
   return { ...serverProcess, database, mailer: smtpServer, gateway, tearDown };

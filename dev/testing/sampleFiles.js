@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import sharp from 'sharp';
+
+// A sample is `{ file_name, mime, content }`, which `uploadFile` and the server's `storeFile` both take.
+
+const MEDIA_TYPES = {
+  '.heic': 'image/heic',
+  '.m4a': 'audio/mp4',
+  '.mov': 'video/quicktime',
+  '.mp4': 'video/mp4',
+  '.webm': 'video/webm',
+};
+
+/** Loads one of the files that media/README.md describes. */
+export function readSample(fileName) {
+  return {
+    file_name: fileName,
+    mime: MEDIA_TYPES[path.extname(fileName)],
+    content: readFileSync(path.join(import.meta.dirname, 'media', fileName)),
+  };
+}
+
+export async function createImageSample({ width = 120, height = 80, background = '#2563EB' } = {}) {
+  const image = sharp({ create: { width, height, background, channels: 3 } });
+  return { file_name: 'photo.jpg', mime: 'image/jpeg', content: await image.jpeg().toBuffer() };
+}
+
+export async function createPdfSample(text = 'Certificat médical') {
+  const pdf = new PDFDocument({ size: 'A4' });
+  pdf.fontSize(24).text(text).end();
+  return { file_name: 'document.pdf', mime: 'application/pdf', content: await buffer(pdf) };
+}

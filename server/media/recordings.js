@@ -1,0 +1,95 @@
+import { EncodedPacketSink, FilePathSource, Input, Logging, LogLevel, MP4, QTFF, WEBM } from 'mediabunny';
+import { removeDuplicates } from '../utils/collections.js';
+import { assertCompleteMp4 } from './mp4Boxes.js';
+import { assertWithinFileLimits, createDamagedFileError, createUnsupportedFileError } from './refusals.js';
+import { writeMp4 } from './remux.js';
+
+// The server cannot transcode, so it accepts only what both iOS and Android play.
+const MP4_CODECS = ['avc', 'hevc', 'aac', 'opus'];
+const WEBM_CODECS = ['opus'];
+
+// mediabunny would print its warnings between the server's JSON log lines.
+Logging.level = LogLevel.Silent;
+
+async function readRecording(filePath, work) {
+  const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF, WEBM] });
+  try {
+    return await work(input);
+  } finally {
+    input.dispose();
+  }
+}
+
+/** Returns the track that decides the kind: the container's type does not tell audio from video. */
+async function getMainTrack(input) {
+  const track = (await input.getPrimaryVideoTrack()) ?? (await input.getPrimaryAudioTrack());
+  if (!track || (await track.computeDuration()) <= 0) {
+    throw createDamagedFileError('it has no video or audio samples');
+  }
+  return track;
+}
+
+async function getDurationMs(input) {
+  return Math.round((await input.computeDuration()) * 1000);
+}
+
+/**
+ * Returns the presentation times of the frames that a player shows, in seconds. Packets come in decode
+ * order, and the frames that an edit list hides have negative times.
+ */
+async function listFrameTimes(videoTrack) {
+  const frameTimes = [];
+  const packets = new EncodedPacketSink(videoTrack).packets(undefined, undefined, { metadataOnly: true });
+  for await (const { timestamp } of packets) {
+    if (timestamp >= 0) {
+      frameTimes.push(timestamp);
+    }
+  }
+  return frameTimes.sort((first, second) => first - second);
+}
+
+// Players disagree on the frame times of a video whose edit list starts between two frames.
+async function getStartTime(track) {
+  const hasHiddenFrames = track.isVideoTrack() && (await track.getFirstTimestamp()) < 0;
+  return hasHiddenFrames ? (await listFrameTimes(track))[0] : undefined;
+}
+
+async function describeRecording(input) {
+  const track = await getMainTrack(input);
+  const duration_ms = await getDurationMs(input);
+  if (track.isAudioTrack()) {
+    return { kind: 'audio', mime: 'audio/mp4', duration_ms };
+  }
+  const frameTimes = await listFrameTimes(track);
+  return {
+    kind: 'video',
+    mime: 'video/mp4',
+    duration_ms,
+    width: await track.getDisplayWidth(),
+    height: await track.getDisplayHeight(),
+    frame_times_ms: removeDuplicates(frameTimes.map((time) => Math.round(time * 1000))),
+  };
+}
+
+async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acceptedCodecs) {
+  await readRecording(sourcePath, async (input) => {
+    const track = await getMainTrack(input);
+    if (!acceptedCodecs.includes(await track.getCodec())) {
+      throw createUnsupportedFileError(`its ${track.type} codec is ${await track.getInternalCodecId()}`);
+    }
+    const duration_ms = await getDurationMs(input);
+    assertWithinFileLimits({ kind: track.type, size_bytes: sourceSizeBytes, duration_ms });
+    await writeMp4(input, contentPath, await getStartTime(track));
+  });
+  // Players get the output, so it is the output that is described.
+  return readRecording(contentPath, describeRecording);
+}
+
+export async function remuxMp4(conversion) {
+  await assertCompleteMp4(conversion);
+  return remuxRecording(conversion, MP4_CODECS);
+}
+
+export function remuxWebm(conversion) {
+  return remuxRecording(conversion, WEBM_CODECS);
+}
