@@ -3,14 +3,14 @@ import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../Screen';
 
 /**
- * Shows the state of `query` until it has data, then `children(record)`, a form screen. The record is the
- * first one loaded, so that a refetch neither changes the form's baseline nor unmounts the form.
+ * Renders the edit screen `children(record)` once `query` is up to date, so that a form never starts from
+ * outdated values. `record` then stays the same: no later refetch can reset or remove what the user typed.
  */
 export function RecordFormLoader({ query, title, children }) {
-  const [record, setRecord] = useState(query.data);
+  const [record, setRecord] = useState(null);
+  if (!record && query.data && !query.isFetching) setRecord(query.data);
 
   if (record) return children(record);
-  if (query.data) setRecord(query.data);
   return (
     <Screen isScrollable title={title}>
       <QueryFallback query={query} />
