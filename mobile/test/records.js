@@ -100,21 +100,6 @@ function buildSessionPlayer(player) {
   return { id, first_name, last_name, emergency_name, emergency_phone, status, reason, source, updated_at };
 }
 
-export function buildAttendanceRow({ session = buildSession(), player = buildPlayer(), ...overrides } = {}) {
-  return {
-    session_id: session.id,
-    player_id: player.id,
-    first_name: player.first_name,
-    last_name: player.last_name,
-    emergency_name: player.emergency_name,
-    emergency_phone: player.emergency_phone,
-    ...EXPECTED_ATTENDANCE,
-    reported_by: null,
-    client_version: null,
-    ...overrides,
-  };
-}
-
 /** By default a Wednesday class that began four weeks ago and runs for twenty more. */
 export function buildSeries({ players = [], ...overrides } = {}) {
   return {

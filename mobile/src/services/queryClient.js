@@ -26,16 +26,25 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches the queries whose key starts with one of `resources`, such as `['sessions', 'attendance']`. */
+/** Refetches the queries whose key starts with one of `resources`, such as `['sessions', 'players']`. */
 export function invalidateResources(resources) {
   return queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+}
+
+/** Returns the query filters that match the queries of `resource` whose data holds one of `recordIds`. */
+export function createRecordFilters(resource, recordIds) {
+  return {
+    queryKey: [resource],
+    predicate: ({ state }) =>
+      state.data !== undefined && listRecords(state.data).some((record) => recordIds.includes(record.id)),
+  };
 }
 
 /** Returns the most recently fetched copy of a record among the queries of `resource`, if there is one. */
 export function findCachedRecord(resource, recordId) {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: [resource], predicate: (query) => query.state.data !== undefined })
+    .findAll(createRecordFilters(resource, [recordId]))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .flatMap((query) => listRecords(query.state.data))
     .find((record) => record.id === recordId);

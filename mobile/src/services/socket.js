@@ -1,15 +1,15 @@
 import { apiClient } from './apiClient';
 import { addResumeListener } from './connectivity';
-import { invalidateResources, queryClient } from './queryClient';
+import { createRecordFilters, invalidateResources, queryClient } from './queryClient';
 
 const REOPEN_DELAY_MS = 15_000;
+const EVENT_BATCH_DELAY_MS = 50;
 
 /** The resources that each server event makes stale. */
 const RESOURCES_BY_EVENT = {
-  'attendance.changed': ['attendance', 'sessions'],
   'group.changed': ['groups'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
-  'session.changed': ['attendance', 'players', 'session-series', 'sessions', 'setup'],
+  'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],
 };
 
@@ -20,7 +20,22 @@ function invalidateAllQueries() {
 /** Keeps a socket of the `realtime` adapter open for `token`. Returns a stop function. */
 export function startSocket(realtime, token) {
   const socket = realtime.createSocket(apiClient.defaults.baseURL, token);
+  const changedSessionIds = new Set();
+  let batchTimer = null;
   let reopenTimer = null;
+
+  function invalidateChangedSessions() {
+    queryClient.invalidateQueries(createRecordFilters('sessions', [...changedSessionIds]));
+    changedSessionIds.clear();
+    batchTimer = null;
+  }
+
+  // Coaches get this event for every session of their organisation, and an absence over a date range sends
+  // one per session. Only the queries that hold those sessions are refetched, once per batch.
+  function handleAttendanceChange({ session_id }) {
+    changedSessionIds.add(session_id);
+    batchTimer ??= setTimeout(invalidateChangedSessions, EVENT_BATCH_DELAY_MS);
+  }
 
   function reopenSocket() {
     if (!socket.connected) {
@@ -41,6 +56,7 @@ export function startSocket(realtime, token) {
   for (const [event, resources] of Object.entries(RESOURCES_BY_EVENT)) {
     socket.on(event, () => invalidateResources(resources));
   }
+  socket.on('attendance.changed', handleAttendanceChange);
   // A new role or family link changes what every route returns.
   socket.on('account.changed', invalidateAllQueries);
   // The server does not replay the events that a closed socket missed.
@@ -50,6 +66,7 @@ export function startSocket(realtime, token) {
   const removeResumeListener = addResumeListener(reopenSocket);
 
   return () => {
+    clearTimeout(batchTimer);
     clearTimeout(reopenTimer);
     removeResumeListener();
     socket.removeAllListeners();

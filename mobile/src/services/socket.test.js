@@ -1,9 +1,10 @@
 import '../../test/resetState';
+import { QueryObserver } from '@tanstack/react-query';
 import { createFakeRealtime } from '../../../dev/fakeRealtime';
 import { queryClient } from './queryClient';
 import { startSocket } from './socket';
 
-const RESOURCES = ['attendance', 'me', 'notifications', 'sessions'];
+const RESOURCES = ['me', 'notifications', 'players', 'sessions'];
 
 let realtime;
 let stopSocket;
@@ -25,14 +26,41 @@ afterEach(() => {
 });
 
 it.each([
-  ['attendance.changed', ['attendance', 'sessions']],
-  ['session.changed', ['attendance', 'sessions']],
+  ['session.changed', ['players', 'sessions']],
   ['notification.new', ['notifications']],
   ['account.changed', RESOURCES],
 ])('on %s, invalidates %j', (event, expectedResources) => {
   realtime.emitEvent(event);
 
   expect(listInvalidatedResources()).toEqual(expectedResources);
+});
+
+it('on attendance.changed, invalidates only the queries that hold the session', () => {
+  queryClient.setQueryData(['sessions', 'first week'], [{ id: 'monday' }]);
+  queryClient.setQueryData(['sessions', 'second week'], [{ id: 'next monday' }]);
+
+  realtime.emitEvent('attendance.changed', { session_id: 'monday' });
+  jest.advanceTimersByTime(50);
+
+  expect(queryClient.getQueryState(['sessions', 'first week']).isInvalidated).toBe(true);
+  expect(queryClient.getQueryState(['sessions', 'second week']).isInvalidated).toBe(false);
+});
+
+it('refetches once for a burst of attendance.changed events', () => {
+  const sessions = [{ id: 'monday' }, { id: 'tuesday' }, { id: 'friday' }];
+  const queryFn = jest.fn(async () => sessions);
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['sessions', 'week'],
+    queryFn,
+    initialData: sessions,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  sessions.forEach(({ id }) => realtime.emitEvent('attendance.changed', { session_id: id }));
+  jest.advanceTimersByTime(50);
+  unsubscribe();
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
 it('invalidates every query after a reconnection', () => {

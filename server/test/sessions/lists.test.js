@@ -1,4 +1,4 @@
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listPages, listSessions } from '../support/records.js';
@@ -31,6 +31,17 @@ describe('session list', () => {
     expect(await listTitles({ from: '2027-03-23T11:00:00+01:00', to: '2027-03-24T16:00:00Z' })).toEqual([
       'Tuesday',
     ]);
+  });
+
+  it('gives a substitute coach the emergency contact of each player', async () => {
+    const otherClub = await createClubFixture(server);
+    const contact = { emergency_name: 'Claire Martin', emergency_phone: '06 39 98 12 34' };
+    const player = await createPlayer(otherClub.admin, contact);
+    await createSession({ ...otherClub, player }, { coach_id: otherClub.admin.id });
+
+    const [session] = await listSessions(otherClub.coach);
+
+    expect(session.players).toMatchObject([contact]);
   });
 
   it('filters by player', async () => {

@@ -1,27 +1,26 @@
 import { waitFor } from '@testing-library/react-native';
 import { listRequests, mockAttendanceSave, mockData, mockList, mockRoute } from '../../../test/apiMock';
-import { buildAttendanceRow, buildPlayer, buildSession } from '../../../test/records';
+import { buildPlayer, buildSession } from '../../../test/records';
 import { renderQueryHook } from '../../../test/renderQueryHook';
 import { useQueueStore } from '../../services/offlineQueue';
 import { queryClient } from '../../services/queryClient';
 import { startQueueReplay } from '../../services/queueReplay';
 import { updateClockOffset } from '../../services/serverClock';
-import { useSessions } from '../sessions/hooks';
+import { useSession, useSessions } from '../sessions/hooks';
 import { QUEUE_HANDLERS } from '../sync/queueHandlers';
-import { useQueueAttendance, useRoster } from './hooks';
+import { useQueueAttendance } from './hooks';
+
+const SESSION_QUERY_KEY = ['sessions', 'detail', 'twins'];
 
 /** Renders the roster and the session list of one session with twins. */
 async function renderTwinsSession() {
   const twins = [buildPlayer({ first_name: 'Léa' }), buildPlayer({ first_name: 'Zoé' })];
-  const session = buildSession({ players: twins });
+  const session = buildSession({ id: 'twins', players: twins });
   mockList('GET /sessions', [session]);
-  mockData(
-    'GET /attendance',
-    twins.map((player) => buildAttendanceRow({ session, player })),
-  );
+  mockData('GET /sessions/twins', session);
   const { result } = await renderQueryHook(() => ({
-    rows: useRoster(session.id).data,
-    refetchRoster: useRoster(session.id).refetch,
+    rows: useSession(session.id).data?.players,
+    refetchRoster: useSession(session.id).refetch,
     players: useSessions({}).data?.[0].players,
     mutation: useQueueAttendance(),
   }));
@@ -36,7 +35,7 @@ async function renderTwinsSession() {
 async function replayQueue() {
   mockAttendanceSave();
   mockRoute('GET /sessions').networkError();
-  mockRoute('GET /attendance').networkError();
+  mockRoute('GET /sessions/twins').networkError();
   const stopReplay = startQueueReplay(QUEUE_HANDLERS);
   await waitFor(() => expect(useQueueStore.getState().items).toEqual([]));
   stopReplay();
@@ -68,9 +67,9 @@ it.each(['rows', 'players'])('keeps a sent mark in %s when the refetch fails', a
 
 it('ignores a roster that was requested before the save and arrives after it', async () => {
   const { result, markSecondTwin } = await renderTwinsSession();
-  const staleResponse = [200, { data: result.current.rows }];
+  const staleResponse = [200, { data: queryClient.getQueryData(SESSION_QUERY_KEY) }];
   let sendResponse;
-  mockRoute('GET /attendance').reply(
+  mockRoute('GET /sessions/twins').reply(
     () =>
       new Promise((resolve) => {
         sendResponse = resolve;
@@ -83,8 +82,7 @@ it('ignores a roster that was requested before the save and arrives after it', a
   sendResponse(staleResponse);
   await refetch;
 
-  const [[, cachedRows]] = queryClient.getQueriesData({ queryKey: ['attendance'] });
-  expect(cachedRows[1].status).toBe('absent');
+  expect(queryClient.getQueryData(SESSION_QUERY_KEY).players[1].status).toBe('absent');
 });
 
 it('stamps an update with the server’s time', async () => {

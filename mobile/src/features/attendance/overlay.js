@@ -2,26 +2,22 @@ import { findDecidingUpdate } from '@tamis/domain';
 
 const EXPECTED_ATTENDANCE = { status: 'expected', source: null, updated_at: null };
 
-/** Returns the attendance fields that a roster row and an entry of a session's `players` share. */
+/** Returns the attendance fields that an update and an entry of a session's `players` share. */
 export function pickAttendanceFields({ status, reason = null, source, updated_at }) {
   return { status, reason, source, updated_at };
 }
 
 /**
- * Returns `record`, a roster row or a session's player, as it will be once `pendingUpdates` are applied,
+ * Returns `player`, an entry of a session's `players`, as it will be once `pendingUpdates` are applied,
  * with `is_pending: true`. Without pending updates it returns the same object.
  */
-export function overlayAttendance(record, pendingUpdates) {
+export function overlayAttendance(player, pendingUpdates) {
   if (pendingUpdates.length === 0) {
-    return record;
+    return player;
   }
-  const savedUpdate = { ...pickAttendanceFields(record), id: '', client_version: record.client_version ?? 0 };
+  const savedUpdate = { ...pickAttendanceFields(player), id: '', client_version: 0 };
   const decidingUpdate = findDecidingUpdate([savedUpdate, ...pendingUpdates]) ?? EXPECTED_ATTENDANCE;
-  return { ...record, ...pickAttendanceFields(decidingUpdate), is_pending: true };
-}
-
-export function overlayRosterRow(row, listPendingUpdates) {
-  return overlayAttendance(row, listPendingUpdates(row.session_id, row.player_id));
+  return { ...player, ...pickAttendanceFields(decidingUpdate), is_pending: true };
 }
 
 export function overlaySession(session, listPendingUpdates) {

@@ -29,21 +29,18 @@ function getUpdatedAt(previousUpdates) {
 
 export function queueAttendanceChanges(changes) {
   const listPendingUpdates = indexPendingUpdates(useQueueStore.getState().items);
-  const payloads = changes.map(({ session, player, status, reason, source }) => {
-    const playerId = player.player_id ?? player.id;
-    return {
-      update: {
-        session_id: session.id,
-        player_id: playerId,
-        status,
-        reason: reason ?? undefined,
-        source,
-        updated_at: getUpdatedAt([player, ...listPendingUpdates(session.id, playerId)]),
-      },
-      // A refusal names the player and the session even after they have left the cache.
-      playerName: formatFullName(player),
-      sessionStartsAt: session.starts_at,
-    };
-  });
+  const payloads = changes.map(({ session, player, status, reason, source }) => ({
+    update: {
+      session_id: session.id,
+      player_id: player.id,
+      status,
+      reason: reason ?? undefined,
+      source,
+      updated_at: getUpdatedAt([player, ...listPendingUpdates(session.id, player.id)]),
+    },
+    // A refusal names the player and the session even after they have left the cache.
+    playerName: formatFullName(player),
+    sessionStartsAt: session.starts_at,
+  }));
   return enqueueItems(ITEM_TYPE, payloads);
 }

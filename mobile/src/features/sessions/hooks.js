@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { listRecords } from '../../services/cachedRecords';
 import { useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { createDetailQueryOptions, findCachedRecord, queryClient } from '../../services/queryClient';
 import { useSessionOverlay } from '../attendance/hooks';
 import { fetchSession, fetchSessionPage } from './api';
 
@@ -24,10 +24,22 @@ export function useSessions(filters, options) {
 
 /** Queries one session. It starts from the newest cached list that holds it, so it opens offline. */
 export function useSession(sessionId) {
-  return useQuery({
+  const query = useQuery({
     ...createDetailQueryOptions('sessions', sessionId),
     queryFn: () => fetchSession(sessionId),
     enabled: Boolean(sessionId),
     select: useSessionOverlay(),
   });
+
+  // A list can be newer than the copy from the last visit, which no refetch replaces while offline.
+  useEffect(() => {
+    const { queryKey } = createDetailQueryOptions('sessions', sessionId);
+    const cachedSession = queryClient.getQueryData(queryKey);
+    const newestSession = findCachedRecord('sessions', sessionId);
+    if (cachedSession && cachedSession !== newestSession) {
+      queryClient.setQueryData(queryKey, newestSession, { updatedAt: 0 });
+    }
+  }, [sessionId]);
+
+  return query;
 }
