@@ -93,11 +93,34 @@ export function buildSession({
 }
 
 function buildSessionPlayer(player) {
-  const { id, first_name, last_name, emergency_name, emergency_phone, status, reason, source, updated_at } = {
+  const {
+    id,
+    first_name,
+    last_name,
+    emergency_name,
+    emergency_phone,
+    family_key,
+    status,
+    reason,
+    source,
+    updated_at,
+  } = {
     ...EXPECTED_ATTENDANCE,
+    family_key: player.id,
     ...player,
   };
-  return { id, first_name, last_name, emergency_name, emergency_phone, status, reason, source, updated_at };
+  return {
+    id,
+    first_name,
+    last_name,
+    emergency_name,
+    emergency_phone,
+    family_key,
+    status,
+    reason,
+    source,
+    updated_at,
+  };
 }
 
 /** By default a Wednesday class that began four weeks ago and runs for twenty more. */

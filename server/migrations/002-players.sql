@@ -8,6 +8,9 @@ CREATE TABLE players (
     GENERATED ALWAYS AS (to_search_text(first_name || ' ' || last_name)) STORED,
   emergency_name text,
   emergency_phone text,
+  -- Equal for players with the same active guardians, and NULL without any. It lets a coach who may not read
+  -- family_links count the families that a roster notifies. Triggers maintain it.
+  family_key text,
   UNIQUE (id, org_id)
 );
 CREATE INDEX ON players (org_id, search_name, id);
@@ -47,6 +50,45 @@ CREATE TABLE family_links (
   FOREIGN KEY (player_id, org_id) REFERENCES players (id, org_id) ON DELETE CASCADE
 );
 CREATE INDEX ON family_links (player_id);
+
+CREATE PROCEDURE update_family_keys(player_ids uuid[])
+  LANGUAGE sql
+BEGIN ATOMIC
+  UPDATE players
+  SET family_key = (
+    SELECT left(md5(string_agg(guardian.id::text, ',' ORDER BY guardian.id)), 12)
+    FROM family_links AS link
+    JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.status = 'active'
+    WHERE link.player_id = players.id
+  )
+  WHERE id = ANY (player_ids);
+END;
+
+CREATE FUNCTION update_linked_family_keys() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  player_ids uuid[] := ARRAY(SELECT player_id FROM changed_links);
+BEGIN
+  CALL update_family_keys(player_ids);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_family_keys_on_insert AFTER INSERT ON family_links
+  REFERENCING NEW TABLE AS changed_links EXECUTE FUNCTION update_linked_family_keys();
+CREATE TRIGGER update_family_keys_on_delete AFTER DELETE ON family_links
+  REFERENCING OLD TABLE AS changed_links EXECUTE FUNCTION update_linked_family_keys();
+
+CREATE FUNCTION update_guardian_family_keys() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  player_ids uuid[] := ARRAY(SELECT player_id FROM family_links WHERE account_id = NEW.id);
+BEGIN
+  CALL update_family_keys(player_ids);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_family_keys AFTER UPDATE OF status ON accounts
+  FOR EACH ROW WHEN (NEW.status <> OLD.status) EXECUTE FUNCTION update_guardian_family_keys();
 
 CREATE TABLE sharing_groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -17,7 +17,7 @@ const SELECT_SESSIONS = sql`
         json_agg(
           json_build_object(
             'id', player.id, 'first_name', first_name, 'last_name', last_name,
-            'emergency_name', emergency_name, 'emergency_phone', emergency_phone,
+            'emergency_name', emergency_name, 'emergency_phone', emergency_phone, 'family_key', family_key,
             'status', attendance.status, 'reason', reason, 'source', source, 'updated_at', updated_at
           )
           ORDER BY search_name

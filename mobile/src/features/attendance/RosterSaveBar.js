@@ -9,8 +9,9 @@ import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
+import { formatNameList } from '../../utils/names';
 import { useQueueAttendance } from './hooks';
-import { countNotifiedFamilies, summarizeAttendance } from './summary';
+import { summarizeAttendance, summarizeNotifications } from './summary';
 
 /** Saves the changes of `draft`, the result of `useRosterDraft`, to the offline queue. */
 export function RosterSaveBar({ session, draft }) {
@@ -49,7 +50,7 @@ function SaveStatus({ players, changes }) {
   const { hasStaffMarks, hasPendingChanges } = summarizeAttendance(players);
 
   if (changes.length > 0) {
-    return <Caption text={t('roster.notifiedFamilies', { count: countNotifiedFamilies(changes) })} />;
+    return <NotificationSummary changes={changes} />;
   }
   if (hasPendingChanges) {
     return <Confirmation icon={CloudUpload} tone="warning" label={t('roster.savedOnDevice')} />;
@@ -60,9 +61,22 @@ function SaveStatus({ players, changes }) {
   return <Caption text={t('roster.clearHint')} />;
 }
 
-function Caption({ text }) {
+function NotificationSummary({ changes }) {
+  const { t } = useTranslation('attendance');
+  const { familyCount, unreachablePlayers } = summarizeNotifications(changes);
+  const names = formatNameList(unreachablePlayers.map((player) => player.first_name));
+
   return (
-    <Text variant="caption" tone="secondary" isCentered>
+    <>
+      <Caption text={t('roster.notifiedFamilies', { count: familyCount })} />
+      {unreachablePlayers.length > 0 && <Caption tone="warning" text={t('roster.unreachable', { names })} />}
+    </>
+  );
+}
+
+function Caption({ text, tone = 'secondary' }) {
+  return (
+    <Text variant="caption" tone={tone} isCentered>
       {text}
     </Text>
   );

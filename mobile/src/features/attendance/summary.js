@@ -1,5 +1,4 @@
 import { getAttendanceNotificationType } from '@tamis/domain';
-import { toDialString } from '../../utils/phone';
 
 const ATTENDED_STATUSES = ['present', 'late'];
 
@@ -14,15 +13,16 @@ export function summarizeAttendance(players) {
   };
 }
 
-// A substitute coach may not read family links, so siblings are recognised by their emergency number.
-function getFamilyKey(player) {
-  return player.emergency_phone ? toDialString(player.emergency_phone) : player.id;
-}
-
-/** Counts the families that are notified when `changes` (`[{ player, status }]`) are saved. */
-export function countNotifiedFamilies(changes) {
-  const familyKeys = changes
+/**
+ * Tells who is notified when `changes` (`[{ player, status }]`) are saved. Siblings count once in
+ * `familyCount`; `unreachablePlayers` are those whose family should be told but has no active account.
+ */
+export function summarizeNotifications(changes) {
+  const players = changes
     .filter(({ player, status }) => getAttendanceNotificationType(player.status, status))
-    .map(({ player }) => getFamilyKey(player));
-  return new Set(familyKeys).size;
+    .map((change) => change.player);
+  return {
+    familyCount: new Set(players.map((player) => player.family_key).filter(Boolean)).size,
+    unreachablePlayers: players.filter((player) => !player.family_key),
+  };
 }
