@@ -2,13 +2,28 @@ import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { DateTimePicker } from './src/adapters/DateTimePicker';
 import { dialogs } from './src/adapters/dialogs';
+import { filePicker } from './src/adapters/filePicker';
+import { fileSystem } from './src/adapters/fileSystem';
 import { haptics } from './src/adapters/haptics';
+import { PdfView } from './src/adapters/PdfView';
+import { permissions } from './src/adapters/permissions';
 import { pushNotifications } from './src/adapters/pushNotifications';
 import { realtime } from './src/adapters/realtime';
 import { secureStore } from './src/adapters/secureStore';
 import { getApiUrl } from './src/config/env';
 
-const adapters = { DateTimePicker, dialogs, haptics, pushNotifications, realtime, secureStore };
+const adapters = {
+  DateTimePicker,
+  dialogs,
+  filePicker,
+  fileSystem,
+  haptics,
+  PdfView,
+  permissions,
+  pushNotifications,
+  realtime,
+  secureStore,
+};
 const apiUrl = getApiUrl();
 
 registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);

@@ -5,14 +5,29 @@ import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import { DateTimePicker } from './adapters/DateTimePicker';
 import { dialogs } from './adapters/dialogs';
+import { filePicker } from './adapters/filePicker';
+import { fileSystem } from './adapters/fileSystem';
 import { haptics } from './adapters/haptics';
+import { PdfView } from './adapters/PdfView';
+import { permissions } from './adapters/permissions';
 import { pushNotifications } from './adapters/pushNotifications';
 import { secureStore } from './adapters/secureStore';
 
 // The bottom sheet calls this React Native function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
-const adapters = { DateTimePicker, dialogs, haptics, pushNotifications, realtime, secureStore };
+const adapters = {
+  DateTimePicker,
+  dialogs,
+  filePicker,
+  fileSystem,
+  haptics,
+  PdfView,
+  permissions,
+  pushNotifications,
+  realtime,
+  secureStore,
+};
 
 // End-to-end tests share one build, and set the global to their own server's address.
 const apiUrl = globalThis.TAMIS_API_URL ?? process.env.EXPO_PUBLIC_API_URL;

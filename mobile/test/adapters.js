@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createFakeRealtime } from '../../dev/fakeRealtime';
+import { createFakeFileAdapters } from './fileAdapters';
 
 function createFakeSecureStore() {
   const valuesByKey = new Map();
@@ -50,6 +51,7 @@ export function createTestAdapters({ pushPermission = 'granted', launchPushData 
   return {
     DateTimePicker: FakeDateTimePicker,
     dialogs: { confirm: jest.fn(async () => true) },
+    ...createFakeFileAdapters(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     pushNotifications: createFakePushNotifications(pushPermission, launchPushData),
     realtime: createFakeRealtime(),

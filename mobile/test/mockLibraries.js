@@ -16,9 +16,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+jest.mock('expo-image', () => require('./mocks/expoImage'));
+
+jest.mock('expo-video', () => require('./mocks/expoVideo'));
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 

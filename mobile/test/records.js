@@ -6,6 +6,13 @@ import { randomUUID } from 'expo-crypto';
 const ORGANISATION = { id: randomUUID(), name: 'TC Les Tilleuls', type: 'club', time_zone: 'Europe/Paris' };
 const EXPECTED_ATTENDANCE = { status: 'expected', reason: null, source: null, updated_at: null };
 
+export const FILE_FIELDS_BY_KIND = {
+  image: { mime: 'image/jpeg', file_name: 'Backhand.jpg', duration_ms: null },
+  video: { mime: 'video/mp4', file_name: 'Serve.mp4', duration_ms: 12_000 },
+  audio: { mime: 'audio/mp4', file_name: 'Note.m4a', duration_ms: 48_000 },
+  pdf: { mime: 'application/pdf', file_name: 'Match routine.pdf', duration_ms: null },
+};
+
 export function buildAccount(overrides) {
   return {
     id: randomUUID(),
@@ -186,4 +193,22 @@ export function buildNotification(overrides) {
 /** Returns the data of the push that delivers `notification` to `account`. */
 export function buildPushData(account, { id, type, audience, player_id, session_id, subject_id }) {
   return { notification_id: id, account_id: account.id, type, audience, player_id, session_id, subject_id };
+}
+
+/** Returns the API's description of a file, a PDF unless `overrides` has another `kind`. */
+export function buildFile({ key = randomUUID(), kind = 'pdf', signature = 'first', ...overrides } = {}) {
+  const url = `https://tamis.test/files/${key}/content?signature=${signature}`;
+  const hasPicture = kind === 'image' || kind === 'video';
+  return {
+    key,
+    kind,
+    ...FILE_FIELDS_BY_KIND[kind],
+    size_bytes: 245_760,
+    width: hasPicture ? 1920 : null,
+    height: hasPicture ? 1080 : null,
+    url,
+    thumbnail_url: hasPicture ? `${url}&variant=thumbnail` : null,
+    expires_at: dayjs().add(1, 'hour').toISOString(),
+    ...overrides,
+  };
 }

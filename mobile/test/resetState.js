@@ -10,6 +10,7 @@ import { setServerResponsive } from '../src/services/connectivity';
 import { unloadQueue } from '../src/services/offlineQueue';
 import { queryClient } from '../src/services/queryClient';
 import { restoreClockOffset } from '../src/services/serverClock';
+import { unloadUploads } from '../src/services/uploadQueue';
 
 // The default of one second is too short for a whole app on a busy machine.
 configure({ asyncUtilTimeout: 5_000 });
@@ -31,7 +32,7 @@ export async function resetMemoryState() {
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   hideToast();
-  await Promise.all([unloadQueue(), setLanguage('en')]);
+  await Promise.all([unloadQueue(), unloadUploads(), setLanguage('en')]);
 }
 
 beforeEach(async () => {

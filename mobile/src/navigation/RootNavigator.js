@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScreenBannersContext } from '../components/ScreenBannersContext';
+import { FailedUploadsBanner } from '../features/files/FailedUploadsBanner';
 import { EmailConfirmationBanner } from '../features/me/EmailConfirmationBanner';
 import { usePushHandlers } from '../features/notifications/hooks';
 import { ConnectionBanner } from '../features/sync/ConnectionBanner';
@@ -21,6 +22,7 @@ const signedInBanners = (
   <>
     <ConnectionBanner />
     <RefusalBanner />
+    <FailedUploadsBanner />
     <EmailConfirmationBanner />
   </>
 );

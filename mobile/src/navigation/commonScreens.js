@@ -1,6 +1,7 @@
 import { AccountScreen } from '../screens/common/AccountScreen';
 import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
+import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { Stack } from './navigators';
 
@@ -10,6 +11,7 @@ export const commonScreens = (
     <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
   </>
 );

@@ -19,4 +19,9 @@ export class ApiError extends Error {
       TRANSIENT_CLIENT_STATUSES.includes(this.status)
     );
   }
+
+  /** Whether the server judged the request and refused it. A 401 or a suspension rejects only the token. */
+  get isRefusal() {
+    return !this.isTransient && this.status !== 401 && this.code !== 'ACCOUNT_SUSPENDED';
+  }
 }

@@ -7,7 +7,10 @@ import { updateClockOffset } from './serverClock';
 const REQUEST_TIMEOUT_MS = 15_000;
 const SLOW_RESPONSE_MS = 5_000;
 
-/** Sends the signed-in account's token, unless the request's config has `skipAuth: true`. */
+/**
+ * Sends the signed-in account's token, unless the request's config has `skipAuth: true`. With
+ * `isLongRunning: true`, a late response does not mark the server as slow.
+ */
 export const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
@@ -25,7 +28,7 @@ function startRequest(config) {
     config.accountToken = useAccountStore.getState().token;
     config.headers.Authorization = `Bearer ${config.accountToken}`;
   }
-  const timer = setTimeout(() => setServerResponsive(false), SLOW_RESPONSE_MS);
+  const timer = config.isLongRunning ? null : setTimeout(() => setServerResponsive(false), SLOW_RESPONSE_MS);
   config.clearSlowResponseTimer = () => clearTimeout(timer);
   return config;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, focusManager, hydrate } from '@tanstack/react-query';
 import { useAccountStore } from './accountStore';
 import { ignoreError } from './async';
+import { DeviceError } from './DeviceError';
 import { queryClient } from './queryClient';
 import { readJson, writeJson } from './storage';
 
@@ -81,6 +82,21 @@ export async function restoreCache(accountId) {
 
 export function removePersistedCache(accountId) {
   return AsyncStorage.removeItem(getStorageKey(accountId));
+}
+
+/**
+ * Stores an account's unsent work, or rejects with `STORAGE_FAILED`. If storage is full, the account's
+ * cache makes room: cached reads can be fetched again.
+ */
+export async function writeJsonEvictingCache(accountId, key, value) {
+  try {
+    await writeJson(key, value).catch(async () => {
+      await removePersistedCache(accountId);
+      await writeJson(key, value);
+    });
+  } catch (cause) {
+    throw new DeviceError('STORAGE_FAILED', `Cannot store ${key}`, { cause });
+  }
 }
 
 /** Persists the cache shortly after each change, or on leaving the foreground. Returns a stop function. */

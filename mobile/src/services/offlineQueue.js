@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createMutex, ignoreError } from './async';
-import { removePersistedCache } from './cachePersistence';
-import { readJson, writeJson } from './storage';
+import { writeJsonEvictingCache } from './cachePersistence';
+import { readJson } from './storage';
 
 /**
  * The signed-in account's unsent writes. An item is `{ id, type, sequence, payload }`, where `sequence`
@@ -12,23 +12,12 @@ export const useQueueStore = create(() => ({ accountId: null, items: [], refusal
 
 const runExclusive = createMutex();
 
-class QueueStorageError extends Error {
-  name = 'QueueStorageError';
-  code = 'STORAGE_FAILED';
-}
-
 function getStorageKey(accountId) {
   return `queue:${accountId}`;
 }
 
-async function writeQueue(queue) {
-  try {
-    await writeJson(getStorageKey(queue.accountId), queue);
-  } catch {
-    // Cached reads can be fetched again; unsent writes cannot.
-    await removePersistedCache(queue.accountId);
-    await writeJson(getStorageKey(queue.accountId), queue);
-  }
+function writeQueue(queue) {
+  return writeJsonEvictingCache(queue.accountId, getStorageKey(queue.accountId), queue);
 }
 
 export function loadQueue(accountId) {
@@ -61,11 +50,7 @@ export function enqueueItems(type, payloads) {
       items: [...queue.items, ...newItems],
       nextSequence: queue.nextSequence + newItems.length,
     };
-    try {
-      await writeQueue(nextQueue);
-    } catch (cause) {
-      throw new QueueStorageError(`Cannot store ${newItems.length} items of type ${type}`, { cause });
-    }
+    await writeQueue(nextQueue);
     useQueueStore.setState(nextQueue);
   });
 }

@@ -1,21 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import { ApiError } from './ApiError';
 import { persistCache } from './cachePersistence';
 import { addResumeListener } from './connectivity';
 import { settleItems, useQueueStore } from './offlineQueue';
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
-
-// A 401 or a suspension rejects the token, not the item.
-function isRefusal(error) {
-  return (
-    error instanceof ApiError &&
-    !error.isTransient &&
-    error.status !== 401 &&
-    error.code !== 'ACCOUNT_SUSPENDED'
-  );
-}
 
 /** Returns the first items of the queue that have the same type, at most `maxSize` of them. */
 function getNextBatch(items, maxSize) {
@@ -58,7 +47,7 @@ export function startQueueReplay(handlers) {
     try {
       await sendBatch(handler, batch);
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!error.isRefusal) {
         throw error;
       }
       if (batch.length === 1) {

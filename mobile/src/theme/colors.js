@@ -12,6 +12,8 @@ const SHARED_COLORS = {
   accent: '#DFF24B',
   onAccent: '#1A2E05',
   backdrop: '#050912',
+  // Behind onHero text or icons that lie over a picture.
+  scrim: '#050912B8',
   shadow: '#0B122024',
 };
 

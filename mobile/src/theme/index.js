@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
@@ -13,8 +14,13 @@ export const sizes = { touchTarget: 44, control: 50 };
 const LIGHT_THEME = { colors: LIGHT_COLORS, isDark: false };
 const DARK_THEME = { colors: DARK_COLORS, isDark: true };
 
+/** Holds a colour scheme that overrides the phone's. */
+export const ColorSchemeContext = createContext(null);
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const deviceColorScheme = useColorScheme();
+  const colorScheme = useContext(ColorSchemeContext) ?? deviceColorScheme;
+  return colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Returns a `useStyles` hook. `createStyles(theme)` runs once per colour scheme. */

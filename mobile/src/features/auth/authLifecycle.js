@@ -6,14 +6,18 @@ import {
 } from '../../services/accountStore';
 import { createMutex, ignoreError } from '../../services/async';
 import { removePersistedCache, restoreCache, startCachePersistence } from '../../services/cachePersistence';
+import { clearFileCaches } from '../../services/localFiles';
 import { loadQueue, unloadQueue } from '../../services/offlineQueue';
 import { queryClient } from '../../services/queryClient';
 import { startQueueReplay } from '../../services/queueReplay';
 import { startSocket } from '../../services/socket';
+import { deleteStoredUploads, loadUploads, unloadUploads } from '../../services/uploadQueue';
+import { startUploadWorker } from '../../services/uploadWorker';
 import { startAccountRefresh } from '../me/accountRefresh';
 import { startLocaleSync } from '../me/language';
 import { startDeviceRegistration } from '../notifications/deviceRegistration';
 import { QUEUE_HANDLERS } from '../sync/queueHandlers';
+import { UPLOAD_HANDLERS } from '../sync/uploadHandlers';
 import { startSessionPrefetch } from '../today/sessionPrefetch';
 import { addPendingRevocation, sendPendingRevocations } from './tokenRevocation';
 
@@ -34,7 +38,11 @@ function removeAccountQueries() {
 
 async function startAccountServices(adapters, state) {
   removeAccountQueries();
-  await Promise.all([restoreCache(state.account.id), loadQueue(state.account.id)]);
+  await Promise.all([
+    restoreCache(state.account.id),
+    loadQueue(state.account.id),
+    loadUploads(adapters.fileSystem, state.account.id),
+  ]);
   useAccountStore.setState(state);
   stopFunctions = [
     useAccountStore.subscribe((nextState) => writeAccountState(nextState).catch(ignoreError)),
@@ -42,6 +50,7 @@ async function startAccountServices(adapters, state) {
     startAccountRefresh(),
     startLocaleSync(),
     startQueueReplay(QUEUE_HANDLERS),
+    startUploadWorker(adapters.fileSystem, UPLOAD_HANDLERS),
     startSessionPrefetch(),
     startSocket(adapters.realtime, state.token),
     startDeviceRegistration(adapters.pushNotifications),
@@ -49,13 +58,14 @@ async function startAccountServices(adapters, state) {
 }
 
 // Waits for storage only, so that signing out works offline. No failed step skips another.
-async function removeStoredAccount({ secureStore, pushNotifications }, { token, accountId }) {
+async function removeStoredAccount({ fileSystem, secureStore, pushNotifications }, { token, accountId }) {
   pushNotifications.unregisterDevice();
   await Promise.allSettled([
     addPendingRevocation(secureStore, token),
     secureStore.removeItem(CREDENTIALS_KEY),
     removeAccountState(accountId),
     removePersistedCache(accountId),
+    clearFileCaches(fileSystem),
   ]);
   sendPendingRevocations(secureStore).catch(ignoreError);
 }
@@ -67,7 +77,7 @@ async function removeCurrentAccount(adapters, signOutCode) {
   }
   stopAccountServices();
   useAccountStore.setState({ ...useAccountStore.getInitialState(), signInCount, signOutCode });
-  await unloadQueue();
+  await Promise.all([unloadQueue(), unloadUploads()]);
   await removeStoredAccount(adapters, { token, accountId: account.id });
   removeAccountQueries();
 }
@@ -103,11 +113,16 @@ export function signIn(adapters, { token, account }) {
 
 /** `signOutCode` is the server's error code when the server, not the user, ended the sign-in. */
 export function signOut(adapters, signOutCode = null) {
-  const { token } = useAccountStore.getState();
+  const { token, account } = useAccountStore.getState();
   return runExclusive(async () => {
     // Another account may have signed in while this call waited for the mutex.
-    if (token === useAccountStore.getState().token) {
-      await removeCurrentAccount(adapters, signOutCode);
+    if (!token || token !== useAccountStore.getState().token) {
+      return;
+    }
+    await removeCurrentAccount(adapters, signOutCode);
+    // Only a user who chose to sign out has been warned that unsent files are lost.
+    if (signOutCode === null) {
+      await deleteStoredUploads(account.id);
     }
   });
 }

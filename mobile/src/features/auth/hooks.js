@@ -5,6 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { ignoreError } from '../../services/async';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { useQueueStore } from '../../services/offlineQueue';
+import { useUploadStore } from '../../services/uploadQueue';
 import { requestPushPermission } from '../notifications/deviceRegistration';
 import { fetchInvitation } from './api';
 import { signIn, signOut } from './authLifecycle';
@@ -18,14 +19,19 @@ export function useSignIn() {
   };
 }
 
-/** Returns a function that asks for confirmation, with a warning about unsent changes, then signs out. */
+/** Returns a function that asks for confirmation, with a warning about unsent work, then signs out. */
 export function useSignOut() {
   const { t } = useTranslation('auth');
   const adapters = useAdapters();
   return async function confirmSignOut() {
+    const uploadCount = useUploadStore.getState().uploads.length;
+    const paragraphs = [
+      uploadCount > 0 && t('files:upload.signOutWarning', { count: uploadCount }),
+      t('signOut.message', { count: useQueueStore.getState().items.length }),
+    ];
     const isConfirmed = await adapters.dialogs.confirm({
       title: t('signOut.title'),
-      message: t('signOut.message', { count: useQueueStore.getState().items.length }),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });

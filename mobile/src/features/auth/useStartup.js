@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { apiClient, setAuthFailureHandler } from '../../services/apiClient';
+import { ignoreError } from '../../services/async';
 import { runNowAndOnResume, startConnectivity } from '../../services/connectivity';
 import { restoreClockOffset } from '../../services/serverClock';
 import { restoreLanguage } from '../me/language';
@@ -16,7 +17,10 @@ export function useStartup(adapters, apiUrl) {
     const stopConnectivity = startConnectivity(apiUrl);
     const stopRevocations = runNowAndOnResume(() => sendPendingRevocations(adapters.secureStore));
 
-    Promise.all([restoreClockOffset(), restoreLanguage()])
+    // The previous run may have ended with a confidential document open.
+    const fileCleanup = adapters.fileSystem.clearTemporaryFiles().catch(ignoreError);
+
+    Promise.all([restoreClockOffset(), restoreLanguage(), fileCleanup])
       .then(() => restoreSignIn(adapters))
       .then(() => setStartup({ isReady: true, error: null }))
       .catch((error) => setStartup({ isReady: false, error }));

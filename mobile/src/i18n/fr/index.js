@@ -7,6 +7,7 @@ import common from './common.json';
 import dataNotice from './dataNotice.json';
 import errors from './errors.json';
 import family from './family.json';
+import files from './files.json';
 import me from './me.json';
 import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
@@ -30,6 +31,7 @@ export const fr = {
   dataNotice,
   errors,
   family,
+  files,
   me,
   notifications,
   playerAdmin,

@@ -1,0 +1,54 @@
+import { focusManager, useMutation } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DarkScreen } from '../../components/DarkScreen';
+import { ErrorState } from '../../components/ErrorState';
+import { IconLabel } from '../../components/IconLabel';
+import { spacing } from '../../theme';
+import { FileContent } from './FileContent';
+import { LoadingIndicator } from './LoadingIndicator';
+
+function isAppActive() {
+  return focusManager.isFocused();
+}
+
+/**
+ * A whole screen that shows a photo or a PDF and keeps nothing of it on the phone. `fetchFile()` resolves
+ * to `{ kind, url }`. It is called on opening, and again only if that URL fails.
+ */
+export function ConfidentialFileViewer({ title, fetchFile, ...screenProps }) {
+  const { t } = useTranslation('files');
+  // Not a query, which would be refetched in the background while the server logs each request.
+  const { mutate, data: file, error } = useMutation({ mutationFn: () => fetchFile(), gcTime: 0 });
+  // iOS saves a picture of an inactive app for its app switcher.
+  const isVisible = useSyncExternalStore(focusManager.subscribe, isAppActive);
+
+  useEffect(() => mutate(), [mutate]);
+
+  function renderContent() {
+    if (error) {
+      return <ErrorState error={error} onRetry={error.isRefusal ? undefined : () => mutate()} />;
+    }
+    if (!file) {
+      return <LoadingIndicator />;
+    }
+    return <FileContent isConfidential file={file} label={title} fetchSignedFile={() => fetchFile()} />;
+  }
+
+  return (
+    <DarkScreen title={title} {...screenProps}>
+      <View style={[styles.content, !isVisible && styles.hidden]}>{renderContent()}</View>
+      <View style={styles.note}>
+        <IconLabel icon={Lock} label={t('viewer.confidential')} />
+      </View>
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0 },
+  note: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,81 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { cancelUpload, retryUpload } from '../../services/uploadQueue';
+import { spacing } from '../../theme';
+import { FileThumbnail } from './FileThumbnail';
+import { UploadStatus } from './UploadStatus';
+
+/** Failures that lie in the file itself, which a retry cannot change. */
+const PERMANENT_ERROR_CODES = [
+  'FILE_DAMAGED',
+  'FILE_KIND_NOT_ALLOWED',
+  'FILE_MISSING',
+  'FILE_TOO_LARGE',
+  'FILE_TOO_LONG',
+  'FILE_TYPE_UNSUPPORTED',
+  'IMAGE_RESOLUTION_TOO_HIGH',
+  'UPLOAD_INTERRUPTED',
+];
+
+/** A row for an entry of `usePendingUploads`, with its progress or failure, Cancel and Retry. */
+export function PendingUploadRow({ upload, title }) {
+  const { t } = useTranslation('files');
+  const { dialogs } = useAdapters();
+  const name = title ?? upload.file.file_name ?? t('upload.confidentialName');
+  const hasFailedPermanently = PERMANENT_ERROR_CODES.includes(upload.errorCode);
+
+  // A photo or video taken in the app exists nowhere else.
+  function confirmCancel() {
+    return dialogs.confirm({
+      title: t('upload.cancelTitle'),
+      message: t('upload.cancelMessage', { name }),
+      confirmLabel: t('upload.cancelAction'),
+      cancelLabel: t('upload.keepAction'),
+      isDestructive: true,
+    });
+  }
+
+  async function handleCancel() {
+    if (hasFailedPermanently || (await confirmCancel())) {
+      await cancelUpload(upload.id);
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<FileThumbnail file={upload.file} isConfidential={upload.isConfidential} />}
+      title={name}
+      action={
+        <IconButton
+          icon={X}
+          label={t(upload.errorCode ? 'removeFile' : 'upload.cancel', { name })}
+          variant="plain"
+          style={styles.cancel}
+          onPress={handleCancel}
+        />
+      }
+    >
+      <UploadStatus upload={upload} />
+      {upload.errorCode && !hasFailedPermanently && (
+        <Button
+          variant="link"
+          icon={RotateCw}
+          label={t('upload.retry')}
+          style={styles.retry}
+          onPress={() => retryUpload(upload.id)}
+        />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancel: { marginRight: -spacing.md },
+  retry: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
+import { RemoteImage } from '../../components/RemoteImage';
+import { LoadingIndicator } from './LoadingIndicator';
+
+const MAX_SCALE = 4;
+
+/** A photo with pinch and double-tap zoom. Its cached thumbnail shows while the full size loads. */
+export function PhotoViewer({ file, label, attemptCount, isConfidential, onLoadError }) {
+  const windowSize = useWindowDimensions();
+  const [containerSize, setContainerSize] = useState(windowSize);
+  const [loadedSize, setLoadedSize] = useState(null);
+  const { width, height } = file.width ? file : (loadedSize ?? containerSize);
+
+  return (
+    <View style={styles.container} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
+      <ResumableZoom extendGestures maxScale={MAX_SCALE}>
+        <View style={fitContainer(width / height, containerSize)}>
+          {Boolean(file.thumbnail_url) && !isConfidential && (
+            <RemoteImage file={file} style={StyleSheet.absoluteFill} />
+          )}
+          <Image
+            key={attemptCount}
+            accessible
+            accessibilityLabel={label}
+            source={{ uri: file.url, cacheKey: file.key }}
+            cachePolicy={isConfidential ? 'none' : 'disk'}
+            // Downscaling to the view's size would blur the zoomed photo.
+            allowDownscaling={false}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+            onLoad={({ source }) => setLoadedSize(source)}
+            onError={onLoadError}
+          />
+        </View>
+      </ResumableZoom>
+      {!loadedSize && <LoadingIndicator />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState } from 'react';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { deleteLocalFiles } from '../../services/localFiles';
+import { listRequiredPermissions, pickFiles } from './fileSources';
+
+const IDLE_SELECTION = { status: 'idle' };
+
+async function findDeniedPermission(permissions, names) {
+  for (const name of names) {
+    if (!(await permissions.requestPermission(name))) {
+      return name;
+    }
+  }
+  return null;
+}
+
+/**
+ * The state of one opening of FilePickerSheet. `selection.status` is `idle`, `picking`, `failed`, `denied`
+ * (with `permission` and `source`) or `refused` (with `refusals` and the accepted `files`).
+ */
+export function useFileSelection({ options, onPick, onCancel }) {
+  const adapters = useAdapters();
+  const [selection, setSelection] = useState(IDLE_SELECTION);
+  const isClosedRef = useRef(false);
+  const undeliveredFilesRef = useRef([]);
+
+  useEffect(() => {
+    isClosedRef.current = false;
+    return () => {
+      isClosedRef.current = true;
+      deleteLocalFiles(adapters.fileSystem, undeliveredFilesRef.current);
+    };
+  }, [adapters]);
+
+  function deliverFiles(files) {
+    undeliveredFilesRef.current = [];
+    onPick(files);
+  }
+
+  function handleResult({ files, refusals }) {
+    if (isClosedRef.current) {
+      deleteLocalFiles(adapters.fileSystem, files);
+    } else if (refusals.length > 0) {
+      undeliveredFilesRef.current = files;
+      setSelection({ status: 'refused', files, refusals });
+    } else if (files.length > 0) {
+      deliverFiles(files);
+    } else {
+      setSelection(IDLE_SELECTION);
+      onCancel();
+    }
+  }
+
+  async function openSource(source, permissionNames = listRequiredPermissions(source)) {
+    setSelection({ status: 'picking', source });
+    try {
+      const permission = await findDeniedPermission(adapters.permissions, permissionNames);
+      if (permission) {
+        setSelection({ status: 'denied', source, permission });
+      } else {
+        handleResult(await pickFiles(adapters, source, options));
+      }
+    } catch {
+      setSelection({ status: 'failed' });
+    }
+  }
+
+  return { selection, openSource, deliverFiles };
+}

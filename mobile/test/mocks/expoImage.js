@@ -1,0 +1,11 @@
+const { View } = require('react-native');
+
+/** Exposes its props: read `source` and `cachePolicy`, and use `fireEvent(image, 'error')`. */
+function Image(imageProps) {
+  return <View {...imageProps} />;
+}
+
+Image.clearDiskCache = jest.fn();
+Image.clearMemoryCache = jest.fn();
+
+module.exports = { Image };
