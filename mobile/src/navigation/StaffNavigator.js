@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
+import { ADMIN_ROLES, COACHING_ROLES, MANAGER_ROLES } from '@tamis/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -12,6 +12,7 @@ import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
+import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 
 function useIsAdmin() {
   return ADMIN_ROLES.includes(useAccount().role);
@@ -44,12 +45,15 @@ function StaffTabs() {
 
 export function StaffNavigator() {
   const isAdmin = useIsAdmin();
+  const isManager = MANAGER_ROLES.includes(useAccount().role);
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
       {/* With getId, a notification about another session leaves the open roster and its marks alone. */}
       <Stack.Screen name="Roster" component={RosterScreen} getId={({ params }) => params.sessionId} />
       <Stack.Screen name="Player" component={PlayerScreen} />
+      {coachPlanningScreens}
+      {isManager && managerPlanningScreens}
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

@@ -15,6 +15,8 @@ import playerPicker from './playerPicker.json';
 import players from './players.json';
 import recovery from './recovery.json';
 import schedule from './schedule.json';
+import series from './series.json';
+import sessions from './sessions.json';
 import setup from './setup.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
@@ -39,6 +41,8 @@ export const fr = {
   players,
   recovery,
   schedule,
+  series,
+  sessions,
   setup,
   sync,
   tabs,

@@ -8,9 +8,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { AccountList } from '../../features/accounts/AccountList';
 import { AccountButton } from '../../features/me/AccountButton';
 import { PlayerAdminList } from '../../features/players/PlayerAdminList';
+import { PlanButton } from '../../features/sessions/PlanButton';
+import { SessionManagement } from '../../features/sessions/SessionManagement';
 import { SetupChecklist } from '../../features/setup/SetupChecklist';
 
-const SEGMENTS = ['accounts', 'players'];
+const SEGMENTS = ['accounts', 'players', 'sessions'];
 
 export function AdminScreen({ navigation }) {
   const { t } = useTranslation('admin');
@@ -39,6 +41,7 @@ export function AdminScreen({ navigation }) {
       {segment === 'players' && (
         <AddButton label={t('playerAdmin:add')} onPress={() => navigation.navigate('NewPlayer')} />
       )}
+      {segment === 'sessions' && <PlanButton />}
       <AccountButton />
     </>
   );
@@ -67,6 +70,7 @@ export function AdminScreen({ navigation }) {
         />
       )}
       {segment === 'players' && <PlayerAdminList header={header} search={search} onSearch={setSearch} />}
+      {segment === 'sessions' && <SessionManagement header={header} search={search} onSearch={setSearch} />}
     </Screen>
   );
 }

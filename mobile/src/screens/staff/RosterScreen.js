@@ -8,6 +8,7 @@ import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
 import { useRosterDraft } from '../../features/attendance/useRosterDraft';
 import { useSession } from '../../features/sessions/hooks';
+import { SessionActionsButton } from '../../features/sessions/SessionActionsButton';
 import { formatSessionTitle } from '../../features/sessions/sessionTitle';
 import { useServerNow } from '../../services/serverClock';
 import { formatShortDate, formatTimeRange, toCalendarDate } from '../../utils/dates';
@@ -32,6 +33,7 @@ export function RosterScreen({ navigation, route }) {
     <Screen
       title={session ? formatSessionTitle(session) : t('roster.title')}
       subtitle={session && formatSubtitle(session, now)}
+      actions={session && <SessionActionsButton session={session} />}
       footer={canMark && <RosterSaveBar session={session} draft={draft} />}
     >
       {sessionQuery.error?.code === 'NOT_FOUND' ? (

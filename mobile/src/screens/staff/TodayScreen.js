@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
+import { ManageSessionsRow } from '../../features/sessions/ManageSessionsRow';
 import { useCurrentOrNextSession, useSelectedDate, useSessionScope } from '../../features/today/hooks';
 import { NoSessionsState } from '../../features/today/NoSessionsState';
 import { TodayHero } from '../../features/today/TodayHero';
@@ -64,6 +65,7 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
+      <ManageSessionsRow />
     </>
   );
 

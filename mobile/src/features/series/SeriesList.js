@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryList } from '../../components/QueryList';
+import { SearchField } from '../../components/SearchField';
+import { formatWeekday } from '../../utils/dates';
+import { TimeZoneBanner } from '../sessions/TimeZoneBanner';
+import { useSeriesList } from './hooks';
+import { SeriesRow } from './SeriesRow';
+
+export function SeriesList({ header, search, onSearch }) {
+  const { t } = useTranslation('series');
+  const navigation = useNavigation();
+  const seriesQuery = useSeriesList({ search });
+
+  const emptyState = (
+    <EmptyState
+      icon={Repeat}
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      actionLabel={t('new.title')}
+      onAction={() => navigation.navigate('NewSeries')}
+    />
+  );
+  const noMatchState = (
+    <EmptyState
+      icon={SearchX}
+      title={t('common:search.emptyTitle')}
+      message={t('common:search.emptyMessage')}
+    />
+  );
+
+  return (
+    <QueryList
+      query={seriesQuery}
+      header={
+        <>
+          {header}
+          <SearchField label={t('list.search')} onSearch={onSearch} />
+          <TimeZoneBanner messageKey="series:fields.timeZone" />
+        </>
+      }
+      empty={search || seriesQuery.isPlaceholderData ? noMatchState : emptyState}
+      getSectionTitle={(series) => formatWeekday(series.weekday_index)}
+      renderItem={({ item }) => <SeriesRow series={item} />}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { QueryList } from '../../components/QueryList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { formatFullName } from '../../utils/names';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+import { SeriesPlayerSheet } from './SeriesPlayerSheet';
+
+/** The roster of the series that `query` has loaded. */
+export function SeriesPlayers({ query, header, isEditable }) {
+  const { t } = useTranslation('series');
+  const navigation = useNavigation();
+  const [selectedPlayer, setSelectedPlayer] = useState(null);
+  const series = query.data;
+  const editRoster = isEditable
+    ? () => navigation.navigate('EditSeriesPlayers', { seriesId: series.id })
+    : undefined;
+
+  function renderPlayer({ item: player }) {
+    const name = formatFullName(player);
+    return (
+      <ListRow
+        title={name}
+        leading={<PlayerAvatar player={player} />}
+        action={
+          isEditable && (
+            <IconButton
+              icon={Ellipsis}
+              label={t('roster.playerActions', { name })}
+              variant="plain"
+              onPress={() => setSelectedPlayer(player)}
+            />
+          )
+        }
+        onPress={() => navigation.navigate('Player', { playerId: player.id })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={series.players}
+        header={
+          <>
+            {header}
+            {series.players.length > 0 && (
+              <SectionHeader
+                title={t('playerPicker:playerCount', { count: series.players.length })}
+                actionLabel={t('roster.add')}
+                onAction={editRoster}
+              />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t('roster.emptyTitle')}
+            message={t('roster.emptyMessage')}
+            actionLabel={t('roster.add')}
+            onAction={editRoster}
+          />
+        }
+        renderItem={renderPlayer}
+      />
+      {selectedPlayer && (
+        <SeriesPlayerSheet series={series} player={selectedPlayer} onClose={() => setSelectedPlayer(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { SelectField } from '../../components/form/SelectField';
+import { IconTile } from '../../components/IconTile';
+import { formatSeriesSlot } from './formatters';
+import { useSeriesList } from './hooks';
+
+/** A SelectField over the organisation's current series, except the one with `excludedId`. */
+export function SeriesSelectField({ excludedId, ...fieldProps }) {
+  const { t } = useTranslation('series');
+  const [search, setSearch] = useState('');
+  const seriesQuery = useSeriesList(
+    { search },
+    { select: (records) => records.filter(({ id }) => id !== excludedId) },
+  );
+
+  return (
+    <SelectField
+      query={seriesQuery}
+      getLabel={(series) => series.title}
+      getDescription={formatSeriesSlot}
+      renderLeading={() => <IconTile icon={Repeat} />}
+      empty={<EmptyState icon={Repeat} title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />}
+      onSearch={setSearch}
+      {...fieldProps}
+    />
+  );
+}

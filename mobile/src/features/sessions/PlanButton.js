@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '../../components/ActionSheet';
+import { IconButton } from '../../components/IconButton';
+
+/** The header's add button, which offers a weekly series or a one-off session. */
+export function PlanButton() {
+  const { t } = useTranslation('sessions');
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const actions = [
+    {
+      label: t('plan.series'),
+      description: t('plan.seriesDescription'),
+      icon: Repeat,
+      onPress: () => navigation.navigate('NewSeries'),
+    },
+    {
+      label: t('plan.session'),
+      description: t('plan.sessionDescription'),
+      icon: CalendarPlus,
+      onPress: () => navigation.navigate('NewSession'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon={Plus} variant="primary" label={t('plan.title')} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t('plan.title')}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { canRescheduleSession, hasSessionStarted } from '@tamis/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { QueryList } from '../../components/QueryList';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { useAccount } from '../../services/accountStore';
+import { useServerNow } from '../../services/serverClock';
+import { spacing } from '../../theme';
+import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
+import { CancelledBadge } from './CancelledBadge';
+import { formatCourtAndCoach } from './formatters';
+import { SessionActionSheet } from './SessionActionSheet';
+
+/** A QueryList of sessions. A row opens the session's actions, or its roster for those who have none. */
+export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const now = useServerNow();
+  const isNarrowScreen = useIsNarrowScreen();
+  const [selectedSession, setSelectedSession] = useState(null);
+
+  function openSession(session) {
+    if (canRescheduleSession(account, session)) setSelectedSession(session);
+    else navigation.navigate('Roster', { sessionId: session.id });
+  }
+
+  function renderBadge(session) {
+    if (session.cancelled_at) return <CancelledBadge />;
+    const isAttendanceDue = session.players.length > 0 && hasSessionStarted(session, now);
+    return isAttendanceDue ? <AttendanceProgressBadge players={session.players} /> : null;
+  }
+
+  function renderSession({ item: session }) {
+    const badge = renderBadge(session);
+    return (
+      <ListRow
+        title={getRowTitle(session)}
+        subtitle={formatCourtAndCoach(session)}
+        leading={renderLeading(session)}
+        trailing={isNarrowScreen ? null : badge}
+        onPress={() => openSession(session)}
+      >
+        {badge && isNarrowScreen && <View style={styles.badge}>{badge}</View>}
+      </ListRow>
+    );
+  }
+
+  return (
+    <>
+      <QueryList renderItem={renderSession} {...listProps} />
+      {selectedSession && (
+        <SessionActionSheet isOpen session={selectedSession} onClose={() => setSelectedSession(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});

@@ -1,0 +1,19 @@
+import { formatCourt, hasSessionEnded } from '@tamis/domain';
+import { i18n } from '../../i18n';
+import { formatDayTitle, formatTimeRange } from '../../utils/dates';
+
+/** "Court 3 · Julien Roche", for a session or a series. */
+export function formatCourtAndCoach({ court, coach_name }) {
+  return [formatCourt(court), coach_name].filter(Boolean).join(' · ');
+}
+
+/** "Wednesday 13 January · 17:00 – 18:30" */
+export function formatSessionSlot({ starts_at, ends_at }) {
+  return `${formatDayTitle(starts_at)} · ${formatTimeRange(starts_at, ends_at)}`;
+}
+
+/** Says whether families would hear that `session` is cancelled, restored or rescheduled. */
+export function describeNotification(session, now) {
+  const isNotified = session.player_ids.length > 0 && !hasSessionEnded(session, now);
+  return isNotified ? i18n.t('sessions:notes.notified') : i18n.t('sessions:notes.notNotified');
+}
