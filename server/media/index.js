@@ -4,7 +4,7 @@ import 'sharp';
 import { HttpError } from '../utils/errors.js';
 import { createDamagedFileError } from './refusals.js';
 
-const CONVERSION_TIMEOUT_MS = 10 * 60_000;
+const CONVERSION_TIMEOUT_MS = 5 * 60_000;
 
 // Few threads bound the memory of simultaneous conversions, and an idle thread gives its memory back.
 const pool = new Piscina({
@@ -12,6 +12,7 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 60_000,
+  // By default an idle thread blocks, before mediabunny has closed its files.
   atomics: 'disabled',
   resourceLimits: { maxOldGenerationSizeMb: 512 },
 });

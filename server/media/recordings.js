@@ -1,15 +1,12 @@
-import { EncodedPacketSink, FilePathSource, Input, Logging, LogLevel, MP4, QTFF, WEBM } from 'mediabunny';
+import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF, WEBM } from 'mediabunny';
 import { removeDuplicates } from '../utils/collections.js';
-import { assertCompleteMp4 } from './mp4Boxes.js';
+import { inspectMp4 } from './mp4Boxes.js';
 import { assertWithinFileLimits, createDamagedFileError, createUnsupportedFileError } from './refusals.js';
 import { writeMp4 } from './remux.js';
 
-// The server cannot transcode, so it accepts only what both iOS and Android play.
+// The server cannot transcode, so it refuses the codecs that iPhones do not play, such as VP9.
 const MP4_CODECS = ['avc', 'hevc', 'aac', 'opus'];
 const WEBM_CODECS = ['opus'];
-
-// mediabunny would print its warnings between the server's JSON log lines.
-Logging.level = LogLevel.Silent;
 
 async function readRecording(filePath, work) {
   const input = new Input({ source: new FilePathSource(filePath), formats: [MP4, QTFF, WEBM] });
@@ -71,7 +68,7 @@ async function describeRecording(input) {
   };
 }
 
-async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acceptedCodecs) {
+async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acceptedCodecs, endTimeS) {
   await readRecording(sourcePath, async (input) => {
     const track = await getMainTrack(input);
     if (!acceptedCodecs.includes(await track.getCodec())) {
@@ -79,15 +76,15 @@ async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acce
     }
     const duration_ms = await getDurationMs(input);
     assertWithinFileLimits({ kind: track.type, size_bytes: sourceSizeBytes, duration_ms });
-    await writeMp4(input, contentPath, await getStartTime(track));
+    await writeMp4(input, contentPath, { start: await getStartTime(track), end: endTimeS });
   });
   // Players get the output, so it is the output that is described.
   return readRecording(contentPath, describeRecording);
 }
 
 export async function remuxMp4(conversion) {
-  await assertCompleteMp4(conversion);
-  return remuxRecording(conversion, MP4_CODECS);
+  const { endTimeS } = await inspectMp4(conversion);
+  return remuxRecording(conversion, MP4_CODECS, endTimeS);
 }
 
 export function remuxWebm(conversion) {

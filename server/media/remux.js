@@ -23,10 +23,10 @@ async function getTrackOptions(track) {
 }
 
 /**
- * Copies the primary video and audio tracks of `input`, from `startTimeS`, to a fast-start MP4 file. Tags
- * and data tracks, which hold the location, are left out.
+ * Copies the primary video and audio tracks of `input`, between the times of `trim` in seconds, to a
+ * fast-start MP4 file. Tags and data tracks, which hold the location, are left out.
  */
-export async function writeMp4(input, outputPath, startTimeS) {
+export async function writeMp4(input, outputPath, trim) {
   const conversion = await Conversion.init({
     input,
     output: new Output({
@@ -38,7 +38,7 @@ export async function writeMp4(input, outputPath, startTimeS) {
     video: getTrackOptions,
     audio: getTrackOptions,
     copy: { mode: 'forced' },
-    trim: { start: startTimeS },
+    trim,
     tags: {},
   });
   const [discardedTrack] = conversion.discardedTracks;

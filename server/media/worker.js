@@ -1,3 +1,4 @@
+import { Console } from 'node:console';
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
@@ -6,6 +7,9 @@ import { convertHeicImage, convertImage } from './images.js';
 import { copyPdf } from './pdf.js';
 import { remuxMp4, remuxWebm } from './recordings.js';
 import { createDamagedFileError, createUnsupportedFileError } from './refusals.js';
+
+// libheif prints its errors with console.log, and stdout must hold only the server's JSON log.
+globalThis.console = new Console(process.stderr);
 
 // Keyed by the extension that file-type derives from the content.
 const CONVERTERS = {

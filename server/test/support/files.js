@@ -28,8 +28,8 @@ function createRecordTable(server, tableName, isRestricted) {
 }
 
 /** Runs a server with the tables `test_records` and `restricted_records`, which stand for any feature's. */
-export function setUpFileServer() {
-  const server = setUpServer();
+export function setUpFileServer(options) {
+  const server = setUpServer(options);
   beforeAll(async () => {
     await createRecordTable(server, 'test_records', false);
     await createRecordTable(server, 'restricted_records', true);

@@ -54,9 +54,14 @@ export async function startServerProcess(settings) {
     return result;
   }
 
+  function kill() {
+    child.kill('SIGKILL');
+    return result;
+  }
+
   try {
     const port = await vi.waitFor(getPort, { timeout: START_TIMEOUT_MS });
-    return { url: `http://127.0.0.1:${port}`, output, result, stop };
+    return { url: `http://127.0.0.1:${port}`, output, result, stop, kill };
   } catch (error) {
     await stop();
     throw error;

@@ -26,7 +26,7 @@ export async function startProductionServer() {
     await dropTestDatabase(databaseUrl);
   }
 
-  return { ...serverProcess, database, mailer: smtpServer, gateway, tearDown };
+  return { ...serverProcess, settings, database, mailer: smtpServer, gateway, tearDown };
 }
 
 /** Runs the production entry for the calling test file, and empties its job queue after each test. */
