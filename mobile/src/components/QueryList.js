@@ -25,6 +25,7 @@ export function QueryList({
   footer,
   empty,
   skeleton,
+  contentContainerStyle,
   onRefresh = query.refetch,
   ...listProps
 }) {
@@ -80,7 +81,7 @@ export function QueryList({
           {footer && <View style={styles.footer}>{footer}</View>}
         </>
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // By default FlashList anchors the visible row, which hides rows that a new search adds above it.

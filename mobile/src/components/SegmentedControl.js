@@ -18,7 +18,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={styles.segment}
+            style={[styles.segment, options.length === 2 && styles.half]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
@@ -47,6 +47,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.muted,
   },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
+  // More than two segments share the width by their labels' lengths, which French needs on a small phone.
+  half: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',

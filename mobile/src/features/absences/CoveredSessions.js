@@ -12,8 +12,8 @@ import { spacing } from '../../theme';
 import { AbsenceEntryList } from './AbsenceEntryList';
 import { useAbsenceActions } from './hooks';
 
-/** Shows the sessions of `range`, the result of `useAbsenceRange`. */
-export function CoveredSessions({ range }) {
+/** Shows the sessions of `range`, the result of `useAbsenceRange`. `onWithdraw` follows a withdrawal. */
+export function CoveredSessions({ range, onWithdraw }) {
   const { t } = useTranslation('absences');
 
   if (!range) {
@@ -34,12 +34,12 @@ export function CoveredSessions({ range }) {
           <AbsenceEntryList entries={unreportedEntries} />
         </>
       )}
-      {reportedEntries.length > 0 && <ReportedSessions entries={reportedEntries} />}
+      {reportedEntries.length > 0 && <ReportedSessions entries={reportedEntries} onWithdraw={onWithdraw} />}
     </View>
   );
 }
 
-function ReportedSessions({ entries }) {
+function ReportedSessions({ entries, onWithdraw }) {
   const { t } = useTranslation('absences');
   const { dialogs } = useAdapters();
   const { withdrawAbsences } = useAbsenceActions();
@@ -52,7 +52,7 @@ function ReportedSessions({ entries }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await withdrawAbsences(entries).catch(showErrorToast);
+      await withdrawAbsences(entries).then(onWithdraw, showErrorToast);
     }
   }
 

@@ -67,6 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  name: { maxWidth: 72, marginLeft: 6, marginRight: spacing.xs },
-  chevron: { marginRight: spacing.xs },
+  name: { maxWidth: 72, marginLeft: 6, marginRight: spacing.sm },
+  chevron: { marginLeft: -2, marginRight: spacing.xs },
 }));

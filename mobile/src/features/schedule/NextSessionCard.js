@@ -1,4 +1,4 @@
-import { countDaysBetween, formatCourt, hasSessionStarted } from '@tamis/domain';
+import { formatCourt, hasSessionStarted } from '@tamis/domain';
 import dayjs from 'dayjs';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -9,13 +9,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import {
-  formatRelativeTime,
-  formatShortDate,
-  formatShortWeekday,
-  formatTimeRange,
-  toCalendarDate,
-} from '../../utils/dates';
+import { formatRelativeDay, formatRelativeTime, formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { SessionStatusBadge } from './SessionStatusBadge';
@@ -24,15 +18,8 @@ function describeTiming(session, now, t) {
   if (hasSessionStarted(session, now)) {
     return t('hero.inProgress');
   }
-  const start = dayjs(session.starts_at);
-  switch (countDaysBetween(toCalendarDate(now), toCalendarDate(start))) {
-    case 0:
-      return t('hero.next', { when: formatRelativeTime(start, now) });
-    case 1:
-      return t('hero.tomorrow');
-    default:
-      return t('hero.next', { when: `${formatShortWeekday(start.day())} ${formatShortDate(start)}` });
-  }
+  const formatStart = dayjs(session.starts_at).isSame(now, 'day') ? formatRelativeTime : formatRelativeDay;
+  return t('hero.next', { start: formatStart(session.starts_at, now) });
 }
 
 export function NextSessionCard({ session, playerId, now, onPress }) {

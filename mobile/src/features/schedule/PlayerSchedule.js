@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { QueryList } from '../../components/QueryList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
@@ -21,7 +22,8 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
   const [selectedPeriod, setSelectedPeriod] = useState('upcoming');
 
   const loadedSessions = PERIODS.flatMap((name) => schedule[name].sessions ?? []);
-  const hasSegments = !schedule.upcoming.query.isLoading && loadedSessions.length > 0;
+  const { isLoading } = schedule.upcoming.query;
+  const hasSegments = loadedSessions.length > 0;
   const period = hasSegments ? selectedPeriod : 'upcoming';
   const nextSession = schedule.upcoming.sessions?.find((session) => !session.cancelled_at);
 
@@ -44,13 +46,14 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
       <QueryList
         query={schedule[period].query}
         items={schedule[period].sessions?.filter((session) => session !== nextSession)}
-        header={header}
+        header={isLoading ? null : header}
         skeleton={<Skeleton hasHero={period === 'upcoming'} />}
         empty={<ScheduleEmptyState player={player} period={period} hasNextSession={Boolean(nextSession)} />}
         getSectionTitle={(session) => formatWeekTitle(session.starts_at, now)}
         renderItem={({ item }) => (
           <ScheduleRow session={item} playerId={player.id} now={now} onPress={() => onOpenSession(item.id)} />
         )}
+        contentContainerStyle={styles.content}
         onRefresh={() => Promise.all(PERIODS.map((name) => schedule[name].query.refetch()))}
       />
       {Boolean(openSessionId) && (
@@ -64,3 +67,8 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Centres the empty and error states.
+  content: { flexGrow: 1 },
+});

@@ -2,8 +2,8 @@ import { formatCourt } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { DateBlock } from '../../components/DateBlock';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatTimeRange } from '../../utils/dates';
@@ -11,35 +11,43 @@ import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
+/** Unlike in a ListRow, the badge shares only one line, so the other lines keep the full width. */
 export function ScheduleRow({ session, playerId, now, onPress }) {
   const isNarrowScreen = useIsNarrowScreen();
-  const cancelledTone = session.cancelled_at ? 'secondary' : undefined;
+  const isCancelled = Boolean(session.cancelled_at);
+  const tone = isCancelled ? 'secondary' : 'default';
   const todayTone = dayjs(session.starts_at).isSame(now, 'day') ? 'link' : undefined;
   const badge = <SessionStatusBadge session={session} playerId={playerId} now={now} />;
 
   return (
-    <ListRow
-      title={formatSessionTitle(session)}
-      titleTone={cancelledTone}
-      subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
-      leading={
-        <DateBlock date={session.starts_at} weekdayTone={todayTone} dayTone={todayTone ?? cancelledTone} />
-      }
-      trailing={!isNarrowScreen && badge}
-      onPress={onPress}
-    >
-      <View style={styles.coachRow}>
-        <Text variant="caption" tone="secondary" style={styles.coach}>
-          {session.coach_name}
+    <Touchable style={styles.row} onPress={onPress}>
+      <DateBlock date={session.starts_at} weekdayTone={todayTone} dayTone={todayTone ?? tone} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" tone={tone} style={[styles.text, isCancelled && styles.cancelled]}>
+            {formatSessionTitle(session)}
+          </Text>
+          {!isNarrowScreen && badge}
+        </View>
+        <Text variant="caption" tone="secondary">
+          {`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
         </Text>
-        {isNarrowScreen && badge}
+        <View style={styles.line}>
+          <Text variant="caption" tone="secondary" style={styles.text}>
+            {session.coach_name}
+          </Text>
+          {isNarrowScreen && badge}
+        </View>
+        <OrganisationLabel record={session} />
       </View>
-      <OrganisationLabel record={session} />
-    </ListRow>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  coachRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  coach: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
 });

@@ -12,16 +12,12 @@ import { LinkedPlayersField } from '../../features/family/LinkedPlayersField';
 import { useAccount, useSelectedPlayer } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 import { toCalendarDate } from '../../utils/dates';
-import { createMessage, createRequiredSelectionSchema } from '../../utils/validation';
+import { createEndDateSchema, createMessage, createRequiredSelectionSchema } from '../../utils/validation';
 
 const schema = object({
   player_ids: array().min(1, createMessage('absences:range.playerRequired')),
   start_date: createRequiredSelectionSchema(),
-  end_date: createRequiredSelectionSchema().test({
-    message: createMessage('absences:range.endBeforeStart'),
-    skipAbsent: true,
-    test: (endDate, { parent }) => endDate >= parent.start_date,
-  }),
+  end_date: createEndDateSchema(),
   reason: createRequiredSelectionSchema(),
 });
 
@@ -46,6 +42,10 @@ export function AbsenceRangeScreen({ route }) {
   const range = useAbsenceRange(values, now);
   const entries = range?.unreportedEntries ?? [];
 
+  function clearEarlierEndDate(startDate) {
+    if (values.end_date && values.end_date < startDate) form.setValue('end_date', null);
+  }
+
   return (
     <FormScreen
       form={form}
@@ -59,11 +59,16 @@ export function AbsenceRangeScreen({ route }) {
         <LinkedPlayersField name="player_ids" label={t('range.players')} players={players} />
       )}
       <FieldRow>
-        <DateField name="start_date" label={t('range.startDate')} minDate={today} />
+        <DateField
+          name="start_date"
+          label={t('range.startDate')}
+          minDate={today}
+          onChange={clearEarlierEndDate}
+        />
         <DateField name="end_date" label={t('range.endDate')} minDate={values.start_date} />
       </FieldRow>
       <ReasonField name="reason" />
-      <CoveredSessions range={range} />
+      <CoveredSessions range={range} onWithdraw={() => form.reset(form.getValues())} />
     </FormScreen>
   );
 }
