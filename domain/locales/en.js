@@ -47,6 +47,11 @@ export const notificationTexts = {
     body_one: 'Now {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Every week from {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  attachment_added: {
+    title_family: 'New file for {{player_name}}',
+    title_staff: '{{author_name}} shared a file',
+    body: 'Session of {{date}} at {{time}}.',
+  },
   club_coach_changed: {
     title_chosen: 'New club coach for {{player_name}}',
     title_removed: '{{player_name}} no longer has a club coach',

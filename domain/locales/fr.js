@@ -47,6 +47,11 @@ export const notificationTexts = {
     body_one: 'Désormais le {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Chaque semaine à partir du {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  attachment_added: {
+    title_family: 'Nouveau fichier pour {{player_name}}',
+    title_staff: '{{author_name}} a partagé un fichier',
+    body: 'Séance du {{date}} à {{time}}.',
+  },
   club_coach_changed: {
     title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
     title_removed: '{{player_name}} n’a plus d’entraîneur de club',

@@ -1,4 +1,5 @@
 import { defineAccountModels } from './accounts.model.js';
+import { defineAttachmentModels } from './attachments.model.js';
 import { defineGroupModels } from './groups.model.js';
 import { defineOrganisationModels } from './organisations.model.js';
 import { definePlayerModels } from './players.model.js';
@@ -8,6 +9,7 @@ import { defineTokenModels } from './tokens.model.js';
 /** Models map columns for writes and simple reads. Constraints and defaults live in the migrations. */
 export function defineModels(sequelize) {
   defineAccountModels(sequelize);
+  defineAttachmentModels(sequelize);
   defineGroupModels(sequelize);
   defineOrganisationModels(sequelize);
   definePlayerModels(sequelize);

@@ -18,6 +18,7 @@ const SELECT_SESSIONS = sql`
           json_build_object(
             'id', player.id, 'first_name', first_name, 'last_name', last_name,
             'emergency_name', emergency_name, 'emergency_phone', emergency_phone, 'family_key', family_key,
+            'media_consent', media_consent,
             'status', attendance.status, 'reason', reason, 'source', source, 'updated_at', updated_at
           )
           ORDER BY search_name

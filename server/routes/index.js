@@ -3,6 +3,7 @@ import swaggerUi from 'swagger-ui-express';
 import { authenticate } from '../middlewares/authenticate.js';
 import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
+import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
 import { downloadsRouter, filesRouter } from './files.routes.js';
@@ -27,6 +28,7 @@ const authenticatedRouters = [
   playersRouter,
   groupsRouter,
   sessionSeriesRouter,
+  attachmentsRouter,
   filesRouter,
   uploadsRouter,
   accountsRouter,
