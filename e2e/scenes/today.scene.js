@@ -1,0 +1,153 @@
+import { expect } from '@playwright/test';
+import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
+import { signIn } from '../support/actions.js';
+import { scene } from '../support/scenes.js';
+
+// The app takes its clock from the Date header.
+function overrideDateHeader() {
+  const time = new Date();
+  time.setDate(time.getDate() + 7);
+  time.setHours(17, 45);
+  const { getAllResponseHeaders } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.getAllResponseHeaders = function () {
+    return getAllResponseHeaders.call(this).replace(/^date: .*/m, `date: ${time.toUTCString()}`);
+  };
+}
+
+/** Launches the app in a week's time at 17:45: the U10 class is on court, and the demo has no marks yet. */
+async function launchDuringClass(launchApp, login) {
+  const page = await launchApp();
+  await page.evaluate(overrideDateHeader);
+  await signIn(page, login);
+  return page;
+}
+
+/** Opens the roster of the hero card. Returns its API path, and a section head's client to change it. */
+async function openCurrentRoster(page, server, t) {
+  const request = page.waitForRequest(/\/sessions\/[\w-]+$/);
+  await pressButton(page, t('today:hero.takeAttendance'));
+  const { email, password } = TEST_LOGINS.sectionHead;
+  const { token } = await getData(createApiClient(server.url).post('/auth/login', { email, password }));
+  return { sessionPath: new URL((await request).url()).pathname, client: createApiClient(server.url, token) };
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function markPlayer(page, t, name, status) {
+  return page.getByRole('radio', { name: `${t(`attendance:statuses.${status}`)}, ${name}` }).click();
+}
+
+function waitForText(page, text) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+scene('today', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchDuringClass(launchApp, TEST_LOGINS.coach);
+  await waitForText(page, t('today:hero.now'));
+  await captureScreen(page, 'today');
+
+  await pressButton(page, 'Mini-tennis');
+  await markPlayer(page, t, 'Jules', 'absent');
+  await pressButton(page, t('attendance:roster.markRestPresent'));
+  await pressButton(page, t('attendance:roster.save'));
+  await waitForText(page, t('attendance:roster.saved'));
+  await captureScreen(page, 'roster-saved');
+
+  await pressButton(page, t('common:back'));
+  await page.getByRole('tab', { name: t('today:scopes.club') }).click();
+  await page.getByText('U8 Orange').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-whole-club');
+
+  await pressButton(page, t('today:week.previous'));
+  await waitForText(page, t('common:session.cancelled'));
+  await captureScreen(page, 'today-other-day');
+});
+
+scene('today, first load and empty', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp();
+  const pendingRoutes = [];
+  await page.route('**/sessions?*', (route) => pendingRoutes.push(route));
+  await signIn(page, TEST_LOGINS.leagueAdmin);
+  await captureScreen(page, 'today-loading');
+
+  await page.route('**/sessions?*', (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await waitForText(page, t('common:query.errorTitle'));
+  await captureScreen(page, 'today-error');
+
+  await page.unroute('**/sessions?*');
+  await pressButton(page, t('common:retry'));
+  await waitForText(page, t('today:empty.managerMessage'));
+  await captureScreen(page, 'today-empty');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('today:week.previous'));
+  await waitForText(page, t('common:query.offlineTitle'));
+  await captureScreen(page, 'today-not-cached');
+});
+
+scene('today, day off', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.committeeHead);
+  await waitForText(page, t('today:hero.open'));
+  await captureScreen(page, 'today-day-off');
+});
+
+scene('roster', async ({ launchApp, captureScreen, server, t }) => {
+  const page = await launchDuringClass(launchApp, TEST_LOGINS.coach);
+  const { sessionPath, client } = await openCurrentRoster(page, server, t);
+  await captureScreen(page, 'roster');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Chloé Fabre');
+  await captureScreen(page, 'roster-emergency-contact');
+  await pressButton(page, t('common:close'));
+
+  await markPlayer(page, t, 'Hugo', 'late');
+  await markPlayer(page, t, 'Chloé', 'present');
+  await markPlayer(page, t, 'Adam', 'absent');
+  await captureScreen(page, 'roster-offline');
+
+  await pressButton(page, t('common:back'));
+  await captureScreen(page, 'roster-discard');
+  await pressButton(page, t('common:form.keepEditing'));
+
+  await pressButton(page, t('attendance:roster.save'));
+  await page.getByRole('radiogroup', { name: 'Zoé Petit' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'roster-pending');
+  await pressButton(page, t('common:back'));
+  await captureScreen(page, 'today-offline');
+
+  await getData(client.post(`${sessionPath}/cancel`));
+  await pressButton(page, t('today:hero.takeAttendance'));
+  await page.context().setOffline(false);
+  await waitForText(page, t('attendance:roster.cancelled'));
+  await captureScreen(page, 'roster-cancelled');
+  await pressButton(page, t('sync:details'));
+  await captureScreen(page, 'roster-refused-marks');
+});
+
+scene('roster, changed meanwhile', async ({ launchApp, captureScreen, server, t }) => {
+  const page = await launchDuringClass(launchApp, TEST_LOGINS.parentCoach);
+  const { sessionPath, client } = await openCurrentRoster(page, server, t);
+
+  await page.route('**/attendance', (route) => route.abort());
+  await markPlayer(page, t, 'Alice', 'late');
+  await pressButton(page, t('attendance:roster.save'));
+  await waitForText(page, t('sync:degraded'));
+  await captureScreen(page, 'roster-slow-server');
+
+  await getData(client.patch(sessionPath, { player_ids: [] }));
+  await page.unroute('**/attendance');
+  await waitForText(page, t('errors:PLAYER_NOT_ON_ROSTER'));
+  await captureScreen(page, 'roster-refused-mark');
+  await pressButton(page, t('common:dismiss'));
+  await waitForText(page, t('attendance:roster.emptyTitle'));
+  await captureScreen(page, 'roster-empty');
+
+  await getData(client.delete(sessionPath));
+  await waitForText(page, t('attendance:roster.deletedTitle'));
+  await captureScreen(page, 'roster-deleted');
+});
