@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { pickDateTime } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
@@ -24,6 +27,21 @@ scene('absence report', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'absence-offline');
   await sessionRow.click();
   await captureScreen(page, 'absence-sheet-pending');
+});
+
+scene('absence report that arrives too late', async ({ launchApp, server, captureScreen, t }) => {
+  const club = await createClubFixture(server);
+  const session = await createSession(club);
+  const page = await launchApp(club.family);
+  await page.getByText(session.title).click();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'absence-sheet-offline');
+  await page.getByRole('button', { name: t('attendance:reasons.illness') }).click();
+
+  await club.admin.client.patch(`/sessions/${session.id}`, { starts_at: dayjs(), ends_at: session.ends_at });
+  await page.context().setOffline(false);
+  await expect(page.getByText(t('errors:SESSION_STARTED'))).toBeVisible();
+  await captureScreen(page, 'absence-refused');
 });
 
 scene('absence over a date range', async ({ launchApp, captureScreen, t }) => {
