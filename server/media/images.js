@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { MAX_IMAGE_PIXEL_COUNT } from '@tamis/domain';
 import sharp from 'sharp';
 import { HttpError } from '../utils/errors.js';
+import { assertCompleteBoxes } from './mp4Boxes.js';
 import { assertWithinFileLimits } from './refusals.js';
 
 const THUMBNAIL_SIZE_PX = 800;
@@ -55,6 +56,7 @@ export async function convertImage(conversion) {
 
 /** sharp's prebuilt binaries have no HEVC decoder. libheif applies the rotation while it decodes. */
 export async function convertHeicImage(conversion) {
+  await assertCompleteBoxes(conversion);
   // Loaded on demand: it compiles WebAssembly, and the app converts most photos before it sends them.
   const { default: decodeHeic } = await import('heic-decode');
   const images = await decodeHeic.all({ buffer: await readSource(conversion) });

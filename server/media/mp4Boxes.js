@@ -1,4 +1,4 @@
-// Reads two facts of an MP4 or QuickTime file that mediabunny ignores: truncation, and where its edits end.
+// MP4, QuickTime and HEIC files are trees of boxes. This reads the two facts that their decoders ignore.
 import { open } from 'node:fs/promises';
 import { createDamagedFileError } from './refusals.js';
 
@@ -55,7 +55,7 @@ async function readEditDuration(handle, trak) {
   return entryCount === 1 && duration > 0 ? duration : Infinity;
 }
 
-async function readEditEndTime(handle, moov) {
+async function readLongestEditDuration(handle, moov) {
   const [mvhd] = await listChildBoxes(handle, moov, 'mvhd');
   if (!mvhd) {
     throw createDamagedFileError('it has no movie header');
@@ -70,24 +70,33 @@ async function readEditEndTime(handle, moov) {
   return maxDuration / timescale;
 }
 
-/**
- * Refuses a file that ends inside its media. Returns `{ endTimeS }`, the time after which the edit lists
- * hide every sample, as they do in a trimmed clip; Infinity if they hide none.
- */
-export async function inspectMp4({ sourcePath, sourceSizeBytes }) {
+async function readTopLevelBoxes({ sourcePath, sourceSizeBytes }, work) {
   const handle = await open(sourcePath);
   try {
-    const boxes = await listBoxes(handle, { start: 0, end: sourceSizeBytes });
+    return await work(await listBoxes(handle, { start: 0, end: sourceSizeBytes }), handle);
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Refuses a file that ends inside its media: it would decode as a shorter video, or a partly blank image. */
+export function assertCompleteBoxes(source) {
+  const { sourceSizeBytes } = source;
+  return readTopLevelBoxes(source, (boxes) => {
     // Some vendors append data that is not a box, so other types may seem to overrun.
     const cutBox = boxes.find(({ type, end }) => end > sourceSizeBytes && MEDIA_BOX_TYPES.includes(type));
     if (cutBox) {
       throw createDamagedFileError(`its ${cutBox.type} box ends at byte ${cutBox.end} of ${sourceSizeBytes}`);
     }
+  });
+}
+
+/** Returns the time in seconds after which the edit lists hide every sample, as in a trimmed clip, or Infinity. */
+export function readEditEndTime(source) {
+  return readTopLevelBoxes(source, (boxes, handle) => {
     // The edit lists of a fragmented file may cover only its first fragment.
     const isFragmented = boxes.some(({ type }) => type === 'moof');
     const moov = boxes.find(({ type }) => type === 'moov');
-    return { endTimeS: isFragmented ? Infinity : await readEditEndTime(handle, moov) };
-  } finally {
-    await handle.close();
-  }
+    return isFragmented ? Infinity : readLongestEditDuration(handle, moov);
+  });
 }

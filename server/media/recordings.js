@@ -1,6 +1,6 @@
 import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF, WEBM } from 'mediabunny';
 import { removeDuplicates } from '../utils/collections.js';
-import { inspectMp4 } from './mp4Boxes.js';
+import { assertCompleteBoxes, readEditEndTime } from './mp4Boxes.js';
 import { assertWithinFileLimits, createDamagedFileError, createUnsupportedFileError } from './refusals.js';
 import { writeMp4 } from './remux.js';
 
@@ -68,13 +68,17 @@ async function describeRecording(input) {
   };
 }
 
-async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acceptedCodecs, endTimeS) {
+async function remuxRecording(
+  { sourcePath, sourceSizeBytes, contentPath },
+  acceptedCodecs,
+  endTimeS = Infinity,
+) {
   await readRecording(sourcePath, async (input) => {
     const track = await getMainTrack(input);
     if (!acceptedCodecs.includes(await track.getCodec())) {
       throw createUnsupportedFileError(`its ${track.type} codec is ${await track.getInternalCodecId()}`);
     }
-    const duration_ms = await getDurationMs(input);
+    const duration_ms = Math.min(await getDurationMs(input), endTimeS * 1000);
     assertWithinFileLimits({ kind: track.type, size_bytes: sourceSizeBytes, duration_ms });
     await writeMp4(input, contentPath, { start: await getStartTime(track), end: endTimeS });
   });
@@ -83,8 +87,8 @@ async function remuxRecording({ sourcePath, sourceSizeBytes, contentPath }, acce
 }
 
 export async function remuxMp4(conversion) {
-  const { endTimeS } = await inspectMp4(conversion);
-  return remuxRecording(conversion, MP4_CODECS, endTimeS);
+  await assertCompleteBoxes(conversion);
+  return remuxRecording(conversion, MP4_CODECS, await readEditEndTime(conversion));
 }
 
 export function remuxWebm(conversion) {

@@ -103,11 +103,12 @@ describe('FILE_DAMAGED', () => {
     ['landscape.mp4', 100],
     ['trimmed.mp4', 1],
     ['voice-gps.m4a', 1000],
+    ['photo-gps.heic', 20],
   ])('is the answer to %s without its last %i bytes', async (fileName, removedByteCount) => {
     expect(await sendSample(truncateSample(readSample(fileName), removedByteCount))).toMatchObject(DAMAGED);
   });
 
-  it.each(['jpeg', 'png', 'webp'])('is the answer to a truncated %s image', async (format) => {
+  it.each(['jpeg', 'png', 'webp', 'avif', 'gif'])('is the answer to a truncated %s image', async (format) => {
     const noise = { type: 'gaussian', mean: 128, sigma: 30 };
     const image = sharp({ create: { width: 100, height: 100, channels: 3, noise } }).toFormat(format);
     const sample = { file_name: 'photo', mime: `image/${format}`, content: await image.toBuffer() };
