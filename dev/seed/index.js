@@ -6,6 +6,7 @@ import { seedClasses } from './classes.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
 import { seedOrganisations } from './organisations.js';
 import { seedPlayers } from './players.js';
+import { seedProfiles } from './profiles.js';
 import { seedSessionChanges } from './sessionChanges.js';
 import { seedGroups, seedShares } from './sharing.js';
 
@@ -26,6 +27,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedShares(context, demo);
     await seedGroups(context, demo);
     demo.classes = await seedClasses(context, demo);
+    await seedProfiles(context, demo);
     await seedSessionChanges(context, demo);
     await seedAttendance(context, demo);
     await backdateNotifications(context);

@@ -20,6 +20,11 @@ const GROUPS = [
     playerKey: 'fatou',
     roleLabels: { sectionHead: 'Entraîneuse', specialist: 'Préparatrice physique' },
   },
+  {
+    name: 'Reprise de Maël',
+    playerKey: 'mael',
+    roleLabels: { coach: 'Entraîneur', specialist: 'Préparatrice physique' },
+  },
 ];
 
 export async function seedShares({ models, transaction }, { organisations, players }) {

@@ -1,3 +1,7 @@
+ALTER TABLE players ADD COLUMN photo_key uuid;
+CALL add_file_reference('players', 'photo_key');
+GRANT UPDATE (photo_key) ON players TO :request_role;
+
 -- [{ day, start, end }]: day 0 is Sunday, and the times are HH:mm.
 ALTER TABLE player_profiles
   ADD COLUMN typical_week jsonb NOT NULL DEFAULT '[]' CHECK (jsonb_typeof(typical_week) = 'array');

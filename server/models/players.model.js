@@ -8,6 +8,7 @@ export function definePlayerModels(sequelize) {
       org_id: DataTypes.UUID,
       first_name: DataTypes.TEXT,
       last_name: DataTypes.TEXT,
+      photo_key: DataTypes.UUID,
       emergency_name: DataTypes.TEXT,
       emergency_phone: DataTypes.TEXT,
     },

@@ -17,7 +17,7 @@ const SELECT_ACCOUNTS = sql`
     (
       SELECT coalesce(json_agg(child), '[]')
       FROM (
-        SELECT players.id, first_name, last_name
+        SELECT players.id, first_name, last_name, photo_key
         FROM family_links
         JOIN players ON players.id = player_id
         WHERE family_links.account_id = account.id

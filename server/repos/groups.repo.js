@@ -8,7 +8,7 @@ const GROUP_COLUMNS = sql`
   id, player_id, org_id, name, search_name, archived_at,
   (SELECT name FROM organisations WHERE id = sharing_groups.org_id) AS organisation_name,
   (
-    SELECT json_build_object('id', id, 'first_name', first_name, 'last_name', last_name)
+    SELECT json_build_object('id', id, 'first_name', first_name, 'last_name', last_name, 'photo_key', photo_key)
     FROM players
     WHERE id = sharing_groups.player_id
   ) AS player,

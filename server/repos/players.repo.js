@@ -7,7 +7,7 @@ import { matchSearch, paginateBy } from './fragments.js';
 
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
-  media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
+  photo_key, media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name
 `;
 
@@ -71,7 +71,7 @@ export async function lockPlayer(context, playerId) {
 }
 
 function selectPlayerPage(account, filters) {
-  const { search, org_id, has_family, session_id, series_id, group_id, in_own_group, ...page } = filters;
+  const { search, org_id, has_family, session_id, series_id, group_id, has_group, ...page } = filters;
   return sql`
     SELECT player.*
     FROM player_organisations AS membership
@@ -89,7 +89,7 @@ function selectPlayerPage(account, filters) {
       sql`AND player.id IN (SELECT player_id FROM series_players WHERE series_id = ${series_id})`,
     )}
     ${includeIf(group_id, sql`AND player.id = (SELECT player_id FROM sharing_groups WHERE id = ${group_id})`)}
-    ${includeIf(in_own_group, sql`AND player.id = ANY ((SELECT get_group_player_ids())::uuid[])`)}
+    ${includeIf(has_group, sql`AND player.id IN (SELECT player_id FROM sharing_groups WHERE org_id = ${account.org_id} AND archived_at IS NULL)`)}
     ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
   `;
 }

@@ -19,7 +19,7 @@ const SELECT_SERIES = sql`
   CROSS JOIN LATERAL (
     SELECT coalesce(json_agg(player.id), '[]') AS player_ids, coalesce(json_agg(player), '[]') AS players
     FROM (
-      SELECT players.id, first_name, last_name
+      SELECT players.id, first_name, last_name, photo_key
       FROM series_players
       JOIN players ON players.id = player_id
       WHERE series_id = series.id

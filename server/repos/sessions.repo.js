@@ -16,7 +16,7 @@ const SELECT_SESSIONS = sql`
       coalesce(
         json_agg(
           json_build_object(
-            'id', player.id, 'first_name', first_name, 'last_name', last_name,
+            'id', player.id, 'first_name', first_name, 'last_name', last_name, 'photo_key', photo_key,
             'emergency_name', emergency_name, 'emergency_phone', emergency_phone, 'family_key', family_key,
             'media_consent', media_consent,
             'status', attendance.status, 'reason', reason, 'source', source, 'updated_at', updated_at

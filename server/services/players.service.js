@@ -5,6 +5,7 @@ import * as playersRepo from '../repos/players.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { publishEvent } from './events.service.js';
+import { claimFile } from './files.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
 /** An organisation that only receives a share cannot change the player or the family's links. */
@@ -61,6 +62,9 @@ export async function updatePlayer(context, playerId, changes) {
   const previousPlayer = await playersRepo.lockPlayer(context, playerId);
   assertOwnPlayer(context, previousPlayer);
   await assertEligibleCoach(context, changes.club_coach_id, previousPlayer.club_coach_id);
+  if (changes.photo_key && changes.photo_key !== previousPlayer.photo_key) {
+    await claimFile(context, changes.photo_key, ['image']);
+  }
   await playersRepo.updatePlayer(context, playerId, changes);
 
   const player = await playersRepo.getPlayer(context, playerId);

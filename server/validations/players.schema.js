@@ -70,7 +70,7 @@ export const listPlayersQuery = pageByText.keys({
   session_id: uuid,
   series_id: uuid,
   group_id: uuid,
-  in_own_group: Joi.boolean().valid(true),
+  has_group: Joi.boolean().valid(true),
 });
 
 export const createPlayerBody = playerBody.fork(['first_name', 'last_name', 'birth_date'], (field) =>
@@ -81,6 +81,7 @@ export const updatePlayerBody = playerBody.min(1);
 
 export const updateProfileBody = contactsBody
   .keys({
+    photo_key: uuid.allow(null),
     typical_week: Joi.array()
       .max(MAX_WEEK_SLOT_COUNT)
       .items(weekSlot)

@@ -110,8 +110,8 @@ describe('listing groups', () => {
     expect(await listPlayerNames(club.admin, { group_id: club.group.id })).toEqual(['Léa']);
   });
 
-  it("filters players by the caller's groups", async () => {
-    expect(await listPlayerNames(club.admin, { in_own_group: true })).toEqual(['Hugo']);
+  it('filters players by having a group that the caller sees', async () => {
+    expect(await listPlayerNames(club.coach, { has_group: true })).toEqual(['Léa']);
   });
 });
 
