@@ -46,12 +46,24 @@ export function buildSetupProgress(overrides) {
   };
 }
 
+export function buildAccess(overrides) {
+  return {
+    role: 'specialist',
+    linked_player_ids: [],
+    assigned_player_ids: [],
+    revoked_player_ids: [],
+    group_ids: [],
+    ...overrides,
+  };
+}
+
 export function buildPlayer(overrides) {
   return {
     id: randomUUID(),
     org_id: ORGANISATION.id,
     first_name: 'Léa',
     last_name: 'Martin',
+    photo_key: null,
     birth_date: '2015-01-01',
     club_coach_id: null,
     club_coach_name: null,

@@ -6,6 +6,7 @@ import { writeAccountState } from '../src/services/accountStore';
 import { createTestAdapters } from './adapters';
 import { isRouteMocked, mockRoute } from './apiMock';
 import { setAppState } from './device';
+import { buildAccess } from './records';
 import { resetMemoryState } from './resetState';
 
 const TEST_TOKEN = 'test-token';
@@ -15,7 +16,9 @@ const EMPTY_PAGE = { data: [], meta: { next_cursor: null } };
 /** Answers the requests that the app sends by itself, unless the test has mocked them. */
 export function mockBackgroundRoutes(account) {
   const bodiesByRoute = {
+    'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
+    'GET /me/access': { data: buildAccess() },
     'GET /notifications': EMPTY_PAGE,
     'GET /notifications/unread-count': { data: { unread_count: 0 } },
     'GET /players': EMPTY_PAGE,

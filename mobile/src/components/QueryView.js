@@ -1,12 +1,17 @@
+import { CompactQueryFallback } from './CompactQueryFallback';
 import { QueryFallback } from './QueryFallback';
 
 function isEmptyArray(data) {
   return Array.isArray(data) && data.length === 0;
 }
 
-/** Renders `children(query.data)`, or `empty` when `isEmpty(query.data)`. Cached data wins over an error. */
-export function QueryView({ query, skeleton, empty, isEmpty = isEmptyArray, children }) {
-  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+/**
+ * Renders `children(query.data)`, or `empty` when `isEmpty(query.data)`. Cached data wins over an error.
+ * `isCompact` suits one section among several.
+ */
+export function QueryView({ query, skeleton, empty, isEmpty = isEmptyArray, isCompact = false, children }) {
+  const Fallback = isCompact ? CompactQueryFallback : QueryFallback;
+  if (query.data === undefined) return <Fallback query={query} skeleton={skeleton} />;
   if (empty && isEmpty(query.data)) return empty;
   return children(query.data);
 }

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { fetchFile } from '../services/filesApi';
+import { getThumbnailUrlQueryKey, toThumbnailSource } from '../services/thumbnails';
 import { useSignedFile } from '../services/useSignedFile';
 import { createThemedStyles, useTheme } from '../theme';
 
@@ -11,7 +12,7 @@ const FADE_DURATION_MS = 120;
 /** Adds `thumbnail_url` to a file that has only its `key`. */
 function useThumbnailSource(file) {
   const query = useQuery({
-    queryKey: ['thumbnail-urls', file.key],
+    queryKey: getThumbnailUrlQueryKey(file.key),
     queryFn: async () => (await fetchFile(file.key)).thumbnail_url,
     enabled: !file.thumbnail_url,
     // An expired URL still finds the cached image, and is renewed only if it does not.
@@ -42,8 +43,7 @@ export function RemoteImage({ file, label, placeholder, contentFit = 'cover', st
         <Image
           key={attemptCount}
           testID="remote-image"
-          // The signature in the URL changes every few minutes; the bytes of a key never do.
-          source={{ uri: signedFile.thumbnail_url, cacheKey: `${file.key}/thumbnail` }}
+          source={toThumbnailSource(signedFile)}
           recyclingKey={file.key}
           cachePolicy="memory-disk"
           contentFit={contentFit}

@@ -3,13 +3,15 @@ import { sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export function SectionHeader({ title, actionLabel, onAction, style }) {
+export function SectionHeader({ title, actionLabel, actionAriaLabel = actionLabel, onAction, style }) {
   return (
     <View style={[styles.header, style]}>
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      {onAction && <Button variant="link" label={actionLabel} onPress={onAction} />}
+      {onAction && (
+        <Button variant="link" label={actionLabel} aria-label={actionAriaLabel} onPress={onAction} />
+      )}
     </View>
   );
 }

@@ -2,8 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import { useTranslation } from 'react-i18next';
 import { AbsenceRangeScreen } from '../screens/family/AbsenceRangeScreen';
+import { ContactsScreen } from '../screens/family/ContactsScreen';
 import { ProfileScreen } from '../screens/family/ProfileScreen';
 import { ScheduleScreen } from '../screens/family/ScheduleScreen';
+import { TypicalWeekScreen } from '../screens/family/TypicalWeekScreen';
 import { commonScreens } from './commonScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 
@@ -30,6 +32,8 @@ export function FamilyNavigator() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="FamilyTabs" component={FamilyTabs} />
       <Stack.Screen name="AbsenceRange" component={AbsenceRangeScreen} />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="TypicalWeek" component={TypicalWeekScreen} />
       {commonScreens}
     </Stack.Navigator>
   );

@@ -1,12 +1,18 @@
 import { ADMIN_ROLES, COACHING_ROLES, MANAGER_ROLES } from '@tamis/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import House from 'lucide-react-native/icons/house';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { AdminScreen } from '../screens/admin/AdminScreen';
+import { GroupMemberScreen } from '../screens/staff/GroupMemberScreen';
+import { NewGroupMemberScreen } from '../screens/staff/NewGroupMemberScreen';
+import { NewGroupScreen } from '../screens/staff/NewGroupScreen';
 import { PlayerScreen } from '../screens/staff/PlayerScreen';
 import { PlayersScreen } from '../screens/staff/PlayersScreen';
+import { RenameGroupScreen } from '../screens/staff/RenameGroupScreen';
 import { RosterScreen } from '../screens/staff/RosterScreen';
+import { SpecialistHomeScreen } from '../screens/staff/SpecialistHomeScreen';
 import { TodayScreen } from '../screens/staff/TodayScreen';
 import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
@@ -24,11 +30,17 @@ function StaffTabs() {
   const isCoaching = COACHING_ROLES.includes(useAccount().role);
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
-      {isCoaching && (
+      {isCoaching ? (
         <Tab.Screen
           name="Today"
           component={TodayScreen}
           options={createTabOptions(t('today'), ClipboardCheck)}
+        />
+      ) : (
+        <Tab.Screen
+          name="SpecialistHome"
+          component={SpecialistHomeScreen}
+          options={createTabOptions(t('home'), House)}
         />
       )}
       <Tab.Screen
@@ -54,6 +66,10 @@ export function StaffNavigator() {
       <Stack.Screen name="Player" component={PlayerScreen} />
       {coachPlanningScreens}
       {isManager && managerPlanningScreens}
+      <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+      <Stack.Screen name="RenameGroup" component={RenameGroupScreen} />
+      <Stack.Screen name="NewGroupMember" component={NewGroupMemberScreen} />
+      <Stack.Screen name="GroupMember" component={GroupMemberScreen} />
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import { AccountScreen } from '../screens/common/AccountScreen';
 import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
+import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { Stack } from './navigators';
 
@@ -12,6 +13,7 @@ export const commonScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+    <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
   </>
 );

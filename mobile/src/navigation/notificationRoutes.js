@@ -14,6 +14,14 @@ function getSessionTarget({ audience, session_id }) {
 /** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
 function getTarget(notification) {
   switch (notification.type) {
+    case 'club_coach_changed':
+      return notification.audience === 'family'
+        ? { tab: 'Profile' }
+        : { screen: 'Player', params: { playerId: notification.player_id } };
+    case 'group_created':
+    case 'group_member_added':
+      return { screen: 'Group', params: { groupId: notification.subject_id } };
+    case 'consent_changed':
     case 'guardian_linked':
       return { tab: 'Profile' };
     default:

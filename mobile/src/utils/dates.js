@@ -130,6 +130,14 @@ export function formatClockTimeRange({ start_time, end_time }) {
   return `${formatClockTime(start_time)} – ${formatClockTime(end_time)}`;
 }
 
+/** "45 min", "2 h" or "1 h 05" */
+export function formatMinuteCount(minuteCount) {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+}
+
 /** "in 7 hours" or "5 minutes ago" */
 export function formatRelativeTime(value, now = new Date()) {
   return dayjs(value).from(now);

@@ -7,5 +7,6 @@ function Image(imageProps) {
 
 Image.clearDiskCache = jest.fn();
 Image.clearMemoryCache = jest.fn();
+Image.loadAsync = jest.fn(async () => ({ release: jest.fn() }));
 
 module.exports = { Image };

@@ -13,6 +13,7 @@ import { startQueueReplay } from '../../services/queueReplay';
 import { startSocket } from '../../services/socket';
 import { deleteStoredUploads, loadUploads, unloadUploads } from '../../services/uploadQueue';
 import { startUploadWorker } from '../../services/uploadWorker';
+import { startAccessWatch } from '../me/accessWatch';
 import { startAccountRefresh } from '../me/accountRefresh';
 import { startLocaleSync } from '../me/language';
 import { startDeviceRegistration } from '../notifications/deviceRegistration';
@@ -48,6 +49,7 @@ async function startAccountServices(adapters, state) {
     useAccountStore.subscribe((nextState) => writeAccountState(nextState).catch(ignoreError)),
     startCachePersistence(),
     startAccountRefresh(),
+    startAccessWatch(),
     startLocaleSync(),
     startQueueReplay(QUEUE_HANDLERS),
     startUploadWorker(adapters.fileSystem, UPLOAD_HANDLERS),

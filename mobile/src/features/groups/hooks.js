@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchAllPages } from '../../services/pagination';
-import { fetchGroup, fetchGroupPage } from './api';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { listRecords } from '../../services/cachedRecords';
+import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { createDetailQueryOptions } from '../../services/queryClient';
+import { fetchGroup, fetchGroupPage, fetchStaffPage } from './api';
 
 /** Queries every group that matches `filters`, which include `player_id`, `session_id` or `member_id`. */
 export function useGroups(filters, options) {
@@ -12,5 +14,19 @@ export function useGroups(filters, options) {
 }
 
 export function useGroup(groupId) {
-  return useQuery({ queryKey: ['groups', 'detail', groupId], queryFn: () => fetchGroup(groupId) });
+  return useQuery({ ...createDetailQueryOptions('groups', groupId), queryFn: () => fetchGroup(groupId) });
+}
+
+/** Queries the staff who match `search` and are not in `group` yet. */
+export function useMemberCandidates(group, search) {
+  const filters = { search: search || undefined };
+  const memberIds = group.members.map((member) => member.account_id);
+  return useCursorList({
+    queryKey: ['staff', 'list', filters],
+    fetchPage: (page) => fetchStaffPage({ ...filters, ...page }),
+    placeholderData: keepPreviousData,
+    // An admin may have created the account a moment ago.
+    staleTime: 0,
+    select: (queryData) => listRecords(queryData).filter((account) => !memberIds.includes(account.id)),
+  });
 }

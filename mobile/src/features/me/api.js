@@ -5,6 +5,11 @@ export async function fetchOwnAccount() {
   return response.data.data;
 }
 
+export async function fetchOwnAccess() {
+  const response = await apiClient.get('/me/access');
+  return response.data.data;
+}
+
 export async function updateLocale(locale) {
   const response = await apiClient.patch('/me', { locale });
   return response.data.data;

@@ -3,7 +3,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Camera from 'lucide-react-native/icons/camera';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
@@ -25,6 +28,10 @@ const APPEARANCES_BY_TYPE = {
   session_cancelled: { icon: Ban, tone: 'danger' },
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
+  club_coach_changed: { icon: UserRound, tone: 'info' },
+  consent_changed: { icon: Camera, tone: 'info' },
+  group_created: { icon: UsersRound, tone: 'info' },
+  group_member_added: { icon: UsersRound, tone: 'info' },
   guardian_linked: { icon: UserPlus, tone: 'info' },
 };
 

@@ -10,6 +10,8 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 import { formatClockTime, formatTime, formatWeekday, toCalendarDate } from '../../utils/dates';
+import { formatFullName } from '../../utils/names';
+import { useGroups } from '../groups/hooks';
 import { useSeriesList } from '../series/hooks';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { useWeekSessions } from '../today/weekSessions';
@@ -34,8 +36,18 @@ function createClassFilter(series) {
   };
 }
 
+function createGroupFilter(group) {
+  return {
+    id: group.id,
+    label: group.name,
+    description: formatFullName(group.player),
+    params: { group_id: group.id },
+    players: [group.player],
+  };
+}
+
 /**
- * Chooses `value`, which is null or `{ id, label, description, params, players }`. `params` go to
+ * Chooses `value`, which is null or `{ id, label, description, params, players? }`. `params` go to
  * `GET /players`, and `players` are listed instead while the phone is offline.
  */
 export function PlayerFilterSheet({ value, onChange, onClose }) {
@@ -45,6 +57,7 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
   const weekSessions = useWeekSessions(getWeekStartDate(todayDate)).data;
   const ownWeekSessions = useWeekSessions(getWeekStartDate(todayDate), account.id).data;
   const seriesQuery = useSeriesList();
+  const ownGroups = useGroups({ member_id: account.id }).data ?? [];
 
   // Only the account's own sessions are always on the phone.
   const todaySessions = (weekSessions ?? ownWeekSessions ?? []).filter(
@@ -53,6 +66,12 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
   const classes = seriesQuery.data ?? [];
   const ownClasses = classes.filter((series) => series.coach_id === account.id);
   const otherClasses = classes.filter((series) => series.coach_id !== account.id);
+  const anyGroupFilter = {
+    id: 'anyGroup',
+    label: t('filter.anyGroup'),
+    description: t('filter.anyGroupDescription'),
+    params: { has_group: true },
+  };
 
   function renderOption(filter, title, subtitle) {
     const isSelected = filter?.id === value?.id;
@@ -77,7 +96,7 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
       return null;
     }
     const getSubtitle = ({ description, players }) =>
-      `${description} · ${t('playerCount', { count: players.length })}`;
+      players ? `${description} · ${t('playerCount', { count: players.length })}` : description;
     return (
       <>
         <SectionHeader title={title} />
@@ -92,6 +111,7 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
     <Sheet isOpen title={t('filter.title')} onClose={onClose}>
       <ListGroup>{renderOption(null, t('filter.all'))}</ListGroup>
       {renderSection(t('filter.todaySessions'), todaySessions.map(createSessionFilter))}
+      {renderSection(t('groups:sectionTitle'), [anyGroupFilter, ...ownGroups.map(createGroupFilter)])}
       {renderSection(t('filter.ownClasses'), ownClasses.map(createClassFilter))}
       {renderSection(
         t(ownClasses.length > 0 ? 'filter.otherClasses' : 'classes'),

@@ -1,25 +1,31 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { formatAge } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from './PlayerAvatar';
 
-export function PlayerIdentity({ player }) {
-  return (
-    <View style={styles.identity}>
-      <PlayerAvatar player={player} size={72} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="subtitle">
-          {formatFullName(player)}
-        </Text>
-        {player.birth_date && <Text tone="secondary">{formatAge(player.birth_date)}</Text>}
-      </View>
-    </View>
-  );
+const MIN_HIGHLIGHTED_ATTENDANCE_RATE = 80;
+
+function formatSubtitle({ birth_date, classes }) {
+  return [birth_date && formatAge(birth_date), classes?.[0]?.title].filter(Boolean).join(' · ');
 }
 
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});
+export function PlayerIdentity({
+  player,
+  avatar = <PlayerAvatar player={player} size={PERSON_HEADER_AVATAR_SIZE} />,
+}) {
+  const { t } = useTranslation('profile');
+  const rate = player.attendance_rate ?? null;
+
+  return (
+    <PersonHeader avatar={avatar} name={formatFullName(player)} subtitle={formatSubtitle(player)}>
+      {rate !== null && (
+        <Badge
+          tone={rate >= MIN_HIGHLIGHTED_ATTENDANCE_RATE ? 'success' : 'info'}
+          label={t('attendance.badge', { rate })}
+        />
+      )}
+    </PersonHeader>
+  );
+}

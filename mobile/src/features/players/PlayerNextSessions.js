@@ -42,7 +42,7 @@ export function PlayerNextSessions({ playerId }) {
   return (
     <>
       <SectionHeader title={t('nextSessions')} />
-      <QueryView query={sessionsQuery} skeleton={<Skeleton rowCount={SESSION_COUNT} />}>
+      <QueryView isCompact query={sessionsQuery} skeleton={<Skeleton rowCount={SESSION_COUNT} />}>
         {() => (
           <ListGroup>
             {sessions.map((session) => (
@@ -69,7 +69,7 @@ function renderBadge(session, playerId) {
   return entry && <AttendanceBadge status={entry.status} isPending={entry.is_pending} />;
 }
 
-function NextSessionRow({ session, playerId }) {
+export function NextSessionRow({ session, playerId }) {
   const navigation = useNavigation();
   const account = useAccount();
   const canOpenRoster = COACHING_ROLES.includes(account.role) && session.org_id === account.org_id;

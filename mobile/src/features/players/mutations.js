@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { invalidateResources, queryClient } from '../../services/queryClient';
 import { createPlayer, updatePlayer } from './api';
 
-function handlePlayerSaved(player) {
+export function handlePlayerSaved(player) {
   queryClient.setQueryData(['players', 'detail', player.id], player);
-  // Accounts, sessions and classes carry the names of their players.
-  invalidateResources(['accounts', 'me', 'players', 'session-series', 'sessions', 'setup']);
+  // Accounts, groups, sessions and classes carry the names and photos of their players.
+  invalidateResources(['accounts', 'groups', 'me', 'players', 'session-series', 'sessions', 'setup']);
 }
 
 export function useCreatePlayer() {

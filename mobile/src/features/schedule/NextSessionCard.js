@@ -22,7 +22,7 @@ function describeTiming(session, now, t) {
   return t('hero.next', { start: formatStart(session.starts_at, now) });
 }
 
-export function NextSessionCard({ session, playerId, now, onPress }) {
+export function NextSessionCard({ session, playerId, title = formatSessionTitle(session), now, onPress }) {
   const { t } = useTranslation('schedule');
 
   return (
@@ -33,7 +33,7 @@ export function NextSessionCard({ session, playerId, now, onPress }) {
       </Text>
       <View style={styles.titleRow}>
         <Text variant="bodyStrong" tone="onHero" style={styles.title}>
-          {formatSessionTitle(session)}
+          {title}
         </Text>
         <SessionStatusBadge session={session} playerId={playerId} now={now} />
       </View>

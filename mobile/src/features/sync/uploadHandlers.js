@@ -1,2 +1,6 @@
+import { PHOTO_UPLOAD_TYPE, photoUploadHandler } from '../profile/uploadHandler';
+
 /** The handler of each type of upload, with the members that `startUploadWorker` documents. */
-export const UPLOAD_HANDLERS = {};
+export const UPLOAD_HANDLERS = {
+  [PHOTO_UPLOAD_TYPE]: photoUploadHandler,
+};

@@ -4,6 +4,7 @@ import { useAccountStore } from '../../services/accountStore';
 import { addResumeListener } from '../../services/connectivity';
 import { queryClient } from '../../services/queryClient';
 import { getServerNow } from '../../services/serverClock';
+import { prefetchThumbnails } from '../../services/thumbnails';
 import { toCalendarDate } from '../../utils/dates';
 import { getWeekQueryOptions } from './weekSessions';
 
@@ -19,15 +20,22 @@ function listPrefetchQueries() {
   return WEEK_OFFSETS_DAYS.map((offset) => getWeekQueryOptions(addDays(weekStartDate, offset), account.id));
 }
 
+function listPhotoKeys(queryResults) {
+  const sessions = queryResults.flatMap((result) => result.data ?? []);
+  return sessions.flatMap((session) => session.players.map((player) => player.photo_key)).filter(Boolean);
+}
+
 /**
- * Keeps a coach's upcoming sessions in the cache, with their rosters and emergency contacts, whichever
- * screen is open: an observed query is refetched when it is invalidated. Returns a stop function.
+ * Keeps a coach's upcoming sessions in the cache, with their rosters, photos and emergency contacts,
+ * whichever screen is open: an observed query is refetched when it is invalidated. Returns a stop function.
  */
 export function startSessionPrefetch() {
   const observer = new QueriesObserver(queryClient, listPrefetchQueries());
+  const photoController = new AbortController();
   const updateQueries = () => observer.setQueries(listPrefetchQueries());
   const stopFunctions = [
-    observer.subscribe(() => {}),
+    observer.subscribe((results) => prefetchThumbnails(listPhotoKeys(results), photoController.signal)),
+    () => photoController.abort(),
     addResumeListener(updateQueries),
     useAccountStore.subscribe(updateQueries),
   ];

@@ -8,11 +8,13 @@ import dataNotice from './dataNotice.json';
 import errors from './errors.json';
 import family from './family.json';
 import files from './files.json';
+import groups from './groups.json';
 import me from './me.json';
 import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import players from './players.json';
+import profile from './profile.json';
 import recovery from './recovery.json';
 import schedule from './schedule.json';
 import series from './series.json';
@@ -34,11 +36,13 @@ export const fr = {
   errors,
   family,
   files,
+  groups,
   me,
   notifications,
   playerAdmin,
   playerPicker,
   players,
+  profile,
   recovery,
   schedule,
   series,

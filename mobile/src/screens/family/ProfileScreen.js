@@ -1,13 +1,67 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { ListGroup } from '../../components/ListGroup';
+import { QueryFallback } from '../../components/QueryFallback';
+import { SectionHeader } from '../../components/SectionHeader';
+import { FamilyTabScreen } from '../../features/family/FamilyTabScreen';
+import { NoLinkedPlayerState } from '../../features/family/NoLinkedPlayerState';
+import { GroupsSection } from '../../features/groups/GroupsSection';
 import { AccountSettings } from '../../features/me/AccountSettings';
-import { BellButton } from '../../features/notifications/BellButton';
+import { usePlayer } from '../../features/players/hooks';
+import { AttendanceSection } from '../../features/profile/AttendanceSection';
+import { ConsentRow } from '../../features/profile/ConsentRow';
+import { ContactsSection } from '../../features/profile/ContactsSection';
+import { EditableIdentity } from '../../features/profile/EditableIdentity';
+import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
+import { invalidateResources } from '../../services/queryClient';
 
 export function ProfileScreen() {
   const { t } = useTranslation('tabs');
-  return (
-    <Screen isScrollable title={t('profile')} actions={<BellButton />}>
+  const accountSection = (
+    <>
+      <SectionHeader title={t('me:title')} />
       <AccountSettings />
-    </Screen>
+    </>
+  );
+
+  return (
+    <FamilyTabScreen
+      isScrollable
+      title={t('profile')}
+      empty={
+        <>
+          <NoLinkedPlayerState />
+          {accountSection}
+        </>
+      }
+      onRefresh={() => invalidateResources(['groups', 'me', 'players'])}
+    >
+      {(player) => (
+        <>
+          <ChildProfile playerId={player.id} />
+          {accountSection}
+        </>
+      )}
+    </FamilyTabScreen>
+  );
+}
+
+function ChildProfile({ playerId }) {
+  const playerQuery = usePlayer(playerId);
+  const player = playerQuery.data;
+
+  if (!player) {
+    return <QueryFallback query={playerQuery} />;
+  }
+  return (
+    <>
+      <EditableIdentity player={player} />
+      <ListGroup>
+        <ConsentRow player={player} />
+      </ListGroup>
+      <ContactsSection player={player} />
+      <TypicalWeekSection player={player} />
+      <GroupsSection player={player} />
+      <AttendanceSection player={player} />
+    </>
   );
 }

@@ -2,12 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { GroupsSection } from '../../features/groups/GroupsSection';
 import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerClasses } from '../../features/players/PlayerClasses';
 import { PlayerDetails } from '../../features/players/PlayerDetails';
 import { PlayerIdentity } from '../../features/players/PlayerIdentity';
 import { PlayerNextSessions } from '../../features/players/PlayerNextSessions';
+import { AttendanceSection } from '../../features/profile/AttendanceSection';
+import { ConsentRow } from '../../features/profile/ConsentRow';
+import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
 import { findCachedRecord, invalidateResources } from '../../services/queryClient';
 
 export function PlayerScreen({ route }) {
@@ -19,15 +23,23 @@ export function PlayerScreen({ route }) {
   const player = playerQuery.data ?? (isRefused ? undefined : findCachedRecord('players', playerId));
 
   return (
-    <Screen isScrollable title={t('player')} onRefresh={() => invalidateResources(['players', 'sessions'])}>
+    <Screen
+      isScrollable
+      title={t('player')}
+      onRefresh={() => invalidateResources(['groups', 'players', 'sessions'])}
+    >
       {player ? (
         <>
           <PlayerIdentity player={player} />
           <ListGroup>
             <EmergencyContactRow player={player} />
+            <ConsentRow player={player} />
           </ListGroup>
+          {player.has_full_record && <GroupsSection player={player} />}
+          <TypicalWeekSection player={player} />
           <PlayerDetails player={player} />
           <PlayerNextSessions playerId={playerId} />
+          <AttendanceSection player={player} />
           <PlayerClasses classes={player.classes} />
         </>
       ) : (

@@ -1,0 +1,40 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../utils/errors';
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import { Skeleton } from './Skeleton';
+
+/** QueryFallback as a single row, for one section among the several of a screen. */
+export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} /> }) {
+  const { t } = useTranslation();
+
+  if (query.isPaused) {
+    return (
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={CloudOff} tone="warning" />}
+          title={t('query.offlineTitle')}
+          subtitle={t('query.offlineMessage')}
+        />
+      </ListGroup>
+    );
+  }
+  if (query.isError) {
+    return (
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={TriangleAlert} tone="danger" />}
+          title={t('query.errorTitle')}
+          subtitle={getErrorMessage(query.error)}
+          action={<IconButton icon={RotateCw} label={t('retry')} onPress={() => query.refetch()} />}
+        />
+      </ListGroup>
+    );
+  }
+  return skeleton;
+}

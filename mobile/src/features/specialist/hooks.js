@@ -1,0 +1,20 @@
+import { hasSessionEnded } from '@tamis/domain';
+import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { fetchAllPages } from '../../services/pagination';
+import { getServerNow } from '../../services/serverClock';
+import { fetchSessionPage } from '../sessions/api';
+
+const PERIOD_DAYS = 14;
+
+function fetchUpcomingSessions() {
+  const dayStart = dayjs(getServerNow()).startOf('day');
+  const period = { from: dayStart.toISOString(), to: dayStart.add(PERIOD_DAYS + 1, 'day').toISOString() };
+  return fetchAllPages((page) => fetchSessionPage({ ...period, ...page }));
+}
+
+/** Returns the sessions of the specialist's players over the next two weeks, or undefined until they load. */
+export function useUpcomingSessions(now) {
+  const query = useQuery({ queryKey: ['sessions', 'followed'], queryFn: fetchUpcomingSessions });
+  return query.data?.filter((session) => !hasSessionEnded(session, now));
+}

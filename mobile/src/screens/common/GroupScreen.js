@@ -1,0 +1,60 @@
+import { getGroupPermissions } from '@tamis/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { GroupActions } from '../../features/groups/GroupActions';
+import { GroupHero } from '../../features/groups/GroupHero';
+import { useGroup } from '../../features/groups/hooks';
+import { MembersSection } from '../../features/groups/MembersSection';
+import { useAccount, useAudience } from '../../services/accountStore';
+import { formatDate } from '../../utils/dates';
+
+export function GroupScreen({ navigation, route }) {
+  const { t } = useTranslation('groups');
+  const { groupId } = route.params;
+  const account = useAccount();
+  const isStaff = useAudience() === 'staff';
+  const groupQuery = useGroup(groupId);
+  const name = groupQuery.data?.name;
+  const canManage = isStaff && groupQuery.data && getGroupPermissions(account, groupQuery.data).canManage;
+
+  const renameButton = canManage && (
+    <IconButton
+      icon={Pencil}
+      label={t('rename')}
+      onPress={() => navigation.navigate('RenameGroup', { groupId })}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable
+      title={name ?? t('title')}
+      subtitle={name && t('title')}
+      actions={renameButton}
+      onRefresh={groupQuery.refetch}
+    >
+      <QueryView query={groupQuery} skeleton={<Skeleton hasHero rowCount={3} />}>
+        {(group) => (
+          <>
+            {group.archived_at && (
+              <Banner
+                tone="warning"
+                icon={Archive}
+                message={t('archivedOn', { date: formatDate(group.archived_at) })}
+              />
+            )}
+            <GroupHero group={group} />
+            <MembersSection group={group} canManage={canManage} />
+            {isStaff && <GroupActions group={group} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
