@@ -26,7 +26,9 @@ describe('creating an account', () => {
 
     const account = await getData(postAccount(admin, { player_ids: [player.id] }));
 
-    expect(account.players).toEqual([{ id: player.id, first_name: 'Léa', last_name: 'Martin' }]);
+    expect(account.players).toEqual([
+      { id: player.id, first_name: 'Léa', last_name: 'Martin', photo_key: null },
+    ]);
   });
 
   it('saves and sends nothing when a player belongs to another club', async () => {
