@@ -6,6 +6,7 @@ export * from './errorCodes.js';
 export * from './files.js';
 export * from './groups.js';
 export * from './limits.js';
+export * from './medical.js';
 export * from './notifications.js';
 export * from './profiles.js';
 export * from './recordPermissions.js';

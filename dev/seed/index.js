@@ -3,6 +3,7 @@ import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
 import { seedAccounts } from './accounts.js';
 import { seedAttendance } from './attendance.js';
 import { seedClasses } from './classes.js';
+import { seedMedicalDocuments } from './medical.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
 import { seedOrganisations } from './organisations.js';
 import { seedPlayers } from './players.js';
@@ -30,6 +31,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedProfiles(context, demo);
     await seedSessionChanges(context, demo);
     await seedAttendance(context, demo);
+    await seedMedicalDocuments(context, demo);
     await backdateNotifications(context);
     await discardDeliveryJobs(context);
     return demo;

@@ -13,6 +13,7 @@ export const TEST_LOGINS = {
   parentCoach: defineLogin('karim.haddad@example.org', 'Coach whose daughter plays'),
   sectionHead: defineLogin('anne.perrin@example.org', 'Section head'),
   specialist: defineLogin('sofia.benali@example.org', 'Specialist (fitness trainer)'),
+  osteopath: defineLogin('vincent.aubert@example.org', 'Specialist (osteopath)'),
   admin: defineLogin('marc.girard@example.org', 'Admin'),
   otherClubCoach: defineLogin('elodie.marchand@example.org', 'Coach of another club'),
   emptyClubAdmin: defineLogin('isabelle.rey@example.org', 'Admin of an empty club'),

@@ -75,6 +75,10 @@ export const notificationTexts = {
     body_family: 'New member of a sharing group. Contact the coach if this is a mistake.',
     body_staff: 'You were added to a sharing group.',
   },
+  document_expiring: {
+    title: 'A document needs renewing for {{player_name}}',
+    body: 'It expires within a month. The profile shows which one.',
+  },
   guardian_linked: {
     title: 'A family member now follows {{player_name}}',
     body: 'The club gave {{guardian_name}} access. Contact the club if this is a mistake.',

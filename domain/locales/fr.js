@@ -75,6 +75,10 @@ export const notificationTexts = {
     body_family: 'Nouveau membre d’un groupe de partage. Contactez l’entraîneur en cas d’erreur.',
     body_staff: 'Vous faites partie de son groupe de partage.',
   },
+  document_expiring: {
+    title: 'Un document est à renouveler pour {{player_name}}',
+    body: 'Il expire d’ici un mois. Retrouvez-le dans son profil.',
+  },
   guardian_linked: {
     title: 'Un proche suit désormais {{player_name}}',
     body: 'Le club a donné l’accès à {{guardian_name}}. Contactez le club en cas d’erreur.',

@@ -4,6 +4,7 @@ import { lockRecipient, rescheduleFailedJobs } from '../repos/jobs.repo.js';
 import { sendActivationMail, sendEmailChangedMail, sendPasswordResetMail } from './accountMail.job.js';
 import { deleteExpiredTokens } from './cleanUp.job.js';
 import { deleteAbandonedUploads, deleteUnusedBytes } from './files.job.js';
+import { sendMedicalReminders } from './medicalReminders.job.js';
 import { deliverNotification } from './notifications.job.js';
 
 // A job takes `(context, payload, job)`. If it throws, it is retried.
@@ -15,12 +16,14 @@ const JOBS = {
   rescheduleFailedJobs,
   sendActivationMail,
   sendEmailChangedMail,
+  sendMedicalReminders,
   sendPasswordResetMail,
 };
 
 // Times are UTC. rescheduleFailedJobs caps graphile-worker's backoff, which grows to six hours.
 export const CRONTAB = `
   * * * * * rescheduleFailedJobs ?max=1
+  5 * * * * sendMedicalReminders ?max=1
   30 * * * * deleteAbandonedUploads ?max=1
   0 3 * * * deleteExpiredTokens
 `;

@@ -1,6 +1,7 @@
 import { defineAccountModels } from './accounts.model.js';
 import { defineAttachmentModels } from './attachments.model.js';
 import { defineGroupModels } from './groups.model.js';
+import { defineMedicalModels } from './medical.model.js';
 import { defineOrganisationModels } from './organisations.model.js';
 import { definePlayerModels } from './players.model.js';
 import { defineSessionModels } from './sessions.model.js';
@@ -11,6 +12,7 @@ export function defineModels(sequelize) {
   defineAccountModels(sequelize);
   defineAttachmentModels(sequelize);
   defineGroupModels(sequelize);
+  defineMedicalModels(sequelize);
   defineOrganisationModels(sequelize);
   definePlayerModels(sequelize);
   defineSessionModels(sequelize);

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import sql from 'sql-template-tag';
 import { findRow, runQuery } from '../database/query.js';
+import { requireRecord } from '../utils/errors.js';
 
 export function findAccessToken(context, tokenHash) {
   return findRow(
@@ -12,6 +13,20 @@ export function findAccessToken(context, tokenHash) {
       WHERE token_hash = ${tokenHash}
     `,
   );
+}
+
+/** Returns `{ id, org_id, role }` of the token's account; 404 unless the token can still authenticate. */
+export async function getAccessTokenAccount(context, tokenId) {
+  const account = await findRow(
+    context,
+    sql`
+      SELECT accounts.id, accounts.org_id, role
+      FROM access_tokens AS token
+      JOIN accounts ON accounts.id = token.account_id
+      WHERE token.id = ${tokenId} AND NOT is_revoked AND expires_at > ${context.now} AND status = 'active'
+    `,
+  );
+  return requireRecord(account, `Access token ${tokenId}`);
 }
 
 export async function insertAccessToken({ models, transaction }, fields) {

@@ -10,6 +10,7 @@ import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
+import { medicalDownloadsRouter, medicalRouter } from './medical.routes.js';
 import { notificationsRouter } from './notifications.routes.js';
 import { organisationsRouter } from './organisations.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
@@ -18,7 +19,7 @@ import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
 
-const publicRouters = [healthRouter, downloadsRouter, authRouter, linkPagesRouter];
+const publicRouters = [healthRouter, downloadsRouter, medicalDownloadsRouter, authRouter, linkPagesRouter];
 
 const authenticatedRouters = [
   sessionsRouter,
@@ -27,6 +28,7 @@ const authenticatedRouters = [
   ownAccountRouter,
   playersRouter,
   groupsRouter,
+  medicalRouter,
   sessionSeriesRouter,
   attachmentsRouter,
   filesRouter,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTransactionAccount } from '../database/context.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
@@ -40,6 +41,15 @@ export async function notifyGuardians(context, drafts) {
     draftsByPlayerId.get(player_id).map((draft) => ({ ...draft, account_id })),
   );
   await createNotifications(context, 'family', addressedDrafts);
+}
+
+/** Does the same for a job, which has no caller: each draft is sent in the name of its `org_id`. */
+export async function notifyGuardiansFromJob(context, drafts) {
+  for (const [org_id, organisationDrafts] of groupBy(drafts, (draft) => draft.org_id)) {
+    const account = { id: null, org_id, role: 'admin' };
+    await setTransactionAccount(context, account);
+    await notifyGuardians({ ...context, account }, organisationDrafts);
+  }
 }
 
 /** Sends each draft to its `account_id`, unless that is the caller. */

@@ -22,6 +22,7 @@ function getTarget(notification) {
     case 'group_member_added':
       return { screen: 'Group', params: { groupId: notification.subject_id } };
     case 'consent_changed':
+    case 'document_expiring':
     case 'guardian_linked':
       return { tab: 'Profile' };
     default:

@@ -11,6 +11,7 @@ const PUBLIC_ROUTES = [
   'GET /activate',
   'GET /files/{key}/content',
   'GET /health',
+  'GET /medical/{id}/content/{access_token_id}/{opening_id}',
   'GET /reset-password',
   'POST /auth/activate',
   'POST /auth/forgot-password',
