@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
+import { signIn } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
 test('acceptance 1: the sign-in screen offers no sign-up', async ({ launchApp }) => {
@@ -20,4 +22,29 @@ test('the app launches signed in without a network', async ({ launchApp, server 
   await page.goto('/');
 
   await expect(page.getByText('Offline — changes will sync')).toBeVisible();
+});
+
+test('after a sign-out, the next account on the phone gets nothing of the previous one', async ({
+  launchApp,
+  server,
+}) => {
+  const club = await createClubFixture(server);
+  const nextFamily = await createActiveAccount(server, club.organisation, { role: 'family' });
+  await createPlayer(club.admin, { first_name: 'Tom', last_name: 'Durand', guardians: [nextFamily] });
+  await createSession(club);
+  const { DeviceToken } = server.database.owner.models;
+  const listDeviceOwnerIds = async () => (await DeviceToken.findAll()).map((device) => device.account_id);
+  const page = await launchApp(club.family);
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain('U12 Competition');
+  await expect.poll(listDeviceOwnerIds).toEqual([club.family.id]);
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await signIn(page, nextFamily);
+
+  await expect(page.getByText('No sessions scheduled yet')).toBeVisible();
+  await expect.poll(listDeviceOwnerIds).toEqual([nextFamily.id]);
+  expect(await readStorage()).not.toMatch(/Léa|Martin|U12 Competition/);
 });
