@@ -1,11 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell comes first because it opens a page in half the time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    which.sync('chromium', { nothrow: true }) ||
-    which.sync('chromium-browser', { nothrow: true });
+    CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
   }
