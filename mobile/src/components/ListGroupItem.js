@@ -7,8 +7,8 @@ export function ListGroupItem({ isFirst, isLast, children }) {
 
   return (
     <View style={[styles.item, isFirst && styles.first, isLast ? styles.last : styles.overlap]}>
-      {!isFirst && <View style={styles.divider} />}
       {children}
+      {!isLast && <View style={styles.divider} />}
     </View>
   );
 }
@@ -23,7 +23,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  // Extends under the next slice, so that fractional row offsets leave no gap.
+  // Overlaps the next slice, so that fractional row offsets leave no gap. Recycled rows are drawn in any
+  // order, so the overlap is blank in both slices.
   overlap: { marginBottom: -1, paddingBottom: 1 },
   divider: { height: 1, backgroundColor: colors.border },
 }));
