@@ -13,10 +13,6 @@ scene('players', async ({ launchApp, captureScreen, t }) => {
   await expect(page.getByText('Adam Diallo')).toBeVisible();
   await captureScreen(page, 'players');
 
-  await page.getByRole('button', { name: 'Arthur Moreau' }).click();
-  await captureScreen(page, 'player-limited');
-  await page.getByRole('button', { name: t('common:back') }).click();
-
   await page.getByRole('button', { name: t('players:filter.title') }).click();
   await expect(page.getByText(t('players:filter.ownClasses'))).toBeVisible();
   await captureScreen(page, 'players-filter');
@@ -38,6 +34,13 @@ scene('players', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'players-offline');
   await page.getByRole('button', { name: 'Zoé Petit' }).click();
   await captureScreen(page, 'player-offline');
+});
+
+scene('player of another coach', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchOnPlayers(launchApp, TEST_LOGINS.parentCoach, t);
+  await page.getByRole('button', { name: 'Adam Diallo' }).click();
+  await expect(page.getByText(t('players:reduced.title'))).toBeVisible();
+  await captureScreen(page, 'player-limited');
 });
 
 scene('players, empty', async ({ launchApp, captureScreen, t }) => {

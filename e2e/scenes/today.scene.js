@@ -61,7 +61,8 @@ scene('today', async ({ launchApp, captureScreen, t }) => {
   await page.getByText('U8 Orange').scrollIntoViewIfNeeded();
   await captureScreen(page, 'today-whole-club');
 
-  await pressButton(page, t('today:week.previous'));
+  const days = page.getByRole('radio');
+  await days.first().dragTo(days.last(), { steps: 5 });
   await waitForText(page, t('common:session.cancelled'));
   await captureScreen(page, 'today-other-day');
 });
@@ -124,9 +125,13 @@ scene('roster', async ({ launchApp, captureScreen, server, t }) => {
   await pressButton(page, t('today:hero.takeAttendance'));
   await page.context().setOffline(false);
   await waitForText(page, t('attendance:roster.cancelled'));
-  await captureScreen(page, 'roster-cancelled');
   await pressButton(page, t('sync:details'));
   await captureScreen(page, 'roster-refused-marks');
+  await pressButton(page, t('sync:acknowledge'));
+  await captureScreen(page, 'roster-cancelled');
+  await pressButton(page, t('common:back'));
+  await page.getByText('U14 Club').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'today-cancelled');
 });
 
 scene('roster, changed meanwhile', async ({ launchApp, captureScreen, server, t }) => {

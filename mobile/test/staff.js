@@ -1,11 +1,4 @@
-import dayjs from 'dayjs';
-import { updateClockOffset } from '../src/services/serverClock';
 import { mockData, mockRoute } from './apiMock';
-
-/** Sets the app's clock to `localTime` (`YYYY-MM-DDTHH:mm`), as a server's Date header does. */
-export function setServerTime(localTime) {
-  updateClockOffset(dayjs(localTime).toDate().toUTCString());
-}
 
 /** Answers `GET /sessions`, with its `from`, `to` and `coach_id` filters, and `GET /sessions/:id`. */
 export function mockSessions(sessions) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { MANAGER_ROLES } from '@tamis/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -15,9 +16,14 @@ import { RosterRow } from './RosterRow';
 /** The players of the session in `sessionQuery`. `draft` is the result of `useRosterDraft`. */
 export function RosterList({ sessionQuery, draft, isReadOnly }) {
   const { t } = useTranslation('attendance');
+  const navigation = useNavigation();
   const isManager = MANAGER_ROLES.includes(useAccount().role);
   const [openedPlayer, setOpenedPlayer] = useState(null);
   const session = sessionQuery.data;
+
+  function editSession() {
+    navigation.navigate('EditSession', { sessionId: session.id });
+  }
 
   function renderHeader() {
     if (session?.cancelled_at) {
@@ -59,6 +65,8 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
             icon={UsersRound}
             title={t('roster.emptyTitle')}
             message={t(isManager ? 'roster.emptyManagerMessage' : 'roster.emptyCoachMessage')}
+            actionLabel={t('roster.addPlayers')}
+            onAction={isManager ? editSession : undefined}
           />
         }
         renderItem={renderRow}

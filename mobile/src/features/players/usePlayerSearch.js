@@ -1,14 +1,33 @@
 import { MAX_PAGE_SIZE } from '@tamis/domain';
+import { useEffect } from 'react';
 import { formatFullName } from '../../utils/names';
 import { matchesSearch } from '../../utils/search';
 import { usePlayers } from './hooks';
+
+// Enough for a whole club; a league's longer list loads as it is scrolled.
+const PRELOADED_PLAYER_COUNT = 500;
+
+/** Queries the unfiltered list, and loads its pages without waiting for a scroll, for searching offline. */
+function usePreloadedPlayers() {
+  const query = usePlayers({ limit: MAX_PAGE_SIZE });
+  const { fetchNextPage, fetchStatus, hasNextPage, isSuccess } = query;
+  const playerCount = query.data?.length;
+
+  useEffect(() => {
+    if (hasNextPage && isSuccess && fetchStatus === 'idle' && playerCount < PRELOADED_PLAYER_COUNT) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [fetchNextPage, fetchStatus, hasNextPage, isSuccess, playerCount]);
+
+  return query;
+}
 
 /**
  * Queries the players that match `search` and `filter` (see PlayerFilterSheet). While the server cannot be
  * reached, `data` holds the matches among the players that are already on the phone.
  */
 export function usePlayerSearch(search, filter) {
-  const unfilteredQuery = usePlayers({ limit: MAX_PAGE_SIZE });
+  const unfilteredQuery = usePreloadedPlayers();
   const query = usePlayers({ limit: MAX_PAGE_SIZE, search, ...filter?.params });
 
   const hasResults = query.data !== undefined && !query.isPlaceholderData;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { MANAGER_ROLES } from '@tamis/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
@@ -14,15 +15,25 @@ function getMessageKey(scope, role) {
   return MANAGER_ROLES.includes(role) ? 'empty.managerMessage' : 'empty.coachMessage';
 }
 
-/** A day without sessions. It is one row if `isCompact`, as it is under the hero card. */
-export function NoSessionsState({ scope, isToday, isCompact }) {
+/** Says that `date` has no sessions. It is one row if `isCompact`, as it is under the hero card. */
+export function NoSessionsState({ date, todayDate, scope, isCompact }) {
   const { t } = useTranslation('today');
+  const navigation = useNavigation();
   const { role } = useAccount();
-  const title = t(isToday ? 'empty.todayTitle' : 'empty.otherDayTitle');
+  const title = t(date === todayDate ? 'empty.todayTitle' : 'empty.otherDayTitle');
   const message = t(getMessageKey(scope, role));
 
   if (!isCompact) {
-    return <EmptyState icon={CalendarDays} title={title} message={message} />;
+    const canPlan = MANAGER_ROLES.includes(role) && date >= todayDate;
+    return (
+      <EmptyState
+        icon={CalendarDays}
+        title={title}
+        message={message}
+        actionLabel={t('empty.plan')}
+        onAction={canPlan ? () => navigation.navigate('NewSession', { date }) : undefined}
+      />
+    );
   }
   return (
     <ListGroup>

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatRelativeDay, formatRelativeTime, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
@@ -16,11 +17,10 @@ import { summarizeAttendance } from '../attendance/summary';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { formatPlayerNames } from './playerNames';
 
-const MAX_NAME_COUNT = 4;
-
 /** The session in progress, or the next one, which may be on a later day. */
 export function TodayHero({ session, now, isCoachShown, onOpen }) {
   const { t } = useTranslation('today');
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
   const { reportCount, unmarkedCount, hasStaffMarks } = summarizeAttendance(session.players);
   const isToday = toCalendarDate(session.starts_at) === toCalendarDate(now);
   const hasStarted = hasSessionStarted(session, now);
@@ -48,8 +48,8 @@ export function TodayHero({ session, now, isCoachShown, onOpen }) {
         {`${formatSessionTitle(session)} · ${formatCourt(session.court)}`}
       </Text>
       <Text variant="caption" tone="onHeroSecondary">
-        {formatPlayerNames(session, MAX_NAME_COUNT)}
-        {reportCount > 0 && ` · ${t('reportCount', { count: reportCount })}`}
+        {formatPlayerNames(session.players)}
+        {reportCount > 0 && `${separator}${t('reportCount', { count: reportCount })}`}
       </Text>
       {isCoachShown && session.coach_name && (
         <IconLabel icon={UserRound} label={session.coach_name} tone="onHeroSecondary" />

@@ -13,7 +13,7 @@ import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
 import { summarizeAttendance } from '../attendance/summary';
 import { CancelledBadge } from '../sessions/CancelledBadge';
 import { formatSessionTitle } from '../sessions/sessionTitle';
-import { formatPlayerNames } from './playerNames';
+import { formatShortPlayerNames } from './playerNames';
 
 export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
   const { t } = useTranslation('today');
@@ -38,7 +38,7 @@ export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
         </Text>
       }
       title={formatSessionTitle(session)}
-      subtitle={`${formatCourt(session.court)} · ${formatPlayerNames(session)}`}
+      subtitle={`${formatCourt(session.court)} · ${formatShortPlayerNames(session.players)}`}
       trailing={isNarrowScreen ? null : badge}
       onPress={onOpen}
     >

@@ -3,22 +3,38 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { DateBlock } from '../../components/DateBlock';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDayTitle, formatMonth, toCalendarDate } from '../../utils/dates';
+
+const MIN_SWIPE_DISTANCE = 24;
 
 /** The week of `selectedDate`. A dot marks each day on which one of `sessions` takes place. */
 export function WeekStrip({ selectedDate, todayDate, sessions, onSelect }) {
   const { t } = useTranslation('today');
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const dates = WEEKDAY_INDEXES.map((weekdayIndex) => getDateInSameWeek(selectedDate, weekdayIndex));
   const sessionDates = sessions
     .filter((session) => !session.cancelled_at)
     .map((session) => toCalendarDate(session.starts_at));
+
+  function moveByWeeks(weekCount) {
+    onSelect(addDays(selectedDate, weekCount * 7));
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) moveByWeeks(-Math.sign(translationX));
+    });
 
   return (
     <View>
@@ -38,27 +54,33 @@ export function WeekStrip({ selectedDate, todayDate, sessions, onSelect }) {
           icon={ChevronLeft}
           variant="plain"
           label={t('week.previous')}
-          onPress={() => onSelect(addDays(selectedDate, -7))}
+          onPress={() => moveByWeeks(-1)}
         />
         <IconButton
           icon={ChevronRight}
           variant="plain"
           label={t('week.next')}
-          onPress={() => onSelect(addDays(selectedDate, 7))}
+          onPress={() => moveByWeeks(1)}
         />
       </View>
-      <View role="radiogroup" aria-label={t('week.label')} style={styles.days}>
-        {dates.map((date) => (
-          <DayButton
-            key={date}
-            date={date}
-            isSelected={date === selectedDate}
-            isToday={date === todayDate}
-            sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
-            onPress={() => onSelect(date)}
-          />
-        ))}
-      </View>
+      <GestureDetector gesture={swipeGesture}>
+        <View
+          role="radiogroup"
+          aria-label={t('week.label')}
+          style={[styles.days, isNarrowScreen && styles.narrowDays]}
+        >
+          {dates.map((date) => (
+            <DayButton
+              key={date}
+              date={date}
+              isSelected={date === selectedDate}
+              isToday={date === todayDate}
+              sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
+              onPress={() => onSelect(date)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
     </View>
   );
 }
@@ -91,9 +113,11 @@ function DayButton({ date, isSelected, isToday, sessionCount, onPress }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  toolbar: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
+  toolbar: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
   days: { flexDirection: 'row', marginHorizontal: -1 },
+  // Extends into the screen margin, so that each day is 44 points wide on a 320-point screen.
+  narrowDays: { marginHorizontal: -10 },
   dayButton: { flex: 1, paddingHorizontal: 1 },
   day: {
     alignItems: 'center',

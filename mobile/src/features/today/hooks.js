@@ -1,4 +1,4 @@
-import { addDays, getWeekStartDate, hasSessionEnded, MANAGER_ROLES } from '@tamis/domain';
+import { addDays, getWeekStartDate, hasSessionEnded, hasSessionStarted, MANAGER_ROLES } from '@tamis/domain';
 import { useState } from 'react';
 import { useAccount } from '../../services/accountStore';
 import { toCalendarDate } from '../../utils/dates';
@@ -23,12 +23,18 @@ export function useSessionScope(todayDate) {
   return [selectedScope ?? (isManagingOnly ? 'organisation' : 'own'), selectScope];
 }
 
-/** Returns the session in progress at `now`, or else the next one of this week or the following week. */
+/**
+ * Returns a session in progress at `now`, preferably the account's own, or else the next one of this week or
+ * the following week.
+ */
 export function useCurrentOrNextSession(now, coachId) {
+  const account = useAccount();
   const isOpen = (session) => !session.cancelled_at && !hasSessionEnded(session, now);
   const weekStartDate = getWeekStartDate(toCalendarDate(now));
   const currentWeekSessions = useWeekSessions(weekStartDate, coachId).data;
   const isWeekOver = currentWeekSessions !== undefined && !currentWeekSessions.some(isOpen);
   const nextWeekSessions = useWeekSessions(addDays(weekStartDate, 7), coachId, { enabled: isWeekOver }).data;
-  return (isWeekOver ? nextWeekSessions : currentWeekSessions)?.find(isOpen);
+  const openSessions = (isWeekOver ? nextWeekSessions : currentWeekSessions)?.filter(isOpen) ?? [];
+  const isOwnInProgress = (session) => session.coach_id === account.id && hasSessionStarted(session, now);
+  return openSessions.find(isOwnInProgress) ?? openSessions[0];
 }

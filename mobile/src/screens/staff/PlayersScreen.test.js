@@ -77,6 +77,21 @@ describe('the list', () => {
     expect(screen.getByText('Éloïse Roy')).toBeOnTheScreen();
   });
 
+  it('loads a club’s later pages without a scroll', async () => {
+    const data = Array.from({ length: 100 }, () => buildPlayer());
+    mockRoute('GET /players').reply(({ params }) => [
+      200,
+      params.cursor
+        ? { data: [eloise], meta: { next_cursor: null } }
+        : { data, meta: { next_cursor: 'second' } },
+    ]);
+    await renderApp({ account: buildAccount({ role: 'coach' }) });
+
+    navigateTo('Players');
+
+    await waitFor(() => expect(getLastParams().cursor).toBe('second'));
+  });
+
   it('filters by class offline', async () => {
     await renderPlayers();
     const option = await findFilterOption('U12 Club');

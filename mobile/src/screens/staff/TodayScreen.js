@@ -78,7 +78,12 @@ export function TodayScreen({ navigation }) {
         skeleton={<Skeleton hasHero={isToday} rowCount={3} />}
         empty={
           daySessions.length === 0 ? (
-            <NoSessionsState scope={scope} isToday={isToday} isCompact={Boolean(heroSession)} />
+            <NoSessionsState
+              date={selectedDate}
+              todayDate={todayDate}
+              scope={scope}
+              isCompact={Boolean(heroSession)}
+            />
           ) : null
         }
         getSectionTitle={() => listTitle}

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { listRequests } from '../../../test/apiMock';
+import { setServerTime } from '../../../test/clock';
 import { setAppState, setOnline } from '../../../test/device';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import { mockSessions, setServerTime } from '../../../test/staff';
+import { mockSessions } from '../../../test/staff';
 import { queryClient } from '../../services/queryClient';
 
 const coach = buildAccount({ role: 'coach' });
@@ -104,6 +105,18 @@ describe('the scope', () => {
     fireEvent.press(screen.getByText('Whole club'));
 
     expect(await screen.findByText('Karim Haddad')).toBeOnTheScreen();
+  });
+
+  it('keeps the coach’s own session in the hero card when several are in progress', async () => {
+    await renderToday([
+      buildOwnSession('2027-01-13T09:00', { coach_id: 'other' }),
+      buildOwnSession('2027-01-13T09:30'),
+    ]);
+
+    fireEvent.press(screen.getByText('Whole club'));
+
+    expect(await screen.findByText('Also today')).toBeOnTheScreen();
+    expect(screen.getByText('9:30 – 11:00')).toBeOnTheScreen();
   });
 
   it('starts on the whole organisation for a manager without sessions', async () => {
