@@ -32,6 +32,7 @@ export function TodayScreen({ navigation }) {
   const heroSession = isToday ? currentOrNextSession : undefined;
   const weekSessions = weekQuery.data ?? [];
   const daySessions = weekSessions.filter((session) => toCalendarDate(session.starts_at) === selectedDate);
+  const hasSessions = daySessions.length > 0;
   const listedSessions = daySessions.filter((session) => session.id !== heroSession?.id);
   const listTitle =
     listedSessions.length < daySessions.length ? t('alsoToday') : formatDayTitle(selectedDate);
@@ -65,7 +66,7 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
-      <ManageSessionsRow />
+      {hasSessions && <ManageSessionsRow />}
     </>
   );
 
@@ -75,16 +76,17 @@ export function TodayScreen({ navigation }) {
         query={weekQuery}
         items={listedSessions}
         header={header}
+        footer={!hasSessions && <ManageSessionsRow />}
         skeleton={<Skeleton hasHero={isToday} rowCount={3} />}
         empty={
-          daySessions.length === 0 ? (
+          hasSessions ? null : (
             <NoSessionsState
               date={selectedDate}
               todayDate={todayDate}
               scope={scope}
               isCompact={Boolean(heroSession)}
             />
-          ) : null
+          )
         }
         getSectionTitle={() => listTitle}
         renderItem={({ item }) => <TodaySessionRow {...getCardProps(item)} />}
