@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { addDays } from '@tamis/domain';
 import { pickDateTime } from '../support/actions.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
@@ -130,6 +131,32 @@ scene('class sessions', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'class-actions');
   await chooseAction(page, t('series:end.title'));
   await captureScreen(page, 'class-end');
+
+  await pressButton(page, t('series:end.title'));
+  await page.getByRole('radio', { name: t('sessions:views.dates') }).click();
+  await pickDateTime(
+    page,
+    t('sessions:byDate.fromToday'),
+    addDays(new Date().toISOString().slice(0, 10), -7),
+  );
+  await pressButton(page, 'U12 Compétition');
+  await chooseAction(page, t('sessions:actions.openSeries'));
+  await page.getByRole('tab', { name: t('series:detail.segments.upcoming') }).click();
+  await captureScreen(page, 'class-ended');
+});
+
+scene('classes that do not load', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.sectionHead);
+  const seriesRoute = new Promise((resolve) => page.route('**/session-series?*', resolve, { times: 1 }));
+  await openSessions(page, t);
+  await captureScreen(page, 'sessions-classes-loading');
+  await page.route('**/session-series?*', (route) => route.abort());
+  await (await seriesRoute).abort();
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'sessions-classes-error');
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: t('sessions:views.dates') }).click();
+  await captureScreen(page, 'sessions-by-date-offline');
 });
 
 scene('planning from another time zone', async ({ launchApp, captureScreen, t }) => {
@@ -173,4 +200,8 @@ scene('a coach’s own session', async ({ launchApp, captureScreen, t }) => {
   await chooseAction(page, t('sessions:actions.reschedule'));
   await page.getByRole('textbox', { name: t('sessions:fields.court') }).fill('Court couvert');
   await captureScreen(page, 'session-edit-coach');
+  await discardForm(page, t);
+  await pressButton(page, t('sessions:actions.label'));
+  await chooseAction(page, t('sessions:actions.openSeries'));
+  await captureScreen(page, 'class-coach');
 });

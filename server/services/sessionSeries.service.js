@@ -149,6 +149,13 @@ export async function updateSeries(context, seriesId, body) {
 
 /** Moves a player between two series in one transaction, so that the player is never in both or neither. */
 export async function transferPlayer(context, seriesId, { player_id, target_series_id, from_date }) {
+  if (target_series_id === seriesId) {
+    throw new HttpError(
+      422,
+      'VALIDATION_FAILED',
+      `target_series_id ${target_series_id} is the source series`,
+    );
+  }
   const source = await lockSeries(context, seriesId, from_date);
   const target = await lockSeries(context, target_series_id, from_date);
   if (!source.series.player_ids.includes(player_id)) {

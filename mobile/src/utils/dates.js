@@ -4,6 +4,7 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { i18n } from '../i18n';
+import { getServerNow } from '../services/serverClock';
 
 dayjs.extend(relativeTime);
 
@@ -54,7 +55,7 @@ export function addClockMinutes(clockTime, minuteCount) {
 }
 
 export function getTodayDate() {
-  return toCalendarDate(new Date());
+  return toCalendarDate(getServerNow());
 }
 
 /** "16 January 2027" */

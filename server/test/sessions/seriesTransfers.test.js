@@ -87,6 +87,12 @@ describe('player transfers', () => {
     expect((await transferPlayer(admin)).status).toBe(404);
   });
 
+  it('refuses the source series as the target', async () => {
+    const { admin, series, transferPlayer } = await createTransferFixture();
+
+    expect((await transferPlayer(admin, { target_series_id: series.id })).status).toBe(422);
+  });
+
   it('refuses a target series of another organisation', async () => {
     const { admin, transferPlayer } = await createTransferFixture();
     const otherClub = await createSeriesFixture(server);

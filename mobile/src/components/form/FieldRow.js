@@ -3,15 +3,17 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 136;
+const MIN_DATE_COLUMN_WIDTH = 156;
 
-/** Puts short fields side by side, and stacks them when large text leaves no room. */
-export function FieldRow({ children }) {
+/** Puts short fields side by side, and stacks them when large text leaves no room. Dates need more of it. */
+export function FieldRow({ hasDates = false, children }) {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = (hasDates ? MIN_DATE_COLUMN_WIDTH : MIN_COLUMN_WIDTH) * fontScale;
 
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((field) => (
-        <View key={field.key} style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+        <View key={field.key} style={[styles.column, { flexBasis }]}>
           {field}
         </View>
       ))}

@@ -1,23 +1,36 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from './PlayerAvatar';
 
+const MIN_WIDTH = 136;
+
+/** Takes half a row, or its own row when large text needs the room. */
 export function PlayerChip({ player, onRemove }) {
   const { t } = useTranslation('playerPicker');
   const styles = useStyles();
   const { colors } = useTheme();
-  const name = formatFullName(player);
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <Touchable aria-label={t('remove', { name })} style={styles.chip} onPress={onRemove}>
+    <Touchable
+      aria-label={t('remove', { name: formatFullName(player) })}
+      style={[styles.chip, { minWidth: MIN_WIDTH * Math.min(fontScale, 2) }]}
+      onPress={onRemove}
+    >
       <PlayerAvatar player={player} size={30} />
-      <Text variant="captionStrong" style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.names}>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {player.first_name}
+        </Text>
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {player.last_name}
+        </Text>
+      </View>
       <X size={16} color={colors.textSecondary} />
     </Touchable>
   );
@@ -25,17 +38,16 @@ export function PlayerChip({ player, onRemove }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    width: '48.8%',
     minHeight: sizes.touchTarget,
-    padding: 6,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  name: { flexShrink: 1 },
+  names: { flex: 1, marginLeft: spacing.sm },
 }));

@@ -44,14 +44,14 @@ export function PlayersField({ name, label, filters, ...fieldProps }) {
               onRemove={() => field.onChange(players.filter(({ id }) => id !== player.id))}
             />
           ))}
-          {hiddenCount > 0 && (
-            <Button
-              variant="link"
-              label={t('showMore', { count: hiddenCount })}
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
         </View>
+      )}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          label={t('showMore', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       <PlayersSheet
         isMultiple
@@ -68,5 +68,5 @@ export function PlayersField({ name, label, filters, ...fieldProps }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
 });

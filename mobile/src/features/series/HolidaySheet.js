@@ -22,7 +22,7 @@ export function HolidaySheet({ minDate, maxDate, onAdd, onClose }) {
   return (
     <Sheet isOpen title={t('holidays.add')} subtitle={t('holidays.sheetSubtitle')} onClose={onClose}>
       <FormProvider {...form}>
-        <FieldRow>
+        <FieldRow hasDates>
           <DateField name="start_date" label={t('holidays.firstDay')} minDate={minDate} maxDate={maxDate} />
           <DateField name="end_date" label={t('holidays.lastDay')} minDate={startDate ?? minDate} />
         </FieldRow>

@@ -13,7 +13,7 @@ import { SeriesRow } from './SeriesRow';
 export function SeriesList({ header, search, onSearch }) {
   const { t } = useTranslation('series');
   const navigation = useNavigation();
-  const seriesQuery = useSeriesList({ search });
+  const seriesQuery = useSeriesList(search);
 
   const emptyState = (
     <EmptyState
@@ -42,7 +42,7 @@ export function SeriesList({ header, search, onSearch }) {
           <TimeZoneBanner messageKey="series:fields.timeZone" />
         </>
       }
-      empty={search || seriesQuery.isPlaceholderData ? noMatchState : emptyState}
+      empty={search ? noMatchState : emptyState}
       getSectionTitle={(series) => formatWeekday(series.weekday_index)}
       renderItem={({ item }) => <SeriesRow series={item} />}
     />

@@ -3,8 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -51,23 +52,21 @@ export function SeriesPlayers({ query, header, isEditable }) {
         header={
           <>
             {header}
-            {series.players.length > 0 && (
-              <SectionHeader
-                title={t('playerPicker:playerCount', { count: series.players.length })}
-                actionLabel={t('roster.add')}
-                onAction={editRoster}
-              />
-            )}
+            <SectionHeader
+              title={t('playerPicker:playerCount', { count: series.players.length })}
+              actionLabel={t('roster.add')}
+              onAction={editRoster}
+            />
           </>
         }
         empty={
-          <EmptyState
-            icon={Users}
-            title={t('roster.emptyTitle')}
-            message={t('roster.emptyMessage')}
-            actionLabel={t('roster.add')}
-            onAction={editRoster}
-          />
+          <ListGroup>
+            <ListRow
+              title={t('roster.emptyTitle')}
+              subtitle={t('roster.emptyMessage')}
+              leading={<IconTile icon={Users} tone="neutral" />}
+            />
+          </ListGroup>
         }
         renderItem={renderPlayer}
       />

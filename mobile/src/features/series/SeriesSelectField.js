@@ -11,14 +11,12 @@ import { useSeriesList } from './hooks';
 export function SeriesSelectField({ excludedId, ...fieldProps }) {
   const { t } = useTranslation('series');
   const [search, setSearch] = useState('');
-  const seriesQuery = useSeriesList(
-    { search },
-    { select: (records) => records.filter(({ id }) => id !== excludedId) },
-  );
+  const seriesQuery = useSeriesList(search);
+  const otherSeries = seriesQuery.data?.filter(({ id }) => id !== excludedId);
 
   return (
     <SelectField
-      query={seriesQuery}
+      query={{ ...seriesQuery, data: otherSeries }}
       getLabel={(series) => series.title}
       getDescription={formatSeriesSlot}
       renderLeading={() => <IconTile icon={Repeat} />}

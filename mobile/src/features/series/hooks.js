@@ -1,21 +1,27 @@
 import { MAX_PAGE_SIZE } from '@tamis/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { fetchAllPages } from '../../services/pagination';
 import { createDetailQueryOptions } from '../../services/queryClient';
-import { getTodayDate, toTimestamp } from '../../utils/dates';
+import { formatWeekday, getTodayDate, toTimestamp } from '../../utils/dates';
+import { matchesSearch } from '../../utils/search';
 import { useSessions } from '../sessions/hooks';
 import { fetchSeries, fetchSeriesPage } from './api';
 
-/** Queries every series that has not ended, by weekday and time, with `search` and `coach_id` if given. */
-export function useSeriesList({ search, ...otherFilters } = {}, options) {
-  const filters = { ...otherFilters, search: search || undefined };
+function toSearchText(series) {
+  return [series.title, formatWeekday(series.weekday_index), series.coach_name].join(' ');
+}
+
+/** Queries every series that has not ended, by weekday and time. `search` filters them on the phone. */
+export function useSeriesList(search = '') {
   return useQuery({
     // The key leaves out from_date, so that yesterday's list still opens offline.
-    queryKey: ['session-series', 'list', filters],
-    queryFn: () =>
-      fetchAllPages((page) => fetchSeriesPage({ ...filters, ...page, from_date: getTodayDate() })),
-    placeholderData: keepPreviousData,
-    ...options,
+    queryKey: ['session-series', 'list'],
+    queryFn: () => fetchAllPages((page) => fetchSeriesPage({ ...page, from_date: getTodayDate() })),
+    select: useCallback(
+      (records) => records.filter((series) => matchesSearch(toSearchText(series), search)),
+      [search],
+    ),
   });
 }
 

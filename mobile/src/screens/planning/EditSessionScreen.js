@@ -9,7 +9,6 @@ import { updateSession } from '../../features/sessions/api';
 import { describeNotification } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
 import { SessionFields } from '../../features/sessions/SessionFields';
-import { formatSessionTitle } from '../../features/sessions/sessionTitle';
 import { getSessionChanges, sessionSchema, toSessionValues } from '../../features/sessions/sessionValues';
 import { useScheduleMutation } from '../../features/sessions/useScheduleMutation';
 import { useAccount } from '../../services/accountStore';
@@ -49,7 +48,7 @@ function EditSessionForm({ session }) {
     <FormScreen
       form={form}
       title={t('edit.title')}
-      subtitle={session.series_id && t('edit.onlyThisSession', { title: formatSessionTitle(session) })}
+      subtitle={session.series_id && t('edit.onlyThisSession')}
       footerNote={Object.keys(pendingChanges).length > 0 && note}
       fieldNamesByErrorCode={{ COACH_NOT_ELIGIBLE: 'coach', SESSION_ENDED: 'date', SESSION_IN_PAST: 'date' }}
       onSubmit={saveChanges}

@@ -77,7 +77,7 @@ function NewSeriesForm({ defaultPeriod }) {
       onSubmit={saveSeries}
     >
       <SeriesFields />
-      <FieldRow>
+      <FieldRow hasDates>
         <DateField name="start_date" label={t('fields.startDate')} />
         <DateField
           name="end_date"
