@@ -38,7 +38,10 @@ scene('absence report that arrives too late', async ({ launchApp, server, captur
   await captureScreen(page, 'absence-sheet-offline');
   await page.getByRole('button', { name: t('attendance:reasons.illness') }).click();
 
-  await club.admin.client.patch(`/sessions/${session.id}`, { starts_at: dayjs(), ends_at: session.ends_at });
+  await club.admin.client.patch(`/sessions/${session.id}`, {
+    starts_at: dayjs().subtract(5, 'minute'),
+    ends_at: session.ends_at,
+  });
   await page.context().setOffline(false);
   await expect(page.getByText(t('errors:SESSION_STARTED'))).toBeVisible();
   await captureScreen(page, 'absence-refused');

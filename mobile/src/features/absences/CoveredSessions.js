@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
-import { QueryFallback } from '../../components/QueryFallback';
+import { CompactQueryFallback } from '../../components/CompactQueryFallback';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { showErrorToast } from '../../components/toast';
 import { spacing } from '../../theme';
 import { AbsenceEntryList } from './AbsenceEntryList';
@@ -21,7 +20,7 @@ export function CoveredSessions({ range, onWithdraw }) {
   }
   const { query, unreportedEntries, reportedEntries } = range;
   if (query.data === undefined) {
-    return <QueryFallback query={query} skeleton={<Skeleton rowCount={2} />} />;
+    return <CompactQueryFallback query={query} />;
   }
   if (unreportedEntries.length === 0 && reportedEntries.length === 0) {
     return <Banner icon={CalendarOff} message={t('range.noSessions')} />;

@@ -10,7 +10,12 @@ import { PlayerSwitcher } from './PlayerSwitcher';
  * The Screen of a family tab. It renders `children(player)` for the selected child, remounted on each
  * switch, or `empty` when the account has no linked child.
  */
-export function FamilyTabScreen({ empty = <NoLinkedPlayerState />, children, ...screenProps }) {
+export function FamilyTabScreen({
+  isScrollable = false,
+  empty = <NoLinkedPlayerState />,
+  children,
+  ...screenProps
+}) {
   const player = useSelectedPlayer();
   const isNarrowScreen = useIsNarrowScreen();
 
@@ -22,7 +27,12 @@ export function FamilyTabScreen({ empty = <NoLinkedPlayerState />, children, ...
   );
 
   return (
-    <Screen subtitle={isNarrowScreen && player?.first_name} actions={actions} {...screenProps}>
+    <Screen
+      isScrollable={isScrollable || !player}
+      subtitle={isNarrowScreen && player?.first_name}
+      actions={actions}
+      {...screenProps}
+    >
       {player ? <Fragment key={player.id}>{children(player)}</Fragment> : empty}
     </Screen>
   );

@@ -1,19 +1,19 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
+import { CompactEmptyState } from '../../components/CompactEmptyState';
 import { EmptyState } from '../../components/EmptyState';
 
 export function ScheduleEmptyState({ player, period, hasNextSession }) {
   const { t } = useTranslation('schedule');
+  const State = hasNextSession ? CompactEmptyState : EmptyState;
   const name = player.first_name;
 
   if (period === 'past') {
-    return (
-      <EmptyState icon={History} title={t('empty.pastTitle')} message={t('empty.pastMessage', { name })} />
-    );
+    return <State icon={History} title={t('empty.pastTitle')} message={t('empty.pastMessage', { name })} />;
   }
   return (
-    <EmptyState
+    <State
       icon={CalendarDays}
       title={t(hasNextSession ? 'empty.laterTitle' : 'empty.upcomingTitle')}
       message={t('empty.upcomingMessage', { name })}

@@ -21,7 +21,9 @@ export function SessionDetails({ session, player, now }) {
         title={formatFullName(player)}
         subtitle={player.is_pending ? t('pending') : reason}
         leading={<PlayerAvatar player={player} />}
-        trailing={<SessionStatusBadge session={session} playerId={player.id} now={now} />}
+        trailing={
+          !session.cancelled_at && <SessionStatusBadge session={session} playerId={player.id} now={now} />
+        }
       />
       <CoachRow session={session} />
     </ListGroup>

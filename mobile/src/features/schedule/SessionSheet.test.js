@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { mockData, mockError } from '../../../test/apiMock';
+import { mockAttendanceSave, mockData, mockError } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
 import { buildAccount } from '../../../test/records';
@@ -92,6 +92,19 @@ describe('an absence report', () => {
     await openSession();
 
     expect(screen.getByText('Waiting to be sent')).toBeOnTheScreen();
+  });
+
+  it('loses its confirmation when the server refuses it', async () => {
+    await renderSheet();
+    setOnline(false);
+    fireEvent.press(screen.getByText('Illness'));
+    await screen.findByText('Undo');
+    mockAttendanceSave(() => 'SESSION_STARTED');
+
+    setOnline(true);
+
+    await screen.findByText(/wasn’t reported/);
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
   });
 
   it('fails with an explanation when the phone cannot store it', async () => {

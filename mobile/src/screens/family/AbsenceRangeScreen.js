@@ -11,7 +11,7 @@ import { ReasonField } from '../../features/absences/ReasonField';
 import { LinkedPlayersField } from '../../features/family/LinkedPlayersField';
 import { useAccount, useSelectedPlayer } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
-import { toCalendarDate } from '../../utils/dates';
+import { formatShortDate, toCalendarDate } from '../../utils/dates';
 import { createEndDateSchema, createMessage, createRequiredSelectionSchema } from '../../utils/validation';
 
 const schema = object({
@@ -63,9 +63,15 @@ export function AbsenceRangeScreen({ route }) {
           name="start_date"
           label={t('range.startDate')}
           minDate={today}
+          formatValue={formatShortDate}
           onChange={clearEarlierEndDate}
         />
-        <DateField name="end_date" label={t('range.endDate')} minDate={values.start_date} />
+        <DateField
+          name="end_date"
+          label={t('range.endDate')}
+          minDate={values.start_date}
+          formatValue={formatShortDate}
+        />
       </FieldRow>
       <ReasonField name="reason" />
       <CoveredSessions range={range} onWithdraw={() => form.reset(form.getValues())} />
