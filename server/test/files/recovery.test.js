@@ -16,6 +16,16 @@ function mockStorageOnce(methodName, implementation) {
   onTestFinished(() => spy.mockRestore());
 }
 
+/** Starts a server on the database and storage of `firstServer`, and connects `account` to it. */
+async function startSecondServer(firstServer, account) {
+  const secondServer = await startDevServer({ settings: firstServer.settings });
+  onTestFinished(secondServer.stop);
+  return {
+    account: { ...account, client: createApiClient(secondServer.url, account.token) },
+    readContent: (key) => readFile(secondServer.fileStorage.getFilePath(key, 'content')),
+  };
+}
+
 describe('a server that is killed in the middle of a chunk', () => {
   it('leaves an upload that the next server completes intact', async () => {
     const firstServer = await startProductionServer();
@@ -27,14 +37,29 @@ describe('a server that is killed in the middle of a chunk', () => {
     await waitForWrittenBytes(firstServer.settings, id, 650);
 
     await firstServer.kill();
-    const nextServer = await startDevServer({ settings: firstServer.settings });
-    onTestFinished(nextServer.stop);
-    const account = { client: createApiClient(nextServer.url, upload.account.token) };
+    const { account, readContent } = await startSecondServer(firstServer, upload.account);
     const { received_bytes } = await getData(account.client.get(`/media/uploads/${id}`));
     const { file_key } = await getData(putChunk(account, id, content, received_bytes));
 
     expect(received_bytes).toBe(400);
-    expect(await readFile(nextServer.fileStorage.getFilePath(file_key, 'content'))).toEqual(content);
+    expect(await readContent(file_key)).toEqual(content);
+  });
+});
+
+describe('two processes that share the storage', () => {
+  it('agree on one file when both receive the last chunk', async () => {
+    const firstServer = await startProductionServer();
+    onTestFinished(firstServer.tearDown);
+    const { account, id, content } = await startUpload(firstServer);
+    const second = await startSecondServer(firstServer, account);
+    await putChunk(second.account, id, content, 0, 400);
+
+    const uploads = await Promise.all(
+      [account, second.account].map((sender) => getData(putChunk(sender, id, content, 400))),
+    );
+
+    expect(uploads[0]).toEqual(uploads[1]);
+    expect(await second.readContent(uploads[0].file_key)).toEqual(content);
   });
 });
 
