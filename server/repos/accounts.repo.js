@@ -116,6 +116,19 @@ export function listActiveCoaches({ models, transaction }, orgIds) {
   });
 }
 
+/** Returns `{ id, role }` for each active staff account that reads what `org_id` recorded about a player. */
+export function listStaffReaders(context, { player_id, org_id }) {
+  return runQuery(
+    context,
+    sql`
+      SELECT id, role
+      FROM accounts
+      WHERE org_id = ANY (ARRAY(SELECT org_id FROM player_organisations WHERE player_id = ${player_id}))
+        AND role <> 'family' AND can_account_read(id, ${player_id}, ${org_id})
+    `,
+  );
+}
+
 /** Returns the ids of the active admins after locking them, so that two cannot remove each other. */
 export async function lockActiveAdmins(context) {
   const admins = await runQuery(

@@ -34,6 +34,15 @@ export function createLineSchema(maxLength) {
     .pattern(/^[^\p{Cc}\p{Cs}]*$/u, 'single line of text');
 }
 
+/** Text that may span several lines. */
+export function createTextSchema(maxLength) {
+  return Joi.string()
+    .trim()
+    .normalize()
+    .max(maxLength)
+    .pattern(/^(?:[^\p{Cc}\p{Cs}]|[\t\n\r])*$/u, 'text without control characters');
+}
+
 export const uuid = Joi.string().guid({ separator: '-', wrapper: false }).lowercase();
 
 export const playerIds = Joi.array().items(uuid).max(MAX_ROSTER_SIZE).unique();
