@@ -1,6 +1,7 @@
 import { createOwnerContext, runInTransaction } from '@tamis/server/database/context.js';
 import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
 import { seedAccounts } from './accounts.js';
+import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
 import { seedClasses } from './classes.js';
 import { seedMedicalDocuments } from './medical.js';
@@ -32,6 +33,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedSessionChanges(context, demo);
     await seedAttendance(context, demo);
     await seedMedicalDocuments(context, demo);
+    await seedAttachments(context, demo);
     await backdateNotifications(context);
     await discardDeliveryJobs(context);
     return demo;

@@ -28,8 +28,9 @@ export async function createImageSample({ width = 120, height = 80, background =
   return { file_name: 'photo.jpg', mime: 'image/jpeg', content: await image.jpeg().toBuffer() };
 }
 
-export async function createPdfSample(text = 'Certificat médical') {
-  const pdf = new PDFDocument({ size: 'A4' });
+/** `options` are those of pdfkit, such as `userPassword`. */
+export async function createPdfSample(text = 'Certificat médical', options) {
+  const pdf = new PDFDocument({ size: 'A4', ...options });
   pdf.fontSize(24).text(text).end();
   return { file_name: 'document.pdf', mime: 'application/pdf', content: await buffer(pdf) };
 }

@@ -119,6 +119,7 @@ function buildSessionPlayer(player) {
     emergency_name,
     emergency_phone,
     family_key,
+    media_consent,
     status,
     reason,
     source,
@@ -135,6 +136,7 @@ function buildSessionPlayer(player) {
     emergency_name,
     emergency_phone,
     family_key,
+    media_consent,
     status,
     reason,
     source,
@@ -221,6 +223,27 @@ export function buildFile({ key = randomUUID(), kind = 'pdf', signature = 'first
     url,
     thumbnail_url: hasPicture ? `${url}&variant=thumbnail` : null,
     expires_at: dayjs().add(1, 'hour').toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildAttachment({ session = buildSession(), file = buildFile(), ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
+    session_id: session.id,
+    audience: 'families',
+    group_id: null,
+    group_name: null,
+    player_id: null,
+    created_by: randomUUID(),
+    author_name: 'Julien Roche',
+    created_at: dayjs('2027-01-13T12:00').toISOString(),
+    file_key: file.key,
+    mime: file.mime,
+    size_bytes: file.size_bytes,
+    file,
     ...overrides,
   };
 }

@@ -16,6 +16,7 @@ const EMPTY_PAGE = { data: [], meta: { next_cursor: null } };
 /** Answers the requests that the app sends by itself, unless the test has mocked them. */
 export function mockBackgroundRoutes(account) {
   const bodiesByRoute = {
+    'GET /attachments': EMPTY_PAGE,
     'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
     'GET /me/access': { data: buildAccess() },

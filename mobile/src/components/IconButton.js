@@ -12,6 +12,7 @@ export function IconButton({
   label,
   variant = 'outline',
   badgeCount = 0,
+  badgeColorName = 'dangerFill',
   style,
   ...touchableProps
 }) {
@@ -22,7 +23,7 @@ export function IconButton({
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...touchableProps}>
       <Icon size={20} color={colors[ICON_COLOR_NAMES[variant]]} />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, { backgroundColor: colors[badgeColorName] }]}>
           <Text variant="micro" tone="onPrimary" isTabular isCentered>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
@@ -51,6 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,
     borderRadius: radii.pill,
-    backgroundColor: colors.dangerFill,
   },
 }));

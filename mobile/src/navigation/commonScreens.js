@@ -4,6 +4,7 @@ import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
+import { attachmentScreens } from './attachmentScreens';
 import { Stack } from './navigators';
 
 /** The screens that the family and staff stacks share. */
@@ -15,5 +16,6 @@ export const commonScreens = (
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
+    {attachmentScreens}
   </>
 );

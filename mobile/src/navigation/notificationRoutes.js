@@ -14,6 +14,10 @@ function getSessionTarget({ audience, session_id }) {
 /** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
 function getTarget(notification) {
   switch (notification.type) {
+    case 'attachment_added':
+      return notification.audience === 'staff'
+        ? { screen: 'SessionAttachments', params: { sessionId: notification.session_id } }
+        : getSessionTarget(notification);
     case 'club_coach_changed':
       return notification.audience === 'family'
         ? { tab: 'Profile' }

@@ -7,7 +7,8 @@ const EVENT_BATCH_DELAY_MS = 50;
 
 /** The resources that each server event makes stale. */
 const RESOURCES_BY_EVENT = {
-  'group.changed': ['groups'],
+  'attachment.changed': ['attachments', 'notifications'],
+  'group.changed': ['attachments', 'groups'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],

@@ -1,11 +1,9 @@
 import Upload from 'lucide-react-native/icons/upload';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Field } from '../../components/form/Field';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
@@ -13,8 +11,8 @@ import { Touchable } from '../../components/Touchable';
 import { deleteLocalFiles } from '../../services/localFiles';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { FilePickerSheet } from './FilePickerSheet';
-import { FileRow } from './FileRow';
 import { useLocalFileCleanup } from './hooks';
+import { PickedFileRow } from './PickedFileRow';
 
 /** A form field that holds one local file of `kinds`, or null. Submit it with `enqueueUpload`. */
 export function FileField({ name, label, placeholder, hint, kinds, isOptional, isConfidential }) {
@@ -36,19 +34,7 @@ export function FileField({ name, label, placeholder, hint, kinds, isOptional, i
     <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
       {file ? (
         <ListGroup>
-          <FileRow
-            file={file}
-            isConfidential={isConfidential}
-            action={
-              <IconButton
-                icon={X}
-                label={t('removeFile', { name: file.file_name })}
-                variant="plain"
-                style={styles.remove}
-                onPress={removeFile}
-              />
-            }
-          />
+          <PickedFileRow file={file} isConfidential={isConfidential} onRemove={removeFile} />
         </ListGroup>
       ) : (
         <Touchable
@@ -88,5 +74,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   placeholder: { flex: 1 },
-  remove: { marginRight: -spacing.md },
 }));

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -28,6 +29,7 @@ const APPEARANCES_BY_TYPE = {
   session_cancelled: { icon: Ban, tone: 'danger' },
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
+  attachment_added: { icon: Paperclip, tone: 'info' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
   group_created: { icon: UsersRound, tone: 'info' },

@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { useServerNow } from '../../services/serverClock';
 import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AbsenceSection } from '../absences/AbsenceSection';
+import { AttachmentSummary } from '../attachments/AttachmentSummary';
 import { useSession } from '../sessions/hooks';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { SessionDetails } from './SessionDetails';
@@ -14,6 +15,9 @@ import { findSessionPlayer } from './sessionLists';
 
 // The reason chips must be disabled as soon as the server would refuse a report.
 const CLOCK_INTERVAL_MS = 1_000;
+
+// More rows would push the reason chips off the screen.
+const MAX_FILE_ROW_COUNT = 2;
 
 /** One child's view of a session. It fetches `sessionId` unless the caller has it as `loadedSession`. */
 export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
@@ -44,6 +48,12 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
       onClose={onClose}
     >
       <SessionDetails session={session} player={player} now={now} />
+      <AttachmentSummary
+        filters={{ session_id: sessionId, player_id: playerId }}
+        maxRowCount={MAX_FILE_ROW_COUNT}
+        onOpen={(attachment) => navigation.navigate('Attachment', { attachment })}
+        onOpenAll={() => navigation.navigate('SessionAttachments', { sessionId, playerId })}
+      />
       <AbsenceSection
         session={session}
         player={player}

@@ -1,6 +1,8 @@
+import { ATTACHMENT_UPLOAD_TYPE, attachmentUploadHandler } from '../attachments/uploadHandler';
 import { PHOTO_UPLOAD_TYPE, photoUploadHandler } from '../profile/uploadHandler';
 
 /** The handler of each type of upload, with the members that `startUploadWorker` documents. */
 export const UPLOAD_HANDLERS = {
+  [ATTACHMENT_UPLOAD_TYPE]: attachmentUploadHandler,
   [PHOTO_UPLOAD_TYPE]: photoUploadHandler,
 };

@@ -1,6 +1,7 @@
 import absences from './absences.json';
 import accounts from './accounts.json';
 import admin from './admin.json';
+import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import common from './common.json';
@@ -29,6 +30,7 @@ export const en = {
   absences,
   accounts,
   admin,
+  attachments,
   attendance,
   auth,
   common,

@@ -7,12 +7,16 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { AttachmentSummary } from '../../features/attachments/AttachmentSummary';
 import { GroupActions } from '../../features/groups/GroupActions';
 import { GroupHero } from '../../features/groups/GroupHero';
 import { useGroup } from '../../features/groups/hooks';
 import { MembersSection } from '../../features/groups/MembersSection';
 import { useAccount, useAudience } from '../../services/accountStore';
+import { invalidateResources } from '../../services/queryClient';
 import { formatDate } from '../../utils/dates';
+
+const MAX_FILE_ROW_COUNT = 3;
 
 export function GroupScreen({ navigation, route }) {
   const { t } = useTranslation('groups');
@@ -37,7 +41,7 @@ export function GroupScreen({ navigation, route }) {
       title={name ?? t('title')}
       subtitle={name && t('title')}
       actions={renameButton}
-      onRefresh={groupQuery.refetch}
+      onRefresh={() => invalidateResources(['attachments', 'groups'])}
     >
       <QueryView query={groupQuery} skeleton={<Skeleton hasHero rowCount={3} />}>
         {(group) => (
@@ -50,6 +54,13 @@ export function GroupScreen({ navigation, route }) {
               />
             )}
             <GroupHero group={group} />
+            <AttachmentSummary
+              title={t('attachments:title')}
+              filters={{ group_id: groupId }}
+              maxRowCount={MAX_FILE_ROW_COUNT}
+              onOpen={(attachment) => navigation.navigate('Attachment', { attachment })}
+              onOpenAll={() => navigation.navigate('GroupAttachments', { groupId })}
+            />
             <MembersSection group={group} canManage={canManage} />
             {isStaff && <GroupActions group={group} />}
           </>

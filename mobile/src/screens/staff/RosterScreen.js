@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
+import { AttachmentsButton } from '../../features/attachments/AttachmentsButton';
 import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
 import { useRosterDraft } from '../../features/attendance/useRosterDraft';
@@ -33,7 +34,14 @@ export function RosterScreen({ navigation, route }) {
     <Screen
       title={session ? formatSessionTitle(session) : t('roster.title')}
       subtitle={session && formatSubtitle(session, now)}
-      actions={session && <SessionActionsButton session={session} />}
+      actions={
+        session && (
+          <>
+            <AttachmentsButton sessionId={session.id} />
+            <SessionActionsButton session={session} />
+          </>
+        )
+      }
       footer={canMark && <RosterSaveBar session={session} draft={draft} />}
     >
       {sessionQuery.error?.code === 'NOT_FOUND' ? (

@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+import { createDrillDiagram } from '@tamis/dev/seed/handouts.js';
+import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { createAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
+import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { readSample } from '@tamis/dev/testing/sampleFiles.js';
+import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
+import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { openSessionFiles, pickSessionFiles } from '../support/attachments.js';
+import { switchPlayer } from '../support/family.js';
+import { toChosenFile } from '../support/files.js';
+import { scene } from '../support/scenes.js';
+import { getMiddayTimeZone } from '../support/timeZones.js';
+
+scene('attachments of a session', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.coach);
+  await page.getByText('U12 Compétition').first().click();
+  const filesButton = page.getByRole('button', { name: t('attachments:button', { count: 3 }) });
+  await expect(filesButton).toBeVisible();
+  await captureScreen(page, 'attachments-roster');
+  await filesButton.click();
+  await captureScreen(page, 'attachments');
+
+  const name = 'Échauffement de l’épaule.pdf';
+  await page.getByRole('button', { name: t('attachments:actions', { name }) }).click();
+  await captureScreen(page, 'attachments-actions');
+  await page.getByRole('button', { name: t('attachments:edit.action') }).click();
+  await expect(page.getByRole('radio', { name: 'Équipe Léa' })).toBeChecked();
+  await captureScreen(page, 'attachments-edit');
+});
+
+scene('attachments for a family', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.family);
+  await switchPlayer(page, 'Léa Martin');
+  await page.getByText('Matchs dirigés').first().click();
+  const fileRow = page.getByRole('button', { name: 'Routine de match.pdf' });
+  await expect(fileRow).toBeVisible();
+  await captureScreen(page, 'attachments-family-sheet');
+  await fileRow.click();
+  await expect(page.getByText(t('files:viewer.page', { pageNumber: 1, pageCount: 2 }))).toBeVisible();
+  await captureScreen(page, 'viewer-pdf');
+});
+
+scene('attaching pictures', async ({ launchApp, server, captureScreen, t }) => {
+  const club = await createClubFixture(server);
+  const teammate = await createPlayer(club.admin, { first_name: 'Éloïse', last_name: 'Świątek-N’Diaye' });
+  const session = await createSession(club, { player_ids: [club.player.id, teammate.id] });
+  await formGroup(club.admin, club.player, { members: [club.coach] });
+  await club.family.client.post(`/players/${club.player.id}/consent`, { media_consent: 'refused' });
+  const page = await launchApp(club.coach, { timezoneId: getMiddayTimeZone() });
+  await openSessionFiles(page, session.title);
+  await captureScreen(page, 'attachments-empty');
+
+  await pickSessionFiles(page, [
+    { name: 'IMG_2041.png', mimeType: 'image/png', buffer: await createDrillDiagram() },
+    toChosenFile(readSample('landscape.mp4'), 'IMG_2042.mp4'),
+  ]);
+  const sendButton = page.getByRole('button', { name: t('attachments:add.submit', { count: 2 }) });
+  await sendButton.click();
+  await captureScreen(page, 'attachments-new-invalid');
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'attachments-new-consent');
+  await sendButton.click();
+  await captureScreen(page, 'attachments-new-confirmation');
+  await page.getByRole('button', { name: t('attachments:consent.confirm') }).click();
+  await expect(page.getByText(t('attachments:audiences.families.note'))).toHaveCount(2);
+
+  await createAttachment(club.coach, session);
+  const familyPage = await launchApp(club.family);
+  await familyPage.getByText(session.title).click();
+  await expect(familyPage.getByText(t('attachments:seeAllCounted', { count: 3 }))).toBeVisible();
+  await captureScreen(familyPage, 'attachments-family-several');
+
+  await club.admin.client.delete(`/sessions/${session.id}`);
+  await expect(page.getByText(t('attachments:empty.sessionDeleted'))).toBeVisible();
+  await captureScreen(page, 'attachments-session-deleted');
+});

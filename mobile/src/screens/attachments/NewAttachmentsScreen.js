@@ -1,0 +1,80 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { isPictureKind } from '@tamis/domain';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { FormScreen } from '../../components/form/FormScreen';
+import { ListGroup } from '../../components/ListGroup';
+import { AudienceField } from '../../features/attachments/AudienceField';
+import { toAudienceFields } from '../../features/attachments/audienceValues';
+import { confirmConsent } from '../../features/attachments/consent';
+import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
+import { useLocalFileCleanup } from '../../features/files/hooks';
+import { PickedFileRow } from '../../features/files/PickedFileRow';
+import { useSession } from '../../features/sessions/hooks';
+import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
+import { enqueueUpload } from '../../services/uploadQueue';
+import { createRequiredSelectionSchema } from '../../utils/validation';
+
+const schema = object({ audience: createRequiredSelectionSchema() });
+
+/** Chooses the audience of the picked `files` of `session`, then queues them. */
+export function NewAttachmentsScreen({ route }) {
+  const { t } = useTranslation('attachments');
+  const { dialogs } = useAdapters();
+  const { session: initialSession, files: pickedFiles } = route.params;
+  const session = useSession(initialSession.id).data ?? initialSession;
+  // No audience is preselected: sending a child's picture to other families must be a decision.
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: { files: [], audience: '' } });
+  const { control, getValues, setValue } = form;
+  const files = useWatch({ control, name: 'files' });
+  const hasPicture = files.some((file) => isPictureKind(file.kind));
+  useLocalFileCleanup(pickedFiles);
+
+  // The files count as unsaved changes, since one taken with the camera exists nowhere else.
+  useEffect(() => setValue('files', pickedFiles, { shouldDirty: true }), [setValue, pickedFiles]);
+
+  function removeFile({ uri }) {
+    const remainingFiles = getValues('files').filter((file) => file.uri !== uri);
+    setValue('files', remainingFiles, { shouldDirty: true });
+  }
+
+  async function enqueueFiles({ audience }) {
+    const payload = { session_id: session.id, ...toAudienceFields(audience) };
+    const queuedFiles = [];
+    try {
+      for (const file of files) {
+        await enqueueUpload({ type: ATTACHMENT_UPLOAD_TYPE, file, payload });
+        queuedFiles.push(file);
+      }
+    } catch (error) {
+      queuedFiles.forEach(removeFile);
+      throw error;
+    }
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('add.title', { count: files.length })}
+      subtitle={formatDatedSessionTitle(session)}
+      submitLabel={t('add.submit', { count: files.length })}
+      confirmSubmit={({ audience }) => confirmConsent(dialogs, { session, audience, hasPicture })}
+      onSubmit={enqueueFiles}
+    >
+      <ListGroup>
+        {files.map((file) => (
+          <PickedFileRow key={file.uri} file={file} onRemove={files.length > 1 && (() => removeFile(file))} />
+        ))}
+      </ListGroup>
+      <AudienceField
+        name="audience"
+        label={t('audienceLabel', { count: files.length })}
+        session={session}
+        hasPicture={hasPicture}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { COACHING_ROLES } from '@tamis/domain';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { AddAttachmentButton } from '../../features/attachments/AddAttachmentButton';
+import { AttachmentList } from '../../features/attachments/AttachmentList';
+import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
+import { usePendingUploads } from '../../features/files/hooks';
+import { useSession } from '../../features/sessions/hooks';
+import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
+import { useAccount } from '../../services/accountStore';
+
+/** With the route param `playerId`, the screen shows what that player's family sees. */
+export function SessionAttachmentsScreen({ route }) {
+  const { t } = useTranslation('attachments');
+  const { sessionId, playerId } = route.params;
+  const account = useAccount();
+  const { data: session, error } = useSession(sessionId);
+  const uploads = usePendingUploads(ATTACHMENT_UPLOAD_TYPE, { session_id: sessionId });
+  const canAttach = !playerId && COACHING_ROLES.includes(account.role) && session?.org_id === account.org_id;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={session && formatDatedSessionTitle(session)}
+      footer={canAttach && <AddAttachmentButton session={session} />}
+    >
+      {error?.code === 'NOT_FOUND' ? (
+        <EmptyState
+          icon={CalendarOff}
+          title={t('attendance:roster.deletedTitle')}
+          message={t('empty.sessionDeleted')}
+        />
+      ) : (
+        <AttachmentList
+          filters={{ session_id: sessionId, player_id: playerId }}
+          uploads={playerId ? [] : uploads}
+          emptyMessage={canAttach ? t('empty.authorMessage') : t('empty.readerMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
