@@ -10,6 +10,7 @@ import { permissions } from './src/adapters/permissions';
 import { pushNotifications } from './src/adapters/pushNotifications';
 import { realtime } from './src/adapters/realtime';
 import { secureStore } from './src/adapters/secureStore';
+import { sharing } from './src/adapters/sharing';
 import { getApiUrl } from './src/config/env';
 
 const adapters = {
@@ -23,6 +24,7 @@ const adapters = {
   pushNotifications,
   realtime,
   secureStore,
+  sharing,
 };
 const apiUrl = getApiUrl();
 

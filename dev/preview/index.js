@@ -12,6 +12,7 @@ import { PdfView } from './adapters/PdfView';
 import { permissions } from './adapters/permissions';
 import { pushNotifications } from './adapters/pushNotifications';
 import { secureStore } from './adapters/secureStore';
+import { sharing } from './adapters/sharing';
 
 // The bottom sheet calls this React Native function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
@@ -27,6 +28,7 @@ const adapters = {
   pushNotifications,
   realtime,
   secureStore,
+  sharing,
 };
 
 // End-to-end tests share one build, and set the global to their own server's address.

@@ -9,7 +9,7 @@ const TODAY_U12 = { classKey: 'u12', dayOffset: 0 };
 
 // Newest first. An entry without `pages` is the drill diagram.
 const ATTACHMENTS = [
-  { title: 'Exercice croisé, long de ligne', authorKey: 'coach', audience: 'families', slot: TODAY_U12 },
+  { title: 'Exercice croisé', authorKey: 'coach', audience: 'families', slot: TODAY_U12 },
   {
     title: 'Échauffement de l’épaule',
     authorKey: 'coach',

@@ -6,7 +6,7 @@ import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures
 import { readSample } from '@tamis/dev/testing/sampleFiles.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
-import { openSessionFiles, pickSessionFiles } from '../support/attachments.js';
+import { openRoster, openSessionFiles, pickSessionFiles } from '../support/attachments.js';
 import { switchPlayer } from '../support/family.js';
 import { toChosenFile } from '../support/files.js';
 import { scene } from '../support/scenes.js';
@@ -14,7 +14,7 @@ import { getMiddayTimeZone } from '../support/timeZones.js';
 
 scene('attachments of a session', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.coach);
-  await page.getByText('U12 Compétition').first().click();
+  await openRoster(page, 'U12 Compétition');
   const filesButton = page.getByRole('button', { name: t('attachments:button', { count: 3 }) });
   await expect(filesButton).toBeVisible();
   await captureScreen(page, 'attachments-roster');
@@ -41,6 +41,13 @@ scene('attachments for a family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'viewer-pdf');
 });
 
+scene('attachments of a group', async ({ launchApp, captureScreen }) => {
+  const page = await launchApp(TEST_LOGINS.specialist);
+  await page.getByText('Équipe Léa').first().click();
+  await expect(page.getByText('Échauffement de l’épaule.pdf')).toBeVisible();
+  await captureScreen(page, 'attachments-group');
+});
+
 scene('attaching pictures', async ({ launchApp, server, captureScreen, t }) => {
   const club = await createClubFixture(server);
   const teammate = await createPlayer(club.admin, { first_name: 'Éloïse', last_name: 'Świątek-N’Diaye' });
@@ -55,6 +62,9 @@ scene('attaching pictures', async ({ launchApp, server, captureScreen, t }) => {
     { name: 'IMG_2041.png', mimeType: 'image/png', buffer: await createDrillDiagram() },
     toChosenFile(readSample('landscape.mp4'), 'IMG_2042.mp4'),
   ]);
+  await page.getByText('IMG_2041.png').click();
+  await captureScreen(page, 'viewer-picked-photo');
+  await page.getByRole('button', { name: t('common:back') }).click();
   const sendButton = page.getByRole('button', { name: t('attachments:add.submit', { count: 2 }) });
   await sendButton.click();
   await captureScreen(page, 'attachments-new-invalid');

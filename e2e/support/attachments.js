@@ -2,9 +2,14 @@ import { chooseFiles } from './files.js';
 
 // Scenes use these actions too, so they work in both languages.
 
-/** From the Today tab, opens the files of the session named `title`. */
+/** From the Today tab, opens the session named `title`, which is a row or the hero card. */
+export async function openRoster(page, title) {
+  const heroButton = page.getByText(`${title} · `).locator('..').getByRole('button');
+  await page.getByRole('button', { name: title }).or(heroButton).first().click();
+}
+
 export async function openSessionFiles(page, title) {
-  await page.getByText(title).first().click();
+  await openRoster(page, title);
   await page.getByRole('button', { name: /^(Files|Fichiers)/ }).click();
 }
 

@@ -96,5 +96,6 @@ export function createFakeFileAdapters() {
     fileSystem,
     PdfView: FakePdfView,
     permissions: createFakePermissions(),
+    sharing: { shareFile: jest.fn(async () => {}) },
   };
 }

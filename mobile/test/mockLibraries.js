@@ -24,6 +24,11 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.mock('expo-image', () => require('./mocks/expoImage'));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

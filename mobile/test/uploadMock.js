@@ -3,6 +3,11 @@ import { apiMock } from './apiMock';
 
 const UPLOAD_PATH_PATTERN = /\/media\/uploads\/(.+)$/;
 
+/** An implementation of `onChunk` that never answers. */
+export function waitForAbort(_upload, signal) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+}
+
 /**
  * Answers the upload routes. The file named NAME gets the `file_key` `key:NAME`. The result has `uploads`,
  * by id; `chunks`, each as `NAME FIRST-LAST`; and `onChunk`, a mock called once a chunk is stored, which

@@ -22,7 +22,11 @@ export const dialogs = {
         `margin: 20px 16px 4px; font: 17px/22px ${typography.bodyStrong.fontFamily}`,
         title,
       ),
-      createElement('p', `margin: 0 16px 20px; font: 13px/18px ${typography.body.fontFamily}`, message),
+      createElement(
+        'p',
+        `margin: 0 16px 20px; white-space: pre-line; font: 13px/18px ${typography.body.fontFamily}`,
+        message,
+      ),
     );
 
     function appendButton(label, color, returnValue) {

@@ -12,6 +12,9 @@ const DOWNLOAD_DIRECTORY = new Directory(Paths.cache, 'downloads');
 /** On iOS, expo-image-picker leaves the source of each transcoded video here. */
 const IMAGE_PICKER_DIRECTORY = new Directory(Paths.cache, 'ImagePicker');
 
+// expo-file-system leaves these unescaped in a URI, which Android then refuses or misreads.
+const UNSAFE_NAME_PATTERN = /[/[\]^|]/g;
+
 // Outside the cache directory, which the system empties when storage runs low.
 function getUploadDirectory(accountId) {
   return new Directory(Paths.document, 'uploads', accountId);
@@ -47,6 +50,14 @@ async function downloadTemporaryFile(url, { signal, onProgress }) {
     throw error;
   }
   return file.uri;
+}
+
+/** Resolves to the URI of a temporary copy named `fileName`. */
+export async function createNamedCopy(uri, fileName) {
+  const copy = new File(TEMPORARY_DIRECTORY, randomUUID(), fileName.replace(UNSAFE_NAME_PATTERN, '_'));
+  copy.parentDirectory.create({ intermediates: true });
+  await new File(uri).copy(copy);
+  return copy.uri;
 }
 
 export const fileSystem = {

@@ -33,12 +33,7 @@ export function findFileErrorCode(file, kinds) {
   return findFileLimitError(file)?.code ?? null;
 }
 
-/** Deletes every cached image, download and picked file. No failed step skips another. */
+/** Deletes every cached image and download. No failed step skips another. */
 export async function clearFileCaches(fileSystem) {
-  await Promise.allSettled([
-    Image.clearMemoryCache(),
-    Image.clearDiskCache(),
-    fileSystem.clearDownloads(),
-    fileSystem.clearTemporaryFiles(),
-  ]);
+  await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache(), fileSystem.clearDownloads()]);
 }

@@ -1,10 +1,13 @@
 import { BYTES_PER_MB, MAX_FILE_SIZE_MB } from '@tamis/domain';
 import { onlineManager } from '@tanstack/react-query';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { ignoreError } from './async';
 import { addResumeListener } from './connectivity';
 import { findUpload, updateUpload, useUploadStore } from './uploadQueue';
 import { isRetryable, runUploadStep } from './uploadSteps';
 import { getReceivedBytes, useTransferStore } from './uploadTransfer';
 
+const KEEP_AWAKE_TAG = 'uploads';
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const MAX_SMALL_FILE_BYTES = MAX_FILE_SIZE_MB.pdf * BYTES_PER_MB;
@@ -68,14 +71,17 @@ export function startUploadWorker(fileSystem, handlers) {
   }
 
   async function sendUploads() {
-    if (activeStep) {
+    if (activeStep || !findReadyUpload()) {
       return;
     }
+    // The system suspends the app, and its upload, when the screen locks.
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreError);
     for (let upload = findReadyUpload(); upload; upload = findReadyUpload()) {
       activeStep = { uploadId: upload.id, controller: new AbortController() };
       await runStep(upload, activeStep.controller.signal);
     }
     activeStep = null;
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreError);
   }
 
   const unsubscribeFromQueue = useUploadStore.subscribe(() => {

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BYTES_PER_MB } from '@tamis/domain';
 import { waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { listRequests } from '../../test/apiMock';
 import { setOnline } from '../../test/device';
+import { waitForAbort } from '../../test/uploadMock';
 import { listUploads, startTestUploadQueue, waitForIdleQueue } from '../../test/uploadQueue';
 import { ApiError } from './ApiError';
 import { cancelUpload, retryUpload } from './uploadQueue';
@@ -11,10 +13,6 @@ const THREE_CHUNK_FILE = { size_bytes: BYTES_PER_MB };
 
 function loseResponse() {
   throw new TypeError('fetch failed');
-}
-
-function waitForAbort(_upload, signal) {
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,6 +34,15 @@ describe('sending', () => {
     await enqueueFile();
 
     await waitFor(() => expect(fileSystem.listUris()).toEqual([]));
+  });
+
+  it('keeps the screen on only while it sends', async () => {
+    const { enqueueFile } = await startTestUploadQueue();
+
+    await enqueueFile(THREE_CHUNK_FILE);
+
+    await waitFor(() => expect(deactivateKeepAwake.mock.calls).toEqual([['uploads']]));
+    expect(activateKeepAwakeAsync.mock.calls).toEqual([['uploads']]);
   });
 
   it('doubles the chunk size on a fast connection', async () => {

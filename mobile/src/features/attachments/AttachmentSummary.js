@@ -37,7 +37,12 @@ export function AttachmentSummary({ filters, title, maxRowCount, onOpen, onOpenA
       {title && <SectionHeader title={title} />}
       <ListGroup>
         {attachments.slice(0, isTruncated ? maxRowCount - 1 : maxRowCount).map((attachment) => (
-          <AttachmentRow key={attachment.id} attachment={attachment} onPress={() => onOpen(attachment)} />
+          <AttachmentRow
+            key={attachment.id}
+            attachment={attachment}
+            hasByline={Boolean(filters.group_id)}
+            onPress={() => onOpen(attachment)}
+          />
         ))}
         {isTruncated && (
           <ListRow

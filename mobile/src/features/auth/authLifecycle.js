@@ -49,7 +49,7 @@ async function startAccountServices(adapters, state) {
     useAccountStore.subscribe((nextState) => writeAccountState(nextState).catch(ignoreError)),
     startCachePersistence(),
     startAccountRefresh(),
-    startAccessWatch(),
+    startAccessWatch(adapters.fileSystem),
     startLocaleSync(),
     startQueueReplay(QUEUE_HANDLERS),
     startUploadWorker(adapters.fileSystem, UPLOAD_HANDLERS),
@@ -68,6 +68,7 @@ async function removeStoredAccount({ fileSystem, secureStore, pushNotifications 
     removeAccountState(accountId),
     removePersistedCache(accountId),
     clearFileCaches(fileSystem),
+    fileSystem.clearTemporaryFiles(),
   ]);
   sendPendingRevocations(secureStore).catch(ignoreError);
 }

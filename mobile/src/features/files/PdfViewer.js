@@ -1,70 +1,19 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { ErrorState } from '../../components/ErrorState';
-import { Text } from '../../components/Text';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { showErrorToast } from '../../components/toast';
 import { LoadingIndicator } from './LoadingIndicator';
-import { PdfPasswordForm } from './PdfPasswordForm';
+import { PdfPages } from './PdfPages';
 import { useDownloadedFile } from './useDownloadedFile';
 
-export function PdfViewer(viewerProps) {
-  const { uri, progressRatio } = useDownloadedFile(viewerProps);
-  return uri ? <PdfPages uri={uri} /> : <LoadingIndicator progressRatio={progressRatio} />;
+export function PdfViewer({ file, attemptCount, isConfidential, onLoadError }) {
+  const { sharing } = useAdapters();
+  const { uri, progressRatio } = useDownloadedFile({ file, attemptCount, isConfidential, onLoadError });
+
+  function shareFile() {
+    sharing.shareFile({ uri, file_name: file.file_name, mime: file.mime }).catch(showErrorToast);
+  }
+
+  if (!uri) {
+    return <LoadingIndicator progressRatio={progressRatio} />;
+  }
+  return <PdfPages uri={uri} onShare={isConfidential ? undefined : shareFile} />;
 }
-
-/** The pages of the local PDF at `uri`, with a page indicator. Asks for the password of a locked document. */
-export function PdfPages({ uri }) {
-  const { t } = useTranslation('files');
-  const styles = useStyles();
-  const { PdfView } = useAdapters();
-  const [status, setStatus] = useState('open');
-  const [password, setPassword] = useState('');
-  const [position, setPosition] = useState(null);
-
-  function unlockDocument(enteredPassword) {
-    setPassword(enteredPassword);
-    setStatus('open');
-  }
-
-  if (status === 'locked') {
-    return <PdfPasswordForm hasFailed={password !== ''} onSubmit={unlockDocument} />;
-  }
-  if (status === 'damaged') {
-    return <ErrorState error={{ code: 'FILE_UNREADABLE' }} />;
-  }
-  return (
-    <View style={styles.pages}>
-      <PdfView
-        uri={uri}
-        password={password}
-        style={styles.pages}
-        onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
-        onPasswordError={() => setStatus('locked')}
-        onError={() => setStatus('damaged')}
-      />
-      {position?.pageCount > 1 && (
-        <View style={styles.indicator}>
-          <Text variant="captionStrong" tone="onHero" isTabular>
-            {t('viewer.page', position)}
-          </Text>
-        </View>
-      )}
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  pages: { flex: 1, backgroundColor: colors.background },
-  indicator: {
-    position: 'absolute',
-    bottom: spacing.lg,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
-    pointerEvents: 'none',
-  },
-}));

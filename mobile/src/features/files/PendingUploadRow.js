@@ -1,11 +1,13 @@
+import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { showErrorToast } from '../../components/toast';
 import { cancelUpload, retryUpload } from '../../services/uploadQueue';
 import { spacing } from '../../theme';
 import { FileThumbnail } from './FileThumbnail';
@@ -26,15 +28,18 @@ const PERMANENT_ERROR_CODES = [
 /** A row for an entry of `usePendingUploads`, with its progress or failure, Cancel and Retry. */
 export function PendingUploadRow({ upload, title }) {
   const { t } = useTranslation('files');
-  const { dialogs } = useAdapters();
-  const name = title ?? upload.file.file_name ?? t('upload.confidentialName');
-  const hasFailedPermanently = PERMANENT_ERROR_CODES.includes(upload.errorCode);
+  const { dialogs, sharing } = useAdapters();
+  const { file, errorCode, isConfidential } = upload;
+  const name = title ?? file.file_name ?? t('upload.confidentialName');
+  const hasFailedPermanently = PERMANENT_ERROR_CODES.includes(errorCode);
+  const canRetry = Boolean(errorCode) && !hasFailedPermanently;
+  const canSaveCopy =
+    Boolean(errorCode && file.isOnlyCopy) && errorCode !== 'FILE_MISSING' && !isConfidential;
 
-  // A photo or video taken in the app exists nowhere else.
   function confirmCancel() {
     return dialogs.confirm({
       title: t('upload.cancelTitle'),
-      message: t('upload.cancelMessage', { name }),
+      message: t(file.isOnlyCopy ? 'upload.cancelOnlyCopyMessage' : 'upload.cancelMessage', { name }),
       confirmLabel: t('upload.cancelAction'),
       cancelLabel: t('upload.keepAction'),
       isDestructive: true,
@@ -49,12 +54,12 @@ export function PendingUploadRow({ upload, title }) {
 
   return (
     <ListRow
-      leading={<FileThumbnail file={upload.file} isConfidential={upload.isConfidential} />}
+      leading={<FileThumbnail file={file} isConfidential={isConfidential} />}
       title={name}
       action={
         <IconButton
           icon={X}
-          label={t(upload.errorCode ? 'removeFile' : 'upload.cancel', { name })}
+          label={t(errorCode ? 'removeFile' : 'upload.cancel', { name })}
           variant="plain"
           style={styles.cancel}
           onPress={handleCancel}
@@ -62,20 +67,29 @@ export function PendingUploadRow({ upload, title }) {
       }
     >
       <UploadStatus upload={upload} />
-      {upload.errorCode && !hasFailedPermanently && (
-        <Button
-          variant="link"
-          icon={RotateCw}
-          label={t('upload.retry')}
-          style={styles.retry}
-          onPress={() => retryUpload(upload.id)}
-        />
-      )}
+      <View style={styles.actions}>
+        {canRetry && (
+          <Button
+            variant="link"
+            icon={RotateCw}
+            label={t('upload.retry')}
+            onPress={() => retryUpload(upload.id)}
+          />
+        )}
+        {canSaveCopy && (
+          <Button
+            variant="link"
+            icon={Download}
+            label={t('upload.saveCopy')}
+            onPress={() => sharing.shareFile(file).catch(showErrorToast)}
+          />
+        )}
+      </View>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
   cancel: { marginRight: -spacing.md },
-  retry: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

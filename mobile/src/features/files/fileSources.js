@@ -52,14 +52,15 @@ async function pickAssets(filePicker, source, options) {
 
 /**
  * Opens `source` with `options`, `{ kinds, isMultiple, isSquare }`. Resolves to the local `files` that are
- * within the limits, and to `refusals`, the `{ file_name, code }` of the others.
+ * within the limits, and to `refusals`, the `{ file_name, code }` of the others. A file from the camera
+ * has `isOnlyCopy`, because it is not saved to the photo library.
  */
 export async function pickFiles({ filePicker, fileSystem }, source, options) {
   const files = [];
   const refusals = [];
   // One at a time: a conversion holds a decoded photo in memory.
   for (const asset of await pickAssets(filePicker, source, options)) {
-    const file = await filePicker.prepareFile(asset);
+    const file = { ...(await filePicker.prepareFile(asset)), isOnlyCopy: source in CAPTURED_KINDS_BY_SOURCE };
     const code = findFileErrorCode(file, options.kinds);
     if (code) {
       refusals.push({ file_name: file.file_name, code });

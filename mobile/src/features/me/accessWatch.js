@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { PINNED_QUERY_META } from '../../services/cachePersistence';
+import { clearFileCaches } from '../../services/localFiles';
 import { queryClient } from '../../services/queryClient';
 import { fetchOwnAccess } from './api';
 
@@ -22,8 +22,8 @@ function hasLostAccess(previous, current) {
 }
 
 // Nothing refetches a query that no screen shows, so its records would stay readable offline.
-function purgeCaches() {
-  Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+function purgeCaches(fileSystem) {
+  clearFileCaches(fileSystem);
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   queryClient.invalidateQueries({ predicate: (query) => query.queryKey[0] !== QUERY_KEY[0] });
 }
@@ -32,7 +32,7 @@ function purgeCaches() {
  * Purges the cache when the account loses a player or a group. The previous access is cached too, so a
  * loss that happened while the app was closed counts. Returns a stop function.
  */
-export function startAccessWatch() {
+export function startAccessWatch(fileSystem) {
   let previousAccess = queryClient.getQueryData(QUERY_KEY);
   const observer = new QueryObserver(queryClient, {
     queryKey: QUERY_KEY,
@@ -44,6 +44,6 @@ export function startAccessWatch() {
     if (!access) return;
     const isPurgeNeeded = previousAccess && hasLostAccess(previousAccess, access);
     previousAccess = access;
-    if (isPurgeNeeded) purgeCaches();
+    if (isPurgeNeeded) purgeCaches(fileSystem);
   });
 }
