@@ -10,7 +10,7 @@ import { ListRow } from './ListRow';
 import { Skeleton } from './Skeleton';
 
 /** QueryFallback as a single row, for one section among the several of a screen. */
-export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} /> }) {
+export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} />, offlineMessage }) {
   const { t } = useTranslation();
 
   if (query.isPaused) {
@@ -19,7 +19,7 @@ export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} 
         <ListRow
           leading={<IconTile icon={CloudOff} tone="warning" />}
           title={t('query.offlineTitle')}
-          subtitle={t('query.offlineMessage')}
+          subtitle={offlineMessage ?? t('query.offlineMessage')}
         />
       </ListGroup>
     );

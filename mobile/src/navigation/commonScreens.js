@@ -5,6 +5,7 @@ import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { attachmentScreens } from './attachmentScreens';
+import { medicalScreens } from './medicalScreens';
 import { Stack } from './navigators';
 
 /** The screens that the family and staff stacks share. */
@@ -17,5 +18,6 @@ export const commonScreens = (
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     {attachmentScreens}
+    {medicalScreens}
   </>
 );

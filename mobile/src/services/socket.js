@@ -9,6 +9,7 @@ const EVENT_BATCH_DELAY_MS = 50;
 const RESOURCES_BY_EVENT = {
   'attachment.changed': ['attachments', 'notifications'],
   'group.changed': ['attachments', 'groups'],
+  'medical.changed': ['medical'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],

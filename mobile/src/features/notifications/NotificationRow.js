@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -32,6 +33,7 @@ const APPEARANCES_BY_TYPE = {
   attachment_added: { icon: Paperclip, tone: 'info' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
+  document_expiring: { icon: FileClock, tone: 'warning' },
   group_created: { icon: UsersRound, tone: 'info' },
   group_member_added: { icon: UsersRound, tone: 'info' },
   guardian_linked: { icon: UserPlus, tone: 'info' },

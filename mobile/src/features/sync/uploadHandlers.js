@@ -1,8 +1,10 @@
 import { ATTACHMENT_UPLOAD_TYPE, attachmentUploadHandler } from '../attachments/uploadHandler';
+import { MEDICAL_UPLOAD_TYPE, medicalUploadHandler } from '../medical/uploadHandler';
 import { PHOTO_UPLOAD_TYPE, photoUploadHandler } from '../profile/uploadHandler';
 
 /** The handler of each type of upload, with the members that `startUploadWorker` documents. */
 export const UPLOAD_HANDLERS = {
   [ATTACHMENT_UPLOAD_TYPE]: attachmentUploadHandler,
+  [MEDICAL_UPLOAD_TYPE]: medicalUploadHandler,
   [PHOTO_UPLOAD_TYPE]: photoUploadHandler,
 };

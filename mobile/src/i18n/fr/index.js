@@ -11,6 +11,7 @@ import family from './family.json';
 import files from './files.json';
 import groups from './groups.json';
 import me from './me.json';
+import medical from './medical.json';
 import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
@@ -40,6 +41,7 @@ export const fr = {
   files,
   groups,
   me,
+  medical,
   notifications,
   playerAdmin,
   playerPicker,

@@ -6,6 +6,7 @@ import { FamilyTabScreen } from '../../features/family/FamilyTabScreen';
 import { NoLinkedPlayerState } from '../../features/family/NoLinkedPlayerState';
 import { GroupsSection } from '../../features/groups/GroupsSection';
 import { AccountSettings } from '../../features/me/AccountSettings';
+import { MedicalSection } from '../../features/medical/MedicalSection';
 import { usePlayer } from '../../features/players/hooks';
 import { AttendanceSection } from '../../features/profile/AttendanceSection';
 import { ConsentRow } from '../../features/profile/ConsentRow';
@@ -33,7 +34,7 @@ export function ProfileScreen() {
           {accountSection}
         </>
       }
-      onRefresh={() => invalidateResources(['groups', 'me', 'players'])}
+      onRefresh={() => invalidateResources(['groups', 'me', 'medical', 'players'])}
     >
       {(player) => (
         <>
@@ -59,6 +60,7 @@ function ChildProfile({ playerId }) {
         <ConsentRow player={player} />
       </ListGroup>
       <ContactsSection player={player} />
+      <MedicalSection player={player} />
       <TypicalWeekSection player={player} />
       <GroupsSection player={player} />
       <AttendanceSection player={player} />

@@ -3,6 +3,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GroupsSection } from '../../features/groups/GroupsSection';
+import { MedicalSection } from '../../features/medical/MedicalSection';
 import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerClasses } from '../../features/players/PlayerClasses';
@@ -26,7 +27,7 @@ export function PlayerScreen({ route }) {
     <Screen
       isScrollable
       title={t('player')}
-      onRefresh={() => invalidateResources(['groups', 'players', 'sessions'])}
+      onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions'])}
     >
       {player ? (
         <>
@@ -35,6 +36,7 @@ export function PlayerScreen({ route }) {
             <EmergencyContactRow player={player} />
             <ConsentRow player={player} />
           </ListGroup>
+          {player.has_full_record && <MedicalSection player={player} />}
           {player.has_full_record && <GroupsSection player={player} />}
           <TypicalWeekSection player={player} />
           <PlayerDetails player={player} />

@@ -1,0 +1,52 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
+import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { findCachedRecord } from '../../services/queryClient';
+import { formatFullName } from '../../utils/names';
+import { usePlayer } from '../players/hooks';
+import { fetchDocument, fetchDocumentPage, fetchEligibleReaderPage, fetchOpeningPage } from './api';
+
+// Nothing medical is stored on the phone, and each screen asks the server again who may read it.
+const MEDICAL_QUERY_OPTIONS = { meta: MEMORY_ONLY_QUERY_META, staleTime: 0 };
+
+export function useMedicalDocuments(playerId) {
+  return useQuery({
+    queryKey: ['medical', 'list', playerId],
+    queryFn: () => fetchAllPages((page) => fetchDocumentPage({ player_id: playerId, ...page })),
+    ...MEDICAL_QUERY_OPTIONS,
+  });
+}
+
+/** While `isPlaceholderData`, the record comes from a list and has no `file`, `readers` or `can_delete`. */
+export function useMedicalDocument(documentId) {
+  return useQuery({
+    queryKey: ['medical', 'detail', documentId],
+    queryFn: () => fetchDocument(documentId),
+    placeholderData: () => findCachedRecord('medical', documentId),
+    ...MEDICAL_QUERY_OPTIONS,
+  });
+}
+
+export function useEligibleReaders(playerId, search, options) {
+  const filters = { player_id: playerId, search: search.trim() || undefined };
+  return useCursorList({
+    queryKey: ['medical', 'eligible-readers', filters],
+    fetchPage: (page) => fetchEligibleReaderPage({ ...filters, ...page }),
+    placeholderData: keepPreviousData,
+    ...MEDICAL_QUERY_OPTIONS,
+    ...options,
+  });
+}
+
+export function useOpenings(documentId) {
+  return useCursorList({
+    queryKey: ['medical', 'openings', documentId],
+    fetchPage: (page) => fetchOpeningPage(documentId, page),
+    ...MEDICAL_QUERY_OPTIONS,
+  });
+}
+
+export function usePlayerName(playerId) {
+  const { data: player } = usePlayer(playerId);
+  return player && formatFullName(player);
+}

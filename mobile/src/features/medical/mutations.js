@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { invalidateResources, queryClient } from '../../services/queryClient';
+import { deleteDocument, updateDocument } from './api';
+
+export function invalidateDocumentLists() {
+  return queryClient.invalidateQueries({ queryKey: ['medical', 'list'] });
+}
+
+export function invalidateOpenings(documentId) {
+  return queryClient.invalidateQueries({ queryKey: ['medical', 'openings', documentId] });
+}
+
+export function useUpdateDocument(documentId) {
+  return useMutation({
+    mutationFn: (changes) => updateDocument(documentId, changes),
+    onSuccess(document) {
+      queryClient.setQueryData(['medical', 'detail', documentId], document);
+      invalidateDocumentLists();
+    },
+  });
+}
+
+export function useDeleteDocument(documentId) {
+  return useMutation({
+    mutationFn: () => deleteDocument(documentId),
+    onSuccess() {
+      invalidateDocumentLists();
+      invalidateResources(['notifications']);
+    },
+  });
+}
