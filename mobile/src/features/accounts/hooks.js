@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useCursorList } from '../../services/pagination';
+import { useQuery } from '@tanstack/react-query';
+import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { createDetailQueryOptions } from '../../services/queryClient';
 import { fetchAccount, fetchAccountPage, fetchCoachPage } from './api';
 
@@ -9,7 +9,7 @@ export function useAccounts({ search, ...otherFilters }, options) {
   return useCursorList({
     queryKey: ['accounts', 'list', filters],
     fetchPage: (page) => fetchAccountPage({ ...filters, ...page }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataWhileOnline,
     ...options,
   });
 }
@@ -27,6 +27,6 @@ export function useCoaches(search) {
   return useCursorList({
     queryKey: ['coaches', 'list', filters],
     fetchPage: (page) => fetchCoachPage({ ...filters, ...page }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataWhileOnline,
   });
 }

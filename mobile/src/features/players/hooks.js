@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useCursorList } from '../../services/pagination';
+import { useQuery } from '@tanstack/react-query';
+import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { fetchPlayer, fetchPlayerPage } from './api';
 
 /**
@@ -11,15 +11,16 @@ export function usePlayers({ search, ...otherFilters } = {}, options) {
   return useCursorList({
     queryKey: ['players', 'list', filters],
     fetchPage: (page) => fetchPlayerPage({ ...filters, ...page }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataWhileOnline,
     ...options,
   });
 }
 
-export function usePlayer(playerId) {
+export function usePlayer(playerId, options) {
   return useQuery({
     queryKey: ['players', 'detail', playerId],
     queryFn: () => fetchPlayer(playerId),
     enabled: Boolean(playerId),
+    ...options,
   });
 }
