@@ -7,9 +7,10 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { formatEmail } from './formatters';
 
 /** Each row opens the form that changes it. */
-export function AccountDetails({ account }) {
+export function AccountDetails({ account, isOwnAccount }) {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
   const params = { accountId: account.id };
@@ -20,7 +21,7 @@ export function AccountDetails({ account }) {
       <ListRow
         leading={<IconTile icon={Mail} />}
         title={t('fields.email')}
-        subtitle={account.email}
+        subtitle={formatEmail(account.email)}
         onPress={() => navigation.navigate('CorrectEmail', params)}
       >
         {needsConfirmation && (
@@ -39,7 +40,9 @@ export function AccountDetails({ account }) {
         leading={<IconTile icon={Languages} />}
         title={t('fields.locale')}
         subtitle={t('me:languageName', { lng: account.locale })}
-        onPress={() => navigation.navigate('EditAccount', params)}
+        onPress={() =>
+          isOwnAccount ? navigation.navigate('Account') : navigation.navigate('EditAccount', params)
+        }
       />
     </ListGroup>
   );

@@ -16,6 +16,7 @@ import { SelectSheet } from '../../components/SelectSheet';
 import { Skeleton } from '../../components/Skeleton';
 import { spacing } from '../../theme';
 import { AccountStatusBadge } from './AccountStatusBadge';
+import { formatEmail } from './formatters';
 import { useAccounts } from './hooks';
 import { useFamilyLinkActions } from './useFamilyLinkActions';
 
@@ -59,7 +60,7 @@ export function GuardiansSection({ player }) {
         title={t('guardians.link')}
         query={candidatesQuery}
         getLabel={(account) => account.display_name}
-        getDescription={(account) => account.email}
+        getDescription={(account) => formatEmail(account.email)}
         onSearch={setSearch}
         onChange={(account) => confirmLink(account, player)}
         onClose={() => setIsSheetOpen(false)}

@@ -13,15 +13,11 @@ import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
-import { formatAge } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerFilterSheet } from './PlayerFilterSheet';
+import { formatPlayerSubtitle } from './playerSubtitle';
 import { usePlayerSearch } from './usePlayerSearch';
-
-function formatSubtitle({ birth_date, club_coach_name }) {
-  return [birth_date && formatAge(birth_date), club_coach_name].filter(Boolean).join(' · ');
-}
 
 function getEmptyMessageKey({ role, organisation }) {
   if (role === 'specialist') {
@@ -92,7 +88,7 @@ export function PlayerList({ onSelect }) {
           <ListRow
             leading={<PlayerAvatar player={player} />}
             title={formatFullName(player)}
-            subtitle={formatSubtitle(player)}
+            subtitle={formatPlayerSubtitle(player)}
             onPress={() => onSelect(player)}
           />
         )}

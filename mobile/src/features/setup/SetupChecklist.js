@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import Users from 'lucide-react-native/icons/users';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -29,8 +29,8 @@ export function SetupChecklist({ onShowInvitedFamilies }) {
 
   const actionsByStep = {
     coaches: { icon: UserRoundPlus, onPress: () => navigation.navigate('NewAccount', { role: 'coach' }) },
-    players: { icon: Users, onPress: () => navigation.navigate('NewPlayer') },
-    sharedPlayers: { icon: Users, onPress: () => navigation.navigate('NewPlayer') },
+    players: { icon: UsersRound, onPress: () => navigation.navigate('NewPlayer') },
+    sharedPlayers: { icon: UsersRound, onPress: () => navigation.navigate('NewPlayer') },
     sessions: { icon: CalendarPlus, onPress: () => navigation.navigate('NewSeries') },
     families: { icon: Mail, onPress: () => navigation.navigate('NewAccount', { role: 'family' }) },
     activations: { icon: Mail, onPress: onShowInvitedFamilies },

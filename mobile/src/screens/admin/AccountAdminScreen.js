@@ -63,7 +63,7 @@ export function AccountAdminScreen({ navigation, route }) {
         {isOwnAccount && <Badge tone="info" label={t('ownAccount')} />}
       </PersonHeader>
       <AccountStatusBanner account={account} />
-      <AccountDetails account={account} />
+      <AccountDetails account={account} isOwnAccount={isOwnAccount} />
       <ChildrenSection account={account} />
       {account.status !== 'suspended' && !isOwnAccount && <SuspendButton account={account} />}
     </Screen>

@@ -50,7 +50,7 @@ export function AdminScreen({ navigation }) {
     <>
       {!isSearching && <SetupChecklist onShowInvitedFamilies={showInvitedFamilies} />}
       <SegmentedControl
-        label={t('tabs:admin')}
+        label={t('segmentsLabel')}
         options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
         value={segment}
         onChange={selectSegment}

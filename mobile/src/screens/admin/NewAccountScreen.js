@@ -52,7 +52,7 @@ export function NewAccountScreen({ navigation, route }) {
         isOptional
         name="players"
         label={t('children.title')}
-        hint={isFamily ? t('children.familyHint') : t('children.staffHint')}
+        hint={!isFamily && t('children.staffHint')}
         filters={{ org_id }}
       />
       <LocaleField />

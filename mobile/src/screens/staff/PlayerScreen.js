@@ -4,6 +4,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GroupsSection } from '../../features/groups/GroupsSection';
 import { MedicalSection } from '../../features/medical/MedicalSection';
+import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerClasses } from '../../features/players/PlayerClasses';
@@ -27,6 +28,7 @@ export function PlayerScreen({ route }) {
     <Screen
       isScrollable
       title={t('player')}
+      actions={player && <EditPlayerButton player={player} />}
       onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions'])}
     >
       {player ? (

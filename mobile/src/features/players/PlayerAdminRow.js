@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { formatFullName } from '../../utils/names';
+import { PlayerAvatar } from './PlayerAvatar';
+import { formatPlayerSubtitle } from './playerSubtitle';
+
+export function PlayerAdminRow({ player }) {
+  const { t } = useTranslation('playerAdmin');
+  const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
+  const badge = player.has_family === false && <Badge tone="warning" label={t('noFamily')} />;
+
+  return (
+    <ListRow
+      leading={<PlayerAvatar player={player} />}
+      title={formatFullName(player)}
+      subtitle={formatPlayerSubtitle(player)}
+      trailing={!isNarrowScreen && badge}
+      onPress={() => navigation.navigate('PlayerAdmin', { playerId: player.id })}
+    >
+      {isNarrowScreen && badge}
+    </ListRow>
+  );
+}

@@ -1,0 +1,124 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderAdminTab } from '../../../test/admin';
+import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
+import { setOnline } from '../../../test/device';
+import { buildAccount, buildPlayer } from '../../../test/records';
+import { renderApp } from '../../../test/renderApp';
+
+function getLastAccountFilters() {
+  return listRequests('GET /accounts').at(-1).params;
+}
+
+function selectFilter(name) {
+  fireEvent.press(screen.getByLabelText('Filter accounts'));
+  fireEvent.press(screen.getByLabelText(name));
+  fireEvent.press(screen.getByText('Show accounts'));
+}
+
+function fillAccountForm() {
+  fireEvent.press(screen.getByLabelText('Add an account'));
+  fireEvent.changeText(screen.getByLabelText('Full name'), 'Claire Martin');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'claire.martin@example.org');
+}
+
+it('has no tab for a section head', async () => {
+  await renderApp({ account: buildAccount({ role: 'section_head' }) });
+
+  expect(screen.queryByLabelText('Admin')).not.toBeOnTheScreen();
+});
+
+describe('the account list', () => {
+  it('names the role and the children of an account', async () => {
+    const players = [buildPlayer(), buildPlayer({ first_name: 'Hugo' })];
+    await renderAdminTab({ accounts: [buildAccount({ players })] });
+
+    expect(await screen.findByText('Family · Léa, Hugo')).toBeOnTheScreen();
+  });
+
+  it('combines the search with the status and role filters', async () => {
+    await renderAdminTab();
+
+    selectFilter('Suspended');
+    selectFilter('Coach');
+    fireEvent.changeText(screen.getByLabelText('Name or e-mail address'), 'roche');
+
+    await waitFor(() =>
+      expect(getLastAccountFilters()).toEqual({ search: 'roche', status: 'suspended', role: 'coach' }),
+    );
+  });
+
+  it('does not show the previous rows as the result of an offline filter', async () => {
+    await renderAdminTab({ accounts: [buildAccount()] });
+    await screen.findByText('Claire Martin');
+    setOnline(false);
+
+    selectFilter('Suspended');
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText('Claire Martin')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the set-up checklist', () => {
+  it('opens the account form with the coach role', async () => {
+    await renderAdminTab({ setupProgress: { coach_count: 0, has_sessions: false } });
+
+    fireEvent.press(await screen.findByText('Invite your coaches'));
+
+    expect(screen.getByLabelText('Coach')).toBeChecked();
+  });
+
+  it('filters the families that have not activated', async () => {
+    await renderAdminTab({ setupProgress: { invited_family_count: 14 } });
+
+    fireEvent.press(await screen.findByText('14 have not activated their account'));
+
+    await waitFor(() => expect(getLastAccountFilters()).toEqual({ status: 'invited', role: 'family' }));
+  });
+});
+
+describe('a new account', () => {
+  it('is created with its children in one request', async () => {
+    mockData('POST /accounts', buildAccount());
+    await renderAdminTab({ players: [buildPlayer({ id: 'lea' })] });
+    fillAccountForm();
+
+    fireEvent.press(screen.getByLabelText('Children'));
+    fireEvent.press(await screen.findByText('Léa Martin'));
+    fireEvent.press(screen.getByText('Done'));
+    fireEvent.press(screen.getByText('Send invitation'));
+
+    await screen.findByText('Activation link sent to claire.martin@example.org');
+    expect(listRequests('POST /accounts')[0].body).toEqual({
+      display_name: 'Claire Martin',
+      email: 'claire.martin@example.org',
+      role: 'family',
+      locale: 'en',
+      player_ids: ['lea'],
+    });
+  });
+
+  it('appears in the list', async () => {
+    const account = buildAccount({ status: 'invited' });
+    await renderAdminTab();
+    await screen.findByText('No matches');
+    mockData('POST /accounts', account);
+    mockList('GET /accounts', [account]);
+    fillAccountForm();
+
+    fireEvent.press(screen.getByText('Send invitation'));
+
+    expect(await screen.findByText('Claire Martin')).toBeOnTheScreen();
+  });
+
+  it('shows EMAIL_TAKEN beside the address', async () => {
+    mockError('POST /accounts', 409, 'EMAIL_TAKEN');
+    await renderAdminTab();
+    fillAccountForm();
+
+    fireEvent.press(screen.getByText('Send invitation'));
+
+    const field = await screen.findByHintText('Another account already uses this e-mail address.');
+    expect(field).toHaveDisplayValue('claire.martin@example.org');
+  });
+});
