@@ -8,6 +8,7 @@ export * from './groups.js';
 export * from './limits.js';
 export * from './medical.js';
 export * from './notifications.js';
+export * from './posts.js';
 export * from './profiles.js';
 export * from './recordPermissions.js';
 export * from './sessions.js';

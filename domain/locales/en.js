@@ -52,6 +52,22 @@ export const notificationTexts = {
     title_staff: '{{author_name}} shared a file',
     body: 'Session of {{date}} at {{time}}.',
   },
+  post_added: {
+    title_photo: 'New photo of {{player_name}}',
+    title_video: 'New video of {{player_name}}',
+    title_voice: 'New voice note for {{player_name}}',
+    body: 'Posted by {{author_name}}.',
+  },
+  posts_added: {
+    title: '{{count}} new posts for {{player_name}}',
+    body: 'Posted by {{author_name}}.',
+  },
+  comment_added: {
+    title: '{{author_name}} left a comment',
+    body_photo: 'On a photo of {{player_name}}.',
+    body_video: 'On a video of {{player_name}}.',
+    body_voice: 'On a voice note for {{player_name}}.',
+  },
   club_coach_changed: {
     title_chosen: 'New club coach for {{player_name}}',
     title_removed: '{{player_name}} no longer has a club coach',

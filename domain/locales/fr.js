@@ -52,6 +52,22 @@ export const notificationTexts = {
     title_staff: '{{author_name}} a partagé un fichier',
     body: 'Séance du {{date}} à {{time}}.',
   },
+  post_added: {
+    title_photo: 'Nouvelle photo pour {{player_name}}',
+    title_video: 'Nouvelle vidéo pour {{player_name}}',
+    title_voice: 'Nouvelle note vocale pour {{player_name}}',
+    body: 'Publiée par {{author_name}}.',
+  },
+  posts_added: {
+    title: '{{count}} nouveaux médias pour {{player_name}}',
+    body: 'Publiés par {{author_name}}.',
+  },
+  comment_added: {
+    title: '{{author_name}} a laissé un commentaire',
+    body_photo: 'Sous une photo publiée pour {{player_name}}.',
+    body_video: 'Sous une vidéo publiée pour {{player_name}}.',
+    body_voice: 'Sous une note vocale publiée pour {{player_name}}.',
+  },
   club_coach_changed: {
     title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
     title_removed: '{{player_name}} n’a plus d’entraîneur de club',

@@ -1,3 +1,4 @@
+import { FILE_KINDS_BY_POST_KIND } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 
@@ -243,6 +244,32 @@ export function buildAttachment({ session = buildSession(), file = buildFile(), 
     file_key: file.key,
     mime: file.mime,
     size_bytes: file.size_bytes,
+    file,
+    ...overrides,
+  };
+}
+
+/** Returns a post of `kind`, by default a photo that the player's coach posted an hour ago. */
+export function buildPost({ kind = 'photo', player = buildPlayer(), group = null, ...overrides } = {}) {
+  const file = overrides.file ?? buildFile({ kind: FILE_KINDS_BY_POST_KIND[kind] });
+  return {
+    id: randomUUID(),
+    org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
+    player_id: player.id,
+    player,
+    author_id: randomUUID(),
+    author_name: 'Julien Roche',
+    author_role: 'coach',
+    author_role_label: null,
+    kind,
+    caption: null,
+    waveform: kind === 'voice' ? [20, 100, 60, 10] : null,
+    group_id: group?.id ?? null,
+    group: group && { id: group.id, name: group.name, is_archived: Boolean(group.archived_at) },
+    comment_count: 0,
+    created_at: dayjs().subtract(1, 'hour').toISOString(),
+    file_key: file.key,
     file,
     ...overrides,
   };

@@ -4,6 +4,7 @@ import { defineGroupModels } from './groups.model.js';
 import { defineMedicalModels } from './medical.model.js';
 import { defineOrganisationModels } from './organisations.model.js';
 import { definePlayerModels } from './players.model.js';
+import { definePostModels } from './posts.model.js';
 import { defineSessionModels } from './sessions.model.js';
 import { defineTokenModels } from './tokens.model.js';
 
@@ -15,6 +16,7 @@ export function defineModels(sequelize) {
   defineMedicalModels(sequelize);
   defineOrganisationModels(sequelize);
   definePlayerModels(sequelize);
+  definePostModels(sequelize);
   defineSessionModels(sequelize);
   defineTokenModels(sequelize);
 }

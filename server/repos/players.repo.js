@@ -134,7 +134,7 @@ export async function getPlayersWithRelations(context, playerIds) {
   const players = await runQuery(
     context,
     sql`
-      SELECT id, org_id, first_name, get_player_relations(id) AS relations
+      SELECT id, org_id, first_name, media_consent, get_player_relations(id) AS relations
       FROM players
       WHERE id = ANY (${playerIds})
     `,

@@ -6,6 +6,7 @@ import { accountsRouter } from './accounts.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
+import { commentsRouter } from './comments.routes.js';
 import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
@@ -15,6 +16,7 @@ import { notificationsRouter } from './notifications.routes.js';
 import { organisationsRouter } from './organisations.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
+import { postsRouter } from './posts.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
@@ -27,6 +29,8 @@ const authenticatedRouters = [
   notificationsRouter,
   ownAccountRouter,
   playersRouter,
+  postsRouter,
+  commentsRouter,
   groupsRouter,
   medicalRouter,
   sessionSeriesRouter,

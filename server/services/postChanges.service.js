@@ -1,0 +1,78 @@
+import { COACHING_ROLES } from '@tamis/domain';
+import dayjs from 'dayjs';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import * as groupsRepo from '../repos/groups.repo.js';
+import * as postsRepo from '../repos/posts.repo.js';
+import { publishEvent } from './events.service.js';
+import { notifyGuardians, notifyStaff } from './notifications.service.js';
+
+// Files that are picked together arrive one by one. Within this interval, they share one push.
+const NOTIFICATION_INTERVAL_MINUTES = 10;
+
+async function listStaffReaders(context, post) {
+  const staff = await accountsRepo.listStaffReaders(context, post);
+  if (!post.group) {
+    return staff.filter(({ role }) => COACHING_ROLES.includes(role));
+  }
+  if (post.group.is_archived) {
+    return [];
+  }
+  const { members } = await groupsRepo.getGroup(context, post.group_id);
+  return staff.filter(({ id }) => members.some((member) => member.account_id === id));
+}
+
+/** Returns the `guardianIds` who see `post`, and the `staffIds` of its other readers. */
+export async function getAudience(context, post) {
+  const guardians = await familyLinksRepo.listGuardians(context, [post.player_id]);
+  const guardianIds = guardians.map((guardian) => guardian.account_id);
+  const staff = await listStaffReaders(context, post);
+  return { guardianIds, staffIds: staff.map(({ id }) => id).filter((id) => !guardianIds.includes(id)) };
+}
+
+export function publishPostChange(context, { id, player_id }, { guardianIds, staffIds }) {
+  publishEvent(context, [...guardianIds, ...staffIds], 'post.changed', { post_id: id, player_id });
+}
+
+/** Notifies the player's guardians and the accounts of `staffIds` about `post`. */
+export async function notifyAboutPost(context, post, { type, data, staffIds }) {
+  const draft = {
+    type,
+    player_id: post.player_id,
+    group_id: post.group_id,
+    subject_id: post.id,
+    data: { ...data, player_name: post.player.first_name, status: post.kind },
+  };
+  await notifyGuardians(context, [draft]);
+  await notifyStaff(
+    context,
+    staffIds.map((account_id) => ({ ...draft, account_id })),
+  );
+}
+
+export async function announcePost(context, post) {
+  const audience = await getAudience(context, post);
+  publishPostChange(context, post, audience);
+
+  const intervalStart = dayjs(context.now).subtract(NOTIFICATION_INTERVAL_MINUTES, 'minute').toDate();
+  const notifiedIds = await postsRepo.mergeNotifications(context, post.id, intervalStart);
+  if (notifiedIds.length > 0) {
+    publishEvent(context, notifiedIds, 'notification.new');
+    return;
+  }
+  await notifyAboutPost(context, post, {
+    type: 'post_added',
+    data: { author_name: post.author_name },
+    staffIds: post.group ? audience.staffIds : [],
+  });
+}
+
+export async function announceComment(context, post, comment) {
+  const audience = await getAudience(context, post);
+  publishPostChange(context, post, audience);
+  await notifyAboutPost(context, post, {
+    type: 'comment_added',
+    data: { author_name: comment.author_name },
+    staffIds: audience.staffIds.filter((id) => id === post.author_id),
+  });
+}

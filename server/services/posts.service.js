@@ -1,0 +1,62 @@
+import { FILE_KINDS_BY_POST_KIND, getGroupPermissions, isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
+import * as groupsRepo from '../repos/groups.repo.js';
+import * as postsRepo from '../repos/posts.repo.js';
+import { HttpError } from '../utils/errors.js';
+import { claimFile } from './files.service.js';
+import { announcePost, getAudience, publishPostChange } from './postChanges.service.js';
+import {
+  assertCanDeleteRecord,
+  assertCanEditRecord,
+  getWritablePlayers,
+} from './recordPermissions.service.js';
+
+async function assertCanAddressGroup(context, player, groupId) {
+  const { account } = context;
+  const group = await groupsRepo.lockGroup(context, groupId);
+  if (group.player_id !== player.id) {
+    throw new HttpError(404, 'NOT_FOUND', `Player ${player.id} has no group ${groupId}`);
+  }
+  if (!getGroupPermissions(account, group).isMember) {
+    throw new HttpError(403, 'FORBIDDEN', `Account ${account.id} is not a member of group ${groupId}`);
+  }
+  if (group.archived_at) {
+    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${groupId} is archived`);
+  }
+}
+
+export async function createPost(context, fields) {
+  // First, so that a retry learns that it succeeded even if the consent or the group has changed since.
+  await claimFile(context, fields.file_key, [FILE_KINDS_BY_POST_KIND[fields.kind]]);
+  const [player] = await getWritablePlayers(context, [fields.player_id], POST_WRITE_RULE);
+  if (fields.group_id) {
+    await assertCanAddressGroup(context, player, fields.group_id);
+  } else if (!player.relations.includes('coach')) {
+    throw new HttpError(403, 'FORBIDDEN', 'A specialist cannot post without a group_id');
+  }
+  if (isPicturePost(fields) && player.media_consent === 'refused') {
+    throw new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${player.id} is refused`);
+  }
+  const postId = await postsRepo.insertPost(context, { ...fields, caption: fields.caption || null });
+  const post = await postsRepo.getPost(context, postId);
+  await announcePost(context, post);
+  return post;
+}
+
+export async function updatePost(context, postId, { caption }) {
+  const post = await postsRepo.getPost(context, postId);
+  await assertCanEditRecord(context, post, POST_WRITE_RULE);
+  await postsRepo.updatePost(context, postId, { caption: caption || null });
+  publishPostChange(context, post, await getAudience(context, post));
+  return postsRepo.getPost(context, postId);
+}
+
+export async function deletePost(context, postId) {
+  const post = await postsRepo.getPost(context, postId);
+  const audience = await getAudience(context, post);
+  const isPictureOfOwnChild = isPicturePost(post) && audience.guardianIds.includes(context.account.id);
+  if (!isPictureOfOwnChild) {
+    await assertCanDeleteRecord(context, post, POST_WRITE_RULE);
+  }
+  await postsRepo.deletePost(context, postId);
+  publishPostChange(context, post, audience);
+}
