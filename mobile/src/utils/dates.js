@@ -89,7 +89,7 @@ export function formatDayTitle(value) {
 }
 
 /** "Yesterday", "Today", "Tomorrow", otherwise the result of `formatDayTitle`. */
-export function formatRelativeDay(value, now = new Date()) {
+export function formatRelativeDay(value, now = getServerNow()) {
   const dayOffset = dayjs(value).startOf('day').diff(dayjs(now).startOf('day'), 'day');
   const key = RELATIVE_DAY_KEYS[dayOffset];
   return key ? i18n.t(key) : formatDayTitle(value);
