@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createOwnerContext } from '../database/context.js';
@@ -7,25 +9,42 @@ import { HttpError } from '../utils/errors.js';
 // Clients send only their handshake.
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
 
-// The adapter replaces a lost LISTEN connection without releasing it, so each PostgreSQL restart would
-// take a connection from the pool for good.
 function createAdapterPool(pool) {
+  let listenPromise;
+
+  // The adapter replaces a lost LISTEN connection without releasing it, so each PostgreSQL restart would
+  // take a connection from the pool for good.
+  async function connectClient() {
+    const client = await pool.connect();
+    client.once('end', () => client.release(true));
+    return client;
+  }
+
   return {
     query: (text, values) => pool.query(text, values),
-    async connect() {
-      const client = await pool.connect();
-      client.once('end', () => client.release(true));
-      return client;
+
+    connect() {
+      const clientPromise = connectClient();
+      // The client emits `drain` after its first query, which is the adapter's LISTEN.
+      listenPromise = Promise.allSettled([clientPromise.then((client) => once(client, 'drain'))]);
+      return clientPromise;
+    },
+
+    /** Resolves after the adapter has handled the success or failure of its latest LISTEN. */
+    async waitForListen() {
+      await listenPromise;
+      await setImmediate();
     },
   };
 }
 
 export function createRealtime({ database, logger }) {
+  const adapterPool = createAdapterPool(database.listenerPool);
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_INCOMING_MESSAGE_BYTES,
-    adapter: createAdapter(createAdapterPool(database.listenerPool), {
+    adapter: createAdapter(adapterPool, {
       errorHandler: (error) => logger.error({ err: error }, 'Socket adapter failed'),
     }),
   });
@@ -63,6 +82,10 @@ export function createRealtime({ database, logger }) {
     },
 
     /** Closes the sockets and the attached HTTP server, and waits for the requests in progress. */
-    close: () => io.close(),
+    async close() {
+      // Closed before its LISTEN completes, the adapter keeps the connection, and ending the pool never resolves.
+      await adapterPool.waitForListen();
+      await io.close();
+    },
   };
 }
