@@ -1,6 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { listRecords } from '../../services/cachedRecords';
-import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { createDetailQueryOptions } from '../../services/queryClient';
 import { fetchGroup, fetchGroupPage, fetchStaffPage } from './api';
 
@@ -24,7 +24,7 @@ export function useMemberCandidates(group, search) {
   return useCursorList({
     queryKey: ['staff', 'list', filters],
     fetchPage: (page) => fetchStaffPage({ ...filters, ...page }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataWhileOnline,
     // An admin may have created the account a moment ago.
     staleTime: 0,
     select: (queryData) => listRecords(queryData).filter((account) => !memberIds.includes(account.id)),

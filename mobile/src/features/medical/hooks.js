@@ -1,6 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
-import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { findCachedRecord } from '../../services/queryClient';
 import { formatFullName } from '../../utils/names';
 import { usePlayer } from '../players/hooks';
@@ -32,7 +32,7 @@ export function useEligibleReaders(playerId, search, options) {
   return useCursorList({
     queryKey: ['medical', 'eligible-readers', filters],
     fetchPage: (page) => fetchEligibleReaderPage({ ...filters, ...page }),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPreviousDataWhileOnline,
     ...MEDICAL_QUERY_OPTIONS,
     ...options,
   });
