@@ -47,7 +47,10 @@ scene('admin account list', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'admin-new-account-email-taken');
 });
 
-scene('admin account statuses', async ({ launchApp, captureScreen, t }) => {
+scene('admin account statuses', async ({ launchApp, captureScreen, server, t }) => {
+  await server.database.owner.query(
+    "UPDATE accounts SET invited_at = now() - interval '20 days' WHERE display_name = 'Delphine Mercier'",
+  );
   const page = await launchApp(TEST_LOGINS.admin);
   await selectTab(page, t('tabs:admin'));
 
@@ -61,6 +64,13 @@ scene('admin account statuses', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'admin-account-invited');
   await pressButton(page, t('accounts:fields.email'));
   await captureScreen(page, 'admin-correct-email-invited');
+  await pressButton(page, t('common:back'));
+  await pressButton(page, t('common:back'));
+
+  await openAccount('Delphine Mercier');
+  await captureScreen(page, 'admin-account-link-expired');
+  await pressButton(page, t('accounts:edit.title'));
+  await captureScreen(page, 'admin-edit-account');
   await pressButton(page, t('common:back'));
   await pressButton(page, t('common:back'));
 

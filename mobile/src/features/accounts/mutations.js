@@ -9,8 +9,8 @@ function handleAccountSaved(account) {
   if (account.id === useAccountStore.getState().account.id) {
     setOwnAccount(account);
   }
-  // Players, sessions and classes carry the names of their guardians and coaches.
-  invalidateResources(['accounts', 'coaches', 'players', 'session-series', 'sessions', 'setup']);
+  // Groups, players, sessions and classes carry the names of accounts.
+  invalidateResources(['accounts', 'coaches', 'groups', 'players', 'session-series', 'sessions', 'setup']);
 }
 
 function handleFamilyLinkSaved() {

@@ -68,6 +68,18 @@ describe('the set-up checklist', () => {
     expect(screen.getByLabelText('Coach')).toBeChecked();
   });
 
+  it.each([
+    ['Add your players', 'First name'],
+    ['Plan the sessions', 'Court'],
+    ['Invite the families', 'Children'],
+  ])('opens the form of the step "%s"', async (stepTitle, expectedFieldLabel) => {
+    await renderAdminTab({ setupProgress: { player_count: 0, has_sessions: false } });
+
+    fireEvent.press(await screen.findByText(stepTitle));
+
+    expect(await screen.findByLabelText(expectedFieldLabel)).toBeOnTheScreen();
+  });
+
   it('filters the families that have not activated', async () => {
     await renderAdminTab({ setupProgress: { invited_family_count: 14 } });
 
