@@ -25,7 +25,7 @@ export function Input({ icon: Icon, trailing, isInvalid = false, onBlur, ...inpu
         aria-invalid={isInvalid}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
-        style={styles.input}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
         onBlur={handleBlur}
         onFocus={() => setIsFocused(true)}
         {...inputProps}
@@ -49,5 +49,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,
+  },
+  multiline: {
+    minHeight: 88,
+    paddingTop: spacing.md,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
   },
 }));

@@ -8,8 +8,8 @@ import { ListGroup } from './ListGroup';
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.55;
 
-/** The first-load placeholder: a list of `rowCount` rows, under a hero card if `hasHero`. */
-export function Skeleton({ hasHero = false, rowCount = 4 }) {
+/** Makes the shapes in `children` pulse, as one loading indicator. */
+export function SkeletonFrame({ children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -27,6 +27,17 @@ export function Skeleton({ hasHero = false, rowCount = 4 }) {
       aria-busy
       style={[styles.container, pulseStyle]}
     >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** The first-load placeholder: a list of `rowCount` rows, under a hero card if `hasHero`. */
+export function Skeleton({ hasHero = false, rowCount = 4 }) {
+  const styles = useStyles();
+
+  return (
+    <SkeletonFrame>
       {hasHero && (
         <>
           <View style={styles.hero} />
@@ -44,7 +55,7 @@ export function Skeleton({ hasHero = false, rowCount = 4 }) {
           </View>
         ))}
       </ListGroup>
-    </Animated.View>
+    </SkeletonFrame>
   );
 }
 

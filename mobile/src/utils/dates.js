@@ -88,11 +88,23 @@ export function formatDayTitle(value) {
   return capitalizeText(formatDay(value));
 }
 
+function getDayOffset(value, now) {
+  return dayjs(value).startOf('day').diff(dayjs(now).startOf('day'), 'day');
+}
+
 /** "Yesterday", "Today", "Tomorrow", otherwise the result of `formatDayTitle`. */
 export function formatRelativeDay(value, now = getServerNow()) {
-  const dayOffset = dayjs(value).startOf('day').diff(dayjs(now).startOf('day'), 'day');
-  const key = RELATIVE_DAY_KEYS[dayOffset];
+  const key = RELATIVE_DAY_KEYS[getDayOffset(value, now)];
   return key ? i18n.t(key) : formatDayTitle(value);
+}
+
+/** "9:30" today, then "Yesterday", "Monday" within a week, "16 Jan", and "16 Jan 2026" in another year. */
+export function formatPastTime(value, now = getServerNow()) {
+  const dayOffset = getDayOffset(value, now);
+  if (dayOffset >= 0) return formatTime(value);
+  if (dayOffset === -1) return i18n.t('dates.yesterday');
+  if (dayOffset > -7) return formatWeekday(dayjs(value).day());
+  return dayjs(value).isSame(now, 'year') ? formatShortDate(value) : formatMediumDate(value);
 }
 
 /** "20 Feb – 7 Mar", or one date when both bounds fall on the same day. */

@@ -6,6 +6,7 @@ import {
   formatDate,
   formatDateRange,
   formatDayTitle,
+  formatPastTime,
   formatRelativeDay,
   formatRelativeTime,
   formatShortWeekday,
@@ -86,4 +87,16 @@ it('keeps the hour of a clock time after midnight', () => {
 
 it('reads weekday index 0 as Sunday', () => {
   expect(formatShortWeekday(0)).toBe('Sun');
+});
+
+it.each([
+  ['2027-01-13T09:30', '9:30'],
+  ['2027-01-12T23:59', 'Yesterday'],
+  ['2027-01-07T08:00', 'Thursday'],
+  ['2027-01-06T12:00', '6 Jan'],
+  ['2026-12-20T12:00', '20 Dec 2026'],
+])('formats the past time %s as %s on 13 January 2027', async (value, expectedText) => {
+  await setLanguage('en');
+
+  expect(formatPastTime(value, '2027-01-13T10:00')).toBe(expectedText);
 });

@@ -11,7 +11,7 @@ export function TextField({ name, label, hint, isOptional, nextFieldName, ...inp
   } = useController({ name });
   const returnKeyProps = nextFieldName
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextFieldName) }
-    : { enterKeyHint: 'done' };
+    : { enterKeyHint: inputProps.multiline ? 'enter' : 'done' };
 
   return (
     <Field label={label} hint={hint} errorMessage={error?.message} isOptional={isOptional}>

@@ -1,0 +1,60 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, TextInput, View } from 'react-native';
+import { createThemedStyles, sizes, spacing, typography, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+
+/**
+ * A text input that grows with its `value`, and its Send button. As the `footer` of a Screen, it follows the
+ * keyboard. `leading` holds any other button. The other props are those of TextInput.
+ */
+export function Composer({ label, value, sendLabel, leading, isSending = false, onSend, ...inputProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.row}>
+      {leading}
+      <TextInput
+        multiline
+        aria-label={label}
+        value={value}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        // Only typed text takes several lines, never the placeholder.
+        numberOfLines={value ? undefined : 1}
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+        {...inputProps}
+      />
+      <IconButton
+        icon={isSending ? ActivityIndicator : ArrowUp}
+        label={sendLabel ?? t('send')}
+        variant="primary"
+        isDisabled={isSending || !value.trim()}
+        onPress={onSend}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 130,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 11,
+    paddingBottom: 10,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.background,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    ...typography.body,
+  },
+}));
