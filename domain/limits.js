@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_COURT_LENGTH = 40;
 export const MAX_ROLE_LABEL_LENGTH = 40;
+export const MAX_SCORE_LENGTH = 60;
 export const MAX_SEARCH_LENGTH = 100;
 export const MIN_BIRTH_DATE = '1920-01-01';
 
@@ -20,4 +21,5 @@ export const MAX_SKIPPED_RANGE_COUNT = 30;
 export const MAX_ATTENDANCE_UPDATE_COUNT = 500;
 export const MAX_WEEK_SLOT_COUNT = 28;
 export const MAX_GROUP_MEMBER_COUNT = 20;
+export const MAX_RANKING_POINTS = 99_999;
 export const MAX_PAGE_SIZE = 100;

@@ -1,0 +1,25 @@
+// Rankings, rounds and scores in the reader's `locale`, for the app and the server's documents.
+
+import { TENNIS_TERMS } from './locales/tennis.js';
+import { parseScore } from './scoreParser.js';
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** "30/1", or "Green" for a colour level. */
+export function formatRanking(ranking, locale) {
+  return TENNIS_TERMS[locale].colourLevels[ranking] ?? ranking;
+}
+
+export function formatRound(round, locale) {
+  return TENNIS_TERMS[locale].rounds[round];
+}
+
+function formatDisplaySet({ games, tiebreakPoints = '' }) {
+  return games.join('–') + String(tiebreakPoints).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit]);
+}
+
+/** "6–4 7–6⁵" for the stored `scoreText` "6-4 7-6(5)". */
+export function formatDisplayScore(scoreText, locale) {
+  const { sets, ending } = parseScore(scoreText);
+  return [...sets.map(formatDisplaySet), TENNIS_TERMS[locale].endings[ending]].filter(Boolean).join(' ');
+}
