@@ -21,3 +21,16 @@ export async function pickDateTime(page, label, value) {
   await input.press('Enter');
   await expect(input).toBeHidden();
 }
+
+/** Presses the first button named `name` in `scope`, a page or a locator. */
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name }).first().click();
+}
+
+export function answerDialog(page, buttonName) {
+  return pressButton(page.getByRole('alertdialog'), buttonName);
+}
+
+export function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
+}
