@@ -2,33 +2,35 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
 
-function renderQuery(query) {
+function renderQuery(query, isCompact) {
   render(
-    <QueryView query={query} empty={<Text>No players yet</Text>}>
+    <QueryView query={query} isCompact={isCompact} empty={<Text>No players yet</Text>}>
       {(names) => <Text>{names.join()}</Text>}
     </QueryView>,
   );
 }
 
-it('shows a skeleton during the first load', () => {
-  renderQuery({});
+describe.each([false, true])('without data, when isCompact is %s', (isCompact) => {
+  it('shows a skeleton during the first load', () => {
+    renderQuery({}, isCompact);
 
-  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-});
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
 
-it('explains that nothing is cached when offline', () => {
-  renderQuery({ isPaused: true });
+  it('explains that nothing is cached when offline', () => {
+    renderQuery({ isPaused: true }, isCompact);
 
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-});
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
 
-it('refetches a failed query on Retry', () => {
-  const refetch = jest.fn();
-  renderQuery({ isError: true, error: { code: 'TIMEOUT' }, refetch });
+  it('refetches a failed query on Retry', () => {
+    const refetch = jest.fn();
+    renderQuery({ isError: true, error: { code: 'TIMEOUT' }, refetch }, isCompact);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
-  expect(refetch).toHaveBeenCalledTimes(1);
+    expect(refetch).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('shows cached data in place of an error', () => {

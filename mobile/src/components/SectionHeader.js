@@ -10,7 +10,13 @@ export function SectionHeader({ title, actionLabel, actionAriaLabel = actionLabe
         {title}
       </Text>
       {onAction && (
-        <Button variant="link" label={actionLabel} aria-label={actionAriaLabel} onPress={onAction} />
+        <Button
+          variant="link"
+          label={actionLabel}
+          aria-label={actionAriaLabel}
+          style={styles.action}
+          onPress={onAction}
+        />
       )}
     </View>
   );
@@ -29,4 +35,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
   },
   title: { flexShrink: 1 },
+  action: { justifyContent: 'flex-end' },
 });

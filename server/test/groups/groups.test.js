@@ -200,6 +200,14 @@ describe('closing a group', () => {
     expect(await queryAs(server, admin, statement, [group.id])).toMatchObject({ rowCount: 0 });
   });
 
+  it('deletes a group with content when its player is erased', async () => {
+    const { player, group } = await createFixtureWithContent();
+
+    await queryAsOwner(server, 'DELETE FROM players WHERE id = $1', [player.id]);
+
+    expect(await queryAsOwner(server, 'SELECT id FROM sharing_groups WHERE id = $1', [group.id])).toEqual([]);
+  });
+
   it('deletes a group without content when its last member leaves', async () => {
     const { coach, osteopath, family, group } = await createGroupFixture(server);
 

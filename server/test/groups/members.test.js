@@ -191,6 +191,15 @@ describe('removing a member', () => {
     ]);
   });
 
+  it('follows a change to the family role, for good', async () => {
+    const { admin, osteopath } = await createGroupFixture(server);
+
+    await getData(admin.client.patch(`/accounts/${osteopath.id}`, { role: 'family' }));
+    await getData(admin.client.patch(`/accounts/${osteopath.id}`, { role: 'specialist' }));
+
+    expect(await listPlayerNames(osteopath)).toEqual([]);
+  });
+
   it('shows in GET /me/access', async () => {
     const { coach, osteopath, player, group } = await createGroupFixture(server);
     const previousAccess = await getData(osteopath.client.get('/me/access'));

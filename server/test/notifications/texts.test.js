@@ -64,6 +64,27 @@ describe('notification texts', () => {
       'Sessions added for Léa',
       '2 sessions will take place after all, starting Wednesday 31 March.',
     ],
+    [
+      'club_coach_changed',
+      'family',
+      { status: 'chosen', author_name: 'Paul Martin', coach_name: 'Julien Roche' },
+      'New club coach for Léa',
+      'Paul Martin chose Julien Roche, who now sees Léa’s record.',
+    ],
+    [
+      'club_coach_changed',
+      'staff',
+      { author_name: 'Paul Martin' },
+      'You are now Léa’s club coach',
+      'Paul Martin chose you.',
+    ],
+    [
+      'consent_changed',
+      'family',
+      { status: 'refused' },
+      'Photos and videos refused for Léa',
+      'Paul Martin answered for your family.',
+    ],
   ])('formats %s for %s with %j', (type, audience, data, title, body) => {
     expect(formatText('en', type, audience, data)).toEqual({ title, body });
   });

@@ -32,15 +32,18 @@ export function GroupHero({ group }) {
         </View>
         {isStaff && <ChevronRight size={20} color={colors.onHero} />}
       </View>
-      <Text variant="caption" tone="onHeroSecondary">
-        {t(`visibility.${audience}`)}
-      </Text>
+      {!group.archived_at && (
+        <Text variant="caption" tone="onHeroSecondary" style={styles.visibility}>
+          {t(`visibility.${audience}`)}
+        </Text>
+      )}
       <OrganisationLabel record={group} tone="onHeroSecondary" />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  visibility: { marginTop: spacing.sm },
   names: { flex: 1, gap: spacing.xs },
 });

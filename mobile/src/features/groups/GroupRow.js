@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 
 function formatRoleLabels(members) {
-  return [...new Set(members.map((member) => member.role_label))].join(' · ');
+  return [...new Set(members.map((member) => member.role_label))].join(', ');
 }
 
 /** A row of a ListGroup that opens `group`. */

@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 import { createRequiredTextSchema } from '../../utils/validation';
 import { useMemberCandidates } from './hooks';
 
-const SUGGESTED_ROLES = ['coach', 'fitnessTrainer', 'osteopath', 'physiotherapist', 'mentalCoach', 'doctor'];
+const SUGGESTED_ROLES = ['coach', 'osteopath', 'fitnessTrainer', 'physiotherapist', 'mentalCoach', 'doctor'];
 
 export const GROUP_NAME_SCHEMA = createRequiredTextSchema(MAX_TITLE_LENGTH);
 

@@ -91,12 +91,14 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
     );
   }
 
-  function renderSection(title, filters) {
+  function formatRosterSubtitle({ description, players }) {
+    return `${description} · ${t('playerCount', { count: players.length })}`;
+  }
+
+  function renderSection(title, filters, getSubtitle = formatRosterSubtitle) {
     if (filters.length === 0) {
       return null;
     }
-    const getSubtitle = ({ description, players }) =>
-      players ? `${description} · ${t('playerCount', { count: players.length })}` : description;
     return (
       <>
         <SectionHeader title={title} />
@@ -111,7 +113,11 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
     <Sheet isOpen title={t('filter.title')} onClose={onClose}>
       <ListGroup>{renderOption(null, t('filter.all'))}</ListGroup>
       {renderSection(t('filter.todaySessions'), todaySessions.map(createSessionFilter))}
-      {renderSection(t('groups:sectionTitle'), [anyGroupFilter, ...ownGroups.map(createGroupFilter)])}
+      {renderSection(
+        t('groups:sectionTitle'),
+        [anyGroupFilter, ...ownGroups.map(createGroupFilter)],
+        (filter) => filter.description,
+      )}
       {renderSection(t('filter.ownClasses'), ownClasses.map(createClassFilter))}
       {renderSection(
         t(ownClasses.length > 0 ? 'filter.otherClasses' : 'classes'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { formatFullName } from '../../utils/names';
 import { GroupRow } from '../groups/GroupRow';
 import { PlayerAvatar } from '../players/PlayerAvatar';
@@ -18,7 +19,7 @@ export function FollowedPlayerCard({ player, onPress }) {
     <ListGroup>
       <ListRow
         leading={<PlayerAvatar player={player} />}
-        title={formatFullName(player)}
+        title={<Text variant="heading">{formatFullName(player)}</Text>}
         subtitle={t('home.openPlayer')}
         onPress={onPress}
       />

@@ -13,8 +13,8 @@ function fetchUpcomingSessions() {
   return fetchAllPages((page) => fetchSessionPage({ ...period, ...page }));
 }
 
-/** Returns the sessions of the specialist's players over the next two weeks, or undefined until they load. */
+/** Returns `{ query, sessions }`: the next two weeks of the specialist's players, undefined until loaded. */
 export function useUpcomingSessions(now) {
   const query = useQuery({ queryKey: ['sessions', 'followed'], queryFn: fetchUpcomingSessions });
-  return query.data?.filter((session) => !hasSessionEnded(session, now));
+  return { query, sessions: query.data?.filter((session) => !hasSessionEnded(session, now)) };
 }

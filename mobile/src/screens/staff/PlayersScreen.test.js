@@ -135,6 +135,15 @@ describe('a player', () => {
     expect(screen.getByText('Wednesday · 9:00 – 10:30')).toBeOnTheScreen();
   });
 
+  it("shows the family's part of the profile without its edit controls", async () => {
+    await openPlayer({ media_consent: 'refused', typical_week: [{ day: 2, start: '17:00', end: '18:30' }] });
+
+    await screen.findByText('1 h 30 a week');
+
+    expect(screen.getByText('Photos and videos refused')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /typical week|Photos and videos|photo/ })).toBeNull();
+  });
+
   it('tells a coach who does not teach the player why the profile is limited', async () => {
     await openPlayer({ has_full_record: false, birth_date: null, relations: [] });
 

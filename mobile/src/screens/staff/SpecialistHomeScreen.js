@@ -1,5 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { CompactQueryFallback } from '../../components/CompactQueryFallback';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -20,7 +21,7 @@ export function SpecialistHomeScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const now = useServerNow();
   const groupsQuery = useGroups({ member_id: useAccount().id });
-  const sessions = useUpcomingSessions(now);
+  const { query: sessionsQuery, sessions } = useUpcomingSessions(now);
   const players = listFollowedPlayers(groupsQuery.data ?? [], sessions);
   const next = findNextAttendance(sessions ?? [], players);
   const openPlayer = (player) => navigation.navigate('Player', { playerId: player.id });
@@ -47,7 +48,7 @@ export function SpecialistHomeScreen({ navigation }) {
         query={groupsQuery}
         items={players}
         isGrouped={false}
-        header={hero}
+        header={players.length > 0 && !sessions ? <CompactQueryFallback query={sessionsQuery} /> : hero}
         skeleton={<Skeleton hasHero />}
         empty={
           <EmptyState

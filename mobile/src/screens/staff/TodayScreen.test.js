@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { listRequests } from '../../../test/apiMock';
+import { Image } from 'expo-image';
+import { listRequests, mockData } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setAppState, setOnline } from '../../../test/device';
-import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
+import { buildAccount, buildFile, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { mockSessions } from '../../../test/staff';
 import { queryClient } from '../../services/queryClient';
@@ -141,6 +142,16 @@ describe('prefetching', () => {
 
     expect(listRequestedWeeks()).toEqual(['2027-01-11', '2027-01-18', '2027-01-25']);
     expect(listRequests('GET /sessions/first')).toEqual([]);
+  });
+
+  it("downloads the rosters' photos", async () => {
+    mockData('GET /files/portrait', buildFile({ key: 'portrait', kind: 'image' }));
+
+    await renderToday([
+      buildOwnSession('2027-01-27T17:00', { players: [buildPlayer({ photo_key: 'portrait' })] }),
+    ]);
+
+    await waitFor(() => expect(Image.loadAsync).toHaveBeenCalledTimes(1));
   });
 
   it('refetches only the week whose attendance changed', async () => {
