@@ -70,6 +70,8 @@ function selectSessionPage(account, { player_id, ...filters }) {
       SELECT session_id
       FROM attendance
       WHERE player_id = ANY ((SELECT get_linked_player_ids() || get_group_player_ids())::uuid[])
+      ${includeIf(filters.from, sql`AND attendance.starts_at >= ${filters.from}`)}
+      ${includeIf(filters.to, sql`AND attendance.starts_at < ${filters.to}`)}
     )
     ${filterSessions(sql`session.starts_at`, sql`session.id`, filters)}
   `;
