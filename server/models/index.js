@@ -5,6 +5,8 @@ import { defineMedicalModels } from './medical.model.js';
 import { defineOrganisationModels } from './organisations.model.js';
 import { definePlayerModels } from './players.model.js';
 import { definePostModels } from './posts.model.js';
+import { defineRankingModels } from './rankings.model.js';
+import { defineResultModels } from './results.model.js';
 import { defineSessionModels } from './sessions.model.js';
 import { defineTokenModels } from './tokens.model.js';
 
@@ -17,6 +19,8 @@ export function defineModels(sequelize) {
   defineOrganisationModels(sequelize);
   definePlayerModels(sequelize);
   definePostModels(sequelize);
+  defineRankingModels(sequelize);
+  defineResultModels(sequelize);
   defineSessionModels(sequelize);
   defineTokenModels(sequelize);
 }

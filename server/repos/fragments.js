@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 
 // SQL fragments that several repos share.
 
@@ -8,14 +8,18 @@ export function matchSearch(searchTextColumn, search) {
 }
 
 /**
- * Ends a WHERE clause with the keyset condition, order and limit of one page, sorted by `sortColumn`
- * and then `idColumn`. Pass the rows to `createPage`.
+ * Ends a WHERE clause with the keyset condition, order and limit of one page, sorted by `columns`, the
+ * last of which is unique. Pass the rows to `createPage`.
  */
-export function paginateBy(sortColumn, idColumn, { cursor, limit, order = 'asc' }) {
+export function paginateByColumns(columns, { cursor, limit, order = 'asc' }) {
   const [operator, direction] = order === 'asc' ? [sql`>`, sql`ASC`] : [sql`<`, sql`DESC`];
   return sql`
-    ${cursor ? sql`AND (${sortColumn}, ${idColumn}) ${operator} (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY ${sortColumn} ${direction}, ${idColumn} ${direction}
+    ${cursor ? sql`AND (${join(columns)}) ${operator} (${join(cursor)})` : empty}
+    ORDER BY ${join(columns.map((column) => sql`${column} ${direction}`))}
     LIMIT ${limit + 1}
   `;
+}
+
+export function paginateBy(sortColumn, idColumn, page) {
+  return paginateByColumns([sortColumn, idColumn], page);
 }

@@ -4,11 +4,13 @@ import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
 import { matchSearch, paginateBy } from './fragments.js';
+import { selectCurrentRanking } from './rankings.repo.js';
 
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
   photo_key, media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
-  (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name
+  (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name,
+  ${selectCurrentRanking(sql`profile.player_id`)} AS ranking
 `;
 
 const HAS_FAMILY = sql`EXISTS (SELECT FROM family_links WHERE family_links.player_id = player.id)`;

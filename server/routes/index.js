@@ -17,6 +17,8 @@ import { organisationsRouter } from './organisations.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
 import { postsRouter } from './posts.routes.js';
+import { rankingsRouter } from './rankings.routes.js';
+import { resultsRouter } from './results.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
@@ -31,6 +33,8 @@ const authenticatedRouters = [
   playersRouter,
   postsRouter,
   commentsRouter,
+  rankingsRouter,
+  resultsRouter,
   groupsRouter,
   medicalRouter,
   sessionSeriesRouter,

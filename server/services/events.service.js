@@ -1,4 +1,23 @@
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+
 /** Sends a socket event to the accounts once the transaction commits. `payload` holds ids only. */
 export function publishEvent(context, accountIds, eventName, payload = {}) {
   context.afterCommit(() => context.realtime.emitToAccounts(accountIds, eventName, payload));
+}
+
+/** Sends `eventName`, with the `player_id`, to the readers of a `record` that has `player_id` and `org_id`. */
+export async function publishRecordChange(
+  context,
+  record,
+  eventName,
+  { isHiddenFromSpecialists = false } = {},
+) {
+  const guardians = await familyLinksRepo.listGuardians(context, [record.player_id]);
+  const staff = await accountsRepo.listStaffReaders(context, record);
+  const accountIds = [
+    ...guardians.map((guardian) => guardian.account_id),
+    ...staff.filter(({ role }) => role !== 'specialist' || !isHiddenFromSpecialists).map(({ id }) => id),
+  ];
+  publishEvent(context, accountIds, eventName, { player_id: record.player_id });
 }

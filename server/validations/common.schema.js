@@ -10,6 +10,7 @@ import { decodeCursor } from '../utils/pagination.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_CURSOR_LENGTH = 2000;
+const MAX_UTC_OFFSET = '+14:00';
 const TIMESTAMP_PATTERN =
   /^(19|20|21)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
 
@@ -18,6 +19,13 @@ function requireCalendarDate(text) {
     throw new Error(`${text} is not a calendar date`);
   }
   return text;
+}
+
+function requirePastDate(date) {
+  if (new Date(`${date}T00:00${MAX_UTC_OFFSET}`) > new Date()) {
+    throw new Error(`${date} is in the future`);
+  }
+  return date;
 }
 
 function parseTimestamp(text) {
@@ -56,6 +64,9 @@ export const calendarDate = Joi.string()
   .pattern(/^(19|20|21)\d\d-\d\d-\d\d$/, 'YYYY-MM-DD')
   .custom(requireCalendarDate);
 
+/** A date that has begun in some time zone, so the caller's today always passes. */
+export const pastDate = calendarDate.custom(requirePastDate);
+
 export const clockTime = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
 export const weekdayIndex = Joi.number().integer().min(0).max(6);
@@ -68,7 +79,7 @@ export const timestamp = Joi.string()
 export const idParams = Joi.object({ id: uuid.required() });
 
 /** The `limit` and `cursor` of a list whose ORDER BY columns have the given schemas. */
-function createPageSchema(...sortKeySchemas) {
+export function createPageSchema(...sortKeySchemas) {
   const sortKey = Joi.array().ordered(...sortKeySchemas.map((schema) => schema.required()));
   return Joi.object({
     limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

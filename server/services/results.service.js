@@ -1,0 +1,38 @@
+import { formatScore, orientScore, parseScore, RESULT_WRITE_RULE } from '@tamis/domain';
+import * as resultsRepo from '../repos/results.repo.js';
+import { publishRecordChange } from './events.service.js';
+import {
+  assertCanDeleteRecord,
+  assertCanEditRecord,
+  getWritablePlayers,
+} from './recordPermissions.service.js';
+
+function toStoredScore({ score, won }) {
+  return formatScore(orientScore(parseScore(score), won));
+}
+
+export async function createResult(context, fields) {
+  await getWritablePlayers(context, [fields.player_id], RESULT_WRITE_RULE);
+  const resultId = await resultsRepo.insertResult(context, { ...fields, score: toStoredScore(fields) });
+  const result = await resultsRepo.getResult(context, resultId);
+  await publishRecordChange(context, result, 'result.changed');
+  return result;
+}
+
+export async function updateResult(context, resultId, changes) {
+  const result = await resultsRepo.lockResult(context, resultId);
+  await assertCanEditRecord(context, result, RESULT_WRITE_RULE);
+  await resultsRepo.updateResult(context, resultId, {
+    ...changes,
+    score: toStoredScore({ ...result, ...changes }),
+  });
+  await publishRecordChange(context, result, 'result.changed');
+  return resultsRepo.getResult(context, resultId);
+}
+
+export async function deleteResult(context, resultId) {
+  const result = await resultsRepo.getResult(context, resultId);
+  await assertCanDeleteRecord(context, result, RESULT_WRITE_RULE);
+  await resultsRepo.deleteResult(context, resultId);
+  await publishRecordChange(context, result, 'result.changed');
+}
