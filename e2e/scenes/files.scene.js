@@ -7,7 +7,7 @@ import {
   pickSessionFiles,
   sendToAudience,
 } from '../support/attachments.js';
-import { createLargePdf, denyPermissions, toChosenFile } from '../support/files.js';
+import { chooseFiles, createLargePdf, denyPermissions, toChosenFile } from '../support/files.js';
 import { scene } from '../support/scenes.js';
 
 const SOURCES_BY_PERMISSION = { camera: 'photoCamera', microphone: 'videoCamera', photos: 'library' };
@@ -43,6 +43,13 @@ scene('file picker', async ({ launchApp, captureScreen, t }) => {
   ]);
   await expect(page.getByText(t('files:picker.continue', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'picker-refusal');
+  await closeSheet(page, t);
+
+  await openFilePicker(page);
+  const cameraRow = page.getByRole('button', { name: t('files:sources.videoCamera.title') });
+  await chooseFiles(cameraRow, toChosenFile(readSample('too-long.mp4')));
+  await expect(page.getByText(t('files:upload.saveCopy'))).toBeVisible();
+  await captureScreen(page, 'picker-refused-capture');
 });
 
 scene('uploads', async ({ launchApp, captureScreen, t }) => {

@@ -15,7 +15,16 @@ import { useRefreshControl } from './useRefreshControl';
  * The frame of a screen: a large title in a tab, a back button elsewhere. With `isScrollable`, children get
  * the screen margin, gaps and `onRefresh`; without it they fill the screen, as QueryList needs.
  */
-export function Screen({ title, subtitle, actions, footer, isScrollable = false, onRefresh, children }) {
+export function Screen({
+  title,
+  subtitle,
+  isSubtitleBelow,
+  actions,
+  footer,
+  isScrollable = false,
+  onRefresh,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const banners = useContext(ScreenBannersContext);
@@ -39,7 +48,13 @@ export function Screen({ title, subtitle, actions, footer, isScrollable = false,
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       <View style={styles.header}>
-        <ScreenHeader title={title} subtitle={subtitle} actions={actions} isLarge={isTab} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          isSubtitleBelow={isSubtitleBelow}
+          actions={actions}
+          isLarge={isTab}
+        />
         {banners}
       </View>
       <View style={styles.body}>

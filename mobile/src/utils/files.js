@@ -22,5 +22,5 @@ export function formatPlaybackTime(timeMs) {
 /** "240 KB", or "0:48 · 32 MB" for a recording. */
 export function formatFileDetails({ size_bytes, duration_ms }) {
   const size = formatFileSize(size_bytes);
-  return duration_ms ? `${formatPlaybackTime(duration_ms)} · ${size}` : size;
+  return duration_ms ? `${formatPlaybackTime(Math.max(duration_ms, 1000))} · ${size}` : size;
 }

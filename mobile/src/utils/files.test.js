@@ -1,5 +1,5 @@
 import { setLanguage } from '../i18n';
-import { formatFileSize, formatPlaybackTime } from './files';
+import { formatFileDetails, formatFileSize, formatPlaybackTime } from './files';
 
 it.each([
   ['en', 1, '1\u00a0KB'],
@@ -20,4 +20,8 @@ it.each([
   [600_000, '10:00'],
 ])('formats %i ms as %s', (timeMs, expectedText) => {
   expect(formatPlaybackTime(timeMs)).toBe(expectedText);
+});
+
+it('gives a very short clip a duration of one second', () => {
+  expect(formatFileDetails({ size_bytes: 1, duration_ms: 400 })).toMatch(/^0:01 · /);
 });

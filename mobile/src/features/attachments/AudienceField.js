@@ -12,7 +12,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { useAccount } from '../../services/accountStore';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { formatNameList } from '../../utils/names';
 import { useGroups } from '../groups/hooks';
 import { formatMissingConsent } from './consent';
@@ -58,7 +58,8 @@ function describeFixedAudiences(t, session) {
 /** Chooses who sees a file of `session`, and names them. `hasPicture` is true for a photo or a video. */
 export function AudienceField({ name, label, session, hasPicture }) {
   const { t } = useTranslation('attachments');
-  const { field, fieldState } = useController({ name });
+  const { colors } = useTheme();
+  const { field } = useController({ name });
   const groupsQuery = useGroups({ session_id: session.id, member_id: useAccount().id });
   const areGroupsUnavailable = !groupsQuery.data && (groupsQuery.isPaused || groupsQuery.isError);
   const consentWarning = hasPicture && field.value === 'families' && formatMissingConsent(session);
@@ -68,21 +69,27 @@ export function AudienceField({ name, label, session, hasPicture }) {
   ];
 
   return (
-    <Field
-      label={label}
-      hint={areGroupsUnavailable ? t('audiences.group.unavailable') : undefined}
-      errorMessage={fieldState.error?.message}
-    >
+    <Field label={label} hint={areGroupsUnavailable ? t('audiences.group.unavailable') : undefined}>
       <ListGroup role="radiogroup" aria-label={label}>
-        {options.map(({ value, icon, ...rowProps }) => (
+        {options.map(({ value, icon, title, subtitle, isDisabled }) => (
           <View key={value}>
             <ListRow
               role="radio"
               aria-checked={value === field.value}
-              leading={<IconTile icon={icon} />}
-              trailing={<SelectionMark isSelected={value === field.value} />}
+              // Not dimmed, because the subtitle gives the reason.
+              disabled={isDisabled}
+              title={title}
+              titleTone={isDisabled ? 'secondary' : 'default'}
+              subtitle={subtitle}
+              leading={<IconTile icon={icon} tone={isDisabled ? 'neutral' : 'info'} />}
+              trailing={
+                isDisabled ? (
+                  <CameraOff size={22} color={colors.textSecondary} />
+                ) : (
+                  <SelectionMark isSelected={value === field.value} />
+                )
+              }
               onPress={() => field.onChange(value)}
-              {...rowProps}
             />
             {value === 'families' && Boolean(consentWarning) && (
               <Banner tone="warning" icon={CameraOff} message={consentWarning} style={styles.warning} />

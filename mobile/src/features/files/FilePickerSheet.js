@@ -1,23 +1,27 @@
-import { MAX_FILE_DURATION_S } from '@tamis/domain';
+import { MAX_FILE_DURATION_S, MAX_FILE_SIZE_MB } from '@tamis/domain';
 import Camera from 'lucide-react-native/icons/camera';
+import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/toast';
 import { useTheme } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { listSources } from './fileSources';
 import { PermissionState } from './PermissionState';
 import { useFileSelection } from './useFileSelection';
 
+const VIDEO_LIMITS = { minutes: MAX_FILE_DURATION_S.video / 60, megabytes: MAX_FILE_SIZE_MB.video };
 const ICONS_BY_SOURCE = { photoCamera: Camera, videoCamera: Video, library: Images, documents: FolderOpen };
 
 /**
@@ -75,15 +79,32 @@ function OpenFilePickerSheet({
   return (
     <Sheet isOpen title={title ?? t('picker.title')} subtitle={subtitle} onClose={onClose}>
       {selection.status === 'failed' && <Banner tone="danger" message={t('picker.failed')} />}
-      {selection.refusals?.map((refusal, index) => (
-        <Banner
-          key={index}
-          tone="danger"
-          message={t('picker.refusal', { name: refusal.file_name, cause: getErrorMessage(refusal) })}
-        />
+      {selection.refusals?.map((refusal) => (
+        <RefusedFileBanner key={refusal.file.uri} refusal={refusal} />
       ))}
       {renderActions()}
     </Sheet>
+  );
+}
+
+function RefusedFileBanner({ refusal: { file, code } }) {
+  const { t } = useTranslation('files');
+  const { sharing } = useAdapters();
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        message={t('picker.refusal', { name: file.file_name, cause: getErrorMessage({ code }) })}
+      />
+      {file.isOnlyCopy && (
+        <Button
+          icon={Download}
+          label={t('upload.saveCopy')}
+          onPress={() => sharing.shareFile(file).catch(showErrorToast)}
+        />
+      )}
+    </>
   );
 }
 
@@ -100,9 +121,7 @@ function SourceList({ sources, selection, openSource }) {
           leading={<IconTile icon={ICONS_BY_SOURCE[source]} />}
           title={t(`sources.${source}.title`)}
           subtitle={
-            source === activeSource
-              ? t('picker.preparing')
-              : t(`sources.${source}.subtitle`, { count: MAX_FILE_DURATION_S.video / 60 })
+            source === activeSource ? t('picker.preparing') : t(`sources.${source}.subtitle`, VIDEO_LIMITS)
           }
           trailing={source === activeSource && <ActivityIndicator color={colors.link} />}
           disabled={activeSource !== null}

@@ -47,7 +47,8 @@ export function PendingUploadRow({ upload, title }) {
   }
 
   async function handleCancel() {
-    if (hasFailedPermanently || (await confirmCancel())) {
+    const isConfirmationRequired = !hasFailedPermanently || canSaveCopy;
+    if (!isConfirmationRequired || (await confirmCancel())) {
       await cancelUpload(upload.id);
     }
   }

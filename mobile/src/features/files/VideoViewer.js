@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasUrlExpired } from '../../services/useSignedFile';
 import { LoadingIndicator } from './LoadingIndicator';
+import { usePlayerStatus } from './usePlayerStatus';
 
 const POSITION_UPDATE_INTERVAL_S = 1;
 
@@ -31,21 +33,31 @@ export function VideoViewer({ file, label, attemptCount, onLoadError }) {
 }
 
 function VideoPlayback({ file, label, positionRef, onLoadError }) {
+  const navigation = useNavigation();
   const player = useVideoPlayer(file.url, configurePlayer);
+  const status = usePlayerStatus(player);
   const [hasStarted, setHasStarted] = useState(false);
+  if (status === 'readyToPlay' && !hasStarted) {
+    setHasStarted(true);
+  }
 
-  // A player takes several seconds to give up on a refused request.
-  const renewExpiredUrl = useEffectEvent(() => hasUrlExpired(file) && onLoadError());
-  useEffect(() => void renewExpiredUrl(), []);
+  // Expiry is checked too, because a player takes several seconds to give up on a refused request.
+  const hasFailed = status === 'error' || ((!hasStarted || status === 'loading') && hasUrlExpired(file));
+  const reportFailure = useEffectEvent(onLoadError);
+  useEffect(() => {
+    if (hasFailed) {
+      reportFailure();
+    }
+  }, [hasFailed]);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error' || (status === 'loading' && hasStarted && hasUrlExpired(file))) {
-      onLoadError();
-    } else if (status === 'readyToPlay' && !hasStarted) {
-      setHasStarted(true);
+  useEffect(() => {
+    if (hasStarted) {
       playFrom(player, positionRef.current);
     }
-  });
+  }, [hasStarted, player, positionRef]);
+
+  useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
+
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (hasStarted) {
       positionRef.current = currentTime;

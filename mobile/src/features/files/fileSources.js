@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
-import { deleteLocalFiles, findFileErrorCode } from '../../services/localFiles';
+import { findFileErrorCode } from '../../services/localFiles';
 import { formatShortDate } from '../../utils/dates';
 
 const CAPTURED_KINDS_BY_SOURCE = { photoCamera: 'image', videoCamera: 'video' };
@@ -52,10 +52,10 @@ async function pickAssets(filePicker, source, options) {
 
 /**
  * Opens `source` with `options`, `{ kinds, isMultiple, isSquare }`. Resolves to the local `files` that are
- * within the limits, and to `refusals`, the `{ file_name, code }` of the others. A file from the camera
+ * within the limits, and to `refusals`, the `{ file, code }` of the others. A file from the camera
  * has `isOnlyCopy`, because it is not saved to the photo library.
  */
-export async function pickFiles({ filePicker, fileSystem }, source, options) {
+export async function pickFiles(filePicker, source, options) {
   const files = [];
   const refusals = [];
   // One at a time: a conversion holds a decoded photo in memory.
@@ -63,8 +63,7 @@ export async function pickFiles({ filePicker, fileSystem }, source, options) {
     const file = { ...(await filePicker.prepareFile(asset)), isOnlyCopy: source in CAPTURED_KINDS_BY_SOURCE };
     const code = findFileErrorCode(file, options.kinds);
     if (code) {
-      refusals.push({ file_name: file.file_name, code });
-      await deleteLocalFiles(fileSystem, [file]);
+      refusals.push({ file, code });
     } else {
       files.push(file);
     }

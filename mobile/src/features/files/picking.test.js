@@ -66,6 +66,16 @@ describe('the picker', () => {
     await expectPickedFiles([{ file_name: 'Serve.mp4' }]);
   });
 
+  it('lets the user save a clip from the camera that is too large to send', async () => {
+    const { filePicker, fileSystem, sharing } = renderPicker();
+    filePicker.selectFiles({ kind: 'video', size_bytes: 600 * BYTES_PER_MB });
+    await pressButton('Film a video');
+
+    await pressButton('Save a copy');
+
+    expect(sharing.shareFile.mock.calls).toMatchObject([[{ uri: fileSystem.listUris()[0] }]]);
+  });
+
   it('deletes the files that it did not pass on', async () => {
     const { filePicker, fileSystem } = renderPicker();
     filePicker.selectFiles(OVERSIZED_PHOTO, { kind: 'video' });

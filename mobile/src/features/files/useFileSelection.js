@@ -33,15 +33,16 @@ export function useFileSelection({ options, onPick, onCancel }) {
   }, [adapters]);
 
   function deliverFiles(files) {
-    undeliveredFilesRef.current = [];
+    undeliveredFilesRef.current = undeliveredFilesRef.current.filter((file) => !files.includes(file));
     onPick(files);
   }
 
   function handleResult({ files, refusals }) {
+    const pickedFiles = [...files, ...refusals.map((refusal) => refusal.file)];
+    undeliveredFilesRef.current = [...undeliveredFilesRef.current, ...pickedFiles];
     if (isClosedRef.current) {
-      deleteLocalFiles(adapters.fileSystem, files);
+      deleteLocalFiles(adapters.fileSystem, pickedFiles);
     } else if (refusals.length > 0) {
-      undeliveredFilesRef.current = files;
       setSelection({ status: 'refused', files, refusals });
     } else if (files.length > 0) {
       deliverFiles(files);
@@ -58,7 +59,7 @@ export function useFileSelection({ options, onPick, onCancel }) {
       if (permission) {
         setSelection({ status: 'denied', source, permission });
       } else {
-        handleResult(await pickFiles(adapters, source, options));
+        handleResult(await pickFiles(adapters.filePicker, source, options));
       }
     } catch {
       setSelection({ status: 'failed' });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Sheet } from '../../components/Sheet';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useServerNow } from '../../services/serverClock';
 import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AbsenceSection } from '../absences/AbsenceSection';
@@ -16,14 +17,13 @@ import { findSessionPlayer } from './sessionLists';
 // The reason chips must be disabled as soon as the server would refuse a report.
 const CLOCK_INTERVAL_MS = 1_000;
 
-// More rows would push the reason chips off the screen.
-const MAX_FILE_ROW_COUNT = 2;
-
 /** One child's view of a session. It fetches `sessionId` unless the caller has it as `loadedSession`. */
 export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useServerNow(CLOCK_INTERVAL_MS);
+  // More rows would push the reason chips off the screen.
+  const maxFileRowCount = useIsNarrowScreen() ? 1 : 2;
   const sessionQuery = useSession(loadedSession ? null : sessionId);
   const session = loadedSession ?? sessionQuery.data;
   const player = session && findSessionPlayer(session, playerId);
@@ -50,7 +50,7 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
       <SessionDetails session={session} player={player} now={now} />
       <AttachmentSummary
         filters={{ session_id: sessionId, player_id: playerId }}
-        maxRowCount={MAX_FILE_ROW_COUNT}
+        maxRowCount={maxFileRowCount}
         onOpen={(attachment) => navigation.navigate('Attachment', { attachment })}
         onOpenAll={() => navigation.navigate('SessionAttachments', { sessionId, playerId })}
       />

@@ -1,10 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { isPictureKind } from '@tamis/domain';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 import { useAdapters } from '../../adapters/AdaptersContext';
+import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ListGroup } from '../../components/ListGroup';
 import { AudienceField } from '../../features/attachments/AudienceField';
@@ -16,9 +15,6 @@ import { PickedFileRow } from '../../features/files/PickedFileRow';
 import { useSession } from '../../features/sessions/hooks';
 import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
 import { enqueueUpload } from '../../services/uploadQueue';
-import { createRequiredSelectionSchema } from '../../utils/validation';
-
-const schema = object({ audience: createRequiredSelectionSchema() });
 
 /** Chooses the audience of the picked `files` of `session`, then queues them. */
 export function NewAttachmentsScreen({ route }) {
@@ -27,9 +23,9 @@ export function NewAttachmentsScreen({ route }) {
   const { session: initialSession, files: pickedFiles } = route.params;
   const session = useSession(initialSession.id).data ?? initialSession;
   // No audience is preselected: sending a child's picture to other families must be a decision.
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: { files: [], audience: '' } });
+  const form = useForm({ defaultValues: { files: [], audience: '' } });
   const { control, getValues, setValue } = form;
-  const files = useWatch({ control, name: 'files' });
+  const [files, audience] = useWatch({ control, name: ['files', 'audience'] });
   const hasPicture = files.some((file) => isPictureKind(file.kind));
   useLocalFileCleanup(pickedFiles);
 
@@ -41,7 +37,7 @@ export function NewAttachmentsScreen({ route }) {
     setValue('files', remainingFiles, { shouldDirty: true });
   }
 
-  async function enqueueFiles({ audience }) {
+  async function enqueueFiles() {
     const payload = { session_id: session.id, ...toAudienceFields(audience) };
     const queuedFiles = [];
     try {
@@ -61,20 +57,28 @@ export function NewAttachmentsScreen({ route }) {
       title={t('add.title', { count: files.length })}
       subtitle={formatDatedSessionTitle(session)}
       submitLabel={t('add.submit', { count: files.length })}
-      confirmSubmit={({ audience }) => confirmConsent(dialogs, { session, audience, hasPicture })}
+      isSubmitDisabled={!audience}
+      footerNote={audience ? t('add.backgroundNote') : t('add.audienceRequired')}
+      confirmSubmit={() => confirmConsent(dialogs, { session, audience, hasPicture })}
       onSubmit={enqueueFiles}
     >
-      <ListGroup>
-        {files.map((file) => (
-          <PickedFileRow key={file.uri} file={file} onRemove={files.length > 1 && (() => removeFile(file))} />
-        ))}
-      </ListGroup>
       <AudienceField
         name="audience"
         label={t('audienceLabel', { count: files.length })}
         session={session}
         hasPicture={hasPicture}
       />
+      <Field label={t('add.selection', { count: files.length })} hint={t('add.selectionHint')}>
+        <ListGroup>
+          {files.map((file) => (
+            <PickedFileRow
+              key={file.uri}
+              file={file}
+              onRemove={files.length > 1 && (() => removeFile(file))}
+            />
+          ))}
+        </ListGroup>
+      </Field>
     </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { AttachmentsButton } from '../../features/attachments/AttachmentsButton';
 import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
@@ -23,6 +24,7 @@ function formatSubtitle({ starts_at, ends_at, court }, now) {
 export function RosterScreen({ navigation, route }) {
   const { t } = useTranslation('attendance');
   const now = useServerNow();
+  const isNarrowScreen = useIsNarrowScreen();
   const sessionQuery = useSession(route.params.sessionId);
   const session = sessionQuery.data;
   const players = session?.players ?? [];
@@ -34,6 +36,7 @@ export function RosterScreen({ navigation, route }) {
     <Screen
       title={session ? formatSessionTitle(session) : t('roster.title')}
       subtitle={session && formatSubtitle(session, now)}
+      isSubtitleBelow={isNarrowScreen}
       actions={
         session && (
           <>
