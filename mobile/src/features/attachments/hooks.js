@@ -1,8 +1,7 @@
 import { getAttachmentPermissions } from '@tamis/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../adapters/AdaptersContext';
-import { showErrorToast, showToast } from '../../components/toast';
+import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
@@ -36,29 +35,12 @@ export function useUpdateAudience(attachmentId) {
 /** Returns a function that asks for confirmation, deletes `attachment`, and resolves to whether it is gone. */
 export function useDeleteAttachment(attachment) {
   const { t } = useTranslation('attachments');
-  const { dialogs } = useAdapters();
 
-  return async function confirmDeletion() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('delete.title'),
-      message: t('delete.message', { name: attachment.file.file_name }),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return false;
-    }
-    try {
-      await deleteAttachment(attachment.id);
-    } catch (error) {
-      // NOT_FOUND means that someone else deleted it first.
-      if (error.code !== 'NOT_FOUND') {
-        showErrorToast(error);
-        return false;
-      }
-    }
-    invalidateAttachments();
-    showToast({ message: t('delete.success') });
-    return true;
-  };
+  return useConfirmedDeletion({
+    title: t('delete.title'),
+    message: t('delete.message', { name: attachment.file.file_name }),
+    successMessage: t('delete.success'),
+    deleteRecord: () => deleteAttachment(attachment.id),
+    onDeleted: invalidateAttachments,
+  });
 }
