@@ -1,4 +1,5 @@
 export * from './accounts.js';
+export * from './annotations.js';
 export * from './attachments.js';
 export * from './attendance.js';
 export * from './calendar.js';

@@ -62,6 +62,10 @@ export const notificationTexts = {
     title: '{{count}} new posts for {{player_name}}',
     body: 'Posted by {{author_name}}.',
   },
+  annotation_added: {
+    title: 'New video analysis for {{player_name}}',
+    body: '{{author_name}} annotated a video.',
+  },
   comment_added: {
     title: '{{author_name}} left a comment',
     body_photo: 'On a photo of {{player_name}}.',

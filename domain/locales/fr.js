@@ -62,6 +62,10 @@ export const notificationTexts = {
     title: '{{count}} nouveaux médias pour {{player_name}}',
     body: 'Publiés par {{author_name}}.',
   },
+  annotation_added: {
+    title: 'Nouvelle analyse vidéo pour {{player_name}}',
+    body: '{{author_name}} a annoté une vidéo.',
+  },
   comment_added: {
     title: '{{author_name}} a laissé un commentaire',
     body_photo: 'Sous une photo publiée pour {{player_name}}.',

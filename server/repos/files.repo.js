@@ -53,6 +53,14 @@ export async function getFrameTimes(context, key) {
   return requireRecord(file?.frame_times_ms, `Video ${key}`);
 }
 
+export async function hasFrameTime(context, key, timeMs) {
+  const file = await findRow(
+    context,
+    sql`SELECT key FROM files WHERE key = ${key} AND ${timeMs} = ANY (frame_times_ms)`,
+  );
+  return Boolean(file);
+}
+
 /** Locks a file that the caller uploaded until the transaction ends, and returns `{ is_attached }`. */
 export async function lockOwnFile(context, key) {
   return requireRecord(

@@ -23,7 +23,8 @@ const POST_COLUMNS = sql`
     FROM players
     WHERE id = post.player_id
   ) AS player,
-  (SELECT count(*)::int FROM media_comments WHERE media_id = post.id) AS comment_count
+  (SELECT count(*)::int FROM media_comments WHERE media_id = post.id) AS comment_count,
+  (SELECT count(*)::int FROM annotations WHERE media_id = post.id AND post.kind = 'video') AS annotation_count
 `;
 
 function toPost(context, row) {

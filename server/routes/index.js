@@ -3,6 +3,7 @@ import swaggerUi from 'swagger-ui-express';
 import { authenticate } from '../middlewares/authenticate.js';
 import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
+import { annotationsRouter } from './annotations.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
@@ -33,6 +34,7 @@ const authenticatedRouters = [
   playersRouter,
   postsRouter,
   commentsRouter,
+  annotationsRouter,
   rankingsRouter,
   resultsRouter,
   groupsRouter,

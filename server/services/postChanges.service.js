@@ -7,8 +7,13 @@ import * as postsRepo from '../repos/posts.repo.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
-// Files that are picked together arrive one by one. Within this interval, they share one push.
+// Files that are picked together arrive one by one, as do the annotations of a video. Within this interval,
+// they share one push.
 const NOTIFICATION_INTERVAL_MINUTES = 10;
+
+function getIntervalStart({ now }) {
+  return dayjs(now).subtract(NOTIFICATION_INTERVAL_MINUTES, 'minute').toDate();
+}
 
 async function listStaffReaders(context, post) {
   const staff = await accountsRepo.listStaffReaders(context, post);
@@ -54,8 +59,7 @@ export async function announcePost(context, post) {
   const audience = await getAudience(context, post);
   publishPostChange(context, post, audience);
 
-  const intervalStart = dayjs(context.now).subtract(NOTIFICATION_INTERVAL_MINUTES, 'minute').toDate();
-  const notifiedIds = await postsRepo.mergeNotifications(context, post.id, intervalStart);
+  const notifiedIds = await postsRepo.mergeNotifications(context, post.id, getIntervalStart(context));
   if (notifiedIds.length > 0) {
     publishEvent(context, notifiedIds, 'notification.new');
     return;
@@ -64,6 +68,18 @@ export async function announcePost(context, post) {
     type: 'post_added',
     data: { author_name: post.author_name },
     staffIds: post.group ? audience.staffIds : [],
+  });
+}
+
+/** `earlierAnnotations` are those of the same author on `post`. */
+export async function notifyAboutAnnotation(context, post, annotation, earlierAnnotations) {
+  if (earlierAnnotations.some(({ created_at }) => created_at > getIntervalStart(context))) {
+    return;
+  }
+  await notifyAboutPost(context, post, {
+    type: 'annotation_added',
+    data: { author_name: annotation.author_name },
+    staffIds: [],
   });
 }
 

@@ -10,7 +10,7 @@ import {
   getWritablePlayers,
 } from './recordPermissions.service.js';
 
-async function assertCanAddressGroup(context, player, groupId) {
+export async function assertCanAddressGroup(context, player, groupId) {
   const { account } = context;
   const group = await groupsRepo.lockGroup(context, groupId);
   if (group.player_id !== player.id) {
