@@ -9,8 +9,10 @@ const TEMPORARY_DIRECTORY = new Directory(Paths.cache, 'temporary');
 /** Downloads that open again offline. */
 const DOWNLOAD_DIRECTORY = new Directory(Paths.cache, 'downloads');
 
-/** On iOS, expo-image-picker leaves the source of each transcoded video here. */
-const IMAGE_PICKER_DIRECTORY = new Directory(Paths.cache, 'ImagePicker');
+/** Where Expo's modules leave a picked file after a crash and, on iOS, the source of a transcoded video. */
+const PICKER_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'].map(
+  (name) => new Directory(Paths.cache, name),
+);
 
 // expo-file-system leaves these unescaped in a URI, which Android then refuses or misreads.
 const UNSAFE_NAME_PATTERN = /[/[\]^|]/g;
@@ -114,7 +116,7 @@ export const fileSystem = {
   },
 
   async clearTemporaryFiles() {
-    [TEMPORARY_DIRECTORY, IMAGE_PICKER_DIRECTORY].forEach(deleteEntry);
+    [TEMPORARY_DIRECTORY, ...PICKER_DIRECTORIES].forEach(deleteEntry);
   },
 
   async clearDownloads() {

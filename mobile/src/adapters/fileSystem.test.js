@@ -105,6 +105,17 @@ describe('downloading', () => {
   });
 });
 
+it.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
+  'clears the directory %s with the temporary files',
+  async (directoryName) => {
+    new Directory(Paths.cache, directoryName).create();
+
+    await fileSystem.clearTemporaryFiles();
+
+    expect(listNames(Paths.cache)).toEqual([]);
+  },
+);
+
 it("shares a temporary copy that has the file's name", async () => {
   await sharing.shareFile({ uri: createFile('key'), file_name: 'Draw [U12].pdf', mime: 'application/pdf' });
 
