@@ -18,22 +18,34 @@ function selectRelationColumns(playerId) {
   `;
 }
 
+// The likeliest readers come first, and the staff of other organisations last.
+const ELIGIBLE_READER_SORT_KEY = sql`
+  CASE
+    WHEN is_guardian THEN '1'
+    WHEN role_label IS NOT NULL THEN '2'
+    WHEN org_id = get_org_id() THEN '3'
+    ELSE '4'
+  END || search_name
+`;
+
 /** Lists the other accounts that the caller can name for a document about the player. */
 export async function listEligibleReaders(context, { player_id, search, ...page }) {
   const rows = await runQuery(
     context,
     sql`
-      SELECT account.id, display_name, search_name, ${selectRelationColumns(player_id)}
-      FROM accounts AS account
-      WHERE account.org_id IN (SELECT org_id FROM player_organisations WHERE player_id = ${player_id})
-        AND account.id <> ${context.account.id}
-        AND can_account_read(account.id, ${player_id}, ${context.account.org_id})
+      SELECT *, ${ELIGIBLE_READER_SORT_KEY} AS sort_key
+      FROM (
+        SELECT account.id, display_name, search_name, ${selectRelationColumns(player_id)}
+        FROM accounts AS account
+        WHERE org_id = ANY (ARRAY(SELECT org_id FROM player_organisations WHERE player_id = ${player_id}))
+      ) AS candidate
+      WHERE id <> ${context.account.id} AND can_account_read(id, ${player_id}, ${context.account.org_id})
       ${includeIf(search, sql`AND ${matchSearch(sql`search_name`, search)}`)}
-      ${paginateBy(sql`search_name`, sql`account.id`, page)}
+      ${paginateBy(ELIGIBLE_READER_SORT_KEY, sql`id`, page)}
     `,
   );
-  const { data, meta } = createPage(rows, page.limit, (account) => [account.search_name, account.id]);
-  return { data: data.map(({ search_name, ...account }) => account), meta };
+  const { data, meta } = createPage(rows, page.limit, (account) => [account.sort_key, account.id]);
+  return { data: data.map(({ search_name, sort_key, ...account }) => account), meta };
 }
 
 /** The uploader comes first. Only the uploader gets the readers whose account the policies hide. */

@@ -1,4 +1,5 @@
 import { MEDICAL_FILE_KINDS, MEDICAL_WRITE_RULE } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as medicalRepo from '../repos/medical.repo.js';
 import * as medicalOpeningsRepo from '../repos/medicalOpenings.repo.js';
@@ -28,10 +29,11 @@ async function setReaders(context, documentId, readerIds) {
   await medicalReadersRepo.replaceReaders(context, documentId, readerIds);
 }
 
-async function publishChange(context, playerId, readerIds = []) {
-  const guardians = await familyLinksRepo.listGuardians(context, [playerId]);
-  const guardianIds = guardians.map((guardian) => guardian.account_id);
-  publishEvent(context, removeDuplicates([...readerIds, ...guardianIds]), 'medical.changed');
+async function publishChange(context, document) {
+  const guardians = await familyLinksRepo.listGuardians(context, [document.player_id]);
+  const staff = await accountsRepo.listStaffReaders(context, document);
+  const accountIds = [...guardians.map((guardian) => guardian.account_id), ...staff.map(({ id }) => id)];
+  publishEvent(context, removeDuplicates(accountIds), 'medical.changed');
 }
 
 export async function listEligibleReaders(context, filters) {
@@ -56,19 +58,18 @@ export async function createDocument(context, { reader_ids, ...fields }) {
   const documentId = await medicalRepo.insertDocument(context, fields);
   await setReaders(context, documentId, reader_ids);
   const document = await getDocument(context, documentId);
-  await publishChange(context, document.player_id, document.reader_ids);
+  await publishChange(context, document);
   return document;
 }
 
 export async function updateDocument(context, documentId, { reader_ids, ...changes }) {
-  const previousDocument = await medicalRepo.lockDocument(context, documentId);
-  assertUploader(context, previousDocument);
+  assertUploader(context, await medicalRepo.lockDocument(context, documentId));
   await medicalRepo.updateDocument(context, documentId, changes);
   if (reader_ids) {
     await setReaders(context, documentId, reader_ids);
   }
   const document = await getDocument(context, documentId);
-  await publishChange(context, document.player_id, [...previousDocument.reader_ids, ...document.reader_ids]);
+  await publishChange(context, document);
   return document;
 }
 
@@ -82,7 +83,7 @@ export async function deleteDocument(context, documentId) {
       `Account ${context.account.id} may not delete document ${documentId}`,
     );
   }
-  await publishChange(context, document.player_id, document.reader_ids);
+  await publishChange(context, document);
 }
 
 export async function listOpenings(context, documentId, page) {

@@ -40,6 +40,14 @@ describe("a medical document's file_key", () => {
     expect(await downloadFile(file[fieldName])).toMatchObject({ status: 404 });
   });
 
+  it("cannot become the player's photo", async () => {
+    const response = await club.family.client.patch(`/players/${club.player.id}/profile`, {
+      photo_key: fileKey,
+    });
+
+    expect(response.body.code).toBe('FILE_ALREADY_ATTACHED');
+  });
+
   it('cannot become a session attachment of a coach who uploaded it as a guardian', async () => {
     const otherClub = await createClubFixture(server);
     const parentCoach = await createGuardian(server, otherClub, { role: 'coach' });

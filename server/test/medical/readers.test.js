@@ -18,6 +18,7 @@ import {
 } from '../support/medical.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
 import { countVisibleRows } from '../support/policies.js';
+import { listPages } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -45,7 +46,18 @@ describe('eligible readers', () => {
 
     const readers = await listEligibleReaders(club.family, club.player);
 
-    expect(listNames(readers)).toEqual(['Julien Roche', 'Marc Girard', 'Vincent Aubert']);
+    expect(listNames(readers)).toEqual(['Vincent Aubert', 'Julien Roche', 'Marc Girard']);
+  });
+
+  it('are paged with the guardians first, then the group members', async () => {
+    const { family, player } = await createCareFixture(server);
+
+    const pages = await listPages(family, '/medical/eligible-readers', { player_id: player.id, limit: 2 });
+
+    expect(pages.map(listNames)).toEqual([
+      ['Thomas Martin', 'Vincent Aubert'],
+      ['Julien Roche', 'Marc Girard'],
+    ]);
   });
 
   it('are found by name, and described without an address', async () => {
