@@ -148,3 +148,34 @@ scene('medical, reminder and former reader', async ({ launchApp, captureScreen, 
   await page.getByText(t('medical:readers.noAccess')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'medical-document-reader');
 });
+
+scene('medical, specialist and failures', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.osteopath);
+  const isListUrl = (url) => url.pathname === '/medical';
+  await page.route(isListUrl, (route) => route.abort());
+  await page.getByRole('button', { name: 'Léa Martin' }).click();
+  await scrollToHeading(page, t('medical:section.title'));
+  await captureScreen(page, 'medical-section-loading');
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'medical-section-error');
+  await page.unroute(isListUrl);
+  await page
+    .getByRole('button', { name: t('common:retry') })
+    .last()
+    .click();
+
+  await pressButton(page, t('medical:section.add'));
+  await page.getByText(t('medical:readers.add')).click();
+  await page.getByRole('checkbox', { name: 'Claire Martin' }).click();
+  await captureScreen(page, 'medical-form-shared-readers');
+  await pressButton(page, t('common:done'));
+  await page.getByText(t('medical:form.filePlaceholder')).click();
+  await chooseFiles(page.getByText(t('files:sources.documents.title')), {
+    name: 'Bilan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('<html></html>'),
+  });
+  await pressButton(page, t('medical:create.submit'));
+  await expect(page.getByText(t('errors:FILE_TYPE_UNSUPPORTED'))).toBeVisible();
+  await captureScreen(page, 'medical-section-failed-upload');
+});

@@ -78,6 +78,11 @@ export function formatMonth(value) {
   return capitalizeText(dayjs(value).format('MMMM YYYY'));
 }
 
+/** The result of `formatMediumDate` with non-breaking spaces, for the end of a text that may wrap. */
+export function formatNonBreakingDate(value) {
+  return formatMediumDate(value).replaceAll(' ', '\u00a0');
+}
+
 /** "samedi 16 janvier", for use inside a sentence. */
 export function formatDay(value) {
   return formatWithTemplate(value, 'dddd D MMMM');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
-import { formatMediumDate } from '../../utils/dates';
+import { formatNonBreakingDate } from '../../utils/dates';
 import { FileRow } from '../files/FileRow';
 import { OpeningsSection } from './OpeningsSection';
 import { ReaderRow } from './ReaderRow';
@@ -16,11 +16,7 @@ export function DocumentDetails({ document, isUploader, onOpen }) {
   return (
     <>
       <ListGroup>
-        <FileRow
-          file={document.file}
-          note={t('addedOn', { date: formatMediumDate(document.created_at) })}
-          onPress={onOpen}
-        />
+        <FileRow file={document.file} note={formatNonBreakingDate(document.created_at)} onPress={onOpen} />
       </ListGroup>
       <SectionHeader
         title={t('readers.title')}

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
-import { formatMediumDate } from '../../utils/dates';
+import { formatNonBreakingDate } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatValidity, getDocumentStatus, isRenewalDue, TONES_BY_STATUS } from './validity';
 
@@ -30,7 +30,7 @@ export function MedicalDocumentRow({ document, now }) {
   function formatDetails() {
     if (document.valid_until) return formatValidity(document, now);
     if (is_restricted) return t('restricted.title');
-    return [document.uploader_name, formatMediumDate(document.created_at)].filter(Boolean).join(' · ');
+    return [document.uploader_name, formatNonBreakingDate(document.created_at)].filter(Boolean).join(' · ');
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/IconTile';
+import { CompactEmptyState } from '../../components/CompactEmptyState';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useOpenings } from './hooks';
@@ -25,19 +24,22 @@ export function OpeningsSection({ documentId }) {
         actionLabel={t('openings.seeAll')}
         onAction={hasMore ? () => navigation.navigate('MedicalOpenings', { documentId }) : undefined}
       />
-      <QueryView isCompact query={openingsQuery}>
+      <QueryView
+        isCompact
+        query={openingsQuery}
+        empty={
+          <CompactEmptyState
+            icon={EyeOff}
+            title={t('openings.emptyTitle')}
+            message={t('openings.emptyMessage')}
+          />
+        }
+      >
         {(openings) => (
           <ListGroup>
             {openings.slice(0, LATEST_OPENING_COUNT).map((opening) => (
               <OpeningRow key={opening.id} opening={opening} />
             ))}
-            {openings.length === 0 && (
-              <ListRow
-                leading={<IconTile icon={EyeOff} tone="neutral" />}
-                title={t('openings.emptyTitle')}
-                subtitle={t('openings.emptyMessage')}
-              />
-            )}
           </ListGroup>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import { getValidityStatus } from '@tamis/domain';
 import { i18n } from '../../i18n';
-import { formatMediumDate, toCalendarDate } from '../../utils/dates';
+import { formatNonBreakingDate, toCalendarDate } from '../../utils/dates';
 
 export const TONES_BY_STATUS = {
   valid: 'success',
@@ -18,11 +18,8 @@ export function isRenewalDue(document, now) {
   return ['expiring', 'expired'].includes(getDocumentStatus(document, now));
 }
 
-/** "Valid until 31 Aug 2027", "Expires on…", "Expired on…" or "No end date" */
+/** "Valid until 31 Aug 2027", "Expires on…" or "Expired on…", for a document that has `valid_until`. */
 export function formatValidity({ valid_until }, now) {
   const status = getValidityStatus(valid_until, toCalendarDate(now));
-  if (!status) {
-    return i18n.t('medical:validity.none');
-  }
-  return i18n.t(`medical:validity.${status}`, { date: formatMediumDate(valid_until) });
+  return i18n.t(`medical:validity.${status}`, { date: formatNonBreakingDate(valid_until) });
 }

@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { DeleteDocumentButton } from '../../features/medical/DeleteDocumentButton';
 import { DocumentDetails } from '../../features/medical/DocumentDetails';
 import { DocumentHero } from '../../features/medical/DocumentHero';
@@ -36,6 +37,17 @@ export function MedicalDocumentScreen({ navigation, route }) {
   const openDocument = () => navigation.navigate('MedicalViewer', { documentId });
   const editDocument = () => navigation.navigate('EditMedicalDocument', { documentId });
 
+  const footer = (
+    <>
+      <Button icon={Eye} label={t('open')} onPress={openDocument} />
+      {!isUploader && Boolean(document.uploader_name) && (
+        <Text variant="caption" tone="secondary" isCentered>
+          {t('openings.notice', { name: document.uploader_name })}
+        </Text>
+      )}
+    </>
+  );
+
   function renderContent() {
     if (document.is_restricted) {
       return <EmptyState icon={Lock} title={t('restricted.title')} message={t('restricted.message')} />;
@@ -59,7 +71,7 @@ export function MedicalDocumentScreen({ navigation, route }) {
           <IconButton icon={Pencil} label={t('edit.title')} onPress={editDocument} />
         )
       }
-      footer={!document.is_restricted && <Button icon={Eye} label={t('open')} onPress={openDocument} />}
+      footer={!document.is_restricted && footer}
       onRefresh={() => invalidateResources(['medical'])}
     >
       <DocumentHero document={document} />

@@ -103,6 +103,14 @@ describe('a readable document', () => {
     expect(screen.queryByLabelText('Edit the document')).not.toBeOnTheScreen();
   });
 
+  it('warns another reader that the uploader sees each opening', async () => {
+    await renderDocument(buildMedicalDocument({ can_delete: false }), 'specialist');
+
+    await screen.findByText('Who can open it');
+
+    expect(screen.getByText('Claire Martin can see when you open it')).toBeOnTheScreen();
+  });
+
   it('leaves the list once deleted', async () => {
     await renderDocument(buildMedicalDocument());
     mockData('DELETE /medical/first');
