@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { isRouteMocked, mockData, mockList } from './apiMock';
 import { setServerTime } from './clock';
 import { buildAccount, buildPlayer } from './records';
@@ -76,12 +76,4 @@ export async function renderMedicalSection(role = 'family') {
   navigateTo(isFamily ? 'Profile' : 'Player', { playerId: PLAYER.id });
   await screen.findByText('Medical documents');
   return adapters;
-}
-
-export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-export async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
 }

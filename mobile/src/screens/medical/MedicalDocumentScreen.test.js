@@ -8,10 +8,9 @@ import {
   buildMedicalReader,
   buildRestrictedDocument,
   mockMedicalDocuments,
-  pressLabel,
-  pressText,
   renderMedicalSection,
 } from '../../../test/medical';
+import { pressLabel, pressText } from '../../../test/press';
 import { navigateTo, restartApp } from '../../../test/renderApp';
 import { persistCache } from '../../services/cachePersistence';
 

@@ -7,10 +7,9 @@ import {
   buildMedicalDocument,
   buildMedicalReader,
   mockMedicalDocuments,
-  pressLabel,
-  pressText,
   renderMedicalSection,
 } from '../../../test/medical';
+import { pressLabel, pressText } from '../../../test/press';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 import { persistCache } from '../../services/cachePersistence';
 

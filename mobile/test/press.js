@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressText(text) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+export async function pressLabel(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
