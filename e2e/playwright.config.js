@@ -4,6 +4,9 @@ import which from 'which';
 // The headless shell comes first because it opens a page in half the time.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
+// Voice notes record Chromium's test tone, without a permission prompt.
+const FAKE_MICROPHONE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -24,7 +27,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE_ARGS },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

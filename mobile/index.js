@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { Camera } from './src/adapters/Camera';
 import { DateTimePicker } from './src/adapters/DateTimePicker';
 import { dialogs } from './src/adapters/dialogs';
 import { filePicker } from './src/adapters/filePicker';
@@ -14,6 +15,7 @@ import { sharing } from './src/adapters/sharing';
 import { getApiUrl } from './src/config/env';
 
 const adapters = {
+  Camera,
   DateTimePicker,
   dialogs,
   filePicker,

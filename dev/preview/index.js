@@ -3,6 +3,7 @@ import { App } from '@tamis/mobile/App';
 import { realtime } from '@tamis/mobile/src/adapters/realtime';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
+import { Camera } from './adapters/Camera';
 import { DateTimePicker } from './adapters/DateTimePicker';
 import { dialogs } from './adapters/dialogs';
 import { filePicker } from './adapters/filePicker';
@@ -18,6 +19,7 @@ import { sharing } from './adapters/sharing';
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
 const adapters = {
+  Camera,
   DateTimePicker,
   dialogs,
   filePicker,

@@ -8,6 +8,7 @@ import { seedMedicalDocuments } from './medical.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
 import { seedOrganisations } from './organisations.js';
 import { seedPlayers } from './players.js';
+import { seedPosts } from './posts.js';
 import { seedProfiles } from './profiles.js';
 import { seedSessionChanges } from './sessionChanges.js';
 import { seedGroups, seedShares } from './sharing.js';
@@ -34,6 +35,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedAttendance(context, demo);
     await seedMedicalDocuments(context, demo);
     await seedAttachments(context, demo);
+    demo.posts = await seedPosts(context, demo);
     await backdateNotifications(context);
     await discardDeliveryJobs(context);
     return demo;

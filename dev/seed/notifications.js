@@ -14,10 +14,27 @@ export async function backdateNotifications(context) {
         SELECT id, (data ->> 'starts_at')::timestamptz AS starts_at,
           row_number() OVER (PARTITION BY account_id ORDER BY type LIKE 'attendance%', created_at DESC) AS recency
         FROM notifications
+        WHERE NOT EXISTS (SELECT FROM media_posts WHERE id = subject_id)
       ) AS ranked
       WHERE ranked.id = notifications.id
     `,
     values: [context.now],
+  });
+  await runQuery(context, {
+    text: `
+      UPDATE notifications
+      SET created_at = CASE type
+        WHEN 'comment_added' THEN (
+          SELECT max(media_comments.created_at)
+          FROM media_comments
+          JOIN accounts ON accounts.id = media_comments.author_id
+          WHERE media_id = post.id AND display_name = data ->> 'author_name'
+        )
+        ELSE post.created_at
+      END
+      FROM media_posts AS post
+      WHERE post.id = subject_id
+    `,
   });
   await runQuery(context, {
     text: "DELETE FROM notifications WHERE created_at + interval '8 weeks' < $1",

@@ -18,6 +18,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
+jest.mock('expo-audio', () => require('./mocks/expoAudio'));
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
@@ -27,6 +29,7 @@ jest.mock('expo-image', () => require('./mocks/expoImage'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
+  useKeepAwake: jest.fn(),
 }));
 
 jest.mock('expo-video', () => require('./mocks/expoVideo'));

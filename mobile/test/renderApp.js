@@ -20,6 +20,7 @@ export function mockBackgroundRoutes(account) {
     'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
     'GET /me/access': { data: buildAccess() },
+    'GET /media/posts': EMPTY_PAGE,
     'GET /medical': EMPTY_PAGE,
     'GET /notifications': EMPTY_PAGE,
     'GET /notifications/unread-count': { data: { unread_count: 0 } },

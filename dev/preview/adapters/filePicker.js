@@ -1,7 +1,7 @@
 // Every source, the camera included, opens the browser's file chooser.
 
 import { getFileKind } from '@tamis/domain';
-import { createFileUri, getBlob } from './fileSystem';
+import { createFileUri, getBlob, importUrl } from './fileSystem';
 
 const ACCEPTED_TYPES_BY_KIND = { image: 'image/*,.heic', video: 'video/*', audio: 'audio/*', pdf: '.pdf' };
 
@@ -53,7 +53,7 @@ export const filePicker = {
   openDocuments: openFileChooser,
 
   async prepareFile(asset) {
-    const file = describeAsset(asset);
+    const file = describeAsset({ ...asset, uri: await importUrl(asset.uri) });
     return file.kind === 'video' ? { ...file, ...(await inspectVideo(file.uri)) } : file;
   },
 };

@@ -11,6 +11,11 @@ export function createFileUri(blob, name = crypto.randomUUID()) {
   return uri;
 }
 
+/** Resolves to a file's URI for `url`, which may also be a recorder's output or a bundled asset. */
+export async function importUrl(url) {
+  return blobsByUri.has(url) ? url : createFileUri(await downloadBlob(url, {}));
+}
+
 export function getBlob(uri) {
   if (!blobsByUri.has(uri)) {
     throw new Error(`${uri} does not exist`);

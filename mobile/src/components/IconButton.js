@@ -4,7 +4,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
-const ICON_COLOR_NAMES = { outline: 'text', link: 'link', primary: 'onPrimary', plain: 'textSecondary' };
+const ICON_COLOR_NAMES = {
+  outline: 'text',
+  link: 'link',
+  primary: 'onPrimary',
+  plain: 'textSecondary',
+  overlay: 'onHero',
+};
 
 /** `label` is the accessible name, so it should mention `badgeCount` when there is one. */
 export function IconButton({
@@ -44,6 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   link: { backgroundColor: colors.tint },
   primary: { backgroundColor: colors.primary },
+  overlay: { backgroundColor: colors.scrim },
   badge: {
     position: 'absolute',
     top: -3,

@@ -22,6 +22,7 @@ export function Screen({
   actions,
   footer,
   isScrollable = false,
+  scrollViewProps,
   onRefresh,
   children,
 }) {
@@ -64,6 +65,7 @@ export function Screen({
             contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            {...scrollViewProps}
           >
             {children}
           </KeyboardAwareScrollView>

@@ -1,11 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useTranslation } from 'react-i18next';
 import { AbsenceRangeScreen } from '../screens/family/AbsenceRangeScreen';
 import { ContactsScreen } from '../screens/family/ContactsScreen';
 import { ProfileScreen } from '../screens/family/ProfileScreen';
 import { ScheduleScreen } from '../screens/family/ScheduleScreen';
 import { TypicalWeekScreen } from '../screens/family/TypicalWeekScreen';
+import { FamilyMediaScreen } from '../screens/media/FamilyMediaScreen';
 import { commonScreens } from './commonScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 
@@ -17,6 +19,11 @@ function FamilyTabs() {
         name="Schedule"
         component={ScheduleScreen}
         options={createTabOptions(t('schedule'), CalendarDays)}
+      />
+      <Tab.Screen
+        name="Media"
+        component={FamilyMediaScreen}
+        options={createTabOptions(t('media:title'), Clapperboard)}
       />
       <Tab.Screen
         name="Profile"

@@ -1,10 +1,12 @@
 import { ADMIN_ROLES, COACHING_ROLES, MANAGER_ROLES } from '@tamis/domain';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { AdminScreen } from '../screens/admin/AdminScreen';
+import { StaffMediaScreen } from '../screens/media/StaffMediaScreen';
 import { GroupMemberScreen } from '../screens/staff/GroupMemberScreen';
 import { NewGroupMemberScreen } from '../screens/staff/NewGroupMemberScreen';
 import { NewGroupScreen } from '../screens/staff/NewGroupScreen';
@@ -17,6 +19,7 @@ import { TodayScreen } from '../screens/staff/TodayScreen';
 import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
+import { postingScreens } from './mediaScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 
@@ -48,6 +51,11 @@ function StaffTabs() {
         component={PlayersScreen}
         options={createTabOptions(t('players'), UsersRound)}
       />
+      <Tab.Screen
+        name="Media"
+        component={StaffMediaScreen}
+        options={createTabOptions(t('media:title'), Clapperboard)}
+      />
       {isAdmin && (
         <Tab.Screen name="Admin" component={AdminScreen} options={createTabOptions(t('admin'), Settings2)} />
       )}
@@ -70,6 +78,7 @@ export function StaffNavigator() {
       <Stack.Screen name="RenameGroup" component={RenameGroupScreen} />
       <Stack.Screen name="NewGroupMember" component={NewGroupMemberScreen} />
       <Stack.Screen name="GroupMember" component={GroupMemberScreen} />
+      {postingScreens}
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

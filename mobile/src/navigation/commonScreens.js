@@ -5,6 +5,7 @@ import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { attachmentScreens } from './attachmentScreens';
+import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
 import { Stack } from './navigators';
 
@@ -18,6 +19,7 @@ export const commonScreens = (
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     {attachmentScreens}
+    {feedScreens}
     {medicalScreens}
   </>
 );

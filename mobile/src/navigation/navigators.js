@@ -10,8 +10,11 @@ export const navigationRef = createNavigationContainerRef();
 export const Stack = createNativeStackNavigator();
 export const Tab = createBottomTabNavigator();
 
-/** `Screen` draws every header. */
-export const STACK_SCREEN_OPTIONS = { headerShown: false };
+/**
+ * `Screen` draws every header. Once the camera has set its orientation, Android no longer applies that of
+ * app.json to a screen that names none.
+ */
+export const STACK_SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait_up' };
 
 export function useTabScreenOptions() {
   const { colors } = useTheme();

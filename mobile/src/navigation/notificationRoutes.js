@@ -25,6 +25,14 @@ function getTarget(notification) {
     case 'group_created':
     case 'group_member_added':
       return { screen: 'Group', params: { groupId: notification.subject_id } };
+    case 'post_added':
+      return { screen: 'Post', params: { postId: notification.subject_id } };
+    case 'comment_added':
+      return { screen: 'Post', params: { postId: notification.subject_id, isScrolledToEnd: true } };
+    case 'posts_added':
+      return notification.audience === 'family'
+        ? { tab: 'Media' }
+        : { screen: 'PlayerMedia', params: { playerId: notification.player_id } };
     case 'consent_changed':
     case 'document_expiring':
     case 'guardian_linked':

@@ -19,7 +19,7 @@ export function PermissionState({ permission, onGrant, children }) {
 
   const recheckPermission = useEffectEvent(async () => {
     if (await permissions.hasPermission(permission)) {
-      onGrant();
+      onGrant?.();
     }
   });
   useEffect(() => addResumeListener(() => recheckPermission()), []);

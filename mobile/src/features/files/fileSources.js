@@ -1,3 +1,4 @@
+import { getFileKind } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
@@ -36,6 +37,12 @@ function formatCaptureName(kind) {
     hour: now.format('H'),
     minute: now.format('mm'),
   });
+}
+
+/** Resolves to the local file for an `asset` that the app recorded itself. */
+export async function prepareCapture(filePicker, asset) {
+  const file_name = formatCaptureName(getFileKind(asset.mime));
+  return { ...(await filePicker.prepareFile({ ...asset, file_name })), isOnlyCopy: true };
 }
 
 async function pickAssets(filePicker, source, options) {

@@ -4,7 +4,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -31,6 +33,9 @@ const APPEARANCES_BY_TYPE = {
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
   attachment_added: { icon: Paperclip, tone: 'info' },
+  post_added: { icon: Clapperboard, tone: 'info' },
+  posts_added: { icon: Clapperboard, tone: 'info' },
+  comment_added: { icon: MessageCircle, tone: 'info' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
   document_expiring: { icon: FileClock, tone: 'warning' },

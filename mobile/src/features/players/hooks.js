@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
+import { findCachedRecord } from '../../services/queryClient';
 import { fetchPlayer, fetchPlayerPage } from './api';
 
 /**
@@ -23,4 +24,15 @@ export function usePlayer(playerId, options) {
     enabled: Boolean(playerId),
     ...options,
   });
+}
+
+/**
+ * Returns `playerQuery` and the best `player` at hand. A list's record has no `relations`, `classes` or
+ * `guardians`, but it shows at once and offline.
+ */
+export function useKnownPlayer(playerId) {
+  const playerQuery = usePlayer(playerId);
+  const isRefused = playerQuery.isError && !playerQuery.error.isTransient;
+  const player = playerQuery.data ?? (isRefused ? undefined : findCachedRecord('players', playerId));
+  return { player, playerQuery };
 }

@@ -1,4 +1,5 @@
 import { ATTACHMENT_UPLOAD_TYPE, attachmentUploadHandler } from '../attachments/uploadHandler';
+import { POST_UPLOAD_TYPE, postUploadHandler } from '../media/uploadHandler';
 import { MEDICAL_UPLOAD_TYPE, medicalUploadHandler } from '../medical/uploadHandler';
 import { PHOTO_UPLOAD_TYPE, photoUploadHandler } from '../profile/uploadHandler';
 
@@ -7,4 +8,5 @@ export const UPLOAD_HANDLERS = {
   [ATTACHMENT_UPLOAD_TYPE]: attachmentUploadHandler,
   [MEDICAL_UPLOAD_TYPE]: medicalUploadHandler,
   [PHOTO_UPLOAD_TYPE]: photoUploadHandler,
+  [POST_UPLOAD_TYPE]: postUploadHandler,
 };

@@ -4,6 +4,7 @@ import admin from './admin.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
+import comments from './comments.json';
 import common from './common.json';
 import dataNotice from './dataNotice.json';
 import errors from './errors.json';
@@ -11,11 +12,13 @@ import family from './family.json';
 import files from './files.json';
 import groups from './groups.json';
 import me from './me.json';
+import media from './media.json';
 import medical from './medical.json';
 import notifications from './notifications.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import players from './players.json';
+import posting from './posting.json';
 import profile from './profile.json';
 import recovery from './recovery.json';
 import schedule from './schedule.json';
@@ -34,6 +37,7 @@ export const en = {
   attachments,
   attendance,
   auth,
+  comments,
   common,
   dataNotice,
   errors,
@@ -41,11 +45,13 @@ export const en = {
   files,
   groups,
   me,
+  media,
   medical,
   notifications,
   playerAdmin,
   playerPicker,
   players,
+  posting,
   profile,
   recovery,
   schedule,

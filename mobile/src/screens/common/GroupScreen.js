@@ -12,6 +12,7 @@ import { GroupActions } from '../../features/groups/GroupActions';
 import { GroupHero } from '../../features/groups/GroupHero';
 import { useGroup } from '../../features/groups/hooks';
 import { MembersSection } from '../../features/groups/MembersSection';
+import { GroupPostsSection } from '../../features/media/GroupPostsSection';
 import { useAccount, useAudience } from '../../services/accountStore';
 import { invalidateResources } from '../../services/queryClient';
 import { formatDate } from '../../utils/dates';
@@ -41,7 +42,7 @@ export function GroupScreen({ navigation, route }) {
       title={name ?? t('title')}
       subtitle={name && t('title')}
       actions={renameButton}
-      onRefresh={() => invalidateResources(['attachments', 'groups'])}
+      onRefresh={() => invalidateResources(['attachments', 'groups', 'posts'])}
     >
       <QueryView query={groupQuery} skeleton={<Skeleton hasHero rowCount={3} />}>
         {(group) => (
@@ -54,6 +55,7 @@ export function GroupScreen({ navigation, route }) {
               />
             )}
             <GroupHero group={group} />
+            <GroupPostsSection group={group} />
             <AttachmentSummary
               title={t('attachments:title')}
               filters={{ group_id: groupId }}

@@ -6,34 +6,37 @@ import { GroupsSection } from '../../features/groups/GroupsSection';
 import { MedicalSection } from '../../features/medical/MedicalSection';
 import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
-import { usePlayer } from '../../features/players/hooks';
+import { useKnownPlayer } from '../../features/players/hooks';
 import { PlayerClasses } from '../../features/players/PlayerClasses';
 import { PlayerDetails } from '../../features/players/PlayerDetails';
+import { PlayerFooter } from '../../features/players/PlayerFooter';
 import { PlayerIdentity } from '../../features/players/PlayerIdentity';
 import { PlayerNextSessions } from '../../features/players/PlayerNextSessions';
+import { PlayerShortcuts } from '../../features/players/PlayerShortcuts';
+import { useCanPost } from '../../features/posting/hooks';
 import { AttendanceSection } from '../../features/profile/AttendanceSection';
 import { ConsentRow } from '../../features/profile/ConsentRow';
 import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
-import { findCachedRecord, invalidateResources } from '../../services/queryClient';
+import { invalidateResources } from '../../services/queryClient';
 
 export function PlayerScreen({ route }) {
   const { t } = useTranslation('players');
   const { playerId } = route.params;
-  const playerQuery = usePlayer(playerId);
-  // A list's record has no `classes` or `guardians`, but it shows the emergency contact at once and offline.
-  const isRefused = playerQuery.isError && !playerQuery.error.isTransient;
-  const player = playerQuery.data ?? (isRefused ? undefined : findCachedRecord('players', playerId));
+  const { player, playerQuery } = useKnownPlayer(playerId);
+  const canPost = useCanPost(player);
 
   return (
     <Screen
       isScrollable
       title={t('player')}
       actions={player && <EditPlayerButton player={player} />}
+      footer={canPost && <PlayerFooter player={player} />}
       onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions'])}
     >
       {player ? (
         <>
           <PlayerIdentity player={player} />
+          {player.has_full_record && <PlayerShortcuts player={player} />}
           <ListGroup>
             <EmergencyContactRow player={player} />
             <ConsentRow player={player} />

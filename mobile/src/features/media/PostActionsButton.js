@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionSheet } from '../../components/ActionSheet';
+import { IconButton } from '../../components/IconButton';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { useDeletePost } from './mutations';
+import { usePostPermissions } from './usePostPermissions';
+
+export function PostActionsButton({ post, onDelete }) {
+  const { t } = useTranslation('media');
+  const navigation = useNavigation();
+  const permissions = usePostPermissions(POST_WRITE_RULE);
+  const confirmDeletion = useDeletePost(post, onDelete);
+  const [isOpen, setIsOpen] = useState(false);
+
+  if (!permissions.canDelete(post) && !(permissions.isGuardian && isPicturePost(post))) {
+    return null;
+  }
+  const actions = [
+    permissions.canEdit(post) && {
+      label: t(post.caption ? 'caption.edit' : 'caption.add'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('EditCaption', { post }),
+    },
+    { label: t(`delete.${post.kind}`), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions')}
+        variant="plain"
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t(`kinds.${post.kind}`)}
+        subtitle={`${post.player.first_name} · ${formatDate(post.created_at)}`}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginRight: -spacing.md },
+});
