@@ -64,6 +64,11 @@ scene("specialist's home", async ({ launchApp, captureScreen, server, t }) => {
   await expect(page.getByText(t('groups:home.players'))).toBeVisible();
   await captureScreen(page, 'specialist-home');
 
+  await server.database.owner.query("DELETE FROM sharing_groups WHERE name = 'Équipe Fatou'");
+  await pressButton(page, 'Équipe Fatou');
+  await expect(page.getByText(t('errors:NOT_FOUND'))).toBeVisible();
+  await captureScreen(page, 'group-removed');
+
   const newcomer = await createActiveAccount(server, await createOrganisation(server), {
     role: 'specialist',
   });

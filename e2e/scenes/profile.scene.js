@@ -98,3 +98,20 @@ scene("player's profile for staff", async ({ launchApp, captureScreen, t }) => {
   await scrollToHeading(page, t('players:details.title'));
   await captureScreen(page, 'player-details');
 });
+
+scene('profile without data', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.family);
+  const heldRoutes = [];
+  await page.route('**/players/*', (route) => heldRoutes.push(route));
+  await page.getByRole('tab', { name: t('tabs:profile') }).click();
+  await captureScreen(page, 'profile-loading');
+
+  await page.route('**/players/*', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'profile-error');
+
+  await page.context().setOffline(true);
+  await switchPlayer(page, 'Léa Martin');
+  await captureScreen(page, 'profile-offline');
+});
