@@ -5,6 +5,7 @@ import { useSelectedPlayer } from '../../services/accountStore';
 import { BellButton } from '../notifications/BellButton';
 import { NoLinkedPlayerState } from './NoLinkedPlayerState';
 import { PlayerSwitcher } from './PlayerSwitcher';
+import { usePhotoPrefetch } from './usePhotoPrefetch';
 
 /**
  * The Screen of a family tab. It renders `children(player)` for the selected child, remounted on each
@@ -18,6 +19,7 @@ export function FamilyTabScreen({
 }) {
   const player = useSelectedPlayer();
   const isNarrowScreen = useIsNarrowScreen();
+  usePhotoPrefetch();
 
   const actions = (
     <>

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
 import { buildAccount, buildFile, buildPlayer } from '../../../test/records';
@@ -74,6 +75,16 @@ describe('the photo', () => {
     await pressText('Remove the photo');
 
     expect(await screen.findByLabelText('Add a photo')).toBeOnTheScreen();
+  });
+
+  it('is downloaded for a child who is not selected', async () => {
+    mockData('GET /files/portrait', buildFile({ key: 'portrait', kind: 'image' }));
+
+    await renderApp({
+      account: buildAccount({ players: [buildPlayer(), buildPlayer({ photo_key: 'portrait' })] }),
+    });
+
+    await waitFor(() => expect(Image.loadAsync).toHaveBeenCalledTimes(1));
   });
 
   it('shows in the switcher after an offline restart', async () => {
