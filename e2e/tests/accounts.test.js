@@ -21,7 +21,7 @@ test('acceptance 9: a resent activation link replaces the previous one', async (
   await expect(adminPage.getByText(`New link sent to ${EMAIL}`)).toBeVisible();
   const newLink = await waitForMailLink(server, EMAIL);
 
-  await openMailLink(familyPage, server, oldLink);
+  await familyPage.goto(`${server.url}${oldLink.pathname}${oldLink.search}`);
   await expect(familyPage.getByText('This link no longer works')).toBeVisible();
 
   await openMailLink(familyPage, server, newLink);

@@ -73,6 +73,7 @@ describe('the set-up checklist', () => {
     ['Plan the sessions', 'Court'],
     ['Invite the families', 'Children'],
   ])('opens the form of the step "%s"', async (stepTitle, expectedFieldLabel) => {
+    mockList('GET /session-series', []);
     await renderAdminTab({ setupProgress: { player_count: 0, has_sessions: false } });
 
     fireEvent.press(await screen.findByText(stepTitle));
