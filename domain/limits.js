@@ -9,6 +9,7 @@ export const MAX_COURT_LENGTH = 40;
 export const MAX_ROLE_LABEL_LENGTH = 40;
 export const MAX_SCORE_LENGTH = 60;
 export const MAX_SEARCH_LENGTH = 100;
+export const MAX_REMARK_LENGTH = 2000;
 export const MIN_BIRTH_DATE = '1920-01-01';
 
 /** 6 to 17 digits, with an optional leading plus sign and the usual separators. */

@@ -72,6 +72,26 @@ export const notificationTexts = {
     body_video: 'On a video of {{player_name}}.',
     body_voice: 'On a voice note for {{player_name}}.',
   },
+  remark_added: {
+    title: 'New remark for {{player_name}}',
+    body: 'Written by {{author_name}}.',
+  },
+  objectives_set: {
+    title: 'New objectives for {{player_name}}',
+    body: 'Set by {{author_name}}.',
+  },
+  objectives_changed: {
+    title: '{{player_name}}’s objectives have changed',
+    body: 'Updated by {{author_name}}.',
+  },
+  review_published: {
+    title: '{{player_name}}’s quarterly review is ready',
+    body: 'Published by {{author_name}}.',
+  },
+  review_corrected: {
+    title: '{{player_name}}’s review has been corrected',
+    body: '{{author_name}} published a new version.',
+  },
   club_coach_changed: {
     title_chosen: 'New club coach for {{player_name}}',
     title_removed: '{{player_name}} no longer has a club coach',

@@ -72,6 +72,26 @@ export const notificationTexts = {
     body_video: 'Sous une vidéo publiée pour {{player_name}}.',
     body_voice: 'Sous une note vocale publiée pour {{player_name}}.',
   },
+  remark_added: {
+    title: 'Nouvelle remarque pour {{player_name}}',
+    body: 'Écrite par {{author_name}}.',
+  },
+  objectives_set: {
+    title: 'Nouveaux objectifs pour {{player_name}}',
+    body: 'Fixés par {{author_name}}.',
+  },
+  objectives_changed: {
+    title: 'Objectifs mis à jour pour {{player_name}}',
+    body: 'Modifiés par {{author_name}}.',
+  },
+  review_published: {
+    title: 'Nouveau bilan trimestriel pour {{player_name}}',
+    body: 'Publié par {{author_name}}.',
+  },
+  review_corrected: {
+    title: 'Bilan corrigé pour {{player_name}}',
+    body: '{{author_name}} a publié une nouvelle version.',
+  },
   club_coach_changed: {
     title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
     title_removed: '{{player_name}} n’a plus d’entraîneur de club',

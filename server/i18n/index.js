@@ -6,7 +6,9 @@ import { texts as fr } from './fr.js';
 
 const i18n = createInstance();
 
-await i18n.init({
+i18n.init({
+  // Piscina loads the PDF worker with require(), which refuses a top-level await.
+  initAsync: false,
   resources: {
     en: { translation: en, [NOTIFICATION_NAMESPACE]: NOTIFICATION_TEXTS.en },
     fr: { translation: fr, [NOTIFICATION_NAMESPACE]: NOTIFICATION_TEXTS.fr },

@@ -4,6 +4,7 @@ import { authenticate } from '../middlewares/authenticate.js';
 import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { annotationsRouter } from './annotations.routes.js';
+import { assessmentsRouter } from './assessments.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
@@ -14,12 +15,15 @@ import { healthRouter } from './health.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
 import { medicalDownloadsRouter, medicalRouter } from './medical.routes.js';
 import { notificationsRouter } from './notifications.routes.js';
+import { objectivesRouter } from './objectives.routes.js';
 import { organisationsRouter } from './organisations.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
 import { postsRouter } from './posts.routes.js';
 import { rankingsRouter } from './rankings.routes.js';
+import { remarksRouter } from './remarks.routes.js';
 import { resultsRouter } from './results.routes.js';
+import { reviewsRouter } from './reviews.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
@@ -37,6 +41,10 @@ const authenticatedRouters = [
   annotationsRouter,
   rankingsRouter,
   resultsRouter,
+  remarksRouter,
+  objectivesRouter,
+  reviewsRouter,
+  assessmentsRouter,
   groupsRouter,
   medicalRouter,
   sessionSeriesRouter,

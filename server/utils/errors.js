@@ -18,3 +18,14 @@ export function requireRecord(record, description) {
   }
   return record;
 }
+
+/** Answers 409 unless the caller has seen the current `version` of `record`. */
+export function assertCurrentVersion(record, version) {
+  if (version !== record.version) {
+    throw new HttpError(
+      409,
+      'EDIT_CONFLICT',
+      `Record ${record.id} is at version ${record.version}, not ${version}`,
+    );
+  }
+}

@@ -4,6 +4,7 @@ import {
   MAX_PAGE_SIZE,
   MAX_ROSTER_SIZE,
   MAX_SEARCH_LENGTH,
+  QUARTER_PATTERN,
 } from '@tamis/domain';
 import Joi from 'joi';
 import { decodeCursor } from '../utils/pagination.js';
@@ -67,6 +68,10 @@ export const calendarDate = Joi.string()
 /** A date that has begun in some time zone, so the caller's today always passes. */
 export const pastDate = calendarDate.custom(requirePastDate);
 
+export const quarter = Joi.string().pattern(QUARTER_PATTERN, 'YYYY-Qn');
+
+export const recordVersion = Joi.number().integer().min(0);
+
 export const clockTime = Joi.string().pattern(/^([01]\d|2[0-3]):[0-5]\d$/, 'HH:mm');
 
 export const weekdayIndex = Joi.number().integer().min(0).max(6);
@@ -91,5 +96,7 @@ export function createPageSchema(...sortKeySchemas) {
 }
 
 export const pageByText = createPageSchema(createLineSchema(MAX_CURSOR_LENGTH).trim(false).allow(''), uuid);
+
+export const pageByQuarter = createPageSchema(quarter, uuid);
 
 export const pageByTime = createPageSchema(timestamp, uuid);

@@ -1,0 +1,25 @@
+import { getData } from '@tamis/dev/testing/apiClient.js';
+import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
+import { queryAsOwner } from './ownerQueries.js';
+
+export async function createCoachedClub(server) {
+  return assignClubCoach(await createClubFixture(server));
+}
+
+/** `resource` is `remarks`, `objectives`, `assessments` or `reviews`. */
+export function listPlayerRecords(account, resource, player) {
+  return getData(account.client.get(`/${resource}`, { player_id: player.id }));
+}
+
+/** Returns the notifications whose type starts with `typePrefix`, newest first. */
+export async function listNotificationsOfType(account, typePrefix) {
+  const notifications = await getData(account.client.get('/notifications'));
+  return notifications.filter(({ type }) => type.startsWith(typePrefix));
+}
+
+/** Moves the last notification about `record`, a row of `tableName`, one day into the past. */
+export async function ageNotification(server, tableName, record) {
+  const statement = `UPDATE ${tableName} SET notified_at = notified_at - interval '1 day' WHERE id = $1`;
+  await queryAsOwner(server, statement, [record.id]);
+}
