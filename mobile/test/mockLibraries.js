@@ -1,3 +1,6 @@
+// React captures a stack trace for each element, which is slow at the 100 frames that Jest sets.
+Error.stackTraceLimit = 8;
+
 jest.mock('@gorhom/bottom-sheet', () => require('./mocks/bottomSheet'));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
