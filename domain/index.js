@@ -1,5 +1,6 @@
 export * from './accounts.js';
 export * from './annotations.js';
+export * from './announcements.js';
 export * from './attachments.js';
 export * from './attendance.js';
 export * from './calendar.js';
@@ -22,3 +23,4 @@ export * from './scoreParser.js';
 export * from './scores.js';
 export * from './sessions.js';
 export * from './tennisFormats.js';
+export * from './training.js';

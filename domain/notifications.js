@@ -9,12 +9,21 @@ export const NOTIFICATION_TEXTS = { en, fr };
 
 export const NOTIFICATION_TYPES = Object.keys(en);
 
+/** "Hugo, Léa and Zoé" */
+function formatList(items, conjunction) {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
 /**
  * Returns the `title` and `body` of a notification. `t` is an i18next translation function, and
  * `formatDate` and `formatTime` format an ISO timestamp in the reader's locale and time zone.
  */
 export function formatNotification({ type, audience, data }, { t, formatDate, formatTime }) {
   const count = data.session_count ?? data.record_count;
+  const joinItems = (items) =>
+    formatList([...new Set(items)], t(`${NOTIFICATION_NAMESPACE}:${type}.conjunction`));
   const options = {
     ns: NOTIFICATION_NAMESPACE,
     context: data.status ?? audience,
@@ -26,6 +35,8 @@ export function formatNotification({ type, audience, data }, { t, formatDate, fo
       date: data.starts_at && formatDate(data.starts_at),
       time: data.starts_at && formatTime(data.starts_at),
       end_time: data.ends_at && formatTime(data.ends_at),
+      start_times: data.start_times && joinItems(data.start_times.map((time) => formatTime(time))),
+      player_names: data.player_names && joinItems(data.player_names),
     },
   };
   return { title: t(`${type}.title`, options), body: t(`${type}.body`, options) };

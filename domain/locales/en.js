@@ -47,6 +47,31 @@ export const notificationTexts = {
     body_one: 'Now {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Every week from {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  cancellation_announced: {
+    title_family_one: 'Session cancelled for {{player_names}}',
+    title_family_other: 'Sessions cancelled for {{player_names}}',
+    title_staff_one: 'Your session is cancelled',
+    title_staff_other: 'Your sessions are cancelled',
+    body_one: 'The session of {{date}} at {{start_times}} will not take place.',
+    body_other: 'The sessions of {{date}} at {{start_times}} will not take place.',
+    conjunction: 'and',
+  },
+  announcement_added: {
+    title: 'Announcement from {{author_name}}',
+    body: '{{organisation_name}}',
+  },
+  announcement_corrected: {
+    title: '{{author_name}} corrected an announcement',
+    body: '{{organisation_name}}',
+  },
+  physical_programme_added: {
+    title: 'New physical programme for {{player_name}}',
+    body: 'Prepared by {{author_name}}.',
+  },
+  physical_programme_changed: {
+    title: 'Physical programme updated for {{player_name}}',
+    body: 'Changed by {{author_name}}.',
+  },
   attachment_added: {
     title_family: 'New file for {{player_name}}',
     title_staff: '{{author_name}} shared a file',

@@ -47,6 +47,31 @@ export const notificationTexts = {
     body_one: 'Désormais le {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Chaque semaine à partir du {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  cancellation_announced: {
+    title_family_one: 'Séance annulée pour {{player_names}}',
+    title_family_other: 'Séances annulées pour {{player_names}}',
+    title_staff_one: 'Votre séance est annulée',
+    title_staff_other: 'Vos séances sont annulées',
+    body_one: 'La séance du {{date}} à {{start_times}} n’aura pas lieu.',
+    body_other: 'Les séances du {{date}} à {{start_times}} n’auront pas lieu.',
+    conjunction: 'et',
+  },
+  announcement_added: {
+    title: '{{author_name}} a publié une annonce',
+    body: '{{organisation_name}}',
+  },
+  announcement_corrected: {
+    title: '{{author_name}} a corrigé une annonce',
+    body: '{{organisation_name}}',
+  },
+  physical_programme_added: {
+    title: 'Nouveau programme physique pour {{player_name}}',
+    body: 'Préparé par {{author_name}}.',
+  },
+  physical_programme_changed: {
+    title: 'Programme physique mis à jour pour {{player_name}}',
+    body: 'Modifié par {{author_name}}.',
+  },
   attachment_added: {
     title_family: 'Nouveau fichier pour {{player_name}}',
     title_staff: '{{author_name}} a partagé un fichier',

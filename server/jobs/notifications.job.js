@@ -6,7 +6,7 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 import { composeMail } from '../templates/index.js';
 
 const ATTENDANCE_TYPES = ['attendance_absent', 'attendance_late', 'attendance_corrected'];
-const CANCELLATION_TYPES = ['session_cancelled', 'session_restored'];
+const CANCELLATION_TYPES = ['session_cancelled', 'cancellation_announced', 'session_restored'];
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
 
 /** Types that go by e-mail to an account that cannot receive a push. */
@@ -18,8 +18,9 @@ const SUPERSEDING_TYPES = {
   attendance_late: ATTENDANCE_TYPES,
   attendance_corrected: ATTENDANCE_TYPES,
   session_cancelled: CANCELLATION_TYPES,
+  cancellation_announced: CANCELLATION_TYPES,
   session_restored: CANCELLATION_TYPES,
-  session_changed: ['session_changed', 'session_cancelled'],
+  session_changed: ['session_changed', 'session_cancelled', 'cancellation_announced'],
   absence_reported: ABSENCE_REPORT_TYPES,
   absence_withdrawn: ABSENCE_REPORT_TYPES,
 };

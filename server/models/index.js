@@ -9,6 +9,7 @@ import { defineRankingModels } from './rankings.model.js';
 import { defineResultModels } from './results.model.js';
 import { defineSessionModels } from './sessions.model.js';
 import { defineTokenModels } from './tokens.model.js';
+import { defineTrainingModels } from './training.model.js';
 
 /** Models map columns for writes and simple reads. Constraints and defaults live in the migrations. */
 export function defineModels(sequelize) {
@@ -23,4 +24,5 @@ export function defineModels(sequelize) {
   defineResultModels(sequelize);
   defineSessionModels(sequelize);
   defineTokenModels(sequelize);
+  defineTrainingModels(sequelize);
 }

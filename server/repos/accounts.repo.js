@@ -1,4 +1,4 @@
-import { COACHING_ROLES } from '@tamis/domain';
+import { COACHING_ROLES, STAFF_ROLES } from '@tamis/domain';
 import { UniqueConstraintError } from 'sequelize';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
@@ -116,12 +116,22 @@ export function listActiveCoaches({ models, transaction }, orgIds) {
   });
 }
 
-/** Returns `{ id, role }` for each active staff account that reads what `org_id` recorded about a player. */
+export async function listActiveStaffIds({ account, models, transaction }) {
+  const staff = await models.Account.findAll({
+    attributes: ['id'],
+    where: { org_id: account.org_id, role: STAFF_ROLES, status: 'active' },
+    raw: true,
+    transaction,
+  });
+  return staff.map(({ id }) => id);
+}
+
+/** Returns `{ id, org_id, role }` for each active staff account that reads what `org_id` recorded about a player. */
 export function listStaffReaders(context, { player_id, org_id }) {
   return runQuery(
     context,
     sql`
-      SELECT id, role
+      SELECT id, org_id, role
       FROM accounts
       WHERE org_id = ANY (ARRAY(SELECT org_id FROM player_organisations WHERE player_id = ${player_id}))
         AND role <> 'family' AND can_account_read(id, ${player_id}, ${org_id})

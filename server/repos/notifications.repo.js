@@ -85,6 +85,17 @@ export async function markNotificationRead(context, notificationId) {
   return requireRecord(notification, `Notification ${notificationId}`);
 }
 
+export async function markSubjectNotificationsRead(context, subjectId) {
+  await runQuery(
+    context,
+    sql`
+      UPDATE notifications
+      SET read_at = ${context.now}
+      WHERE account_id = ${context.account.id} AND subject_id = ${subjectId} AND read_at IS NULL
+    `,
+  );
+}
+
 export async function markAllNotificationsRead(context) {
   await runQuery(
     context,

@@ -116,17 +116,25 @@ function requirePlayers(players, playerIds) {
   return playerIds.map((playerId) => requireRecord(playersById.get(playerId), `Player ${playerId}`));
 }
 
+function selectOrganisationPlayers({ org_id }) {
+  return sql`
+    SELECT players.id, players.org_id, first_name
+    FROM player_organisations AS membership
+    JOIN players ON players.id = player_id
+    WHERE membership.org_id = ${org_id} AND revoked_at IS NULL
+  `;
+}
+
+/** Returns every player that the caller's organisation follows, by name. */
+export function listOrganisationPlayers(context) {
+  return runQuery(context, sql`${selectOrganisationPlayers(context.account)} ORDER BY search_name`);
+}
+
 /** Returns the players in the order of `playerIds`; 404 unless the caller's organisation follows all. */
 export async function getOrganisationPlayers(context, playerIds) {
   const players = await runQuery(
     context,
-    sql`
-      SELECT players.id, players.org_id, first_name
-      FROM player_organisations AS membership
-      JOIN players ON players.id = player_id
-      WHERE player_id = ANY (${playerIds})
-        AND membership.org_id = ${context.account.org_id} AND revoked_at IS NULL
-    `,
+    sql`${selectOrganisationPlayers(context.account)} AND player_id = ANY (${playerIds})`,
   );
   return requirePlayers(players, playerIds);
 }

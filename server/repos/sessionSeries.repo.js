@@ -1,7 +1,7 @@
 import { WEEKDAY_INDEXES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { requireRecord } from '../utils/errors.js';
+import { requireRecord, requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
 import { matchSearch, paginateBy } from './fragments.js';
 
@@ -38,6 +38,12 @@ function getWeeklySlot(series) {
 export async function getSeries(context, seriesId) {
   const series = await findRow(context, sql`${SELECT_SERIES} WHERE series.id = ${seriesId}`);
   return requireRecord(series, `Series ${seriesId}`);
+}
+
+/** Answers 404 unless all of `seriesIds` are visible. */
+export async function getSeriesList(context, seriesIds) {
+  const seriesList = await runQuery(context, sql`${SELECT_SERIES} WHERE series.id = ANY (${seriesIds})`);
+  return requireRecords(seriesList, seriesIds, 'Series');
 }
 
 export async function listSeries(context, { search, coach_id, from_date, ...page }) {

@@ -1,7 +1,7 @@
 import { COACHING_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { requireRecord } from '../utils/errors.js';
+import { requireRecord, requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
 import { paginateBy } from './fragments.js';
 
@@ -35,6 +35,15 @@ const SELECT_SESSIONS = sql`
 export async function getSession(context, sessionId) {
   const session = await findRow(context, sql`${SELECT_SESSIONS} WHERE session.id = ${sessionId}`);
   return requireRecord(session, `Session ${sessionId}`);
+}
+
+/** Returns the sessions in date order; 404 unless all are visible. */
+export async function getSessions(context, sessionIds) {
+  const sessions = await runQuery(
+    context,
+    sql`${SELECT_SESSIONS} WHERE session.id = ANY (${sessionIds}) ORDER BY session.starts_at, session.id`,
+  );
+  return requireRecords(sessions, sessionIds, 'Session');
 }
 
 function filterSessions(startColumn, idColumn, { from, to, coach_id, series_id, ...page }) {

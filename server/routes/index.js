@@ -4,6 +4,7 @@ import { authenticate } from '../middlewares/authenticate.js';
 import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { annotationsRouter } from './annotations.routes.js';
+import { announcementsRouter } from './announcements.routes.js';
 import { assessmentsRouter } from './assessments.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
@@ -26,6 +27,7 @@ import { resultsRouter } from './results.routes.js';
 import { reviewsRouter } from './reviews.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
+import { trainingRouter } from './training.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
 
 const publicRouters = [healthRouter, downloadsRouter, medicalDownloadsRouter, authRouter, linkPagesRouter];
@@ -34,6 +36,8 @@ const authenticatedRouters = [
   sessionsRouter,
   attendanceRouter,
   notificationsRouter,
+  announcementsRouter,
+  trainingRouter,
   ownAccountRouter,
   playersRouter,
   postsRouter,

@@ -6,18 +6,24 @@ export function publishEvent(context, accountIds, eventName, payload = {}) {
   context.afterCommit(() => context.realtime.emitToAccounts(accountIds, eventName, payload));
 }
 
-/** Sends `eventName`, with the `player_id`, to the readers of a `record` that has `player_id` and `org_id`. */
+/**
+ * Sends `eventName`, with the `player_id`, to the readers of a `record` that has `player_id` and `org_id`.
+ * Unless `isShared`, the staff of other organisations are not among them.
+ */
 export async function publishRecordChange(
   context,
   record,
   eventName,
-  { isHiddenFromSpecialists = false } = {},
+  { isHiddenFromSpecialists = false, isShared = true } = {},
 ) {
   const guardians = await familyLinksRepo.listGuardians(context, [record.player_id]);
   const staff = await accountsRepo.listStaffReaders(context, record);
   const accountIds = [
     ...guardians.map((guardian) => guardian.account_id),
-    ...staff.filter(({ role }) => role !== 'specialist' || !isHiddenFromSpecialists).map(({ id }) => id),
+    ...staff
+      .filter(({ role }) => role !== 'specialist' || !isHiddenFromSpecialists)
+      .filter(({ org_id }) => isShared || org_id === record.org_id)
+      .map(({ id }) => id),
   ];
   publishEvent(context, accountIds, eventName, { player_id: record.player_id });
 }

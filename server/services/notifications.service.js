@@ -52,6 +52,11 @@ export async function notifyGuardiansFromJob(context, drafts) {
   }
 }
 
+/** Sends each draft to its `account_id`, a guardian of its `player_id`, unless that is the caller. */
+export async function notifyGuardianAccounts(context, drafts) {
+  await createNotifications(context, 'family', drafts);
+}
+
 /** Sends each draft to its `account_id`, unless that is the caller. */
 export async function notifyStaff(context, drafts) {
   await createNotifications(context, 'staff', drafts);

@@ -29,3 +29,12 @@ export function assertCurrentVersion(record, version) {
     );
   }
 }
+
+/** Returns `records`, or answers 404 unless they hold each of `ids`. */
+export function requireRecords(records, ids, recordName) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  for (const id of ids) {
+    requireRecord(recordsById.get(id), `${recordName} ${id}`);
+  }
+  return records;
+}

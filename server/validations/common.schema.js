@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   isCalendarDate,
   MAX_EMAIL_LENGTH,
@@ -53,6 +54,9 @@ export function createTextSchema(maxLength) {
 }
 
 export const uuid = Joi.string().guid({ separator: '-', wrapper: false }).lowercase();
+
+/** A client that retries a write repeats this id, and the write applies once. */
+export const idempotencyKey = uuid.default(() => randomUUID());
 
 export const playerIds = Joi.array().items(uuid).max(MAX_ROSTER_SIZE).unique();
 

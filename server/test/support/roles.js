@@ -29,3 +29,9 @@ export async function createRolesFixture(server) {
   await createSharingGroup(server, club.player, specialist);
   return { ...club, sectionHead, substitute, specialist, otherSpecialist, otherFamily, otherClubAdmin };
 }
+
+/** Returns those of `names` for whose account in `accountsByName` the async `predicate` is truthy. */
+export async function filterAccountNames(accountsByName, names, predicate) {
+  const results = await Promise.all(names.map((name) => predicate(accountsByName[name])));
+  return names.filter((_name, index) => results[index]);
+}

@@ -1,0 +1,56 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isProgrammeSaveNotified, PHYSICAL_PROGRAMME_WRITE_RULE } from '@tamis/domain';
+import * as programmesRepo from '../repos/physicalProgrammes.repo.js';
+import { assertCurrentVersion } from '../utils/errors.js';
+import { publishRecordChange } from './events.service.js';
+import { notifyGuardians } from './notifications.service.js';
+import {
+  assertCanDeleteRecord,
+  assertCanEditRecord,
+  getWritablePlayers,
+} from './recordPermissions.service.js';
+
+function notifyFamily(context, type, programme, player) {
+  const data = { player_name: player.first_name, author_name: programme.editor_name };
+  return notifyGuardians(context, [{ type, player_id: player.id, subject_id: programme.id, data }]);
+}
+
+export async function createProgramme(context, { player_id, exercises }) {
+  const [player] = await getWritablePlayers(context, [player_id], PHYSICAL_PROGRAMME_WRITE_RULE);
+  const isInserted = await programmesRepo.insertProgramme(context, { player_id, exercises });
+  const programme = await programmesRepo.getOrganisationProgramme(context, player_id);
+  if (isInserted) {
+    await notifyFamily(context, 'physical_programme_added', programme, player);
+    await publishRecordChange(context, programme, 'physical-programme.changed');
+  } else if (!isDeepStrictEqual(programme.exercises, exercises)) {
+    assertCurrentVersion(programme, 0);
+  }
+  return programme;
+}
+
+export async function updateProgramme(context, programmeId, { version, exercises }) {
+  const programme = await programmesRepo.lockProgramme(context, programmeId);
+  await assertCanEditRecord(context, programme, PHYSICAL_PROGRAMME_WRITE_RULE);
+  // This includes the retry of a save whose response was lost, which names an outdated version.
+  if (isDeepStrictEqual(programme.exercises, exercises)) {
+    return programme;
+  }
+  assertCurrentVersion(programme, version);
+
+  await programmesRepo.updateProgramme(context, programmeId, exercises);
+  const savedProgramme = await programmesRepo.getProgramme(context, programmeId);
+  if (isProgrammeSaveNotified(programme, context.now)) {
+    const [player] = await getWritablePlayers(context, [programme.player_id], PHYSICAL_PROGRAMME_WRITE_RULE);
+    await notifyFamily(context, 'physical_programme_changed', savedProgramme, player);
+  }
+  await publishRecordChange(context, programme, 'physical-programme.changed');
+  return savedProgramme;
+}
+
+export async function deleteProgramme(context, programmeId, version) {
+  const programme = await programmesRepo.lockProgramme(context, programmeId);
+  await assertCanDeleteRecord(context, programme, PHYSICAL_PROGRAMME_WRITE_RULE);
+  assertCurrentVersion(programme, version);
+  await programmesRepo.deleteProgramme(context, programmeId);
+  await publishRecordChange(context, programme, 'physical-programme.changed');
+}
