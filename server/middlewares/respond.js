@@ -1,3 +1,4 @@
+import { create as createContentDisposition } from 'content-disposition';
 import { createOwnerContext, runAsAccount } from '../database/context.js';
 
 // A controller takes `(context, { params, query, body })` and returns `{ status?, data?, meta? }`.
@@ -10,13 +11,24 @@ function createRequestContext(request) {
   return { ...createOwnerContext(dependencies), baseUrl: dependencies.getBaseUrl?.(request) };
 }
 
+function runController(controller, request) {
+  return runAsAccount(createRequestContext(request), request.account, (context) =>
+    controller(context, request.input),
+  );
+}
+
 /** Runs `controller` under row-level security, in one transaction that commits before the response. */
 export function respondAsAccount(controller) {
   return async (request, response) => {
-    const result = await runAsAccount(createRequestContext(request), request.account, (context) =>
-      controller(context, request.input),
-    );
-    sendResult(response, result);
+    sendResult(response, await runController(controller, request));
+  };
+}
+
+/** Does the same for a `controller` that returns `{ file_name, mime, content }`, and sends that file. */
+export function respondWithDownload(controller) {
+  return async (request, response) => {
+    const { file_name, mime, content } = await runController(controller, request);
+    response.type(mime).set('Content-Disposition', createContentDisposition(file_name)).send(content);
   };
 }
 

@@ -31,8 +31,8 @@ function openUploadCache(accountId) {
   return caches.open(`uploads:${accountId}`);
 }
 
-async function downloadBlob(url, { signal }) {
-  const response = await fetch(url, { signal, cache: 'no-store' });
+async function downloadBlob(url, { headers, signal }) {
+  const response = await fetch(url, { headers, signal, cache: 'no-store' });
   if (!response.ok) {
     throw new Error(`The download answered ${response.status}`);
   }

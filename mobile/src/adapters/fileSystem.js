@@ -39,12 +39,13 @@ async function moveFile(uri, destination) {
   return destination.uri;
 }
 
-async function downloadTemporaryFile(url, { signal, onProgress }) {
+async function downloadTemporaryFile(url, { headers, signal, onProgress }) {
   const file = createTemporaryFile('');
   try {
     await File.downloadFileAsync(url, file, {
+      headers,
       signal,
-      onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten / totalBytes),
     });
   } catch (error) {
     // Android streams into the destination, so a failure leaves a partial file.
