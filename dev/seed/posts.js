@@ -16,7 +16,7 @@ const POSTS = {
     fileName: 'serve-landscape.mp4',
     fields: {
       kind: 'video',
-      caption: 'Point de départ au service : les jambes restent tendues, le coude est bas.',
+      caption: 'Point de départ au service : les jambes restent tendues, le coude est bas.',
     },
     comments: [['family', '20:15', 'Merci Julien, on voit très bien ce qu’il faut travailler.']],
   },
@@ -38,7 +38,7 @@ const POSTS = {
     dayOffset: -11,
     time: '19:05',
     fileName: 'footwork.jpg',
-    fields: { kind: 'photo', caption: 'Échelle de rythme : des appuis de plus en plus légers.' },
+    fields: { kind: 'photo', caption: 'Échelle de rythme : des appuis de plus en plus légers.' },
     comments: [['osteopath', '21:00', 'Très bien. Pensez aux étirements des mollets après chaque série.']],
   },
   forehand: {
@@ -55,7 +55,7 @@ const POSTS = {
     dayOffset: -4,
     time: '11:10',
     fileName: 'rally.jpg',
-    fields: { kind: 'photo', caption: 'Record battu : 24 échanges sans faute !' },
+    fields: { kind: 'photo', caption: 'Record battu : 24 échanges sans faute !' },
     comments: [['martin', '12:30', 'Il nous en a parlé pendant tout le déjeuner.']],
   },
   voiceNote: {
@@ -75,15 +75,15 @@ const POSTS = {
     fileName: 'serve-portrait.mp4',
     fields: {
       kind: 'video',
-      caption: 'Service : bien meilleure poussée des jambes. Regardez la flexion des genoux.',
+      caption: 'Service : bien meilleure poussée des jambes. Regardez la flexion des genoux.',
     },
     comments: [
-      ['family', '19:20', 'Quelle différence en un mois ! Elle l’a déjà regardée cinq fois.'],
-      ['martin', '19:48', 'Y a-t-il un exercice à faire à la maison ?'],
+      ['family', '19:20', 'Quelle différence en un mois ! Elle l’a déjà regardée cinq fois.'],
+      ['martin', '19:48', 'Y a-t-il un exercice à faire à la maison ?'],
       [
         'coach',
         '20:05',
-        'Dix lancers de balle par jour, sans frapper : la balle doit retomber devant le pied avant.',
+        'Dix lancers de balle par jour, sans frapper : la balle doit retomber devant le pied avant.',
       ],
     ],
   },

@@ -77,6 +77,10 @@ scene('posting without permission or consent', async ({ launchApp, captureScreen
   await captureScreen(page, 'camera-muted');
   await page.getByRole('tab', { name: t('media:kinds.photo') }).click();
   await captureScreen(page, 'camera-photo');
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await captureScreen(page, 'camera-landscape');
+  await page.setViewportSize({ width, height });
   await page.locator('video').dispatchEvent('error', { bubbles: false });
   await captureScreen(page, 'camera-failed');
   await pressButton(page, t('common:back'));

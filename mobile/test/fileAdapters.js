@@ -1,5 +1,7 @@
 import { posix } from 'node:path';
+import { getFileKind } from '@tamis/domain';
 import { randomUUID } from 'expo-crypto';
+import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { FILE_FIELDS_BY_KIND } from './records';
 
@@ -69,7 +71,8 @@ function createFakeFilePicker(fileSystem) {
     openCamera: jest.fn(takeSelection),
     openLibrary: jest.fn(takeSelection),
     openDocuments: jest.fn(takeSelection),
-    prepareFile: async (asset) => fileSystem.createLocalFile(asset),
+    prepareFile: async (asset) =>
+      fileSystem.createLocalFile({ kind: asset.mime && getFileKind(asset.mime), ...asset }),
 
     /** Sets what the user chooses in the next picker, as overrides of `createLocalFile`. */
     selectFiles(...assets) {
@@ -89,9 +92,24 @@ function FakePdfView(pdfProps) {
   return <View testID="pdf-view" {...pdfProps} />;
 }
 
+/** Start it with `fireEvent(screen.getByTestId('camera'), 'ready')`. */
+function FakeCamera({ ref, ...cameraProps }) {
+  const finishRecordingRef = useRef(null);
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => ({ mime: 'image/jpeg' }),
+    recordVideo: () =>
+      new Promise((resolve) => {
+        finishRecordingRef.current = resolve;
+      }),
+    stopRecording: () => finishRecordingRef.current({ mime: 'video/mp4' }),
+  }));
+  return <View testID="camera" {...cameraProps} />;
+}
+
 export function createFakeFileAdapters() {
   const fileSystem = createFakeFileSystem();
   return {
+    Camera: FakeCamera,
     filePicker: createFakeFilePicker(fileSystem),
     fileSystem,
     PdfView: FakePdfView,

@@ -251,6 +251,22 @@ export function buildAttachment({ session = buildSession(), file = buildFile(), 
   };
 }
 
+export function buildComment({ post = buildPost(), author = buildAccount(), ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    media_id: post.id,
+    player_id: post.player_id,
+    org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
+    author_id: author.id,
+    author_name: author.display_name,
+    body: 'Well played!',
+    created_at: post.created_at,
+    edited_at: null,
+    ...overrides,
+  };
+}
+
 /** Returns a post of `kind`, by default a photo that the player's coach posted an hour ago. */
 export function buildPost({ kind = 'photo', player = buildPlayer(), group = null, ...overrides } = {}) {
   const file = overrides.file ?? buildFile({ kind: FILE_KINDS_BY_POST_KIND[kind] });

@@ -33,7 +33,12 @@ export function CommentComposer({ post: { id, group }, onSent }) {
   }
   return (
     <>
-      {createComment.isError && <Banner tone="danger" message={getErrorMessage(createComment.error)} />}
+      {createComment.isError && (
+        <Banner
+          tone="danger"
+          message={t('files:upload.failed', { cause: getErrorMessage(createComment.error) })}
+        />
+      )}
       <IconLabel icon={Eye} label={group ? t('readers.group', { name: group.name }) : t('readers.general')} />
       <Composer
         label={t('add')}

@@ -11,6 +11,7 @@ import { getFeedAspectRatio } from './aspectRatio';
 import { DurationBadge } from './DurationBadge';
 
 const INITIAL_SIZE = { width: 4, height: 3 };
+const BACKDROP_BLUR_RADIUS = 24;
 
 /** A photo or video that is still on the phone, in the feed's shape unless `aspectRatio` is given. */
 export function LocalPicture({ file, aspectRatio, contentFit = 'cover', style }) {
@@ -29,6 +30,14 @@ export function LocalPicture({ file, aspectRatio, contentFit = 'cover', style })
       style={[styles.frame, { aspectRatio: aspectRatio ?? getFeedAspectRatio(size) }, style]}
       onPress={() => navigation.navigate('FileViewer', { file, title: t(`kinds.${getPostKind(file.kind)}`) })}
     >
+      {imageUri && contentFit === 'contain' && (
+        <Image
+          source={{ uri: imageUri }}
+          cachePolicy="none"
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          style={styles.backdrop}
+        />
+      )}
       {imageUri && (
         <Image
           source={{ uri: imageUri }}
@@ -45,4 +54,5 @@ export function LocalPicture({ file, aspectRatio, contentFit = 'cover', style })
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.backdrop },
+  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS, opacity: 0.6 },
 }));

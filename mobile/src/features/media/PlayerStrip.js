@@ -33,6 +33,9 @@ export function PlayerStrip() {
   const navigation = useNavigation();
   const players = useSuggestedPlayers();
 
+  if (players.length === 0) {
+    return null;
+  }
   return (
     <ScrollView
       horizontal

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useSignedFile } from '../../services/useSignedFile';
 import { spacing } from '../../theme';
-import { getErrorMessage } from '../../utils/errors';
 import { VoiceNote } from './VoiceNote';
 
 export function PostVoice({ post }) {
@@ -13,7 +12,7 @@ export function PostVoice({ post }) {
   return (
     <View style={styles.container}>
       {error ? (
-        <Banner tone="danger" message={getErrorMessage(error)} actionLabel={t('retry')} onAction={retry} />
+        <Banner tone="danger" message={t('media:voice.failed')} actionLabel={t('retry')} onAction={retry} />
       ) : (
         <VoiceNote
           // A recycled row must not keep the position of its previous note.

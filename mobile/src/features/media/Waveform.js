@@ -4,6 +4,7 @@ import { useTheme } from '../../theme';
 
 const BAR_WIDTH = 3;
 const BAR_PITCH = 6;
+const INACTIVE_OPACITY = 0.45;
 
 export function getBarCount(width) {
   return Math.floor(width / BAR_PITCH);
@@ -18,10 +19,16 @@ export function Waveform({ levels, activeBarCount = levels.length, color, height
     return `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
   });
 
-  function renderBars(paths, stroke) {
+  function renderBars(paths, stroke, opacity = 1) {
     return (
       paths.length > 0 && (
-        <Path d={paths.join('')} stroke={stroke} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+        <Path
+          d={paths.join('')}
+          stroke={stroke}
+          opacity={opacity}
+          strokeWidth={BAR_WIDTH}
+          strokeLinecap="round"
+        />
       )
     );
   }
@@ -29,7 +36,7 @@ export function Waveform({ levels, activeBarCount = levels.length, color, height
   return (
     <Svg width="100%" height={height}>
       {renderBars(barPaths.slice(0, activeBarCount), color)}
-      {renderBars(barPaths.slice(activeBarCount), colors.borderStrong)}
+      {renderBars(barPaths.slice(activeBarCount), colors.textSecondary, INACTIVE_OPACITY)}
     </Svg>
   );
 }

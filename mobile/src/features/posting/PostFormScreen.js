@@ -8,7 +8,6 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { useConnectionStatus } from '../../services/connectivity';
 import { formatFullName } from '../../utils/names';
 import { createRequiredSelectionSchema } from '../../utils/validation';
-import { useLocalFileCleanup } from '../files/hooks';
 import { enqueuePost } from '../media/uploadHandler';
 import { usePlayer } from '../players/hooks';
 import { CAPTION_SCHEMA, CaptionField } from './CaptionField';
@@ -41,7 +40,6 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, chil
   });
   const files = useWatch({ control: form.control, name: 'files' });
   const isRefused = player.media_consent === 'refused' && files.some((file) => isPictureKind(file.kind));
-  useLocalFileCleanup(files);
 
   async function enqueueFiles({ caption, audience }) {
     const group_id = audience === GENERAL_AUDIENCE ? null : audience;
@@ -60,6 +58,7 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, chil
     navigation.popTo('PlayerMedia', {
       playerId: player.id,
       group: groupId === group?.id ? group : undefined,
+      lastPostTime: Date.now(),
     });
   }
 

@@ -41,6 +41,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     height: 76,
     borderWidth: 4,
     borderColor: isDark ? colors.text : colors.border,
+    backgroundColor: isDark ? colors.scrim : colors.surface,
     borderRadius: radii.pill,
   },
   record: {

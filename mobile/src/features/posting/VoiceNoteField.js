@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { deleteLocalFiles } from '../../services/localFiles';
 import { spacing, useTheme } from '../../theme';
 import { formatPlaybackTime } from '../../utils/files';
+import { useLocalFileCleanup } from '../files/hooks';
 import { LocalVoiceNote } from '../media/LocalVoiceNote';
 import { getBarCount, Waveform } from '../media/Waveform';
 import { RecordButton } from './RecordButton';
@@ -39,6 +40,7 @@ export function VoiceNoteField({ name }) {
   const [file] = field.value;
   const recorder = useVoiceRecorder((recordedFile) => field.onChange([recordedFile]));
   const outcomeTone = TONES_BY_OUTCOME[recorder.outcome];
+  useLocalFileCleanup(field.value);
   // A dirty form already asks.
   useDiscardGuard(recorder.status !== 'idle' && !isDirty);
 
@@ -115,7 +117,8 @@ function LevelMeter({ levels, isActive }) {
     >
       <Waveform
         levels={barLevels}
-        color={isActive ? colors.danger : colors.borderStrong}
+        activeBarCount={isActive ? barCount : 0}
+        color={colors.danger}
         height={METER_HEIGHT}
       />
     </View>

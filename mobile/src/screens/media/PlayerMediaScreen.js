@@ -13,7 +13,7 @@ import { formatFullName } from '../../utils/names';
 /** A player's feed or, with `group` (`{ id, name }`), the posts of one of the player's groups. */
 export function PlayerMediaScreen({ route }) {
   const { t } = useTranslation('media');
-  const { playerId, group } = route.params;
+  const { playerId, group, lastPostTime } = route.params;
   const { player, playerQuery } = useKnownPlayer(playerId);
   const canPost = useCanPost(player);
 
@@ -32,7 +32,8 @@ export function PlayerMediaScreen({ route }) {
       footer={canPost && <PostingBar player={player} group={group} />}
     >
       {player.has_full_record ? (
-        <PlayerFeed player={player} groupId={group?.id} />
+        // After a post, the feed starts again from the top and without a filter, where that post is.
+        <PlayerFeed key={lastPostTime} player={player} groupId={group?.id} />
       ) : (
         <EmptyState
           icon={Lock}
