@@ -9,6 +9,7 @@ export * from './files.js';
 export * from './groups.js';
 export * from './limits.js';
 export * from './medical.js';
+export * from './messages.js';
 export * from './notifications.js';
 export * from './objectives.js';
 export * from './posts.js';

@@ -117,6 +117,11 @@ export const notificationTexts = {
     title: '{{player_name}}’s review has been corrected',
     body: '{{author_name}} published a new version.',
   },
+  message_received: {
+    title: '{{author_name}} wrote to you',
+    body_one: 'New message about {{player_name}}.',
+    body_other: '{{count}} new messages about {{player_name}}.',
+  },
   club_coach_changed: {
     title_chosen: 'New club coach for {{player_name}}',
     title_removed: '{{player_name}} no longer has a club coach',

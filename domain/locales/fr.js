@@ -117,6 +117,11 @@ export const notificationTexts = {
     title: 'Bilan corrigé pour {{player_name}}',
     body: '{{author_name}} a publié une nouvelle version.',
   },
+  message_received: {
+    title: '{{author_name}} vous a écrit',
+    body_one: 'Nouveau message concernant {{player_name}}.',
+    body_other: '{{count}} nouveaux messages concernant {{player_name}}.',
+  },
   club_coach_changed: {
     title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
     title_removed: '{{player_name}} n’a plus d’entraîneur de club',

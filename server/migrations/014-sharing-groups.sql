@@ -21,8 +21,9 @@ BEGIN
   RETURN EXISTS (SELECT FROM group_members WHERE group_id = target_group_id);
 END $$;
 
--- Whether a post, file, thread or any other row references the group, even one hidden from the caller.
--- The tables come from the catalogue of foreign keys, so a new table needs no registration.
+-- Whether a post, file or any other row references the group, even one hidden from the caller. The tables
+-- come from the catalogue of foreign keys, so a new table needs no registration. Every group has a thread,
+-- which counts once it has a message.
 CREATE FUNCTION has_group_content(target_group_id uuid) RETURNS boolean
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
@@ -36,7 +37,7 @@ BEGIN
     JOIN pg_attribute AS source
       ON source.attrelid = conrelid AND source.attnum = conkey[array_position(confkey, target.attnum)]
     WHERE confrelid = 'sharing_groups'::regclass
-      AND conrelid NOT IN ('group_members'::regclass, 'notifications'::regclass)
+      AND conrelid NOT IN ('group_members'::regclass, 'notifications'::regclass, 'threads'::regclass)
   LOOP
     EXECUTE format('SELECT EXISTS (SELECT FROM %s WHERE %I = $1)', reference.table_name, reference.column_name)
       INTO has_rows USING target_group_id;
@@ -44,7 +45,7 @@ BEGIN
       RETURN true;
     END IF;
   END LOOP;
-  RETURN false;
+  RETURN EXISTS (SELECT FROM threads WHERE group_id = target_group_id AND last_sequence > 0);
 END $$;
 
 GRANT INSERT, DELETE, UPDATE (name, archived_at) ON sharing_groups TO :request_role;

@@ -76,7 +76,7 @@ export function getOwnAccess(context) {
         get_linked_player_ids() AS linked_player_ids,
         CASE WHEN get_managed_org_id() IS NULL THEN get_assigned_player_ids() ELSE '{}' END AS assigned_player_ids,
         get_revoked_player_ids() AS revoked_player_ids,
-        get_group_ids() AS group_ids
+        get_active_group_ids() AS group_ids
     `,
   );
 }

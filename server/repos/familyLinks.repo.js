@@ -18,3 +18,12 @@ export async function deleteFamilyLink({ models, transaction }, link) {
 export function listGuardians(context, playerIds) {
   return runQuery(context, sql`SELECT player_id, account_id FROM list_guardians(${playerIds})`);
 }
+
+/** Includes the guardians who are invited or suspended. */
+export async function listLinkedAccountIds(context, playerId) {
+  const links = await runQuery(
+    context,
+    sql`SELECT account_id FROM family_links WHERE player_id = ${playerId}`,
+  );
+  return links.map((link) => link.account_id);
+}

@@ -15,6 +15,7 @@ import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
 import { medicalDownloadsRouter, medicalRouter } from './medical.routes.js';
+import { messagesRouter } from './messages.routes.js';
 import { notificationsRouter } from './notifications.routes.js';
 import { objectivesRouter } from './objectives.routes.js';
 import { organisationsRouter } from './organisations.routes.js';
@@ -27,6 +28,7 @@ import { resultsRouter } from './results.routes.js';
 import { reviewsRouter } from './reviews.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
+import { threadsRouter } from './threads.routes.js';
 import { trainingRouter } from './training.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
 
@@ -38,6 +40,8 @@ const authenticatedRouters = [
   notificationsRouter,
   announcementsRouter,
   trainingRouter,
+  threadsRouter,
+  messagesRouter,
   ownAccountRouter,
   playersRouter,
   postsRouter,

@@ -10,10 +10,11 @@ import { publishEvent } from './events.service.js';
 // screens and in mail: it holds first names, dates and courts, never the text of a message, remark or
 // absence reason.
 
-async function createNotifications(context, audience, drafts) {
+/** Sends each draft to its `account_id`, unless that is the caller, for its `audience`. */
+export async function notifyAccounts(context, drafts) {
   const notifications = drafts
     .filter((draft) => draft.account_id !== context.account.id)
-    .map((draft) => ({ ...draft, id: randomUUID(), audience }));
+    .map((draft) => ({ ...draft, id: randomUUID() }));
   if (notifications.length === 0) {
     return;
   }
@@ -38,9 +39,9 @@ export async function notifyGuardians(context, drafts) {
   const draftsByPlayerId = groupBy(drafts, (draft) => draft.player_id);
   const guardians = await familyLinksRepo.listGuardians(context, [...draftsByPlayerId.keys()]);
   const addressedDrafts = guardians.flatMap(({ player_id, account_id }) =>
-    draftsByPlayerId.get(player_id).map((draft) => ({ ...draft, account_id })),
+    draftsByPlayerId.get(player_id).map((draft) => ({ ...draft, account_id, audience: 'family' })),
   );
-  await createNotifications(context, 'family', addressedDrafts);
+  await notifyAccounts(context, addressedDrafts);
 }
 
 /** Does the same for a job, which has no caller: each draft is sent in the name of its `org_id`. */
@@ -59,5 +60,8 @@ export async function notifyGuardianAccounts(context, drafts) {
 
 /** Sends each draft to its `account_id`, unless that is the caller. */
 export async function notifyStaff(context, drafts) {
-  await createNotifications(context, 'staff', drafts);
+  await notifyAccounts(
+    context,
+    drafts.map((draft) => ({ ...draft, audience: 'staff' })),
+  );
 }

@@ -1,0 +1,193 @@
+-- A thread joins a player's guardians and either the members of a sharing group or, in a direct thread, the
+-- accounts of thread_staff.
+CREATE TABLE threads (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  player_id uuid NOT NULL,
+  -- The organisation of the thread's staff.
+  org_id uuid NOT NULL,
+  group_id uuid UNIQUE,
+  -- Equal for direct threads that were opened with the same staff.
+  staff_key text CHECK ((staff_key IS NULL) <> (group_id IS NULL)),
+  -- The triggers of messages maintain these three.
+  last_revision integer NOT NULL DEFAULT 0,
+  last_sequence integer NOT NULL DEFAULT 0,
+  last_activity_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
+  UNIQUE (player_id, staff_key),
+  UNIQUE (id, org_id),
+  FOREIGN KEY (player_id, org_id) REFERENCES player_organisations ON DELETE CASCADE,
+  FOREIGN KEY (group_id, player_id, org_id) REFERENCES sharing_groups (id, player_id, org_id) ON DELETE CASCADE
+);
+
+CREATE TABLE thread_staff (
+  thread_id uuid NOT NULL,
+  account_id uuid NOT NULL,
+  org_id uuid NOT NULL,
+  PRIMARY KEY (thread_id, account_id),
+  FOREIGN KEY (thread_id, org_id) REFERENCES threads (id, org_id) ON DELETE CASCADE,
+  FOREIGN KEY (account_id, org_id) REFERENCES accounts (id, org_id) ON DELETE CASCADE
+);
+CREATE INDEX ON thread_staff (account_id);
+
+-- The account has read, or written, every message of the thread up to read_sequence.
+CREATE TABLE read_positions (
+  thread_id uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  read_sequence integer NOT NULL,
+  -- NULL while the account has only written.
+  read_at timestamptz(3),
+  PRIMARY KEY (thread_id, account_id)
+);
+CREATE INDEX ON read_positions (account_id);
+
+CALL delete_notifications_with('threads');
+
+CREATE FUNCTION create_group_thread() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO threads (player_id, org_id, group_id) VALUES (NEW.player_id, NEW.org_id, NEW.id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER create_thread AFTER INSERT ON sharing_groups FOR EACH ROW EXECUTE FUNCTION create_group_thread();
+INSERT INTO threads (player_id, org_id, group_id) SELECT player_id, org_id, id FROM sharing_groups;
+
+-- The request role has no grant on the two views: the functions below read them as the owner.
+
+-- The rule of get_taught_player_ids, for queries that start from the player. A pair can occur many times.
+CREATE VIEW player_teachers WITH (security_invoker = true) AS
+  SELECT player_id, club_coach_id AS account_id FROM player_profiles
+  UNION ALL
+  SELECT player_id, coach_id
+  FROM attendance
+  JOIN organisations ON organisations.id = org_id
+  WHERE is_listed
+    AND starts_at >= get_season_start(time_zone) AND starts_at < get_season_start(time_zone) + interval '1 year';
+
+-- The staff who take part in each thread now: the members of its active group, or the accounts of
+-- thread_staff that still read the player's full record. Policies, events and pushes all derive from it.
+CREATE VIEW current_thread_staff WITH (security_invoker = true) AS
+  SELECT thread.id AS thread_id, account_id, role_label
+  FROM threads AS thread
+  JOIN player_organisations USING (player_id, org_id)
+  JOIN sharing_groups ON sharing_groups.id = thread.group_id
+  JOIN group_members USING (group_id)
+  WHERE revoked_at IS NULL AND archived_at IS NULL
+  UNION ALL
+  SELECT thread.id, account.id, NULL
+  FROM threads AS thread
+  JOIN player_organisations USING (player_id, org_id)
+  JOIN thread_staff ON thread_id = thread.id
+  JOIN accounts AS account ON account.id = account_id
+  WHERE revoked_at IS NULL
+    AND (
+      role IN ('admin', 'section_head')
+      OR (
+        role = 'coach'
+        AND EXISTS (SELECT FROM player_teachers WHERE player_id = thread.player_id AND account_id = account.id)
+      )
+      OR EXISTS (
+        SELECT FROM sharing_groups
+        JOIN group_members ON group_id = sharing_groups.id
+        WHERE player_id = thread.player_id AND account_id = account.id AND archived_at IS NULL
+      )
+    );
+
+CREATE FUNCTION get_staff_thread_ids() RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF get_role() = 'family' THEN
+    RETURN '{}';
+  END IF;
+  RETURN ARRAY(SELECT thread_id FROM current_thread_staff WHERE account_id = (SELECT get_account_id()));
+END $$;
+
+-- The active participants of those thread_ids that the caller takes part in. The audience of a guardian is
+-- 'family', even if that account is also among the thread's staff.
+CREATE FUNCTION list_thread_participants(thread_ids uuid[])
+  RETURNS TABLE (
+    thread_id uuid, id uuid, display_name text, role text, role_label text, audience text,
+    read_sequence integer, read_at timestamptz
+  )
+  LANGUAGE plpgsql STABLE SECURITY DEFINER ROWS 20 SET search_path = public, pg_temp AS $$
+#variable_conflict use_column
+BEGIN
+  RETURN QUERY
+    SELECT thread.id, account.id, display_name, role, role_label, audience, coalesce(read_sequence, 0), read_at
+    FROM threads AS thread
+    CROSS JOIN LATERAL (
+      SELECT DISTINCT ON (account_id) *, bool_or(account_id = (SELECT get_account_id())) OVER () AS has_caller
+      FROM (
+        SELECT account_id, NULL AS role_label, 'family' AS audience
+        FROM family_links WHERE player_id = thread.player_id
+        UNION ALL
+        SELECT account_id, role_label, 'staff' FROM current_thread_staff WHERE thread_id = thread.id
+      ) AS candidate
+      ORDER BY account_id, audience
+    ) AS participant
+    JOIN accounts AS account ON account.id = participant.account_id
+    LEFT JOIN read_positions ON thread_id = thread.id AND read_positions.account_id = account.id
+    WHERE thread.id = ANY (thread_ids) AND has_caller AND status = 'active';
+END $$;
+
+-- The active teachers and section heads of a player whose full record the caller reads, except its guardians.
+CREATE FUNCTION get_recipient_ids(target_player_id uuid) RETURNS uuid[]
+  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT id
+    FROM player_organisations
+    JOIN accounts USING (org_id)
+    WHERE player_id = target_player_id AND get_player_relations(target_player_id) <> '{}'
+      AND revoked_at IS NULL AND status = 'active' AND role IN ('admin', 'section_head', 'coach')
+      AND (role = 'section_head' OR id IN (SELECT account_id FROM player_teachers WHERE player_id = target_player_id))
+    EXCEPT
+    SELECT account_id FROM family_links WHERE player_id = target_player_id
+  );
+END $$;
+
+-- Returns the direct thread of a player with staff_ids, after creating it if needed. Returns NULL unless they
+-- belong to one organisation, and each is a recipient of get_recipient_ids or the calling coach, who must be
+-- one of them.
+CREATE FUNCTION open_direct_thread(target_player_id uuid, staff_ids uuid[]) RETURNS uuid
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  relations text[] := get_player_relations(target_player_id);
+  recipient_ids uuid[] := get_recipient_ids(target_player_id);
+  is_allowed boolean := CASE
+    WHEN 'guardian' = ANY (relations) THEN staff_ids <@ recipient_ids
+    WHEN 'coach' = ANY (relations)
+      THEN staff_ids <@ (recipient_ids || get_account_id()) AND get_account_id() = ANY (staff_ids)
+  END;
+  org_ids uuid[] := ARRAY(SELECT DISTINCT org_id FROM accounts WHERE id = ANY (staff_ids));
+  new_staff_key text := md5(ARRAY(SELECT DISTINCT id FROM unnest(staff_ids) AS id ORDER BY id)::text);
+BEGIN
+  IF is_allowed IS NOT TRUE OR cardinality(org_ids) <> 1 THEN
+    RETURN NULL;
+  END IF;
+  WITH thread AS (
+    INSERT INTO threads (player_id, org_id, staff_key) VALUES (target_player_id, org_ids[1], new_staff_key)
+    ON CONFLICT DO NOTHING
+    RETURNING id, org_id
+  )
+  INSERT INTO thread_staff (thread_id, org_id, account_id)
+  SELECT DISTINCT id, org_id, unnest(staff_ids) FROM thread;
+  RETURN (SELECT id FROM threads WHERE player_id = target_player_id AND staff_key = new_staff_key);
+END $$;
+
+ALTER TABLE threads ENABLE ROW LEVEL SECURITY;
+GRANT SELECT ON threads TO :request_role;
+CREATE POLICY select_as_participant ON threads FOR SELECT USING (
+  player_id = ANY ((SELECT get_linked_player_ids())::uuid[]) OR id = ANY ((SELECT get_staff_thread_ids())::uuid[])
+);
+
+ALTER TABLE thread_staff ENABLE ROW LEVEL SECURITY;
+GRANT SELECT ON thread_staff TO :request_role;
+CREATE POLICY select_with_thread ON thread_staff FOR SELECT
+  USING (EXISTS (SELECT FROM threads WHERE id = thread_staff.thread_id));
+
+ALTER TABLE read_positions ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, INSERT, UPDATE (read_sequence, read_at) ON read_positions TO :request_role;
+CREATE POLICY select_any ON read_positions FOR SELECT USING (true);
+CREATE POLICY write_own ON read_positions USING (account_id = (SELECT get_account_id()));
+CREATE POLICY restrict_to_participants ON read_positions AS RESTRICTIVE
+  USING (EXISTS (SELECT FROM threads WHERE id = read_positions.thread_id));

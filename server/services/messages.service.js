@@ -1,0 +1,75 @@
+import { canDeleteMessage, listSendableFileKinds, MESSAGE_FILE_KINDS } from '@tamis/domain';
+import * as messagesRepo from '../repos/messages.repo.js';
+import * as threadsRepo from '../repos/threads.repo.js';
+import { HttpError } from '../utils/errors.js';
+import { claimFile } from './files.service.js';
+import { announceDeletion, announceMessage, announceReadPosition } from './messageChanges.service.js';
+
+export async function listMessages(context, threadId, query) {
+  const page =
+    query.after_revision === undefined
+      ? await messagesRepo.listMessages(context, threadId, query)
+      : await messagesRepo.listChangedMessages(context, threadId, query);
+  if (page.data.length === 0) {
+    await threadsRepo.assertThreadVisible(context, threadId);
+  }
+  return page;
+}
+
+async function claimAttachment(context, thread, key) {
+  const file = await claimFile(context, key, MESSAGE_FILE_KINDS);
+  if (!listSendableFileKinds(thread).includes(file.kind)) {
+    throw new HttpError(
+      409,
+      'MEDIA_CONSENT_REFUSED',
+      `The media_consent of player ${thread.player_id} is refused`,
+    );
+  }
+  return file;
+}
+
+export async function sendMessage(context, threadId, { id, body, attachment_key }) {
+  const thread = await threadsRepo.lockThread(context, threadId);
+  // First, so that a retry learns that it succeeded even if the thread has closed since.
+  const earlierAttempt = await messagesRepo.findMessage(context, threadId, id);
+  if (earlierAttempt?.sender_id === context.account.id) {
+    return earlierAttempt;
+  }
+  if (thread.is_closed) {
+    throw new HttpError(409, 'THREAD_CLOSED', `No staff member takes part in thread ${threadId}`);
+  }
+  const file = attachment_key && (await claimAttachment(context, thread, attachment_key));
+  const fields = { id, thread_id: threadId, body, attachment_key, attachment_kind: file?.kind };
+  if (!(await messagesRepo.insertMessage(context, fields))) {
+    throw new HttpError(409, 'MESSAGE_ID_TAKEN', `Another sender or thread has a message with the id ${id}`);
+  }
+  const message = await messagesRepo.getMessage(context, threadId, id);
+  await announceMessage(context, thread, message);
+  return message;
+}
+
+export async function deleteMessage(context, threadId, messageId) {
+  const { account } = context;
+  const thread = await threadsRepo.lockThread(context, threadId);
+  const message = await messagesRepo.getMessage(context, threadId, messageId);
+  if (message.deleted_at) {
+    return message;
+  }
+  if (!canDeleteMessage(account, thread, message)) {
+    throw new HttpError(403, 'FORBIDDEN', `Account ${account.id} may not delete message ${messageId}`);
+  }
+  await messagesRepo.deleteMessageContent(context, messageId);
+  await announceDeletion(context, thread, message);
+  return messagesRepo.getMessage(context, threadId, messageId);
+}
+
+/** The position never moves back, nor past the thread's last message. */
+export async function markMessagesRead(context, threadId, sequence) {
+  const thread = await threadsRepo.lockThread(context, threadId);
+  const reader = thread.participants.find(({ id }) => id === context.account.id);
+  const readSequence = Math.min(sequence, thread.last_sequence);
+  if (readSequence > reader.read_sequence) {
+    await messagesRepo.saveReadPosition(context, threadId, readSequence);
+    await announceReadPosition(context, thread);
+  }
+}
