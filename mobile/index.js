@@ -12,6 +12,7 @@ import { pushNotifications } from './src/adapters/pushNotifications';
 import { realtime } from './src/adapters/realtime';
 import { secureStore } from './src/adapters/secureStore';
 import { sharing } from './src/adapters/sharing';
+import { videoThumbnails } from './src/adapters/videoThumbnails';
 import { getApiUrl } from './src/config/env';
 
 const adapters = {
@@ -27,6 +28,7 @@ const adapters = {
   realtime,
   secureStore,
   sharing,
+  videoThumbnails,
 };
 const apiUrl = getApiUrl();
 

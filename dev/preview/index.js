@@ -14,6 +14,7 @@ import { permissions } from './adapters/permissions';
 import { pushNotifications } from './adapters/pushNotifications';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
+import { videoThumbnails } from './adapters/videoThumbnails';
 
 // The bottom sheet calls this React Native function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
@@ -31,6 +32,7 @@ const adapters = {
   realtime,
   secureStore,
   sharing,
+  videoThumbnails,
 };
 
 // End-to-end tests share one build, and set the global to their own server's address.

@@ -14,6 +14,9 @@ const MEDIA_TYPES = {
   '.webm': 'video/webm',
 };
 
+const INDEX_BIT_COUNT = 6;
+const INDEX_ROW_RATIO = 0.25;
+
 /** Loads one of the files that media/README.md describes. */
 export function readSample(fileName) {
   return {
@@ -21,6 +24,18 @@ export function readSample(fileName) {
     mime: MEDIA_TYPES[path.extname(fileName)],
     content: readFileSync(path.join(import.meta.dirname, 'media', fileName)),
   };
+}
+
+/** Decodes the row of black and white cells in `picture`, a whole upright frame of an `indexed-` clip. */
+export async function readFrameIndex(picture) {
+  const { data, info } = await sharp(picture).greyscale().raw().toBuffer({ resolveWithObject: true });
+  const rowOffset = Math.round(info.height * INDEX_ROW_RATIO) * info.width;
+  let frameIndex = 0;
+  for (let bitIndex = 0; bitIndex < INDEX_BIT_COUNT; bitIndex += 1) {
+    const luminance = data[rowOffset + Math.round((info.width * (bitIndex + 0.5)) / INDEX_BIT_COUNT)];
+    frameIndex += luminance > 127 ? 2 ** bitIndex : 0;
+  }
+  return frameIndex;
 }
 
 export async function createImageSample({ width = 120, height = 80, background = '#2563EB' } = {}) {

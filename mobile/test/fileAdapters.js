@@ -115,5 +115,8 @@ export function createFakeFileAdapters() {
     PdfView: FakePdfView,
     permissions: createFakePermissions(),
     sharing: { shareFile: jest.fn(async () => {}) },
+    videoThumbnails: {
+      createThumbnail: jest.fn(async () => fileSystem.createLocalFile({ kind: 'image' }).uri),
+    },
   };
 }

@@ -286,6 +286,7 @@ export function buildPost({ kind = 'photo', player = buildPlayer(), group = null
     group_id: group?.id ?? null,
     group: group && { id: group.id, name: group.name, is_archived: Boolean(group.archived_at) },
     comment_count: 0,
+    annotation_count: 0,
     created_at: dayjs().subtract(1, 'hour').toISOString(),
     file_key: file.key,
     file,

@@ -4,7 +4,7 @@ import { createThemedStyles, sizes, spacing, typography, useTheme } from '../the
 import { InputFrame } from './InputFrame';
 
 /** A framed TextInput. Forms use it through TextField. */
-export function Input({ icon: Icon, trailing, isInvalid = false, onBlur, ...inputProps }) {
+export function Input({ icon: Icon, trailing, isInvalid = false, style, onBlur, ...inputProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,7 +25,7 @@ export function Input({ icon: Icon, trailing, isInvalid = false, onBlur, ...inpu
         aria-invalid={isInvalid}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
         onBlur={handleBlur}
         onFocus={() => setIsFocused(true)}
         {...inputProps}

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,8 @@ import { ListRow } from './ListRow';
 import { QueryList } from './QueryList';
 import { SearchField } from './SearchField';
 import { SelectionMark } from './SelectionMark';
-import { Sheet } from './Sheet';
+import { renderSheetScrollView, Sheet } from './Sheet';
 import { StickyFooter } from './StickyFooter';
-
-function renderSheetScrollView(scrollViewProps) {
-  return <BottomSheetScrollView {...scrollViewProps} />;
-}
 
 /**
  * Chooses among the records of `query`, which the caller filters with the text from `onSearch`.

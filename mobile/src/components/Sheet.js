@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../theme';
+import { ColorSchemeContext, createThemedStyles, radii, spacing } from '../theme';
 import { SheetHeader } from './SheetHeader';
 import { hideToast } from './toast';
 
@@ -20,6 +20,11 @@ export function Sheet({ isOpen, ...sheetProps }) {
   return isOpen ? <PresentedSheet {...sheetProps} /> : null;
 }
 
+/** The `renderScrollComponent` of a list in a full-height sheet. */
+export function renderSheetScrollView(scrollViewProps) {
+  return <BottomSheetScrollView {...scrollViewProps} />;
+}
+
 function PresentedSheet({
   title,
   subtitle,
@@ -31,6 +36,7 @@ function PresentedSheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isAlwaysDark = useContext(ColorSchemeContext) === 'dark';
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useCloseOnNavigation(onClose);
@@ -81,7 +87,7 @@ function PresentedSheet({
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
-      containerComponent={SheetContainer}
+      containerComponent={isAlwaysDark ? DarkSheetContainer : SheetContainer}
       handleComponent={SheetHandle}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -123,6 +129,15 @@ function SheetContainer({ children }) {
     <View accessibilityViewIsModal style={styles.container}>
       {children}
     </View>
+  );
+}
+
+// The portal is outside the colour scheme of a DarkScreen.
+function DarkSheetContainer({ children }) {
+  return (
+    <ColorSchemeContext value="dark">
+      <SheetContainer>{children}</SheetContainer>
+    </ColorSchemeContext>
   );
 }
 

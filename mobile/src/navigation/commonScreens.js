@@ -4,6 +4,7 @@ import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
+import { analysisScreens } from './analysisScreens';
 import { attachmentScreens } from './attachmentScreens';
 import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
@@ -18,6 +19,7 @@ export const commonScreens = (
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
+    {analysisScreens}
     {attachmentScreens}
     {feedScreens}
     {medicalScreens}

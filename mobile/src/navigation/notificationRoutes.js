@@ -14,6 +14,8 @@ function getSessionTarget({ audience, session_id }) {
 /** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
 function getTarget(notification) {
   switch (notification.type) {
+    case 'annotation_added':
+      return { screen: 'Analysis', params: { postId: notification.subject_id } };
     case 'attachment_added':
       return notification.audience === 'staff'
         ? { screen: 'SessionAttachments', params: { sessionId: notification.session_id } }

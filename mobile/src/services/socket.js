@@ -11,7 +11,7 @@ const RESOURCES_BY_EVENT = {
   'group.changed': ['attachments', 'groups'],
   'medical.changed': ['medical'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
-  'post.changed': ['comments', 'posts'],
+  'post.changed': ['annotations', 'comments', 'posts'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],
 };

@@ -15,6 +15,8 @@ const SHARED_COLORS = {
   // Behind onHero text or icons that lie over a picture.
   scrim: '#050912B8',
   shadow: '#0B122024',
+  // Drawings over a video. Text on them is `backdrop`.
+  shapes: { yellow: '#DFF24B', white: '#FFFFFF', red: '#FF5A5F', blue: '#4CC9FF' },
 };
 
 const LIGHT_PALETTE = {

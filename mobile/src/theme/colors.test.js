@@ -50,6 +50,15 @@ describe.each([
     expect(Object.values(colors.tones).filter(hasLowContrast)).toEqual([]);
   });
 
+  it('for the label of every shape', () => {
+    const pairs = Object.values(colors.shapes).map((background) => ({
+      foreground: colors.backdrop,
+      background,
+    }));
+
+    expect(pairs.filter(hasLowContrast)).toEqual([]);
+  });
+
   it('for every avatar', () => {
     expect(colors.avatars.filter(hasLowContrast)).toEqual([]);
   });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { VideoView } from 'expo-video';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasUrlExpired } from '../../services/useSignedFile';
 import { LoadingIndicator } from './LoadingIndicator';
-import { usePlayerStatus } from './usePlayerStatus';
+import { useFileVideoPlayer } from './useFileVideoPlayer';
 
 const POSITION_UPDATE_INTERVAL_S = 1;
 
@@ -34,32 +33,18 @@ export function VideoViewer({ file, label, attemptCount, onLoadError }) {
 
 function VideoPlayback({ file, label, positionRef, onLoadError }) {
   const navigation = useNavigation();
-  const player = useVideoPlayer(file.url, configurePlayer);
-  const status = usePlayerStatus(player);
-  const [hasStarted, setHasStarted] = useState(false);
-  if (status === 'readyToPlay' && !hasStarted) {
-    setHasStarted(true);
-  }
-
-  // Expiry is checked too, because a player takes several seconds to give up on a refused request.
-  const hasFailed = status === 'error' || ((!hasStarted || status === 'loading') && hasUrlExpired(file));
-  const reportFailure = useEffectEvent(onLoadError);
-  useEffect(() => {
-    if (hasFailed) {
-      reportFailure();
-    }
-  }, [hasFailed]);
+  const { player, hasLoaded } = useFileVideoPlayer(file, onLoadError, configurePlayer);
 
   useEffect(() => {
-    if (hasStarted) {
+    if (hasLoaded) {
       playFrom(player, positionRef.current);
     }
-  }, [hasStarted, player, positionRef]);
+  }, [hasLoaded, player, positionRef]);
 
   useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    if (hasStarted) {
+    if (hasLoaded) {
       positionRef.current = currentTime;
     }
   });
@@ -75,7 +60,7 @@ function VideoPlayback({ file, label, positionRef, onLoadError }) {
         surfaceType="textureView"
         style={styles.video}
       />
-      {!hasStarted && <LoadingIndicator />}
+      {!hasLoaded && <LoadingIndicator />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -32,6 +33,7 @@ const APPEARANCES_BY_TYPE = {
   session_cancelled: { icon: Ban, tone: 'danger' },
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
+  annotation_added: { icon: PencilLine, tone: 'info' },
   attachment_added: { icon: Paperclip, tone: 'info' },
   post_added: { icon: Clapperboard, tone: 'info' },
   posts_added: { icon: Clapperboard, tone: 'info' },

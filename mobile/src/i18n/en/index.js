@@ -1,6 +1,7 @@
 import absences from './absences.json';
 import accounts from './accounts.json';
 import admin from './admin.json';
+import analysis from './analysis.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
@@ -34,6 +35,7 @@ export const en = {
   absences,
   accounts,
   admin,
+  analysis,
   attachments,
   attendance,
   auth,
