@@ -1,6 +1,7 @@
 import { createOwnerContext, runInTransaction } from '@tamis/server/database/context.js';
 import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
 import { seedAccounts } from './accounts.js';
+import { seedAnnotations } from './annotations.js';
 import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
 import { seedClasses } from './classes.js';
@@ -36,6 +37,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedMedicalDocuments(context, demo);
     await seedAttachments(context, demo);
     demo.posts = await seedPosts(context, demo);
+    await seedAnnotations(context, demo);
     await backdateNotifications(context);
     await discardDeliveryJobs(context);
     return demo;

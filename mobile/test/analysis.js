@@ -56,7 +56,7 @@ export async function loadVideos() {
 
 /** Opens a video with one annotation per entry of `annotationFields`. A coach is their author by default. */
 export async function renderAnalysis(role, annotationFields = [], postFields = {}) {
-  const player = buildPlayer({ relations: [role === 'specialist' ? 'specialist' : 'coach'] });
+  const player = buildPlayer();
   const account = buildAccount({ role, players: role === 'family' ? [player] : [] });
   const post = buildPost({
     kind: 'video',
@@ -65,7 +65,6 @@ export async function renderAnalysis(role, annotationFields = [], postFields = {
     ...postFields,
   });
   const annotations = annotationFields.map((fields) => buildAnnotation(post, fields));
-  mockData(`GET /players/${player.id}`, player);
   mockVideo(post, annotations);
   const adapters = await renderApp({ account });
   navigateTo('Analysis', { postId: post.id });

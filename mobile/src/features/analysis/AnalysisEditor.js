@@ -92,7 +92,6 @@ export function AnalysisEditor({ post, controller }) {
           />
         </View>
         <AnnotationsButton
-          post={post}
           annotations={annotations}
           frameMs={frameMs}
           onSelect={({ frame_ms }) => controller.showFrameAt(frame_ms)}

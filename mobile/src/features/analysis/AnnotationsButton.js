@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { CompactEmptyState } from '../../components/CompactEmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
-import { usePlayerPermissions } from '../players/usePlayerPermissions';
+import { usePostPermissions } from '../media/usePostPermissions';
 import { AnnotationRow } from './AnnotationRow';
 
-/** Opens the saved annotations of `post` in a sheet, to go to one or delete it. */
-export function AnnotationsButton({ post, annotations, frameMs, onSelect, onDeleted }) {
+/** Opens the saved `annotations` in a sheet, to go to one or delete it. */
+export function AnnotationsButton({ annotations, frameMs, onSelect, onDeleted }) {
   const { t } = useTranslation('analysis');
-  const { canDelete } = usePlayerPermissions(post.player_id);
+  const { canDelete } = usePostPermissions();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectAnnotation(annotation) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,37 +10,54 @@ import { useSignedFile } from '../../services/useSignedFile';
 import { ColorSchemeContext, createThemedStyles, spacing, useTheme } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { formatPlaybackTime } from '../../utils/files';
+import { AnalysisButton } from '../analysis/AnalysisButton';
 import { VideoViewer } from '../files/VideoViewer';
 import { getFeedAspectRatio } from './aspectRatio';
 import { DurationBadge } from './DurationBadge';
 import { usePlayback } from './playback';
 
-/** A video's poster. The video itself is requested only once it is pressed, and then plays in its place. */
+/**
+ * A video's poster. The video itself is requested only once it is pressed. It then plays in its place or, if it
+ * has annotations, on the analysis screen, which shows them.
+ */
 export function PostVideo({ post }) {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const { isPlaying, startPlaying } = usePlayback(post.id);
   const { file } = post;
+  const frameStyle = { aspectRatio: getFeedAspectRatio(file) };
 
+  function playWithAnnotations() {
+    navigation.navigate('Analysis', { postId: post.id, shouldPlay: true });
+  }
+
+  if (isPlaying) {
+    return (
+      <>
+        <View style={frameStyle}>
+          <InlineVideo file={file} label={post.caption ?? t('kinds.video')} />
+        </View>
+        <AnalysisButton post={post} style={styles.buttonBelow} />
+      </>
+    );
+  }
   return (
-    <View style={{ aspectRatio: getFeedAspectRatio(file) }}>
-      {isPlaying ? (
-        <InlineVideo file={file} label={post.caption ?? t('kinds.video')} />
-      ) : (
-        <Touchable
-          aria-label={t('playVideo', { duration: formatPlaybackTime(file.duration_ms) })}
-          style={styles.poster}
-          onPress={startPlaying}
-        >
-          {file.thumbnail_url ? (
-            <RemoteImage file={file} style={StyleSheet.absoluteFill} />
-          ) : (
-            <Video size={32} color={colors.textSecondary} />
-          )}
-          <DurationBadge durationMs={file.duration_ms} />
-        </Touchable>
-      )}
+    <View style={frameStyle}>
+      <Touchable
+        aria-label={t('playVideo', { duration: formatPlaybackTime(file.duration_ms) })}
+        style={styles.poster}
+        onPress={post.annotation_count > 0 ? playWithAnnotations : startPlaying}
+      >
+        {file.thumbnail_url ? (
+          <RemoteImage file={file} style={StyleSheet.absoluteFill} />
+        ) : (
+          <Video size={32} color={colors.textSecondary} />
+        )}
+        <DurationBadge durationMs={file.duration_ms} />
+      </Touchable>
+      <AnalysisButton post={post} style={styles.buttonOnPoster} />
     </View>
   );
 }
@@ -79,4 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.muted },
   player: { position: 'absolute', inset: 0, justifyContent: 'center', backgroundColor: colors.backdrop },
   error: { margin: spacing.lg },
+  buttonOnPoster: { position: 'absolute', left: 0, bottom: 0 },
+  buttonBelow: { marginLeft: spacing.xs, marginBottom: -spacing.xs },
 }));

@@ -6,22 +6,21 @@ import { usePlayer } from './hooks';
 function useRelations(playerId) {
   const account = useAccount();
   const isStaff = useAudience() === 'staff';
-  const { data: player, isLoading } = usePlayer(isStaff ? playerId : null);
+  const { data: player } = usePlayer(isStaff ? playerId : null);
   if (isStaff) {
-    return { relations: player?.relations?.filter((relation) => relation !== 'guardian') ?? [], isLoading };
+    return player?.relations?.filter((relation) => relation !== 'guardian') ?? [];
   }
-  return { relations: account.players.some((child) => child.id === playerId) ? ['guardian'] : [], isLoading };
+  return account.players.some((child) => child.id === playerId) ? ['guardian'] : [];
 }
 
 /**
  * Says what the signed-in account may do for a player: `isGuardian`, `isCoach`, `isSpecialist`, and the
- * result of `getRecordPermissions` for the write `rule`. Staff may do nothing while `isLoading`.
+ * result of `getRecordPermissions` for the write `rule`. Staff may do nothing until the player has loaded.
  */
 export function usePlayerPermissions(playerId, rule) {
   const account = useAccount();
-  const { relations, isLoading } = useRelations(playerId);
+  const relations = useRelations(playerId);
   return {
-    isLoading,
     isGuardian: relations.includes('guardian'),
     isCoach: relations.includes('coach'),
     isSpecialist: relations.includes('specialist'),

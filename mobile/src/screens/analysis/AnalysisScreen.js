@@ -1,41 +1,42 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DarkScreen } from '../../components/DarkScreen';
+import { useStore } from 'zustand';
 import { AnalysisEditor } from '../../features/analysis/AnalysisEditor';
 import { AnalysisViewer } from '../../features/analysis/AnalysisViewer';
 import { createFrameController } from '../../features/analysis/frameController';
+import { useCanAnnotate } from '../../features/analysis/hooks';
 import { VideoLoader } from '../../features/analysis/VideoLoader';
-import { LoadingIndicator } from '../../features/files/LoadingIndicator';
-import { usePlayerPermissions } from '../../features/players/usePlayerPermissions';
-import { useAccount } from '../../services/accountStore';
 
-/** A video frame by frame, with its annotations. It opens on the first annotated frame. */
+/** A video frame by frame. It opens on its first annotated frame or, with `shouldPlay`, plays up to it. */
 export function AnalysisScreen({ route }) {
   const { t } = useTranslation('analysis');
+  const { postId, shouldPlay = false } = route.params;
 
   return (
-    <VideoLoader postId={route.params.postId} title={t('name')}>
-      {(video) => <Analysis {...video} />}
+    <VideoLoader postId={postId} title={t('name')}>
+      {(video) => <Analysis {...video} shouldPlay={shouldPlay} />}
     </VideoLoader>
   );
 }
 
-function Analysis({ post, frameTimes, annotations }) {
-  const { t } = useTranslation('analysis');
-  const account = useAccount();
-  const { canCreate, isLoading } = usePlayerPermissions(post.player_id);
+function Analysis({ post, frameTimes, annotations, shouldPlay }) {
+  const canAnnotate = useCanAnnotate(post);
+  const annotationTimes = annotations.map(({ frame_ms }) => frame_ms);
   const [controller] = useState(() =>
-    createFrameController(frameTimes, { initialFrameMs: annotations[0]?.frame_ms }),
+    createFrameController(frameTimes, { initialFrameMs: shouldPlay ? 0 : annotationTimes[0] }),
   );
+  const isLoaded = useStore(controller.store, (state) => Boolean(state.loadedUrl));
+  const isPlayPendingRef = useRef(shouldPlay);
 
-  if (isLoading) {
-    return (
-      <DarkScreen title={t('name')}>
-        <LoadingIndicator />
-      </DarkScreen>
-    );
-  }
-  if (canCreate && post.org_id === account.org_id && !post.group?.is_archived) {
+  const startPlayback = useEffectEvent(() => controller.play(annotationTimes));
+  useEffect(() => {
+    if (isLoaded && isPlayPendingRef.current) {
+      isPlayPendingRef.current = false;
+      startPlayback();
+    }
+  }, [isLoaded]);
+
+  if (canAnnotate) {
     return <AnalysisEditor post={post} controller={controller} />;
   }
   return <AnalysisViewer post={post} annotations={annotations} controller={controller} />;
