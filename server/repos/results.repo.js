@@ -1,4 +1,5 @@
-import sql from 'sql-template-tag';
+import { getSeasonRange } from '@tamis/domain';
+import sql, { empty } from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
@@ -15,6 +16,15 @@ const SELECT_RESULTS = sql`
     (SELECT display_name FROM accounts WHERE id = match_results.author_id) AS author_name
   FROM match_results
 `;
+
+// A range of dates, unlike the season column, bounds the index scans.
+function matchSeason(season) {
+  if (!season) {
+    return empty;
+  }
+  const { start_date, end_date } = getSeasonRange(`${season}-12-31`);
+  return sql`AND date BETWEEN ${start_date} AND ${end_date}`;
+}
 
 export async function getResult(context, resultId) {
   return requireRecord(
@@ -36,7 +46,7 @@ export async function listResults(context, { player_id, season, from, to, ...pag
     sql`
       ${SELECT_RESULTS}
       WHERE player_id = ${player_id}
-      ${includeIf(season, sql`AND season = ${season}`)}
+      ${matchSeason(season)}
       ${includeIf(from, sql`AND date >= ${from}`)}
       ${includeIf(to, sql`AND date <= ${to}`)}
       ${paginateByColumns(SORT_COLUMNS, { ...page, order: 'desc' })}
@@ -55,7 +65,6 @@ export async function listResults(context, { player_id, season, from, to, ...pag
  * every season as `counts`. Answers 404 unless the caller reads the player's full record.
  */
 export async function getResultSummary(context, { player_id, season }) {
-  const seasonCondition = includeIf(season, sql`AND season = ${season}`);
   const summary = await findRow(
     context,
     sql`
@@ -71,7 +80,7 @@ export async function getResultSummary(context, { player_id, season }) {
         ) AS counts,
         to_json(ARRAY(
           SELECT won FROM match_results
-          WHERE player_id = ${player_id} ${seasonCondition}
+          WHERE player_id = ${player_id} ${matchSeason(season)}
           ORDER BY date DESC, round_index DESC, created_at DESC, id DESC
           LIMIT ${RECENT_FORM_LENGTH}
         )) AS recent_form,
@@ -79,7 +88,8 @@ export async function getResultSummary(context, { player_id, season }) {
           SELECT to_json(win)
           FROM (
             SELECT id, event_name, date, round, opponent_ranking, score, won FROM match_results
-            WHERE player_id = ${player_id} AND won AND opponent_ranking IS NOT NULL AND score <> 'WO' ${seasonCondition}
+            WHERE player_id = ${player_id} AND won AND opponent_ranking IS NOT NULL AND score <> 'WO'
+              ${matchSeason(season)}
             ORDER BY opponent_ranking DESC, date DESC
             LIMIT 1
           ) AS win
