@@ -9,7 +9,7 @@ export const RANKINGS_BY_SERIES = {
   fourth: ['NC', '40/2', '40/1', '40', '30/5', '30/4', '30/3', '30/2', '30/1'],
   third: ['30', '15/5', '15/4', '15/3', '15/2', '15/1'],
   second: ['15', '5/6', '4/6', '3/6', '2/6', '1/6', '0', '-2/6', '-4/6', '-15'],
-  first: Array.from({ length: NATIONAL_NUMBER_COUNT }, (_, index) => `N${NATIONAL_NUMBER_COUNT - index}`),
+  national: Array.from({ length: NATIONAL_NUMBER_COUNT }, (_, index) => `N${NATIONAL_NUMBER_COUNT - index}`),
 };
 
 export const RANKINGS = Object.values(RANKINGS_BY_SERIES).flat();

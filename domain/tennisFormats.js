@@ -2,6 +2,7 @@
 
 import { TENNIS_TERMS } from './locales/tennis.js';
 import { parseScore } from './scoreParser.js';
+import { formatScore } from './scores.js';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
@@ -22,4 +23,11 @@ function formatDisplaySet({ games, tiebreakPoints = '' }) {
 export function formatDisplayScore(scoreText, locale) {
   const { sets, ending } = parseScore(scoreText);
   return [...sets.map(formatDisplaySet), TENNIS_TERMS[locale].endings[ending]].filter(Boolean).join(' ');
+}
+
+/** "7-6(5) 2-3 ab." for a parsed `score`: text for a form, which parses back to the same score. */
+export function formatEditableScore({ sets, ending }, locale) {
+  return [formatScore({ sets, ending: null }), TENNIS_TERMS[locale].endings[ending]]
+    .filter(Boolean)
+    .join(' ');
 }

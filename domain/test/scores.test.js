@@ -3,7 +3,7 @@ import { LOCALES } from '../accounts.js';
 import { getWinRate, ROUNDS } from '../results.js';
 import { parseScore } from '../scoreParser.js';
 import { formatScore, getWinningSide, isUsualScore, orientScore } from '../scores.js';
-import { formatDisplayScore, formatRound } from '../tennisFormats.js';
+import { formatDisplayScore, formatEditableScore, formatRound } from '../tennisFormats.js';
 
 describe('getWinningSide', () => {
   it.each([
@@ -67,6 +67,14 @@ describe('formatDisplayScore', () => {
     ['WO', 'en', 'Walkover'],
   ])('shows %s in %s as %s', (scoreText, locale, expectedText) => {
     expect(formatDisplayScore(scoreText, locale)).toBe(expectedText);
+  });
+});
+
+describe.each(LOCALES)('formatEditableScore in %s', (locale) => {
+  it.each(['4-2 2-4 [7-5]', '7-6(5) 2-3 RET', '6-3 DEF', 'WO'])('parses back to %s', (scoreText) => {
+    const editableText = formatEditableScore(parseScore(scoreText), locale);
+
+    expect(formatScore(parseScore(editableText))).toBe(scoreText);
   });
 });
 

@@ -6,7 +6,7 @@ import { writeAccountState } from '../src/services/accountStore';
 import { createTestAdapters } from './adapters';
 import { isRouteMocked, mockRoute } from './apiMock';
 import { setAppState } from './device';
-import { buildAccess } from './records';
+import { buildAccess, buildStatistics } from './records';
 import { resetMemoryState } from './resetState';
 
 const TEST_TOKEN = 'test-token';
@@ -25,6 +25,9 @@ export function mockBackgroundRoutes(account) {
     'GET /notifications': EMPTY_PAGE,
     'GET /notifications/unread-count': { data: { unread_count: 0 } },
     'GET /players': EMPTY_PAGE,
+    'GET /rankings': EMPTY_PAGE,
+    'GET /results': EMPTY_PAGE,
+    'GET /results/statistics': { data: buildStatistics() },
     'GET /sessions': EMPTY_PAGE,
     'POST /auth/logout': { data: null },
     'POST /devices': { data: null },

@@ -20,7 +20,7 @@ export function useConfirmedDeletion({ title, message, successMessage, deleteRec
         return false;
       }
     }
-    onDeleted();
+    onDeleted?.();
     showToast({ message: successMessage });
     return true;
   };

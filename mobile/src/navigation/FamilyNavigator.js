@@ -1,10 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { AbsenceRangeScreen } from '../screens/family/AbsenceRangeScreen';
 import { ContactsScreen } from '../screens/family/ContactsScreen';
 import { ProfileScreen } from '../screens/family/ProfileScreen';
+import { ProgressScreen } from '../screens/family/ProgressScreen';
 import { ScheduleScreen } from '../screens/family/ScheduleScreen';
 import { TypicalWeekScreen } from '../screens/family/TypicalWeekScreen';
 import { FamilyMediaScreen } from '../screens/media/FamilyMediaScreen';
@@ -19,6 +21,11 @@ function FamilyTabs() {
         name="Schedule"
         component={ScheduleScreen}
         options={createTabOptions(t('schedule'), CalendarDays)}
+      />
+      <Tab.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={createTabOptions(t('progress'), TrendingUp)}
       />
       <Tab.Screen
         name="Media"

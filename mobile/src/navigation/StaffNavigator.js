@@ -10,6 +10,7 @@ import { StaffMediaScreen } from '../screens/media/StaffMediaScreen';
 import { GroupMemberScreen } from '../screens/staff/GroupMemberScreen';
 import { NewGroupMemberScreen } from '../screens/staff/NewGroupMemberScreen';
 import { NewGroupScreen } from '../screens/staff/NewGroupScreen';
+import { PlayerProgressScreen } from '../screens/staff/PlayerProgressScreen';
 import { PlayerScreen } from '../screens/staff/PlayerScreen';
 import { PlayersScreen } from '../screens/staff/PlayersScreen';
 import { RenameGroupScreen } from '../screens/staff/RenameGroupScreen';
@@ -72,6 +73,7 @@ export function StaffNavigator() {
       {/* With getId, a notification about another session leaves the open roster and its marks alone. */}
       <Stack.Screen name="Roster" component={RosterScreen} getId={({ params }) => params.sessionId} />
       <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="Progress" component={PlayerProgressScreen} />
       {coachPlanningScreens}
       {isManager && managerPlanningScreens}
       <Stack.Screen name="NewGroup" component={NewGroupScreen} />

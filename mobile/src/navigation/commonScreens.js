@@ -9,6 +9,7 @@ import { attachmentScreens } from './attachmentScreens';
 import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
 import { Stack } from './navigators';
+import { progressScreens } from './progressScreens';
 
 /** The screens that the family and staff stacks share. */
 export const commonScreens = (
@@ -23,5 +24,6 @@ export const commonScreens = (
     {attachmentScreens}
     {feedScreens}
     {medicalScreens}
+    {progressScreens}
   </>
 );

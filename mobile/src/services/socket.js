@@ -12,6 +12,8 @@ const RESOURCES_BY_EVENT = {
   'medical.changed': ['medical'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
   'post.changed': ['annotations', 'comments', 'posts'],
+  'ranking.changed': ['players', 'rankings', 'results'],
+  'result.changed': ['results'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'notification.new': ['notifications'],
 };

@@ -11,7 +11,7 @@ import { toCalendarDate } from '../../utils/dates';
 import { formatNameList } from '../../utils/names';
 import { createMessage, createRequiredSelectionSchema } from '../../utils/validation';
 import { FileField } from '../files/FileField';
-import { usePlayerName } from './hooks';
+import { usePlayerName } from '../players/hooks';
 import { ReadersField } from './ReadersField';
 
 const schema = object({

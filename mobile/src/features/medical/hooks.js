@@ -2,8 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { findCachedRecord } from '../../services/queryClient';
-import { formatFullName } from '../../utils/names';
-import { usePlayer } from '../players/hooks';
 import { fetchDocument, fetchDocumentPage, fetchEligibleReaderPage, fetchOpeningPage } from './api';
 
 // Nothing medical is stored on the phone, and each screen asks the server again who may read it.
@@ -44,9 +42,4 @@ export function useOpenings(documentId) {
     fetchPage: (page) => fetchOpeningPage(documentId, page),
     ...MEDICAL_QUERY_OPTIONS,
   });
-}
-
-export function usePlayerName(playerId) {
-  const { data: player } = usePlayer(playerId);
-  return player && formatFullName(player);
 }

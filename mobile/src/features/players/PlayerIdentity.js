@@ -3,6 +3,7 @@ import { Badge } from '../../components/Badge';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { formatAge } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
+import { RankingBadge } from '../rankings/RankingBadge';
 import { PlayerAvatar } from './PlayerAvatar';
 
 const MIN_HIGHLIGHTED_ATTENDANCE_RATE = 80;
@@ -20,6 +21,7 @@ export function PlayerIdentity({
 
   return (
     <PersonHeader avatar={avatar} name={formatFullName(player)} subtitle={formatSubtitle(player)}>
+      {player.ranking && <RankingBadge ranking={player.ranking} />}
       {rate !== null && (
         <Badge
           tone={rate >= MIN_HIGHLIGHTED_ATTENDANCE_RATE ? 'success' : 'info'}

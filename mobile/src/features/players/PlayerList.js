@@ -14,6 +14,7 @@ import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatFullName } from '../../utils/names';
+import { RankingBadge } from '../rankings/RankingBadge';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerFilterSheet } from './PlayerFilterSheet';
 import { formatPlayerSubtitle } from './playerSubtitle';
@@ -89,6 +90,7 @@ export function PlayerList({ onSelect }) {
             leading={<PlayerAvatar player={player} />}
             title={formatFullName(player)}
             subtitle={formatPlayerSubtitle(player)}
+            trailing={player.ranking && <RankingBadge ranking={player.ranking} />}
             onPress={() => onSelect(player)}
           />
         )}

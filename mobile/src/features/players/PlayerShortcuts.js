@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -8,7 +9,10 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing, useTheme } from '../../theme';
 
 /** Each route takes the parameter `playerId`. */
-const SHORTCUTS = [{ routeName: 'PlayerMedia', icon: Clapperboard, labelKey: 'media:title' }];
+const SHORTCUTS = [
+  { routeName: 'Progress', icon: TrendingUp, labelKey: 'tabs:progress' },
+  { routeName: 'PlayerMedia', icon: Clapperboard, labelKey: 'media:title' },
+];
 
 /** The tiles that open the parts of a player's record. A narrow screen has two per line. */
 export function PlayerShortcuts({ player }) {

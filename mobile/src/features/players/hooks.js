@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { findCachedRecord } from '../../services/queryClient';
+import { formatFullName } from '../../utils/names';
 import { fetchPlayer, fetchPlayerPage } from './api';
 
 /**
@@ -35,4 +36,9 @@ export function useKnownPlayer(playerId) {
   const isRefused = playerQuery.isError && !playerQuery.error.isTransient;
   const player = playerQuery.data ?? (isRefused ? undefined : findCachedRecord('players', playerId));
   return { player, playerQuery };
+}
+
+export function usePlayerName(playerId) {
+  const { player } = useKnownPlayer(playerId);
+  return player && formatFullName(player);
 }

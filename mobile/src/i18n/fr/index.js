@@ -21,11 +21,15 @@ import playerPicker from './playerPicker.json';
 import players from './players.json';
 import posting from './posting.json';
 import profile from './profile.json';
+import progress from './progress.json';
+import rankings from './rankings.json';
 import recovery from './recovery.json';
+import results from './results.json';
 import schedule from './schedule.json';
 import series from './series.json';
 import sessions from './sessions.json';
 import setup from './setup.json';
+import statistics from './statistics.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
 import today from './today.json';
@@ -55,11 +59,15 @@ export const fr = {
   players,
   posting,
   profile,
+  progress,
+  rankings,
   recovery,
+  results,
   schedule,
   series,
   sessions,
   setup,
+  statistics,
   sync,
   tabs,
   today,

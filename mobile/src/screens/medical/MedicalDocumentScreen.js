@@ -13,7 +13,8 @@ import { Text } from '../../components/Text';
 import { DeleteDocumentButton } from '../../features/medical/DeleteDocumentButton';
 import { DocumentDetails } from '../../features/medical/DocumentDetails';
 import { DocumentHero } from '../../features/medical/DocumentHero';
-import { useMedicalDocument, usePlayerName } from '../../features/medical/hooks';
+import { useMedicalDocument } from '../../features/medical/hooks';
+import { usePlayerName } from '../../features/players/hooks';
 import { useAccount } from '../../services/accountStore';
 import { invalidateResources } from '../../services/queryClient';
 

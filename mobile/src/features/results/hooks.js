@@ -1,0 +1,41 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
+import { createDetailQueryOptions, invalidateResources } from '../../services/queryClient';
+import { createResult, deleteResult, fetchResult, fetchResultPage, updateResult } from './api';
+
+const PAGE_SIZE = 20;
+
+/** Queries a player's results, latest first: those of `season`, or all without it. */
+export function useResults(playerId, season) {
+  const filters = { player_id: playerId, season };
+  return useCursorList({
+    queryKey: ['results', 'list', filters],
+    fetchPage: (page) => fetchResultPage({ ...filters, ...page, limit: PAGE_SIZE }),
+    placeholderData: keepPreviousDataWhileOnline,
+  });
+}
+
+export function useResult(resultId) {
+  return useQuery({ ...createDetailQueryOptions('results', resultId), queryFn: () => fetchResult(resultId) });
+}
+
+function useResultMutation(mutationFn) {
+  return useMutation({
+    mutationFn,
+    onSettled() {
+      invalidateResources(['results']);
+    },
+  });
+}
+
+export function useCreateResult(playerId) {
+  return useResultMutation((fields) => createResult({ ...fields, player_id: playerId }));
+}
+
+export function useUpdateResult(resultId) {
+  return useResultMutation((changes) => updateResult(resultId, changes));
+}
+
+export function useDeleteResult(resultId) {
+  return useResultMutation(() => deleteResult(resultId));
+}
