@@ -11,6 +11,8 @@ import { seedOrganisations } from './organisations.js';
 import { seedPlayers } from './players.js';
 import { seedPosts } from './posts.js';
 import { seedProfiles } from './profiles.js';
+import { seedRankings } from './rankings.js';
+import { seedResults } from './results.js';
 import { seedSessionChanges } from './sessionChanges.js';
 import { seedGroups, seedShares } from './sharing.js';
 
@@ -38,6 +40,8 @@ export function seedDemoData(server, now = new Date()) {
     await seedAttachments(context, demo);
     demo.posts = await seedPosts(context, demo);
     await seedAnnotations(context, demo);
+    await seedRankings(context, demo);
+    await seedResults(context, demo);
     await backdateNotifications(context);
     await discardDeliveryJobs(context);
     return demo;
