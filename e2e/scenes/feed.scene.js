@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
+import { readDemoMedia } from '@tamis/dev/seed/demoMedia.js';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { uploadFile } from '@tamis/dev/testing/fileFixtures.js';
 import { createPost } from '@tamis/dev/testing/postFixtures.js';
 import { pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
@@ -21,9 +23,6 @@ scene('feed of a family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'feed-voice-note');
 
   await page.getByRole('tab', { name: t('media:filters.video') }).click();
-  await pressButton(page, t('media:playVideo', { duration: '0:03' }));
-  await captureScreen(page, 'feed-video-playing');
-
   await pressButton(page, t('comments:count', { count: 3 }));
   await captureScreen(page, 'post');
   await page.getByRole('textbox').fill('Nous essaierons dès ce soir, merci pour le conseil !');
@@ -87,6 +86,13 @@ scene('feed states', async ({ launchApp, server, captureScreen, t }) => {
   await page.context().setOffline(false);
   await expect(page.getByText(t('media:removedTitle'))).toBeVisible();
   await captureScreen(page, 'post-removed');
+
+  const clip = { ...(await readDemoMedia('serve-landscape.mp4')), mime: 'video/mp4', poster: undefined };
+  await createPost(admin, player, { kind: 'video', file_key: await uploadFile(admin, clip) });
+  await pressButton(page, t('common:back'));
+  await captureScreen(page, 'feed-video-without-poster');
+  await pressButton(page, t('media:playVideo', { duration: '0:03' }));
+  await captureScreen(page, 'feed-video-playing');
 
   const coachPage = await launchApp(coach);
   await openMediaTab(coachPage);

@@ -37,25 +37,24 @@ export function ViewfinderControls({
 
   return (
     <View style={styles.controls}>
-      {isIdle && (
-        <View role="tablist" style={styles.kinds}>
-          {KINDS.map((value) => (
-            <Touchable
-              key={value}
-              role="tab"
-              aria-selected={value === kind}
-              style={styles.kind}
-              onPress={() => onKindChange(value)}
-            >
-              <View style={[styles.pill, value === kind && styles.selectedPill]}>
-                <Text variant="label" tone={value === kind ? 'onAccent' : 'onHero'}>
-                  {t(`media:kinds.${getPostKind(value)}`)}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
-        </View>
-      )}
+      <View role="tablist" aria-hidden={!isIdle} style={[styles.kinds, !isIdle && styles.hidden]}>
+        {KINDS.map((value) => (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={value === kind}
+            disabled={!isIdle}
+            style={styles.kind}
+            onPress={() => onKindChange(value)}
+          >
+            <View style={[styles.pill, value === kind && styles.selectedPill]}>
+              <Text variant="label" tone={value === kind ? 'onAccent' : 'onHero'}>
+                {t(`media:kinds.${getPostKind(value)}`)}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
       <View style={[styles.buttons, isLandscape && styles.stackedButtons]}>
         {isIdle && (
           <IconButton
@@ -81,6 +80,8 @@ export function ViewfinderControls({
 const useStyles = createThemedStyles(({ colors }) => ({
   controls: { gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.xl },
   kinds: { flexDirection: 'row', justifyContent: 'center' },
+  // Still takes its space, so that the shutter does not move in landscape.
+  hidden: { opacity: 0 },
   kind: { justifyContent: 'center', minHeight: sizes.touchTarget },
   pill: { paddingHorizontal: spacing.lg, paddingVertical: 5, borderRadius: radii.pill },
   selectedPill: { backgroundColor: colors.accent },
