@@ -122,6 +122,42 @@ export const notificationTexts = {
     body_one: 'New message about {{player_name}}.',
     body_other: '{{count}} new messages about {{player_name}}.',
   },
+  call_up_issued: {
+    title: 'Call-up for {{player_name}}',
+    body: '{{tournament_name}}. Please answer by {{deadline_date}} at {{deadline_time}}.',
+  },
+  call_up_reminder: {
+    title: 'Reminder: call-up for {{player_name}}',
+    body: '{{tournament_name}}. Please answer by {{deadline_date}} at {{deadline_time}}.',
+  },
+  call_up_changed: {
+    title: 'Call-up updated for {{player_name}}',
+    body: '{{tournament_name}}. Its note or deadline has changed.',
+  },
+  call_up_withdrawn: {
+    title: 'Call-up withdrawn for {{player_name}}',
+    body: '{{tournament_name}}. You have nothing to do.',
+  },
+  call_up_answered: {
+    title_accepted: 'Call-up accepted for {{player_name}}',
+    title_declined: 'Call-up declined for {{player_name}}',
+    body: '{{tournament_name}}. Answered by {{guardian_name}}.',
+  },
+  programme_entry_changed: {
+    title_planned: 'Tournament planned for {{player_name}}',
+    title_entered: '{{player_name}} is entered for a tournament',
+    title_withdrawn: '{{player_name}} is withdrawn from a tournament',
+    body: '{{tournament_name}}, {{start_date}}.',
+  },
+  tournament_changed: {
+    title: 'Tournament changed for {{player_name}}',
+    body_one: '{{tournament_name}} is now on {{start_date}} · {{location}}',
+    body_other: '{{tournament_name}} now runs from {{start_date}} to {{end_date}} · {{location}}',
+  },
+  tournament_cancelled: {
+    title: 'Tournament cancelled for {{player_name}}',
+    body: '{{tournament_name}} ({{start_date}}) will not take place.',
+  },
   club_coach_changed: {
     title_chosen: 'New club coach for {{player_name}}',
     title_removed: '{{player_name}} no longer has a club coach',

@@ -122,6 +122,42 @@ export const notificationTexts = {
     body_one: 'Nouveau message concernant {{player_name}}.',
     body_other: '{{count}} nouveaux messages concernant {{player_name}}.',
   },
+  call_up_issued: {
+    title: 'Convocation pour {{player_name}}',
+    body: '{{tournament_name}}. Merci de répondre avant le {{deadline_date}} à {{deadline_time}}.',
+  },
+  call_up_reminder: {
+    title: 'Rappel de convocation pour {{player_name}}',
+    body: '{{tournament_name}}. Merci de répondre avant le {{deadline_date}} à {{deadline_time}}.',
+  },
+  call_up_changed: {
+    title: 'Convocation modifiée pour {{player_name}}',
+    body: '{{tournament_name}}. Son message ou sa date limite a changé.',
+  },
+  call_up_withdrawn: {
+    title: 'Convocation retirée pour {{player_name}}',
+    body: '{{tournament_name}}. Vous n’avez rien à faire.',
+  },
+  call_up_answered: {
+    title_accepted: 'Convocation acceptée pour {{player_name}}',
+    title_declined: 'Convocation déclinée pour {{player_name}}',
+    body: '{{tournament_name}}. Réponse donnée par {{guardian_name}}.',
+  },
+  programme_entry_changed: {
+    title_planned: 'Tournoi prévu pour {{player_name}}',
+    title_entered: 'Inscription confirmée pour {{player_name}}',
+    title_withdrawn: '{{player_name}} ne participe plus à un tournoi',
+    body: '{{tournament_name}}, {{start_date}}.',
+  },
+  tournament_changed: {
+    title: 'Tournoi modifié pour {{player_name}}',
+    body_one: '{{tournament_name}}, désormais le {{start_date}} · {{location}}',
+    body_other: '{{tournament_name}}, désormais du {{start_date}} au {{end_date}} · {{location}}',
+  },
+  tournament_cancelled: {
+    title: 'Tournoi annulé pour {{player_name}}',
+    body: '{{tournament_name}} ({{start_date}}) n’aura pas lieu.',
+  },
   club_coach_changed: {
     title_chosen: 'Nouvel entraîneur de club pour {{player_name}}',
     title_removed: '{{player_name}} n’a plus d’entraîneur de club',

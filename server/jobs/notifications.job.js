@@ -10,7 +10,13 @@ const CANCELLATION_TYPES = ['session_cancelled', 'cancellation_announced', 'sess
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
 
 /** Types that go by e-mail to an account that cannot receive a push. */
-const MAIL_FALLBACK_TYPES = [...ATTENDANCE_TYPES, ...CANCELLATION_TYPES, 'session_changed'];
+const MAIL_FALLBACK_TYPES = [
+  ...ATTENDANCE_TYPES,
+  ...CANCELLATION_TYPES,
+  'session_changed',
+  'tournament_cancelled',
+  'tournament_changed',
+];
 
 /** For each type, the types of a later notification about the same session and player that replace it. */
 const SUPERSEDING_TYPES = {

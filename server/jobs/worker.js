@@ -6,15 +6,18 @@ import { deleteExpiredTokens } from './cleanUp.job.js';
 import { deleteAbandonedUploads, deleteUnusedBytes } from './files.job.js';
 import { sendMedicalReminders } from './medicalReminders.job.js';
 import { deliverNotification } from './notifications.job.js';
+import { announceTournamentChange, sendCallUpReminders } from './tournaments.job.js';
 
 // A job takes `(context, payload, job)`. If it throws, it is retried.
 const JOBS = {
+  announceTournamentChange,
   deleteAbandonedUploads,
   deleteExpiredTokens,
   deleteUnusedBytes,
   deliverNotification,
   rescheduleFailedJobs,
   sendActivationMail,
+  sendCallUpReminders,
   sendEmailChangedMail,
   sendMedicalReminders,
   sendPasswordResetMail,
@@ -23,6 +26,7 @@ const JOBS = {
 // Times are UTC. rescheduleFailedJobs caps graphile-worker's backoff, which grows to six hours.
 export const CRONTAB = `
   * * * * * rescheduleFailedJobs ?max=1
+  * * * * * sendCallUpReminders ?max=1
   5 * * * * sendMedicalReminders ?max=1
   30 * * * * deleteAbandonedUploads ?max=1
   0 3 * * * deleteExpiredTokens

@@ -9,6 +9,7 @@ import { defineRankingModels } from './rankings.model.js';
 import { defineResultModels } from './results.model.js';
 import { defineSessionModels } from './sessions.model.js';
 import { defineTokenModels } from './tokens.model.js';
+import { defineTournamentModels } from './tournaments.model.js';
 import { defineTrainingModels } from './training.model.js';
 
 /** Models map columns for writes and simple reads. Constraints and defaults live in the migrations. */
@@ -24,5 +25,6 @@ export function defineModels(sequelize) {
   defineResultModels(sequelize);
   defineSessionModels(sequelize);
   defineTokenModels(sequelize);
+  defineTournamentModels(sequelize);
   defineTrainingModels(sequelize);
 }

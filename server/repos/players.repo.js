@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, getAttendanceRate } from '@tamis/domain';
+import { ADMIN_ROLES, getAttendanceRate, MANAGER_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
@@ -28,6 +28,18 @@ const SEASON_ATTENDANCE_COUNTS = sql`(
     GROUP BY status
   ) AS status_count
 )`;
+
+/** The name, photo and club of the player whose id is in `idColumn`, as JSON. */
+export function selectPlayerSummary(idColumn) {
+  return sql`(
+    SELECT json_build_object(
+      'id', id, 'first_name', first_name, 'last_name', last_name, 'photo_key', photo_key, 'org_id', org_id,
+      'organisation_name', (SELECT name FROM organisations WHERE id = players.org_id)
+    )
+    FROM players
+    WHERE id = ${idColumn}
+  )`;
+}
 
 export async function getPlayer(context, playerId) {
   const player = await findRow(
@@ -73,7 +85,8 @@ export async function lockPlayer(context, playerId) {
 }
 
 function selectPlayerPage(account, filters) {
-  const { search, org_id, has_family, session_id, series_id, group_id, has_group, ...page } = filters;
+  const { search, org_id, has_family, session_id, series_id, group_id, has_group, is_coached, ...page } =
+    filters;
   return sql`
     SELECT player.*
     FROM player_organisations AS membership
@@ -92,6 +105,10 @@ function selectPlayerPage(account, filters) {
     )}
     ${includeIf(group_id, sql`AND player.id = (SELECT player_id FROM sharing_groups WHERE id = ${group_id})`)}
     ${includeIf(has_group, sql`AND player.id IN (SELECT player_id FROM sharing_groups WHERE org_id = ${account.org_id} AND archived_at IS NULL)`)}
+    ${includeIf(
+      is_coached && !MANAGER_ROLES.includes(account.role),
+      sql`AND player.id = ANY ((SELECT get_assigned_player_ids())::uuid[])`,
+    )}
     ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
   `;
 }

@@ -40,13 +40,14 @@ export async function lockResult(context, resultId) {
 }
 
 /** Latest first. The dates `from` and `to` are both included. */
-export async function listResults(context, { player_id, season, from, to, ...page }) {
+export async function listResults(context, { player_id, tournament_id, season, from, to, ...page }) {
   const rows = await runQuery(
     context,
     sql`
       ${SELECT_RESULTS}
       WHERE player_id = ${player_id}
       ${matchSeason(season)}
+      ${includeIf(tournament_id, sql`AND tournament_id = ${tournament_id}`)}
       ${includeIf(from, sql`AND date >= ${from}`)}
       ${includeIf(to, sql`AND date <= ${to}`)}
       ${paginateByColumns(SORT_COLUMNS, { ...page, order: 'desc' })}

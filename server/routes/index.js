@@ -9,6 +9,7 @@ import { assessmentsRouter } from './assessments.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { authRouter } from './auth.routes.js';
+import { callUpsRouter } from './callUps.routes.js';
 import { commentsRouter } from './comments.routes.js';
 import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
@@ -22,6 +23,7 @@ import { organisationsRouter } from './organisations.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
 import { postsRouter } from './posts.routes.js';
+import { programmeRouter } from './programme.routes.js';
 import { rankingsRouter } from './rankings.routes.js';
 import { remarksRouter } from './remarks.routes.js';
 import { resultsRouter } from './results.routes.js';
@@ -29,6 +31,7 @@ import { reviewsRouter } from './reviews.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
 import { threadsRouter } from './threads.routes.js';
+import { tournamentsRouter } from './tournaments.routes.js';
 import { trainingRouter } from './training.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
 
@@ -49,6 +52,9 @@ const authenticatedRouters = [
   annotationsRouter,
   rankingsRouter,
   resultsRouter,
+  tournamentsRouter,
+  programmeRouter,
+  callUpsRouter,
   remarksRouter,
   objectivesRouter,
   reviewsRouter,

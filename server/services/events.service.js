@@ -1,5 +1,6 @@
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import { removeDuplicates } from '../utils/collections.js';
 
 /** Sends a socket event to the accounts once the transaction commits. `payload` holds ids only. */
 export function publishEvent(context, accountIds, eventName, payload = {}) {
@@ -26,4 +27,18 @@ export async function publishRecordChange(
       .map(({ id }) => id),
   ];
   publishEvent(context, accountIds, eventName, { player_id: record.player_id });
+}
+
+/**
+ * Sends one event about any number of players to the coaching staff of `orgIds` and the guardians of
+ * `playerIds`. Not all of them read each player, so `payload` must name none.
+ */
+export async function publishToCoachesAndGuardians(context, { orgIds, playerIds }, eventName, payload) {
+  const coaches = await accountsRepo.listActiveCoaches(context, removeDuplicates(orgIds));
+  const guardians = await familyLinksRepo.listGuardians(context, removeDuplicates(playerIds));
+  const accountIds = [
+    ...coaches.map((coach) => coach.id),
+    ...guardians.map((guardian) => guardian.account_id),
+  ];
+  publishEvent(context, accountIds, eventName, payload);
 }

@@ -3,6 +3,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as organisationsRepo from '../repos/organisations.repo.js';
 import { OperatorError } from '../utils/errors.js';
+import { toCalendarDate } from '../utils/timeZones.js';
 
 const PARENT_TYPES = { club: ['committee', 'league'], committee: ['league'], league: [] };
 
@@ -29,4 +30,15 @@ export function createOrganisation(ownerContext, { organisation, admin }) {
     await jobsRepo.enqueueJobs(context, 'sendActivationMail', [{ account_id: adminId }]);
     return orgId;
   });
+}
+
+/** Returns the time zone of the caller's organisation. */
+export async function getTimeZone(context) {
+  const organisation = await organisationsRepo.findOrganisation(context, context.account.org_id);
+  return organisation.time_zone;
+}
+
+/** Returns the current date in the caller's organisation. */
+export async function getTodayDate(context) {
+  return toCalendarDate(context.now, await getTimeZone(context));
 }

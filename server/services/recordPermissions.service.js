@@ -23,23 +23,35 @@ export async function getWritablePlayers(context, playerIds, rule) {
   return players;
 }
 
-async function loadPermissions(context, record, rule) {
-  const [player] = await playersRepo.getPlayersWithRelations(context, [record.player_id]);
-  return getRecordPermissions(context.account, player.relations, rule);
-}
-
-/** `record` has `id`, `player_id`, `org_id` and `author_id`. */
-export async function assertCanEditRecord(context, record, rule) {
-  const { canEdit } = await loadPermissions(context, record, rule);
-  if (!canEdit(record)) {
-    throw new HttpError(403, 'FORBIDDEN', `Account ${context.account.id} may not edit record ${record.id}`);
+/** `permissionName` is `canEdit` or `canDelete`. A record has `id`, `player_id`, `org_id` and `author_id`. */
+async function assertPermission(context, permissionName, records, rule) {
+  const { account } = context;
+  const playerIds = records.map((record) => record.player_id);
+  const players = await playersRepo.getPlayersWithRelations(context, playerIds);
+  for (const [index, record] of records.entries()) {
+    const permissions = getRecordPermissions(account, players[index].relations, rule);
+    if (!permissions[permissionName](record)) {
+      throw new HttpError(
+        403,
+        'FORBIDDEN',
+        `Account ${account.id} lacks ${permissionName} on record ${record.id}`,
+      );
+    }
   }
 }
 
-/** `record` has `id`, `player_id`, `org_id` and `author_id`. */
-export async function assertCanDeleteRecord(context, record, rule) {
-  const { canDelete } = await loadPermissions(context, record, rule);
-  if (!canDelete(record)) {
-    throw new HttpError(403, 'FORBIDDEN', `Account ${context.account.id} may not delete record ${record.id}`);
-  }
+export function assertCanEditRecords(context, records, rule) {
+  return assertPermission(context, 'canEdit', records, rule);
+}
+
+export function assertCanEditRecord(context, record, rule) {
+  return assertCanEditRecords(context, [record], rule);
+}
+
+export function assertCanDeleteRecords(context, records, rule) {
+  return assertPermission(context, 'canDelete', records, rule);
+}
+
+export function assertCanDeleteRecord(context, record, rule) {
+  return assertCanDeleteRecords(context, [record], rule);
 }

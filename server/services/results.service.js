@@ -1,5 +1,6 @@
 import { formatScore, orientScore, parseScore, RESULT_WRITE_RULE } from '@tamis/domain';
 import * as resultsRepo from '../repos/results.repo.js';
+import * as tournamentsRepo from '../repos/tournaments.repo.js';
 import { publishRecordChange } from './events.service.js';
 import {
   assertCanDeleteRecord,
@@ -11,9 +12,21 @@ function toStoredScore({ score, won }) {
   return formatScore(orientScore(parseScore(score), won));
 }
 
+async function getEventName(context, { tournament_id, event_name }) {
+  if (!tournament_id) {
+    return event_name;
+  }
+  const tournament = await tournamentsRepo.lockTournamentForShare(context, tournament_id);
+  return tournament.name;
+}
+
 export async function createResult(context, fields) {
   await getWritablePlayers(context, [fields.player_id], RESULT_WRITE_RULE);
-  const resultId = await resultsRepo.insertResult(context, { ...fields, score: toStoredScore(fields) });
+  const resultId = await resultsRepo.insertResult(context, {
+    ...fields,
+    event_name: await getEventName(context, fields),
+    score: toStoredScore(fields),
+  });
   const result = await resultsRepo.getResult(context, resultId);
   await publishRecordChange(context, result, 'result.changed');
   return result;
@@ -24,6 +37,7 @@ export async function updateResult(context, resultId, changes) {
   await assertCanEditRecord(context, result, RESULT_WRITE_RULE);
   await resultsRepo.updateResult(context, resultId, {
     ...changes,
+    event_name: await getEventName(context, { ...result, ...changes }),
     score: toStoredScore({ ...result, ...changes }),
   });
   await publishRecordChange(context, result, 'result.changed');

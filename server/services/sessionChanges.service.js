@@ -1,8 +1,6 @@
 import { hasSessionEnded } from '@tamis/domain';
-import * as accountsRepo from '../repos/accounts.repo.js';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
-import { groupBy, removeDuplicates } from '../utils/collections.js';
-import { publishEvent } from './events.service.js';
+import { groupBy } from '../utils/collections.js';
+import { publishToCoachesAndGuardians } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
 function describeSessions(sessions) {
@@ -53,12 +51,7 @@ export async function notifyPlayerTransfer(context, playerId, sessions) {
 }
 
 /** Makes the coaching staff and the families of `playerIds` fetch their sessions again. */
-export async function publishSessionChange(context, playerIds) {
-  const coaches = await accountsRepo.listActiveCoaches(context, [context.account.org_id]);
-  const guardians = await familyLinksRepo.listGuardians(context, removeDuplicates(playerIds));
-  const accountIds = [
-    ...coaches.map((coach) => coach.id),
-    ...guardians.map((guardian) => guardian.account_id),
-  ];
-  publishEvent(context, accountIds, 'session.changed');
+export function publishSessionChange(context, playerIds) {
+  const recipients = { orgIds: [context.account.org_id], playerIds };
+  return publishToCoachesAndGuardians(context, recipients, 'session.changed');
 }

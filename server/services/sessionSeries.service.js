@@ -9,20 +9,15 @@ import {
   MAX_SERIES_DURATION_DAYS,
 } from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
-import * as organisationsRepo from '../repos/organisations.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as seriesRepo from '../repos/sessionSeries.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { toCalendarDate } from '../utils/timeZones.js';
 import { assertEligibleCoach } from './coaches.service.js';
+import { getTimeZone } from './organisations.service.js';
 import { planSeriesEdit, planSessions } from './seriesPlan.service.js';
 import { notifyPlayerTransfer, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
-
-async function getTimeZone(context) {
-  const organisation = await organisationsRepo.findOrganisation(context, context.account.org_id);
-  return organisation.time_zone;
-}
 
 function assertValidDates(series) {
   const period = `${series.start_date} to ${series.end_date}`;

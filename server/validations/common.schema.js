@@ -85,6 +85,8 @@ export const timestamp = Joi.string()
   .pattern(TIMESTAMP_PATTERN, 'ISO 8601 timestamp with offset')
   .custom(parseTimestamp);
 
+export const sortOrder = Joi.string().valid('asc', 'desc').default('asc');
+
 export const idParams = Joi.object({ id: uuid.required() });
 
 /** The `limit` and `cursor` of a list whose ORDER BY columns have the given schemas. */
@@ -100,6 +102,8 @@ export function createPageSchema(...sortKeySchemas) {
 }
 
 export const pageByText = createPageSchema(createLineSchema(MAX_CURSOR_LENGTH).trim(false).allow(''), uuid);
+
+export const pageByDate = createPageSchema(calendarDate, uuid);
 
 export const pageByQuarter = createPageSchema(quarter, uuid);
 

@@ -71,6 +71,7 @@ export const listPlayersQuery = pageByText.keys({
   series_id: uuid,
   group_id: uuid,
   has_group: Joi.boolean().valid(true),
+  is_coached: Joi.boolean().valid(true),
 });
 
 export const createPlayerBody = playerBody.fork(['first_name', 'last_name', 'birth_date'], (field) =>

@@ -35,6 +35,7 @@ const resultBody = Joi.object({
 
 export const listResultsQuery = createPageSchema(calendarDate, roundIndex, timestamp, uuid).keys({
   player_id: uuid.required(),
+  tournament_id: uuid,
   season,
   from: calendarDate,
   to: calendarDate,

@@ -1,7 +1,7 @@
 import { MAX_COURT_LENGTH, MAX_SESSION_DURATION_HOURS, MAX_TITLE_LENGTH } from '@tamis/domain';
 import dayjs from 'dayjs';
 import Joi from 'joi';
-import { createLineSchema, pageByTime, playerIds, timestamp, uuid } from './common.schema.js';
+import { createLineSchema, pageByTime, playerIds, sortOrder, timestamp, uuid } from './common.schema.js';
 
 function requireValidDuration(session) {
   const durationHours = dayjs(session.ends_at).diff(session.starts_at, 'hour', true);
@@ -28,7 +28,7 @@ export const listSessionsQuery = pageByTime.keys({
   player_id: uuid,
   coach_id: uuid,
   series_id: uuid,
-  order: Joi.string().valid('asc', 'desc').default('asc'),
+  order: sortOrder,
 });
 
 export const createSessionBody = sessionBody.fork(
