@@ -8,6 +8,10 @@ export const MESSAGE_PAGE_SIZE = 30;
 
 export const MESSAGE_FILE_KINDS = ['image', 'video', 'pdf'];
 
+export function findParticipant(thread, accountId) {
+  return thread.participants.find(({ id }) => id === accountId);
+}
+
 /** Lists the kinds of file that the reader of `thread` may send: staff need the family not to have refused. */
 export function listSendableFileKinds({ audience, player }) {
   const canSendPictures = audience === 'family' || player.media_consent !== 'refused';

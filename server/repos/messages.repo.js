@@ -5,20 +5,18 @@ import { createPage } from '../utils/pagination.js';
 import { selectFile, signFile } from './files.repo.js';
 import { paginateByColumns } from './fragments.js';
 
+const MESSAGE_COLUMNS = sql`id, thread_id, sequence, revision, sender_id, body, attachment_key, sent_at, deleted_at`;
+
 /** Returns the thread's messages that `clauses`, the end of a WHERE clause, select. */
 async function queryMessages(context, threadId, clauses) {
   const rows = await runQuery(
     context,
     sql`
-      WITH reader AS MATERIALIZED (
-        SELECT account_id, read_sequence FROM read_positions WHERE thread_id = ${threadId}
-      )
-      SELECT id, thread_id, sequence, revision, sender_id, body, attachment_key, sent_at, deleted_at,
-        (SELECT display_name FROM accounts WHERE id = sender_id) AS sender_name,
-        ${selectFile(sql`message.attachment_key`)} AS file,
-        to_json(ARRAY(
-          SELECT account_id FROM reader WHERE read_sequence >= sequence AND account_id IS DISTINCT FROM sender_id
-        )) AS read_by
+      WITH reader AS (SELECT * FROM list_thread_readers(${threadId}))
+      SELECT ${MESSAGE_COLUMNS}, ${selectFile(sql`message.attachment_key`)} AS file,
+        (SELECT display_name FROM reader WHERE id = sender_id) AS sender_name,
+        to_json(ARRAY(SELECT id FROM reader WHERE read_sequence >= sequence AND id IS DISTINCT FROM sender_id))
+          AS read_by
       FROM messages AS message
       WHERE thread_id = ${threadId} ${clauses}
     `,
@@ -26,13 +24,17 @@ async function queryMessages(context, threadId, clauses) {
   return rows.map((row) => ({ ...row, file: signFile(context, row.file) }));
 }
 
-export async function findMessage(context, threadId, messageId) {
+export async function getMessage(context, threadId, messageId) {
   const [message] = await queryMessages(context, threadId, sql`AND id = ${messageId}`);
-  return message;
+  return requireRecord(message, `Message ${messageId}`);
 }
 
-export async function getMessage(context, threadId, messageId) {
-  return requireRecord(await findMessage(context, threadId, messageId), `Message ${messageId}`);
+export async function hasSentMessage(context, threadId, messageId) {
+  const message = await findRow(
+    context,
+    sql`SELECT thread_id, sender_id FROM messages WHERE id = ${messageId}`,
+  );
+  return message?.thread_id === threadId && message.sender_id === context.account.id;
 }
 
 export async function listMessages(context, threadId, { before_sequence, ...page }) {
@@ -57,18 +59,17 @@ export async function listChangedMessages(context, threadId, { after_revision, .
   return createPage(messages, page.limit, (message) => [message.revision]);
 }
 
-/** Returns false if a message already has this `id`. */
-export async function insertMessage(context, { id, thread_id, body, attachment_key, attachment_kind }) {
-  const row = await findRow(
+/** Returns the new row, or undefined if a message already has this `id`. */
+export function insertMessage(context, { id, thread_id, body, attachment_key, attachment_kind }) {
+  return findRow(
     context,
     sql`
       INSERT INTO messages (id, thread_id, sender_id, body, attachment_key, attachment_kind)
       VALUES (${id}, ${thread_id}, ${context.account.id}, ${body}, ${attachment_key}, ${attachment_kind})
-      ON CONFLICT DO NOTHING
-      RETURNING true
+      ON CONFLICT (id) DO NOTHING
+      RETURNING ${MESSAGE_COLUMNS}
     `,
   );
-  return Boolean(row);
 }
 
 export async function deleteMessageContent(context, messageId) {

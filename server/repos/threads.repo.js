@@ -1,11 +1,9 @@
+import { findParticipant } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
 import { matchSearch, paginateBy } from './fragments.js';
-
-const MAX_UNREAD_COUNT = 100;
-const EXCERPT_LENGTH = 120;
 
 const IS_ABOUT_OWN_CHILD = sql`(thread.player_id = ANY ((SELECT get_linked_player_ids())::uuid[]))`;
 
@@ -26,69 +24,29 @@ const SEARCH_TEXT = sql`concat_ws(
   )
 )`;
 
-function selectUnreadCount(account) {
-  return sql`(
-    SELECT count(*)::int
-    FROM (SELECT FROM list_unread_messages(thread.id, ${account.id}) LIMIT ${MAX_UNREAD_COUNT}) AS unread
-  )`;
-}
-
 function toThread(account, row) {
   const { participants } = row;
   return {
     ...row,
     participant_ids: participants.map(({ id }) => id),
-    audience: participants.find(({ id }) => id === account.id).audience,
+    audience: findParticipant(row, account.id).audience,
     is_closed: !participants.some(({ audience }) => audience === 'staff'),
   };
 }
 
-/** Returns the threads that `condition` selects, which may end with an order and a limit. Latest first. */
-async function queryThreads(context, condition) {
+/** Returns the threads whose ids are in the SQL array `threadIds`, latest first. */
+async function queryThreads(context, threadIds) {
   const rows = await runQuery(
     context,
     sql`
-      WITH thread AS (SELECT * FROM threads AS thread WHERE ${condition})
-      SELECT id, org_id, player_id, group_id, last_sequence, last_activity_at, participants,
-        (SELECT name FROM organisations WHERE id = thread.org_id) AS organisation_name,
-        (SELECT name FROM sharing_groups WHERE id = thread.group_id) AS group_name,
+      SELECT thread.*, (SELECT name FROM organisations WHERE id = thread.org_id) AS organisation_name,
         (
           SELECT to_json(player)
           FROM (
             SELECT id, first_name, last_name, photo_key, media_consent FROM players WHERE id = thread.player_id
           ) AS player
-        ) AS player,
-        (
-          SELECT coalesce(json_agg(staff), '[]')
-          FROM (
-            SELECT id, display_name, role
-            FROM thread_staff
-            JOIN accounts ON id = account_id
-            WHERE thread_id = thread.id
-            ORDER BY search_name
-          ) AS staff
-        ) AS staff,
-        (
-          SELECT to_json(message)
-          FROM (
-            SELECT sender_id, left(body, ${EXCERPT_LENGTH}) AS body, attachment_kind
-            FROM messages
-            WHERE thread_id = thread.id AND sequence = thread.last_sequence
-          ) AS message
-        ) AS last_message,
-        ${selectUnreadCount(context.account)} AS unread_count
-      FROM thread
-      JOIN (
-        SELECT thread_id, json_agg(
-          json_build_object(
-            'id', id, 'display_name', display_name, 'role', role, 'role_label', role_label,
-            'audience', audience, 'read_sequence', read_sequence, 'read_at', read_at
-          )
-          ORDER BY audience DESC, display_name
-        ) AS participants
-        FROM list_thread_participants(ARRAY(SELECT id FROM thread))
-        GROUP BY thread_id
-      ) AS participation ON participation.thread_id = thread.id
+        ) AS player
+      FROM list_thread_summaries(${threadIds}) AS thread
       ORDER BY last_activity_at DESC, id DESC
     `,
   );
@@ -96,7 +54,7 @@ async function queryThreads(context, condition) {
 }
 
 export async function getThread(context, threadId) {
-  const [thread] = await queryThreads(context, sql`id = ${threadId}`);
+  const [thread] = await queryThreads(context, sql`${[threadId]}`);
   return requireRecord(thread, `Thread ${threadId}`);
 }
 
@@ -117,14 +75,15 @@ export async function lockThread(context, threadId) {
 export async function listThreads(context, { audience, player_id, group_id, search, ...page }) {
   const threads = await queryThreads(
     context,
-    sql`
-      true
+    sql`ARRAY(
+      SELECT id FROM threads AS thread
+      WHERE true
       ${includeIf(audience, sql`AND ${IS_ABOUT_OWN_CHILD} = ${audience === 'family'}`)}
       ${includeIf(player_id, sql`AND player_id = ${player_id}`)}
       ${includeIf(group_id, sql`AND group_id = ${group_id}`)}
       ${includeIf(search, sql`AND ${matchSearch(SEARCH_TEXT, search)}`)}
       ${paginateBy(sql`last_activity_at`, sql`id`, { ...page, order: 'desc' })}
-    `,
+    )`,
   );
   return createPage(threads, page.limit, (thread) => [thread.last_activity_at, thread.id]);
 }
@@ -134,13 +93,9 @@ export function countUnreadMessages(context) {
   return findRow(
     context,
     sql`
-      WITH thread_count AS MATERIALIZED (
-        SELECT ${IS_ABOUT_OWN_CHILD} AS is_family, ${selectUnreadCount(context.account)} AS unread_count
-        FROM threads AS thread
-      )
-      SELECT coalesce(sum(unread_count) FILTER (WHERE is_family), 0)::int AS family,
-        coalesce(sum(unread_count) FILTER (WHERE NOT is_family), 0)::int AS staff
-      FROM thread_count
+      SELECT coalesce(sum(unread_count) FILTER (WHERE ${IS_ABOUT_OWN_CHILD}), 0)::int AS family,
+        coalesce(sum(unread_count) FILTER (WHERE NOT ${IS_ABOUT_OWN_CHILD}), 0)::int AS staff
+      FROM list_unread_counts() AS thread
     `,
   );
 }

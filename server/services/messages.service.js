@@ -1,4 +1,5 @@
-import { canDeleteMessage, listSendableFileKinds, MESSAGE_FILE_KINDS } from '@tamis/domain';
+import { canDeleteMessage, findParticipant, listSendableFileKinds, MESSAGE_FILE_KINDS } from '@tamis/domain';
+import { signFile } from '../repos/files.repo.js';
 import * as messagesRepo from '../repos/messages.repo.js';
 import * as threadsRepo from '../repos/threads.repo.js';
 import { HttpError } from '../utils/errors.js';
@@ -31,19 +32,20 @@ async function claimAttachment(context, thread, key) {
 export async function sendMessage(context, threadId, { id, body, attachment_key }) {
   const thread = await threadsRepo.lockThread(context, threadId);
   // First, so that a retry learns that it succeeded even if the thread has closed since.
-  const earlierAttempt = await messagesRepo.findMessage(context, threadId, id);
-  if (earlierAttempt?.sender_id === context.account.id) {
-    return earlierAttempt;
+  if (await messagesRepo.hasSentMessage(context, threadId, id)) {
+    return messagesRepo.getMessage(context, threadId, id);
   }
   if (thread.is_closed) {
     throw new HttpError(409, 'THREAD_CLOSED', `No staff member takes part in thread ${threadId}`);
   }
   const file = attachment_key && (await claimAttachment(context, thread, attachment_key));
   const fields = { id, thread_id: threadId, body, attachment_key, attachment_kind: file?.kind };
-  if (!(await messagesRepo.insertMessage(context, fields))) {
+  const row = await messagesRepo.insertMessage(context, fields);
+  if (!row) {
     throw new HttpError(409, 'MESSAGE_ID_TAKEN', `Another sender or thread has a message with the id ${id}`);
   }
-  const message = await messagesRepo.getMessage(context, threadId, id);
+  const sender_name = findParticipant(thread, context.account.id).display_name;
+  const message = { ...row, sender_name, file: signFile(context, file), read_by: [] };
   await announceMessage(context, thread, message);
   return message;
 }
@@ -66,7 +68,7 @@ export async function deleteMessage(context, threadId, messageId) {
 /** The position never moves back, nor past the thread's last message. */
 export async function markMessagesRead(context, threadId, sequence) {
   const thread = await threadsRepo.lockThread(context, threadId);
-  const reader = thread.participants.find(({ id }) => id === context.account.id);
+  const reader = findParticipant(thread, context.account.id);
   const readSequence = Math.min(sequence, thread.last_sequence);
   if (readSequence > reader.read_sequence) {
     await messagesRepo.saveReadPosition(context, threadId, readSequence);

@@ -73,8 +73,8 @@ describe.each([
   it.each([
     'threads WHERE id = $1',
     'messages WHERE thread_id = $1',
-    'read_positions WHERE thread_id = $1',
-    'list_thread_participants(ARRAY[$1::uuid])',
+    'list_thread_readers($1)',
+    'list_thread_summaries(ARRAY[$1::uuid])',
   ])('shows only its participants the rows of %s', async (source) => {
     const readers = await filterCallers(
       async (account) => (await queryAs(server, account, `SELECT FROM ${source}`, [thread.id])).rowCount > 0,
@@ -139,7 +139,7 @@ it.each([
   'UPDATE threads SET player_id = player_id',
   'UPDATE messages SET sent_at = sent_at',
   'DELETE FROM messages',
-  'SELECT FROM current_thread_staff',
+  'SELECT FROM thread_participants',
   'SELECT FROM player_teachers',
 ])('denies an admin: %s', async (statement) => {
   await expect(queryAs(server, club.admin, statement)).rejects.toThrow(MISSING_GRANT);
