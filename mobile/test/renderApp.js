@@ -16,6 +16,7 @@ const EMPTY_PAGE = { data: [], meta: { next_cursor: null } };
 /** Answers the requests that the app sends by itself, unless the test has mocked them. */
 export function mockBackgroundRoutes(account) {
   const bodiesByRoute = {
+    'GET /announcements': EMPTY_PAGE,
     'GET /attachments': EMPTY_PAGE,
     'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
@@ -29,6 +30,8 @@ export function mockBackgroundRoutes(account) {
     'GET /results': EMPTY_PAGE,
     'GET /results/statistics': { data: buildStatistics() },
     'GET /sessions': EMPTY_PAGE,
+    'GET /training/logs': EMPTY_PAGE,
+    'GET /training/programmes': { data: [] },
     'POST /auth/logout': { data: null },
     'POST /devices': { data: null },
   };

@@ -4,7 +4,7 @@ import { createThemedStyles, sizes, spacing, typography, useTheme } from '../the
 import { InputFrame } from './InputFrame';
 
 /** A framed TextInput. Forms use it through TextField. */
-export function Input({ icon: Icon, trailing, isInvalid = false, style, onBlur, ...inputProps }) {
+export function Input({ icon: Icon, leading, trailing, isInvalid = false, style, onBlur, ...inputProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -16,6 +16,7 @@ export function Input({ icon: Icon, trailing, isInvalid = false, style, onBlur, 
 
   return (
     <InputFrame isFocused={isFocused} isInvalid={isInvalid}>
+      {leading}
       {Icon && (
         <View style={styles.icon}>
           <Icon size={20} color={colors.textSecondary} />

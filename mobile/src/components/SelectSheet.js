@@ -17,6 +17,7 @@ import { StickyFooter } from './StickyFooter';
 /**
  * Chooses among the records of `query`, which the caller filters with the text from `onSearch`.
  * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when none exists.
+ * `hasSelectAll` suits a multiple choice whose query holds every record.
  */
 export function SelectSheet({
   isOpen,
@@ -24,6 +25,7 @@ export function SelectSheet({
   query,
   value,
   isMultiple = false,
+  hasSelectAll = false,
   getLabel,
   getDescription,
   renderLeading = (item) => <Avatar name={getLabel(item)} size={36} />,
@@ -66,6 +68,14 @@ export function SelectSheet({
     );
   }
 
+  const unselectedItems = query.data?.filter(({ id }) => !selectedIds.has(id)) ?? [];
+  const selectAllButton = (
+    <Button
+      variant="link"
+      label={unselectedItems.length > 0 ? t('selection.selectAll') : t('selection.clear')}
+      onPress={() => onChange(unselectedItems.length > 0 ? [...value, ...unselectedItems] : [])}
+    />
+  );
   const noMatchState = (
     <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
   );
@@ -76,6 +86,7 @@ export function SelectSheet({
       isOpen={isOpen}
       title={title}
       subtitle={isMultiple && t('selection.count', { count: value.length })}
+      accessory={hasSelectAll && query.data?.length > 0 && selectAllButton}
       onClose={onClose}
     >
       <View style={styles.search}>

@@ -5,11 +5,13 @@ import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { analysisScreens } from './analysisScreens';
+import { announcementScreens } from './announcementScreens';
 import { attachmentScreens } from './attachmentScreens';
 import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
 import { Stack } from './navigators';
 import { progressScreens } from './progressScreens';
+import { trainingScreens } from './trainingScreens';
 
 /** The screens that the family and staff stacks share. */
 export const commonScreens = (
@@ -21,9 +23,11 @@ export const commonScreens = (
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     {analysisScreens}
+    {announcementScreens}
     {attachmentScreens}
     {feedScreens}
     {medicalScreens}
     {progressScreens}
+    {trainingScreens}
   </>
 );

@@ -20,6 +20,16 @@ function getTarget(notification) {
       return notification.audience === 'staff'
         ? { screen: 'SessionAttachments', params: { sessionId: notification.session_id } }
         : getSessionTarget(notification);
+    case 'announcement_added':
+    case 'announcement_corrected':
+    case 'cancellation_announced':
+      // A cancellation's notification outlives its announcement.
+      return notification.subject_id
+        ? { screen: 'Announcement', params: { announcementId: notification.subject_id } }
+        : getSessionTarget(notification);
+    case 'physical_programme_added':
+    case 'physical_programme_changed':
+      return { screen: 'Training', params: { playerId: notification.player_id, segment: 'programmes' } };
     case 'club_coach_changed':
       return notification.audience === 'family'
         ? { tab: 'Profile' }

@@ -7,14 +7,17 @@ const EVENT_BATCH_DELAY_MS = 50;
 
 /** The resources that each server event makes stale. */
 const RESOURCES_BY_EVENT = {
+  'announcement.changed': ['announcements', 'notifications'],
   'attachment.changed': ['attachments', 'notifications'],
   'group.changed': ['attachments', 'groups'],
   'medical.changed': ['medical'],
+  'physical-programme.changed': ['notifications', 'physical-programmes'],
   'player.changed': ['groups', 'me', 'players', 'sessions'],
   'post.changed': ['annotations', 'comments', 'posts'],
   'ranking.changed': ['players', 'rankings', 'results'],
   'result.changed': ['results'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
+  'training-log.changed': ['training-logs'],
   'notification.new': ['notifications'],
 };
 

@@ -5,7 +5,7 @@ import {
   MIN_PASSWORD_LENGTH,
   PHONE_NUMBER_PATTERN,
 } from '@tamis/domain';
-import { mixed, string } from 'yup';
+import { mixed, number, string } from 'yup';
 import { i18n } from '../i18n';
 
 // yup's email() accepts a domain without a dot, which the server refuses.
@@ -57,6 +57,12 @@ export function createOptionalPhoneSchema() {
   return createOptionalTextSchema().matches(PHONE_NUMBER_PATTERN, {
     message: createMessage('validation:phone'),
   });
+}
+
+/** For a StepperField, which holds a whole number or null. */
+export function createCountSchema(max) {
+  const message = () => i18n.t('validation:count', { max });
+  return number().required(message).min(1, message).max(max, message);
 }
 
 /** For a required chip, date, time or select field. */

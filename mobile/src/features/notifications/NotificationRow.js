@@ -5,7 +5,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -34,6 +36,11 @@ const APPEARANCES_BY_TYPE = {
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
   annotation_added: { icon: PencilLine, tone: 'info' },
+  cancellation_announced: { icon: Ban, tone: 'danger' },
+  announcement_added: { icon: Megaphone, tone: 'info' },
+  announcement_corrected: { icon: Megaphone, tone: 'warning' },
+  physical_programme_added: { icon: Dumbbell, tone: 'info' },
+  physical_programme_changed: { icon: Dumbbell, tone: 'info' },
   attachment_added: { icon: Paperclip, tone: 'info' },
   post_added: { icon: Clapperboard, tone: 'info' },
   posts_added: { icon: Clapperboard, tone: 'info' },

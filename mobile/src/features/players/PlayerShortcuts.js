@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { spacing, useTheme } from '../../theme';
 const SHORTCUTS = [
   { routeName: 'Progress', icon: TrendingUp, labelKey: 'tabs:progress' },
   { routeName: 'PlayerMedia', icon: Clapperboard, labelKey: 'media:title' },
+  { routeName: 'Training', icon: Dumbbell, labelKey: 'training:title' },
 ];
 
 /** The tiles that open the parts of a player's record. A narrow screen has two per line. */

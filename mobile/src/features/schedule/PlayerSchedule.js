@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { QueryList } from '../../components/QueryList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { invalidateResources } from '../../services/queryClient';
 import { useServerNow } from '../../services/serverClock';
 import { useSchedule } from './hooks';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
@@ -54,7 +55,7 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
           <ScheduleRow session={item} playerId={player.id} now={now} onPress={() => onOpenSession(item.id)} />
         )}
         contentContainerStyle={styles.content}
-        onRefresh={() => Promise.all(PERIODS.map((name) => schedule[name].query.refetch()))}
+        onRefresh={() => invalidateResources(['announcements', 'sessions', 'training-logs'])}
       />
       {Boolean(openSessionId) && (
         <SessionSheet

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { spacing } from '../../theme';
+import { CurrentAnnouncements } from '../announcements/CurrentAnnouncements';
 import { NextSessionCard } from './NextSessionCard';
+import { ScheduleTiles } from './ScheduleTiles';
 
 /** What the Schedule tab shows above its list. `nextSession` is undefined when none is planned. */
 export function ScheduleHeader({ player, nextSession, now, onOpenSession }) {
@@ -21,6 +23,8 @@ export function ScheduleHeader({ player, nextSession, now, onOpenSession }) {
           onPress={() => onOpenSession(nextSession.id)}
         />
       )}
+      <ScheduleTiles player={player} now={now} />
+      <CurrentAnnouncements now={now} />
       {nextSession && (
         <View style={styles.actions}>
           <Chip

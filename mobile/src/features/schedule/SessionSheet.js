@@ -8,6 +8,7 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useServerNow } from '../../services/serverClock';
 import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AbsenceSection } from '../absences/AbsenceSection';
+import { CancellationMessage } from '../announcements/CancellationMessage';
 import { AttachmentSummary } from '../attachments/AttachmentSummary';
 import { useSession } from '../sessions/hooks';
 import { formatSessionTitle } from '../sessions/sessionTitle';
@@ -48,6 +49,11 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
       onClose={onClose}
     >
       <SessionDetails session={session} player={player} now={now} />
+      <CancellationMessage
+        session={session}
+        now={now}
+        onOpen={(announcementId) => navigation.navigate('Announcement', { announcementId })}
+      />
       <AttachmentSummary
         filters={{ session_id: sessionId, player_id: playerId }}
         maxRowCount={maxFileRowCount}

@@ -7,12 +7,14 @@ import { IconTile } from '../../components/IconTile';
 import { formatSeriesSlot } from './formatters';
 import { useSeriesList } from './hooks';
 
-/** A SelectField over the organisation's current series, except the one with `excludedId`. */
-export function SeriesSelectField({ excludedId, ...fieldProps }) {
+/** A SelectField over the current series of the organisation, or of `coachId`, except that of `excludedId`. */
+export function SeriesSelectField({ coachId, excludedId, ...fieldProps }) {
   const { t } = useTranslation('series');
   const [search, setSearch] = useState('');
   const seriesQuery = useSeriesList(search);
-  const otherSeries = seriesQuery.data?.filter(({ id }) => id !== excludedId);
+  const otherSeries = seriesQuery.data?.filter(
+    ({ id, coach_id }) => id !== excludedId && (!coachId || coach_id === coachId),
+  );
 
   return (
     <SelectField

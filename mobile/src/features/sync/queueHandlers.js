@@ -1,4 +1,5 @@
 import { attendanceQueueHandler } from '../attendance/queueHandler';
+import { trainingLogQueueHandler } from '../training/queueHandler';
 
 /**
  * The handler of each type of queue item: the members that `startQueueReplay` documents, and
@@ -6,4 +7,5 @@ import { attendanceQueueHandler } from '../attendance/queueHandler';
  */
 export const QUEUE_HANDLERS = {
   attendance: attendanceQueueHandler,
+  trainingLog: trainingLogQueueHandler,
 };

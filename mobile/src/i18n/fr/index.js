@@ -2,6 +2,7 @@ import absences from './absences.json';
 import accounts from './accounts.json';
 import admin from './admin.json';
 import analysis from './analysis.json';
+import announcements from './announcements.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
@@ -33,6 +34,7 @@ import statistics from './statistics.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
 import today from './today.json';
+import training from './training.json';
 import validation from './validation.json';
 
 export const fr = {
@@ -40,6 +42,7 @@ export const fr = {
   accounts,
   admin,
   analysis,
+  announcements,
   attachments,
   attendance,
   auth,
@@ -71,5 +74,6 @@ export const fr = {
   sync,
   tabs,
   today,
+  training,
   validation,
 };

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -14,7 +15,7 @@ import { PushPermissionRow } from '../../features/notifications/PushPermissionRo
 import { useServerNow } from '../../services/serverClock';
 import { formatRelativeDay } from '../../utils/dates';
 
-export function InboxScreen() {
+export function InboxScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const now = useServerNow();
   const notificationsQuery = useNotifications();
@@ -34,6 +35,16 @@ export function InboxScreen() {
       onPress={handleMarkAllRead}
     />
   );
+  const actions = (
+    <>
+      {unreadCount > 0 && markAllButton}
+      <IconButton
+        icon={Megaphone}
+        label={t('announcements:title')}
+        onPress={() => navigation.navigate('Announcements')}
+      />
+    </>
+  );
   const permissionCard = (
     <ListGroup>
       <PushPermissionRow />
@@ -41,7 +52,7 @@ export function InboxScreen() {
   );
 
   return (
-    <Screen title={t('title')} actions={unreadCount > 0 && markAllButton}>
+    <Screen title={t('title')} actions={actions}>
       <QueryList
         query={notificationsQuery}
         header={permission === 'granted' ? null : permissionCard}

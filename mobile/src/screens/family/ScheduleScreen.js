@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { FamilyTabScreen } from '../../features/family/FamilyTabScreen';
 import { useSchedulePrefetch } from '../../features/schedule/hooks';
 import { PlayerSchedule } from '../../features/schedule/PlayerSchedule';
+import { useTrainingPrefetch } from '../../features/training/useTrainingPrefetch';
 
 /** The route param `sessionId` is the session whose sheet is open. */
 export function ScheduleScreen({ navigation, route }) {
   const { t } = useTranslation('tabs');
   useSchedulePrefetch();
+  useTrainingPrefetch();
 
   return (
     <FamilyTabScreen title={t('schedule')}>

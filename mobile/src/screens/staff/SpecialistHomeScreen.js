@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
 import { useGroups } from '../../features/groups/hooks';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
@@ -41,6 +42,12 @@ export function SpecialistHomeScreen({ navigation }) {
       onPress={() => openPlayer(next.player)}
     />
   );
+  const header = (
+    <>
+      {players.length > 0 && !sessions ? <CompactQueryFallback query={sessionsQuery} /> : hero}
+      <CurrentAnnouncements now={now} />
+    </>
+  );
 
   return (
     <Screen title={t('tabs:home')} actions={actions}>
@@ -48,7 +55,7 @@ export function SpecialistHomeScreen({ navigation }) {
         query={groupsQuery}
         items={players}
         isGrouped={false}
-        header={players.length > 0 && !sessions ? <CompactQueryFallback query={sessionsQuery} /> : hero}
+        header={header}
         skeleton={<Skeleton hasHero />}
         empty={
           <EmptyState
@@ -61,7 +68,7 @@ export function SpecialistHomeScreen({ navigation }) {
         renderItem={({ item: player }) => (
           <FollowedPlayerCard player={player} onPress={() => openPlayer(player)} />
         )}
-        onRefresh={() => invalidateResources(['groups', 'sessions'])}
+        onRefresh={() => invalidateResources(['announcements', 'groups', 'sessions'])}
       />
     </Screen>
   );

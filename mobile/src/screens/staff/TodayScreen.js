@@ -4,6 +4,8 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { AnnouncementShortcuts } from '../../features/announcements/AnnouncementShortcuts';
+import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
 import { ManageSessionsRow } from '../../features/sessions/ManageSessionsRow';
@@ -66,6 +68,8 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
+      <AnnouncementShortcuts date={selectedDate} sessions={daySessions} now={now} />
+      <CurrentAnnouncements now={now} />
       {hasSessions && <ManageSessionsRow />}
     </>
   );

@@ -1,0 +1,82 @@
+import { formatCourt } from '@tamis/domain';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { DateBlock } from '../../components/DateBlock';
+import { IconLabel } from '../../components/IconLabel';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../services/accountStore';
+import { spacing } from '../../theme';
+import { formatMediumDate, formatTime, formatTimeRange } from '../../utils/dates';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { CancelledBadge } from '../sessions/CancelledBadge';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatAnnouncementTitle, formatAudience } from './formatters';
+
+function formatDateTime(timestamp) {
+  return `${formatMediumDate(timestamp)} · ${formatTime(timestamp)}`;
+}
+
+export function AnnouncementContent({ announcement }) {
+  const { t } = useTranslation('announcements');
+  const { body, created_at, edited_at, is_cancellation, sessions } = announcement;
+  const authorName = announcement.author_name ?? announcement.organisation_name;
+  const audience = formatAudience(announcement, useAccount());
+
+  function renderSessionBadge(session) {
+    if (session.cancelled_at) return <CancelledBadge />;
+    return is_cancellation && <Badge tone="success" label={t('cancellation.restored')} />;
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.author}>
+          <Avatar name={authorName} />
+          <View style={styles.authorTexts}>
+            <Text variant="bodyStrong">{authorName}</Text>
+            <Text variant="caption" tone="secondary">
+              {formatDateTime(created_at)}
+            </Text>
+            <OrganisationLabel record={announcement} />
+          </View>
+        </View>
+        <Text role="heading" variant="subtitle">
+          {formatAnnouncementTitle(announcement)}
+        </Text>
+        <Text selectable>{body}</Text>
+        {edited_at && (
+          <Text variant="caption" tone="secondary">
+            {t('edited', { date: formatDateTime(edited_at) })}
+          </Text>
+        )}
+        {Boolean(audience) && <IconLabel icon={UsersRound} label={audience} />}
+      </Card>
+      {sessions.length > 0 && (
+        <ListGroup>
+          {sessions.map((session) => (
+            <ListRow
+              key={session.id}
+              accessible
+              leading={<DateBlock date={session.starts_at} />}
+              title={formatSessionTitle(session)}
+              subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+              trailing={renderSessionBadge(session)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  author: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  authorTexts: { flex: 1 },
+});

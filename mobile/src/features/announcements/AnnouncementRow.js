@@ -1,0 +1,61 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconLabel } from '../../components/IconLabel';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { formatPastTime } from '../../utils/dates';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { formatAnnouncementTitle, isActiveCancellation } from './formatters';
+
+export function AnnouncementRow({ announcement, now, onPress }) {
+  const { t } = useTranslation('announcements');
+  const styles = useStyles();
+  const { author_name, body, created_at, is_recipient, read_at, read_count, recipient_count } = announcement;
+
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      {isActiveCancellation(announcement) ? (
+        <IconTile icon={Ban} tone="danger" />
+      ) : (
+        <IconTile icon={Megaphone} />
+      )}
+      <View style={styles.lines}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {formatAnnouncementTitle(announcement)}
+          </Text>
+          {is_recipient && !read_at && (
+            <View accessible role="img" aria-label={t('unread')} style={styles.dot} />
+          )}
+        </View>
+        <Text variant="caption" numberOfLines={2}>
+          {body.replace(/\s*\n\s*/g, ' ')}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {[author_name, formatPastTime(created_at, now)].filter(Boolean).join(' · ')}
+        </Text>
+        <OrganisationLabel record={announcement} />
+        {recipient_count > 0 && (
+          <IconLabel
+            icon={CheckCheck}
+            tone="link"
+            label={t('receipts.summary', { read_count, recipient_count })}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+  dot: { width: 10, height: 10, marginTop: 6, borderRadius: radii.pill, backgroundColor: colors.link },
+}));

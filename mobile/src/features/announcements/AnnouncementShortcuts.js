@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { canAnnounceCancellation } from '@tamis/domain';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { useAccount } from '../../services/accountStore';
+import { spacing } from '../../theme';
+
+/** Opens the sent announcements, or the cancellation of `sessions`, which are those of `date`. */
+export function AnnouncementShortcuts({ date, sessions, now }) {
+  const { t } = useTranslation('announcements');
+  const navigation = useNavigation();
+  const account = useAccount();
+
+  return (
+    <View style={styles.row}>
+      <Chip
+        icon={Megaphone}
+        label={t('title')}
+        style={styles.chip}
+        onPress={() => navigation.navigate('Announcements', { segment: 'sent' })}
+      />
+      {sessions.some((session) => canAnnounceCancellation(account, session, now)) && (
+        <Chip
+          icon={CloudRain}
+          label={t('cancel.shortcut')}
+          style={styles.chip}
+          onPress={() => navigation.navigate('CancelSessions', { date })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+});

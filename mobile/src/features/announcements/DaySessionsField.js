@@ -1,0 +1,60 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SelectionMark } from '../../components/SelectionMark';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import { formatTime } from '../../utils/dates';
+import { formatCourtAndCoach } from '../sessions/formatters';
+import { formatSessionTitle } from '../sessions/sessionTitle';
+import { TimeBlock } from '../sessions/TimeBlock';
+
+/** Holds the ids of the checked ones of `sessions`. */
+export function DaySessionsField({ name, label, sessions }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ name });
+  const selectedIds = field.value;
+  const isAllSelected = selectedIds.length === sessions.length;
+
+  function toggleSession({ id }) {
+    field.onChange(
+      selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id],
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <SectionHeader
+        title={label}
+        actionLabel={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
+        onAction={() => field.onChange(isAllSelected ? [] : sessions.map((session) => session.id))}
+      />
+      {fieldState.error && (
+        <Text variant="caption" tone="danger">
+          {fieldState.error.message}
+        </Text>
+      )}
+      <ListGroup>
+        {sessions.map((session) => (
+          <ListRow
+            key={session.id}
+            role="checkbox"
+            aria-checked={selectedIds.includes(session.id)}
+            leading={<TimeBlock start={formatTime(session.starts_at)} end={formatTime(session.ends_at)} />}
+            title={formatSessionTitle(session)}
+            subtitle={formatCourtAndCoach(session)}
+            trailing={<SelectionMark isCheckbox isSelected={selectedIds.includes(session.id)} />}
+            onPress={() => toggleSession(session)}
+          />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+});

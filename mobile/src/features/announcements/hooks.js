@@ -1,0 +1,77 @@
+import { addDays } from '@tamis/domain';
+import { useQuery } from '@tanstack/react-query';
+import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
+import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { createDetailQueryOptions } from '../../services/queryClient';
+import { getTodayDate, toTimestamp } from '../../utils/dates';
+import { fetchSessionPage } from '../sessions/api';
+import {
+  fetchAnnouncement,
+  fetchAudiencePreview,
+  fetchReceivedPage,
+  fetchRecipientPage,
+  fetchSentPage,
+} from './api';
+
+const PAGE_SIZE = 10;
+const ADDRESSABLE_DAY_COUNT = 14;
+
+export function useReceivedAnnouncements() {
+  return useCursorList({
+    queryKey: ['announcements', 'received'],
+    fetchPage: (page) => fetchReceivedPage({ ...page, limit: PAGE_SIZE }),
+  });
+}
+
+export function useSentAnnouncements(options) {
+  return useCursorList({
+    queryKey: ['announcements', 'sent'],
+    fetchPage: (page) => fetchSentPage({ ...page, limit: PAGE_SIZE }),
+    // No event reports a reading.
+    staleTime: 0,
+    ...options,
+  });
+}
+
+export function useAnnouncementDetail(announcementId) {
+  return useQuery({
+    ...createDetailQueryOptions('announcements', announcementId),
+    queryFn: () => fetchAnnouncement(announcementId),
+    staleTime: 0,
+  });
+}
+
+export function useRecipients(announcementId, isRead) {
+  return useCursorList({
+    queryKey: ['announcement-recipients', announcementId, isRead],
+    fetchPage: (page) => fetchRecipientPage(announcementId, { ...page, is_read: isRead }),
+    staleTime: 0,
+    meta: MEMORY_ONLY_QUERY_META,
+  });
+}
+
+/** Queries who `audience` would reach. It is null while the form has no complete one. */
+export function useAudiencePreview(audience) {
+  return useQuery({
+    queryKey: ['announcement-previews', audience],
+    queryFn: () => fetchAudiencePreview(audience),
+    enabled: audience !== null,
+    staleTime: 0,
+    meta: MEMORY_ONLY_QUERY_META,
+  });
+}
+
+/** Queries the next two weeks' sessions of `coachId`, or without it the organisation's. */
+export function useAddressableSessions(coachId) {
+  function fetchPage(page) {
+    const from = toTimestamp(getTodayDate(), '00:00');
+    const to = toTimestamp(addDays(getTodayDate(), ADDRESSABLE_DAY_COUNT + 1), '00:00');
+    return fetchSessionPage({ ...page, from, to, coach_id: coachId });
+  }
+
+  return useQuery({
+    queryKey: ['sessions', 'addressable', { coachId }],
+    queryFn: () => fetchAllPages(fetchPage),
+    meta: MEMORY_ONLY_QUERY_META,
+  });
+}

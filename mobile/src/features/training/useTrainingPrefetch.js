@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useAccount } from '../../services/accountStore';
+import { runNowAndOnResume } from '../../services/connectivity';
+import { getCursorListOptions } from '../../services/pagination';
+import { queryClient } from '../../services/queryClient';
+import { getLogListOptions } from './logHooks';
+import { getProgrammesQueryOptions } from './programmeHooks';
+
+function prefetchTraining({ id }) {
+  return Promise.all([
+    queryClient.infiniteQuery(getCursorListOptions(getLogListOptions(id))),
+    queryClient.query(getProgrammesQueryOptions(id)),
+  ]);
+}
+
+/** Caches the programmes and logs of every linked child, for a gym or a park without signal. */
+export function useTrainingPrefetch() {
+  const { players } = useAccount();
+  useEffect(() => runNowAndOnResume(() => Promise.all(players.map(prefetchTraining))), [players]);
+}

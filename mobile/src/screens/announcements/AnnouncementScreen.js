@@ -1,0 +1,47 @@
+import { getAnnouncementPermissions } from '@tamis/domain';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { AnnouncementActionsButton } from '../../features/announcements/AnnouncementActionsButton';
+import { AnnouncementContent } from '../../features/announcements/AnnouncementContent';
+import { useAnnouncementDetail } from '../../features/announcements/hooks';
+import { useReadReceipt } from '../../features/announcements/mutations';
+import { ReceiptList } from '../../features/announcements/ReceiptList';
+import { useAccount } from '../../services/accountStore';
+
+export function AnnouncementScreen({ route }) {
+  const { t } = useTranslation('announcements');
+  const query = useAnnouncementDetail(route.params.announcementId);
+
+  if (query.data) return <LoadedAnnouncement announcement={query.data} onRefresh={query.refetch} />;
+  return (
+    <Screen isScrollable title={t('announcement')}>
+      {query.error?.code === 'NOT_FOUND' ? (
+        <EmptyState icon={MegaphoneOff} title={t('removed.title')} message={t('removed.message')} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}
+
+function LoadedAnnouncement({ announcement, onRefresh }) {
+  const { t } = useTranslation('announcements');
+  const { isAuthor, canDelete } = getAnnouncementPermissions(useAccount(), announcement);
+  useReadReceipt(announcement);
+  const hasReceipts = announcement.recipient_count > 0;
+  const content = <AnnouncementContent announcement={announcement} />;
+
+  return (
+    <Screen
+      isScrollable={!hasReceipts}
+      title={t('announcement')}
+      actions={canDelete && <AnnouncementActionsButton announcement={announcement} canEdit={isAuthor} />}
+      onRefresh={onRefresh}
+    >
+      {hasReceipts ? <ReceiptList announcement={announcement} header={content} /> : content}
+    </Screen>
+  );
+}
