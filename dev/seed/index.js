@@ -2,6 +2,7 @@ import { createOwnerContext, runInTransaction } from '@tamis/server/database/con
 import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
 import { seedAccounts } from './accounts.js';
 import { seedAnnotations } from './annotations.js';
+import { seedAnnouncements } from './announcements.js';
 import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
 import { seedClasses } from './classes.js';
@@ -15,6 +16,7 @@ import { seedRankings } from './rankings.js';
 import { seedResults } from './results.js';
 import { seedSessionChanges } from './sessionChanges.js';
 import { seedGroups, seedShares } from './sharing.js';
+import { seedTraining } from './training.js';
 
 export async function isDatabaseEmpty(server) {
   return (await server.database.owner.models.Organisation.count()) === 0;
@@ -34,6 +36,8 @@ export function seedDemoData(server, now = new Date()) {
     await seedGroups(context, demo);
     demo.classes = await seedClasses(context, demo);
     await seedProfiles(context, demo);
+    await seedTraining(context, demo);
+    await seedAnnouncements(context, demo);
     await seedSessionChanges(context, demo);
     await seedAttendance(context, demo);
     await seedMedicalDocuments(context, demo);

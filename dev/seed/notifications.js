@@ -37,6 +37,14 @@ export async function backdateNotifications(context) {
     `,
   });
   await runQuery(context, {
+    text: `
+      UPDATE notifications
+      SET created_at = subject.created_at
+      FROM (SELECT id, created_at FROM announcements UNION SELECT id, updated_at FROM physical_programmes) AS subject
+      WHERE subject.id = subject_id
+    `,
+  });
+  await runQuery(context, {
     text: "DELETE FROM notifications WHERE created_at + interval '8 weeks' < $1",
     values: [context.now],
   });
