@@ -19,6 +19,9 @@ import { videoThumbnails } from './adapters/videoThumbnails';
 // The bottom sheet calls this React Native function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
+// On a phone, a multi-line input grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 const adapters = {
   Camera,
   DateTimePicker,

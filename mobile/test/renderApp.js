@@ -29,6 +29,7 @@ export function mockBackgroundRoutes(account) {
     'GET /rankings': EMPTY_PAGE,
     'GET /results': EMPTY_PAGE,
     'GET /results/statistics': { data: buildStatistics() },
+    'GET /reviews/worklist/counts': { data: { total: 0, to_write: 0, draft: 0, published: 0 } },
     'GET /sessions': EMPTY_PAGE,
     'GET /training/logs': EMPTY_PAGE,
     'GET /training/programmes': { data: [] },

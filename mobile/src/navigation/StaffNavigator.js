@@ -23,6 +23,7 @@ import { commonScreens } from './commonScreens';
 import { postingScreens } from './mediaScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
+import { reviewScreens } from './reviewScreens';
 
 function useIsAdmin() {
   return ADMIN_ROLES.includes(useAccount().role);
@@ -81,6 +82,7 @@ export function StaffNavigator() {
       <Stack.Screen name="NewGroupMember" component={NewGroupMemberScreen} />
       <Stack.Screen name="GroupMember" component={GroupMemberScreen} />
       {postingScreens}
+      {reviewScreens}
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
+import { ReviewScreen } from '../screens/reviews/ReviewScreen';
 import { analysisScreens } from './analysisScreens';
 import { announcementScreens } from './announcementScreens';
 import { attachmentScreens } from './attachmentScreens';
@@ -22,6 +23,7 @@ export const commonScreens = (
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
+    <Stack.Screen name="Review" component={ReviewScreen} />
     {analysisScreens}
     {announcementScreens}
     {attachmentScreens}

@@ -45,6 +45,14 @@ function getTarget(notification) {
       return notification.audience === 'family'
         ? { tab: 'Media' }
         : { screen: 'PlayerMedia', params: { playerId: notification.player_id } };
+    case 'remark_added':
+      return { tab: 'Progress', params: { segment: 'remarks' } };
+    case 'objectives_set':
+    case 'objectives_changed':
+      return { tab: 'Progress', params: { segment: 'objectives' } };
+    case 'review_published':
+    case 'review_corrected':
+      return { tab: 'Progress', params: { segment: 'reviews' } };
     case 'consent_changed':
     case 'document_expiring':
     case 'guardian_linked':

@@ -32,26 +32,46 @@ export function unloadQueue() {
   return runExclusive(() => useQueueStore.setState(useQueueStore.getInitialState()));
 }
 
+async function storeQueue(queue) {
+  await writeQueue(queue);
+  useQueueStore.setState(queue);
+}
+
+function appendItems(queue, type, payloads) {
+  if (!queue.accountId) {
+    throw new Error(`Cannot queue items of type ${type} while signed out`);
+  }
+  const newItems = payloads.map((payload, index) => ({
+    id: randomUUID(),
+    type,
+    sequence: queue.nextSequence + index,
+    payload,
+  }));
+  return storeQueue({
+    ...queue,
+    items: [...queue.items, ...newItems],
+    nextSequence: queue.nextSequence + newItems.length,
+  });
+}
+
 /** Appends one item per payload. Resolves once they are stored, or rejects with `STORAGE_FAILED`. */
 export function enqueueItems(type, payloads) {
-  return runExclusive(async () => {
+  return runExclusive(() => appendItems(useQueueStore.getState(), type, payloads));
+}
+
+/**
+ * Like `enqueueItems`, for one payload of a type whose `maxBatchSize` is 1. If the last item has that type,
+ * and `mergeWith(itsPayload)` returns a payload, that payload replaces it.
+ */
+export function enqueueOrMergeItem(type, payload, mergeWith) {
+  return runExclusive(() => {
     const queue = useQueueStore.getState();
-    if (!queue.accountId) {
-      throw new Error(`Cannot queue items of type ${type} while signed out`);
-    }
-    const newItems = payloads.map((payload, index) => ({
-      id: randomUUID(),
-      type,
-      sequence: queue.nextSequence + index,
-      payload,
-    }));
-    const nextQueue = {
-      ...queue,
-      items: [...queue.items, ...newItems],
-      nextSequence: queue.nextSequence + newItems.length,
-    };
-    await writeQueue(nextQueue);
-    useQueueStore.setState(nextQueue);
+    // The first item may already have reached the server.
+    const lastItem = queue.items.slice(1).at(-1);
+    const mergedPayload = lastItem?.type === type && mergeWith(lastItem.payload);
+    return mergedPayload
+      ? appendItems({ ...queue, items: queue.items.slice(0, -1) }, type, [mergedPayload])
+      : appendItems(queue, type, [payload]);
   });
 }
 

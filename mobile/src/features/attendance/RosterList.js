@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Skeleton } from '../../components/Skeleton';
 import { useAccount } from '../../services/accountStore';
+import { canWriteRosterRemarks, RosterRemarkRow } from '../remarks/RosterRemarkRow';
 import { RosterPlayerSheet } from './RosterPlayerSheet';
 import { RosterProgress } from './RosterProgress';
 import { RosterRow } from './RosterRow';
@@ -17,9 +18,11 @@ import { RosterRow } from './RosterRow';
 export function RosterList({ sessionQuery, draft, isReadOnly }) {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
-  const isManager = MANAGER_ROLES.includes(useAccount().role);
+  const account = useAccount();
+  const isManager = MANAGER_ROLES.includes(account.role);
   const [openedPlayer, setOpenedPlayer] = useState(null);
   const session = sessionQuery.data;
+  const canAddRemark = session?.players.length > 0 && canWriteRosterRemarks(account, session);
 
   function editSession() {
     navigation.navigate('EditSession', { sessionId: session.id });
@@ -59,6 +62,7 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
         query={sessionQuery}
         items={session?.players}
         header={renderHeader()}
+        footer={canAddRemark && <RosterRemarkRow session={session} getStatus={draft.getStatus} />}
         skeleton={<Skeleton rowCount={6} />}
         empty={
           <EmptyState
@@ -71,7 +75,13 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
         }
         renderItem={renderRow}
       />
-      {openedPlayer && <RosterPlayerSheet player={openedPlayer} onClose={() => setOpenedPlayer(null)} />}
+      {openedPlayer && (
+        <RosterPlayerSheet
+          player={openedPlayer}
+          canAddRemark={canAddRemark}
+          onClose={() => setOpenedPlayer(null)}
+        />
+      )}
     </>
   );
 }

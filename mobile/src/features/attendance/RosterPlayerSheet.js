@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
@@ -8,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { formatFullName } from '../../utils/names';
 import { EmergencyContactRow } from '../players/EmergencyContactRow';
 
-export function RosterPlayerSheet({ player, onClose }) {
+export function RosterPlayerSheet({ player, canAddRemark, onClose }) {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
 
@@ -16,6 +17,13 @@ export function RosterPlayerSheet({ player, onClose }) {
     <Sheet isOpen title={formatFullName(player)} onClose={onClose}>
       <ListGroup>
         <EmergencyContactRow player={player} />
+        {canAddRemark && (
+          <ListRow
+            leading={<IconTile icon={PenLine} />}
+            title={t('remarks:add.action')}
+            onPress={() => navigation.navigate('NewRemark', { players: [player] })}
+          />
+        )}
         <ListRow
           leading={<IconTile icon={UserRound} />}
           title={t('roster.openPlayer')}

@@ -7,10 +7,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Target from 'lucide-react-native/icons/target';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -51,6 +54,11 @@ const APPEARANCES_BY_TYPE = {
   group_created: { icon: UsersRound, tone: 'info' },
   group_member_added: { icon: UsersRound, tone: 'info' },
   guardian_linked: { icon: UserPlus, tone: 'info' },
+  objectives_changed: { icon: Target, tone: 'info' },
+  objectives_set: { icon: Target, tone: 'info' },
+  remark_added: { icon: PenLine, tone: 'info' },
+  review_corrected: { icon: FileText, tone: 'info' },
+  review_published: { icon: FileText, tone: 'info' },
 };
 
 export function NotificationRow({ notification }) {

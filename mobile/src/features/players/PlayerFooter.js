@@ -1,11 +1,17 @@
+import { COACHING_ROLES } from '@tamis/domain';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { FilmButton } from '../posting/FilmButton';
+import { AddRemarkButton } from '../remarks/AddRemarkButton';
 
 /** The main actions of the staff who follow `player`. */
 export function PlayerFooter({ player }) {
+  const isCoaching = COACHING_ROLES.includes(useAccount().role);
+
   return (
     <View style={styles.row}>
+      {isCoaching && <AddRemarkButton isCompact variant="secondary" player={player} style={styles.button} />}
       <FilmButton player={player} style={styles.button} />
     </View>
   );
@@ -13,5 +19,5 @@ export function PlayerFooter({ player }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });

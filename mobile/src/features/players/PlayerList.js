@@ -30,8 +30,11 @@ function getEmptyMessageKey({ role, organisation }) {
   return role === 'admin' ? 'empty.adminMessage' : 'empty.coachMessage';
 }
 
-/** The staff's players, with search and filter. It fills a Screen, and calls `onSelect(player)`. */
-export function PlayerList({ onSelect }) {
+/**
+ * The staff's players, with search and filter. It fills a Screen, and calls `onSelect(player)`. `header`
+ * leads the unfiltered list.
+ */
+export function PlayerList({ header, onSelect }) {
   const { t } = useTranslation('players');
   const account = useAccount();
   const [search, setSearch] = useState('');
@@ -78,6 +81,7 @@ export function PlayerList({ onSelect }) {
         // New criteria start at the top of the list.
         key={`${search}/${filter?.id}`}
         query={playersQuery}
+        header={search || filter ? undefined : header}
         empty={
           <EmptyState
             {...getEmptyContent()}

@@ -1,3 +1,4 @@
+import { ASSESSMENT_ITEM_TYPE, assessmentQueueHandler } from '../assessments/queueHandler';
 import { attendanceQueueHandler } from '../attendance/queueHandler';
 import { trainingLogQueueHandler } from '../training/queueHandler';
 
@@ -6,6 +7,7 @@ import { trainingLogQueueHandler } from '../training/queueHandler';
  * `describeRefusal(refusal)`, which returns the sentence that the user reads.
  */
 export const QUEUE_HANDLERS = {
+  [ASSESSMENT_ITEM_TYPE]: assessmentQueueHandler,
   attendance: attendanceQueueHandler,
   trainingLog: trainingLogQueueHandler,
 };

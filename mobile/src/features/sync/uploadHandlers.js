@@ -2,6 +2,7 @@ import { ATTACHMENT_UPLOAD_TYPE, attachmentUploadHandler } from '../attachments/
 import { POST_UPLOAD_TYPE, postUploadHandler } from '../media/uploadHandler';
 import { MEDICAL_UPLOAD_TYPE, medicalUploadHandler } from '../medical/uploadHandler';
 import { PHOTO_UPLOAD_TYPE, photoUploadHandler } from '../profile/uploadHandler';
+import { REVIEW_UPLOAD_TYPE, reviewUploadHandler } from '../reviews/uploadHandler';
 
 /** The handler of each type of upload, with the members that `startUploadWorker` documents. */
 export const UPLOAD_HANDLERS = {
@@ -9,4 +10,5 @@ export const UPLOAD_HANDLERS = {
   [MEDICAL_UPLOAD_TYPE]: medicalUploadHandler,
   [PHOTO_UPLOAD_TYPE]: photoUploadHandler,
   [POST_UPLOAD_TYPE]: postUploadHandler,
+  [REVIEW_UPLOAD_TYPE]: reviewUploadHandler,
 };

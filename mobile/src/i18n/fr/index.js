@@ -3,6 +3,7 @@ import accounts from './accounts.json';
 import admin from './admin.json';
 import analysis from './analysis.json';
 import announcements from './announcements.json';
+import assessments from './assessments.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
@@ -17,15 +18,19 @@ import me from './me.json';
 import media from './media.json';
 import medical from './medical.json';
 import notifications from './notifications.json';
+import objectives from './objectives.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import players from './players.json';
 import posting from './posting.json';
 import profile from './profile.json';
 import progress from './progress.json';
+import quarters from './quarters.json';
 import rankings from './rankings.json';
 import recovery from './recovery.json';
+import remarks from './remarks.json';
 import results from './results.json';
+import reviews from './reviews.json';
 import schedule from './schedule.json';
 import series from './series.json';
 import sessions from './sessions.json';
@@ -43,6 +48,7 @@ export const fr = {
   admin,
   analysis,
   announcements,
+  assessments,
   attachments,
   attendance,
   auth,
@@ -57,15 +63,19 @@ export const fr = {
   media,
   medical,
   notifications,
+  objectives,
   playerAdmin,
   playerPicker,
   players,
   posting,
   profile,
   progress,
+  quarters,
   rankings,
   recovery,
+  remarks,
   results,
+  reviews,
   schedule,
   series,
   sessions,

@@ -1,0 +1,38 @@
+import { addQuarters } from '@tamis/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { formatQuarterName } from './formatters';
+
+export function QuarterStepper({ value, maxValue, style, onChange }) {
+  const { t } = useTranslation('quarters');
+
+  return (
+    <View style={[styles.row, style]}>
+      <IconButton
+        icon={ChevronLeft}
+        variant="plain"
+        label={t('previous')}
+        onPress={() => onChange(addQuarters(value, -1))}
+      />
+      <Text role="heading" aria-live="polite" variant="bodyStrong" isCentered style={styles.name}>
+        {formatQuarterName(value)}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        variant="plain"
+        label={t('next')}
+        isDisabled={value >= maxValue}
+        onPress={() => onChange(addQuarters(value, 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});
