@@ -43,6 +43,7 @@ const ACCOUNTS = {
   emptyClubAdmin: { display_name: 'Isabelle Rey', role: 'admin', organisationKey: 'emptyClub' },
   committeeAdmin: { display_name: 'Françoise Meunier', role: 'admin', organisationKey: 'committee' },
   committeeHead: { display_name: 'Olivier Brun', role: 'section_head', organisationKey: 'committee' },
+  committeeCoach: { display_name: 'Nadia Ferrand', role: 'coach', organisationKey: 'committee' },
   leagueAdmin: { display_name: 'Hélène Vidal', role: 'admin', organisationKey: 'league' },
   leagueHead: { display_name: 'Mathieu Carré', role: 'section_head', organisationKey: 'league' },
 };

@@ -12,6 +12,7 @@ const U14 = ['lina', 'tom', 'oliver', 'manon', 'raphael', 'theo'];
 const U18 = ['arthur', 'camille', 'fatou', 'lucas', 'margaux', 'nathan'];
 const OTHER_CLUB = ['clement', 'juliette', 'maxime', 'sarah'];
 const COMMITTEE = ['lea', 'mael', 'clement'];
+const PROSPECTS = ['mael', 'eloise', 'clement', 'maxime'];
 
 // [title, days from today's weekday, start, end, court, coach's account key, player keys]
 // The main coach has a class on every weekday, so Today stays filled on the days after seeding.
@@ -30,6 +31,7 @@ const CLASSES = {
   u18: ['U18 Compétition', 0, '18:30', '20:30', '6', 'sectionHead', U18],
   otherClub: ['École de tennis', 0, '17:00', '18:30', 'A', 'otherClubCoach', OTHER_CLUB],
   committee: ['Groupe départemental', 5, '17:30', '19:30', 'Centre du comité', 'committeeHead', COMMITTEE],
+  prospects: ['Détection U12', 0, '14:00', '15:30', 'Centre du comité', 'committeeCoach', PROSPECTS],
 };
 
 export async function seedClasses(context, { accounts, players, today }) {

@@ -18,5 +18,6 @@ export const TEST_LOGINS = {
   otherClubCoach: defineLogin('elodie.marchand@example.org', 'Coach of another club'),
   emptyClubAdmin: defineLogin('isabelle.rey@example.org', 'Admin of an empty club'),
   committeeHead: defineLogin('olivier.brun@example.org', 'Section head of the committee'),
+  committeeCoach: defineLogin('nadia.ferrand@example.org', 'Coach of the committee'),
   leagueAdmin: defineLogin('helene.vidal@example.org', 'Admin of the league'),
 };

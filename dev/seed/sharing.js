@@ -1,11 +1,17 @@
 import { findRow, runQuery } from '@tamis/server/database/query.js';
+import { sharePlayer } from '@tamis/server/services/shares.service.js';
+import { switchAccount } from './context.js';
+import { getClassDates } from './season.js';
 
 const SHARES = [
   { playerKey: 'lea', organisationKey: 'committee' },
   { playerKey: 'mael', organisationKey: 'committee' },
-  { playerKey: 'clement', organisationKey: 'committee' },
+  { playerKey: 'eloise', organisationKey: 'committee' },
+  { playerKey: 'clement', organisationKey: 'committee', managerKey: 'otherClubAdmin' },
+  { playerKey: 'maxime', organisationKey: 'committee', managerKey: 'otherClubAdmin' },
   { playerKey: 'lea', organisationKey: 'league' },
   { playerKey: 'fatou', organisationKey: 'league' },
+  { playerKey: 'clement', organisationKey: 'league', managerKey: 'otherClubAdmin' },
 ];
 
 // `roleLabels` maps each member's account key to their role in the group.
@@ -27,15 +33,16 @@ const GROUPS = [
   },
 ];
 
-export async function seedShares({ models, transaction }, { organisations, players }) {
-  await models.PlayerOrganisation.bulkCreate(
-    SHARES.map(({ playerKey, organisationKey }) => ({
-      player_id: players[playerKey].id,
-      home_org_id: players[playerKey].org_id,
-      org_id: organisations[organisationKey].id,
-    })),
-    { transaction },
-  );
+/** Shares the players on the day when the classes began, too long ago for a notification to remain. */
+export async function seedShares(context, { accounts, organisations, players, today }) {
+  const now = new Date(`${getClassDates(today).start_date}T08:00Z`);
+  for (const { playerKey, organisationKey, managerKey = 'sectionHead' } of SHARES) {
+    const managerContext = await switchAccount({ ...context, now }, accounts[managerKey]);
+    await sharePlayer(managerContext, players[playerKey].id, organisations[organisationKey].id);
+  }
+  await runQuery(context, {
+    text: "DELETE FROM notifications WHERE type IN ('share_created', 'shared_player_added')",
+  });
 }
 
 export async function seedGroups(context, { accounts, players }) {

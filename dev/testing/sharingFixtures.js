@@ -1,10 +1,22 @@
-import { createOwnerContext } from '@tamis/server/database/context.js';
 import { getData } from './apiClient.js';
 import { createActiveAccount, createClubFixture, createOrganisation } from './clubFixtures.js';
 
-export async function sharePlayer(server, player, organisation) {
-  const share = { player_id: player.id, org_id: organisation.id, home_org_id: player.org_id };
-  await createOwnerContext(server).models.PlayerOrganisation.create(share);
+export function postShare(manager, player, organisation) {
+  return manager.client.post(`/players/${player.id}/shares`, { target_org_id: organisation.id });
+}
+
+/** Shares the club fixture's player with `organisation`. */
+export function sharePlayer({ admin, player }, organisation) {
+  return getData(postShare(admin, player, organisation));
+}
+
+export function deleteShare(manager, player, organisation) {
+  return manager.client.delete(`/players/${player.id}/shares/${organisation.id}`);
+}
+
+/** Revokes the share of the club fixture's player with `organisation`. */
+export function revokeShare({ admin, player }, organisation) {
+  return getData(deleteShare(admin, player, organisation));
 }
 
 /** Creates a sharing group around `player`, in the organisation of its only member. Returns its id. */

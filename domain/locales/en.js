@@ -181,6 +181,22 @@ export const notificationTexts = {
     body_family: 'New member of a sharing group. Contact the coach if this is a mistake.',
     body_staff: 'You were added to a sharing group.',
   },
+  share_created: {
+    title: '{{player_name}}’s record is now shared',
+    body: 'Shared with {{organisation_name}}. See what this means.',
+  },
+  share_revoked: {
+    title: 'Sharing has ended for {{player_name}}',
+    body: '{{organisation_name}} no longer has access. You keep the history.',
+  },
+  shared_player_added: {
+    title: 'You now follow {{player_name}}',
+    body: 'Shared by {{organisation_name}}.',
+  },
+  shared_player_removed: {
+    title: 'A player is no longer shared with you',
+    body: '{{organisation_name}} ended the share. Check your next sessions and call-ups.',
+  },
   document_expiring: {
     title: 'A document needs renewing for {{player_name}}',
     body: 'It expires within a month. The profile shows which one.',

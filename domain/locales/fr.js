@@ -181,6 +181,22 @@ export const notificationTexts = {
     body_family: 'Nouveau membre d’un groupe de partage. Contactez l’entraîneur en cas d’erreur.',
     body_staff: 'Vous faites partie de son groupe de partage.',
   },
+  share_created: {
+    title: 'Suivi partagé pour {{player_name}}',
+    body: '{{organisation_name}} a désormais accès à son dossier. Voyez ce qui est partagé.',
+  },
+  share_revoked: {
+    title: 'Fin d’un partage pour {{player_name}}',
+    body: '{{organisation_name}} n’a plus accès à son dossier. Vous gardez l’historique.',
+  },
+  shared_player_added: {
+    title: 'Vous suivez désormais {{player_name}}',
+    body: '{{organisation_name}} partage son suivi avec vous.',
+  },
+  shared_player_removed: {
+    title: 'Le suivi d’un joueur n’est plus partagé',
+    body: '{{organisation_name}} a mis fin au partage. Vérifiez vos prochaines séances et convocations.',
+  },
   document_expiring: {
     title: 'Un document est à renouveler pour {{player_name}}',
     body: 'Il expire d’ici un mois. Retrouvez-le dans son profil.',

@@ -116,14 +116,13 @@ export function listActiveCoaches({ models, transaction }, orgIds) {
   });
 }
 
-export async function listActiveStaffIds({ account, models, transaction }) {
-  const staff = await models.Account.findAll({
-    attributes: ['id'],
-    where: { org_id: account.org_id, role: STAFF_ROLES, status: 'active' },
+export function listActiveStaff({ models, transaction }, orgIds) {
+  return models.Account.findAll({
+    attributes: ['id', 'org_id', 'role'],
+    where: { org_id: orgIds, role: STAFF_ROLES, status: 'active' },
     raw: true,
     transaction,
   });
-  return staff.map(({ id }) => id);
 }
 
 /** Returns `{ id, org_id, role }` for each active staff account that reads what `org_id` recorded about a player. */

@@ -1,5 +1,7 @@
 import sql from 'sql-template-tag';
-import { findRow } from '../database/query.js';
+import { findRow, includeIf, runQuery } from '../database/query.js';
+import { createPage } from '../utils/pagination.js';
+import { matchSearch, paginateBy } from './fragments.js';
 
 export function findOrganisation({ models, transaction }, organisationId) {
   return models.Organisation.findByPk(organisationId, { raw: true, transaction });
@@ -8,6 +10,27 @@ export function findOrganisation({ models, transaction }, organisationId) {
 export async function insertOrganisation({ models, transaction }, fields) {
   const organisation = await models.Organisation.create(fields, { transaction });
   return organisation.id;
+}
+
+/** Lists the home organisations of the players that the caller's organisation follows. */
+export async function listClubs(context, { search, ...page }) {
+  const rows = await runQuery(
+    context,
+    sql`
+      SELECT id, name, search_name, player_count
+      FROM (
+        SELECT home_org_id, count(*)::int AS player_count
+        FROM player_organisations
+        WHERE org_id = ${context.account.org_id} AND revoked_at IS NULL
+        GROUP BY home_org_id
+      ) AS followed
+      JOIN organisations ON id = home_org_id
+      WHERE true ${includeIf(search, sql`AND ${matchSearch(sql`search_name`, search)}`)}
+      ${paginateBy(sql`search_name`, sql`id`, page)}
+    `,
+  );
+  const { data, meta } = createPage(rows, page.limit, (club) => [club.search_name, club.id]);
+  return { data: data.map(({ search_name, ...club }) => club), meta };
 }
 
 export function getSetupProgress(context) {

@@ -9,6 +9,7 @@ import { selectCurrentRanking } from './rankings.repo.js';
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
   photo_key, media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
+  (SELECT name FROM organisations WHERE id = player.org_id) AS organisation_name,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name,
   ${selectCurrentRanking(sql`profile.player_id`)} AS ranking
 `;

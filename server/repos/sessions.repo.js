@@ -96,8 +96,8 @@ export function listSeriesSessions(context, seriesId) {
 }
 
 /** Makes other changes to the organisation's sessions and attendance wait for this transaction. */
-export async function lockSchedule(context) {
-  await runQuery(context, sql`SELECT pg_advisory_xact_lock(hashtext(${context.account.org_id}))`);
+export async function lockSchedule(context, orgId = context.account.org_id) {
+  await runQuery(context, sql`SELECT pg_advisory_xact_lock(hashtext(${orgId}))`);
 }
 
 /** Makes `lockSchedule` wait for this transaction in the organisations of `sessionIds`. */

@@ -30,6 +30,7 @@ import { resultsRouter } from './results.routes.js';
 import { reviewsRouter } from './reviews.routes.js';
 import { sessionsRouter } from './sessions.routes.js';
 import { sessionSeriesRouter } from './sessionSeries.routes.js';
+import { sharesRouter } from './shares.routes.js';
 import { threadsRouter } from './threads.routes.js';
 import { tournamentsRouter } from './tournaments.routes.js';
 import { trainingRouter } from './training.routes.js';
@@ -60,6 +61,7 @@ const authenticatedRouters = [
   reviewsRouter,
   assessmentsRouter,
   groupsRouter,
+  sharesRouter,
   medicalRouter,
   sessionSeriesRouter,
   attachmentsRouter,

@@ -37,7 +37,8 @@ function listAddressedPlayers(context, scope, targets) {
 }
 
 async function listAddressedStaffIds(context, scope, targets) {
-  const staffIds = await accountsRepo.listActiveStaffIds(context);
+  const staff = await accountsRepo.listActiveStaff(context, [context.account.org_id]);
+  const staffIds = staff.map((account) => account.id);
   if (scope === 'organisation' || scope === 'staff') {
     return staffIds;
   }

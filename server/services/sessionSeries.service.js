@@ -107,6 +107,7 @@ async function notifySeriesEdit(context, previousSeries, previousSessions) {
 }
 
 export async function createSeries(context, { player_ids, ...fields }) {
+  await sessionsRepo.lockSchedule(context);
   assertValidDates(fields);
   await assertEligibleCoach(context, fields.coach_id);
   await playersRepo.getOrganisationPlayers(context, player_ids);

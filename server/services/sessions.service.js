@@ -60,6 +60,7 @@ async function replaceRoster(context, session, playerIds) {
 }
 
 export async function createSession(context, { player_ids, ...fields }) {
+  await sessionsRepo.lockSchedule(context);
   await assertEligibleCoach(context, fields.coach_id);
   await playersRepo.getOrganisationPlayers(context, player_ids);
   const [sessionId] = await sessionsRepo.insertSessions(context, [fields]);

@@ -1,10 +1,12 @@
 import { LOCALES, MAX_NAME_LENGTH, ORGANISATION_TYPES } from '@tamis/domain';
 import Joi from 'joi';
-import { createLineSchema, email, uuid } from './common.schema.js';
+import { createLineSchema, email, pageByText, search, uuid } from './common.schema.js';
 
 function canonicaliseTimeZone(timeZone) {
   return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 }
+
+export const listClubsQuery = pageByText.keys({ search });
 
 export const createOrganisationOptions = Joi.object({
   name: createLineSchema(MAX_NAME_LENGTH).required(),

@@ -147,8 +147,8 @@ describe('for a player shared with a committee and a league', () => {
 
   beforeAll(async () => {
     ({ club, committee, league } = await createLeagueFixture(server));
-    await sharePlayer(server, club.player, committee.organisation);
-    await sharePlayer(server, club.player, league.organisation);
+    await sharePlayer(club, committee.organisation);
+    await sharePlayer(club, league.organisation);
     clubPost = await createPost(club.admin, club.player, { kind: 'video' });
     committeePost = await createPost(committee.admin, club.player, { kind: 'video' });
     await createAnnotation(club.admin, clubPost, { note: 'From the club' });

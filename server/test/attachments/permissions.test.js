@@ -2,11 +2,15 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { uploadImage, uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  formGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
 import { deleteMember } from '../support/groups.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { canWriteAs, MISSING_GRANT, queryAs } from '../support/policies.js';
 import { setUpServer } from '../support/server.js';
 
@@ -196,7 +200,7 @@ describe('losing access', () => {
 describe('across a share', () => {
   async function createCommitteeSession() {
     const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
     return { club, committee, session: await createSession(committee) };
   }
 
@@ -225,13 +229,11 @@ describe('across a share', () => {
   });
 
   it('hides a group attachment from its author once the share is revoked', async () => {
-    const { committee, session } = await createCommitteeSession();
+    const { club, committee, session } = await createCommitteeSession();
     const group = await formGroup(committee.admin, committee.player);
     await createAttachment(committee.admin, session, { group_id: group.id });
 
-    await queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      committee.organisation.id,
-    ]);
+    await revokeShare(club, committee.organisation);
 
     expect(await listAttachments(committee.admin, session)).toEqual([]);
   });

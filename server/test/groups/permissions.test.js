@@ -1,8 +1,12 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createLeagueFixture, formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  formGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { canWriteAs } from '../support/policies.js';
 import { setUpServer } from '../support/server.js';
 
@@ -142,7 +146,7 @@ describe('accounts that the policies let write groups', () => {
 describe("a committee's group around a shared player", () => {
   async function createCommitteeFixture() {
     const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
     const group = await formGroup(committee.admin, club.player, { members: [committee.coach] });
     return { club, committee, group };
   }
@@ -175,10 +179,8 @@ describe("a committee's group around a shared player", () => {
     'DELETE FROM sharing_groups',
     'DELETE FROM group_members',
   ])('refuses "%s" after revocation', async (statement) => {
-    const { committee } = await createCommitteeFixture();
-    await queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      committee.organisation.id,
-    ]);
+    const { club, committee } = await createCommitteeFixture();
+    await revokeShare(club, committee.organisation);
 
     expect(await canWriteAs(server, committee.admin, statement)).toBe(false);
   });

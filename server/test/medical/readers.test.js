@@ -6,7 +6,12 @@ import {
   getMedicalUrl,
   postMedicalDocument,
 } from '@tamis/dev/testing/medicalFixtures.js';
-import { createLeagueFixture, createSharingGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  createSharingGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { postAccount } from '../support/accounts.js';
 import {
@@ -16,7 +21,6 @@ import {
   suspendAccount,
   unlinkGuardian,
 } from '../support/medical.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { countVisibleRows } from '../support/policies.js';
 import { listPages } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
@@ -86,8 +90,8 @@ describe('eligible readers', () => {
 
   it("are in the club and the committee, not in the league, for a committee's document", async () => {
     const { club, committee, league } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
-    await sharePlayer(server, club.player, league.organisation);
+    await sharePlayer(club, committee.organisation);
+    await sharePlayer(club, league.organisation);
     const doctor = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
     await createSharingGroup(server, club.player, doctor);
 
@@ -174,10 +178,8 @@ function changeRoleToFamily({ admin }, account) {
   return getData(admin.client.patch(`/accounts/${account.id}`, { role: 'family' }));
 }
 
-function revokeShare(_club, { org_id }) {
-  return queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-    org_id,
-  ]);
+function revokeReaderShare(club, { organisation }) {
+  return revokeShare(club, organisation);
 }
 
 describe.each([
@@ -186,7 +188,7 @@ describe.each([
   ['is removed from the group', 'osteopath', removeFromGroup],
   ['changes role', 'osteopath', changeRoleToFamily],
   ['is suspended', 'osteopath', suspendAccount],
-  ['loses the share', 'committeeAdmin', revokeShare],
+  ['loses the share', 'committeeAdmin', revokeReaderShare],
 ])('a reader who %s', (_description, readerName, endAccess) => {
   let reader;
   let url;
@@ -194,7 +196,7 @@ describe.each([
   beforeAll(async () => {
     const { committee } = await createLeagueFixture(server);
     const club = await createCareFixture(server, { parent_id: committee.organisation.id });
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
     reader = { ...club, committeeAdmin: committee.admin }[readerName];
     const document = await createMedicalDocument(club.family, club.player, { readers: [reader] });
     url = await getMedicalUrl(reader, document);

@@ -13,7 +13,12 @@ import {
   sendText,
   setClubCoach,
 } from '@tamis/dev/testing/messageFixtures.js';
-import { createLeagueFixture, formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  formGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { deleteMember } from '../support/groups.js';
@@ -23,7 +28,6 @@ import {
   listMessageNotifications,
   listMessagePushes,
 } from '../support/messages.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { createGuardian } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
@@ -65,12 +69,9 @@ async function createCoachChangeScenario() {
 
 async function createRevocationScenario() {
   const { club, league } = await createLeagueFixture(server);
-  await sharePlayer(server, club.player, league.organisation);
+  await sharePlayer(club, league.organisation);
   const thread = await openThread(league.admin, club.player);
-  const endAccess = () =>
-    queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      thread.org_id,
-    ]);
+  const endAccess = () => revokeShare(club, league.organisation);
   return { family: club.family, participant: league.admin, thread, endAccess };
 }
 

@@ -118,7 +118,7 @@ describe('a shared player', () => {
   beforeAll(async () => {
     fixture = await createLeagueFixture(server);
     for (const recipient of [fixture.committee, fixture.league]) {
-      await sharePlayer(server, recipient.player, recipient.organisation);
+      await sharePlayer(fixture.club, recipient.organisation);
       await createSession(recipient, { starts_at: dayjs() });
     }
   });

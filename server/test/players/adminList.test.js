@@ -36,16 +36,16 @@ describe('has_family', () => {
 
 describe('a committee with a shared player', () => {
   it('lists only its own players when filtering by org_id', async () => {
-    const { committee } = await createLeagueFixture(server);
-    await sharePlayer(server, committee.player, committee.organisation);
+    const { club, committee } = await createLeagueFixture(server);
+    await sharePlayer(club, committee.organisation);
     await createPlayer(committee.admin, { first_name: 'Hugo' });
 
     expect(await listPlayerNames(committee.admin, { org_id: committee.organisation.id })).toEqual(['Hugo']);
   });
 
   it('reports the share in its set-up progress', async () => {
-    const { committee } = await createLeagueFixture(server);
-    await sharePlayer(server, committee.player, committee.organisation);
+    const { club, committee } = await createLeagueFixture(server);
+    await sharePlayer(club, committee.organisation);
 
     expect(await getData(committee.admin.client.get('/organisation/setup'))).toMatchObject({
       player_count: 0,

@@ -56,7 +56,7 @@ describe('attendance rate', () => {
 
   it("ignores a committee's session", async () => {
     const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
 
     await createMarkedSession(committee, 'absent');
 

@@ -64,7 +64,7 @@ describe('linking a guardian', () => {
 
   it("answers 404 for an account of the player's committee", async () => {
     const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
 
     const response = await club.admin.client.post(`/players/${club.player.id}/family-links`, {
       account_id: committee.coach.id,

@@ -1,6 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
@@ -105,7 +105,7 @@ describe.each([
 
   async function createShareFixture() {
     const { club: homeClub, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, committee.player, committee.organisation);
+    await sharePlayer(homeClub, committee.organisation);
     return { homeClub, committee, note: await insertNote('team_notes', committee.player, committee.admin) };
   }
 
@@ -122,10 +122,8 @@ describe.each([
   });
 
   it.each(['create', 'edit', 'delete'])('does not let the recipient %s after revocation', async (action) => {
-    const { committee, note } = await createShareFixture();
-    await queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      committee.organisation.id,
-    ]);
+    const { homeClub, committee, note } = await createShareFixture();
+    await revokeShare(homeClub, committee.organisation);
 
     expect(await listWriters(committee, action, note)).toEqual([]);
   });

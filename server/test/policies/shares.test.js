@@ -5,7 +5,12 @@ import {
   createPlayer,
 } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, createSharingGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  createSharingGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { countVisibleRows, POLICY_VIOLATION, queryAs } from '../support/policies.js';
@@ -18,13 +23,11 @@ const PLAYER_TABLES = ['players', 'player_profiles', 'attendance', 'attendance_u
 
 const INSERT_SHARE = 'INSERT INTO player_organisations (player_id, org_id, home_org_id) VALUES ($1, $2, $3)';
 
-const REVOKE_SHARE = 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1';
-
 /** The player is shared with the committee, and has one session at the club and one at the committee. */
 async function createShareFixture() {
   const { club, committee, league } = await createLeagueFixture(server);
   const { player } = club;
-  await sharePlayer(server, player, committee.organisation);
+  await sharePlayer(club, committee.organisation);
   const clubSession = await createSession(club);
   const committeeSession = await createSession(committee, {
     starts_at: dayjs().add(1, 'day'),
@@ -61,8 +64,8 @@ describe('a shared player', () => {
   });
 
   it('has sessions that the committee and the league never read of each other', async () => {
-    const { committee, league, player } = await createShareFixture();
-    await sharePlayer(server, player, league.organisation);
+    const { club, committee, league, player } = await createShareFixture();
+    await sharePlayer(club, league.organisation);
     await createSession(league, { starts_at: dayjs().add(2, 'day') });
 
     expect(await listOrganisers(committee.admin, player)).toEqual(['TC des Tilleuls', 'Comité du Finistère']);
@@ -139,7 +142,7 @@ describe('a shared player', () => {
 
     await sendAttendanceUpdate(committee.coach, { session: committeeSession, player, status: 'absent' });
 
-    expect(await listNotificationTypes(club.family)).toEqual(['attendance_absent']);
+    expect(await listNotificationTypes(club.family)).toEqual(['attendance_absent', 'share_created']);
   });
 });
 
@@ -228,7 +231,7 @@ describe('revoking a share', () => {
     await sendAttendanceUpdate(committee.coach, { session: committeeSession, player, status: 'present' });
     await createSharingGroup(server, player, committee.admin);
 
-    await queryAs(server, club.admin, REVOKE_SHARE, [committee.organisation.id]);
+    await revokeShare(club, committee.organisation);
 
     expect(await countVisibleRows(server, committee.admin, [...PLAYER_TABLES, 'sharing_groups'])).toEqual({
       players: 0,
@@ -243,16 +246,16 @@ describe('revoking a share', () => {
     const { club, committee, player, committeeSession } = await createShareFixture();
     await sendAttendanceUpdate(club.family, { session: committeeSession, player, status: 'excused' });
 
-    await queryAs(server, club.admin, REVOKE_SHARE, [committee.organisation.id]);
+    await revokeShare(club, committee.organisation);
 
-    expect(await listNotificationTypes(committee.admin)).toEqual([]);
+    expect(await listNotificationTypes(committee.admin)).toEqual(['shared_player_removed']);
   });
 
   it("leaves the family the recipient's past sessions, but not its future ones", async () => {
     const { club, committee, clubSession } = await createShareFixture();
     const pastSession = await createSession(committee, { starts_at: dayjs().subtract(1, 'day') });
 
-    await queryAs(server, club.admin, REVOKE_SHARE, [committee.organisation.id]);
+    await revokeShare(club, committee.organisation);
 
     expect(await listSessions(club.family)).toMatchObject([
       { id: pastSession.id, coach_name: 'Nadia Perrin' },
@@ -262,7 +265,7 @@ describe('revoking a share', () => {
 
   it('cannot be undone by the recipient', async () => {
     const { club, committee } = await createShareFixture();
-    await queryAs(server, club.admin, REVOKE_SHARE, [committee.organisation.id]);
+    await revokeShare(club, committee.organisation);
 
     const { rowCount } = await queryAs(
       server,

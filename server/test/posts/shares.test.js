@@ -6,9 +6,13 @@ import {
   listPosts,
   sendPost,
 } from '@tamis/dev/testing/postFixtures.js';
-import { createLeagueFixture, formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  formGroup,
+  revokeShare,
+  sharePlayer,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { countVisibleRows } from '../support/policies.js';
 import { setUpServer } from '../support/server.js';
 
@@ -18,8 +22,8 @@ const server = setUpServer();
 async function createSharedFeed() {
   const { club, committee, league } = await createLeagueFixture(server);
   const { player, family } = club;
-  await sharePlayer(server, player, committee.organisation);
-  await sharePlayer(server, player, league.organisation);
+  await sharePlayer(club, committee.organisation);
+  await sharePlayer(club, league.organisation);
   const admins = { club: club.admin, committee: committee.admin, league: league.admin };
   const posts = {};
   for (const [name, admin] of Object.entries(admins)) {
@@ -89,9 +93,7 @@ describe('a revoked share', () => {
 
   beforeAll(async () => {
     feed = await createSharedFeed();
-    await queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      feed.committee.org_id,
-    ]);
+    await revokeShare({ admin: feed.club, player: feed.player }, feed.committee.organisation);
   });
 
   it('hides every post and comment from the committee, its own too', async () => {

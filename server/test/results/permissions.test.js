@@ -5,10 +5,9 @@ import {
   postRankingEntry,
   postResult,
 } from '@tamis/dev/testing/resultFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
 import { createGuardian, createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
@@ -202,12 +201,11 @@ describe.each([
     const { club, committee, league } = await createLeagueFixture(server);
     player = club.player;
     readers = { family: club.family, club: club.admin, committee: committee.admin, league: league.admin };
-    await sharePlayer(server, player, committee.organisation);
-    await sharePlayer(server, player, league.organisation);
+    await sharePlayer(club, committee.organisation);
+    await sharePlayer(club, league.organisation);
     await Promise.all([club, committee, league].map(({ admin }) => createResult(admin, player)));
     if (isRevoked) {
-      const statement = 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1';
-      await queryAsOwner(server, statement, [committee.organisation.id]);
+      await revokeShare(club, committee.organisation);
     }
   });
 

@@ -33,7 +33,7 @@ describe('the PDF of a full quarter', () => {
   beforeAll(async () => {
     const { club, committee } = await createLeagueFixture(server);
     const { admin, player } = club;
-    await sharePlayer(server, player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
     await getData(postObjective(admin, player, { items: ['Serve', 'Volley'], achieved_items: ['Serve'] }));
     await getData(postObjective(committee.admin, player, { items: ['Committee objective'] }));
     await createResult(committee.admin, player, { event_name: 'Committee event' });

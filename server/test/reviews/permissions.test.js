@@ -6,9 +6,8 @@ import {
   postReview,
   assignClubCoach,
 } from '@tamis/dev/testing/reviewFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { queryAsOwner } from '../support/ownerQueries.js';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
 import { listPlayerRecords } from '../support/reviews.js';
 import { createGuardian, createRolesFixture } from '../support/roles.js';
@@ -147,8 +146,8 @@ describe('in one club', () => {
 describe('for a shared player', () => {
   async function createShareFixture() {
     const { club, committee, league } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
-    await sharePlayer(server, club.player, league.organisation);
+    await sharePlayer(club, committee.organisation);
+    await sharePlayer(club, league.organisation);
     await createRecords(club.admin, club.player);
     const committeeRecords = await createRecords(committee.admin, club.player);
     const accounts = {
@@ -197,11 +196,10 @@ describe('for a shared player', () => {
   );
 
   it('hides its own records from a committee after a revocation', async () => {
-    const { committee } = (await createShareFixture()).accounts;
+    const { accounts, player } = await createShareFixture();
+    const { club, committee } = accounts;
 
-    await queryAsOwner(server, 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1', [
-      committee.org_id,
-    ]);
+    await revokeShare({ admin: club, player }, committee.organisation);
 
     expect(await countVisibleRows(server, committee, TABLE_NAMES)).toEqual({
       remarks: 0,

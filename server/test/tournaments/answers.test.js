@@ -24,7 +24,7 @@ const server = setUpServer();
 
 async function createCommitteeCallUpFixture() {
   const { club, committee } = await createLeagueFixture(server);
-  await sharePlayer(server, club.player, committee.organisation);
+  await sharePlayer(club, committee.organisation);
   const tournament = await createTournament(committee.admin);
   const callUp = await createCallUp(committee.admin, { player: club.player, tournament });
   return { ...club, issuer: committee.admin, callUp };

@@ -32,7 +32,7 @@ async function createSharingClub(committee, playerCount) {
   while (players.length < playerCount) {
     players.push(await createPlayer(admin, { first_name: 'Hugo', guardians: [family] }));
   }
-  await Promise.all(players.map((sharedPlayer) => sharePlayer(server, sharedPlayer, committee)));
+  await Promise.all(players.map((sharedPlayer) => sharePlayer({ admin, player: sharedPlayer }, committee)));
   return { family, players };
 }
 

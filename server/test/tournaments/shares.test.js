@@ -1,5 +1,5 @@
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import {
   answerCallUp,
   createCallUp,
@@ -22,8 +22,8 @@ const server = setUpServer();
 async function createSharesFixture() {
   const { club, committee, league } = await createLeagueFixture(server);
   const siblingClub = await createClubFixture(server, { parent_id: committee.organisation.id });
-  await sharePlayer(server, club.player, committee.organisation);
-  await sharePlayer(server, club.player, league.organisation);
+  await sharePlayer(club, committee.organisation);
+  await sharePlayer(club, league.organisation);
   const accounts = { family: club.family };
   const tournaments = {};
   for (const [name, { admin, player }] of Object.entries({ club, committee, league, siblingClub })) {
@@ -78,8 +78,8 @@ describe('after the share with the committee is revoked', () => {
 
   beforeAll(async () => {
     fixture = await createSharesFixture();
-    const statement = 'UPDATE player_organisations SET revoked_at = now() WHERE org_id = $1';
-    await queryAsOwner(server, statement, [fixture.accounts.committee.org_id]);
+    const { accounts, player } = fixture;
+    await revokeShare({ admin: accounts.club, player }, accounts.committee.organisation);
   });
 
   it('the committee reads only its catalogue', async () => {

@@ -122,8 +122,8 @@ describe('for a player shared with a committee and a league', () => {
     const { club, committee, league } = await createLeagueFixture(server);
     accounts = { family: club.family, club: club.admin, committee: committee.admin, league: league.admin };
     player = club.player;
-    await sharePlayer(server, player, committee.organisation);
-    await sharePlayer(server, player, league.organisation);
+    await sharePlayer(club, committee.organisation);
+    await sharePlayer(club, league.organisation);
     await createPhysicalProgramme(committee.admin, player);
     clubProgramme = await createPhysicalProgramme(club.admin, player);
     await createTrainingLog(club.family, player);
