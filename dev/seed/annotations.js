@@ -30,8 +30,8 @@ const ANNOTATIONS = {
       frame_ms: 1667,
       note: 'Frappe bras tendu, bien devant toi. C’est exactement ça.',
       shapes: [
-        defineShape('line', 'blue', [0.497, 0.79], [0.621, 0.19]),
-        defineShape('circle', 'yellow', [0.629, 0.147], [0.689, 0.147]),
+        defineShape('line', 'blue', [0.629, 0.235], [0.629, 0.875]),
+        defineShape('circle', 'yellow', [0.62, 0.15], [0.72, 0.15]),
       ],
     },
   ],

@@ -85,6 +85,12 @@ scene('watching and comparing', async ({ launchApp, captureScreen, t }) => {
   const position = await getPagePoint(page.getByRole('slider'), 0.56, 0.6);
   await page.mouse.click(position.x, position.y);
   await captureScreen(page, 'comparison-linked');
+
+  await page.context().setOffline(true);
+  await page.goto('/');
+  await openMediaTab(page);
+  await pressButton(page, t('analysis:count', { count: 2 }));
+  await captureScreen(page, 'analysis-offline-notes');
 });
 
 scene('analysis states', async ({ launchApp, captureScreen, server, t }) => {

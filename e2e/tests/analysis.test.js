@@ -140,7 +140,7 @@ test('two videos step and play as one from their sync frames', async ({ launchAp
   await openLatestVideo(page);
 
   async function expectDisplayedFrames(firstIndex, secondIndex) {
-    const videos = page.locator('video:visible');
+    const videos = page.locator('video');
     await expectDisplayedFrame(videos.first(), firstIndex);
     await expectDisplayedFrame(videos.last(), secondIndex);
   }
@@ -157,4 +157,8 @@ test('two videos step and play as one from their sync frames', async ({ launchAp
 
   await pressButton(page, /^Play$/);
   await expectDisplayedFrames(59, 38);
+
+  await pressButton(page, 'Back');
+  await expect(page.locator('video')).toHaveCount(1);
+  await expectDisplayedFrame(page.locator('video'), 22);
 });

@@ -54,10 +54,14 @@ export async function loadVideos() {
   return videoPlayers;
 }
 
-/** Opens a video with one annotation per entry of `annotationFields`. A coach is their author by default. */
-export async function renderAnalysis(role, annotationFields = [], postFields = {}) {
-  const player = buildPlayer();
-  const account = buildAccount({ role, players: role === 'family' ? [player] : [] });
+/**
+ * Opens a video with one annotation per entry of `annotationFields`. A coach is their author by default.
+ * `relations` are those of a staff account to the player.
+ */
+export async function renderAnalysis(role, annotationFields = [], { relations = [], ...postFields } = {}) {
+  const player = buildPlayer({ relations });
+  const isGuardian = role === 'family' || relations.includes('guardian');
+  const account = buildAccount({ role, players: isGuardian ? [player] : [] });
   const post = buildPost({
     kind: 'video',
     player,
@@ -65,6 +69,7 @@ export async function renderAnalysis(role, annotationFields = [], postFields = {
     ...postFields,
   });
   const annotations = annotationFields.map((fields) => buildAnnotation(post, fields));
+  mockData(`GET /players/${player.id}`, player);
   mockVideo(post, annotations);
   const adapters = await renderApp({ account });
   navigateTo('Analysis', { postId: post.id });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { clearVideoCacheAsync } from 'expo-video';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -118,6 +119,8 @@ export const fileSystem = {
 
   async clearTemporaryFiles() {
     [TEMPORARY_DIRECTORY, ...PICKER_DIRECTORIES].forEach(deleteEntry);
+    // Last, because it rejects while a player exists. The next launch then clears it.
+    await clearVideoCacheAsync();
   },
 
   async clearDownloads() {

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { clearVideoCacheAsync } from 'expo-video';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { fileSystem } from './fileSystem';
@@ -115,6 +116,12 @@ it.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
     expect(listNames(Paths.cache)).toEqual([]);
   },
 );
+
+it('clears the video cache with the temporary files', async () => {
+  await fileSystem.clearTemporaryFiles();
+
+  expect(clearVideoCacheAsync).toHaveBeenCalledTimes(1);
+});
 
 it("shares a temporary copy that has the file's name", async () => {
   await sharing.shareFile({ uri: createFile('key'), file_name: 'Draw [U12].pdf', mime: 'application/pdf' });

@@ -19,8 +19,8 @@ const createVideoPlayer = jest.fn((source) => {
   };
 });
 
-function useVideoPlayer(source) {
-  return useMemo(() => createVideoPlayer(source), [source]);
+function useVideoPlayer({ uri, useCaching }) {
+  return useMemo(() => Object.assign(createVideoPlayer(uri), { useCaching }), [uri, useCaching]);
 }
 
 /** The player is `screen.getByTestId('video-view').props.player`. */
@@ -28,4 +28,9 @@ function VideoView(videoProps) {
   return <View testID="video-view" {...videoProps} />;
 }
 
-module.exports = { createVideoPlayer, useVideoPlayer, VideoView };
+module.exports = {
+  clearVideoCacheAsync: jest.fn(async () => {}),
+  createVideoPlayer,
+  useVideoPlayer,
+  VideoView,
+};

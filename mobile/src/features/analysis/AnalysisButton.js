@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../theme';
-import { useCanAnnotate } from './hooks';
+import { useCanAnnotate } from './useCanAnnotate';
 
 /** The badge of a video's card that counts its annotations and opens its analysis. */
 export function AnalysisButton({ post, style }) {

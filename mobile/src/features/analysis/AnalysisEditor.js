@@ -7,7 +7,7 @@ import { DarkScreen } from '../../components/DarkScreen';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Input } from '../../components/Input';
 import { showToast } from '../../components/toast';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { AnnotationsButton } from './AnnotationsButton';
 import { CompareButton } from './CompareButton';
@@ -73,6 +73,7 @@ export function AnalysisEditor({ post, controller }) {
         <Banner
           tone="danger"
           message={t('editor.saveFailed', { reason: getErrorMessage(saveMutation.error) })}
+          onDismiss={saveMutation.reset}
         />
       )}
       <View style={styles.noteRow}>
@@ -140,6 +141,6 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingVertical: spacing.md },
   noteRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noteField: { flex: 1 },
-  // A fixed height, so that the video keeps its size from frame to frame.
-  noteInput: { minHeight: 0, height: 58, paddingTop: spacing.sm },
+  // Exactly two lines, so that the video keeps its size from frame to frame.
+  noteInput: { minHeight: 0, height: sizes.touchTarget, marginVertical: 6, paddingTop: 1, paddingBottom: 1 },
 });

@@ -32,7 +32,7 @@ export function AnnotationList({ annotations, frameMs, onSelect }) {
           key={annotation.id}
           annotation={annotation}
           isCurrent={annotation.frame_ms === frameMs}
-          onPress={() => onSelect(annotation)}
+          onPress={onSelect && (() => onSelect(annotation))}
           onLayout={(event) => recordOffset(annotation.id, event.nativeEvent.layout)}
         />
       ))}

@@ -19,7 +19,7 @@ export function AnnotationRow({ annotation, isCurrent, onPress, onDeleted, onLay
 
   return (
     <View style={[styles.row, isCurrent && styles.current]} onLayout={onLayout}>
-      <Touchable aria-selected={isCurrent} style={styles.content} onPress={onPress}>
+      <Touchable aria-selected={isCurrent} disabled={!onPress} style={styles.content} onPress={onPress}>
         <View style={styles.heading}>
           <Badge label={formatFrameTime(annotation.frame_ms)} tone={isCurrent ? 'accent' : 'neutral'} />
           <Text variant="caption" tone="secondary">

@@ -1,4 +1,6 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Link from 'lucide-react-native/icons/link';
+import Rows2 from 'lucide-react-native/icons/rows-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +30,10 @@ export function Comparison({ videos }) {
   );
   const [activeIndex, setActiveIndex] = useState(0);
   const [pair, setPair] = useState(null);
+  const [isSideBySide, setIsSideBySide] = useState(
+    videos.every(({ post }) => post.file.height > post.file.width),
+  );
   const activeController = pair ?? controllers[activeIndex];
-  const isSideBySide = videos.every(({ post }) => post.file.height > post.file.width);
 
   function selectVideo(index) {
     activeController.pause();
@@ -61,6 +65,13 @@ export function Comparison({ videos }) {
     <DarkScreen
       title={t('comparison.title', { name: videos[0].post.player.first_name })}
       subtitle={t(pair ? 'comparison.linkedHint' : 'comparison.syncHint')}
+      actions={
+        <IconButton
+          icon={isSideBySide ? Rows2 : Columns2}
+          label={t(isSideBySide ? 'comparison.stack' : 'comparison.sideBySide')}
+          onPress={() => setIsSideBySide(!isSideBySide)}
+        />
+      }
     >
       <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
         {videos.map((video, index) => (
@@ -70,6 +81,7 @@ export function Comparison({ videos }) {
             controller={controllers[index]}
             number={index + 1}
             isActive={Boolean(pair) || index === activeIndex}
+            isNarrow={isSideBySide}
             onTap={() => (pair ? pair.pause() : selectVideo(index))}
           />
         ))}

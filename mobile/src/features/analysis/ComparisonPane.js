@@ -2,29 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { createThemedStyles, spacing } from '../../theme';
-import { formatPastTime } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 import { FramePosition } from './FramePosition';
 import { useFrameAnnotations } from './pausedFrame';
 import { VideoStage } from './VideoStage';
 
 /** One of the two compared videos. `number` is 1 or 2. */
-export function ComparisonPane({ video: { post, annotations }, controller, number, isActive, onTap }) {
+export function ComparisonPane({
+  video: { post, annotations },
+  controller,
+  number,
+  isActive,
+  isNarrow,
+  onTap,
+}) {
   const { t } = useTranslation('analysis');
   const styles = useStyles();
   const frameAnnotations = useFrameAnnotations(controller, annotations);
+  const label = t('comparison.video', { number });
 
   return (
     <View style={styles.pane}>
       <VideoStage
         file={post.file}
         controller={controller}
-        label={t('comparison.video', { number })}
+        label={label}
         annotations={frameAnnotations}
         onTap={onTap}
       />
-      <View style={styles.legend}>
+      <View style={[styles.legend, !isNarrow && styles.wideLegend]}>
         <Badge
-          label={`${number} · ${formatPastTime(post.created_at)}`}
+          label={`${label} · ${formatShortDate(post.created_at)}`}
           tone={isActive ? 'accent' : 'neutral'}
         />
         <FramePosition controller={controller} variant="badge" />
@@ -35,14 +43,11 @@ export function ComparisonPane({ video: { post, annotations }, controller, numbe
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pane: { flex: 1 },
-  legend: {
+  legend: { alignItems: 'center', gap: 2, padding: spacing.xs, backgroundColor: colors.surface },
+  wideLegend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    backgroundColor: colors.surface,
   },
 }));

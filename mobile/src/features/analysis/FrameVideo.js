@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { VideoView } from 'expo-video';
 import { useEffect, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { RemoteImage } from '../../components/RemoteImage';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { LoadingIndicator } from '../files/LoadingIndicator';
@@ -28,8 +27,11 @@ function getFrameStyle(viewport) {
 
 /** Shows the signed `file` in `viewport`, and hands its player to `controller` once it has loaded. */
 export function FrameVideo({ file, controller, viewport, onLoadError }) {
-  const navigation = useNavigation();
-  const { player, hasLoaded, isBuffering } = useFileVideoPlayer(file, onLoadError);
+  const { player, hasLoaded, isBuffering } = useFileVideoPlayer(file, {
+    // ExoPlayer discards what it has decoded, so each step would download again from the previous keyframe.
+    isCached: Platform.OS === 'android',
+    onLoadError,
+  });
   const isStalled = useDebouncedValue(isBuffering, BUFFERING_INDICATOR_DELAY_MS) && isBuffering;
 
   // A layout effect is cleaned up before useVideoPlayer releases the player, which then throws on any use.
@@ -37,7 +39,6 @@ export function FrameVideo({ file, controller, viewport, onLoadError }) {
     () => (hasLoaded ? controller.attachPlayer(player, file.url) : undefined),
     [controller, file.url, hasLoaded, player],
   );
-  useEffect(() => navigation.addListener('blur', controller.pause), [controller, navigation]);
   useEffect(() => focusManager.subscribe(controller.pause), [controller]);
 
   return (

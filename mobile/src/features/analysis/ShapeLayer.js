@@ -6,9 +6,9 @@ import { clamp } from '../../utils/numbers';
 import { getAngleDegrees, getAngleSweep, getDirection, getDistance, getPolarPoint } from './geometry';
 
 const STROKE_WIDTH = 3;
-const HANDLE_RADIUS = 7;
+const HANDLE_RADIUS = 6;
 const HANDLE_HALO_RADIUS = 16;
-const ARC_RADIUS = 22;
+const ARC_RADIUS = 28;
 const LABEL_SIZE = { width: 54, height: 28 };
 const LABEL_DISTANCE = 46;
 
@@ -24,7 +24,7 @@ function getOutlinePath({ type, points }) {
 
 function getSectorPath(points) {
   const [start, vertex, end] = points;
-  const radius = Math.min(ARC_RADIUS, getDistance(vertex, start), getDistance(vertex, end));
+  const radius = Math.min(ARC_RADIUS, getDistance(vertex, start) / 2, getDistance(vertex, end) / 2);
   const [from, to] = [start, end].map((point) => getPolarPoint(vertex, getDirection(vertex, point), radius));
   const sweepFlag = getAngleSweep(points) > 0 ? 1 : 0;
   return `M${vertex.x} ${vertex.y}L${from.x} ${from.y}A${radius} ${radius} 0 0 ${sweepFlag} ${to.x} ${to.y}Z`;
@@ -87,7 +87,7 @@ function Shape({ shape, isSelected }) {
           strokeWidth={1.5}
         />
       )}
-      <Path d={outlinePath} stroke={colors.backdrop} strokeOpacity={0.55} strokeWidth={STROKE_WIDTH + 2.5} />
+      <Path d={outlinePath} stroke={colors.backdrop} strokeOpacity={0.45} strokeWidth={STROKE_WIDTH + 2} />
       <Path testID={`shape-${shape.type}`} d={outlinePath} stroke={color} strokeWidth={STROKE_WIDTH} />
       {isSelected &&
         shape.points.map(({ x, y }, index) => (

@@ -32,7 +32,7 @@ export function TransportControls({ controller, stopTimes, trailing }) {
           style={styles.rateButton}
           onPress={() => controller.setRate(nextRate)}
         >
-          <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
             {t('transport.rate', { rate })}
           </Text>
         </Touchable>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
@@ -31,6 +32,7 @@ export function VideoStage({
 }) {
   const { t } = useTranslation('analysis');
   const styles = useStyles();
+  const isFocused = useIsFocused();
   // A refetched post brings a newly signed URL, which would restart the player.
   const [initialFile] = useState(file);
   const { signedFile, attemptCount, error, handleLoadError, retry } = useSignedFile(initialFile);
@@ -76,13 +78,16 @@ export function VideoStage({
           style={styles.canvas}
           onLayout={(event) => setStageSize(event.nativeEvent.layout)}
         >
-          <FrameVideo
-            key={attemptCount}
-            file={signedFile}
-            controller={controller}
-            viewport={viewport}
-            onLoadError={handleLoadError}
-          />
+          {/* A covered screen gives up its decoder, of which phones have few. */}
+          {isFocused && (
+            <FrameVideo
+              key={attemptCount}
+              file={signedFile}
+              controller={controller}
+              viewport={viewport}
+              onLoadError={handleLoadError}
+            />
+          )}
           <ShapeLayer
             shapes={stageShapes}
             selectedIndex={shapes.indexOf(drawing.selectedShape)}

@@ -16,6 +16,7 @@ export function createFrameController(frameTimes, { initialFrameMs = 0, isMuted 
     frameIndex: findFrameIndex(frameTimes, initialFrameMs),
     timeMs: initialFrameMs,
     isPlaying: false,
+    isScrubbing: false,
     rate: 1,
     loadedUrl: null,
   }));
@@ -64,6 +65,7 @@ export function createFrameController(frameTimes, { initialFrameMs = 0, isMuted 
       // In scrubbing mode, iOS skips a seek to the time at which the previous scrub ended.
       seekToFrame(store.getState().frameIndex);
     }
+    store.setState({ isScrubbing });
   }
 
   // On iOS, setting playbackRate starts playback, so it is never set while paused.

@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useAccount } from '../../services/accountStore';
 import { fetchAllPages } from '../../services/pagination';
 import { invalidateResources, queryClient } from '../../services/queryClient';
-import { usePostPermissions } from '../media/usePostPermissions';
 import { fetchAnnotationPage } from './api';
 
 function getQueryKey(postId) {
@@ -15,12 +13,6 @@ export function useAnnotations(postId) {
     queryKey: getQueryKey(postId),
     queryFn: () => fetchAllPages((page) => fetchAnnotationPage(postId, page)),
   });
-}
-
-export function useCanAnnotate(post) {
-  const account = useAccount();
-  const { canCreate } = usePostPermissions();
-  return canCreate && post.org_id === account.org_id && !post.group?.is_archived;
 }
 
 function replaceCachedAnnotation({ id, media_id }, replacements) {

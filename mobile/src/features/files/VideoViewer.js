@@ -33,7 +33,7 @@ export function VideoViewer({ file, label, attemptCount, onLoadError }) {
 
 function VideoPlayback({ file, label, positionRef, onLoadError }) {
   const navigation = useNavigation();
-  const { player, hasLoaded } = useFileVideoPlayer(file, onLoadError, configurePlayer);
+  const { player, hasLoaded } = useFileVideoPlayer(file, { configurePlayer, onLoadError });
 
   useEffect(() => {
     if (hasLoaded) {

@@ -7,8 +7,8 @@ import { usePlayerStatus } from './usePlayerStatus';
  * Creates a player for the API's `file`, and calls `onLoadError` if its URL fails. `hasLoaded` stays true
  * while the player buffers, so give the calling component a new key for each URL.
  */
-export function useFileVideoPlayer(file, onLoadError, configurePlayer) {
-  const player = useVideoPlayer(file.url, configurePlayer);
+export function useFileVideoPlayer(file, { isCached = false, configurePlayer, onLoadError }) {
+  const player = useVideoPlayer({ uri: file.url, useCaching: isCached }, configurePlayer);
   const status = usePlayerStatus(player);
   const [hasLoaded, setHasLoaded] = useState(false);
   if (status === 'readyToPlay' && !hasLoaded) {

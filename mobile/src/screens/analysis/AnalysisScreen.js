@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { AnalysisEditor } from '../../features/analysis/AnalysisEditor';
 import { AnalysisViewer } from '../../features/analysis/AnalysisViewer';
 import { createFrameController } from '../../features/analysis/frameController';
-import { useCanAnnotate } from '../../features/analysis/hooks';
+import { useCanAnnotate } from '../../features/analysis/useCanAnnotate';
 import { VideoLoader } from '../../features/analysis/VideoLoader';
 
 /** A video frame by frame. It opens on its first annotated frame or, with `shouldPlay`, plays up to it. */
@@ -13,7 +13,7 @@ export function AnalysisScreen({ route }) {
   const { postId, shouldPlay = false } = route.params;
 
   return (
-    <VideoLoader postId={postId} title={t('name')}>
+    <VideoLoader postId={postId} title={t('name')} hasOfflineNotes>
       {(video) => <Analysis {...video} shouldPlay={shouldPlay} />}
     </VideoLoader>
   );
@@ -26,7 +26,7 @@ function Analysis({ post, frameTimes, annotations, shouldPlay }) {
     createFrameController(frameTimes, { initialFrameMs: shouldPlay ? 0 : annotationTimes[0] }),
   );
   const isLoaded = useStore(controller.store, (state) => Boolean(state.loadedUrl));
-  const isPlayPendingRef = useRef(shouldPlay);
+  const isPlayPendingRef = useRef(shouldPlay && annotationTimes[0] !== frameTimes[0]);
 
   const startPlayback = useEffectEvent(() => controller.play(annotationTimes));
   useEffect(() => {

@@ -181,10 +181,18 @@ describe('permissions', () => {
     expect(screen.queryByLabelText(/^Delete the annotation/)).not.toBeOnTheScreen();
   });
 
+  it('offers the tools to a coach of their own child', async () => {
+    await renderAnalysis('coach', [], { relations: ['guardian', 'coach'] });
+
+    expect(await screen.findByLabelText('Angle')).toBeOnTheScreen();
+  });
+
   it.each([
     ['the family', 'family', {}],
     ['a specialist', 'specialist', {}],
     ["a coach on another organisation's video", 'coach', { org_id: 'league' }],
+    ['a coach who is only a guardian', 'coach', { relations: ['guardian'] }],
+    ["a coach outside their child's group", 'coach', { relations: ['guardian', 'coach'], group_id: 'group' }],
   ])('offers no tools to %s', async (_description, role, postFields) => {
     await renderAnalysis(role, [], postFields);
 
