@@ -29,8 +29,11 @@ async function assertFrameExists(context, post, frameMs) {
 
 /** Answers 404 for a post that the caller does not see, so that the app drops its cached annotations. */
 export async function listAnnotations(context, postId, page) {
-  const post = await postsRepo.getPost(context, postId);
-  return annotationsRepo.listAnnotations(context, post.id, page);
+  const annotationPage = await annotationsRepo.listAnnotations(context, postId, page);
+  if (annotationPage.data.length === 0) {
+    await postsRepo.getPost(context, postId);
+  }
+  return annotationPage;
 }
 
 /** An author has one annotation per frame: a second save replaces it, so a retry changes nothing. */
