@@ -71,11 +71,27 @@ const authenticatedRouters = [
   organisationsRouter,
 ];
 
-const openApiDocument = createOpenApiDocument({ publicRouters, authenticatedRouters });
+function listRoutes(resourceRouter) {
+  return resourceRouter.stack.map(({ route }) => ({
+    method: route.stack[0].method,
+    path: route.path,
+    handlers: route.stack.map((layer) => layer.handle),
+  }));
+}
 
+const publicRoutes = publicRouters.flatMap(listRoutes);
+const authenticatedRoutes = authenticatedRouters.flatMap(listRoutes);
+const openApiDocument = createOpenApiDocument({ publicRoutes, authenticatedRoutes });
+
+// One flat router: each nested router that a request passes through costs it a turn of the event loop.
 export const router = Router();
+
+function addRoute({ method, path, handlers }) {
+  router[method](path, handlers);
+}
 
 router.get('/openapi.json', (_request, response) => response.json(openApiDocument));
 router.use('/docs', swaggerUi.serve, swaggerUi.setup(openApiDocument));
-router.use(publicRouters);
-router.use(authenticate, authenticatedRouters);
+publicRoutes.forEach(addRoute);
+router.use(authenticate);
+authenticatedRoutes.forEach(addRoute);

@@ -36,12 +36,11 @@ function describeParameters(joiSchema, location) {
   }));
 }
 
-function describeOperation(route, isPublic) {
-  const handlers = route.stack.map((layer) => layer.handle);
+function describeOperation({ path, handlers }, isPublic) {
   const roles = handlers.find((handler) => handler.roles)?.roles;
   const { params, query, body } = handlers.find((handler) => handler.schemas)?.schemas ?? {};
   return {
-    tags: [route.path.split('/')[1]],
+    tags: [path.split('/')[1]],
     summary: roles && `Roles: ${roles.join(', ')}`,
     'x-roles': roles,
     security: isPublic ? [] : [{ bearerToken: [] }],
@@ -54,15 +53,12 @@ function describeOperation(route, isPublic) {
   };
 }
 
-/** Describes the routers' routes from the arguments of their `allowRoles` and `parseInput` middlewares. */
-export function createOpenApiDocument({ publicRouters, authenticatedRouters }) {
+/** Describes routes from the arguments of their `allowRoles` and `parseInput` middlewares. */
+export function createOpenApiDocument({ publicRoutes, authenticatedRoutes }) {
   const paths = {};
-  for (const router of [...publicRouters, ...authenticatedRouters]) {
-    for (const { route } of router.stack) {
-      const path = route.path.replaceAll(/:(\w+)/g, '{$1}');
-      const [method] = Object.keys(route.methods);
-      paths[path] = { ...paths[path], [method]: describeOperation(route, publicRouters.includes(router)) };
-    }
+  for (const route of [...publicRoutes, ...authenticatedRoutes]) {
+    const path = route.path.replaceAll(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method]: describeOperation(route, publicRoutes.includes(route)) };
   }
   return {
     openapi: '3.1.0',
