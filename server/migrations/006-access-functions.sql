@@ -49,29 +49,18 @@ BEGIN
   );
 END $$;
 
--- The latest 1 September, which is 8 months after the start of its year.
-CREATE FUNCTION get_season_start(time_zone text) RETURNS timestamptz LANGUAGE sql STABLE
-  RETURN (date_trunc('year', now() AT TIME ZONE time_zone - interval '8 months') + interval '8 months')
-    AT TIME ZONE time_zone;
-
--- Players whose club coach the caller is, or who are in one of the caller's sessions this season.
+-- Players whose teacher the caller is.
 CREATE FUNCTION get_taught_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  season_start timestamptz;
+  caller_id uuid := get_account_id();
 BEGIN
   IF get_coaching_org_id() IS NULL THEN
     RETURN '{}';
   END IF;
-  SELECT get_season_start(time_zone) INTO season_start FROM organisations WHERE id = get_org_id();
   RETURN ARRAY(
-    SELECT player_id FROM player_profiles WHERE club_coach_id = get_account_id()
-    UNION
-    SELECT player_id FROM attendance
-    WHERE coach_id = get_account_id() AND is_listed
-      AND starts_at >= season_start AND starts_at < season_start + interval '1 year'
-    EXCEPT
-    SELECT unnest(get_revoked_player_ids())
+    SELECT player_id FROM player_teachers
+    WHERE account_id = caller_id AND player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
   );
 END $$;
 
@@ -180,7 +169,8 @@ BEGIN
     JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.status = 'active'
     WHERE link.player_id = ANY (player_ids)
       AND (
-        (get_coaching_org_id() IS NOT NULL AND can_organisation_read(link.player_id, link.org_id))
+        link.org_id = (SELECT get_coaching_org_id())
+        OR (get_coaching_org_id() IS NOT NULL AND can_organisation_read(link.player_id, link.org_id))
         OR link.player_id = ANY ((SELECT get_linked_player_ids() || get_group_player_ids())::uuid[])
       );
 END $$;

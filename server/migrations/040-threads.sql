@@ -52,18 +52,7 @@ END $$;
 CREATE TRIGGER create_thread AFTER INSERT ON sharing_groups FOR EACH ROW EXECUTE FUNCTION create_group_thread();
 INSERT INTO threads (player_id, org_id, group_id) SELECT player_id, org_id, id FROM sharing_groups;
 
--- The request role has no grant on the two views: the functions below read them as the owner.
-
--- The rule of get_taught_player_ids, for queries that start from the player. A pair can occur many times.
-CREATE VIEW player_teachers WITH (security_invoker = true) AS
-  SELECT player_id, club_coach_id AS account_id FROM player_profiles
-  UNION ALL
-  SELECT player_id, coach_id
-  FROM attendance
-  JOIN organisations ON organisations.id = org_id
-  WHERE is_listed
-    AND starts_at >= get_season_start(time_zone) AND starts_at < get_season_start(time_zone) + interval '1 year';
-
+-- The request role has no grant on this view: the functions below read it as the owner.
 -- Who takes part in each thread now: the player's guardians, the members of its active group, and the
 -- accounts of thread_staff that still read the player's full record. Policies, events and pushes all derive
 -- from this view. A guardian who is also among the staff has two rows.

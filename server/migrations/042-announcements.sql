@@ -131,7 +131,8 @@ CREATE POLICY insert_as_author ON announcement_players FOR INSERT WITH CHECK (
   AND (
     org_id = (SELECT get_managed_org_id())
     OR player_id IN (
-      SELECT player_id FROM attendance WHERE coach_id = (SELECT get_account_id()) AND is_listed
+      SELECT player_id FROM attendance JOIN sessions ON sessions.id = session_id
+      WHERE sessions.coach_id = (SELECT get_account_id()) AND is_listed
       UNION
       SELECT player_id FROM series_players JOIN session_series AS series ON series.id = series_id
       WHERE series.coach_id = (SELECT get_account_id())

@@ -38,6 +38,25 @@ describe('access to the full record', () => {
     expect(await hasFullRecord(club.coach, club.player)).toBe(false);
   });
 
+  it('ends when the only session is deleted', async () => {
+    const club = await createClubFixture(server);
+    const session = await createSession(club, { starts_at: dayjs() });
+
+    await club.admin.client.delete(`/sessions/${session.id}`);
+
+    expect(await hasFullRecord(club.coach, club.player)).toBe(false);
+  });
+
+  it('continues when the player leaves one of two sessions', async () => {
+    const club = await createClubFixture(server);
+    const session = await createSession(club, { starts_at: dayjs() });
+    await createSession(club, { starts_at: dayjs() });
+
+    await getData(club.admin.client.patch(`/sessions/${session.id}`, { player_ids: [] }));
+
+    expect(await hasFullRecord(club.coach, club.player)).toBe(true);
+  });
+
   it('ends when the sharing group is archived', async () => {
     const { coach, player } = await createClubFixture(server);
     const groupId = await createSharingGroup(server, player, coach);
