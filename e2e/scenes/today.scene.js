@@ -3,25 +3,7 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { signIn } from '../support/actions.js';
 import { scene } from '../support/scenes.js';
-
-// The app takes its clock from the Date header.
-function overrideDateHeader() {
-  const time = new Date();
-  time.setDate(time.getDate() + 7);
-  time.setHours(17, 45);
-  const { getAllResponseHeaders } = XMLHttpRequest.prototype;
-  XMLHttpRequest.prototype.getAllResponseHeaders = function () {
-    return getAllResponseHeaders.call(this).replace(/^date: .*/m, `date: ${time.toUTCString()}`);
-  };
-}
-
-/** Launches the app in a week's time at 17:45: the U10 class is on court, and the demo has no marks yet. */
-async function launchDuringClass(launchApp, login) {
-  const page = await launchApp();
-  await page.evaluate(overrideDateHeader);
-  await signIn(page, login);
-  return page;
-}
+import { launchDuringClass } from '../support/today.js';
 
 /** Opens the roster of the hero card. Returns its API path, and a section head's client to change it. */
 async function openCurrentRoster(page, server, t) {

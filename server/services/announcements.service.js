@@ -6,7 +6,7 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { getTargets, resolveAudience } from './announcementAudiences.service.js';
 import { publishEvent } from './events.service.js';
-import { notifyGuardianAccounts, notifyStaff } from './notifications.service.js';
+import { notifyAccounts } from './notifications.service.js';
 
 async function getPermittedAnnouncement(context, announcementId, permissionName) {
   const announcement = await announcementsRepo.getAnnouncement(context, announcementId);
@@ -27,16 +27,14 @@ function publishAnnouncementChange(context, recipientIds) {
 /** Sends one notification per account: as a guardian if it has an addressed child, otherwise as staff. */
 async function notifyAddressees(context, type, { id, author_name, organisation_name }) {
   const addressees = await recipientsRepo.listAddressees(context, id);
-  const data = { author_name, organisation_name };
-  const drafts = addressees.map((addressee) => ({ ...addressee, type, subject_id: id, data }));
-  await notifyGuardianAccounts(
-    context,
-    drafts.filter((draft) => draft.player_id),
-  );
-  await notifyStaff(
-    context,
-    drafts.filter((draft) => !draft.player_id),
-  );
+  const drafts = addressees.map((addressee) => ({
+    ...addressee,
+    type,
+    audience: addressee.player_id ? 'family' : 'staff',
+    subject_id: id,
+    data: { author_name, organisation_name },
+  }));
+  await notifyAccounts(context, drafts);
 }
 
 /** Stores an announcement for `audience`, a result of `resolveAudience`, without notifying it. */

@@ -7,7 +7,7 @@ import { groupBy } from '../utils/collections.js';
 import { HttpError } from '../utils/errors.js';
 import { getTargets, resolveAudience } from './announcementAudiences.service.js';
 import { storeAnnouncement } from './announcements.service.js';
-import { notifyGuardianAccounts, notifyStaff } from './notifications.service.js';
+import { notifyAccounts } from './notifications.service.js';
 import { publishSessionChange } from './sessionChanges.service.js';
 
 // Every `sessions` parameter is in date order.
@@ -23,6 +23,7 @@ function createDraft(announcement, accountId, sessions, children = []) {
   return {
     type: 'cancellation_announced',
     account_id: accountId,
+    audience: children.length > 0 ? 'family' : 'staff',
     player_id: children.find((child) => sessions[0].player_ids.includes(child.id))?.id,
     session_id: sessions[0].id,
     subject_id: announcement.id,
@@ -72,8 +73,10 @@ export async function announceCancellation(context, { id, session_ids, body }) {
     { id, scope, is_cancellation: true, body, session_ids: sessions.map((session) => session.id) },
     audience,
   );
-  await notifyGuardianAccounts(context, createFamilyDrafts(announcement, sessions, audience));
-  await notifyStaff(context, createCoachDrafts(announcement, sessions, audience));
+  await notifyAccounts(context, [
+    ...createFamilyDrafts(announcement, sessions, audience),
+    ...createCoachDrafts(announcement, sessions, audience),
+  ]);
   await publishSessionChange(
     context,
     audience.players.map((player) => player.id),

@@ -53,14 +53,6 @@ export async function notifyGuardiansFromJob(context, drafts) {
   }
 }
 
-/** Sends each draft to its `account_id`, a guardian of its `player_id`, unless that is the caller. */
-export async function notifyGuardianAccounts(context, drafts) {
-  await notifyAccounts(
-    context,
-    drafts.map((draft) => ({ ...draft, audience: 'family' })),
-  );
-}
-
 /** Sends each draft to its `account_id`, unless that is the caller. */
 export async function notifyStaff(context, drafts) {
   await notifyAccounts(

@@ -1,3 +1,4 @@
+import { postCancellation } from '@tamis/dev/testing/announcementFixtures.js';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
@@ -69,6 +70,7 @@ describe('with the push gateway down', () => {
 
   it.each([
     ['cancelled', (admin, session) => admin.client.post(`/sessions/${session.id}/cancel`)],
+    ['cancelled with an announcement', (admin, session) => postCancellation(admin, [session])],
     ['deleted', (admin, session) => admin.client.delete(`/sessions/${session.id}`)],
   ])('drops a change to a session that was %s meanwhile', async (_name, removeSession) => {
     const { admin, session, token } = await createOutageFixture();

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { deleteAnnouncement } from './api';
 import { formatAnnouncementTitle, isActiveCancellation } from './formatters';
@@ -14,7 +11,6 @@ import { invalidateAnnouncements } from './mutations';
 export function AnnouncementActionsButton({ announcement, canEdit }) {
   const { t } = useTranslation('announcements');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const confirmDeletion = useConfirmedDeletion({
     title: t('delete.title'),
     message: isActiveCancellation(announcement) ? t('delete.cancellationMessage') : t('delete.message'),
@@ -34,15 +30,5 @@ export function AnnouncementActionsButton({ announcement, canEdit }) {
     { label: t('common:delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
   ];
 
-  return (
-    <>
-      <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        title={formatAnnouncementTitle(announcement)}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
+  return <MenuButton label={t('actions')} title={formatAnnouncementTitle(announcement)} actions={actions} />;
 }

@@ -7,9 +7,11 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DateBlock } from '../../components/DateBlock';
 import { IconLabel } from '../../components/IconLabel';
+import { LinkedText } from '../../components/LinkedText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatMediumDate, formatTime, formatTimeRange } from '../../utils/dates';
@@ -28,11 +30,6 @@ export function AnnouncementContent({ announcement }) {
   const authorName = announcement.author_name ?? announcement.organisation_name;
   const audience = formatAudience(announcement, useAccount());
 
-  function renderSessionBadge(session) {
-    if (session.cancelled_at) return <CancelledBadge />;
-    return is_cancellation && <Badge tone="success" label={t('cancellation.restored')} />;
-  }
-
   return (
     <>
       <Card style={styles.card}>
@@ -49,7 +46,7 @@ export function AnnouncementContent({ announcement }) {
         <Text role="heading" variant="subtitle">
           {formatAnnouncementTitle(announcement)}
         </Text>
-        <Text selectable>{body}</Text>
+        <LinkedText selectable>{body}</LinkedText>
         {edited_at && (
           <Text variant="caption" tone="secondary">
             {t('edited', { date: formatDateTime(edited_at) })}
@@ -60,14 +57,7 @@ export function AnnouncementContent({ announcement }) {
       {sessions.length > 0 && (
         <ListGroup>
           {sessions.map((session) => (
-            <ListRow
-              key={session.id}
-              accessible
-              leading={<DateBlock date={session.starts_at} />}
-              title={formatSessionTitle(session)}
-              subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
-              trailing={renderSessionBadge(session)}
-            />
+            <SessionRow key={session.id} session={session} wasCancelled={is_cancellation} />
           ))}
         </ListGroup>
       )}
@@ -75,8 +65,28 @@ export function AnnouncementContent({ announcement }) {
   );
 }
 
+function SessionRow({ session, wasCancelled }) {
+  const { t } = useTranslation('announcements');
+  const isNarrowScreen = useIsNarrowScreen();
+  const restoredBadge = wasCancelled && <Badge tone="success" label={t('cancellation.restored')} />;
+  const badge = session.cancelled_at ? <CancelledBadge /> : restoredBadge;
+
+  return (
+    <ListRow
+      accessible
+      leading={<DateBlock date={session.starts_at} />}
+      title={formatSessionTitle(session)}
+      subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+      trailing={!isNarrowScreen && badge}
+    >
+      {isNarrowScreen && badge && <View style={styles.badge}>{badge}</View>}
+    </ListRow>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   authorTexts: { flex: 1 },
+  badge: { marginTop: spacing.xs },
 });

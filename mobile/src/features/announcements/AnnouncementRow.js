@@ -1,21 +1,29 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconLabel } from '../../components/IconLabel';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAccount } from '../../services/accountStore';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { formatAnnouncementTitle, isActiveCancellation } from './formatters';
+import { formatAnnouncementTitle, formatAudience, isActiveCancellation } from './formatters';
 
 export function AnnouncementRow({ announcement, now, onPress }) {
   const { t } = useTranslation('announcements');
   const styles = useStyles();
   const { author_name, body, created_at, is_recipient, read_at, read_count, recipient_count } = announcement;
+  const account = useAccount();
+  // The Schedule shows it whichever child is selected.
+  const isAboutSomeChildren =
+    is_recipient &&
+    announcement.player_ids.length > 0 &&
+    announcement.player_ids.length < account.players.length;
 
   return (
     <Touchable style={styles.row} onPress={onPress}>
@@ -39,6 +47,9 @@ export function AnnouncementRow({ announcement, now, onPress }) {
         <Text variant="caption" tone="secondary">
           {[author_name, formatPastTime(created_at, now)].filter(Boolean).join(' · ')}
         </Text>
+        {isAboutSomeChildren && (
+          <IconLabel icon={UsersRound} tone="link" label={formatAudience(announcement, account)} />
+        )}
         <OrganisationLabel record={announcement} />
         {recipient_count > 0 && (
           <IconLabel

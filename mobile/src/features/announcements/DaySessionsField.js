@@ -1,3 +1,4 @@
+import { formatCourt } from '@tamis/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
+import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { formatCourtAndCoach } from '../sessions/formatters';
@@ -15,6 +17,7 @@ import { TimeBlock } from '../sessions/TimeBlock';
 /** Holds the ids of the checked ones of `sessions`. */
 export function DaySessionsField({ name, label, sessions }) {
   const { t } = useTranslation();
+  const account = useAccount();
   const { field, fieldState } = useController({ name });
   const selectedIds = field.value;
   const isAllSelected = selectedIds.length === sessions.length;
@@ -45,7 +48,9 @@ export function DaySessionsField({ name, label, sessions }) {
             aria-checked={selectedIds.includes(session.id)}
             leading={<TimeBlock start={formatTime(session.starts_at)} end={formatTime(session.ends_at)} />}
             title={formatSessionTitle(session)}
-            subtitle={formatCourtAndCoach(session)}
+            subtitle={
+              session.coach_id === account.id ? formatCourt(session.court) : formatCourtAndCoach(session)
+            }
             trailing={<SelectionMark isCheckbox isSelected={selectedIds.includes(session.id)} />}
             onPress={() => toggleSession(session)}
           />

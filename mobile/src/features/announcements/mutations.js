@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef } from 'react';
@@ -57,9 +58,9 @@ export function useReadReceipt({ id, is_recipient, read_at }) {
     retry: queryClient.getDefaultOptions().queries.retry,
     onSuccess: invalidateAnnouncements,
   });
-  const isUnread = is_recipient && !read_at;
+  const isReading = useIsFocused() && is_recipient && !read_at;
 
   useEffect(() => {
-    if (isUnread) mutate(id);
-  }, [id, isUnread, mutate]);
+    if (isReading) mutate(id);
+  }, [id, isReading, mutate]);
 }

@@ -2,9 +2,9 @@ import { addDays } from '@tamis/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../components/ChipGroup';
 import { DateField } from '../../components/form/DateField';
 import { Field } from '../../components/form/Field';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { getTodayDate } from '../../utils/dates';
 
 const OTHER_DAY = 'other';
@@ -29,7 +29,7 @@ export function LogDateField({ name, label }) {
   return (
     <>
       <Field label={label}>
-        <ChipGroup
+        <SegmentedControl
           label={label}
           options={[...recentOptions, { value: OTHER_DAY, label: t('logForm.otherDay') }]}
           value={hasPicker ? OTHER_DAY : field.value}

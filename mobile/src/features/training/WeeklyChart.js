@@ -24,7 +24,8 @@ export function WeeklyChart({ weeks }) {
   const points = weeks.map((week, index) => ({
     ...week,
     x: (index + 0.5) / weeks.length,
-    y: getY(week.minutes),
+    barY: getY(week.minutes),
+    y: getY(week.minutes) + (1 - MAX_BAR_Y),
   }));
   const labelledPoints = points.filter((_point, index) => (weeks.length - index) % 2 === 1);
 
@@ -64,7 +65,7 @@ export function WeeklyChart({ weeks }) {
 function WeekBar({ point, isHighlighted, toX, toY }) {
   const { colors } = useTheme();
   const centerX = toX(point.x);
-  const height = Math.max(toY(0) - toY(point.y), MIN_BAR_HEIGHT);
+  const height = Math.max(toY(0) - toY(point.barY), MIN_BAR_HEIGHT);
   const top = toY(0) - height;
 
   return (

@@ -55,6 +55,15 @@ describe('a recipient', () => {
     expect(screen.queryByLabelText('Announcement actions')).toBeNull();
   });
 
+  it('is told which of their children it concerns', async () => {
+    mockReceived();
+    setServerTime('2027-01-13T10:00');
+
+    await renderApp({ account: buildAccount({ players: [buildPlayer({ first_name: 'Hugo' }), LEA] }) });
+
+    expect(await screen.findByText('For Léa')).toBeOnTheScreen();
+  });
+
   it('reads it offline, and reports that on reconnection', async () => {
     mockReceived();
     await renderAs('family');

@@ -49,7 +49,8 @@ function ProgrammeForm({ navigation, player, programmes }) {
       onSuccess={handleSuccess}
     >
       {conflict && <Banner tone="warning" message={describeConflict(conflict)} />}
-      <ExercisesField fieldArray={fieldArray} />
+      {/* A merge moves the exercises, so the key collapses the expanded one. */}
+      <ExercisesField key={baseProgramme?.version} fieldArray={fieldArray} />
     </FormScreen>
   );
 }

@@ -92,7 +92,7 @@ describe('the log form', () => {
     await renderTraining();
 
     await pressLabel('Log a workout');
-    await pressLabel('Earlier');
+    await pressText('Another day');
     await pickDateTime('Date', '2027-01-08T12:00');
     fireEvent.changeText(screen.getByLabelText('How many minutes?'), '52');
     await pressLabel('Increase: How many minutes?');
