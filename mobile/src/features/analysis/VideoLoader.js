@@ -1,4 +1,7 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/DarkScreen';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { LoadingIndicator } from '../files/LoadingIndicator';
 import { useFrameTimes, usePost } from '../media/hooks';
@@ -10,10 +13,18 @@ import { useAnnotations } from './hooks';
  * `hasOfflineNotes`, that screen lists the cached annotations while offline.
  */
 export function VideoLoader({ postId, title, hasOfflineNotes = false, children }) {
+  const { t } = useTranslation('media');
   const queries = [usePost(postId), useFrameTimes(postId), useAnnotations(postId)];
   const [post, frameTimes, annotations] = queries.map((query) => query.data);
   const emptyQuery = queries.find((query) => query.data === undefined);
 
+  if (emptyQuery?.error?.code === 'NOT_FOUND') {
+    return (
+      <DarkScreen title={title}>
+        <EmptyState icon={VideoOff} title={t('removedTitle')} message={t('errors:NOT_FOUND')} />
+      </DarkScreen>
+    );
+  }
   if (emptyQuery) {
     return (
       <DarkScreen title={title}>

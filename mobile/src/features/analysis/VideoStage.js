@@ -110,11 +110,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
   error: { justifyContent: 'center', padding: spacing.lg },
   canvas: { flex: 1 },
-  zoomButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    borderWidth: 0,
-    backgroundColor: colors.scrim,
-  },
+  zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.lg },
 }));
