@@ -97,13 +97,19 @@ scene('reviews, objectives', async ({ launchApp, captureScreen, server, t }) => 
   await captureScreen(page, 'objectives-new');
   await pressButton(page, t('objectives:form.carryOver', { item: 'Se replacer' }));
   await pressButton(page, t('common:save'));
+  await expect(page.getByText(t('objectives:achievedCount', { count: 0, total: 1 }))).toBeVisible();
+  await captureScreen(page, 'objectives-saved');
 
   await pressButton(page, t('objectives:menuLabel', { quarterName: '' }));
   await pressButton(page, t('objectives:edit'));
   await pressButton(page, t('objectives:form.add'));
   await page.getByRole('textbox').last().fill('Jouer un premier tournoi');
   await server.database.owner.query(
-    "UPDATE objectives SET items = items || '{Tenir quinze échanges}', version = version + 1",
+    `
+    UPDATE objectives
+    SET items = items || '{Tenir quinze échanges}', version = version + 1,
+      editor_id = (SELECT id FROM accounts WHERE display_name = 'Anne Perrin')
+  `,
   );
   await pressButton(page, t('common:save'));
   await expect(page.getByText(t('errors:EDIT_CONFLICT'))).toBeVisible();

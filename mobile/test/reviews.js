@@ -16,7 +16,7 @@ function buildRecord(fields) {
     id: randomUUID(),
     player_id: LEA.id,
     org_id: COACH.org_id,
-    organisation_name: COACH.organisation.name,
+    organisation_name: 'TC des Tilleuls',
     ...fields,
   };
 }

@@ -53,6 +53,7 @@ export function ObjectivesSegment({ player }) {
   return (
     <QueryList
       query={objectivesQuery}
+      items={objectives}
       isGrouped={false}
       getSectionTitle={(objective) => formatQuarterName(objective.quarter)}
       empty={

@@ -129,11 +129,12 @@ describe('objectives', () => {
     return screen.getAllByLabelText(/^Objective \d/).map((input) => input.props.value);
   }
 
-  it('labels the club’s and the committee’s lists', async () => {
-    await renderObjectives([objective, buildObjective(COMMITTEE_FIELDS)], { account: FAMILY });
+  it('labels the club’s list, then the committee’s', async () => {
+    await renderObjectives([buildObjective(COMMITTEE_FIELDS), objective], { account: FAMILY });
 
-    expect(await screen.findByText('Comité du Rhône')).toBeVisible();
-    expect(screen.getByText(COACH.organisation.name)).toBeVisible();
+    const labels = await screen.findAllByText(/Comité|Tilleuls/);
+
+    expect(labels.map((label) => label.props.children)).toEqual(['TC des Tilleuls', 'Comité du Rhône']);
   });
 
   it('shows a specialist objectives, but no remarks or reviews', async () => {
