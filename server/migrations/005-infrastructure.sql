@@ -21,8 +21,11 @@ CREATE FUNCTION enqueue_jobs(task_name text, payloads json) RETURNS void
 DECLARE
   job_priority integer := CASE WHEN json_array_length(payloads) > 500 THEN 1 ELSE 0 END;
 BEGIN
-  PERFORM graphile_worker.add_job(task_name, payload, max_attempts => 3 * 24 * 60, priority => job_priority)
-  FROM json_array_elements(payloads) AS payload;
+  -- A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
+  PERFORM graphile_worker.add_jobs(ARRAY(
+    SELECT (task_name, payload, NULL, NULL, 3 * 24 * 60, NULL, job_priority, NULL)::graphile_worker.job_spec
+    FROM json_array_elements(payloads) AS payload
+  ));
 END $$;
 
 ALTER TABLE schema_migrations ENABLE ROW LEVEL SECURITY;
