@@ -4,6 +4,7 @@ import { getRankingIndex, RANKINGS } from './rankings.js';
 const MIN_RANKING_INTERVAL_COUNT = 4;
 const MAX_RANKING_INTERVAL_COUNT = 5;
 const MIN_DAYS_FOR_MONTH_TICKS = 62;
+const MAX_AXIS_PADDING_DAYS = 7;
 const DAYS_PER_YEAR = 365;
 const MONTHS_PER_YEAR = 12;
 const MONTH_STEPS = [1, 2, 3, 6];
@@ -33,6 +34,14 @@ function toMonthStartDate(monthIndex) {
   return `${Math.floor(monthIndex / MONTHS_PER_YEAR)}-${month}-01`;
 }
 
+// Rankings are published early in the month. Starting the axis on the 1st gives that month its tick.
+function getAxisStartDate(firstDate, endDate) {
+  const hasMonthTicks = countDaysBetween(firstDate, endDate) >= MIN_DAYS_FOR_MONTH_TICKS;
+  const monthStartDate = toMonthStartDate(toMonthIndex(firstDate));
+  const isEarlyInMonth = countDaysBetween(monthStartDate, firstDate) <= MAX_AXIS_PADDING_DAYS;
+  return hasMonthTicks && isEarlyInMonth ? monthStartDate : firstDate;
+}
+
 function listDateTicks(startDate, endDate, maxTickCount) {
   const dayCount = countDaysBetween(startDate, endDate);
   if (dayCount < MIN_DAYS_FOR_MONTH_TICKS) {
@@ -60,8 +69,8 @@ function listDateTicks(startDate, endDate, maxTickCount) {
  * (`{ ranking, y }`) and the `dateTicks` (`{ date, unit, x }`), whose `unit` is `day`, `month` or `year`.
  */
 export function getRankingChartScale(entries, { maxDateTickCount = 6 } = {}) {
-  const startDate = entries[0].date;
   const endDate = entries.at(-1).date;
+  const startDate = getAxisStartDate(entries[0].date, endDate);
   const dayCount = countDaysBetween(startDate, endDate);
   const tickIndexes = listTickIndexes(entries.map((entry) => getRankingIndex(entry.ranking)));
 

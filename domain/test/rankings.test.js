@@ -85,7 +85,8 @@ describe('getRankingChartScale', () => {
 
   it.each([
     ['2026-12-01', ['day 2026-12-01', 'day 2027-01-05']],
-    ['2026-10-06', ['month 2026-11-01', 'month 2026-12-01', 'month 2027-01-01']],
+    ['2026-10-20', ['month 2026-11-01', 'month 2026-12-01', 'month 2027-01-01']],
+    ['2026-10-06', ['month 2026-10-01', 'month 2026-11-01', 'month 2026-12-01', 'month 2027-01-01']],
     ['2025-03-04', ['month 2025-07-01', 'year 2026-01-01', 'month 2026-07-01', 'year 2027-01-01']],
     ['2018-10-02', ['year 2020-01-01', 'year 2022-01-01', 'year 2024-01-01', 'year 2026-01-01']],
   ])('marks the time from %s to January 2027 with %j', (startDate, expectedTicks) => {

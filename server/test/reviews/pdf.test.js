@@ -75,7 +75,7 @@ describe('the PDF of a full quarter', () => {
     'Overall assessment Good. Tactics Improving Bolder. Marc Girard',
     'Objectives Serve Achieved Volley To continue',
     'Attendance 1 present 1 late 1 excused',
-    'Ranking 30/4 30/3 30/2 30/1 30 Oct Nov Dec',
+    'Ranking 30/4 30/3 30/2 30/1 30 Sep Oct Nov Dec',
     'Results W Autumn Open 1 October · Semi-final · vs 30 6–4 6–3 L Match 31 December 4–6 3–6',
   ])('reads "%s"', (expectedText) => {
     expect(preview.text).toContain(expectedText);

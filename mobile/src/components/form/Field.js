@@ -4,7 +4,15 @@ import { spacing } from '../../theme';
 import { Text } from '../Text';
 
 /** Puts `label` above a control, and `errorMessage` or `hint` below it. */
-export function Field({ label, hint, errorMessage, isOptional = false, style, children }) {
+export function Field({
+  label,
+  hint,
+  hintTone = 'secondary',
+  errorMessage,
+  isOptional = false,
+  style,
+  children,
+}) {
   const { t } = useTranslation();
   const note = errorMessage ?? hint;
 
@@ -23,7 +31,7 @@ export function Field({ label, hint, errorMessage, isOptional = false, style, ch
       {children}
       <View aria-live="polite">
         {Boolean(note) && (
-          <Text variant="caption" tone={errorMessage ? 'danger' : 'secondary'} style={styles.note}>
+          <Text variant="caption" tone={errorMessage ? 'danger' : hintTone} style={styles.note}>
             {note}
           </Text>
         )}

@@ -3,7 +3,7 @@ import { Input } from '../Input';
 import { Field } from './Field';
 
 /** With `nextFieldName`, the keyboard's Next key moves the focus to that field. */
-export function TextField({ name, label, hint, isOptional, nextFieldName, ...inputProps }) {
+export function TextField({ name, label, hint, hintTone, isOptional, nextFieldName, ...inputProps }) {
   const { setFocus } = useFormContext();
   const {
     field: { ref, value, onBlur, onChange },
@@ -14,7 +14,13 @@ export function TextField({ name, label, hint, isOptional, nextFieldName, ...inp
     : { enterKeyHint: inputProps.multiline ? 'enter' : 'done' };
 
   return (
-    <Field label={label} hint={hint} errorMessage={error?.message} isOptional={isOptional}>
+    <Field
+      label={label}
+      hint={hint}
+      hintTone={hintTone}
+      errorMessage={error?.message}
+      isOptional={isOptional}
+    >
       <Input
         ref={ref}
         aria-label={label}

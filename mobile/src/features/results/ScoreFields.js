@@ -37,6 +37,7 @@ export function ScoreFields({ playerName, autoFocus }) {
   const text = useWatch({ name: 'score' });
   const score = parseScore(text);
   const isUndecided = score !== null && proposeOutcome(score) === null;
+  const isUnusual = score !== null && !isUsualScore(score);
 
   function changeScore(newText) {
     setValue('score', newText, { shouldDirty: true });
@@ -63,7 +64,8 @@ export function ScoreFields({ playerName, autoFocus }) {
         <TextField
           name="score"
           label={t('form.score')}
-          hint={t(score && !isUsualScore(score) ? 'form.scoreUnusual' : 'form.scoreHint')}
+          hint={t(isUnusual ? 'form.scoreUnusual' : 'form.scoreHint')}
+          hintTone={isUnusual ? 'warning' : 'secondary'}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -71,7 +71,13 @@ function SideRow({ side, name, sets, ending, won }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  board: { paddingHorizontal: spacing.lg, borderRadius: radii.control, backgroundColor: colors.muted },
+  board: {
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.muted,
+  },
   divider: { height: 1, backgroundColor: colors.borderStrong },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
   identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
