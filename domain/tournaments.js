@@ -22,6 +22,11 @@ export function isTournamentUpcoming(tournament, todayDate) {
   return !tournament.is_cancelled && !hasTournamentEnded(tournament, todayDate);
 }
 
+/** Tells whether staff are offered to add the tournament to a programme, or to call players up for it. */
+export function canPlanTournament(tournament, todayDate) {
+  return tournament.is_in_catalogue && isTournamentUpcoming(tournament, todayDate);
+}
+
 function compareByPrecedence(first, second) {
   return STATUS_PRECEDENCE.indexOf(first.status) - STATUS_PRECEDENCE.indexOf(second.status);
 }

@@ -18,6 +18,7 @@ export function mockBackgroundRoutes(account) {
   const bodiesByRoute = {
     'GET /announcements': EMPTY_PAGE,
     'GET /attachments': EMPTY_PAGE,
+    'GET /callups': EMPTY_PAGE,
     'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
     'GET /me/access': { data: buildAccess() },
@@ -26,6 +27,7 @@ export function mockBackgroundRoutes(account) {
     'GET /notifications': EMPTY_PAGE,
     'GET /notifications/unread-count': { data: { unread_count: 0 } },
     'GET /players': EMPTY_PAGE,
+    'GET /programme': EMPTY_PAGE,
     'GET /rankings': EMPTY_PAGE,
     'GET /results': EMPTY_PAGE,
     'GET /results/statistics': { data: buildStatistics() },

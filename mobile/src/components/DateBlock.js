@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
-import { formatShortWeekday } from '../utils/dates';
+import { formatShortMonth, formatShortWeekday } from '../utils/dates';
 import { Text } from './Text';
 
-/** The weekday of `date` above its day of the month. The tones are those of Text. */
-export function DateBlock({ date, weekdayTone = 'secondary', dayTone }) {
+/** The weekday of `date`, or its month if `hasMonth`, above its day of the month. The tones are those of Text. */
+export function DateBlock({ date, hasMonth = false, weekdayTone = 'secondary', dayTone }) {
   const day = dayjs(date);
 
   return (
     <View style={styles.block}>
       <Text variant="micro" tone={weekdayTone} style={styles.weekday}>
-        {formatShortWeekday(day.day())}
+        {hasMonth ? formatShortMonth(day) : formatShortWeekday(day.day())}
       </Text>
       <Text variant="subtitle" tone={dayTone} isTabular style={styles.day}>
         {day.date()}

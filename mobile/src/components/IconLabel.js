@@ -3,13 +3,13 @@ import { useTheme } from '../theme';
 import { Text } from './Text';
 
 /** A short fact after its icon, such as a court or a coach. `tone` names a theme colour. */
-export function IconLabel({ icon: Icon, label, tone = 'textSecondary' }) {
+export function IconLabel({ icon: Icon, label, tone = 'textSecondary', isLarge = false }) {
   const { colors } = useTheme();
 
   return (
-    <View style={styles.row}>
-      <Icon size={15} color={colors[tone]} />
-      <Text variant="caption" tone={tone} style={styles.label}>
+    <View style={[styles.row, isLarge && styles.largeRow]}>
+      <Icon size={isLarge ? 18 : 15} color={colors[tone]} />
+      <Text variant={isLarge ? 'body' : 'caption'} tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -18,5 +18,6 @@ export function IconLabel({ icon: Icon, label, tone = 'textSecondary' }) {
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  largeRow: { gap: 10 },
   label: { flexShrink: 1 },
 });

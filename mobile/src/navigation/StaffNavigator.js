@@ -24,6 +24,7 @@ import { postingScreens } from './mediaScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 import { reviewScreens } from './reviewScreens';
+import { coachTournamentScreens, managerTournamentScreens } from './tournamentScreens';
 
 function useIsAdmin() {
   return ADMIN_ROLES.includes(useAccount().role);
@@ -83,6 +84,8 @@ export function StaffNavigator() {
       <Stack.Screen name="GroupMember" component={GroupMemberScreen} />
       {postingScreens}
       {reviewScreens}
+      {coachTournamentScreens}
+      {isManager && managerTournamentScreens}
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

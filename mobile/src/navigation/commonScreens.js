@@ -12,6 +12,7 @@ import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
 import { Stack } from './navigators';
 import { progressScreens } from './progressScreens';
+import { playerTournamentScreens } from './tournamentScreens';
 import { trainingScreens } from './trainingScreens';
 
 /** The screens that the family and staff stacks share. */
@@ -29,6 +30,7 @@ export const commonScreens = (
     {attachmentScreens}
     {feedScreens}
     {medicalScreens}
+    {playerTournamentScreens}
     {progressScreens}
     {trainingScreens}
   </>

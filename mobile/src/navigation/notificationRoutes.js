@@ -11,6 +11,12 @@ function getSessionTarget({ audience, session_id }) {
   return session_id ? { screen: 'Roster', params } : { tab: 'Today' };
 }
 
+function getTournamentTarget({ audience, player_id, subject_id }) {
+  return audience === 'family'
+    ? { screen: 'Tournament', params: { tournamentId: subject_id, playerId: player_id } }
+    : { screen: 'TournamentPlayers', params: { tournamentId: subject_id } };
+}
+
 /** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
 function getTarget(notification) {
   switch (notification.type) {
@@ -30,6 +36,17 @@ function getTarget(notification) {
     case 'physical_programme_added':
     case 'physical_programme_changed':
       return { screen: 'Training', params: { playerId: notification.player_id, segment: 'programmes' } };
+    case 'call_up_issued':
+    case 'call_up_reminder':
+    case 'call_up_changed':
+    case 'call_up_withdrawn':
+      return { screen: 'Tournaments', params: { playerId: notification.player_id, segment: 'callUps' } };
+    case 'programme_entry_changed':
+      return { screen: 'Tournaments', params: { playerId: notification.player_id, segment: 'programme' } };
+    case 'call_up_answered':
+    case 'tournament_changed':
+    case 'tournament_cancelled':
+      return getTournamentTarget(notification);
     case 'club_coach_changed':
       return notification.audience === 'family'
         ? { tab: 'Profile' }

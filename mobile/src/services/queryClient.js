@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { listRecords } from './cachedRecords';
+import { listRecords, mapRecords } from './cachedRecords';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
@@ -38,6 +38,19 @@ export function createRecordFilters(resource, recordIds) {
     predicate: ({ state }) =>
       state.data !== undefined && listRecords(state.data).some((record) => recordIds.includes(record.id)),
   };
+}
+
+/** Returns the records of every cached query whose key starts with `queryKey`. */
+export function listCachedRecords(queryKey) {
+  return queryClient.getQueriesData({ queryKey }).flatMap(([, data]) => (data ? listRecords(data) : []));
+}
+
+/** Shows saved `records` at once in the queries of `resource` that hold them. */
+export function replaceCachedRecords(resource, records) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  queryClient.setQueriesData(createRecordFilters(resource, [...recordsById.keys()]), (data) =>
+    mapRecords(data, (record) => recordsById.get(record.id) ?? record),
+  );
 }
 
 /** Returns the most recently fetched copy of a record among the queries of `resource`, if there is one. */

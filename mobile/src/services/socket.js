@@ -9,6 +9,7 @@ const EVENT_BATCH_DELAY_MS = 50;
 const RESOURCES_BY_EVENT = {
   'announcement.changed': ['announcements', 'notifications'],
   'attachment.changed': ['attachments', 'notifications'],
+  'callup.changed': ['callups', 'notifications'],
   'group.changed': ['attachments', 'groups'],
   'medical.changed': ['medical'],
   'objective.changed': ['notifications', 'objectives'],
@@ -19,8 +20,10 @@ const RESOURCES_BY_EVENT = {
   'remark.changed': ['notifications', 'remarks'],
   'result.changed': ['results'],
   'review.changed': ['notifications', 'review-worklist', 'reviews'],
+  'programme.changed': ['callups', 'notifications', 'programme'],
   'session.changed': ['players', 'session-series', 'sessions', 'setup'],
   'training-log.changed': ['training-logs'],
+  'tournament.changed': ['callups', 'programme', 'tournaments'],
   'notification.new': ['notifications'],
 };
 

@@ -78,6 +78,11 @@ export function formatMonth(value) {
   return capitalizeText(dayjs(value).format('MMMM YYYY'));
 }
 
+/** "Jan" */
+export function formatShortMonth(value) {
+  return dayjs(value).format('MMM');
+}
+
 /** The result of `formatMediumDate` with non-breaking spaces, for the end of a text that may wrap. */
 export function formatNonBreakingDate(value) {
   return formatMediumDate(value).replaceAll(' ', '\u00a0');
@@ -116,6 +121,17 @@ export function formatPastTime(value, now = getServerNow()) {
 export function formatDateRange(startValue, endValue) {
   if (dayjs(startValue).isSame(endValue, 'day')) return formatShortDate(startValue);
   return `${formatShortDate(startValue)} – ${formatShortDate(endValue)}`;
+}
+
+/** "30 – 31 January" or "30 January – 2 February", with the year of an end that is not in the current one. */
+export function formatLongDateRange(startValue, endValue, now = getServerNow()) {
+  const start = dayjs(startValue);
+  const endText = formatWithTemplate(
+    endValue,
+    dayjs(endValue).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY',
+  );
+  if (start.isSame(endValue, 'day')) return endText;
+  return `${formatWithTemplate(start, start.isSame(endValue, 'month') ? 'D' : 'D MMMM')} – ${endText}`;
 }
 
 /** "Wednesday"; `weekdayIndex` 0 is Sunday. */

@@ -6,6 +6,7 @@ import {
   formatDate,
   formatDateRange,
   formatDayTitle,
+  formatLongDateRange,
   formatPastTime,
   formatRelativeDay,
   formatRelativeTime,
@@ -99,4 +100,13 @@ it.each([
   await setLanguage('en');
 
   expect(formatPastTime(value, '2027-01-13T10:00')).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-30', '2027-01-30', '30 January'],
+  ['2027-01-30', '2027-01-31', '30 – 31 January'],
+  ['2027-01-30', '2027-02-02', '30 January – 2 February'],
+  ['2027-12-30', '2028-01-02', '30 December – 2 January 2028'],
+])('writes %s to %s as %s in 2027', (startDate, endDate, expectedText) => {
+  expect(formatLongDateRange(startDate, endDate, '2027-01-13')).toBe(expectedText);
 });

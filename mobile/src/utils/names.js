@@ -4,6 +4,10 @@ export function formatFullName({ first_name, last_name }) {
   return `${first_name} ${last_name}`;
 }
 
+export function compareFullNames(first, second) {
+  return formatFullName(first).localeCompare(formatFullName(second));
+}
+
 /** Returns the initials of the first and last words of `name`. */
 export function getInitials(name) {
   const words = name.normalize().trim().split(/\s+/);

@@ -1,12 +1,11 @@
 import { ACCOUNT_STATUSES, ROLES } from '@tamis/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { FilterChips } from '../../components/FilterChips';
 import { Field } from '../../components/form/Field';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
@@ -55,25 +54,19 @@ function FilterField({ label, options, value, onChange }) {
   );
 }
 
-/** One chip per filter in use. Pressing a chip removes its filter. */
 export function ActiveAccountFilters({ filters: { status, role }, onChange }) {
   const { t } = useTranslation('accounts');
 
-  if (!status && !role) return null;
   return (
-    <View style={styles.chips}>
-      {status && <FilterChip label={t(`statuses.${status}`)} onRemove={() => onChange({ role })} />}
-      {role && <FilterChip label={t(`common:roles.${role}`)} onRemove={() => onChange({ status })} />}
-    </View>
+    <FilterChips
+      filters={[
+        status && { label: t(`statuses.${status}`), onRemove: () => onChange({ role }) },
+        role && { label: t(`common:roles.${role}`), onRemove: () => onChange({ status }) },
+      ]}
+    />
   );
-}
-
-function FilterChip({ label, onRemove }) {
-  const { t } = useTranslation('accounts');
-  return <Chip icon={X} label={label} aria-label={t('filters.remove', { label })} onPress={onRemove} />;
 }
 
 const styles = StyleSheet.create({
   button: { marginTop: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

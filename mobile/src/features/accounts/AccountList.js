@@ -30,7 +30,7 @@ export function AccountList({ header, search, filters, onSearch, onFiltersChange
       icon={SearchX}
       title={t('common:search.emptyTitle')}
       message={hasFilters ? t('filters.emptyMessage') : t('common:search.emptyMessage')}
-      actionLabel={t('filters.clear')}
+      actionLabel={t('common:filters.clear')}
       onAction={hasFilters ? () => onFiltersChange({}) : undefined}
     />
   );

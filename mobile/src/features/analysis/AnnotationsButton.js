@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { CompactEmptyState } from '../../components/CompactEmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
-import { usePostPermissions } from '../media/usePostPermissions';
+import { useRecordPermissions } from '../players/useRecordPermissions';
 import { AnnotationRow } from './AnnotationRow';
 
 /** Opens the saved `annotations` in a sheet, to go to one or delete it. */
 export function AnnotationsButton({ annotations, frameMs, onSelect, onDeleted }) {
   const { t } = useTranslation('analysis');
-  const { canDelete } = usePostPermissions();
+  const { canDelete } = useRecordPermissions();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectAnnotation(annotation) {

@@ -1,12 +1,12 @@
 import { getGroupPermissions } from '@tamis/domain';
 import { useAccount } from '../../services/accountStore';
 import { useGroups } from '../groups/hooks';
-import { usePostPermissions } from '../media/usePostPermissions';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
+import { useRecordPermissions } from '../players/useRecordPermissions';
 
 export function useCanAnnotate({ org_id, player_id, group_id }) {
   const account = useAccount();
-  const isOrganisationCoach = usePostPermissions().canCreate && org_id === account.org_id;
+  const isOrganisationCoach = useRecordPermissions().canCreate && org_id === account.org_id;
   // Seeing a post proves that a coach follows its player and is in its group, except for their own child.
   const isOwnChild = isOrganisationCoach && account.players.some(({ id }) => id === player_id);
   const { isCoach } = usePlayerPermissions(isOwnChild ? player_id : null);

@@ -12,8 +12,8 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
-import { usePostPermissions } from '../media/usePostPermissions';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { useRecordPermissions } from '../players/useRecordPermissions';
 import { useDeleteComment } from './hooks';
 
 export function CommentRow({ comment }) {
@@ -44,7 +44,7 @@ export function CommentRow({ comment }) {
 function CommentActionsButton({ comment, authorName }) {
   const { t } = useTranslation('comments');
   const navigation = useNavigation();
-  const { canEdit, canDelete } = usePostPermissions(COMMENT_WRITE_RULE);
+  const { canEdit, canDelete } = useRecordPermissions(COMMENT_WRITE_RULE);
   const confirmDeletion = useDeleteComment(comment);
   const [isOpen, setIsOpen] = useState(false);
 

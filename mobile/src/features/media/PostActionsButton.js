@@ -10,13 +10,13 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { useRecordPermissions } from '../players/useRecordPermissions';
 import { useDeletePost } from './mutations';
-import { usePostPermissions } from './usePostPermissions';
 
 export function PostActionsButton({ post, onDelete }) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
-  const permissions = usePostPermissions(POST_WRITE_RULE);
+  const permissions = useRecordPermissions(POST_WRITE_RULE);
   const confirmDeletion = useDeletePost(post, onDelete);
   const [isOpen, setIsOpen] = useState(false);
 

@@ -14,6 +14,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Target from 'lucide-react-native/icons/target';
+import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -48,6 +49,14 @@ const APPEARANCES_BY_TYPE = {
   post_added: { icon: Clapperboard, tone: 'info' },
   posts_added: { icon: Clapperboard, tone: 'info' },
   comment_added: { icon: MessageCircle, tone: 'info' },
+  call_up_issued: { icon: Trophy, tone: 'warning' },
+  call_up_reminder: { icon: Trophy, tone: 'warning' },
+  call_up_changed: { icon: Trophy, tone: 'warning' },
+  call_up_withdrawn: { icon: Trophy, tone: 'neutral' },
+  call_up_answered: { icon: Trophy, tone: 'info' },
+  programme_entry_changed: { icon: Trophy, tone: 'info' },
+  tournament_changed: { icon: CalendarClock, tone: 'warning' },
+  tournament_cancelled: { icon: Ban, tone: 'danger' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
   document_expiring: { icon: FileClock, tone: 'warning' },

@@ -2,17 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { useAccount } from '../../services/accountStore';
 import { spacing, useTheme } from '../../theme';
 
 /** Each route takes the parameter `playerId`. */
 const SHORTCUTS = [
   { routeName: 'Progress', icon: TrendingUp, labelKey: 'tabs:progress' },
   { routeName: 'PlayerMedia', icon: Clapperboard, labelKey: 'media:title' },
+  { routeName: 'Tournaments', icon: Trophy, labelKey: 'tournaments:title', isHiddenFromSpecialists: true },
   { routeName: 'Training', icon: Dumbbell, labelKey: 'training:title' },
 ];
 
@@ -22,10 +25,12 @@ export function PlayerShortcuts({ player }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
+  const isSpecialist = useAccount().role === 'specialist';
+  const shortcuts = SHORTCUTS.filter((shortcut) => !(isSpecialist && shortcut.isHiddenFromSpecialists));
 
   return (
     <View style={styles.row}>
-      {SHORTCUTS.map(({ routeName, icon: Icon, labelKey }) => (
+      {shortcuts.map(({ routeName, icon: Icon, labelKey }) => (
         <Card
           key={routeName}
           style={[styles.tile, isNarrowScreen && styles.halfTile]}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextField';
 import { getTodayDate } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import {
@@ -15,6 +14,7 @@ import {
 } from '../../utils/validation';
 import { usePlayer } from '../players/hooks';
 import { RankingField } from '../rankings/RankingField';
+import { EventField } from './EventField';
 import { RoundField } from './RoundField';
 import { ScoreFields } from './ScoreFields';
 
@@ -37,6 +37,7 @@ function toFormValues(fields, locale) {
     won: fields.won ?? null,
     date: fields.date ?? getTodayDate(),
     opponent_ranking: fields.opponent_ranking ?? null,
+    tournament_id: fields.tournament_id ?? null,
     event_name: fields.event_name ?? '',
     round: fields.round ?? null,
   };
@@ -56,7 +57,7 @@ export function ResultFormScreen({ playerId, initialFields, ...screenProps }) {
       <ScoreFields playerName={player?.first_name} autoFocus={!initialFields.score} />
       <DateField name="date" label={t('form.date')} maxDate={getTodayDate()} />
       <RankingField isOptional name="opponent_ranking" label={t('form.opponentRanking')} />
-      <TextField isOptional name="event_name" label={t('form.event')} />
+      <EventField label={t('form.event')} />
       <RoundField name="round" label={t('form.round')} />
     </FormScreen>
   );

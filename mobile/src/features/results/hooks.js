@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
+import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { createDetailQueryOptions, invalidateResources } from '../../services/queryClient';
 import { createResult, deleteResult, fetchResult, fetchResultPage, updateResult } from './api';
 
@@ -12,6 +12,14 @@ export function useResults(playerId, season) {
     queryKey: ['results', 'list', filters],
     fetchPage: (page) => fetchResultPage({ ...filters, ...page, limit: PAGE_SIZE }),
     placeholderData: keepPreviousDataWhileOnline,
+  });
+}
+
+export function useTournamentResults(tournamentId, playerId) {
+  const filters = { player_id: playerId, tournament_id: tournamentId };
+  return useQuery({
+    queryKey: ['results', 'tournament', filters],
+    queryFn: () => fetchAllPages((page) => fetchResultPage({ ...filters, ...page })),
   });
 }
 

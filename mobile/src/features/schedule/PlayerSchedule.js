@@ -6,20 +6,24 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { invalidateResources } from '../../services/queryClient';
 import { useServerNow } from '../../services/serverClock';
+import { useScheduledEntries } from '../programme/hooks';
 import { useSchedule } from './hooks';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleHeader } from './ScheduleHeader';
+import { createScheduleItems } from './scheduleItems';
 import { ScheduleRow } from './ScheduleRow';
+import { ScheduleTournamentRow } from './ScheduleTournamentRow';
 import { SessionSheet } from './SessionSheet';
 import { formatWeekTitle } from './weekTitle';
 
 const PERIODS = ['upcoming', 'past'];
 
-/** One child's sessions, with the sheet of `openSessionId` above them. */
+/** One child's sessions and planned tournaments, with the sheet of `openSessionId` above them. */
 export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSession }) {
   const { t } = useTranslation('schedule');
   const now = useServerNow();
   const schedule = useSchedule(player.id, now);
+  const entries = useScheduledEntries(player.id, now);
   const [selectedPeriod, setSelectedPeriod] = useState('upcoming');
 
   const loadedSessions = PERIODS.flatMap((name) => schedule[name].sessions ?? []);
@@ -27,6 +31,27 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
   const hasSegments = loadedSessions.length > 0;
   const period = hasSegments ? selectedPeriod : 'upcoming';
   const nextSession = schedule.upcoming.sessions?.find((session) => !session.cancelled_at);
+  const { query, sessions } = schedule[period];
+  const items =
+    sessions &&
+    createScheduleItems({
+      sessions: sessions.filter((session) => session !== nextSession),
+      entries: period === 'upcoming' ? entries : [],
+      hasNextPage: query.hasNextPage,
+      now,
+    });
+
+  function renderItem({ item: { session, entry, date } }) {
+    if (entry) return <ScheduleTournamentRow entry={entry} date={date} />;
+    return (
+      <ScheduleRow
+        session={session}
+        playerId={player.id}
+        now={now}
+        onPress={() => onOpenSession(session.id)}
+      />
+    );
+  }
 
   const header = (
     <>
@@ -45,17 +70,17 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
   return (
     <>
       <QueryList
-        query={schedule[period].query}
-        items={schedule[period].sessions?.filter((session) => session !== nextSession)}
+        query={query}
+        items={items}
         header={isLoading ? null : header}
         skeleton={<Skeleton hasHero={period === 'upcoming'} />}
         empty={<ScheduleEmptyState player={player} period={period} hasNextSession={Boolean(nextSession)} />}
-        getSectionTitle={(session) => formatWeekTitle(session.starts_at, now)}
-        renderItem={({ item }) => (
-          <ScheduleRow session={item} playerId={player.id} now={now} onPress={() => onOpenSession(item.id)} />
-        )}
+        getSectionTitle={(item) => formatWeekTitle(item.date, now)}
+        renderItem={renderItem}
         contentContainerStyle={styles.content}
-        onRefresh={() => invalidateResources(['announcements', 'sessions', 'training-logs'])}
+        onRefresh={() =>
+          invalidateResources(['announcements', 'callups', 'programme', 'sessions', 'training-logs'])
+        }
       />
       {Boolean(openSessionId) && (
         <SessionSheet

@@ -1,4 +1,4 @@
-import { formatFullName } from '../../utils/names';
+import { compareFullNames } from '../../utils/names';
 
 const ATTENDING_STATUSES = ['expected', 'present', 'late'];
 
@@ -13,9 +13,7 @@ export function listFollowedPlayers(groups, sessions) {
   for (const session of sessions ?? []) {
     session.player_ids.forEach((playerId) => playersById.get(playerId)?.sessions.push(session));
   }
-  return [...playersById.values()].sort((first, second) =>
-    formatFullName(first).localeCompare(formatFullName(second)),
-  );
+  return [...playersById.values()].sort(compareFullNames);
 }
 
 /** Returns `{ session, player }` for the first of `sessions` that one of `players` will attend, or null. */

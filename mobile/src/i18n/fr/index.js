@@ -7,6 +7,7 @@ import assessments from './assessments.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
+import callUps from './callUps.json';
 import comments from './comments.json';
 import common from './common.json';
 import dataNotice from './dataNotice.json';
@@ -24,6 +25,7 @@ import playerPicker from './playerPicker.json';
 import players from './players.json';
 import posting from './posting.json';
 import profile from './profile.json';
+import programme from './programme.json';
 import progress from './progress.json';
 import quarters from './quarters.json';
 import rankings from './rankings.json';
@@ -39,6 +41,7 @@ import statistics from './statistics.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
 import today from './today.json';
+import tournaments from './tournaments.json';
 import training from './training.json';
 import validation from './validation.json';
 
@@ -52,6 +55,7 @@ export const fr = {
   attachments,
   attendance,
   auth,
+  callUps,
   comments,
   common,
   dataNotice,
@@ -69,6 +73,7 @@ export const fr = {
   players,
   posting,
   profile,
+  programme,
   progress,
   quarters,
   rankings,
@@ -85,5 +90,6 @@ export const fr = {
   tabs,
   today,
   training,
+  tournaments,
   validation,
 };

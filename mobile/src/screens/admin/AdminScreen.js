@@ -11,8 +11,9 @@ import { PlayerAdminList } from '../../features/players/PlayerAdminList';
 import { PlanButton } from '../../features/sessions/PlanButton';
 import { SessionManagement } from '../../features/sessions/SessionManagement';
 import { SetupChecklist } from '../../features/setup/SetupChecklist';
+import { Catalogue } from '../../features/tournaments/Catalogue';
 
-const SEGMENTS = ['accounts', 'players', 'sessions'];
+const SEGMENTS = ['accounts', 'players', 'sessions', 'catalogue'];
 
 export function AdminScreen({ navigation }) {
   const { t } = useTranslation('admin');
@@ -42,6 +43,12 @@ export function AdminScreen({ navigation }) {
         <AddButton label={t('playerAdmin:add')} onPress={() => navigation.navigate('NewPlayer')} />
       )}
       {segment === 'sessions' && <PlanButton />}
+      {segment === 'catalogue' && (
+        <AddButton
+          label={t('tournaments:create.title')}
+          onPress={() => navigation.navigate('NewTournament')}
+        />
+      )}
       <AccountButton />
     </>
   );
@@ -71,6 +78,7 @@ export function AdminScreen({ navigation }) {
       )}
       {segment === 'players' && <PlayerAdminList header={header} search={search} onSearch={setSearch} />}
       {segment === 'sessions' && <SessionManagement header={header} search={search} onSearch={setSearch} />}
+      {segment === 'catalogue' && <Catalogue header={header} search={search} onSearch={setSearch} />}
     </Screen>
   );
 }

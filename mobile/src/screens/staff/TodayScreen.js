@@ -4,7 +4,6 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
-import { AnnouncementShortcuts } from '../../features/announcements/AnnouncementShortcuts';
 import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
@@ -13,6 +12,7 @@ import { useCurrentOrNextSession, useSelectedDate, useSessionScope } from '../..
 import { NoSessionsState } from '../../features/today/NoSessionsState';
 import { TodayHero } from '../../features/today/TodayHero';
 import { TodaySessionRow } from '../../features/today/TodaySessionRow';
+import { TodayShortcuts } from '../../features/today/TodayShortcuts';
 import { useWeekSessions } from '../../features/today/weekSessions';
 import { WeekStrip } from '../../features/today/WeekStrip';
 import { useAccount } from '../../services/accountStore';
@@ -68,7 +68,7 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
-      <AnnouncementShortcuts date={selectedDate} sessions={daySessions} now={now} />
+      <TodayShortcuts date={selectedDate} sessions={daySessions} now={now} />
       <CurrentAnnouncements now={now} />
       {hasSessions && <ManageSessionsRow />}
     </>

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { canAnnounceCancellation } from '@tamis/domain';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 
-/** Opens the sent announcements, or the cancellation of `sessions`, which are those of `date`. */
-export function AnnouncementShortcuts({ date, sessions, now }) {
+/** Opens the sent announcements, the tournaments, or the cancellation of `sessions`, which are those of `date`. */
+export function TodayShortcuts({ date, sessions, now }) {
   const { t } = useTranslation('announcements');
   const navigation = useNavigation();
   const account = useAccount();
@@ -21,6 +22,12 @@ export function AnnouncementShortcuts({ date, sessions, now }) {
         label={t('title')}
         style={styles.chip}
         onPress={() => navigation.navigate('Announcements', { segment: 'sent' })}
+      />
+      <Chip
+        icon={Trophy}
+        label={t('tournaments:title')}
+        style={styles.chip}
+        onPress={() => navigation.navigate('TournamentsOverview')}
       />
       {sessions.some((session) => canAnnounceCancellation(account, session, now)) && (
         <Chip

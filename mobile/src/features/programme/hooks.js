@@ -1,0 +1,74 @@
+import { ACTIVE_PROGRAMME_STATUSES, hasTournamentEnded, mergeProgrammeEntries } from '@tamis/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { invalidateResources, listCachedRecords, replaceCachedRecords } from '../../services/queryClient';
+import { getTodayDate, toCalendarDate } from '../../utils/dates';
+import { addEntries, deleteEntry, fetchEntryPage, updateEntryStatus } from './api';
+
+function fetchEntries(filters) {
+  return fetchAllPages((page) => fetchEntryPage({ ...filters, ...page }));
+}
+
+/** Queries a player's entries from today on, one per tournament, earliest first. */
+export function useUpcomingEntries(playerId) {
+  return useQuery({
+    queryKey: ['programme', 'player', playerId, 'upcoming'],
+    queryFn: () => fetchEntries({ player_id: playerId, from: getTodayDate() }),
+    select: mergeProgrammeEntries,
+    enabled: Boolean(playerId),
+  });
+}
+
+/** Queries a player's entries in tournaments that have started, latest first. */
+export function useStartedEntries(playerId) {
+  return useCursorList({
+    queryKey: ['programme', 'player', playerId, 'started'],
+    fetchPage: (page) => fetchEntryPage({ player_id: playerId, to: getTodayDate(), order: 'desc', ...page }),
+  });
+}
+
+/** Returns the entries that belong on the player's schedule. Like a session, a cancelled tournament stays. */
+export function useScheduledEntries(playerId, now) {
+  const { data: entries = [] } = useUpcomingEntries(playerId);
+  return entries.filter(
+    ({ status, tournament }) =>
+      ACTIVE_PROGRAMME_STATUSES.includes(status) && !hasTournamentEnded(tournament, toCalendarDate(now)),
+  );
+}
+
+/** Queries a tournament's entries: those of `playerId`, which start from the cached programme, or all. */
+export function useTournamentEntries(tournamentId, playerId) {
+  function findCachedEntries() {
+    const entries = listCachedRecords(['programme', 'player', playerId]).filter(
+      (entry) => entry.tournament_id === tournamentId,
+    );
+    return entries.length > 0 ? mergeProgrammeEntries(entries) : undefined;
+  }
+
+  return useQuery({
+    queryKey: ['programme', 'tournament', tournamentId, playerId],
+    queryFn: () => fetchEntries({ tournament_id: tournamentId, player_id: playerId }),
+    placeholderData: findCachedEntries,
+  });
+}
+
+function refreshProgrammes() {
+  // A call-up lists the entries that overlap its tournament.
+  invalidateResources(['callups', 'programme']);
+}
+
+export function useAddEntries() {
+  return useMutation({ mutationFn: addEntries, onSettled: refreshProgrammes });
+}
+
+export function useSetEntryStatus(entryId) {
+  return useMutation({
+    mutationFn: (status) => updateEntryStatus(entryId, status),
+    onSuccess: (entry) => replaceCachedRecords('programme', [entry]),
+    onSettled: refreshProgrammes,
+  });
+}
+
+export function useDeleteEntry(entryId) {
+  return useMutation({ mutationFn: () => deleteEntry(entryId), onSettled: refreshProgrammes });
+}

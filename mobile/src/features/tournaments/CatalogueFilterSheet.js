@@ -1,0 +1,56 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { object } from 'yup';
+import { Button } from '../../components/Button';
+import { ChipField } from '../../components/form/ChipField';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { Sheet } from '../../components/Sheet';
+import { spacing } from '../../theme';
+import { getTodayDate } from '../../utils/dates';
+import { createEndDateSchema } from '../../utils/validation';
+import { createOptions, STANDARD_VALUES } from './classifications';
+
+const schema = object({ to: createEndDateSchema('from').nullable() });
+
+/** Open while mounted. It offers the `classifications` of the catalogue, so that no choice is a dead end. */
+export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUES, onApply, onClose }) {
+  const { t } = useTranslation('tournaments');
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: filters });
+  const fromDate = useWatch({ control: form.control, name: 'from' });
+
+  function listOptions(kind) {
+    return [{ value: null, label: t(`filters.all.${kind}`) }, ...createOptions(kind, classifications[kind])];
+  }
+
+  function applyFilters(values) {
+    onApply(values);
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen title={t('filters.title')} onClose={onClose}>
+      <FormProvider {...form}>
+        <FieldRow hasDates>
+          <DateField isOptional name="from" label={t('filters.from')} placeholder={t('common:dates.today')} />
+          <DateField
+            isOptional
+            name="to"
+            label={t('filters.to')}
+            placeholder={t('filters.noEnd')}
+            minDate={fromDate ?? getTodayDate()}
+          />
+        </FieldRow>
+        <ChipField name="category" label={t('fields.category')} options={listOptions('categories')} />
+        <ChipField name="level" label={t('fields.level')} options={listOptions('levels')} />
+      </FormProvider>
+      <Button label={t('filters.apply')} style={styles.button} onPress={form.handleSubmit(applyFilters)} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.sm },
+});

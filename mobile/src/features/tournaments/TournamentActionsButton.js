@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasTournamentEnded } from '@tamis/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '../../components/ActionSheet';
+import { IconButton } from '../../components/IconButton';
+import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
+import { useAccount } from '../../services/accountStore';
+import { getTodayDate } from '../../utils/dates';
+import { useCanManageCatalogue, useDeleteTournament } from './hooks';
+
+/** Renders nothing unless the account manages the catalogue that `tournament` belongs to. */
+export function TournamentActionsButton({ tournament }) {
+  const { t } = useTranslation('tournaments');
+  const navigation = useNavigation();
+  const account = useAccount();
+  const canManageCatalogue = useCanManageCatalogue();
+  const [isOpen, setIsOpen] = useState(false);
+  const deleteTournament = useDeleteTournament(tournament.id);
+  const confirmDeletion = useConfirmedDeletion({
+    title: t('delete.title'),
+    message: t(
+      hasTournamentEnded(tournament, getTodayDate()) ? 'delete.pastMessage' : 'delete.upcomingMessage',
+    ),
+    successMessage: t('delete.success'),
+    deleteRecord: deleteTournament.mutateAsync,
+    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+  });
+
+  if (!canManageCatalogue || tournament.org_id !== account.org_id || !tournament.is_in_catalogue) return null;
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        title={tournament.name}
+        actions={[
+          {
+            label: t('edit.title'),
+            icon: Pencil,
+            onPress: () => navigation.navigate('EditTournament', { tournamentId: tournament.id }),
+          },
+          { label: t('delete.action'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        ]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

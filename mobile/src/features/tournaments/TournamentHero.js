@@ -1,0 +1,59 @@
+import { countDaysBetween, hasTournamentEnded } from '@tamis/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Medal from 'lucide-react-native/icons/medal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { HeroCard } from '../../components/HeroCard';
+import { IconLabel } from '../../components/IconLabel';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
+import { formatLongDateRange, getTodayDate } from '../../utils/dates';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { CancelledTournamentBadge } from './CancelledTournamentBadge';
+import { formatClassification } from './classifications';
+
+function TimingBadge({ tournament }) {
+  const { t } = useTranslation('tournaments');
+  const todayDate = getTodayDate();
+  const dayCount = countDaysBetween(todayDate, tournament.start_date);
+
+  if (tournament.is_cancelled) return <CancelledTournamentBadge />;
+  if (hasTournamentEnded(tournament, todayDate)) return <Badge label={t('timing.ended')} />;
+  return (
+    <Badge
+      tone="accent"
+      label={dayCount > 0 ? t('timing.startsIn', { count: dayCount }) : t('timing.inProgress')}
+    />
+  );
+}
+
+export function TournamentHero({ tournament }) {
+  return (
+    <HeroCard>
+      <TimingBadge tournament={tournament} />
+      <Text role="heading" variant="subtitle" tone="onHero" style={styles.name}>
+        {tournament.name}
+      </Text>
+      <Text variant="bodyStrong" tone="onHero">
+        {formatLongDateRange(tournament.start_date, tournament.end_date)}
+      </Text>
+      <View style={styles.facts}>
+        <IconLabel icon={MapPin} label={tournament.location} tone="onHeroSecondary" />
+        <IconLabel icon={Medal} label={formatClassification(tournament)} tone="onHeroSecondary" />
+        <OrganisationLabel record={tournament} tone="onHeroSecondary" />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { marginTop: spacing.xs },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

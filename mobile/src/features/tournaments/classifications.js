@@ -1,0 +1,34 @@
+import { TOURNAMENT_CATEGORIES, TOURNAMENT_LEVELS } from '@tamis/domain';
+import { i18n } from '../../i18n';
+
+// A `kind` is `categories` or `levels`. Their values are free text, which the API compares without case.
+
+export const STANDARD_VALUES = { categories: TOURNAMENT_CATEGORIES, levels: TOURNAMENT_LEVELS };
+
+/** Returns the standard spelling of `value` if it has one, otherwise `value`. */
+export function normaliseValue(kind, value) {
+  return (
+    STANDARD_VALUES[kind].find((standardValue) => standardValue.toLowerCase() === value.toLowerCase()) ??
+    value
+  );
+}
+
+export function formatValue(kind, value) {
+  const normalisedValue = normaliseValue(kind, value);
+  return STANDARD_VALUES[kind].includes(normalisedValue)
+    ? i18n.t(`tournaments:${kind}.${normalisedValue}`)
+    : value;
+}
+
+/** "U12 · Regional" */
+export function formatClassification({ category, level }) {
+  return `${formatValue('categories', category)} · ${formatValue('levels', level)}`;
+}
+
+/** Returns one `{ value, label }` per distinct value: the standard ones in their order, then the others. */
+export function createOptions(kind, values) {
+  const distinctValues = [...new Set(values.map((value) => normaliseValue(kind, value)))];
+  const standardValues = STANDARD_VALUES[kind].filter((value) => distinctValues.includes(value));
+  const otherValues = distinctValues.filter((value) => !standardValues.includes(value)).sort();
+  return [...standardValues, ...otherValues].map((value) => ({ value, label: formatValue(kind, value) }));
+}

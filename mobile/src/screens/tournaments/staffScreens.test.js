@@ -1,0 +1,263 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { mockData, mockError, mockList } from '../../../test/apiMock';
+import { pickDateTime, waitForRequest } from '../../../test/planning';
+import { pressLabel, pressText } from '../../../test/press';
+import {
+  ADAM,
+  buildCallUp,
+  buildEntry,
+  buildTournament,
+  COMMITTEE_FIELDS,
+  renderTournaments,
+  TOURNAMENT,
+} from '../../../test/tournaments';
+
+async function choosePlayers(names) {
+  await pressLabel('Players');
+  for (const name of names) {
+    await pressText(name);
+  }
+  await pressText('Done');
+}
+
+/** Resolves to the body of the request to `route`, once the screen shows `finalText`. */
+async function getSentBody(route, finalText) {
+  const { body } = await waitForRequest(route);
+  await screen.findByText(finalText);
+  return body;
+}
+
+describe('call-ups', () => {
+  const CALL_UPS = [
+    buildCallUp({ id: 'first', status: 'accepted' }),
+    buildCallUp({ id: 'second', player: ADAM }),
+  ];
+
+  it('are summed up by tournament, one tap from Today', async () => {
+    const counts = { accepted_count: 8, declined_count: 1, unanswered_count: 3 };
+    mockList('GET /callups/summaries', [
+      { ...counts, id: TOURNAMENT.id, tournament: TOURNAMENT, deadline: CALL_UPS[0].deadline },
+    ]);
+    await renderTournaments('coach');
+
+    await pressText('Tournaments');
+
+    expect(await screen.findByText('3 no answer')).toBeOnTheScreen();
+  });
+
+  it('of a tournament list the players without an answer first', async () => {
+    await renderTournaments('coach', 'TournamentPlayers', { callUps: CALL_UPS });
+
+    const texts = await screen.findAllByText(/^(No answer|Accepted|Adam Diallo|Léa Martin)$/);
+
+    expect(texts.map((text) => text.props.children)).toEqual([
+      'No answer',
+      'Adam Diallo',
+      'Accepted',
+      'Léa Martin',
+    ]);
+  });
+
+  it('go to several players with a deadline and a note', async () => {
+    mockData('POST /callups', CALL_UPS);
+    await renderTournaments('coach', 'NewCallUps');
+
+    await pressLabel('Tournament');
+    await pressText('Regional Championship');
+    await choosePlayers(['Adam Diallo', 'Léa Martin']);
+    fireEvent.changeText(screen.getByLabelText('Note for the families'), ' Bring lunch. ');
+    await pressText('Send 2 call-ups');
+
+    expect(await getSentBody('POST /callups', '2 call-ups sent')).toEqual({
+      tournament_id: 'regional',
+      player_ids: ['adam', 'lea'],
+      deadline: dayjs('2027-01-20T18:00').toISOString(),
+      note: 'Bring lunch.',
+    });
+  });
+
+  it('leave out a player who already has one', async () => {
+    mockData('POST /callups', []);
+    await renderTournaments('coach', 'TournamentPlayers', { callUps: [buildCallUp()] });
+    await pressText('Call up players');
+
+    await choosePlayers(['Adam Diallo', 'Léa Martin']);
+    await screen.findByText(/^Léa already has a call-up/);
+    await pressText('Send the call-up');
+
+    expect(await getSentBody('POST /callups', 'Call-up sent')).toMatchObject({ player_ids: ['adam'] });
+  });
+
+  it('show a refused deadline beside its field', async () => {
+    mockError('POST /callups', 409, 'DEADLINE_IN_PAST');
+    await renderTournaments('coach', 'Tournament');
+
+    await pressText('Call up Léa');
+    await pressText('Send the call-up');
+
+    await screen.findByText('Some fields need correcting.');
+    expect(screen.getByLabelText('Answer by').props.accessibilityHint).toBe(
+      'Choose a deadline in the future.',
+    );
+  });
+
+  it('are edited together, by the changed field only', async () => {
+    mockData('PATCH /callups', CALL_UPS);
+    await renderTournaments('coach', 'TournamentPlayers', { callUps: CALL_UPS });
+    await pressText('Edit all');
+
+    await pickDateTime('Answer by', '2027-01-22T12:00');
+    await pressText('Save');
+
+    expect(await getSentBody('PATCH /callups', 'Edit all')).toEqual({
+      call_up_ids: ['first', 'second'],
+      deadline: dayjs('2027-01-22T18:00').toISOString(),
+    });
+  });
+
+  it('can be withdrawn', async () => {
+    mockData('POST /callups/withdraw');
+    await renderTournaments('coach', 'Tournament', { callUps: [CALL_UPS[0]] });
+
+    await pressText('Withdraw');
+
+    expect(await getSentBody('POST /callups/withdraw', 'Call-up withdrawn')).toEqual({
+      call_up_ids: ['first'],
+    });
+  });
+
+  it.each([
+    ['coach', []],
+    ['section_head', ['Withdraw']],
+  ])('of another author offer a %s the actions %j', async (role, expectedLabels) => {
+    await renderTournaments(role, 'Tournaments', { callUps: [buildCallUp({ author_id: 'other' })] });
+    await screen.findByText('Call up Léa');
+    await screen.findByText('Answer by Friday 18:00');
+
+    const labels = screen.queryAllByText(/^(Accept|Edit|Withdraw)$/).map((text) => text.props.children);
+
+    expect(labels).toEqual(expectedLabels);
+  });
+
+  it('have no shortcut for a specialist', async () => {
+    await renderTournaments('specialist', 'Player');
+
+    await screen.findByText('Progress');
+
+    expect(screen.queryByText('Tournaments')).toBeNull();
+  });
+});
+
+describe('programmes', () => {
+  it('take a tournament for several players, and report an overlap', async () => {
+    mockData('POST /programme', [
+      buildEntry({ player: ADAM }),
+      buildEntry({ overlapping_tournaments: [TOURNAMENT] }),
+    ]);
+    await renderTournaments('coach', 'TournamentPlayers', { segment: 'programme' });
+    await pressText('Add players');
+
+    await choosePlayers(['Adam Diallo', 'Léa Martin']);
+    await pressText('Entered');
+    await pressText('Add to the programme');
+
+    expect(
+      await getSentBody('POST /programme', 'Added. It overlaps with another tournament for Léa.'),
+    ).toEqual({
+      tournament_id: 'regional',
+      player_ids: ['adam', 'lea'],
+      status: 'entered',
+    });
+  });
+
+  it('show a new status', async () => {
+    const withdrawnEntry = buildEntry({ id: 'first', status: 'withdrawn' });
+    await renderTournaments('coach', 'TournamentPlayers', {
+      segment: 'programme',
+      entries: [buildEntry({ id: 'first' })],
+    });
+    await pressText('Léa Martin');
+    mockData('PATCH /programme/first', withdrawnEntry);
+    mockList('GET /programme', [withdrawnEntry]);
+
+    await pressText('Mark as withdrawn');
+
+    expect(await getSentBody('PATCH /programme/first', 'Withdrawn')).toEqual({ status: 'withdrawn' });
+  });
+
+  it('lose a deleted entry', async () => {
+    mockData('DELETE /programme/first');
+    await renderTournaments('coach', 'TournamentPlayers', {
+      segment: 'programme',
+      entries: [buildEntry({ id: 'first' })],
+    });
+    await pressText('Léa Martin');
+    mockList('GET /programme', []);
+
+    await pressText('Delete from the programme');
+
+    expect(await screen.findByText('No players yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the catalogue', () => {
+  it('takes a new tournament with a category of its own', async () => {
+    mockData('POST /tournaments', TOURNAMENT);
+    await renderTournaments('section_head', 'NewTournament');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Winter Open');
+    fireEvent.changeText(screen.getByLabelText('Place'), 'Bron');
+    await pickDateTime('First day', '2027-02-06T12:00');
+    fireEvent.press(screen.getAllByText('Other')[0]);
+    fireEvent.changeText(screen.getByLabelText('Name of the category'), '11/12 ans');
+    await pressText('Departmental');
+    await pressText('Add to the catalogue');
+
+    expect(await getSentBody('POST /tournaments', 'No call-ups yet')).toEqual({
+      name: 'Winter Open',
+      location: 'Bron',
+      start_date: '2027-02-06',
+      end_date: '2027-02-06',
+      category: '11/12 ans',
+      level: 'departmental',
+    });
+  });
+
+  it('keeps the length of a postponed tournament', async () => {
+    mockData('PATCH /tournaments/regional', TOURNAMENT);
+    await renderTournaments('section_head', 'TournamentPlayers');
+    await pressLabel('Tournament actions');
+    await pressText('Edit tournament');
+
+    await pickDateTime('First day', '2027-02-06T12:00');
+    await pressText('Save');
+
+    expect(await getSentBody('PATCH /tournaments/regional', 'No call-ups yet')).toEqual({
+      start_date: '2027-02-06',
+      end_date: '2027-02-07',
+    });
+  });
+
+  it('warns that deleting a future tournament cancels it', async () => {
+    mockData('DELETE /tournaments/regional');
+    const { dialogs } = await renderTournaments('section_head', 'TournamentPlayers');
+
+    await pressLabel('Tournament actions');
+    await pressText('Delete tournament');
+
+    await screen.findByText('Tournament deleted from the catalogue');
+    expect(dialogs.confirm.mock.calls[0][0].message).toContain('told that it is cancelled');
+  });
+
+  it.each([
+    ['a coach', 'coach', TOURNAMENT],
+    ['a club for the committee’s tournament', 'section_head', buildTournament(COMMITTEE_FIELDS)],
+  ])('offers no actions to %s', async (_description, role, tournament) => {
+    await renderTournaments(role, 'TournamentPlayers', { tournament });
+
+    await screen.findByText('No call-ups yet');
+
+    expect(screen.queryByLabelText('Tournament actions')).toBeNull();
+  });
+});
