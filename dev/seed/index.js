@@ -5,6 +5,7 @@ import { seedAnnotations } from './annotations.js';
 import { seedAnnouncements } from './announcements.js';
 import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
+import { seedCallUps } from './callUps.js';
 import { seedClasses } from './classes.js';
 import { seedMedicalDocuments } from './medical.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
@@ -13,12 +14,14 @@ import { seedOrganisations } from './organisations.js';
 import { seedPlayers } from './players.js';
 import { seedPosts } from './posts.js';
 import { seedProfiles } from './profiles.js';
+import { seedProgrammes } from './programmes.js';
 import { seedRankings } from './rankings.js';
 import { seedRemarks } from './remarks.js';
 import { seedResults } from './results.js';
 import { seedReviews } from './reviews.js';
 import { seedSessionChanges } from './sessionChanges.js';
 import { seedGroups, seedShares } from './sharing.js';
+import { seedTournaments } from './tournaments.js';
 import { seedTraining } from './training.js';
 
 export async function isDatabaseEmpty(server) {
@@ -39,6 +42,9 @@ export function seedDemoData(server, now = new Date()) {
     await seedGroups(context, demo);
     demo.classes = await seedClasses(context, demo);
     await seedProfiles(context, demo);
+    demo.tournaments = await seedTournaments(context, demo);
+    await seedProgrammes(context, demo);
+    await seedCallUps(context, demo);
     await seedTraining(context, demo);
     await seedAnnouncements(context, demo);
     await seedSessionChanges(context, demo);
