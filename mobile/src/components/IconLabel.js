@@ -8,7 +8,7 @@ export function IconLabel({ icon: Icon, label, tone = 'textSecondary', isLarge =
 
   return (
     <View style={[styles.row, isLarge && styles.largeRow]}>
-      <Icon size={isLarge ? 18 : 15} color={colors[tone]} />
+      <Icon size={isLarge ? 18 : 15} color={colors[tone]} style={styles.icon} />
       <Text variant={isLarge ? 'body' : 'caption'} tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -19,5 +19,6 @@ export function IconLabel({ icon: Icon, label, tone = 'textSecondary', isLarge =
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   largeRow: { gap: 10 },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 // Each `value` is an ISO timestamp, a Date or a calendar date (`YYYY-MM-DD`). Timestamps are shown in the
 // device's time zone. dayjs parses a calendar date as local midnight, so it never shifts to another day.
 
+import { getSeasonRange, isDateInRange } from '@tamis/domain';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { i18n } from '../i18n';
@@ -123,15 +124,19 @@ export function formatDateRange(startValue, endValue) {
   return `${formatShortDate(startValue)} – ${formatShortDate(endValue)}`;
 }
 
-/** "30 – 31 January" or "30 January – 2 February", with the year of an end that is not in the current one. */
-export function formatLongDateRange(startValue, endValue, now = getServerNow()) {
-  const start = dayjs(startValue);
-  const endText = formatWithTemplate(
-    endValue,
-    dayjs(endValue).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY',
-  );
-  if (start.isSame(endValue, 'day')) return endText;
-  return `${formatWithTemplate(start, start.isSame(endValue, 'month') ? 'D' : 'D MMMM')} – ${endText}`;
+/**
+ * "30 – 31 January" or "30 January – 2 February", with the year of an end that is not in the current season.
+ * `hasShortMonths` gives "30 – 31 Jan".
+ */
+export function formatCompactDateRange(
+  { start_date, end_date },
+  { hasShortMonths, todayDate = getTodayDate() } = {},
+) {
+  const template = hasShortMonths ? 'D MMM' : 'D MMMM';
+  const isThisSeason = isDateInRange(end_date, getSeasonRange(todayDate));
+  const endText = formatWithTemplate(end_date, isThisSeason ? template : `${template} YYYY`);
+  if (start_date === end_date) return endText;
+  return `${formatWithTemplate(start_date, dayjs(start_date).isSame(end_date, 'month') ? 'D' : template)} – ${endText}`;
 }
 
 /** "Wednesday"; `weekdayIndex` 0 is Sunday. */

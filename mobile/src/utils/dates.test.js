@@ -3,10 +3,10 @@ import { setLanguage } from '../i18n';
 import {
   formatAge,
   formatClockTime,
+  formatCompactDateRange,
   formatDate,
   formatDateRange,
   formatDayTitle,
-  formatLongDateRange,
   formatPastTime,
   formatRelativeDay,
   formatRelativeTime,
@@ -107,6 +107,6 @@ it.each([
   ['2027-01-30', '2027-01-31', '30 – 31 January'],
   ['2027-01-30', '2027-02-02', '30 January – 2 February'],
   ['2027-12-30', '2028-01-02', '30 December – 2 January 2028'],
-])('writes %s to %s as %s in 2027', (startDate, endDate, expectedText) => {
-  expect(formatLongDateRange(startDate, endDate, '2027-01-13')).toBe(expectedText);
+])('writes %s to %s as %s in January 2027', (start_date, end_date, expectedText) => {
+  expect(formatCompactDateRange({ start_date, end_date }, { todayDate: '2027-01-13' })).toBe(expectedText);
 });

@@ -2,6 +2,7 @@ import { CALL_UP_ANSWERS, getCallUpStatus, isCallUpOpen } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { LinkedText } from '../../components/LinkedText';
 import { Text } from '../../components/Text';
 import { useAudience } from '../../services/accountStore';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -32,7 +33,7 @@ export function CallUpCard({ callUp, now, hasTournament = true }) {
       {hasTournament && <TournamentFacts tournament={callUp.tournament} />}
       {Boolean(callUp.note) && (
         <View style={styles.note}>
-          <Text selectable>{callUp.note}</Text>
+          <LinkedText>{callUp.note}</LinkedText>
         </View>
       )}
       {isOpen && <OverlapLabel record={callUp} />}

@@ -5,6 +5,10 @@ import { formatShortDate, formatTime, toCalendarDate } from '../../utils/dates';
 
 const DAYS_PER_WEEK = 7;
 
+function formatNonBreakingShortDate(timestamp) {
+  return formatShortDate(timestamp).replace(' ', '\u00a0');
+}
+
 function getDeadlineKey(dayCount) {
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return 'tomorrow';
@@ -16,7 +20,7 @@ export function formatDeadline(deadline, now) {
   const dayCount = countDaysBetween(toCalendarDate(now), toCalendarDate(deadline));
   return i18n.t(`callUps:deadlines.${getDeadlineKey(dayCount)}`, {
     weekday: dayjs(deadline).format('dddd'),
-    date: formatShortDate(deadline),
+    date: formatNonBreakingShortDate(deadline),
     time: formatTime(deadline),
   });
 }
@@ -25,7 +29,7 @@ export function formatDeadline(deadline, now) {
 export function formatAnswer({ status, guardian_name, answered_at }) {
   return i18n.t(`callUps:${guardian_name ? 'namedAnswers' : 'answers'}.${status}`, {
     name: guardian_name,
-    date: formatShortDate(answered_at),
+    date: formatNonBreakingShortDate(answered_at),
   });
 }
 

@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../services/accountStore';
+import { listRecords } from '../../services/cachedRecords';
 import { fetchAllPages, useCursorList } from '../../services/pagination';
-import { invalidateResources, listCachedRecords, replaceCachedRecords } from '../../services/queryClient';
+import { invalidateResources, queryClient, replaceCachedRecords } from '../../services/queryClient';
 import {
   answerCallUp,
   fetchCallUpPage,
@@ -25,13 +26,14 @@ export function usePlayerCallUps(playerId) {
   });
 }
 
-/** Queries the call-ups of one player for a tournament. It starts from the player's cached list. */
+/** Queries the call-ups of one player for a tournament. It starts from the cached list of either. */
 export function useTournamentCallUps(tournamentId, playerId) {
   function findCachedCallUps() {
-    const callUps = listCachedRecords(['callups', 'player', playerId]).filter(
-      (callUp) => callUp.tournament_id === tournamentId,
-    );
-    return callUps.length > 0 ? callUps : undefined;
+    const queryData =
+      queryClient.getQueryData(['callups', 'issued', tournamentId]) ??
+      queryClient.getQueryData(['callups', 'player', playerId]);
+    const isMatch = (callUp) => callUp.tournament_id === tournamentId && callUp.player_id === playerId;
+    return queryData && listRecords(queryData).filter(isMatch);
   }
 
   return useQuery({

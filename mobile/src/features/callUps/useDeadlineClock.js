@@ -14,7 +14,8 @@ export function useDeadlineClock(records = []) {
   useEffect(() => {
     // A later tick sets the timer of a distant deadline: setTimeout overflows after 24 days.
     if (nextDeadlineTime - tickTime > 2 * TICK_INTERVAL_MS) return undefined;
-    const timer = setTimeout(() => setLastDeadlineTime(nextDeadlineTime), nextDeadlineTime - getServerNow());
+    const delayMs = Math.max(nextDeadlineTime - getServerNow(), 0);
+    const timer = setTimeout(() => setLastDeadlineTime(nextDeadlineTime), delayMs);
     return () => clearTimeout(timer);
   }, [nextDeadlineTime, tickTime]);
 

@@ -13,7 +13,7 @@ import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { EntrySheet } from './EntrySheet';
 import { ENTRY_APPEARANCES } from './EntryStatusBadge';
-import { useTournamentEntries } from './hooks';
+import { usePlayerEntries } from './hooks';
 import { OverlapLabel } from './OverlapLabel';
 import { PlanTournamentButton } from './PlanTournamentButton';
 
@@ -21,12 +21,14 @@ import { PlanTournamentButton } from './PlanTournamentButton';
 export function EntrySection({ tournament, player }) {
   const { t } = useTranslation('programme');
   const { canCreate, canEdit } = usePlayerPermissions(player.id, PROGRAMME_ENTRY_WRITE_RULE);
-  const query = useTournamentEntries(tournament.id, player.id);
+  const query = usePlayerEntries(tournament, player.id);
   const [openEntryId, setOpenEntryId] = useState(null);
   const openEntry = query.data?.find(({ id }) => id === openEntryId);
   const isPlannable = canPlanTournament(tournament, getTodayDate());
   const isAbsentOrWithdrawn = query.data?.every((entry) => entry.status === 'withdrawn');
 
+  // A cancelled tournament's entry matters only to the coach who may delete it.
+  if ((query.data?.length === 0 && !isPlannable) || (tournament.is_cancelled && !canCreate)) return null;
   return (
     <>
       <SectionHeader title={t('title')} />
@@ -37,7 +39,7 @@ export function EntrySection({ tournament, player }) {
           <CompactEmptyState
             icon={CalendarDays}
             title={t('notPlanned.title')}
-            message={isPlannable && t('notPlanned.message')}
+            message={t('notPlanned.message')}
           />
         }
       >

@@ -1,7 +1,8 @@
 import { ACTIVE_PROGRAMME_STATUSES, hasTournamentEnded, mergeProgrammeEntries } from '@tamis/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { listRecords } from '../../services/cachedRecords';
 import { fetchAllPages, useCursorList } from '../../services/pagination';
-import { invalidateResources, listCachedRecords, replaceCachedRecords } from '../../services/queryClient';
+import { invalidateResources, queryClient, replaceCachedRecords } from '../../services/queryClient';
 import { getTodayDate, toCalendarDate } from '../../utils/dates';
 import { addEntries, deleteEntry, fetchEntryPage, updateEntryStatus } from './api';
 
@@ -36,18 +37,24 @@ export function useScheduledEntries(playerId, now) {
   );
 }
 
-/** Queries a tournament's entries: those of `playerId`, which start from the cached programme, or all. */
-export function useTournamentEntries(tournamentId, playerId) {
+export function useTournamentEntries(tournamentId) {
+  return useQuery({
+    queryKey: ['programme', 'tournament', tournamentId],
+    queryFn: () => fetchEntries({ tournament_id: tournamentId }),
+  });
+}
+
+/** Queries one player's entries in `tournament`. It starts from the player's cached programme. */
+export function usePlayerEntries(tournament, playerId) {
   function findCachedEntries() {
-    const entries = listCachedRecords(['programme', 'player', playerId]).filter(
-      (entry) => entry.tournament_id === tournamentId,
-    );
-    return entries.length > 0 ? mergeProgrammeEntries(entries) : undefined;
+    const period = hasTournamentEnded(tournament, getTodayDate()) ? 'started' : 'upcoming';
+    const queryData = queryClient.getQueryData(['programme', 'player', playerId, period]);
+    return queryData && listRecords(queryData).filter((entry) => entry.tournament_id === tournament.id);
   }
 
   return useQuery({
-    queryKey: ['programme', 'tournament', tournamentId, playerId],
-    queryFn: () => fetchEntries({ tournament_id: tournamentId, player_id: playerId }),
+    queryKey: ['programme', 'tournament', tournament.id, playerId],
+    queryFn: () => fetchEntries({ tournament_id: tournament.id, player_id: playerId }),
     placeholderData: findCachedEntries,
   });
 }

@@ -15,13 +15,14 @@ function formatMatchDate(date) {
 }
 
 /** A row of a ListGroup or a QueryList. On a narrow screen, the score and the date take a third line. */
-export function ResultRow({ result, onPress }) {
+export function ResultRow({ result, isRoundTitle = false, onPress }) {
   const { t, i18n } = useTranslation('results');
   const isNarrowScreen = useIsNarrowScreen();
   const Container = onPress ? Touchable : View;
   const date = formatMatchDate(result.date);
+  const round = result.round && formatRound(result.round, i18n.language);
   const details = [
-    result.round && formatRound(result.round, i18n.language),
+    !isRoundTitle && round,
     result.opponent_ranking && t('versus', { ranking: formatRankingLabel(result.opponent_ranking) }),
     !isNarrowScreen && date,
   ].filter(Boolean);
@@ -37,7 +38,7 @@ export function ResultRow({ result, onPress }) {
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong" style={styles.title}>
-            {result.event_name ?? t('untitled')}
+            {(isRoundTitle ? round : result.event_name) ?? t('untitled')}
           </Text>
           {!isNarrowScreen && score}
         </View>

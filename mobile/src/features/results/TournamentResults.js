@@ -27,7 +27,7 @@ export function TournamentResults({ tournament, playerId }) {
   return (
     <>
       <SectionHeader
-        title={t('title')}
+        title={t('tournaments:results')}
         actionLabel={t('common:add')}
         actionAriaLabel={t('add')}
         onAction={canCreate && (() => navigation.navigate('NewResult', { playerId, tournament }))}
@@ -42,7 +42,12 @@ export function TournamentResults({ tournament, playerId }) {
         {(results) => (
           <ListGroup>
             {results.map((result) => (
-              <ResultRow key={result.id} result={result} onPress={() => setOpenResultId(result.id)} />
+              <ResultRow
+                key={result.id}
+                isRoundTitle
+                result={result}
+                onPress={() => setOpenResultId(result.id)}
+              />
             ))}
           </ListGroup>
         )}

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasTournamentEnded } from '@tamis/domain';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { getTodayDate } from '../../utils/dates';
@@ -18,7 +15,6 @@ export function TournamentActionsButton({ tournament }) {
   const navigation = useNavigation();
   const account = useAccount();
   const canManageCatalogue = useCanManageCatalogue();
-  const [isOpen, setIsOpen] = useState(false);
   const deleteTournament = useDeleteTournament(tournament.id);
   const confirmDeletion = useConfirmedDeletion({
     title: t('delete.title'),
@@ -32,21 +28,17 @@ export function TournamentActionsButton({ tournament }) {
 
   if (!canManageCatalogue || tournament.org_id !== account.org_id || !tournament.is_in_catalogue) return null;
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        title={tournament.name}
-        actions={[
-          {
-            label: t('edit.title'),
-            icon: Pencil,
-            onPress: () => navigation.navigate('EditTournament', { tournamentId: tournament.id }),
-          },
-          { label: t('delete.action'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
-        ]}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      label={t('actions')}
+      title={tournament.name}
+      actions={[
+        {
+          label: t('edit.title'),
+          icon: Pencil,
+          onPress: () => navigation.navigate('EditTournament', { tournamentId: tournament.id }),
+        },
+        { label: t('delete.action'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      ]}
+    />
   );
 }

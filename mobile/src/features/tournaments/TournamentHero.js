@@ -8,7 +8,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { formatLongDateRange, getTodayDate } from '../../utils/dates';
+import { formatCompactDateRange, getTodayDate } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { CancelledTournamentBadge } from './CancelledTournamentBadge';
 import { formatClassification } from './classifications';
@@ -36,7 +36,7 @@ export function TournamentHero({ tournament }) {
         {tournament.name}
       </Text>
       <Text variant="bodyStrong" tone="onHero">
-        {formatLongDateRange(tournament.start_date, tournament.end_date)}
+        {formatCompactDateRange(tournament)}
       </Text>
       <View style={styles.facts}>
         <IconLabel icon={MapPin} label={tournament.location} tone="onHeroSecondary" />

@@ -1,18 +1,14 @@
-import { getSeasonRange, isDateInRange } from '@tamis/domain';
 import { StyleSheet, View } from 'react-native';
 import { DateBlock } from '../../components/DateBlock';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
-import { formatDateRange, getTodayDate } from '../../utils/dates';
+import { formatCompactDateRange } from '../../utils/dates';
 import { formatClassification } from './classifications';
 
-/** "30 Jan – 31 Jan · Bron", with the year outside the current season. */
-export function formatDatesAndLocation({ start_date, end_date, location }) {
-  const dateRange = formatDateRange(start_date, end_date);
-  const isThisSeason = isDateInRange(end_date, getSeasonRange(getTodayDate()));
-  return `${isThisSeason ? dateRange : `${dateRange} ${end_date.slice(0, 4)}`} · ${location}`;
+/** "30 – 31 Jan · Bron" */
+export function formatDatesAndLocation(tournament) {
+  return `${formatCompactDateRange(tournament, { hasShortMonths: true })} · ${tournament.location}`;
 }
 
 /** A row of a ListGroup or a QueryList. `children` are further lines, such as an organisation or a warning. */
@@ -23,8 +19,6 @@ export function TournamentRow({
   children,
   onPress,
 }) {
-  const isNarrowScreen = useIsNarrowScreen();
-
   return (
     <Touchable style={styles.row} onPress={onPress}>
       {leading}
@@ -43,10 +37,9 @@ export function TournamentRow({
           <Text variant="caption" tone="secondary" style={styles.classification}>
             {formatClassification(tournament)}
           </Text>
-          {!isNarrowScreen && badge}
+          {badge}
         </View>
         {children}
-        {isNarrowScreen && badge && <View style={styles.badgeLine}>{badge}</View>}
       </View>
     </Touchable>
   );
@@ -55,8 +48,13 @@ export function TournamentRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  classification: { flex: 1 },
-  badgeLine: { marginTop: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  classification: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

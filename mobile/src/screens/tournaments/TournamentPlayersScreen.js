@@ -34,10 +34,14 @@ export function TournamentPlayersScreen({ route }) {
     );
   }
 
+  const playerCounts = {
+    callUps: callUpsQuery.data?.length,
+    programme: new Set(entriesQuery.data?.map((entry) => entry.player_id)).size,
+  };
   const header = (
     <>
       <TournamentHero tournament={tournament} />
-      <TournamentSegments segments={SEGMENTS} value={segment} />
+      <TournamentSegments segments={SEGMENTS} value={segment} countsBySegment={playerCounts} />
     </>
   );
   const addButton =

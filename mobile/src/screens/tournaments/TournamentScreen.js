@@ -30,14 +30,9 @@ export function TournamentScreen({ route }) {
         {(tournament) => (
           <>
             <TournamentHero tournament={tournament} />
-            {tournament.is_cancelled ? (
-              <Banner tone="danger" message={t('cancelledMessage')} />
-            ) : (
-              <>
-                <CallUpSection tournament={tournament} player={player} />
-                <EntrySection tournament={tournament} player={player} />
-              </>
-            )}
+            {tournament.is_cancelled && <Banner tone="danger" message={t('cancelledMessage')} />}
+            <CallUpSection tournament={tournament} player={player} />
+            <EntrySection tournament={tournament} player={player} />
             <TournamentResults tournament={tournament} playerId={playerId} />
           </>
         )}
