@@ -56,10 +56,10 @@ CREATE PROCEDURE update_family_keys(player_ids uuid[])
 BEGIN ATOMIC
   UPDATE players
   SET family_key = (
-    SELECT left(md5(string_agg(guardian.id::text, ',' ORDER BY guardian.id)), 12)
-    FROM family_links AS link
-    JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.status = 'active'
-    WHERE link.player_id = players.id
+    SELECT left(md5(string_agg(account_id::text, ',' ORDER BY account_id)), 12)
+    FROM family_links
+    -- Not a join: with the outdated statistics of an import, that scans the accounts once per player.
+    WHERE player_id = players.id AND (SELECT status FROM accounts WHERE id = account_id) = 'active'
   )
   WHERE id = ANY (player_ids);
 END;

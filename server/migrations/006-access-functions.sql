@@ -101,9 +101,9 @@ BEGIN
   IF target_player_id = ANY (get_linked_player_ids()) THEN
     relations := array_append(relations, 'guardian');
   END IF;
-  IF EXISTS (
-    SELECT FROM player_organisations
-    WHERE player_id = target_player_id AND org_id = get_managed_org_id() AND revoked_at IS NULL
+  -- By player only: with a condition on org_id, outdated statistics make it scan the organisation's players.
+  IF get_managed_org_id() = ANY (
+    ARRAY(SELECT org_id FROM player_organisations WHERE player_id = target_player_id AND revoked_at IS NULL)
   ) THEN
     relations := array_append(relations, 'coach');
   ELSIF get_role() IN ('coach', 'specialist') AND target_player_id = ANY (get_assigned_player_ids()) THEN
