@@ -1,6 +1,7 @@
 import { COACHING_ROLES, STAFF_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as accountsService from '../services/accounts.service.js';
+import * as invitationsService from '../services/invitations.service.js';
 
 export function listAccounts(context, { query }) {
   return accountsRepo.listAccounts(context, query);
@@ -27,7 +28,11 @@ export async function updateAccount(context, { params, body }) {
 }
 
 export async function resendActivation(context, { params }) {
-  return { data: await accountsService.resendActivation(context, params.id) };
+  return { data: await invitationsService.resendActivation(context, params.id) };
+}
+
+export async function sendInvitations(context, { body }) {
+  return { data: await invitationsService.sendInvitations(context, body.recipients) };
 }
 
 export async function suspendAccount(context, { params }) {

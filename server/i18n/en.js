@@ -1,6 +1,17 @@
 export const texts = {
   tagline: 'Every player’s progress, shared with the people behind it.',
   defaultRoleLabel: 'Coach',
+  import: {
+    familyName: '{{last_name}} family',
+    template: {
+      fileName: 'tamis-players.csv',
+      rows: [
+        'Last name;First name;Date of birth;Parent 1;Parent 1 e-mail;Parent 2;Parent 2 e-mail;Emergency phone;Ranking;Class',
+        'Example;Léa;23/04/2015;Claire Example;claire@example.org;Thomas Example;thomas@example.org;06 39 98 12 34;NC;',
+        'Example;Hugo;17/09/2018;Claire Example;claire@example.org;;;06 39 98 12 34;Orange;',
+      ],
+    },
+  },
   mail: {
     greeting: 'Hello {{display_name}},',
     footer: 'Sent by Tamis on behalf of {{organisation_name}}.',

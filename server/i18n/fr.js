@@ -1,6 +1,17 @@
 export const texts = {
   tagline: 'Les progrès de chaque joueur, partagés avec ceux qui l’accompagnent.',
   defaultRoleLabel: 'Entraîneur',
+  import: {
+    familyName: 'Famille {{last_name}}',
+    template: {
+      fileName: 'joueurs-tamis.csv',
+      rows: [
+        'Nom;Prénom;Date de naissance;Parent 1;E-mail parent 1;Parent 2;E-mail parent 2;Téléphone d’urgence;Classement;Groupe',
+        'Exemple;Léa;23/04/2015;Claire Exemple;claire@example.org;Thomas Exemple;thomas@example.org;06 39 98 12 34;NC;',
+        'Exemple;Hugo;17/09/2018;Claire Exemple;claire@example.org;;;06 39 98 12 34;Orange;',
+      ],
+    },
+  },
   mail: {
     greeting: 'Bonjour {{display_name}},',
     footer: 'Envoyé par Tamis pour {{organisation_name}}.',

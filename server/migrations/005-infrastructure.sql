@@ -15,11 +15,13 @@ ALTER TABLE socket_io_attachments ENABLE ROW LEVEL SECURITY;
 
 -- Lets the request role add jobs, one per element of payloads, without access to the job tables.
 -- A failed job is retried every minute, so max_attempts covers an outage of three days.
--- A large batch, such as a league's announcement, runs after other jobs, so that it cannot delay them.
+-- A slow batch, such as a league's announcement or a club's invitations, runs after other jobs, so that it
+-- cannot delay them.
 CREATE FUNCTION enqueue_jobs(task_name text, payloads json) RETURNS void
   LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  job_priority integer := CASE WHEN json_array_length(payloads) > 500 THEN 1 ELSE 0 END;
+  max_urgent_count integer := CASE task_name WHEN 'sendActivationMail' THEN 20 ELSE 500 END;
+  job_priority integer := CASE WHEN json_array_length(payloads) > max_urgent_count THEN 1 ELSE 0 END;
 BEGIN
   -- A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   PERFORM graphile_worker.add_jobs(ARRAY(

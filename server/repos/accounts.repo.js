@@ -48,7 +48,7 @@ export async function lockAccount(context, accountId) {
   return getAccount(context, accountId);
 }
 
-export async function listAccounts(context, { search, status, role, player_id, ...page }) {
+export async function listAccounts(context, { search, status, has_invitation, role, player_id, ...page }) {
   const rows = await runQuery(
     context,
     sql`
@@ -56,6 +56,7 @@ export async function listAccounts(context, { search, status, role, player_id, .
       WHERE account.org_id = ${context.account.org_id}
       ${includeIf(search, sql`AND ${matchSearch(sql`search_name || ' ' || to_search_text(email)`, search)}`)}
       ${includeIf(status, sql`AND status = ${status}`)}
+      ${includeIf(has_invitation !== undefined, sql`AND (invited_at IS NOT NULL) = ${has_invitation}`)}
       ${includeIf(role, sql`AND role = ${role}`)}
       ${includeIf(
         player_id,
@@ -151,6 +152,27 @@ export async function lockActiveAdmins(context) {
     `,
   );
   return admins.map((admin) => admin.id);
+}
+
+/** Returns `{ id, invited_at }` for each account that is neither active nor suspended, after locking it. */
+export function lockUnactivatedAccounts(context) {
+  return runQuery(
+    context,
+    sql`
+      SELECT id, invited_at
+      FROM accounts
+      WHERE org_id = ${context.account.org_id} AND status = 'invited'
+      ORDER BY id
+      FOR NO KEY UPDATE
+    `,
+  );
+}
+
+export async function markAccountsInvited({ models, now, transaction }, accountIds) {
+  await models.Account.update(
+    { status: 'invited', invited_at: now },
+    { where: { id: accountIds }, transaction },
+  );
 }
 
 function translateEmailConflict(error, email) {

@@ -1,10 +1,14 @@
 import sql from 'sql-template-tag';
 import { runQuery } from '../database/query.js';
 
-export async function insertFamilyLinks({ account, models, transaction }, links) {
-  await models.FamilyLink.bulkCreate(
-    links.map((link) => ({ ...link, org_id: account.org_id })),
-    { transaction },
+export async function insertFamilyLinks(context, links) {
+  await runQuery(
+    context,
+    sql`
+      INSERT INTO family_links (org_id, account_id, player_id)
+      SELECT ${context.account.org_id}, account_id, player_id
+      FROM json_populate_recordset(NULL::family_links, ${JSON.stringify(links)})
+    `,
   );
 }
 

@@ -16,6 +16,10 @@ export async function deleteLinkToken({ models, transaction }, accountId) {
   await models.LinkToken.destroy({ where: { account_id: accountId }, transaction });
 }
 
+export async function deleteLinkTokens({ models, transaction }, accountIds) {
+  await models.LinkToken.destroy({ where: { account_id: accountIds }, transaction });
+}
+
 export async function deleteExpiredLinkTokens({ models, now, transaction }) {
   await models.LinkToken.destroy({ where: { expires_at: { [Op.lte]: now } }, transaction });
 }

@@ -47,7 +47,10 @@ export function getSetupProgress(context) {
       FROM (
         SELECT count(*) FILTER (WHERE role IN ('coach', 'section_head'))::int AS coach_count,
           count(*) FILTER (WHERE role = 'family')::int AS family_count,
-          count(*) FILTER (WHERE role = 'family' AND status = 'invited')::int AS invited_family_count
+          count(invited_at) FILTER (WHERE role = 'family' AND status = 'invited')::int AS invited_family_count,
+          count(*) FILTER (WHERE invited_at IS NULL)::int AS not_invited_count,
+          count(invited_at) FILTER (WHERE status = 'invited')::int AS invited_count,
+          count(*) FILTER (WHERE status = 'active')::int AS active_count
         FROM accounts
         WHERE org_id = ${orgId} AND status <> 'suspended'
       ) AS account_counts, (

@@ -86,8 +86,18 @@ export async function lockPlayer(context, playerId) {
 }
 
 function selectPlayerPage(account, filters) {
-  const { search, org_id, has_family, session_id, series_id, group_id, has_group, is_coached, ...page } =
-    filters;
+  const {
+    search,
+    org_id,
+    birth_date,
+    has_family,
+    session_id,
+    series_id,
+    group_id,
+    has_group,
+    is_coached,
+    ...page
+  } = filters;
   return sql`
     SELECT player.*
     FROM player_organisations AS membership
@@ -95,6 +105,7 @@ function selectPlayerPage(account, filters) {
     WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
     ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
     ${includeIf(org_id, sql`AND player.org_id = ${org_id}`)}
+    ${includeIf(birth_date, sql`AND player.id IN (SELECT player_id FROM player_profiles WHERE birth_date = ${birth_date})`)}
     ${includeIf(has_family !== undefined, sql`AND ${HAS_FAMILY} = ${has_family}`)}
     ${includeIf(
       session_id,

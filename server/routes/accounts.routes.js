@@ -58,6 +58,13 @@ accountsRouter.post(
   respondAsAccount(controller.reactivateAccount),
 );
 
+accountsRouter.post(
+  '/invitations',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ body: schemas.sendInvitationsBody }),
+  respondAsAccount(controller.sendInvitations),
+);
+
 accountsRouter.get(
   '/coaches',
   parseInput({ query: schemas.listStaffQuery }),

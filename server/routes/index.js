@@ -14,6 +14,7 @@ import { commentsRouter } from './comments.routes.js';
 import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
+import { importsRouter } from './imports.routes.js';
 import { linkPagesRouter } from './linkPages.routes.js';
 import { medicalDownloadsRouter, medicalRouter } from './medical.routes.js';
 import { messagesRouter } from './messages.routes.js';
@@ -68,6 +69,7 @@ const authenticatedRouters = [
   filesRouter,
   uploadsRouter,
   accountsRouter,
+  importsRouter,
   organisationsRouter,
 ];
 

@@ -7,16 +7,10 @@ import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { publishEvent } from './events.service.js';
 import { linkGuardian } from './familyLinks.service.js';
+import { inviteAccounts } from './invitations.service.js';
 
 function recordAccountAction(context, action, accountId) {
   return auditRepo.insertAuditEntries(context, action, [{ account_id: accountId }]);
-}
-
-// The job creates the new token, so that no token is ever stored in a job payload.
-async function inviteAccount(context, accountId) {
-  await accountsRepo.updateAccount(context, accountId, { status: 'invited', invited_at: context.now });
-  await linkTokensRepo.deleteLinkToken(context, accountId);
-  await jobsRepo.enqueueJobs(context, 'sendActivationMail', [{ account_id: accountId }]);
 }
 
 async function assertNotLastAdmin(context, accountId) {
@@ -35,8 +29,8 @@ async function changeEmail(context, account, email) {
   await accountsRepo.updateAccountEmail(context, account.id, { email, is_email_confirmed: false });
   await linkTokensRepo.deleteLinkToken(context, account.id);
   await recordAccountAction(context, 'account_email_changed', account.id);
-  if (account.status === 'invited') {
-    await inviteAccount(context, account.id);
+  if (account.status === 'invited' && account.invited_at) {
+    await inviteAccounts(context, [account.id]);
   }
   if (account.activated_at) {
     const payload = { account_id: account.id, previous_email: account.email };
@@ -46,7 +40,7 @@ async function changeEmail(context, account, email) {
 
 export async function createAccount(context, { player_ids, ...fields }) {
   const accountId = await accountsRepo.insertAccount(context, { ...fields, org_id: context.account.org_id });
-  await inviteAccount(context, accountId);
+  await inviteAccounts(context, [accountId]);
   await recordAccountAction(context, 'account_created', accountId);
   if (player_ids.length > 0) {
     await linkGuardian(context, accountId, player_ids);
@@ -67,16 +61,6 @@ export async function updateAccount(context, accountId, { email, ...changes }) {
     await changeEmail(context, account, email);
   }
   publishEvent(context, [accountId], 'account.changed');
-  return accountsRepo.getAccount(context, accountId);
-}
-
-export async function resendActivation(context, accountId) {
-  const { status } = await accountsRepo.lockAccount(context, accountId);
-  if (status !== 'invited') {
-    throw new HttpError(409, 'ACCOUNT_NOT_INVITED', `Account ${accountId} is ${status}, not invited`);
-  }
-  await inviteAccount(context, accountId);
-  await recordAccountAction(context, 'activation_resent', accountId);
   return accountsRepo.getAccount(context, accountId);
 }
 
@@ -102,8 +86,10 @@ export async function reactivateAccount(context, accountId) {
   }
   if (account.activated_at) {
     await accountsRepo.updateAccount(context, accountId, { status: 'active' });
+  } else if (account.invited_at) {
+    await inviteAccounts(context, [accountId]);
   } else {
-    await inviteAccount(context, accountId);
+    await accountsRepo.updateAccount(context, accountId, { status: 'invited' });
   }
   await recordAccountAction(context, 'account_reactivated', accountId);
   return accountsRepo.getAccount(context, accountId);

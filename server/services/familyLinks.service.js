@@ -2,10 +2,28 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
+import { removeDuplicates } from '../utils/collections.js';
 import { requireRecord } from '../utils/errors.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { assertOwnPlayer } from './players.service.js';
+
+/** Creates, audits and announces `links`, each `{ guardian, player }`, none of which exists yet. */
+export async function addFamilyLinks(context, links) {
+  // Before the insert, so that only the existing guardians are told.
+  await notifyGuardians(
+    context,
+    links.map(({ guardian, player }) => ({
+      type: 'guardian_linked',
+      player_id: player.id,
+      data: { player_name: player.first_name, guardian_name: guardian.display_name },
+    })),
+  );
+  const rows = links.map(({ guardian, player }) => ({ account_id: guardian.id, player_id: player.id }));
+  await familyLinksRepo.insertFamilyLinks(context, rows);
+  await auditRepo.insertAuditEntries(context, 'guardian_linked', rows);
+  publishEvent(context, removeDuplicates(rows.map((row) => row.account_id)), 'account.changed');
+}
 
 export async function linkGuardian(context, accountId, playerIds) {
   const players = await playersRepo.getOrganisationPlayers(context, playerIds);
@@ -13,20 +31,10 @@ export async function linkGuardian(context, accountId, playerIds) {
   const guardian = await accountsRepo.lockAccount(context, accountId);
   const linkedPlayerIds = new Set(guardian.players.map((player) => player.id));
   const newPlayers = players.filter((player) => !linkedPlayerIds.has(player.id));
-
-  // Before the insert, so that only the existing guardians are told.
-  await notifyGuardians(
+  await addFamilyLinks(
     context,
-    newPlayers.map((player) => ({
-      type: 'guardian_linked',
-      player_id: player.id,
-      data: { player_name: player.first_name, guardian_name: guardian.display_name },
-    })),
+    newPlayers.map((player) => ({ guardian, player })),
   );
-  const links = newPlayers.map((player) => ({ account_id: accountId, player_id: player.id }));
-  await familyLinksRepo.insertFamilyLinks(context, links);
-  await auditRepo.insertAuditEntries(context, 'guardian_linked', links);
-  publishEvent(context, [accountId], 'account.changed');
 }
 
 export async function unlinkGuardian(context, accountId, playerId) {

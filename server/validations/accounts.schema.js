@@ -9,6 +9,7 @@ const locale = Joi.string().valid(...LOCALES);
 export const listAccountsQuery = pageByText.keys({
   search,
   status: Joi.string().valid(...ACCOUNT_STATUSES),
+  has_invitation: Joi.boolean(),
   role,
   player_id: uuid,
 });
@@ -24,6 +25,10 @@ export const createAccountBody = Joi.object({
 });
 
 export const updateAccountBody = Joi.object({ email, display_name: displayName, role, locale }).min(1);
+
+export const sendInvitationsBody = Joi.object({
+  recipients: Joi.string().valid('not_activated', 'not_invited').required(),
+});
 
 export const updateOwnAccountBody = Joi.object({ locale: locale.required() });
 

@@ -66,6 +66,7 @@ const playerBody = contactsBody.keys({
 export const listPlayersQuery = pageByText.keys({
   search,
   org_id: uuid,
+  birth_date: calendarDate,
   has_family: Joi.boolean(),
   session_id: uuid,
   series_id: uuid,

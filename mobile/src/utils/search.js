@@ -1,12 +1,7 @@
-// Unicode decomposition leaves these letters whole.
-const ASCII_LETTERS = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss' };
+import { foldText } from '@tamis/domain';
 
 function toSearchText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[^a-z]/g, (character) => ASCII_LETTERS[character] ?? character);
+  return foldText(text).replace(/['’]/g, '');
 }
 
 /** Tells whether `text` has every word of `search`, ignoring case and accents: the offline form of `?search=`. */

@@ -200,6 +200,9 @@ describe('the set-up checklist', () => {
       unlinked_player_count: 1,
       family_count: 2,
       invited_family_count: 1,
+      not_invited_count: 0,
+      invited_count: 1,
+      active_count: 3,
       has_sessions: false,
       has_shared_players: false,
     });

@@ -1,0 +1,57 @@
+import { MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
+import { parse } from 'csv-parse/sync';
+import { HttpError } from '../utils/errors.js';
+import { createTooManyRowsError } from './refusals.js';
+
+const DELIMITERS = [';', '\t', ',', '|'];
+const SAMPLE_LENGTH = 20_000;
+
+// Leaves room for title and header rows, which do not count towards the limit.
+const MAX_RECORD_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
+
+/** Returns the delimiter that yields a header row, or else the most frequent one. */
+function findDelimiter(text, isHeaderRow) {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const lines = sample.split(/[\r\n]+/);
+  const delimiters = DELIMITERS.toSorted(
+    (first, second) => sample.split(second).length - sample.split(first).length,
+  );
+  const hasHeaderRow = (delimiter) => lines.some((line) => isHeaderRow(line.split(delimiter)));
+  return delimiters.find(hasHeaderRow) ?? delimiters[0];
+}
+
+function createQuoteError(rowNumber) {
+  const message = `Row ${rowNumber} opens a quotation mark that is never closed`;
+  return new HttpError(422, 'SPREADSHEET_QUOTE_UNCLOSED', message, { row_number: rowNumber });
+}
+
+/** Returns the records of `text` that are not empty, as `{ number, cells }`. */
+export function readCsv(text, isHeaderRow) {
+  let recordCount = 0;
+
+  function toRow(cells, { records, empty_lines }) {
+    if (cells.every((cell) => cell === '')) {
+      return null;
+    }
+    recordCount += 1;
+    if (recordCount > MAX_RECORD_COUNT) {
+      throw createTooManyRowsError();
+    }
+    return { number: records + empty_lines, cells };
+  }
+
+  try {
+    return parse(text, {
+      delimiter: findDelimiter(text, isHeaderRow),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      on_record: toRow,
+    });
+  } catch (error) {
+    throw error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? createQuoteError(error.records + error.empty_lines + 1)
+      : error;
+  }
+}

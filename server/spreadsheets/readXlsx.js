@@ -1,0 +1,50 @@
+import { BYTES_PER_MB } from '@tamis/domain';
+import { unzipSync, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/universal';
+import { fillMergedCells } from './mergedCells.js';
+import { createTooLargeError, createUnsupportedFormatError } from './refusals.js';
+
+const MAX_INFLATED_SIZE_MB = 40;
+
+// fflate writes no more than an entry's declared size, so a false declaration cannot exceed the limit.
+function unzipXmlEntries(bytes) {
+  let inflatedByteCount = 0;
+
+  function isEntrySelected({ name, size, originalSize }) {
+    if (!/\.(xml|rels)$/.test(name)) {
+      return false;
+    }
+    inflatedByteCount += Math.max(size, originalSize);
+    if (inflatedByteCount > MAX_INFLATED_SIZE_MB * BYTES_PER_MB) {
+      throw createTooLargeError(`it inflates to more than ${MAX_INFLATED_SIZE_MB} MB`);
+    }
+    return true;
+  }
+
+  return unzipSync(bytes, { filter: isEntrySelected });
+}
+
+function toCellText(value) {
+  return value instanceof Date ? (value.toJSON()?.slice(0, 10) ?? '###') : String(value ?? '');
+}
+
+function toRows(valuesByRow) {
+  return valuesByRow.flatMap((values, index) =>
+    values.some((value) => value !== null) ? { number: index + 1, cells: values.map(toCellText) } : [],
+  );
+}
+
+/** Returns each sheet as `{ name, rows: [{ number, cells }] }`. A date cell becomes YYYY-MM-DD. */
+export async function readXlsx(bytes) {
+  const entries = unzipXmlEntries(bytes);
+  if (!entries['xl/workbook.xml']) {
+    throw createUnsupportedFormatError();
+  }
+  // read-excel-file inflates without a limit, so it gets only the checked entries.
+  const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
+  // A chart sheet has no data.
+  return sheets.map(({ sheet, data = [] }, sheetIndex) => {
+    fillMergedCells(data, entries, sheetIndex);
+    return { name: sheet, rows: toRows(data) };
+  });
+}

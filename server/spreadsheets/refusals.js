@@ -1,0 +1,26 @@
+import { MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
+import { HttpError } from '../utils/errors.js';
+
+export function createTooLargeError(reason) {
+  return new HttpError(413, 'SPREADSHEET_TOO_LARGE', `The file is too large: ${reason}`);
+}
+
+export function createTooManyRowsError() {
+  return new HttpError(413, 'SPREADSHEET_TOO_LONG', `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`);
+}
+
+export function createUnsupportedFormatError() {
+  return new HttpError(422, 'SPREADSHEET_UNSUPPORTED', 'The file is neither CSV nor XLSX');
+}
+
+export function createOldFormatError() {
+  return new HttpError(
+    422,
+    'SPREADSHEET_OLD_FORMAT',
+    'The file is an old .xls workbook or has a password; save it as .xlsx or CSV, without a password',
+  );
+}
+
+export function createDamagedError(reason) {
+  return new HttpError(422, 'FILE_DAMAGED', `The file cannot be read: ${reason}`);
+}
