@@ -196,7 +196,7 @@ describe('a stored player', () => {
 
   it('is neither changed nor copied by a committee that it is shared with', async () => {
     const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(server, club.player, committee.organisation);
+    await sharePlayer(club, committee.organisation);
 
     expect(listCodes((await previewImport(committee.admin, buildCsv({}))).row_errors)).toEqual([
       'PLAYER_SHARED',
