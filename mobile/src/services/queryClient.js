@@ -26,9 +26,25 @@ export const queryClient = new QueryClient({
   },
 });
 
+function isFirstFetchRunning({ state }) {
+  return state.data === undefined && state.fetchStatus === 'fetching';
+}
+
+/**
+ * Refetches the queries that match `filters`. TanStack Query restarts a running refetch, but lets a first fetch
+ * finish although its response may predate the change: such a query is fetched once more.
+ */
+export async function invalidateQueries(filters) {
+  const loadingQueries = queryClient.getQueryCache().findAll(filters).filter(isFirstFetchRunning);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query) && query.state.data !== undefined,
+  });
+}
+
 /** Refetches the queries whose key starts with one of `resources`, such as `['sessions', 'players']`. */
 export function invalidateResources(resources) {
-  return queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+  return invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
 }
 
 /** Returns the query filters that match the queries of `resource` whose data holds one of `recordIds`. */

@@ -1,6 +1,6 @@
 import { apiClient } from './apiClient';
 import { addResumeListener } from './connectivity';
-import { createRecordFilters, invalidateResources, queryClient } from './queryClient';
+import { createRecordFilters, invalidateQueries, invalidateResources, queryClient } from './queryClient';
 
 const REOPEN_DELAY_MS = 15_000;
 const EVENT_BATCH_DELAY_MS = 50;
@@ -10,25 +10,29 @@ const RESOURCES_BY_EVENT = {
   'announcement.changed': ['announcements', 'notifications'],
   'attachment.changed': ['attachments', 'notifications'],
   'callup.changed': ['callups', 'notifications'],
-  'group.changed': ['attachments', 'groups'],
+  'group.changed': ['attachments', 'groups', 'threads'],
   'medical.changed': ['medical'],
+  'message.deleted': ['messages', 'threads'],
+  'message.new': ['messages', 'threads'],
+  'message.read': ['threads'],
   'objective.changed': ['notifications', 'objectives'],
   'physical-programme.changed': ['notifications', 'physical-programmes'],
-  'player.changed': ['groups', 'me', 'players', 'sessions'],
+  'player.changed': ['groups', 'me', 'players', 'recipients', 'sessions', 'threads'],
   'post.changed': ['annotations', 'comments', 'posts'],
   'ranking.changed': ['players', 'rankings', 'results'],
   'remark.changed': ['notifications', 'remarks'],
   'result.changed': ['results'],
   'review.changed': ['notifications', 'review-worklist', 'reviews'],
   'programme.changed': ['callups', 'notifications', 'programme'],
-  'session.changed': ['players', 'session-series', 'sessions', 'setup'],
+  // A roster decides which players a coach teaches.
+  'session.changed': ['access', 'players', 'recipients', 'session-series', 'sessions', 'setup', 'threads'],
   'training-log.changed': ['training-logs'],
   'tournament.changed': ['callups', 'programme', 'tournaments'],
   'notification.new': ['notifications'],
 };
 
 function invalidateAllQueries() {
-  queryClient.invalidateQueries();
+  invalidateQueries();
 }
 
 /** Keeps a socket of the `realtime` adapter open for `token`. Returns a stop function. */
