@@ -27,6 +27,7 @@ function createFakePushNotifications(pushPermission, launchPushData) {
     requestPermission: jest.fn(async () => (pushPermission === 'denied' ? 'denied' : 'granted')),
     openSettings: jest.fn(),
     getDevice: async () => ({ token: 'device-token', platform: 'ios' }),
+    dismissPushes: jest.fn(async () => {}),
     unregisterDevice: jest.fn(),
     addDeviceListener: (listener) => addListener(deviceListeners, listener),
     addTapListener(listener) {

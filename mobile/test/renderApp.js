@@ -33,6 +33,8 @@ export function mockBackgroundRoutes(account) {
     'GET /results/statistics': { data: buildStatistics() },
     'GET /reviews/worklist/counts': { data: { total: 0, to_write: 0, draft: 0, published: 0 } },
     'GET /sessions': EMPTY_PAGE,
+    'GET /threads': EMPTY_PAGE,
+    'GET /threads/unread-count': { data: { family: 0, staff: 0 } },
     'GET /training/logs': EMPTY_PAGE,
     'GET /training/programmes': { data: [] },
     'POST /auth/logout': { data: null },

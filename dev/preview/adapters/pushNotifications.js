@@ -10,6 +10,7 @@ let launchPushData = JSON.parse(new URLSearchParams(location.search).get('push')
 export const pushNotifications = {
   setChannelName: async () => {},
   setForegroundFilter: () => {},
+  dismissPushes: async () => {},
   addDeviceListener: () => () => {},
   // The token stays the same, as on iOS, so that the server's part in a sign-out is exercised.
   unregisterDevice: async () => {},

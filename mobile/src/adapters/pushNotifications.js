@@ -89,6 +89,16 @@ export const pushNotifications = {
     return () => subscription.remove();
   },
 
+  /** Removes from the notification centre the delivered pushes whose data `shouldDismiss` selects. */
+  async dismissPushes(shouldDismiss) {
+    const notifications = await Notifications.getPresentedNotificationsAsync();
+    await Promise.all(
+      notifications
+        .filter((notification) => shouldDismiss(getPushData(notification)))
+        .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+    );
+  },
+
   /** Invalidates the token and clears delivered pushes. Never rejects, although FCM fails offline. */
   async unregisterDevice() {
     lastUnregistration = Promise.allSettled([

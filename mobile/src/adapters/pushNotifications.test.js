@@ -8,9 +8,11 @@ jest.mock('expo-notifications', () => ({
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'android', data: 'fcm-token' })),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
@@ -101,4 +103,15 @@ it('fetches a token only after an unregistration has finished', async () => {
   finishUnregistration();
 
   expect(await device).toEqual({ token: 'fcm-token', platform: 'android' });
+});
+
+it('dismisses only the selected pushes', async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    { request: { identifier: 'first', content: { data: { subject_id: 'thread' } } } },
+    { request: { identifier: 'second', content: { data: null } } },
+  ]);
+
+  await pushNotifications.dismissPushes((data) => data.subject_id === 'thread');
+
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['first']]);
 });

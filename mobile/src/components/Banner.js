@@ -17,11 +17,13 @@ const DEFAULT_ICONS = {
   danger: TriangleAlert,
 };
 
+/** `isActionBelow` puts a long `actionLabel` under the message. */
 export function Banner({
   message,
   tone = 'info',
   icon: Icon = DEFAULT_ICONS[tone],
   actionLabel,
+  isActionBelow = false,
   onAction,
   onDismiss,
   style,
@@ -30,19 +32,27 @@ export function Banner({
   const { foreground, background } = useTheme().colors.tones[tone];
   useAnnouncement(message);
 
+  const action = onAction && (
+    <Touchable style={[styles.control, isActionBelow && styles.actionBelow]} onPress={onAction}>
+      <Text
+        variant="captionStrong"
+        isCentered={!isActionBelow}
+        style={[styles.actionLabel, { color: foreground }]}
+      >
+        {actionLabel}
+      </Text>
+    </Touchable>
+  );
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: background }, style]}>
       <Icon size={18} color={foreground} />
-      <Text role="alert" variant="captionStrong" style={[styles.message, { color: foreground }]}>
-        {message}
-      </Text>
-      {onAction && (
-        <Touchable style={styles.control} onPress={onAction}>
-          <Text variant="captionStrong" isCentered style={[styles.actionLabel, { color: foreground }]}>
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text role="alert" variant="captionStrong" style={[styles.message, { color: foreground }]}>
+          {message}
+        </Text>
+        {isActionBelow && action}
+      </View>
+      {!isActionBelow && action}
       {onDismiss && (
         <Touchable aria-label={t('dismiss')} style={[styles.control, styles.dismiss]} onPress={onDismiss}>
           <X size={18} color={foreground} />
@@ -60,7 +70,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.tile,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  content: { flex: 1 },
+  message: { paddingVertical: 10 },
   control: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -68,6 +79,7 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     minHeight: sizes.touchTarget,
   },
+  actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

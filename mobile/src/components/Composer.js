@@ -8,7 +8,16 @@ import { IconButton } from './IconButton';
  * A text input that grows with its `value`, and its Send button. As the `footer` of a Screen, it follows the
  * keyboard. `leading` holds any other button. The other props are those of TextInput.
  */
-export function Composer({ label, value, sendLabel, leading, isSending = false, onSend, ...inputProps }) {
+export function Composer({
+  label,
+  value,
+  sendLabel,
+  leading,
+  isSending = false,
+  isSendDisabled = false,
+  onSend,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,7 +41,7 @@ export function Composer({ label, value, sendLabel, leading, isSending = false, 
         icon={isSending ? ActivityIndicator : ArrowUp}
         label={sendLabel ?? t('send')}
         variant="primary"
-        isDisabled={isSending || !value.trim()}
+        isDisabled={isSending || isSendDisabled || !value.trim()}
         onPress={onSend}
       />
     </View>

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { formatBadgeCount } from '../utils/numbers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MAX_BADGE_COUNT = 99;
 const ICON_COLOR_NAMES = {
   outline: 'text',
   link: 'link',
@@ -31,7 +31,7 @@ export function IconButton({
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors[badgeColorName] }]}>
           <Text variant="micro" tone="onPrimary" isTabular isCentered>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

@@ -10,11 +10,14 @@ import { ProgressScreen } from '../screens/family/ProgressScreen';
 import { ScheduleScreen } from '../screens/family/ScheduleScreen';
 import { TypicalWeekScreen } from '../screens/family/TypicalWeekScreen';
 import { FamilyMediaScreen } from '../screens/media/FamilyMediaScreen';
+import { FamilyMessagesScreen } from '../screens/messages/FamilyMessagesScreen';
 import { commonScreens } from './commonScreens';
+import { useMessagesTabOptions } from './messageScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 
 function FamilyTabs() {
   const { t } = useTranslation('tabs');
+  const messagesTabOptions = useMessagesTabOptions('family');
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
       <Tab.Screen
@@ -32,6 +35,7 @@ function FamilyTabs() {
         component={FamilyMediaScreen}
         options={createTabOptions(t('media:title'), Clapperboard)}
       />
+      <Tab.Screen name="Messages" component={FamilyMessagesScreen} options={messagesTabOptions} />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}

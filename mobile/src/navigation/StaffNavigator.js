@@ -7,6 +7,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { StaffMediaScreen } from '../screens/media/StaffMediaScreen';
+import { StaffMessagesScreen } from '../screens/messages/StaffMessagesScreen';
 import { GroupMemberScreen } from '../screens/staff/GroupMemberScreen';
 import { NewGroupMemberScreen } from '../screens/staff/NewGroupMemberScreen';
 import { NewGroupScreen } from '../screens/staff/NewGroupScreen';
@@ -21,6 +22,7 @@ import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
 import { postingScreens } from './mediaScreens';
+import { useMessagesTabOptions } from './messageScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 import { reviewScreens } from './reviewScreens';
@@ -34,6 +36,7 @@ function StaffTabs() {
   const { t } = useTranslation('tabs');
   const isAdmin = useIsAdmin();
   const isCoaching = COACHING_ROLES.includes(useAccount().role);
+  const messagesTabOptions = useMessagesTabOptions('staff');
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
       {isCoaching ? (
@@ -59,6 +62,7 @@ function StaffTabs() {
         component={StaffMediaScreen}
         options={createTabOptions(t('media:title'), Clapperboard)}
       />
+      <Tab.Screen name="Messages" component={StaffMessagesScreen} options={messagesTabOptions} />
       {isAdmin && (
         <Tab.Screen name="Admin" component={AdminScreen} options={createTabOptions(t('admin'), Settings2)} />
       )}

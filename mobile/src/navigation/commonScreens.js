@@ -10,6 +10,7 @@ import { announcementScreens } from './announcementScreens';
 import { attachmentScreens } from './attachmentScreens';
 import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
+import { messageScreens } from './messageScreens';
 import { Stack } from './navigators';
 import { progressScreens } from './progressScreens';
 import { playerTournamentScreens } from './tournamentScreens';
@@ -31,6 +32,7 @@ export const commonScreens = (
     {feedScreens}
     {medicalScreens}
     {playerTournamentScreens}
+    {messageScreens}
     {progressScreens}
     {trainingScreens}
   </>

@@ -24,8 +24,10 @@ export function useTabScreenOptions() {
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarAllowFontScaling: false,
+    tabBarBadgeStyle: { end: -8, backgroundColor: colors.dangerFill, ...typography.micro, lineHeight: 17 },
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: typography.micro,
+    // Five labels fit 320 points only if they also use their tab's padding.
+    tabBarLabelStyle: { ...typography.micro, letterSpacing: -0.3, marginHorizontal: -6, maxWidth: '125%' },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };
 }

@@ -54,6 +54,8 @@ function getTarget(notification) {
     case 'group_created':
     case 'group_member_added':
       return { screen: 'Group', params: { groupId: notification.subject_id } };
+    case 'message_received':
+      return { screen: 'Thread', params: { threadId: notification.subject_id } };
     case 'post_added':
       return { screen: 'Post', params: { postId: notification.subject_id } };
     case 'comment_added':

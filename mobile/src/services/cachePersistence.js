@@ -62,6 +62,12 @@ function resetQueryStatus(query) {
   return { ...query, state: { ...query.state, ...status } };
 }
 
+/** A query whose data can grow without limit stores only what its `meta.selectStoredData(data)` returns. */
+function selectStoredData(query) {
+  const { meta, state } = query;
+  return { ...query, state: { ...state, data: meta?.selectStoredData?.(state.data) ?? state.data } };
+}
+
 /** Writes the signed-in account's cache now. A failed write keeps the previous copy. */
 export async function persistCache() {
   const { account } = useAccountStore.getState();
@@ -69,7 +75,9 @@ export async function persistCache() {
     return;
   }
   const cache = dehydrate(queryClient, { shouldDehydrateQuery: isPersistable });
-  const queries = applySizeCap(removeExpiredQueries(cache.queries).map(resetQueryStatus));
+  const queries = applySizeCap(
+    removeExpiredQueries(cache.queries).map(resetQueryStatus).map(selectStoredData),
+  );
   await writeJson(getStorageKey(account.id), { version: CACHE_VERSION, queries }).catch(ignoreError);
 }
 

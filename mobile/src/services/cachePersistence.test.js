@@ -90,3 +90,11 @@ it('starts empty when the stored cache is corrupt', async () => {
 
   expect(queryClient.getQueriesData({})).toEqual([]);
 });
+
+it('stores only the data that a query selects', async () => {
+  cacheQuery('messages', { data: [1, 2, 3], meta: { selectStoredData: (data) => data.slice(-1) } });
+
+  await listRestoredResources();
+
+  expect(queryClient.getQueryData(['messages'])).toEqual([3]);
+});

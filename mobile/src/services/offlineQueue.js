@@ -66,8 +66,9 @@ export function enqueueItems(type, payloads) {
 export function enqueueOrMergeItem(type, payload, mergeWith) {
   return runExclusive(() => {
     const queue = useQueueStore.getState();
-    // The first item may already have reached the server.
-    const lastItem = queue.items.slice(1).at(-1);
+    // The first item of a type may already have reached the server.
+    const firstIndex = queue.items.findIndex((item) => item.type === type);
+    const lastItem = queue.items.slice(firstIndex + 1).at(-1);
     const mergedPayload = lastItem?.type === type && mergeWith(lastItem.payload);
     return mergedPayload
       ? appendItems({ ...queue, items: queue.items.slice(0, -1) }, type, [mergedPayload])
@@ -96,5 +97,15 @@ export function dismissRefusals(refusals) {
   const dismissedIds = new Set(refusals.map((refusal) => refusal.id));
   return updateQueue((queue) => ({
     refusals: queue.refusals.filter((refusal) => !dismissedIds.has(refusal.id)),
+  }));
+}
+
+/** Removes `refusals`, except those that `shouldKeep(refusal)` selects, which get `isAcknowledged`. */
+export function acknowledgeRefusals(refusals, shouldKeep) {
+  const acknowledgedIds = new Set(refusals.map((refusal) => refusal.id));
+  return updateQueue((queue) => ({
+    refusals: queue.refusals
+      .map((refusal) => (acknowledgedIds.has(refusal.id) ? { ...refusal, isAcknowledged: true } : refusal))
+      .filter((refusal) => !refusal.isAcknowledged || shouldKeep(refusal)),
   }));
 }

@@ -1,6 +1,6 @@
 import '../../test/resetState';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { enqueueItems, loadQueue, unloadQueue, useQueueStore } from './offlineQueue';
+import { enqueueItems, enqueueOrMergeItem, loadQueue, unloadQueue, useQueueStore } from './offlineQueue';
 
 function listPayloads() {
   return useQueueStore.getState().items.map((item) => item.payload);
@@ -56,4 +56,14 @@ it('rejects and queues nothing when storage stays full', async () => {
   await expect(enqueueItems('note', ['a'])).rejects.toMatchObject({ code: 'STORAGE_FAILED' });
 
   expect(listPayloads()).toEqual([]);
+});
+
+it('never merges into the first item of a type, which may be in flight behind a blocked item', async () => {
+  await enqueueItems('log', ['blocked']);
+
+  for (const payload of ['a', 'b', 'c']) {
+    await enqueueOrMergeItem('note', payload, (lastPayload) => lastPayload + payload);
+  }
+
+  expect(listPayloads()).toEqual(['blocked', 'a', 'bc']);
 });

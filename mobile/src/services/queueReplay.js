@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { persistCache } from './cachePersistence';
 import { addResumeListener } from './connectivity';
 import { settleItems, useQueueStore } from './offlineQueue';
+import { useUploadStore } from './uploadQueue';
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -24,13 +25,19 @@ function listRefusals(batch, results) {
  * Sends the loaded queue in order, until the returned function is called. `handlers` maps each item type to:
  * - `maxBatchSize`: the number of items that one request carries;
  * - `sendItems(items)`: resolves to one result per item, with `error: { code }` for a refused item;
- * - `updateCache(results)`: writes the accepted results into the query cache.
+ * - `updateCache(results)`: writes the accepted results into the query cache;
+ * - `isBlocked(item)`, optional: whether the item waits for an upload, while later items go ahead;
+ * - `isSilent`, optional: the user did not ask for the write, so its refusal is not recorded.
  */
 export function startQueueReplay(handlers) {
   let isStopped = false;
   let isReplaying = false;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer = null;
+
+  function listReadyItems() {
+    return useQueueStore.getState().items.filter((item) => !handlers[item.type].isBlocked?.(item));
+  }
 
   async function sendBatch(handler, batch) {
     const results = await handler.sendItems(batch);
@@ -51,7 +58,7 @@ export function startQueueReplay(handlers) {
         throw error;
       }
       if (batch.length === 1) {
-        await settleItems(batch, [{ ...batch[0], code: error.code }]);
+        await settleItems(batch, handler.isSilent ? [] : [{ ...batch[0], code: error.code }]);
       } else {
         // One invalid item fails its whole request. Halving the batch isolates that item.
         await replayBatch(handler, batch.slice(0, Math.ceil(batch.length / 2)));
@@ -66,8 +73,8 @@ export function startQueueReplay(handlers) {
     clearTimeout(retryTimer);
     isReplaying = true;
     try {
-      while (!isStopped && onlineManager.isOnline() && useQueueStore.getState().items.length > 0) {
-        const { items } = useQueueStore.getState();
+      while (!isStopped && onlineManager.isOnline() && listReadyItems().length > 0) {
+        const items = listReadyItems();
         const handler = handlers[items[0].type];
         await replayBatch(handler, getNextBatch(items, handler.maxBatchSize));
         retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -91,6 +98,7 @@ export function startQueueReplay(handlers) {
     replayQueue();
   });
   const unsubscribeFromQueue = useQueueStore.subscribe(replayQueue);
+  const unsubscribeFromUploads = useUploadStore.subscribe(replayQueue);
   replayQueue();
 
   return () => {
@@ -98,5 +106,6 @@ export function startQueueReplay(handlers) {
     clearTimeout(retryTimer);
     removeResumeListener();
     unsubscribeFromQueue();
+    unsubscribeFromUploads();
   };
 }

@@ -131,3 +131,20 @@ it('keeps an accepted item pending until the cache is updated', async () => {
   expect(handler.updateCache).toHaveBeenCalledTimes(1);
   expect(listPayloads(useQueueStore.getState().items)).toEqual(['a']);
 });
+
+it('sends the items that follow a blocked item', async () => {
+  handler.isBlocked = ({ payload }) => payload === 'a';
+
+  await enqueueAndReplay(['a', 'b']);
+
+  expect(listSentBatches()).toEqual([['b']]);
+});
+
+it('records no refusal for a silent handler', async () => {
+  handler.isSilent = true;
+  handler.sendItems.mockRejectedValue(new ApiError({ status: 404, code: 'NOT_FOUND' }));
+
+  await enqueueAndReplay(['a']);
+
+  expect(useQueueStore.getState()).toMatchObject({ items: [], refusals: [] });
+});

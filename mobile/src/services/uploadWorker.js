@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { ignoreError } from './async';
 import { addResumeListener } from './connectivity';
+import { useQueueStore } from './offlineQueue';
 import { findUpload, updateUpload, useUploadStore } from './uploadQueue';
 import { isRetryable, runUploadStep } from './uploadSteps';
 import { getReceivedBytes, useTransferStore } from './uploadTransfer';
@@ -22,7 +23,8 @@ function selectNextUpload(uploads) {
  * Sends the loaded uploads, one request at a time, until the returned function is called. It chooses again
  * after each chunk, so a new photo overtakes a video. `handlers` maps each upload type to:
  * - `createRecord(fileKey, payload, uploadId)`: resolves to the record that owns the file;
- * - `updateCache(record, payload)`: resolves once queries show it. `record` is null after a lost response.
+ * - `updateCache(record, payload)`: resolves once queries show it. `record` is null after a lost response;
+ * - `isBlocked(upload)`, optional: whether the upload waits for another one, or for an item of the offline queue.
  */
 export function startUploadWorker(fileSystem, handlers) {
   /** Maps an upload's id to the state of its last failure. The upload waits while that has a `timer`. */
@@ -30,12 +32,15 @@ export function startUploadWorker(fileSystem, handlers) {
   let isStopped = false;
   let activeStep = null;
 
+  function isReady(upload) {
+    return !upload.errorCode && !backoffs.get(upload.id)?.timer && !handlers[upload.type].isBlocked?.(upload);
+  }
+
   function findReadyUpload() {
     if (isStopped || !onlineManager.isOnline()) {
       return undefined;
     }
-    const { uploads } = useUploadStore.getState();
-    return selectNextUpload(uploads.filter(({ id, errorCode }) => !errorCode && !backoffs.get(id)?.timer));
+    return selectNextUpload(useUploadStore.getState().uploads.filter(isReady));
   }
 
   function scheduleRetry(upload) {
@@ -90,6 +95,7 @@ export function startUploadWorker(fileSystem, handlers) {
     }
     sendUploads();
   });
+  const unsubscribeFromOfflineQueue = useQueueStore.subscribe(sendUploads);
   // A request that was in flight when the network changed would otherwise hang until its timeout.
   const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
     if (!isOnline) {
@@ -108,6 +114,7 @@ export function startUploadWorker(fileSystem, handlers) {
     activeStep?.controller.abort();
     clearBackoffs();
     unsubscribeFromQueue();
+    unsubscribeFromOfflineQueue();
     unsubscribeFromNetwork();
     removeResumeListener();
   };

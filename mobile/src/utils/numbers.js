@@ -1,3 +1,10 @@
+const MAX_BADGE_COUNT = 99;
+
 export function clamp(value, min, max) {
   return Math.min(Math.max(value, min), max);
+}
+
+/** "7" or "99+" */
+export function formatBadgeCount(count) {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }

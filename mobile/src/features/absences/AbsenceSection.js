@@ -15,15 +15,22 @@ import { findReportRestriction, isReportedAbsent } from './rules';
 
 // The family may still look for the chips in these cases, so they are disabled rather than hidden.
 const DISABLING_RESTRICTIONS = ['started', 'markedPresent'];
+// The explanation of these sends the family to the coach.
+const COACH_CONTACT_RESTRICTIONS = [...DISABLING_RESTRICTIONS, 'ended'];
 
 /** Reports, corrects or withdraws the absence of `player`, an entry of `session.players`, in one tap. */
-export function AbsenceSection({ session, player, now, onOpenRangeForm, onDone }) {
+export function AbsenceSection({ session, player, now, onMessageCoach, onOpenRangeForm, onDone }) {
   const { t } = useTranslation('absences');
   const { haptics } = useAdapters();
   const { reportAbsences, changeReason, withdrawAbsences } = useAbsenceActions();
   const entry = { session, player };
   const restriction = findReportRestriction(entry, now);
-  const restrictionMessage = restriction && t(`restrictions.${restriction}`, { name: player.first_name });
+  const bannerProps = restriction && {
+    message: t(`restrictions.${restriction}`, { name: player.first_name }),
+    isActionBelow: true,
+    actionLabel: t('threads:messageCoach'),
+    onAction: COACH_CONTACT_RESTRICTIONS.includes(restriction) && onMessageCoach,
+  };
   const isReported = isReportedAbsent(player);
 
   function handleSelectReason(reason) {
@@ -38,7 +45,7 @@ export function AbsenceSection({ session, player, now, onOpenRangeForm, onDone }
   }
 
   if (restriction && !DISABLING_RESTRICTIONS.includes(restriction)) {
-    return <Banner tone={restriction === 'cancelled' ? 'danger' : 'neutral'} message={restrictionMessage} />;
+    return <Banner tone={restriction === 'cancelled' ? 'danger' : 'neutral'} {...bannerProps} />;
   }
   return (
     <>
@@ -48,7 +55,7 @@ export function AbsenceSection({ session, player, now, onOpenRangeForm, onDone }
         </Text>
         {!restriction && <AbsenceHint isReported={isReported} />}
       </View>
-      {restriction && <Banner tone="warning" message={restrictionMessage} />}
+      {restriction && <Banner tone="warning" {...bannerProps} />}
       <ReasonChips
         isRadioGroup={isReported}
         value={player.reason}

@@ -4,6 +4,7 @@ import { mapRecords } from '../../services/cachedRecords';
 import { createRecordFilters, invalidateResources, queryClient } from '../../services/queryClient';
 import { formatDay, formatTime } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
+import { getThreadParams } from '../threads/hooks';
 import { sendAttendanceUpdates } from './api';
 import { pickAttendanceFields } from './overlay';
 import { getItemUpdate } from './queueItems';
@@ -47,9 +48,18 @@ function describeRefusal({ code, payload }) {
   });
 }
 
+function getRefusalAction({ code, payload }) {
+  if (code !== 'SESSION_STARTED') {
+    return null;
+  }
+  const params = getThreadParams({ playerId: payload.update.player_id, staffId: payload.coachId });
+  return { label: i18n.t('threads:messageCoach'), routeName: 'Thread', params };
+}
+
 export const attendanceQueueHandler = {
   maxBatchSize: MAX_ATTENDANCE_UPDATE_COUNT,
   sendItems: (items) => sendAttendanceUpdates(items.map(getItemUpdate)),
   updateCache,
   describeRefusal,
+  getRefusalAction,
 };

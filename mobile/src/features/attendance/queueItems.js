@@ -41,6 +41,7 @@ export function queueAttendanceChanges(changes) {
     // A refusal names the player and the session even after they have left the cache.
     playerName: formatFullName(player),
     sessionStartsAt: session.starts_at,
+    coachId: session.coach_id,
   }));
   return enqueueItems(ITEM_TYPE, payloads);
 }

@@ -16,6 +16,7 @@ import { startUploadWorker } from '../../services/uploadWorker';
 import { startAccessWatch } from '../me/accessWatch';
 import { startAccountRefresh } from '../me/accountRefresh';
 import { startLocaleSync } from '../me/language';
+import { deleteDrafts, loadDrafts } from '../messages/drafts';
 import { startDeviceRegistration } from '../notifications/deviceRegistration';
 import { QUEUE_HANDLERS } from '../sync/queueHandlers';
 import { UPLOAD_HANDLERS } from '../sync/uploadHandlers';
@@ -41,6 +42,7 @@ async function startAccountServices(adapters, state) {
   removeAccountQueries();
   await Promise.all([
     restoreCache(state.account.id),
+    loadDrafts(state.account.id),
     loadQueue(state.account.id),
     loadUploads(adapters.fileSystem, state.account.id),
   ]);
@@ -67,6 +69,7 @@ async function removeStoredAccount({ fileSystem, secureStore, pushNotifications 
     secureStore.removeItem(CREDENTIALS_KEY),
     removeAccountState(accountId),
     removePersistedCache(accountId),
+    deleteDrafts(accountId),
     clearFileCaches(fileSystem),
     fileSystem.clearTemporaryFiles(),
   ]);

@@ -57,6 +57,7 @@ const APPEARANCES_BY_TYPE = {
   programme_entry_changed: { icon: Trophy, tone: 'info' },
   tournament_changed: { icon: CalendarClock, tone: 'warning' },
   tournament_cancelled: { icon: Ban, tone: 'danger' },
+  message_received: { icon: MessageCircle, tone: 'info' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
   document_expiring: { icon: FileClock, tone: 'warning' },

@@ -5,6 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAccountStore } from '../../services/accountStore';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
+import { isThreadVisible } from '../messages/visibleThread';
 import { fetchNotificationPage, fetchUnreadCount, markAllNotificationsRead } from './api';
 import { openNotification } from './openNotification';
 
@@ -29,6 +30,10 @@ function isForSignedInAccount(pushData) {
   return account !== null && pushData.account_id === account.id;
 }
 
+function shouldShowPush(pushData) {
+  return isForSignedInAccount(pushData) && !isThreadVisible(pushData.subject_id);
+}
+
 /** Presents and opens the signed-in account's pushes, and ignores those of any other account. */
 export function usePushHandlers() {
   const { pushNotifications } = useAdapters();
@@ -40,7 +45,7 @@ export function usePushHandlers() {
   }, [pushNotifications, channelName]);
 
   useEffect(() => {
-    pushNotifications.setForegroundFilter(isForSignedInAccount);
+    pushNotifications.setForegroundFilter(shouldShowPush);
     return pushNotifications.addTapListener((pushData) => {
       if (isForSignedInAccount(pushData)) {
         openNotification({ ...pushData, id: pushData.notification_id });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 
 export function ScheduleEmptyState({ player, period, hasNextSession }) {
   const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
   const State = hasNextSession ? CompactEmptyState : EmptyState;
   const name = player.first_name;
 
@@ -17,6 +19,8 @@ export function ScheduleEmptyState({ player, period, hasNextSession }) {
       icon={CalendarDays}
       title={t(hasNextSession ? 'empty.laterTitle' : 'empty.upcomingTitle')}
       message={t('empty.upcomingMessage', { name })}
+      actionLabel={t('threads:messageCoach')}
+      onAction={() => navigation.navigate('ThreadRecipients', { playerId: player.id })}
     />
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Sheet } from '../../components/Sheet';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AbsenceSection } from '../absences/AbsenceSection';
@@ -12,6 +13,7 @@ import { CancellationMessage } from '../announcements/CancellationMessage';
 import { AttachmentSummary } from '../attachments/AttachmentSummary';
 import { useSession } from '../sessions/hooks';
 import { formatSessionTitle } from '../sessions/sessionTitle';
+import { useShowDirectThread } from '../threads/hooks';
 import { SessionDetails } from './SessionDetails';
 import { findSessionPlayer } from './sessionLists';
 
@@ -22,6 +24,8 @@ const CLOCK_INTERVAL_MS = 1_000;
 export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const account = useAccount();
+  const showDirectThread = useShowDirectThread();
   const now = useServerNow(CLOCK_INTERVAL_MS);
   // More rows would push the reason chips off the screen.
   const maxFileRowCount = useIsNarrowScreen() ? 1 : 2;
@@ -37,6 +41,9 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
     );
   }
 
+  const canMessageCoach = session.coach_id !== account.id;
+  const messageCoach = canMessageCoach && (() => showDirectThread({ playerId, staffId: session.coach_id }));
+
   function openRangeForm() {
     navigation.navigate('AbsenceRange', { startDate: toCalendarDate(session.starts_at) });
   }
@@ -48,7 +55,7 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
       subtitle={`${formatDayTitle(session.starts_at)} · ${formatTimeRange(session.starts_at, session.ends_at)}`}
       onClose={onClose}
     >
-      <SessionDetails session={session} player={player} now={now} />
+      <SessionDetails session={session} player={player} now={now} onMessageCoach={messageCoach} />
       <CancellationMessage
         session={session}
         now={now}
@@ -64,6 +71,7 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
         session={session}
         player={player}
         now={now}
+        onMessageCoach={messageCoach}
         onOpenRangeForm={openRangeForm}
         onDone={onClose}
       />

@@ -1,16 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { hideToast } from '../../components/toast';
-import { dismissRefusals, useQueueStore } from '../../services/offlineQueue';
+import { acknowledgeRefusals, useQueueStore } from '../../services/offlineQueue';
 import { QUEUE_HANDLERS } from './queueHandlers';
 
 function describeRefusal(refusal) {
   return QUEUE_HANDLERS[refusal.type].describeRefusal(refusal);
+}
+
+function shouldKeepRefusal(refusal) {
+  return QUEUE_HANDLERS[refusal.type].shouldKeepRefusal?.(refusal);
 }
 
 // The toast that confirmed a change would contradict its refusal.
@@ -20,23 +26,47 @@ function hideToastOnRefusal(queue, previousQueue) {
   }
 }
 
-/** Explains the queued changes that the server refused, until the user dismisses them. */
+/** Explains the queued changes that the server refused, until the user dismisses them or acts on them. */
 export function RefusalBanner() {
-  const { t } = useTranslation('sync');
-  const refusals = useQueueStore((queue) => queue.refusals);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const refusals = useQueueStore((queue) => queue.refusals).filter((refusal) => !refusal.isAcknowledged);
   useEffect(() => useQueueStore.subscribe(hideToastOnRefusal), []);
+  return refusals.length > 0 ? <RefusalSummary refusals={refusals} /> : null;
+}
 
-  function dismissAll() {
+function RefusalSummary({ refusals }) {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function dismiss(dismissedRefusals) {
     setIsSheetOpen(false);
-    dismissRefusals(refusals);
+    acknowledgeRefusals(dismissedRefusals, shouldKeepRefusal);
   }
 
-  if (refusals.length === 0) {
-    return null;
+  function getActionProps(refusal) {
+    const action = QUEUE_HANDLERS[refusal.type].getRefusalAction?.(refusal);
+    if (!action) {
+      return {};
+    }
+    return {
+      actionLabel: action.label,
+      onAction() {
+        dismiss([refusal]);
+        navigation.navigate(action.routeName, action.params, { pop: true });
+      },
+    };
   }
+
   if (refusals.length === 1) {
-    return <Banner tone="danger" message={describeRefusal(refusals[0])} onDismiss={dismissAll} />;
+    return (
+      <Banner
+        isActionBelow
+        tone="danger"
+        message={describeRefusal(refusals[0])}
+        onDismiss={() => dismiss(refusals)}
+        {...getActionProps(refusals[0])}
+      />
+    );
   }
   const summary = t('refusalCount', { count: refusals.length });
   return (
@@ -49,12 +79,23 @@ export function RefusalBanner() {
       />
       <Sheet isOpen={isSheetOpen} title={summary} onClose={() => setIsSheetOpen(false)}>
         {refusals.map((refusal) => (
-          <Card key={refusal.id}>
-            <Text>{describeRefusal(refusal)}</Text>
-          </Card>
+          <RefusalCard key={refusal.id} refusal={refusal} {...getActionProps(refusal)} />
         ))}
-        <Button label={t('acknowledge')} onPress={dismissAll} />
+        <Button label={t('acknowledge')} onPress={() => dismiss(refusals)} />
       </Sheet>
     </>
   );
 }
+
+function RefusalCard({ refusal, actionLabel, onAction }) {
+  return (
+    <Card>
+      <Text>{describeRefusal(refusal)}</Text>
+      {onAction && <Button variant="link" label={actionLabel} style={styles.action} onPress={onAction} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start' },
+});

@@ -1,13 +1,20 @@
 import { ASSESSMENT_ITEM_TYPE, assessmentQueueHandler } from '../assessments/queueHandler';
 import { attendanceQueueHandler } from '../attendance/queueHandler';
+import { MESSAGE_DELETION_TYPE, MESSAGE_TYPE, READ_POSITION_TYPE } from '../messages/outbox';
+import { deletionQueueHandler, readPositionQueueHandler, textQueueHandler } from '../messages/queueHandlers';
 import { trainingLogQueueHandler } from '../training/queueHandler';
 
 /**
- * The handler of each type of queue item: the members that `startQueueReplay` documents, and
- * `describeRefusal(refusal)`, which returns the sentence that the user reads.
+ * The handler of each type of queue item: the members that `startQueueReplay` documents, and:
+ * - `describeRefusal(refusal)`: returns the sentence that the user reads;
+ * - `getRefusalAction(refusal)`, optional: returns `{ label, routeName, params }`, a screen to offer;
+ * - `shouldKeepRefusal(refusal)`, optional: whether its feature still shows it after the banner is dismissed.
  */
 export const QUEUE_HANDLERS = {
   [ASSESSMENT_ITEM_TYPE]: assessmentQueueHandler,
   attendance: attendanceQueueHandler,
+  [MESSAGE_TYPE]: textQueueHandler,
+  [MESSAGE_DELETION_TYPE]: deletionQueueHandler,
+  [READ_POSITION_TYPE]: readPositionQueueHandler,
   trainingLog: trainingLogQueueHandler,
 };

@@ -18,6 +18,7 @@ import groups from './groups.json';
 import me from './me.json';
 import media from './media.json';
 import medical from './medical.json';
+import messages from './messages.json';
 import notifications from './notifications.json';
 import objectives from './objectives.json';
 import playerAdmin from './playerAdmin.json';
@@ -40,6 +41,7 @@ import setup from './setup.json';
 import statistics from './statistics.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
+import threads from './threads.json';
 import today from './today.json';
 import tournaments from './tournaments.json';
 import training from './training.json';
@@ -66,6 +68,7 @@ export const fr = {
   me,
   media,
   medical,
+  messages,
   notifications,
   objectives,
   playerAdmin,
@@ -88,6 +91,7 @@ export const fr = {
   statistics,
   sync,
   tabs,
+  threads,
   today,
   training,
   tournaments,

@@ -13,6 +13,7 @@ import { GroupHero } from '../../features/groups/GroupHero';
 import { useGroup } from '../../features/groups/hooks';
 import { MembersSection } from '../../features/groups/MembersSection';
 import { GroupPostsSection } from '../../features/media/GroupPostsSection';
+import { GroupThreadSection } from '../../features/threads/GroupThreadSection';
 import { useAccount, useAudience } from '../../services/accountStore';
 import { invalidateResources } from '../../services/queryClient';
 import { formatDate } from '../../utils/dates';
@@ -42,7 +43,7 @@ export function GroupScreen({ navigation, route }) {
       title={name ?? t('title')}
       subtitle={name && t('title')}
       actions={renameButton}
-      onRefresh={() => invalidateResources(['attachments', 'groups', 'posts'])}
+      onRefresh={() => invalidateResources(['attachments', 'groups', 'posts', 'threads'])}
     >
       <QueryView query={groupQuery} skeleton={<Skeleton hasHero rowCount={3} />}>
         {(group) => (
@@ -55,6 +56,7 @@ export function GroupScreen({ navigation, route }) {
               />
             )}
             <GroupHero group={group} />
+            <GroupThreadSection group={group} />
             <GroupPostsSection group={group} />
             <AttachmentSummary
               title={t('attachments:title')}

@@ -17,6 +17,7 @@ import { useCanPost } from '../../features/posting/hooks';
 import { AttendanceSection } from '../../features/profile/AttendanceSection';
 import { ConsentRow } from '../../features/profile/ConsentRow';
 import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
+import { canMessageFamily, MessageFamilyRow } from '../../features/threads/MessageFamilyRow';
 import { invalidateResources } from '../../services/queryClient';
 
 export function PlayerScreen({ route }) {
@@ -39,6 +40,7 @@ export function PlayerScreen({ route }) {
           {player.has_full_record && <PlayerShortcuts player={player} />}
           <ListGroup>
             <EmergencyContactRow player={player} />
+            {canMessageFamily(player) && <MessageFamilyRow player={player} />}
             <ConsentRow player={player} />
           </ListGroup>
           {player.has_full_record && <MedicalSection player={player} />}

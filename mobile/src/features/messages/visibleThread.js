@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { ignoreError } from '../../services/async';
+
+const visibleThreadIds = new Set();
+
+export function isThreadVisible(threadId) {
+  return visibleThreadIds.has(threadId);
+}
+
+/** Returns whether the thread's screen is in front of the user. While it is, its pushes are not shown. */
+export function useVisibleThread(threadId) {
+  const { pushNotifications } = useAdapters();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isVisible = useIsFocused() && isAppActive;
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    visibleThreadIds.add(threadId);
+    pushNotifications.dismissPushes((pushData) => pushData.subject_id === threadId).catch(ignoreError);
+    return () => visibleThreadIds.delete(threadId);
+  }, [isVisible, pushNotifications, threadId]);
+
+  return isVisible;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ConversationFallback } from '../messages/ConversationFallback';
+import { cacheThread } from './cache';
+import { useDirectThread } from './hooks';
+
+/** The route Thread until the server has given the id of the direct thread that its parameters address. */
+export function ThreadOpener({ playerId, staffId }) {
+  const { t } = useTranslation('threads');
+  const navigation = useNavigation();
+  const threadQuery = useDirectThread({ playerId, staffId });
+  const thread = threadQuery.data;
+
+  useEffect(() => {
+    if (!thread) return;
+    cacheThread(thread);
+    navigation.setParams({ threadId: thread.id });
+  }, [navigation, thread]);
+
+  return (
+    <Screen title={t('conversation')}>
+      {threadQuery.error?.code === 'PARTICIPANT_NOT_ELIGIBLE' ? (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('unreachable.title')}
+          message={t('unreachable.message')}
+          actionLabel={t('unreachable.action')}
+          onAction={() => navigation.replace('ThreadRecipients', { playerId })}
+        />
+      ) : (
+        <ConversationFallback query={threadQuery} />
+      )}
+    </Screen>
+  );
+}
