@@ -8,6 +8,7 @@ import { seedAttendance } from './attendance.js';
 import { seedCallUps } from './callUps.js';
 import { seedClasses } from './classes.js';
 import { seedMedicalDocuments } from './medical.js';
+import { seedMessages } from './messages.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
 import { seedObjectives } from './objectives.js';
 import { seedOrganisations } from './organisations.js';
@@ -59,6 +60,8 @@ export function seedDemoData(server, now = new Date()) {
     await seedObjectives(context, demo);
     await seedReviews(context, demo);
     await backdateNotifications(context);
+    // After backdateNotifications, because a thread's notification follows its unread messages.
+    await seedMessages(context, demo);
     await discardDeliveryJobs(context);
     return demo;
   });

@@ -37,10 +37,10 @@ describe('demo data seeded on a Sunday of the Christmas holidays', () => {
     ]);
   });
 
-  it('gives the main family two unread notifications', async () => {
+  it('gives the main family three unread notifications', async () => {
     const { client } = await signIn(TEST_LOGINS.family);
 
-    expect(await getData(client.get('/notifications/unread-count'))).toEqual({ unread_count: 2 });
+    expect(await getData(client.get('/notifications/unread-count'))).toEqual({ unread_count: 3 });
   });
 
   it('sends no push', async () => {

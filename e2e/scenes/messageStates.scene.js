@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test';
+import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createThreadFixture, sendText, setClubCoach } from '@tamis/dev/testing/messageFixtures.js';
+import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
+import dayjs from 'dayjs';
+import { pressButton } from '../support/actions.js';
+import { getBubble, getComposer, openMessagesTab, writeMessage } from '../support/messages.js';
+import { scene } from '../support/scenes.js';
+
+scene('thread states', async ({ launchApp, server, captureScreen, t }) => {
+  const club = await createThreadFixture(server);
+  const page = await launchApp(club.family);
+  await captureScreen(page, 'thread-from-empty-schedule');
+  await openMessagesTab(page);
+  await captureScreen(page, 'threads-empty');
+
+  const heldRoutes = [];
+  await page.route('**/messages?*', (route) => heldRoutes.push(route));
+  await pressButton(page, t('threads:empty.action'));
+  await pressButton(page, 'Julien Roche');
+  await captureScreen(page, 'thread-loading');
+  await page.route('**/messages?*', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'thread-error');
+  await page.unroute('**/messages?*');
+  await pressButton(page, t('common:retry'));
+  await captureScreen(page, 'thread-empty');
+
+  await sendText(club.coach, club.thread, 'Bienvenue au club, Léa !');
+  await expect(getBubble(page, 'Bienvenue')).toBeVisible();
+  await getComposer(page).fill('Un très long message. '.repeat(185));
+  await captureScreen(page, 'thread-too-long');
+  await page.context().setOffline(true);
+  await writeMessage(page, 'Merci ! À quelle heure commence le cours ?');
+  await captureScreen(page, 'thread-sending');
+  await setClubCoach(club, null);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: t('messages:refusal.action') })).toBeVisible();
+  await captureScreen(page, 'thread-closed');
+
+  await pressButton(page, t('common:dismiss'));
+  await club.admin.client.delete(`/players/${club.player.id}/family-links/${club.family.id}`);
+  await expect(page.getByText(t('threads:removed.title'))).toBeVisible();
+  await captureScreen(page, 'thread-removed');
+});
+
+scene('writing to the coach about a session', async ({ launchApp, server, captureScreen, t }) => {
+  const club = await createClubFixture(server);
+  const session = await createSession(club);
+  const page = await launchApp(club.family);
+  await pressButton(page, session.title);
+  await captureScreen(page, 'thread-from-session');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('attendance:reasons.illness'));
+  const times = { starts_at: dayjs().subtract(5, 'minute'), ends_at: dayjs().add(55, 'minute') };
+  await club.admin.client.patch(`/sessions/${session.id}`, times);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: t('common:dismiss') })).toBeVisible();
+  await captureScreen(page, 'thread-from-refusal');
+  await pressButton(page, t('common:dismiss'));
+  await pressButton(page, session.title);
+  await captureScreen(page, 'thread-from-started-session');
+
+  await club.admin.client.post(`/accounts/${club.coach.id}/suspend`);
+  await pressButton(page.getByRole('dialog'), t('threads:messageCoach'));
+  await captureScreen(page, 'thread-unreachable');
+  await pressButton(page, t('threads:unreachable.action'));
+  await captureScreen(page, 'threads-no-recipient');
+});
