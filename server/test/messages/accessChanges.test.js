@@ -6,6 +6,7 @@ import {
   createThreadFixture,
   getGroupThread,
   getThread,
+  listMessages,
   listThreads,
   openThread,
   postMessage,
@@ -183,6 +184,19 @@ it('gives the history back to a coach who teaches the player again', async () =>
   await setClubCoach(club, club.coach);
 
   expect(await listBodies(club.coach, club.thread)).toEqual(['Before']);
+});
+
+it('keeps the messages of an erased account, without their sender', async () => {
+  const { organisation, family, player } = await createThreadFixture(server);
+  const sectionHead = await createActiveAccount(server, organisation, { role: 'section_head' });
+  const thread = await openThread(sectionHead, player);
+  await sendText(sectionHead, thread, 'Before');
+
+  await queryAsOwner(server, 'DELETE FROM accounts WHERE id = $1', [sectionHead.id]);
+
+  expect(await listMessages(family, thread)).toMatchObject([
+    { body: 'Before', sender_id: null, sender_name: null },
+  ]);
 });
 
 it('gives the history to a newly linked guardian', async () => {
