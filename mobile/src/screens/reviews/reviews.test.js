@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listRequests, mockData, mockList } from '../../../test/apiMock';
+import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
 import { waitForRequest } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
@@ -35,8 +35,11 @@ async function typeAndBlur(label, text) {
 describe('the assessment editor', () => {
   it('saves after a pause in typing', async () => {
     const { server } = await renderEditor();
+    jest.useFakeTimers();
 
-    await typeText(SUMMARY_LABEL, 'Good quarter');
+    fireEvent.changeText(screen.getByLabelText(SUMMARY_LABEL), 'Good quarter');
+    jest.advanceTimersByTime(1000);
+    jest.useRealTimers();
 
     await screen.findByText('Draft saved, hidden from the family');
     expect(server.assessment.content.summary).toBe('Good quarter');
@@ -101,6 +104,15 @@ describe('the assessment editor', () => {
     await pressText('Retry');
 
     expect((await waitForRequest('POST /assessments')).body.content).toEqual({ summary: 'Good quarter' });
+  });
+
+  it('reports a save that the server refuses', async () => {
+    await renderEditor();
+    mockError('POST /assessments', 403, 'FORBIDDEN');
+
+    await typeAndBlur(SUMMARY_LABEL, 'Good quarter');
+
+    expect(await screen.findByText(/A review for October – December 2026 wasn’t saved/)).toBeVisible();
   });
 
   it('asks for the overall assessment before a preview', async () => {
