@@ -62,6 +62,7 @@ export function buildPlayer(overrides) {
   return {
     id: randomUUID(),
     org_id: ORGANISATION.id,
+    organisation_name: ORGANISATION.name,
     first_name: 'Léa',
     last_name: 'Martin',
     photo_key: null,

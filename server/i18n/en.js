@@ -90,7 +90,7 @@ export const texts = {
       invalid: {
         title: 'This link no longer works',
         message:
-          'It has expired, was replaced by a newer one, or was already used. If you have not chosen a password yet, ask your club for a new link.',
+          'It has expired, was replaced by a newer one, or was already used. If you have not chosen a password yet, ask your club, committee or league for a new link.',
       },
     },
     password_reset: {

@@ -99,7 +99,7 @@ export const texts = {
       invalid: {
         title: 'Ce lien ne fonctionne plus',
         message:
-          'Il a expiré, a été remplacé ou a déjà servi. Si vous n’avez pas encore choisi de mot de passe, demandez un nouveau lien à votre club.',
+          'Il a expiré, a été remplacé ou a déjà servi. Si vous n’avez pas encore choisi de mot de passe, demandez un nouveau lien à votre club, comité ou ligue.',
       },
     },
     password_reset: {

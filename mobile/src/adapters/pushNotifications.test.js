@@ -33,9 +33,9 @@ it.each([
 });
 
 it('creates the default channel on Android only', async () => {
-  await pushNotifications.setChannelName('Club updates');
+  await pushNotifications.setChannelName('Sessions and news');
 
-  const expectedCalls = { android: [['default', { name: 'Club updates', importance: 6 }]], ios: [] };
+  const expectedCalls = { android: [['default', { name: 'Sessions and news', importance: 6 }]], ios: [] };
   expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(expectedCalls[Platform.OS]);
 });
 

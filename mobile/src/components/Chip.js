@@ -1,26 +1,31 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A button by default. Pass `isSelected` together with the role `radio` or `checkbox`. */
-export function Chip({ label, icon, isSelected, style, ...touchableProps }) {
+/**
+ * A button by default. Pass `isSelected` together with the role `radio` or `checkbox`, or `hasChevron` if it
+ * opens a choice.
+ */
+export function Chip({ label, icon, isSelected, isHighlighted = isSelected, hasChevron = false, style, ...touchableProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Icon = isSelected ? Check : icon;
-  const colorName = isSelected ? 'link' : 'text';
+  const colorName = isHighlighted ? 'link' : 'text';
 
   return (
     <Touchable
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isHighlighted && styles.highlighted, style]}
       {...touchableProps}
     >
       {Icon && <Icon size={18} color={colors[colorName]} />}
       <Text variant="label" tone={colorName} style={styles.label}>
         {label}
       </Text>
+      {hasChevron && <ChevronDown size={16} color={colors[colorName]} />}
     </Touchable>
   );
 }
@@ -38,6 +43,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.link, backgroundColor: colors.tint },
+  highlighted: { borderColor: colors.link, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
 }));

@@ -17,7 +17,7 @@ import { StickyFooter } from './StickyFooter';
 /**
  * Chooses among the records of `query`, which the caller filters with the text from `onSearch`.
  * `value` is a record or null, or an array of records if `isMultiple`. `empty` shows when none exists.
- * `hasSelectAll` suits a multiple choice whose query holds every record.
+ * `hasSelectAll` suits a multiple choice whose query holds every record. `filterControl` follows the search field.
  */
 export function SelectSheet({
   isOpen,
@@ -30,6 +30,7 @@ export function SelectSheet({
   getDescription,
   renderLeading = (item) => <Avatar name={getLabel(item)} size={36} />,
   empty,
+  filterControl,
   onSearch,
   onChange,
   onClose,
@@ -91,6 +92,7 @@ export function SelectSheet({
     >
       <View style={styles.search}>
         <SearchField onSearch={handleSearch} />
+        {filterControl}
       </View>
       <QueryList
         query={query}
@@ -112,5 +114,5 @@ export function SelectSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  search: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -5,6 +5,7 @@ import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { ReviewScreen } from '../screens/reviews/ReviewScreen';
+import { ShareScreen } from '../screens/common/ShareScreen';
 import { analysisScreens } from './analysisScreens';
 import { announcementScreens } from './announcementScreens';
 import { attachmentScreens } from './attachmentScreens';
@@ -26,6 +27,7 @@ export const commonScreens = (
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     <Stack.Screen name="Review" component={ReviewScreen} />
+    <Stack.Screen name="Share" component={ShareScreen} />
     {analysisScreens}
     {announcementScreens}
     {attachmentScreens}

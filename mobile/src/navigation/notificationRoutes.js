@@ -54,6 +54,13 @@ function getTarget(notification) {
     case 'group_created':
     case 'group_member_added':
       return { screen: 'Group', params: { groupId: notification.subject_id } };
+    case 'share_created':
+    case 'share_revoked':
+      return { screen: 'Share', params: { playerId: notification.player_id, targetOrgId: notification.subject_id } };
+    case 'shared_player_added':
+      return { screen: 'Player', params: { playerId: notification.player_id } };
+    case 'shared_player_removed':
+      return { tab: 'Players' };
     case 'message_received':
       return { screen: 'Thread', params: { threadId: notification.subject_id } };
     case 'post_added':

@@ -75,8 +75,9 @@ export function startSocket(realtime, token) {
     socket.on(event, () => invalidateResources(resources));
   }
   socket.on('attendance.changed', handleAttendanceChange);
-  // A new role or family link changes what every route returns.
+  // A new role, family link or share changes what every route returns.
   socket.on('account.changed', invalidateAllQueries);
+  socket.on('share.changed', invalidateAllQueries);
   // The server does not replay the events that a closed socket missed.
   socket.on('connect', invalidateAllQueries);
   socket.on('connect_error', handleClose);

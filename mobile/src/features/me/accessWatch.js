@@ -21,10 +21,10 @@ function hasLostAccess(previous, current) {
   );
 }
 
-// Nothing refetches a query that no screen shows, so its records would stay readable offline.
+// Nothing refetches an inactive query, such as a closed picker's, so its records would stay readable offline.
 function purgeCaches(fileSystem) {
   clearFileCaches(fileSystem);
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  queryClient.removeQueries({ type: 'inactive' });
   queryClient.invalidateQueries({ predicate: (query) => query.queryKey[0] !== QUERY_KEY[0] });
 }
 

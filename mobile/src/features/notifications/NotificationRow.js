@@ -6,6 +6,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -63,6 +65,10 @@ const APPEARANCES_BY_TYPE = {
   document_expiring: { icon: FileClock, tone: 'warning' },
   group_created: { icon: UsersRound, tone: 'info' },
   group_member_added: { icon: UsersRound, tone: 'info' },
+  share_created: { icon: Eye, tone: 'info' },
+  share_revoked: { icon: EyeOff, tone: 'neutral' },
+  shared_player_added: { icon: UserPlus, tone: 'success' },
+  shared_player_removed: { icon: EyeOff, tone: 'warning' },
   guardian_linked: { icon: UserPlus, tone: 'info' },
   objectives_changed: { icon: Target, tone: 'info' },
   objectives_set: { icon: Target, tone: 'info' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
+import { useAccount } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from './PlayerAvatar';
 import { formatPlayerSubtitle } from './playerSubtitle';
@@ -10,6 +11,7 @@ import { formatPlayerSubtitle } from './playerSubtitle';
 export function PlayerAdminRow({ player }) {
   const { t } = useTranslation('playerAdmin');
   const navigation = useNavigation();
+  const account = useAccount();
   const isNarrowScreen = useIsNarrowScreen();
   const badge = player.has_family === false && <Badge tone="warning" label={t('noFamily')} />;
 
@@ -17,7 +19,7 @@ export function PlayerAdminRow({ player }) {
     <ListRow
       leading={<PlayerAvatar player={player} />}
       title={formatFullName(player)}
-      subtitle={formatPlayerSubtitle(player)}
+      subtitle={formatPlayerSubtitle(player, account)}
       trailing={!isNarrowScreen && badge}
       onPress={() => navigation.navigate('PlayerAdmin', { playerId: player.id })}
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
+import { useAccount } from '../../services/accountStore';
 import { formatAge } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import { RankingBadge } from '../rankings/RankingBadge';
@@ -8,8 +9,9 @@ import { PlayerAvatar } from './PlayerAvatar';
 
 const MIN_HIGHLIGHTED_ATTENDANCE_RATE = 80;
 
-function formatSubtitle({ birth_date, classes }) {
-  return [birth_date && formatAge(birth_date), classes?.[0]?.title].filter(Boolean).join(' · ');
+function formatSubtitle({ birth_date, org_id, organisation_name, classes }, account) {
+  const affiliation = org_id === account.org_id ? classes?.[0]?.title : organisation_name;
+  return [birth_date && formatAge(birth_date), affiliation].filter(Boolean).join(' · ');
 }
 
 export function PlayerIdentity({
@@ -17,10 +19,11 @@ export function PlayerIdentity({
   avatar = <PlayerAvatar player={player} size={PERSON_HEADER_AVATAR_SIZE} />,
 }) {
   const { t } = useTranslation('profile');
+  const account = useAccount();
   const rate = player.attendance_rate ?? null;
 
   return (
-    <PersonHeader avatar={avatar} name={formatFullName(player)} subtitle={formatSubtitle(player)}>
+    <PersonHeader avatar={avatar} name={formatFullName(player)} subtitle={formatSubtitle(player, account)}>
       {player.ranking && <RankingBadge ranking={player.ranking} />}
       {rate !== null && (
         <Badge

@@ -14,6 +14,8 @@ import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatFullName } from '../../utils/names';
+import { ClubFilter } from '../organisations/ClubFilter';
+import { useCanFilterByClub } from '../organisations/hooks';
 import { RankingBadge } from '../rankings/RankingBadge';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerFilterSheet } from './PlayerFilterSheet';
@@ -30,6 +32,10 @@ function getEmptyMessageKey({ role, organisation }) {
   return role === 'admin' ? 'empty.adminMessage' : 'empty.coachMessage';
 }
 
+function createClubFilter(club) {
+  return { id: club.id, params: { org_id: club.id }, club };
+}
+
 /**
  * The staff's players, with search and filter. It fills a Screen, and calls `onSelect(player)`. `header`
  * leads the unfiltered list.
@@ -37,6 +43,7 @@ function getEmptyMessageKey({ role, organisation }) {
 export function PlayerList({ header, onSelect }) {
   const { t } = useTranslation('players');
   const account = useAccount();
+  const canFilterByClub = useCanFilterByClub();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(null);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -50,6 +57,9 @@ export function PlayerList({ header, onSelect }) {
         title: t('common:search.emptyTitle'),
         message: t('common:search.emptyMessage'),
       };
+    }
+    if (filter?.club) {
+      return { icon: UsersRound, title: t('clubs.emptyTitle'), message: t('clubs.emptyMessage') };
     }
     const message = t(filter ? 'empty.filterMessage' : getEmptyMessageKey(account));
     return { icon: UsersRound, title: t('empty.title'), message };
@@ -68,7 +78,10 @@ export function PlayerList({ header, onSelect }) {
     <>
       <View style={styles.controls}>
         <SearchField label={t('search')} accessory={filterButton} onSearch={setSearch} />
-        {filter && (
+        {canFilterByClub && (
+          <ClubFilter value={filter?.club ?? null} onChange={(club) => setFilter(club && createClubFilter(club))} />
+        )}
+        {filter && !filter.club && (
           <Banner
             icon={SlidersHorizontal}
             message={`${filter.label} · ${filter.description}`}
@@ -93,7 +106,7 @@ export function PlayerList({ header, onSelect }) {
           <ListRow
             leading={<PlayerAvatar player={player} />}
             title={formatFullName(player)}
-            subtitle={formatPlayerSubtitle(player)}
+            subtitle={formatPlayerSubtitle(player, account)}
             trailing={player.ranking && <RankingBadge ranking={player.ranking} />}
             onPress={() => onSelect(player)}
           />

@@ -3,7 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { listRequests, mockList, mockRoute } from '../../../test/apiMock';
-import { buildPlayer } from '../../../test/records';
+import { buildAccount, buildPlayer } from '../../../test/records';
+import { useAccountStore } from '../../services/accountStore';
 import { queryClient } from '../../services/queryClient';
 import { PlayersField } from './PlayersField';
 
@@ -24,6 +25,8 @@ function TestForm({ players = [] }) {
 function listChipLabels() {
   return screen.queryAllByRole('button', { name: /^Remove/ }).map((chip) => chip.props.accessibilityLabel);
 }
+
+beforeEach(() => useAccountStore.setState({ account: buildAccount({ role: 'admin' }) }));
 
 it('requests no players until it is opened', () => {
   mockList('GET /players', [LEA]);

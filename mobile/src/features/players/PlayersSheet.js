@@ -3,25 +3,35 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { SelectSheet } from '../../components/SelectSheet';
-import { formatAge } from '../../utils/dates';
+import { useAccount } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
+import { ClubFilter } from '../organisations/ClubFilter';
+import { useCanFilterByClub } from '../organisations/hooks';
 import { usePlayers } from './hooks';
 import { PlayerAvatar } from './PlayerAvatar';
+import { formatPlayerSubtitle } from './playerSubtitle';
 
 /** A SelectSheet of the players that match `filters`. The server searches and pages them while it is open. */
 export function PlayersSheet({ isOpen, filters, ...sheetProps }) {
   const { t } = useTranslation('playerPicker');
+  const account = useAccount();
   const [search, setSearch] = useState('');
-  const query = usePlayers({ ...filters, search }, { enabled: isOpen });
+  const [club, setClub] = useState(null);
+  const hasClubFilter = useCanFilterByClub() && !filters?.org_id && !filters?.session_id;
+  const query = usePlayers({ org_id: club?.id, ...filters, search }, { enabled: isOpen });
+  const emptyContent = club
+    ? { title: t('players:clubs.emptyTitle'), message: t('players:clubs.emptyMessage') }
+    : { title: t('emptyTitle'), message: t(hasClubFilter ? 'players:empty.sharedMessage' : 'emptyMessage') };
 
   return (
     <SelectSheet
       isOpen={isOpen}
       query={query}
       getLabel={formatFullName}
-      getDescription={(player) => player.birth_date && formatAge(player.birth_date)}
+      getDescription={(player) => formatPlayerSubtitle(player, account)}
       renderLeading={(player) => <PlayerAvatar player={player} size={36} />}
-      empty={<EmptyState icon={Users} title={t('emptyTitle')} message={t('emptyMessage')} />}
+      empty={<EmptyState icon={Users} {...emptyContent} />}
+      filterControl={hasClubFilter && <ClubFilter value={club} onChange={setClub} />}
       onSearch={setSearch}
       {...sheetProps}
     />

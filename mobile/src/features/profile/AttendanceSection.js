@@ -6,6 +6,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { radii, spacing, useTheme } from '../../theme';
 import { STATUS_APPEARANCES } from '../attendance/AttendanceBadge';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
 
 /** The season's attendance rate, and the sessions behind it by status. Hidden until a session is marked. */
 export function AttendanceSection({ player }) {
@@ -44,6 +45,7 @@ export function AttendanceSection({ player }) {
             </View>
           ))}
         </View>
+        <OrganisationLabel record={player} />
       </Card>
     </>
   );

@@ -6,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatNonBreakingDate, formatShortDate, getTodayDate } from '../../utils/dates';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatRankingLabel } from '../rankings/formatters';
 import { OutcomeMark } from './OutcomeMark';
 
@@ -55,6 +56,7 @@ export function ResultRow({ result, isRoundTitle = false, onPress }) {
             </Text>
           </View>
         )}
+        <OrganisationLabel record={result} />
       </View>
     </Container>
   );

@@ -38,6 +38,7 @@ import schedule from './schedule.json';
 import series from './series.json';
 import sessions from './sessions.json';
 import setup from './setup.json';
+import shares from './shares.json';
 import statistics from './statistics.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
@@ -88,6 +89,7 @@ export const fr = {
   series,
   sessions,
   setup,
+  shares,
   statistics,
   sync,
   tabs,

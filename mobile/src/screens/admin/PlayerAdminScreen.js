@@ -8,6 +8,7 @@ import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerAdminDetails } from '../../features/players/PlayerAdminDetails';
 import { PlayerIdentity } from '../../features/players/PlayerIdentity';
+import { SharesSection } from '../../features/shares/SharesSection';
 import { findCachedRecord, invalidateResources } from '../../services/queryClient';
 
 export function PlayerAdminScreen({ navigation, route }) {
@@ -38,11 +39,12 @@ export function PlayerAdminScreen({ navigation, route }) {
       title={t('players:player')}
       actions={<EditPlayerButton player={player} />}
       footer={inviteButton}
-      onRefresh={() => invalidateResources(['accounts', 'players'])}
+      onRefresh={() => invalidateResources(['accounts', 'players', 'shares'])}
     >
       <PlayerIdentity player={player} />
       <PlayerAdminDetails player={player} />
       <GuardiansSection player={player} />
+      <SharesSection player={player} />
     </Screen>
   );
 }

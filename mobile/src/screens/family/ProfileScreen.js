@@ -13,6 +13,7 @@ import { ConsentRow } from '../../features/profile/ConsentRow';
 import { ContactsSection } from '../../features/profile/ContactsSection';
 import { EditableIdentity } from '../../features/profile/EditableIdentity';
 import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
+import { SharesSection } from '../../features/shares/SharesSection';
 import { invalidateResources } from '../../services/queryClient';
 
 export function ProfileScreen() {
@@ -34,7 +35,7 @@ export function ProfileScreen() {
           {accountSection}
         </>
       }
-      onRefresh={() => invalidateResources(['groups', 'me', 'medical', 'players'])}
+      onRefresh={() => invalidateResources(['groups', 'me', 'medical', 'players', 'shares'])}
     >
       {(player) => (
         <>
@@ -62,6 +63,7 @@ function ChildProfile({ playerId }) {
       <ContactsSection player={player} />
       <MedicalSection player={player} />
       <TypicalWeekSection player={player} />
+      <SharesSection player={player} />
       <GroupsSection player={player} />
       <AttendanceSection player={player} />
     </>

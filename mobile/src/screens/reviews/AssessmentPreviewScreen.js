@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/DarkScreen';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { QueryFallback } from '../../components/QueryFallback';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useAssessments, usePreview } from '../../features/assessments/hooks';
 import { PublishFooter } from '../../features/assessments/PublishFooter';
 import { FileContent } from '../../features/files/FileContent';
@@ -22,7 +22,7 @@ export function AssessmentPreviewScreen({ route }) {
 
   function renderContent() {
     if (!assessment) {
-      return <ErrorState error={{ code: 'NOT_FOUND' }} />;
+      return <UnavailableState />;
     }
     if (preview) {
       return <FileContent key={preview.file.key} isConfidential file={preview.file} />;

@@ -17,6 +17,7 @@ import { useCanPost } from '../../features/posting/hooks';
 import { AttendanceSection } from '../../features/profile/AttendanceSection';
 import { ConsentRow } from '../../features/profile/ConsentRow';
 import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
+import { SharesSection } from '../../features/shares/SharesSection';
 import { canMessageFamily, MessageFamilyRow } from '../../features/threads/MessageFamilyRow';
 import { invalidateResources } from '../../services/queryClient';
 
@@ -32,7 +33,7 @@ export function PlayerScreen({ route }) {
       title={t('player')}
       actions={player && <EditPlayerButton player={player} />}
       footer={canPost && <PlayerFooter player={player} />}
-      onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions'])}
+      onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions', 'shares'])}
     >
       {player ? (
         <>
@@ -45,6 +46,7 @@ export function PlayerScreen({ route }) {
           </ListGroup>
           {player.has_full_record && <MedicalSection player={player} />}
           {player.has_full_record && <GroupsSection player={player} />}
+          {player.has_full_record && <SharesSection player={player} />}
           <TypicalWeekSection player={player} />
           <PlayerDetails player={player} />
           <PlayerNextSessions playerId={playerId} />
