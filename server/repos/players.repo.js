@@ -103,8 +103,8 @@ function selectPlayerPage(account, filters) {
     FROM player_organisations AS membership
     JOIN players AS player ON player.id = membership.player_id
     WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
-    ${includeIf(search, sql`AND ${matchSearch(sql`player.search_name`, search)}`)}
-    ${includeIf(org_id, sql`AND player.org_id = ${org_id}`)}
+    ${includeIf(search, sql`AND ${matchSearch(sql`player_search_name`, search)}`)}
+    ${includeIf(org_id, sql`AND home_org_id = ${org_id}`)}
     ${includeIf(birth_date, sql`AND player.id IN (SELECT player_id FROM player_profiles WHERE birth_date = ${birth_date})`)}
     ${includeIf(has_family !== undefined, sql`AND ${HAS_FAMILY} = ${has_family}`)}
     ${includeIf(
@@ -121,7 +121,7 @@ function selectPlayerPage(account, filters) {
       is_coached && !MANAGER_ROLES.includes(account.role),
       sql`AND player.id = ANY ((SELECT get_assigned_player_ids())::uuid[])`,
     )}
-    ${paginateBy(sql`player.search_name`, sql`player.id`, page)}
+    ${paginateBy(sql`player_search_name`, sql`membership.player_id`, page)}
   `;
 }
 

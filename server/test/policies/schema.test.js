@@ -8,20 +8,13 @@ import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
 import { setUpServer } from '../support/server.js';
+import { listReadableTableNames } from '../support/snapshots.js';
 
 const server = setUpServer();
 
 async function listCatalogNames(query) {
   const [rows] = await server.database.owner.query(query, { bind: { role: server.database.requestRole } });
   return rows.map((row) => row.name);
-}
-
-function listReadableTables() {
-  return listCatalogNames(`
-    SELECT relname AS name FROM pg_class
-    WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'p', 'v', 'm')
-      AND has_any_column_privilege($role, oid, 'SELECT')
-  `);
 }
 
 describe('database schema', () => {
@@ -81,7 +74,7 @@ describe('request connection', () => {
       player: club.player,
       status: 'absent',
     });
-    const tableNames = await listReadableTables();
+    const tableNames = await listReadableTableNames(server.database.request);
 
     const [tablesWithRows] = await server.database.request.query(
       tableNames.map((name) => `SELECT '${name}' AS name FROM ${name}`).join(' UNION '),

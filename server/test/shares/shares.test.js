@@ -61,6 +61,14 @@ describe('sharing a player', () => {
     ]);
   });
 
+  it('lets the recipient find the player under a corrected name', async () => {
+    const { club, committee } = await createShareFixture();
+
+    await getData(club.admin.client.patch(`/players/${club.player.id}`, { first_name: 'Zoé' }));
+
+    expect(await listPlayerNames(committee.admin, { search: 'zoe' })).toEqual(['Zoé']);
+  });
+
   it('lets a committee share a player of its own with the league', async () => {
     const { committee, league } = await createLeagueFixture(server);
     const player = await createPlayer(committee.admin, { first_name: 'Hugo' });

@@ -1,7 +1,6 @@
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
 import { runQuery } from '../../database/query.js';
 import { removeDuplicates } from '../../utils/collections.js';
-import { queryAsOwner } from './ownerQueries.js';
 
 // A snapshot is an array of `{ table_name, content }`, where `content` is one row as JSON text. The tables come
 // from PostgreSQL's catalogue.
@@ -26,9 +25,10 @@ async function readAllRows(context) {
   return runQuery(context, { text: selects.join(' UNION ALL ') });
 }
 
-export async function listAllTableNames(server) {
-  const tables = await queryAsOwner(server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  return tables.map((table) => table.tablename).sort();
+/** `sequelize` is the owner's instance or the request role's. */
+export async function listReadableTableNames(sequelize) {
+  const [tables] = await sequelize.query(SELECT_READABLE_TABLES);
+  return tables.map((table) => table.name);
 }
 
 export function takeOwnerSnapshot(server) {
