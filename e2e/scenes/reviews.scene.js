@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createPdfSample } from '@tamis/dev/testing/sampleFiles.js';
-import { answerDialog, pressButton, scrollToHeading } from '../support/actions.js';
+import { answerDialog, openPlayer, pressButton, scrollToHeading, selectTab } from '../support/actions.js';
 import { openRoster } from '../support/attachments.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles, toChosenFile } from '../support/files.js';
-import { openPlayer, openWorklist, selectTab } from '../support/reviews.js';
+import { openWorklist } from '../support/reviews.js';
 import { scene } from '../support/scenes.js';
 
 const SEGMENTS = ['remarks', 'objectives', 'reviews'];

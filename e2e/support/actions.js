@@ -34,3 +34,16 @@ export function answerDialog(page, buttonName) {
 export function scrollToHeading(page, name) {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
+
+export function selectTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export async function openPlayer(page, fullName) {
+  await selectTab(page, /Players|Joueurs/);
+  await page.getByRole('searchbox').fill(fullName);
+  await page
+    .getByRole('button', { name: /Quarterly reviews|Bilans trimestriels/ })
+    .waitFor({ state: 'hidden' });
+  await pressButton(page, fullName);
+}

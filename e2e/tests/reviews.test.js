@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { pressButton } from '../support/actions.js';
+import { pressButton, selectTab } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { launchFromPush } from '../support/pushes.js';
-import { openWorklist, selectTab } from '../support/reviews.js';
+import { openWorklist } from '../support/reviews.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 
 test('a remark from the roster reaches the family, on the right child', async ({ launchApp, server }) => {

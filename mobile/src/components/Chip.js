@@ -8,7 +8,15 @@ import { Touchable } from './Touchable';
  * A button by default. Pass `isSelected` together with the role `radio` or `checkbox`, or `hasChevron` if it
  * opens a choice.
  */
-export function Chip({ label, icon, isSelected, isHighlighted = isSelected, hasChevron = false, style, ...touchableProps }) {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  isHighlighted = isSelected,
+  hasChevron = false,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Icon = isSelected ? Check : icon;

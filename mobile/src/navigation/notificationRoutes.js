@@ -56,7 +56,10 @@ function getTarget(notification) {
       return { screen: 'Group', params: { groupId: notification.subject_id } };
     case 'share_created':
     case 'share_revoked':
-      return { screen: 'Share', params: { playerId: notification.player_id, targetOrgId: notification.subject_id } };
+      return {
+        screen: 'Share',
+        params: { playerId: notification.player_id, targetOrgId: notification.subject_id },
+      };
     case 'shared_player_added':
       return { screen: 'Player', params: { playerId: notification.player_id } };
     case 'shared_player_removed':

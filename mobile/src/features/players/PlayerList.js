@@ -79,7 +79,10 @@ export function PlayerList({ header, onSelect }) {
       <View style={styles.controls}>
         <SearchField label={t('search')} accessory={filterButton} onSearch={setSearch} />
         {canFilterByClub && (
-          <ClubFilter value={filter?.club ?? null} onChange={(club) => setFilter(club && createClubFilter(club))} />
+          <ClubFilter
+            value={filter?.club ?? null}
+            onChange={(club) => setFilter(club && createClubFilter(club))}
+          />
         )}
         {filter && !filter.club && (
           <Banner

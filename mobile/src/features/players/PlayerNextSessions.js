@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { getServerNow, useServerNow } from '../../services/serverClock';
 import { formatTimeRange } from '../../utils/dates';
@@ -72,6 +73,8 @@ function renderBadge(session, playerId) {
 export function NextSessionRow({ session, playerId }) {
   const navigation = useNavigation();
   const account = useAccount();
+  const isNarrowScreen = useIsNarrowScreen();
+  const badge = renderBadge(session, playerId);
   const canOpenRoster = COACHING_ROLES.includes(account.role) && session.org_id === account.org_id;
   const openRoster = () => navigation.navigate('Roster', { sessionId: session.id }, { pop: true });
 
@@ -80,10 +83,11 @@ export function NextSessionRow({ session, playerId }) {
       leading={<DateBlock date={session.starts_at} />}
       title={formatSessionTitle(session)}
       subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
-      trailing={renderBadge(session, playerId)}
+      trailing={!isNarrowScreen && badge}
       onPress={canOpenRoster ? openRoster : undefined}
     >
       <OrganisationLabel record={session} />
+      {isNarrowScreen && badge}
     </ListRow>
   );
 }

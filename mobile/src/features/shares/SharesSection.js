@@ -29,7 +29,7 @@ export function SharesSection({ player }) {
   }
   return (
     <>
-      <SectionHeader title={t('sectionTitle')} />
+      <SectionHeader title={t(canManage ? 'title' : 'sectionTitle')} />
       <QueryView isCompact query={sharesQuery}>
         {(shares) => (
           <ListGroup>
@@ -54,11 +54,17 @@ function ShareRow({ share }) {
   return (
     <ListRow
       leading={
-        share.status === 'active' ? <IconTile icon={Eye} tone="success" /> : <IconTile icon={EyeOff} tone="neutral" />
+        share.status === 'active' ? (
+          <IconTile icon={Eye} tone="success" />
+        ) : (
+          <IconTile icon={EyeOff} tone="neutral" />
+        )
       }
       title={share.organisation_name}
       subtitle={formatShareStatus(share)}
-      onPress={() => navigation.navigate('Share', { playerId: share.player_id, targetOrgId: share.target_org_id })}
+      onPress={() =>
+        navigation.navigate('Share', { playerId: share.player_id, targetOrgId: share.target_org_id })
+      }
     />
   );
 }

@@ -31,14 +31,21 @@ export function ShareScreen({ route }) {
         {isUnavailable ? (
           <UnavailableState />
         ) : (
-          <QueryFallback query={share ? playerQuery : shareQuery} skeleton={<Skeleton hasHero rowCount={4} />} />
+          <QueryFallback
+            query={share ? playerQuery : shareQuery}
+            skeleton={<Skeleton hasHero rowCount={4} />}
+          />
         )}
       </Screen>
     );
   }
 
   const isActive = share.status === 'active';
-  const button = isActive ? <RevokeShareButton share={share} player={player} /> : <CreateShareButton share={share} />;
+  const button = isActive ? (
+    <RevokeShareButton share={share} player={player} />
+  ) : (
+    <CreateShareButton share={share} />
+  );
   return (
     <Screen
       isScrollable
@@ -51,7 +58,9 @@ export function ShareScreen({ route }) {
       {isFamily && !isActive ? <RevocationEffects /> : <ShareScope share={share} />}
       {isFamily && (
         <Text variant="caption" tone="secondary" isCentered>
-          {t(isActive ? 'familyNotes.active' : 'familyNotes.revoked', { organisation: player.organisation_name })}
+          {t(isActive ? 'familyNotes.active' : 'familyNotes.revoked', {
+            organisation: player.organisation_name,
+          })}
         </Text>
       )}
     </Screen>

@@ -126,7 +126,12 @@ describe('the family', () => {
 });
 
 describe('the committee', () => {
-  const account = buildAccount({ id: 'olivier', role: 'section_head', org_id: committee.id, organisation: committee });
+  const account = buildAccount({
+    id: 'olivier',
+    role: 'section_head',
+    org_id: committee.id,
+    organisation: committee,
+  });
 
   async function renderCommittee(routeName, params) {
     mockShares([activeShare]);

@@ -78,7 +78,7 @@ describe('the latest results', () => {
 
   it('load with the other sections on Retry', async () => {
     ['/rankings', '/results', '/results/statistics'].forEach((path) =>
-      mockError(`GET ${path}`, 404, 'NOT_FOUND'),
+      mockError(`GET ${path}`, 422, 'VALIDATION_FAILED'),
     );
     await renderProgress();
     await screen.findByText('This didn’t load');
