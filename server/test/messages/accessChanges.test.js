@@ -29,6 +29,7 @@ import {
   listMessageNotifications,
   listMessagePushes,
 } from '../support/messages.js';
+import { queryAsOwner } from '../support/ownerQueries.js';
 import { createGuardian } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
