@@ -25,7 +25,16 @@ const RESOURCES_BY_EVENT = {
   'review.changed': ['notifications', 'review-worklist', 'reviews'],
   'programme.changed': ['callups', 'notifications', 'programme'],
   // A roster decides which players a coach teaches.
-  'session.changed': ['access', 'players', 'recipients', 'session-series', 'sessions', 'setup', 'threads'],
+  'session.changed': [
+    'announcements',
+    'access',
+    'players',
+    'recipients',
+    'session-series',
+    'sessions',
+    'setup',
+    'threads',
+  ],
   'training-log.changed': ['training-logs'],
   'tournament.changed': ['callups', 'programme', 'tournaments'],
   'notification.new': ['notifications'],

@@ -153,6 +153,13 @@ describe('cancelling several sessions', () => {
     expect((await postCancellation(club.coach, [...club.sessions, laterSession])).status).toBe(422);
   });
 
+  it('refuses a title in a correction', async () => {
+    const { coach, sessions } = await createRainFixture();
+    const { id } = await getData(postCancellation(coach, sessions));
+
+    expect((await coach.client.patch(`/announcements/${id}`, { title: 'Rain' })).status).toBe(422);
+  });
+
   it('keeps the notification when the message is deleted', async () => {
     const { coach, family, sessions } = await createRainFixture();
     const { id } = await getData(postCancellation(coach, sessions));

@@ -26,7 +26,7 @@ export function ExerciseRow({ exercise, index, children, ...rowProps }) {
         <Text variant="captionStrong" tone="link">
           {t(`exercise.volume.${reps_unit}`, { sets: sets ?? 0, reps: reps ?? 0 })}
         </Text>
-        {` · ${per_week === 7 ? t('exercise.daily') : t('exercise.frequency', { count: per_week ?? 0 })}`}
+        {` · ${t('exercise.frequency', { count: per_week ?? 0, context: String(per_week) })}`}
       </Text>
       {children}
     </ListRow>

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
+  MAX_EXERCISE_COUNT,
   MAX_EXERCISE_PER_WEEK,
   MAX_EXERCISE_REPS,
   MAX_EXERCISE_SETS,
@@ -12,7 +13,6 @@ import { useAccount } from '../../services/accountStore';
 import { ApiError } from '../../services/ApiError';
 import {
   createCountSchema,
-  createMessage,
   createOptionalTextSchema,
   createRequiredTextSchema,
 } from '../../utils/validation';
@@ -29,7 +29,8 @@ const exerciseSchema = object({
   is_incoming: boolean().strip(),
 });
 
-const schema = object({ exercises: array(exerciseSchema).min(1, createMessage('training:editor.empty')) });
+// ExercisesField states both limits. Only a merge can exceed the upper one.
+const schema = object({ exercises: array(exerciseSchema).min(1).max(MAX_EXERCISE_COUNT) });
 
 /**
  * The state of the programme form. If another editor saved or deleted first, `saveDraft` rejects, and the
