@@ -21,7 +21,7 @@ const ACCOUNTS = {
   fabre: { display_name: 'Sandrine Fabre' },
   bernard: { display_name: 'Aurélie Bernard' },
   carter: { display_name: 'Emily Carter', locale: 'en' },
-  chevalier: { display_name: 'Benoît Chevalier', status: 'invited' },
+  chevalier: { display_name: 'Benoît Chevalier', status: 'invited', invited_at: null },
   daSilva: { display_name: 'Marta Da Silva' },
   dubois: { display_name: 'Nicolas Dubois' },
   fontaine: { display_name: 'Céline Fontaine' },

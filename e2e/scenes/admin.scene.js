@@ -26,11 +26,11 @@ scene('admin account list', async ({ launchApp, captureScreen, t }) => {
   await expect(page.getByRole('button', { name: 'Aurélie Bernard' })).toBeVisible();
   await captureScreen(page, 'admin-accounts');
 
-  await pressButton(page, t('setup:steps.activations.title'));
-  await captureScreen(page, 'admin-accounts-filtered');
   await pressButton(page, t('accounts:filters.title'));
+  await page.getByRole('radio', { name: t('accounts:statuses.not_invited') }).click();
   await captureScreen(page, 'admin-accounts-filter-sheet');
   await pressButton(page, t('accounts:filters.apply'));
+  await captureScreen(page, 'admin-accounts-filtered');
   await page.getByRole('searchbox').fill('Zidane');
   await expect(page.getByText(t('common:search.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'admin-accounts-no-match');
@@ -114,7 +114,12 @@ scene('admin players', async ({ launchApp, captureScreen, t }) => {
   await pressButton(page, t('playerAdmin:create.submitAndContinue'));
   await expect(page.getByText(t('playerAdmin:create.addedCount', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'admin-new-player-next');
+  await fillField(page, t('playerAdmin:fields.firstName'), 'Agathe');
+  await fillField(page, t('playerAdmin:fields.lastName'), 'BERNARD');
+  await pickDateTime(page, t('playerAdmin:fields.birthDate'), '2016-03-01');
+  await captureScreen(page, 'admin-new-player-duplicate');
   await pressButton(page, t('common:back'));
+  await answerDialog(page, t('common:form.discard'));
   await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'admin-players');
 

@@ -33,7 +33,8 @@ test('acceptance 12: a new player and session appear on the coach’s Today', as
   await expect(coachPage.getByText('No sessions today')).toBeVisible();
 
   await adminPage.getByRole('tab', { name: 'Admin' }).click();
-  await adminPage.getByRole('button', { name: 'Add your players' }).click();
+  await adminPage.getByRole('button', { name: 'Import your players' }).click();
+  await adminPage.getByRole('button', { name: 'Add one player by hand' }).click();
   await adminPage.getByRole('textbox', { name: 'First name' }).fill('Léa');
   await adminPage.getByRole('textbox', { name: 'Last name' }).fill('Martin');
   await pickDateTime(adminPage, 'Date of birth', '2015-04-12');

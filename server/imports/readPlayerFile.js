@@ -16,11 +16,15 @@ function shortenText(text) {
   return text.slice(0, MAX_SAMPLE_LENGTH).replaceAll('\n', ' ');
 }
 
+function createEmptyError() {
+  return new HttpError(422, 'IMPORT_EMPTY', 'The file has no player rows');
+}
+
 // A list of coaches or a page of notes has no birth dates.
 function listLikelySheets(sheets) {
   const filledSheets = sheets.filter(({ blocks }) => blocks.length > 0);
   if (filledSheets.length === 0) {
-    throw new HttpError(422, 'IMPORT_EMPTY', 'The file has no player rows');
+    throw createEmptyError();
   }
   const playerSheets = filledSheets.filter(({ blocks }) =>
     blocks.some(({ headers }) => headers?.some(isBirthDateHeader)),
@@ -111,5 +115,8 @@ export async function readPlayerFile(bytes, options) {
   const rows = table.rows
     .filter(({ cells }) => usedColumns.some(({ index, letter }) => letter && cells[index]))
     .map((row) => readRow(row, usedColumns, settings));
+  if (rows.length === 0) {
+    throw createEmptyError();
+  }
   return { layout, rows };
 }

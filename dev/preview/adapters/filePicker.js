@@ -3,7 +3,13 @@
 import { getFileKind } from '@tamis/domain';
 import { createFileUri, getBlob, importUrl } from './fileSystem';
 
-const ACCEPTED_TYPES_BY_KIND = { image: 'image/*,.heic', video: 'video/*', audio: 'audio/*', pdf: '.pdf' };
+const ACCEPTED_TYPES_BY_KIND = {
+  image: 'image/*,.heic',
+  video: 'video/*',
+  audio: 'audio/*',
+  pdf: '.pdf',
+  spreadsheet: '',
+};
 
 async function openFileChooser({ kinds, isMultiple = false }) {
   const input = document.createElement('input');

@@ -11,6 +11,8 @@ const MIME_PATTERNS_BY_KIND = {
   video: 'video/*',
   audio: 'audio/*',
   pdf: 'application/pdf',
+  // Document providers give CSV files many types, and an unsupported file is better explained than greyed out.
+  spreadsheet: '*/*',
 };
 
 // By default iOS returns HEVC unchanged, which many Android phones cannot play.

@@ -1,4 +1,4 @@
-import { ERROR_CODES, ROLES } from '@tamis/domain';
+import { ERROR_CODES, IMPORT_ERROR_CODES, IMPORT_WARNING_CODES, ROLES } from '@tamis/domain';
 import { getLocales } from 'expo-localization';
 import { en } from './en';
 import { fr } from './fr';
@@ -22,6 +22,10 @@ it('translates every error code', () => {
   const codes = [...ERROR_CODES, 'NETWORK_ERROR', 'TIMEOUT'];
 
   expect(codes.filter((code) => !en.errors[code])).toEqual([]);
+});
+
+it('translates every import issue', () => {
+  expect(Object.keys(en.importIssues)).toEqual([...IMPORT_ERROR_CODES, ...IMPORT_WARNING_CODES]);
 });
 
 it('translates every role', () => {

@@ -8,7 +8,13 @@ const CHUNK_TIMEOUT_MS = 60_000;
 const CONVERSION_TIMEOUT_MS = 180_000;
 
 // React Native's XMLHttpRequest and Request copy a binary body, the first as base64. expo/fetch does not.
-const BINARY_TRANSPORT = { adapter: 'fetch', env: { fetch, Request: null, Response: null } };
+export const BINARY_TRANSPORT = {
+  adapter: 'fetch',
+  env: { fetch, Request: null, Response: null },
+  // The default transform sends the whole buffer behind a typed array.
+  transformRequest: [],
+  isLongRunning: true,
+};
 
 export async function createUpload({ file_name, mime, size_bytes }, posterKey) {
   const response = await apiClient.post('/media/uploads', {
@@ -38,9 +44,6 @@ export async function sendChunk(uploadId, { bytes, offset, sizeBytes }, signal) 
       'Content-Type': 'application/octet-stream',
       'Content-Range': `bytes ${offset}-${endOffset - 1}/${sizeBytes}`,
     },
-    // The default transform sends the whole buffer behind a typed array.
-    transformRequest: [],
-    isLongRunning: true,
     timeout: endOffset === sizeBytes ? CONVERSION_TIMEOUT_MS : CHUNK_TIMEOUT_MS,
     signal,
   });

@@ -87,6 +87,7 @@ export function startSocket(realtime, token) {
   // A new role, family link or share changes what every route returns.
   socket.on('account.changed', invalidateAllQueries);
   socket.on('share.changed', invalidateAllQueries);
+  socket.on('import.saved', invalidateAllQueries);
   // The server does not replay the events that a closed socket missed.
   socket.on('connect', invalidateAllQueries);
   socket.on('connect_error', handleClose);

@@ -1,4 +1,5 @@
 import { foldText } from '@tamis/domain';
+import { parseDateParts } from '../cells/dates.js';
 
 const MAX_HEADER_LENGTH = 80;
 
@@ -99,12 +100,9 @@ export function isHeaderRow(cells) {
   return new Set(headers.map((header) => header.subject)).size >= 2;
 }
 
-/** The weaker test for a sheet that has no such row. */
+/** The weaker test for a sheet that has no such row. It excludes a player's row, which has a birth date. */
 export function isPartialHeaderRow(cells) {
-  return (
-    cells.map(parseHeader).filter((header) => header && !['unspecified', 'class'].includes(header.subject))
-      .length >= 2
-  );
+  return cells.filter(parseHeader).length >= 2 && !cells.some(parseDateParts);
 }
 
 export function isBirthDateHeader(text) {

@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
+import { getDisplayStatus } from './displayStatus';
 import { useReactivateAccount, useResendActivation, useSuspendAccount } from './mutations';
 import { reportOutcome } from './reportOutcome';
 
@@ -12,13 +13,16 @@ export function ResendActivationButton({ account }) {
   const resendActivation = useResendActivation();
 
   function handlePress() {
-    reportOutcome(resendActivation.mutateAsync(account.id), t('resend.success', { email: account.email }));
+    const successMessage = t(account.invited_at ? 'resend.success' : 'invitationSent', {
+      email: account.email,
+    });
+    reportOutcome(resendActivation.mutateAsync(account.id), successMessage);
   }
 
   return (
     <Button
       icon={Send}
-      label={t('resend.action')}
+      label={account.invited_at ? t('resend.action') : t('create.submit')}
       isLoading={resendActivation.isPending}
       onPress={handlePress}
     />
@@ -34,7 +38,7 @@ export function SuspendButton({ account }) {
   async function handlePress() {
     const isConfirmed = await dialogs.confirm({
       title: t('suspend.title', { name }),
-      message: account.status === 'invited' ? t('suspend.invitedMessage') : t('suspend.activeMessage'),
+      message: t(`suspend.messages.${getDisplayStatus(account)}`),
       confirmLabel: t('suspend.confirm'),
       isDestructive: true,
     });
@@ -56,11 +60,13 @@ export function ReactivateButton({ account }) {
   const { t } = useTranslation('accounts');
   const reactivateAccount = useReactivateAccount();
 
+  function getSuccessMessage() {
+    if (account.activated_at) return t('reactivate.success', { name: account.display_name });
+    return account.invited_at ? t('invitationSent', { email: account.email }) : t('reactivate.notInvited');
+  }
+
   function handlePress() {
-    const successMessage = account.activated_at
-      ? t('reactivate.success', { name: account.display_name })
-      : t('invitationSent', { email: account.email });
-    reportOutcome(reactivateAccount.mutateAsync(account.id), successMessage);
+    reportOutcome(reactivateAccount.mutateAsync(account.id), getSuccessMessage());
   }
 
   return (

@@ -1,4 +1,4 @@
-import { ACCOUNT_STATUSES, ROLES } from '@tamis/domain';
+import { ROLES } from '@tamis/domain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Field } from '../../components/form/Field';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme';
+import { DISPLAY_STATUSES } from './displayStatus';
 
 /** Opens a sheet that edits `filters`, which is `{ status?, role? }`. */
 export function AccountFilterButton({ filters, onChange }) {
@@ -27,7 +28,7 @@ export function AccountFilterButton({ filters, onChange }) {
       <Sheet isOpen={isOpen} title={t('filters.title')} onClose={() => setIsOpen(false)}>
         <FilterField
           label={t('fields.status')}
-          options={ACCOUNT_STATUSES.map((status) => ({ value: status, label: t(`statuses.${status}`) }))}
+          options={DISPLAY_STATUSES.map((status) => ({ value: status, label: t(`statuses.${status}`) }))}
           value={filters.status}
           onChange={(status) => onChange({ ...filters, status })}
         />

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { invalidateResources } from '../../services/queryClient';
+import { InvitationsRow } from '../invitations/InvitationsRow';
 import { AccountFilterButton, ActiveAccountFilters } from './AccountFilters';
 import { AccountRow } from './AccountRow';
 import { useAccounts } from './hooks';
@@ -22,6 +23,7 @@ export function AccountList({ header, search, filters, onSearch, onFiltersChange
         onSearch={onSearch}
       />
       <ActiveAccountFilters filters={filters} onChange={onFiltersChange} />
+      {search === '' && <InvitationsRow />}
     </>
   );
   // The unfiltered list is never empty: it holds the admin's own account.

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
+import { getDisplayStatus } from './displayStatus';
 
-const TONES = { invited: 'warning', active: 'success', suspended: 'danger' };
+const TONES = { not_invited: 'neutral', invited: 'warning', active: 'success', suspended: 'danger' };
 
-export function AccountStatusBadge({ status }) {
+export function AccountStatusBadge({ account }) {
   const { t } = useTranslation('accounts');
+  const status = getDisplayStatus(account);
   return <Badge label={t(`statuses.${status}`)} tone={TONES[status]} />;
 }

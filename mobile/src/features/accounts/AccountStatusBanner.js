@@ -16,6 +16,7 @@ export function AccountStatusBanner({ account }) {
   if (account.status === 'suspended') {
     return <Banner tone="danger" icon={Ban} message={t('banners.suspended')} />;
   }
+  if (!account.invited_at) return <Banner icon={Send} message={t('banners.notInvited')} />;
 
   const expiresAt = dayjs(account.invited_at).add(ACTIVATION_LINK_LIFETIME_HOURS, 'hour');
   const expiryDate = formatDate(expiresAt);

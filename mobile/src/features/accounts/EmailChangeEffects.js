@@ -16,10 +16,12 @@ const ICONS_BY_EFFECT = {
   sendsLink: Send,
   voidsLink: Link2Off,
   defersLink: Send,
+  awaitsInvitation: Send,
 };
 
-function listEffects({ activated_at, status }) {
+function listEffects({ activated_at, invited_at, status }) {
   if (activated_at) return ['keepsPassword', 'notifiesOldAddress', 'disablesReset'];
+  if (!invited_at) return ['awaitsInvitation'];
   return status === 'invited' ? ['sendsLink', 'voidsLink'] : ['defersLink'];
 }
 

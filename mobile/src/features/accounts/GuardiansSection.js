@@ -87,7 +87,7 @@ function GuardianRow({ guardian, isPending, onUnlink }) {
       }
       onPress={() => navigation.navigate('AccountAdmin', { accountId: guardian.id })}
     >
-      <AccountStatusBadge status={guardian.status} style={styles.badge} />
+      <AccountStatusBadge account={guardian} style={styles.badge} />
     </ListRow>
   );
 }

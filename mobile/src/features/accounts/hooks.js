@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { createDetailQueryOptions } from '../../services/queryClient';
 import { fetchAccount, fetchAccountPage, fetchCoachPage } from './api';
+import { toStatusFilters } from './displayStatus';
 
-/** Queries accounts page by page, with the parameters of `GET /accounts`. A blank `search` is left out. */
-export function useAccounts({ search, ...otherFilters }, options) {
-  const filters = { ...otherFilters, search: search || undefined };
+/** Queries accounts page by page, with the parameters of `GET /accounts`. `status` is a display status. */
+export function useAccounts({ search, status, ...otherFilters }, options) {
+  const filters = { ...otherFilters, ...toStatusFilters(status), search: search || undefined };
   return useCursorList({
     queryKey: ['accounts', 'list', filters],
     fetchPage: (page) => fetchAccountPage({ ...filters, ...page }),

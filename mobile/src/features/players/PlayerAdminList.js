@@ -10,6 +10,7 @@ import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
 import { invalidateResources } from '../../services/queryClient';
+import { ImportPlayersRow } from '../imports/ImportPlayersRow';
 import { useSetupProgress } from '../setup/hooks';
 import { usePlayers } from './hooks';
 import { PlayerAdminRow } from './PlayerAdminRow';
@@ -28,6 +29,7 @@ export function PlayerAdminList({ header, search, onSearch }) {
     <>
       {header}
       {(!hasNoPlayers || search !== '') && <SearchField label={t('list.search')} onSearch={onSearch} />}
+      {search === '' && <ImportPlayersRow />}
       {(unlinkedCount > 0 || isUnlinkedOnly) && (
         <ChipGroup
           label={t('list.filter')}

@@ -1,9 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { MIN_BIRTH_DATE } from '@tamis/domain';
+import { useNavigation } from '@react-navigation/native';
+import { MIN_BIRTH_DATE, toPlayerKey } from '@tamis/domain';
 import dayjs from 'dayjs';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { Banner } from '../../components/Banner';
 import { DateField } from '../../components/form/DateField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,6 +15,7 @@ import { getTodayDate, toCalendarDate } from '../../utils/dates';
 import { createRequiredSelectionSchema, createRequiredTextSchema } from '../../utils/validation';
 import { CoachField } from '../accounts/CoachField';
 import { EMERGENCY_CONTACT_SCHEMAS, EmergencyContactFields } from './EmergencyContactFields';
+import { useDuplicatePlayer } from './useDuplicatePlayer';
 
 const TYPICAL_AGE_YEARS = 10;
 
@@ -44,11 +47,16 @@ function toPlayerFields({ club_coach, ...values }) {
 export function PlayerFormScreen({ initialFields, onSubmit, ...screenProps }) {
   const { t } = useTranslation('playerAdmin');
   const form = useForm({ resolver: yupResolver(schema), defaultValues: toFormValues(initialFields) });
+  const navigation = useNavigation();
+  const editedPlayer = { ...useWatch({ control: form.control }), id: initialFields.id };
+  const { duplicate, message, confirmDuplicate } = useDuplicatePlayer(editedPlayer);
+  const hasNewIdentity = toPlayerKey(editedPlayer) !== toPlayerKey(toFormValues(initialFields));
 
   return (
     <FormScreen
       form={form}
       fieldNamesByErrorCode={{ COACH_NOT_ELIGIBLE: 'club_coach' }}
+      confirmSubmit={hasNewIdentity ? confirmDuplicate : undefined}
       onSubmit={(values) => onSubmit(toPlayerFields(values))}
       {...screenProps}
     >
@@ -69,6 +77,14 @@ export function PlayerFormScreen({ initialFields, onSubmit, ...screenProps }) {
         minDate={MIN_BIRTH_DATE}
         maxDate={getTodayDate()}
       />
+      {duplicate && (
+        <Banner
+          tone="warning"
+          message={message}
+          actionLabel={t('duplicate.open')}
+          onAction={() => navigation.push('Player', { playerId: duplicate.id })}
+        />
+      )}
       <CoachField isOptional name="club_coach" label={t('fields.clubCoach')} hint={t('clubCoachHint')} />
       <SectionHeader title={t('fields.emergencyContact')} />
       <EmergencyContactFields />

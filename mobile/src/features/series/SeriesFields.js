@@ -6,7 +6,7 @@ import { AssignmentFields } from '../sessions/AssignmentFields';
 import { TimeZoneBanner } from '../sessions/TimeZoneBanner';
 
 /** The fields that a series passes on to each of its sessions. */
-export function SeriesFields() {
+export function SeriesFields({ hasPlayersField }) {
   const { t } = useTranslation('series');
 
   return (
@@ -15,7 +15,7 @@ export function SeriesFields() {
       <WeekdayField name="weekday_index" label={t('fields.weekday')} />
       <TimeRangeFields />
       <TimeZoneBanner messageKey="series:fields.timeZone" />
-      <AssignmentFields />
+      <AssignmentFields hasPlayersField={hasPlayersField} />
     </>
   );
 }

@@ -8,13 +8,13 @@ export function CourtField() {
   return <TextField name="court" label={t('fields.court')} placeholder={t('fields.courtPlaceholder')} />;
 }
 
-export function AssignmentFields() {
+export function AssignmentFields({ hasPlayersField = true }) {
   const { t } = useTranslation('sessions');
   return (
     <>
       <CourtField />
       <CoachField name="coach" label={t('fields.coach')} />
-      <PlayersField name="players" label={t('fields.players')} />
+      {hasPlayersField && <PlayersField name="players" label={t('fields.players')} />}
     </>
   );
 }

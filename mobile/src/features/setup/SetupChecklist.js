@@ -16,7 +16,7 @@ import { useSetupProgress } from './hooks';
 import { listSetupSteps } from './steps';
 
 /** The remaining set-up steps. Renders nothing once all are done. */
-export function SetupChecklist({ onShowInvitedFamilies }) {
+export function SetupChecklist() {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
   const { organisation } = useAccount();
@@ -29,11 +29,12 @@ export function SetupChecklist({ onShowInvitedFamilies }) {
 
   const actionsByStep = {
     coaches: { icon: UserRoundPlus, onPress: () => navigation.navigate('NewAccount', { role: 'coach' }) },
-    players: { icon: UsersRound, onPress: () => navigation.navigate('NewPlayer') },
+    players: { icon: UsersRound, onPress: () => navigation.navigate('PlayerImport') },
     sharedPlayers: { icon: UsersRound, onPress: () => navigation.navigate('NewPlayer') },
     sessions: { icon: CalendarPlus, onPress: () => navigation.navigate('NewSeries') },
     families: { icon: Mail, onPress: () => navigation.navigate('NewAccount', { role: 'family' }) },
-    activations: { icon: Mail, onPress: onShowInvitedFamilies },
+    invitations: { icon: Mail, onPress: () => navigation.navigate('Invitations') },
+    activations: { icon: Mail, onPress: () => navigation.navigate('Invitations') },
   };
 
   return (

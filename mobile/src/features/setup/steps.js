@@ -1,4 +1,7 @@
-function getFamilyStep({ player_count, unlinked_player_count, invited_family_count }) {
+function getFamilyStep({ player_count, unlinked_player_count, not_invited_count, invited_family_count }) {
+  if (not_invited_count > 0) {
+    return { name: 'invitations', isDone: false, count: not_invited_count };
+  }
   if (player_count === 0 || unlinked_player_count > 0) {
     return { name: 'families', isDone: false, count: unlinked_player_count };
   }
@@ -17,4 +20,11 @@ export function listSetupSteps(progress, organisationType) {
   ];
   // The family of a shared player has its account in the player's club.
   return isClub || player_count > 0 ? [...steps, getFamilyStep(progress)] : steps;
+}
+
+/** Tells whether a remaining step opens the invitations. */
+export function hasInvitationStep(progress, organisationType) {
+  return listSetupSteps(progress, organisationType).some(
+    ({ name, isDone }) => !isDone && ['invitations', 'activations'].includes(name),
+  );
 }

@@ -15,6 +15,9 @@ import errors from './errors.json';
 import family from './family.json';
 import files from './files.json';
 import groups from './groups.json';
+import importIssues from './importIssues.json';
+import imports from './imports.json';
+import invitations from './invitations.json';
 import me from './me.json';
 import media from './media.json';
 import medical from './medical.json';
@@ -66,6 +69,9 @@ export const fr = {
   family,
   files,
   groups,
+  importIssues,
+  imports,
+  invitations,
   me,
   media,
   medical,

@@ -59,7 +59,7 @@ export function AccountAdminScreen({ navigation, route }) {
         name={account.display_name}
         subtitle={account.activated_at && t('activatedOn', { date: formatDate(account.activated_at) })}
       >
-        <AccountStatusBadge status={account.status} />
+        <AccountStatusBadge account={account} />
         {isOwnAccount && <Badge tone="info" label={t('ownAccount')} />}
       </PersonHeader>
       <AccountStatusBanner account={account} />

@@ -37,6 +37,16 @@ function submitEmail(email) {
 }
 
 describe('an invitation', () => {
+  it('is sent for the first time to an imported account', async () => {
+    mockAccountWrite('POST /accounts/claire/resend-activation', invitedAccount);
+    await renderAccountScreen({ ...invitedAccount, invited_at: null });
+    await screen.findByText('Not invited');
+
+    fireEvent.press(screen.getByText('Send invitation'));
+
+    expect(await screen.findByText('Activation link sent to claire.martin@example.org')).toBeOnTheScreen();
+  });
+
   it('is shown as expired after 14 days', async () => {
     await renderAccountScreen({ ...invitedAccount, invited_at: dayjs('2020-09-01T12:00').toISOString() });
 

@@ -29,11 +29,6 @@ export function AdminScreen({ navigation }) {
     setSearch('');
   }
 
-  function showInvitedFamilies() {
-    selectSegment('accounts');
-    setAccountFilters({ status: 'invited', role: 'family' });
-  }
-
   const actions = (
     <>
       {segment === 'accounts' && (
@@ -55,7 +50,7 @@ export function AdminScreen({ navigation }) {
   // Each segment renders this at the top of its list, so that it scrolls away with the rows.
   const header = (
     <>
-      {!isSearching && <SetupChecklist onShowInvitedFamilies={showInvitedFamilies} />}
+      {!isSearching && <SetupChecklist />}
       <SegmentedControl
         label={t('segmentsLabel')}
         options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}

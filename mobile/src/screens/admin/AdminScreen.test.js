@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { buildAccount, buildPlayer } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 
@@ -47,6 +48,16 @@ describe('the account list', () => {
     );
   });
 
+  it('filters the accounts that are not invited yet', async () => {
+    await renderAdminTab();
+
+    selectFilter('Not invited');
+
+    await waitFor(() =>
+      expect(getLastAccountFilters()).toEqual({ status: 'invited', has_invitation: false }),
+    );
+  });
+
   it('does not show the previous rows as the result of an offline filter', async () => {
     await renderAdminTab({ accounts: [buildAccount()] });
     await screen.findByText('Claire Martin');
@@ -69,7 +80,7 @@ describe('the set-up checklist', () => {
   });
 
   it.each([
-    ['Add your players', 'First name'],
+    ['Import your players', 'Choose a file'],
     ['Plan the sessions', 'Court'],
     ['Invite the families', 'Children'],
   ])('opens the form of the step "%s"', async (stepTitle, expectedFieldLabel) => {
@@ -80,13 +91,41 @@ describe('the set-up checklist', () => {
 
     expect(await screen.findByLabelText(expectedFieldLabel)).toBeOnTheScreen();
   });
+});
 
-  it('filters the families that have not activated', async () => {
-    await renderAdminTab({ setupProgress: { invited_family_count: 14 } });
+describe('invitations', () => {
+  it.each([
+    ['Send 14 invitations', 'not_activated'],
+    ['Only to the 12 not invited yet', 'not_invited'],
+  ])('are sent by "%s"', async (buttonLabel, recipients) => {
+    mockData('POST /invitations', { sent_count: 12, resent_count: 0 });
+    await renderAdminTab({ setupProgress: { not_invited_count: 12, invited_count: 2 } });
 
-    fireEvent.press(await screen.findByText('14 have not activated their account'));
+    await pressText('12 people are not invited yet');
+    await pressText(buttonLabel);
 
-    await waitFor(() => expect(getLastAccountFilters()).toEqual({ status: 'invited', role: 'family' }));
+    await screen.findByText('12 invitations are on their way');
+    expect(listRequests('POST /invitations')).toMatchObject([{ body: { recipients } }]);
+  });
+
+  it('are not resent without confirmation', async () => {
+    const { dialogs } = await renderAdminTab({
+      setupProgress: { invited_count: 14, invited_family_count: 14 },
+    });
+    dialogs.confirm.mockResolvedValue(false);
+
+    await pressText('Remind the families');
+    await fireEventAsync.press(await screen.findByText('Resend 14 invitations'));
+
+    expect(listRequests('POST /invitations')).toEqual([]);
+  });
+
+  it('open from the account list when the checklist has no such step', async () => {
+    await renderAdminTab({ setupProgress: { invited_count: 1 } });
+
+    await pressText('Invitations');
+
+    expect(await screen.findByText('Resend 1 invitation')).toBeOnTheScreen();
   });
 });
 

@@ -38,8 +38,9 @@ function CorrectEmailForm({ account }) {
   });
 
   async function saveEmail(values) {
-    const { email, status } = await updateAccount.mutateAsync(values);
-    showToast({ message: status === 'invited' ? t('invitationSent', { email }) : t('correctEmail.success') });
+    const { email, status, invited_at } = await updateAccount.mutateAsync(values);
+    const isLinkSent = status === 'invited' && invited_at !== null;
+    showToast({ message: isLinkSent ? t('invitationSent', { email }) : t('correctEmail.success') });
   }
 
   return (

@@ -13,8 +13,9 @@ const lea = buildPlayer({
 });
 
 async function renderPlayersSegment(records) {
-  await renderAdminTab({ coaches: [coach], ...records });
+  const adapters = await renderAdminTab({ coaches: [coach], ...records });
   fireEvent.press(within(screen.getByLabelText('Admin sections')).getByText('Players'));
+  return adapters;
 }
 
 async function renderPlayerScreen(records) {
@@ -23,8 +24,8 @@ async function renderPlayerScreen(records) {
   await screen.findByText('Link an existing account');
 }
 
-async function renderFilledForm() {
-  await renderPlayersSegment({ players: [lea] });
+async function renderFilledForm(players = [lea]) {
+  const adapters = await renderPlayersSegment({ players });
   fireEvent.press(screen.getByLabelText('Add a player'));
   fireEvent.changeText(screen.getByLabelText('First name'), 'Léa');
   fireEvent.changeText(screen.getByLabelText('Last name'), 'Martin');
@@ -32,6 +33,7 @@ async function renderFilledForm() {
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '2015-01-01T00:00');
   fireEvent.press(screen.getByLabelText('Club coach'));
   fireEvent.press(await screen.findByText('Julien Roche'));
+  return adapters;
 }
 
 describe('the player list', () => {
@@ -151,5 +153,37 @@ describe('a guardian', () => {
 
     await screen.findByText('Activation link sent to claire.martin@example.org');
     expect(listRequests('POST /accounts')[0].body).toMatchObject({ role: 'family', player_ids: ['lea'] });
+  });
+});
+
+describe('a duplicate in the player form', () => {
+  const storedPlayer = buildPlayer({ first_name: 'LEA', birth_date: '2015-01-01' });
+
+  it('is named, whatever its accents and case', async () => {
+    await renderFilledForm([storedPlayer]);
+
+    expect(
+      await screen.findByText('LEA Martin, born on 1 January 2015, is already in Tamis.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not saved without confirmation', async () => {
+    const { dialogs } = await renderFilledForm([storedPlayer]);
+    dialogs.confirm.mockResolvedValue(false);
+
+    fireEvent.press(screen.getByText('Save'));
+
+    await waitFor(() => expect(dialogs.confirm).toHaveBeenCalled());
+    expect(listRequests('POST /players')).toEqual([]);
+  });
+
+  it('is not suspected for a twin', async () => {
+    mockData('POST /players', lea);
+    const { dialogs } = await renderFilledForm([{ ...storedPlayer, first_name: 'Zoé' }]);
+
+    fireEvent.press(screen.getByText('Save'));
+
+    await screen.findByText('Léa Martin added');
+    expect(dialogs.confirm).not.toHaveBeenCalled();
   });
 });

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SelectionMark } from '../../components/SelectionMark';
+import { Sheet } from '../../components/Sheet';
+import { setImportOptions } from './draft';
+
+/** Chooses which `sheets` of the workbook to import. */
+export function WorksheetPicker({ sheets, onClose }) {
+  const { t } = useTranslation('imports');
+  const [indexes, setIndexes] = useState(
+    sheets.filter((sheet) => sheet.is_selected).map(({ index }) => index),
+  );
+
+  function toggleSheet(index) {
+    setIndexes(
+      indexes.includes(index) ? indexes.filter((otherIndex) => otherIndex !== index) : [...indexes, index],
+    );
+  }
+
+  function applySelection() {
+    onClose();
+    // Other sheets have other columns.
+    setImportOptions({
+      sheet_indexes: indexes,
+      column_fields: undefined,
+      date_order: undefined,
+      name_order: undefined,
+    });
+  }
+
+  return (
+    <Sheet isOpen title={t('sheets.title')} subtitle={t('sheets.hint')} onClose={onClose}>
+      <ListGroup>
+        {sheets.map(({ index, name, row_count }) => (
+          <ListRow
+            key={index}
+            role="checkbox"
+            aria-checked={indexes.includes(index)}
+            title={name}
+            subtitle={t('sheets.rowCount', { count: row_count })}
+            trailing={<SelectionMark isCheckbox isSelected={indexes.includes(index)} />}
+            isDisabled={row_count === 0}
+            onPress={() => toggleSheet(index)}
+          />
+        ))}
+      </ListGroup>
+      <Button label={t('showPreview')} isDisabled={indexes.length === 0} onPress={applySelection} />
+    </Sheet>
+  );
+}
