@@ -26,7 +26,7 @@ const CALL_UPS = [
     tournamentKey: 'regionalU12',
     authorKey: 'committeeHead',
     deadlineOffset: 4,
-    answers: { lea: null, mael: 'accepted', clement: 'declined' },
+    answers: { lea: null, mael: 'accepted', maxime: 'accepted', clement: 'declined' },
   },
   {
     tournamentKey: 'nationalU16',

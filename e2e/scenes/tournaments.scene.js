@@ -22,6 +22,8 @@ scene('tournaments, family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'tournaments-tile');
   await pressButton(page, t('tournaments:title'));
   await captureScreen(page, 'tournaments-call-up-note');
+  await pressButton(page, t('callUps:decline'));
+  await captureScreen(page, 'tournaments-call-up-declined');
   await pressButton(page, t('common:back'));
   await switchPlayer(page, 'Léa Martin');
   await scrollToHeading(page, t('schedule:weeks.nextWeek'));

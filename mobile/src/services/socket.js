@@ -36,7 +36,7 @@ const RESOURCES_BY_EVENT = {
     'threads',
   ],
   'training-log.changed': ['training-logs'],
-  'tournament.changed': ['callups', 'programme', 'tournaments'],
+  'tournament.changed': ['callups', 'programme', 'results', 'tournaments'],
   'notification.new': ['notifications'],
 };
 

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field } from './Field';
 
-/** A button in the shape of a field. When `isOptional` and filled in, it offers `onClear`. */
+/** A button in the shape of a field. When `isClearable` and filled in, it offers `onClear`. */
 export function PickerField({
   label,
   valueText,
@@ -18,13 +18,14 @@ export function PickerField({
   hint,
   errorMessage,
   isOptional,
+  isClearable = isOptional,
   isDisabled,
   onPress,
   onClear,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isClearable = Boolean(isOptional && onClear && valueText) && !isDisabled;
+  const hasClearButton = Boolean(isClearable && onClear && valueText) && !isDisabled;
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
@@ -40,9 +41,9 @@ export function PickerField({
           <Text tone={valueText ? 'default' : 'secondary'} style={styles.value}>
             {valueText || (placeholder ?? t('form.choose'))}
           </Text>
-          {!isClearable && <Icon size={18} color={colors.textSecondary} />}
+          {!hasClearButton && <Icon size={18} color={colors.textSecondary} />}
         </Touchable>
-        {isClearable && (
+        {hasClearButton && (
           <IconButton icon={X} label={t('form.clearField', { label })} variant="plain" onPress={onClear} />
         )}
       </InputFrame>

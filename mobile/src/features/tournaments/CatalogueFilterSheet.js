@@ -34,9 +34,14 @@ export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUE
     <Sheet isOpen title={t('filters.title')} onClose={onClose}>
       <FormProvider {...form}>
         <FieldRow hasDates>
-          <DateField isOptional name="from" label={t('filters.from')} placeholder={t('common:dates.today')} />
           <DateField
-            isOptional
+            isClearable
+            name="from"
+            label={t('filters.from')}
+            placeholder={t('common:dates.today')}
+          />
+          <DateField
+            isClearable
             name="to"
             label={t('filters.to')}
             placeholder={t('filters.noEnd')}

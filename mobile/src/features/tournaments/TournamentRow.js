@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateBlock } from '../../components/DateBlock';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatCompactDateRange } from '../../utils/dates';
 import { formatClassification } from './classifications';
@@ -19,17 +20,22 @@ export function TournamentRow({
   children,
   onPress,
 }) {
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
     <Touchable style={styles.row} onPress={onPress}>
       {leading}
       <View style={styles.lines}>
-        <Text
-          variant="bodyStrong"
-          tone={tournament.is_cancelled ? 'secondary' : 'default'}
-          style={tournament.is_cancelled && styles.cancelled}
-        >
-          {tournament.name}
-        </Text>
+        <View style={styles.line}>
+          <Text
+            variant="bodyStrong"
+            tone={tournament.is_cancelled ? 'secondary' : 'default'}
+            style={[styles.name, tournament.is_cancelled && styles.cancelled]}
+          >
+            {tournament.name}
+          </Text>
+          {!isNarrowScreen && badge}
+        </View>
         <Text variant="caption" tone="secondary">
           {formatDatesAndLocation(tournament)}
         </Text>
@@ -37,7 +43,7 @@ export function TournamentRow({
           <Text variant="caption" tone="secondary" style={styles.classification}>
             {formatClassification(tournament)}
           </Text>
-          {badge}
+          {isNarrowScreen && badge}
         </View>
         {children}
       </View>
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  name: { flex: 1 },
   classification: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

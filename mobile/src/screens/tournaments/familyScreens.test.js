@@ -12,6 +12,7 @@ import {
   COMMITTEE_FIELDS,
   renderTournaments,
 } from '../../../test/tournaments';
+import { openNotification } from '../../features/notifications/openNotification';
 
 const PAST_TOURNAMENT = buildTournament({
   id: 'winter',
@@ -118,6 +119,16 @@ describe('a call-up', () => {
 
     expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
     expect(screen.queryByText(/^Decline/)).toBeNull();
+  });
+
+  it('is opened by its notification', async () => {
+    await renderTournaments('family', null, { callUps: [buildCallUp()] });
+
+    act(() =>
+      openNotification({ id: 'first', type: 'call_up_reminder', audience: 'family', player_id: 'lea' }),
+    );
+
+    expect(await screen.findByText('Accept')).toBeOnTheScreen();
   });
 
   it('appears on callup.changed', async () => {

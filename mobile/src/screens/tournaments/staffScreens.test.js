@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { mockData, mockError, mockList } from '../../../test/apiMock';
 import { pickDateTime, waitForRequest } from '../../../test/planning';
@@ -12,6 +12,7 @@ import {
   renderTournaments,
   TOURNAMENT,
 } from '../../../test/tournaments';
+import { openNotification } from '../../features/notifications/openNotification';
 
 async function choosePlayers(names) {
   await pressLabel('Players');
@@ -57,6 +58,16 @@ describe('call-ups', () => {
       'Accepted',
       'Léa Martin',
     ]);
+  });
+
+  it('of a tournament are opened by the notification of an answer', async () => {
+    await renderTournaments('coach', null, { callUps: CALL_UPS });
+
+    act(() =>
+      openNotification({ id: 'first', type: 'call_up_answered', audience: 'staff', subject_id: 'regional' }),
+    );
+
+    expect(await screen.findByText('1 accepted')).toBeOnTheScreen();
   });
 
   it('go to several players with a deadline and a note', async () => {
@@ -202,6 +213,24 @@ describe('programmes', () => {
 });
 
 describe('the catalogue', () => {
+  it('is a segment of the Admin tab', async () => {
+    await renderTournaments('admin', 'Admin');
+
+    await pressText('Catalogue');
+
+    expect(await screen.findByText('Regional Championship')).toBeOnTheScreen();
+  });
+
+  it('drops a tournament that is deleted while on screen', async () => {
+    const { realtime } = await renderTournaments('coach', 'TournamentPlayers');
+    await screen.findByText('No call-ups yet');
+    mockError('GET /tournaments/regional', 404, 'NOT_FOUND');
+
+    act(() => realtime.emitEvent('tournament.changed'));
+
+    expect(await screen.findByText(/you no longer have access/)).toBeOnTheScreen();
+  });
+
   it('takes a new tournament with a category of its own', async () => {
     mockData('POST /tournaments', TOURNAMENT);
     await renderTournaments('section_head', 'NewTournament');
