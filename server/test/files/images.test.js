@@ -78,6 +78,24 @@ describe('an image', () => {
     expect(await sharp(file.content).stats()).toMatchObject({ dominant: { r: 248, g: 8, b: 8 } });
   });
 
+  it('keeps the colours of a Display P3 HEIC file', async () => {
+    const file = await uploadAndDownload(server, readSample('display-p3.heic'));
+
+    const [red] = await sharp(file.content).raw().toBuffer();
+
+    // Within 5 levels. Without the profile, the value is 186.
+    expect(red).toBeCloseTo(200, -1);
+  });
+
+  it.each([
+    { width: 5000, height: 5000, expectedSize: { width: 4000, height: 4000 } },
+    { width: 200, height: 9000, expectedSize: { width: 200, height: 9000 } },
+  ])('of $width x $height pixels is stored with at most 16 megapixels', async ({ expectedSize, ...size }) => {
+    const file = await uploadAndDownload(server, await createImageSample(size));
+
+    expect(file).toMatchObject(expectedSize);
+  });
+
   it.each(['webp', 'avif', 'gif'])('is converted from %s to JPEG, on white', async (format) => {
     const file = await uploadAndDownload(server, await createTransparentImage(format));
 
