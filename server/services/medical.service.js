@@ -1,5 +1,6 @@
 import { MEDICAL_FILE_KINDS, MEDICAL_WRITE_RULE } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as medicalRepo from '../repos/medical.repo.js';
 import * as medicalOpeningsRepo from '../repos/medicalOpenings.repo.js';
@@ -53,8 +54,8 @@ export async function getDocument(context, documentId) {
 }
 
 export async function createDocument(context, { reader_ids, ...fields }) {
-  await getWritablePlayers(context, [fields.player_id], MEDICAL_WRITE_RULE);
   await claimFile(context, fields.file_key, MEDICAL_FILE_KINDS);
+  await getWritablePlayers(context, [fields.player_id], MEDICAL_WRITE_RULE);
   const documentId = await medicalRepo.insertDocument(context, fields);
   await setReaders(context, documentId, reader_ids);
   const document = await getDocument(context, documentId);
@@ -83,6 +84,9 @@ export async function deleteDocument(context, documentId) {
       `Account ${context.account.id} may not delete document ${documentId}`,
     );
   }
+  await auditRepo.insertAuditEntries(context, 'medical_document_deleted', [
+    { player_id: document.player_id },
+  ]);
   await publishChange(context, document);
 }
 

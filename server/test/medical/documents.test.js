@@ -18,7 +18,7 @@ import {
   suspendAccount,
   unlinkGuardian,
 } from '../support/medical.js';
-import { queryAsOwner } from '../support/ownerQueries.js';
+import { listAuditEntries, queryAsOwner } from '../support/ownerQueries.js';
 import { canWriteAs } from '../support/policies.js';
 import { listPages } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
@@ -200,6 +200,16 @@ describe.each([
     await getData(otherGuardian.client.delete(`/medical/${document.id}`));
 
     expect(await listMedicalDocuments(otherGuardian, player)).toEqual([]);
+  });
+
+  it("an admin's deletion is audited", async () => {
+    const { admin, player, document } = await createOrphanedDocument();
+
+    await getData(admin.client.delete(`/medical/${document.id}`));
+
+    expect(await listAuditEntries(server, player, 'medical')).toEqual([
+      { action: 'medical_document_deleted', actor_id: admin.id, account_id: null },
+    ]);
   });
 
   it('the uploader no longer deletes it', async () => {
