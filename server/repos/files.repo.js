@@ -29,11 +29,6 @@ export function signFile(context, selectedFile) {
   return { ...file, url, thumbnail_url: has_thumbnail ? `${url}&variant=thumbnail` : null, expires_at };
 }
 
-/** Returns only the `key`, URLs and expiry of an image, for lists of avatars: it needs no `selectFile`. */
-export function signImageKey(context, key) {
-  return signFile(context, key && { key, has_thumbnail: true });
-}
-
 export async function getFile(context, key) {
   const file = await findRow(context, sql`SELECT ${FILE_COLUMNS} FROM files WHERE key = ${key}`);
   return requireRecord(file, `File ${key}`);

@@ -1,9 +1,10 @@
-import { ATTACHMENT_KINDS, getGroupPermissions, isPictureKind } from '@tamis/domain';
+import { ATTACHMENT_KINDS, isPictureKind } from '@tamis/domain';
 import * as attachmentsRepo from '../repos/attachments.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { notifyAudience, publishAttachmentChange } from './attachmentChanges.service.js';
+import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
 
 function createForbiddenError({ account }, action) {
@@ -13,13 +14,8 @@ function createForbiddenError({ account }, action) {
 /** Checks that the caller may address a file of `kind` to the group, and returns the id of its player. */
 async function getGroupPlayerId(context, session, groupId, kind) {
   const group = await groupsRepo.lockGroup(context, groupId);
+  assertCanShareWithGroup(context, group);
   const player = session.players.find(({ id }) => id === group.player_id);
-  if (!getGroupPermissions(context.account, group).isMember) {
-    throw createForbiddenError(context, `share with group ${groupId} without being a member`);
-  }
-  if (group.archived_at) {
-    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${groupId} is archived`);
-  }
   if (!player) {
     throw new HttpError(
       409,
@@ -27,8 +23,8 @@ async function getGroupPlayerId(context, session, groupId, kind) {
       `Player ${group.player_id} is not in session ${session.id}`,
     );
   }
-  if (isPictureKind(kind) && player.media_consent === 'refused') {
-    throw new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${player.id} is refused`);
+  if (isPictureKind(kind)) {
+    assertPicturesAllowed(player);
   }
   return player.id;
 }

@@ -5,6 +5,7 @@ import * as auditRepo from '../repos/audit.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import { HttpError, requireRecord } from '../utils/errors.js';
+import { assertActiveGroup } from './audiences.service.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 import { getWritablePlayers } from './recordPermissions.service.js';
@@ -12,9 +13,7 @@ import { getWritablePlayers } from './recordPermissions.service.js';
 /** Locks an active group on which the caller has `permission`, a key of `getGroupPermissions`. */
 async function lockActiveGroup(context, groupId, permission) {
   const group = await groupsRepo.lockGroup(context, groupId);
-  if (group.archived_at) {
-    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${groupId} is archived`);
-  }
+  assertActiveGroup(group);
   if (!getGroupPermissions(context.account, group)[permission]) {
     throw new HttpError(
       403,

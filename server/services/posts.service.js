@@ -1,7 +1,8 @@
-import { FILE_KINDS_BY_POST_KIND, getGroupPermissions, isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
+import { FILE_KINDS_BY_POST_KIND, isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
+import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
 import { announcePost, getAudience, publishPostChange } from './postChanges.service.js';
 import {
@@ -11,17 +12,11 @@ import {
 } from './recordPermissions.service.js';
 
 export async function assertCanAddressGroup(context, player, groupId) {
-  const { account } = context;
   const group = await groupsRepo.lockGroup(context, groupId);
   if (group.player_id !== player.id) {
     throw new HttpError(404, 'NOT_FOUND', `Player ${player.id} has no group ${groupId}`);
   }
-  if (!getGroupPermissions(account, group).isMember) {
-    throw new HttpError(403, 'FORBIDDEN', `Account ${account.id} is not a member of group ${groupId}`);
-  }
-  if (group.archived_at) {
-    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${groupId} is archived`);
-  }
+  assertCanShareWithGroup(context, group);
 }
 
 export async function createPost(context, fields) {
@@ -33,8 +28,8 @@ export async function createPost(context, fields) {
   } else if (!player.relations.includes('coach')) {
     throw new HttpError(403, 'FORBIDDEN', 'A specialist cannot post without a group_id');
   }
-  if (isPicturePost(fields) && player.media_consent === 'refused') {
-    throw new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${player.id} is refused`);
+  if (isPicturePost(fields)) {
+    assertPicturesAllowed(player);
   }
   const postId = await postsRepo.insertPost(context, { ...fields, caption: fields.caption || null });
   const post = await postsRepo.getPost(context, postId);

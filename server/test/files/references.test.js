@@ -4,7 +4,7 @@ import { downloadFile, uploadImage, uploadPdf } from '@tamis/dev/testing/fileFix
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { findRow } from '../../database/query.js';
-import { selectFile, signFile, signImageKey } from '../../repos/files.repo.js';
+import { selectFile, signFile } from '../../repos/files.repo.js';
 import { attachFile, createUploader, runAs, setUpFileServer } from '../support/files.js';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
 
@@ -213,7 +213,7 @@ describe('a restricted file', () => {
   it.each(['url', 'thumbnail_url'])('is not served at a correctly signed %s', async (field) => {
     const { account, key } = await createRestrictedFile();
 
-    const file = await runAs(server, account, (context) => signImageKey(context, key));
+    const file = await runAs(server, account, (context) => signFile(context, { key, has_thumbnail: true }));
 
     expect(await downloadFile(file[field])).toMatchObject({ status: 404 });
   });

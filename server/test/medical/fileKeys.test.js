@@ -5,7 +5,7 @@ import { createMedicalDocument, postMedicalDocument } from '@tamis/dev/testing/m
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
-import { signImageKey } from '../../repos/files.repo.js';
+import { signFile } from '../../repos/files.repo.js';
 import { createCareFixture } from '../support/medical.js';
 import { queryAs } from '../support/policies.js';
 import { createGuardian } from '../support/roles.js';
@@ -35,7 +35,8 @@ describe("a medical document's file_key", () => {
   });
 
   it.each(['url', 'thumbnail_url'])('is not served at a correctly signed ordinary %s', async (fieldName) => {
-    const file = signImageKey({ ...createOwnerContext(server), baseUrl: server.url }, fileKey);
+    const context = { ...createOwnerContext(server), baseUrl: server.url };
+    const file = signFile(context, { key: fileKey, has_thumbnail: true });
 
     expect(await downloadFile(file[fieldName])).toMatchObject({ status: 404 });
   });

@@ -1,0 +1,21 @@
+import { getGroupPermissions } from '@tamis/domain';
+import { HttpError } from '../utils/errors.js';
+
+export function assertActiveGroup(group) {
+  if (group.archived_at) {
+    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${group.id} is archived`);
+  }
+}
+
+export function assertCanShareWithGroup({ account }, group) {
+  if (!getGroupPermissions(account, group).isMember) {
+    throw new HttpError(403, 'FORBIDDEN', `Account ${account.id} is not a member of group ${group.id}`);
+  }
+  assertActiveGroup(group);
+}
+
+export function assertPicturesAllowed(player) {
+  if (player.media_consent === 'refused') {
+    throw new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${player.id} is refused`);
+  }
+}
