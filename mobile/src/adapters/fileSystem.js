@@ -10,10 +10,19 @@ const TEMPORARY_DIRECTORY = new Directory(Paths.cache, 'temporary');
 /** Downloads that open again offline. */
 const DOWNLOAD_DIRECTORY = new Directory(Paths.cache, 'downloads');
 
-/** Where Expo's modules leave a picked file after a crash and, on iOS, the source of a transcoded video. */
-const PICKER_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'].map(
-  (name) => new Directory(Paths.cache, name),
-);
+/**
+ * Where Expo's modules leave an interrupted recording, a picked file after a crash and, on iOS, the source of a
+ * transcoded video. expo-audio uses Audio on Android and ExpoAudio on iOS.
+ */
+const MODULE_DIRECTORIES = [
+  'Audio',
+  'Camera',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+  'VideoThumbnails',
+].map((name) => new Directory(Paths.cache, name));
 
 // expo-file-system leaves these unescaped in a URI, which Android then refuses or misreads.
 const UNSAFE_NAME_PATTERN = /[/[\]^|]/g;
@@ -118,7 +127,7 @@ export const fileSystem = {
   },
 
   async clearTemporaryFiles() {
-    [TEMPORARY_DIRECTORY, ...PICKER_DIRECTORIES].forEach(deleteEntry);
+    [TEMPORARY_DIRECTORY, ...MODULE_DIRECTORIES].forEach(deleteEntry);
     // Last, because it rejects while a player exists. The next launch then clears it.
     await clearVideoCacheAsync();
   },

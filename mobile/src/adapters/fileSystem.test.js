@@ -106,16 +106,21 @@ describe('downloading', () => {
   });
 });
 
-it.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker'])(
-  'clears the directory %s with the temporary files',
-  async (directoryName) => {
-    new Directory(Paths.cache, directoryName).create();
+it.each([
+  'Audio',
+  'Camera',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+  'VideoThumbnails',
+])('clears the directory %s with the temporary files', async (directoryName) => {
+  new Directory(Paths.cache, directoryName).create();
 
-    await fileSystem.clearTemporaryFiles();
+  await fileSystem.clearTemporaryFiles();
 
-    expect(listNames(Paths.cache)).toEqual([]);
-  },
-);
+  expect(listNames(Paths.cache)).toEqual([]);
+});
 
 it('clears the video cache with the temporary files', async () => {
   await fileSystem.clearTemporaryFiles();
