@@ -1,18 +1,26 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { RemoteImage } from '../../components/RemoteImage';
 import { LoadingIndicator } from './LoadingIndicator';
 
 const MAX_SCALE = 4;
 
+// Downscaling to the view's size would blur the zoomed photo. Android, however, crashes when it draws a bitmap
+// of over 100 MB, such as a 50-megapixel photo; with `fill`, expo-image downscales only to that limit.
+const FULL_RESOLUTION_PROPS = Platform.select({
+  android: { contentFit: 'fill', allowDownscaling: true },
+  default: { contentFit: 'contain', allowDownscaling: false },
+});
+
 /** A photo with pinch and double-tap zoom. Its cached thumbnail shows while the full size loads. */
 export function PhotoViewer({ file, label, attemptCount, isConfidential, onLoadError }) {
   const windowSize = useWindowDimensions();
   const [containerSize, setContainerSize] = useState(windowSize);
   const [loadedSize, setLoadedSize] = useState(null);
-  const { width, height } = file.width ? file : (loadedSize ?? containerSize);
+  const photoSize = file.width ? file : loadedSize;
+  const { width, height } = photoSize ?? containerSize;
 
   return (
     <View style={styles.container} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
@@ -27,10 +35,8 @@ export function PhotoViewer({ file, label, attemptCount, isConfidential, onLoadE
             accessibilityLabel={label}
             source={{ uri: file.url, cacheKey: file.key }}
             cachePolicy={isConfidential ? 'none' : 'disk'}
-            // Downscaling to the view's size would blur the zoomed photo.
-            allowDownscaling={false}
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
+            {...FULL_RESOLUTION_PROPS}
+            style={[StyleSheet.absoluteFill, !photoSize && styles.hidden]}
             onLoad={({ source }) => setLoadedSize(source)}
             onError={onLoadError}
           />
@@ -43,4 +49,5 @@ export function PhotoViewer({ file, label, attemptCount, isConfidential, onLoadE
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
 });

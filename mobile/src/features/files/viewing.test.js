@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTestAdapters } from '../../../test/adapters';
 import { mockData, mockError } from '../../../test/apiMock';
 import { buildFile } from '../../../test/records';
@@ -116,6 +117,17 @@ describe('a video', () => {
 
     expect(getPlayer().currentTime).toBe(7);
   });
+});
+
+it("shows a photo at the platform's highest safe resolution", async () => {
+  renderFile({ kind: 'image' });
+
+  expect((await screen.findByLabelText('File')).props).toMatchObject(
+    Platform.select({
+      android: { contentFit: 'fill', allowDownscaling: true },
+      ios: { allowDownscaling: false },
+    }),
+  );
 });
 
 describe('a confidential document', () => {
