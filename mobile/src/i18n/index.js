@@ -13,6 +13,9 @@ import { fr } from './fr';
 const FALLBACK_LOCALE = 'en';
 const DAYJS_LOCALES = { en: 'en-gb', fr: 'fr' };
 
+// "de" elides before a vowel sound: d’Éloïse, d’Hugo and d’Yves, but de Yanis.
+const FRENCH_ELISION_PATTERN = /^([aeiouhœæ]|y[^aeiou])/i;
+
 export const i18n = createInstance();
 
 /** Returns the first of the device's preferred languages that the app supports. */
@@ -23,6 +26,10 @@ export function getDeviceLocale() {
 
 export function setLanguage(locale) {
   return i18n.changeLanguage(locale);
+}
+
+function formatFrenchPossessive(name) {
+  return FRENCH_ELISION_PATTERN.test(name.normalize('NFD')) ? `d’${name}` : `de ${name}`;
 }
 
 i18n.on('languageChanged', (locale) => dayjs.locale(DAYJS_LOCALES[locale]));
@@ -39,3 +46,5 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show entities.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter.add('possessive', formatFrenchPossessive);

@@ -36,6 +36,16 @@ it('uses the singular for a count of 0 in French', () => {
   expect(i18n.t('dates.age', { count: 0, lng: 'fr' })).toBe('0 an');
 });
 
+it.each([
+  ['Léa', 'la famille de Léa'],
+  ['Éloïse', 'la famille d’Éloïse'],
+  ['Hugo', 'la famille d’Hugo'],
+  ['Yves', 'la famille d’Yves'],
+  ['Yanis', 'la famille de Yanis'],
+])('writes the French possessive of %s', (name, expectedText) => {
+  expect(i18n.t('attachments:audiences.group.family', { name, lng: 'fr' })).toBe(expectedText);
+});
+
 it('takes the first supported language of the device', () => {
   getLocales.mockReturnValueOnce([{ languageCode: 'de' }, { languageCode: 'fr' }, { languageCode: 'en' }]);
 
