@@ -41,6 +41,20 @@ scene('posting from the camera', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'feed-failed');
 });
 
+scene('posting a draft after a restart', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.coach);
+  await openPlayerFeed(page, 'Léa Martin');
+  await pressButton(page, t('posting:film'));
+  await pressButton(page, t('posting:camera.shutter.record'));
+  await pressButton(page, t('posting:camera.shutter.stop'));
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await page.reload();
+  await page.getByRole('tab', { name: t('media:tabLabel', { count: 1 }) }).click();
+  await captureScreen(page, 'feed-draft');
+  await pressButton(page, t('files:upload.finishDraft'));
+  await captureScreen(page, 'posting-draft');
+});
+
 scene('posting from the library and the microphone', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.coach);
   await openPlayerFeed(page, 'Léa Martin');

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { mockData, mockRoute } from './apiMock';
+import { waitForRequest } from './planning';
+import { pressText } from './press';
 import { buildAccount, buildPlayer, buildPost } from './records';
 import { navigateTo, renderApp } from './renderApp';
 
@@ -33,4 +35,10 @@ export async function renderPlayerFeed({ account = coach, player = lea } = {}) {
   const adapters = await renderApp({ account });
   navigateTo('PlayerMedia', { playerId: player.id });
   return adapters;
+}
+
+/** Submits the post form, and resolves to the body of the request that creates the post. */
+export async function submitPost() {
+  await pressText('Post');
+  return (await waitForRequest('POST /media/posts')).body;
 }

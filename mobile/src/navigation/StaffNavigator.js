@@ -1,5 +1,4 @@
 import { ADMIN_ROLES, COACHING_ROLES, MANAGER_ROLES } from '@tamis/domain';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -21,7 +20,7 @@ import { TodayScreen } from '../screens/staff/TodayScreen';
 import { useAccount } from '../services/accountStore';
 import { adminScreens } from './adminScreens';
 import { commonScreens } from './commonScreens';
-import { postingScreens } from './mediaScreens';
+import { postingScreens, useStaffMediaTabOptions } from './mediaScreens';
 import { useMessagesTabOptions } from './messageScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
@@ -36,6 +35,7 @@ function StaffTabs() {
   const { t } = useTranslation('tabs');
   const isAdmin = useIsAdmin();
   const isCoaching = COACHING_ROLES.includes(useAccount().role);
+  const mediaTabOptions = useStaffMediaTabOptions();
   const messagesTabOptions = useMessagesTabOptions('staff');
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
@@ -57,11 +57,7 @@ function StaffTabs() {
         component={PlayersScreen}
         options={createTabOptions(t('players'), UsersRound)}
       />
-      <Tab.Screen
-        name="Media"
-        component={StaffMediaScreen}
-        options={createTabOptions(t('media:title'), Clapperboard)}
-      />
+      <Tab.Screen name="Media" component={StaffMediaScreen} options={mediaTabOptions} />
       <Tab.Screen name="Messages" component={StaffMessagesScreen} options={messagesTabOptions} />
       {isAdmin && (
         <Tab.Screen name="Admin" component={AdminScreen} options={createTabOptions(t('admin'), Settings2)} />

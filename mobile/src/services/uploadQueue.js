@@ -85,9 +85,10 @@ async function moveToQueue({ file, isConfidential }, accountId) {
 /**
  * Takes over the local `file`, sends it, then has the handler of `type` create a record from `payload`.
  * Resolves to the upload's id once it is stored on the phone, online or not. With `isConfidential`, the
- * file, its name and `payload` do not outlive the app's process.
+ * file, its name and `payload` do not outlive the app's process. With `isDraft`, nothing is sent until
+ * `submitUpload` is called.
  */
-export function enqueueUpload({ type, file, payload, isConfidential = false }) {
+export function enqueueUpload({ type, file, payload, isConfidential = false, isDraft = false }) {
   return runExclusive(async () => {
     const { accountId, uploads } = useUploadStore.getState();
     if (!accountId) {
@@ -97,7 +98,16 @@ export function enqueueUpload({ type, file, payload, isConfidential = false }) {
     if (fileErrorCode) {
       throw new DeviceError(fileErrorCode, `Cannot upload ${file.size_bytes} bytes of ${file.mime}`);
     }
-    const upload = { id: randomUUID(), type, file, payload, isConfidential, transfers: {}, errorCode: null };
+    const upload = {
+      id: randomUUID(),
+      type,
+      file,
+      payload,
+      isConfidential,
+      isDraft,
+      transfers: {},
+      errorCode: null,
+    };
     // Stored before the file moves, so that the caller still has the file if storage is full.
     await writeUploads({ accountId, uploads: [...uploads, upload] });
     const queuedFile = await moveToQueue(upload, accountId);
@@ -144,6 +154,11 @@ export async function cancelUpload(uploadId) {
   for (const transfer of transfers.filter(({ id }) => id)) {
     deleteUpload(transfer.id).catch(ignoreError);
   }
+}
+
+/** Sends a draft or a failed upload with a new `payload`. */
+export function submitUpload(uploadId, payload) {
+  return updateUpload(uploadId, { payload, isDraft: false, errorCode: null });
 }
 
 export function retryUpload(uploadId) {

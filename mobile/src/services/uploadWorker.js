@@ -33,7 +33,8 @@ export function startUploadWorker(fileSystem, handlers) {
   let activeStep = null;
 
   function isReady(upload) {
-    return !upload.errorCode && !backoffs.get(upload.id)?.timer && !handlers[upload.type].isBlocked?.(upload);
+    const isWaitingForUser = upload.isDraft || upload.errorCode;
+    return !isWaitingForUser && !backoffs.get(upload.id)?.timer && !handlers[upload.type].isBlocked?.(upload);
   }
 
   function findReadyUpload() {

@@ -17,6 +17,7 @@ import { useDiscardGuard } from './useDiscardGuard';
  * `onSuccess(result)` then navigates without the discard prompt; by default the screen goes back.
  * `secondarySubmit` (`{ label, onSuccess }`) adds a button that saves with another `onSuccess`.
  * `confirmSubmit(values)` cancels the save by resolving to false.
+ * `onDiscard()` is called when the user confirms leaving without saving.
  * `footerNote` says under the button what saving will do.
  */
 export function FormScreen({
@@ -30,6 +31,7 @@ export function FormScreen({
   confirmSubmit,
   onSubmit,
   onSuccess,
+  onDiscard,
   children,
   ...screenProps
 }) {
@@ -37,7 +39,7 @@ export function FormScreen({
   const { haptics } = useAdapters();
   const navigation = useNavigation();
   const { errors, isDirty, isSubmitted, isSubmitting } = useFormState({ control: form.control });
-  const bypassGuard = useDiscardGuard(isDirty);
+  const bypassGuard = useDiscardGuard(isDirty, onDiscard);
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
 
   async function saveValues(values, handleSuccess) {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 
 /**
- * Asks for confirmation before the screen is removed while `hasUnsavedChanges`.
+ * Asks for confirmation before the screen is removed while `hasUnsavedChanges`, then calls `onDiscard`.
  * Returns `bypassGuard(navigate)`, for leaving right after a save.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
+export function useDiscardGuard(hasUnsavedChanges, onDiscard) {
   const { t } = useTranslation();
   const { dialogs } = useAdapters();
   const navigation = useNavigation();
@@ -24,7 +24,12 @@ export function useDiscardGuard(hasUnsavedChanges) {
   }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isBypassedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isBypassedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }
   });
 
   return function bypassGuard(navigate) {

@@ -1,4 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -25,8 +26,11 @@ const PERMANENT_ERROR_CODES = [
   'UPLOAD_INTERRUPTED',
 ];
 
-/** A row for an entry of `usePendingUploads`, with its progress or failure, Cancel and Retry. */
-export function PendingUploadRow({ upload, title }) {
+/**
+ * A row for an entry of `usePendingUploads`, with its progress or failure, Cancel and Retry. `onOpenForm` lets
+ * the user finish a draft, or correct a failed upload before retrying it.
+ */
+export function PendingUploadRow({ upload, title, onOpenForm }) {
   const { t } = useTranslation('files');
   const { dialogs, sharing } = useAdapters();
   const { file, errorCode, isConfidential } = upload;
@@ -60,7 +64,7 @@ export function PendingUploadRow({ upload, title }) {
       action={
         <IconButton
           icon={X}
-          label={t(errorCode ? 'removeFile' : 'upload.cancel', { name })}
+          label={t(errorCode || upload.isDraft ? 'removeFile' : 'upload.cancel', { name })}
           variant="plain"
           style={styles.cancel}
           onPress={handleCancel}
@@ -69,12 +73,15 @@ export function PendingUploadRow({ upload, title }) {
     >
       <UploadStatus upload={upload} />
       <View style={styles.actions}>
+        {upload.isDraft && onOpenForm && (
+          <Button variant="link" icon={Pencil} label={t('upload.finishDraft')} onPress={onOpenForm} />
+        )}
         {canRetry && (
           <Button
             variant="link"
             icon={RotateCw}
             label={t('upload.retry')}
-            onPress={() => retryUpload(upload.id)}
+            onPress={onOpenForm ?? (() => retryUpload(upload.id))}
           />
         )}
         {canSaveCopy && (

@@ -26,6 +26,13 @@ export function UploadStatus({ upload }) {
     return progress ? Math.floor((100 * progress.receivedBytes) / upload.file.size_bytes) : null;
   });
 
+  if (upload.isDraft) {
+    return (
+      <Text variant="caption" tone="secondary">
+        {t('upload.draft')}
+      </Text>
+    );
+  }
   if (upload.errorCode) {
     return (
       <Text variant="caption" tone="danger">

@@ -15,9 +15,10 @@ export function usePendingUploads(type, payloadFilter = {}) {
   return useUploadStore(useShallow((queue) => queue.uploads.filter(isMatch)));
 }
 
-/** Deletes the picked `files` on unmount. Those given to `enqueueUpload` have moved, and are unaffected. */
+/** Deletes the picked `files` on unmount, except those of the upload queue: they have moved, or have an `uploadId`. */
 export function useLocalFileCleanup(files) {
   const { fileSystem } = useAdapters();
-  const deleteFiles = useEffectEvent(() => deleteLocalFiles(fileSystem, files));
+  const temporaryFiles = files.filter((file) => !file.uploadId);
+  const deleteFiles = useEffectEvent(() => deleteLocalFiles(fileSystem, temporaryFiles));
   useEffect(() => () => void deleteFiles(), []);
 }

@@ -4,16 +4,17 @@ import { getPostKind, isPictureKind } from '@tamis/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useConnectionStatus } from '../../services/connectivity';
 import { formatFullName } from '../../utils/names';
 import { createRequiredSelectionSchema } from '../../utils/validation';
-import { enqueuePost } from '../media/uploadHandler';
 import { usePlayer } from '../players/hooks';
 import { CAPTION_SCHEMA, CaptionField } from './CaptionField';
 import { ConsentBanner } from './ConsentBanner';
 import { usePostAudiences } from './hooks';
 import { GENERAL_AUDIENCE, PostAudienceField } from './PostAudienceField';
+import { discardPostFile, enqueuePost } from './postQueue';
 
 const schema = object({ caption: CAPTION_SCHEMA, audience: createRequiredSelectionSchema() });
 
@@ -27,16 +28,18 @@ function getDefaultAudience({ hasGeneralAudience, groups }) {
 /**
  * Queues one post per local file of the form's `files`, which the field in `children` fills, then shows the
  * feed. `group` is the audience to start from, and `initialKind` the kind of file expected first.
+ * `savedValues` are those of a post that is already in the queue, where it stays if the user leaves.
  */
-export function PostFormScreen({ player: initialPlayer, group, initialKind, children }) {
+export function PostFormScreen({ player: initialPlayer, group, initialKind, savedValues, children }) {
   const { t } = useTranslation('posting');
+  const { fileSystem } = useAdapters();
   const navigation = useNavigation();
   const isOffline = useConnectionStatus() === 'offline';
   const player = usePlayer(initialPlayer.id).data ?? initialPlayer;
   const defaultAudience = getDefaultAudience(usePostAudiences(player));
   const form = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { files: [], caption: '', audience: group?.id ?? defaultAudience },
+    defaultValues: savedValues ?? { files: [], caption: '', audience: group?.id ?? defaultAudience },
   });
   const files = useWatch({ control: form.control, name: 'files' });
   const isRefused = player.media_consent === 'refused' && files.some((file) => isPictureKind(file.kind));
@@ -52,6 +55,10 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, chil
       }
     }
     return group_id;
+  }
+
+  function discardFiles() {
+    files.forEach((file) => discardPostFile(fileSystem, file));
   }
 
   function showFeed(groupId) {
@@ -74,6 +81,7 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, chil
       isSubmitDisabled={files.length === 0 || isRefused}
       onSubmit={enqueueFiles}
       onSuccess={showFeed}
+      onDiscard={savedValues ? undefined : discardFiles}
     >
       {isRefused && <ConsentBanner player={player} />}
       {children}

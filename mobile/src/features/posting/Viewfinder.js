@@ -12,7 +12,7 @@ import { ViewfinderControls } from './ViewfinderControls';
 import { ViewfinderHeader } from './ViewfinderHeader';
 
 /** The full-screen camera. Without the microphone's permission, it films without sound. */
-export function Viewfinder({ player, initialKind, onCapture, onOpenLibrary, onError }) {
+export function Viewfinder({ player, group, initialKind, onCapture, onOpenLibrary, onError }) {
   const styles = useStyles();
   const { Camera } = useAdapters();
   const insets = useSafeAreaInsets();
@@ -23,7 +23,7 @@ export function Viewfinder({ player, initialKind, onCapture, onOpenLibrary, onEr
   const [facing, setFacing] = useState('back');
   const [isReady, setIsReady] = useState(false);
   const microphoneStatus = usePermission('microphone');
-  const capture = useCapture(cameraRef, onCapture);
+  const capture = useCapture(cameraRef, { player, group, onCapture });
   const isIdle = capture.status === 'idle';
   const isLandscape = width > height;
 

@@ -12,12 +12,12 @@ import { Card } from '../../components/Card';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { KeepAwake } from '../../components/KeepAwake';
 import { Text } from '../../components/Text';
-import { deleteLocalFiles } from '../../services/localFiles';
 import { spacing, useTheme } from '../../theme';
 import { formatPlaybackTime } from '../../utils/files';
 import { useLocalFileCleanup } from '../files/hooks';
 import { LocalVoiceNote } from '../media/LocalVoiceNote';
 import { getBarCount, Waveform } from '../media/Waveform';
+import { discardPostFile, saveDraftPost } from './postQueue';
 import { RecordButton } from './RecordButton';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
@@ -29,8 +29,11 @@ const TONES_BY_OUTCOME = {
   failed: 'danger',
 };
 
-/** Records a voice note and plays it back. The field `name` holds an array of at most one local file. */
-export function VoiceNoteField({ name }) {
+/**
+ * Records a voice note as a draft post for `player` and `group`, and plays it back. The field `name` holds an
+ * array of at most one local file.
+ */
+export function VoiceNoteField({ name, player, group }) {
   const { t } = useTranslation('posting');
   const { dialogs, fileSystem } = useAdapters();
   const {
@@ -38,7 +41,9 @@ export function VoiceNoteField({ name }) {
     formState: { isDirty },
   } = useController({ name });
   const [file] = field.value;
-  const recorder = useVoiceRecorder((recordedFile) => field.onChange([recordedFile]));
+  const recorder = useVoiceRecorder(async (recordedFile) =>
+    field.onChange([await saveDraftPost(player, recordedFile, group)]),
+  );
   const outcomeTone = TONES_BY_OUTCOME[recorder.outcome];
   useLocalFileCleanup(field.value);
   // A dirty form already asks.
@@ -53,7 +58,7 @@ export function VoiceNoteField({ name }) {
     });
     if (isConfirmed) {
       field.onChange([]);
-      await Promise.all([deleteLocalFiles(fileSystem, [file]), recorder.startRecording()]);
+      await Promise.all([discardPostFile(fileSystem, file), recorder.startRecording()]);
     }
   }
 

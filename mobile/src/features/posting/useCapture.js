@@ -3,14 +3,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { showErrorToast } from '../../components/toast';
-import { deleteLocalFiles } from '../../services/localFiles';
 import { prepareCapture } from '../files/fileSources';
+import { discardPostFile, saveDraftPost } from './postQueue';
 
 /**
- * Drives the Camera of `cameraRef`, and passes the local file that it makes to `onCapture`, which leaves the
- * screen. `status` is `idle`, `recording` or `saving`.
+ * Drives the Camera of `cameraRef`, stores its output as a draft post for `player` and `group`, and passes the
+ * file to `onCapture`, which leaves the screen. `status` is `idle`, `recording` or `saving`.
  */
-export function useCapture(cameraRef, onCapture) {
+export function useCapture(cameraRef, { player, group, onCapture }) {
   const { filePicker, fileSystem } = useAdapters();
   const navigation = useNavigation();
   const [status, setStatus] = useState('idle');
@@ -34,11 +34,11 @@ export function useCapture(cameraRef, onCapture) {
     try {
       const asset = await assetPromise;
       setStatus('saving');
-      const file = await prepareCapture(filePicker, asset);
+      const file = await saveDraftPost(player, await prepareCapture(filePicker, asset), group);
       if (isMountedRef.current) {
         bypassGuard(() => onCapture(file));
       } else {
-        await deleteLocalFiles(fileSystem, [file]);
+        await discardPostFile(fileSystem, file);
       }
     } catch {
       setStatus('idle');

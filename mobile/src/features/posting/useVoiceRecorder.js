@@ -62,7 +62,7 @@ export function useVoiceRecorder(onRecord) {
       return false;
     }
     const asset = { uri: recorder.uri, mime: 'audio/mp4', duration_ms: state.durationMs };
-    onRecord({ ...(await prepareCapture(filePicker, asset)), waveform: createWaveform(state.levels) });
+    await onRecord({ ...(await prepareCapture(filePicker, asset)), waveform: createWaveform(state.levels) });
     return true;
   }
 

@@ -82,6 +82,7 @@ export function CaptureScreen({ navigation, route }) {
     return (
       <Viewfinder
         player={player}
+        group={group}
         initialKind={kind}
         onCapture={(file) => openForm([file])}
         onOpenLibrary={() => setIsLibraryOpen(true)}

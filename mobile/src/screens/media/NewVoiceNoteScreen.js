@@ -20,7 +20,7 @@ export function NewVoiceNoteScreen({ route }) {
   }
   return (
     <PostFormScreen player={player} group={group} initialKind="audio">
-      <VoiceNoteField name="files" />
+      <VoiceNoteField name="files" player={player} group={group} />
     </PostFormScreen>
   );
 }

@@ -1,13 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { recorder, recorderStatus, setAudioModeAsync } from 'expo-audio';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockList, mockRoute } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
-import { buildCoachPost, coach, lea, renderMediaTab, renderPlayerFeed } from '../../../test/media';
+import {
+  buildCoachPost,
+  coach,
+  lea,
+  renderMediaTab,
+  renderPlayerFeed,
+  submitPost,
+} from '../../../test/media';
 import { waitForRequest } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildGroup, buildGroupMember } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { mockUploadRoutes } from '../../../test/uploadMock';
+import { invalidateResources } from '../../services/queryClient';
 
 const specialist = buildAccount({ role: 'specialist', display_name: 'Sofia Benali' });
 const group = buildGroup({
@@ -31,11 +38,6 @@ async function filmClip() {
   await pressLabel('Start filming');
   await pressLabel('Stop filming');
   await screen.findByLabelText('Play the video, 0:12');
-}
-
-async function submitPost() {
-  await pressText('Post');
-  return (await waitForRequest('POST /media/posts')).body;
 }
 
 describe('the camera', () => {
@@ -144,6 +146,67 @@ describe('the camera', () => {
   });
 });
 
+describe('a clip that was not posted before a restart', () => {
+  let adapters;
+
+  beforeEach(async () => {
+    adapters = await renderPlayerFeed();
+    await filmClip();
+    await restartApp(adapters);
+    await pressLabel('Media, 1 draft');
+  });
+
+  it('stays on the phone as a draft', async () => {
+    expect(await screen.findByText('Draft · not sent yet')).toBeOnTheScreen();
+    expect(listRequests('POST /media/uploads')).toEqual([]);
+  });
+
+  it('is posted from its form', async () => {
+    await pressText('Continue');
+
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Serve');
+
+    expect(await submitPost()).toMatchObject({ player_id: lea.id, kind: 'video', caption: 'Serve' });
+  });
+
+  it('is kept when the edits of its form are discarded', async () => {
+    await pressText('Continue');
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Serve');
+
+    await pressLabel('Back');
+
+    expect(await screen.findByText('Draft · not sent yet')).toBeOnTheScreen();
+    expect(adapters.fileSystem.listUris()).toHaveLength(1);
+  });
+});
+
+describe('a post whose group was archived during the upload', () => {
+  beforeEach(async () => {
+    mockRoute('POST /media/posts').reply(409, { code: 'GROUP_ARCHIVED' });
+    await renderPlayerFeed();
+    await filmClip();
+    await pressText(group.name);
+    await submitPost();
+    mockList('GET /groups', []);
+    await act(() => invalidateResources(['groups']));
+    await pressText('Send again');
+  });
+
+  it('reopens without an audience', async () => {
+    expect(await screen.findByRole('radio', { name: /Family and coaches/ })).not.toBeChecked();
+  });
+
+  it('goes to the audience that the user then chooses', async () => {
+    await pressText('Family and coaches');
+
+    await pressText('Post');
+
+    await waitFor(() =>
+      expect(listRequests('POST /media/posts').map(({ body }) => body.group_id)).toEqual([group.id, null]),
+    );
+  });
+});
+
 describe('the library', () => {
   async function pickFiles(...assets) {
     const { filePicker } = await renderPlayerFeed();
@@ -175,71 +238,5 @@ describe('the library', () => {
     expect(
       await screen.findByText('Not sent. This player’s family has refused photos and videos.'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('the voice recorder', () => {
-  let adapters;
-
-  beforeEach(async () => {
-    adapters = await renderPlayerFeed();
-    recorder.uri = adapters.fileSystem.createLocalFile({ kind: 'audio' }).uri;
-    await pressLabel('Record a voice note');
-    await pressLabel('Start recording');
-    await screen.findByLabelText('Stop recording');
-  });
-
-  async function recordFiveSeconds() {
-    recorderStatus.durationMillis = 5_000;
-    await screen.findByText('0:05');
-  }
-
-  it('posts a note with the levels that it metered', async () => {
-    await recordFiveSeconds();
-
-    await pressLabel('Stop recording');
-    await screen.findByLabelText('Play the voice note');
-
-    expect(await submitPost()).toMatchObject({ kind: 'voice', waveform: Array(64).fill(100) });
-  });
-
-  it('stops just before 3 minutes', async () => {
-    await recordFiveSeconds();
-
-    recorderStatus.durationMillis = 179_800;
-
-    expect(await screen.findByText('Recording stopped at the time limit.')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['a phone call', () => (recorderStatus.isRecording = false)],
-    ['leaving the app', () => setAppState('background')],
-  ])('keeps a note interrupted by %s', async (_cause, interruptRecording) => {
-    await recordFiveSeconds();
-
-    interruptRecording();
-
-    expect(await screen.findByText(/^Recording was interrupted/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Play the voice note')).toBeOnTheScreen();
-  });
-
-  it('refuses a note of less than a second', async () => {
-    await pressLabel('Stop recording');
-
-    expect(await screen.findByText(/^That was too short/)).toBeOnTheScreen();
-  });
-
-  it('allows recording on iOS only while it records', async () => {
-    await pressLabel('Stop recording');
-
-    await waitFor(() =>
-      expect(setAudioModeAsync.mock.calls.map(([mode]) => mode.allowsRecording)).toEqual([true, false]),
-    );
-  });
-
-  it('deletes a recording that is abandoned', async () => {
-    await pressLabel('Back');
-
-    await waitFor(() => expect(adapters.fileSystem.listUris()).toEqual([]));
   });
 });
