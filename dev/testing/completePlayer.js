@@ -4,6 +4,7 @@ import { createAnnouncement } from './announcementFixtures.js';
 import { getData } from './apiClient.js';
 import { createAttachment } from './attachmentFixtures.js';
 import { createActiveAccount, createClubFixture, createPlayer } from './clubFixtures.js';
+import { requestDeletion } from './dataRightsFixtures.js';
 import { uploadImage, uploadPdf } from './fileFixtures.js';
 import { createMedicalDocument, openMedicalDocument } from './medicalFixtures.js';
 import { getGroupThread, markRead, openThread, sendAttachment, sendText } from './messageFixtures.js';
@@ -136,6 +137,7 @@ export async function createCompletePlayer(server, completeOrganisation) {
     ...(await createPlayerRecords(completeOrganisation, { player, family })),
     certificate: await createOpenedDocument(family, specialist, player),
     trainingLog: await createTrainingLog(family, player),
+    deletionRequest: await requestDeletion(family, player),
   };
   return { player, family, records };
 }

@@ -197,6 +197,27 @@ export const notificationTexts = {
     title: 'A player is no longer shared with you',
     body: '{{organisation_name}} ended the share. Check your next sessions and call-ups.',
   },
+  account_deletion_requested: {
+    title: 'Deletion request',
+    body: '{{author_name}} asked for their account to be erased.',
+  },
+  account_deletion_declined: {
+    title: 'Deletion request declined',
+    body: 'Your account was not erased. Ask an admin why.',
+  },
+  player_deletion_requested: {
+    title: 'Deletion request for {{player_name}}',
+    body_staff: '{{author_name}} asked for this record to be erased.',
+    body_family: '{{author_name}} asked for this record to be erased. Contact the club if you disagree.',
+  },
+  player_deletion_declined: {
+    title: 'Deletion request declined for {{player_name}}',
+    body: 'The record was not erased. Ask the club why.',
+  },
+  player_erased: {
+    title: 'Your child’s record has been erased',
+    body: '{{organisation_name}} erased it for good, with all its files.',
+  },
   document_expiring: {
     title: 'A document needs renewing for {{player_name}}',
     body: 'It expires within a month. The profile shows which one.',

@@ -197,6 +197,28 @@ export const notificationTexts = {
     title: 'Le suivi d’un joueur n’est plus partagé',
     body: '{{organisation_name}} a mis fin au partage. Vérifiez vos prochaines séances et convocations.',
   },
+  account_deletion_requested: {
+    title: 'Demande de suppression',
+    body: '{{author_name}} demande la suppression de son compte.',
+  },
+  account_deletion_declined: {
+    title: 'Demande de suppression refusée',
+    body: 'Votre compte est conservé. Un administrateur peut vous en donner la raison.',
+  },
+  player_deletion_requested: {
+    title: 'Demande de suppression pour {{player_name}}',
+    body_staff: '{{author_name}} demande la suppression de ce dossier.',
+    body_family:
+      '{{author_name}} demande la suppression de ce dossier. En cas de désaccord, contactez le club.',
+  },
+  player_deletion_declined: {
+    title: 'Demande de suppression refusée pour {{player_name}}',
+    body: 'Le dossier est conservé. Le club peut vous en donner la raison.',
+  },
+  player_erased: {
+    title: 'Le dossier de votre enfant a été supprimé',
+    body: '{{organisation_name}} l’a supprimé définitivement, avec tous ses fichiers.',
+  },
   document_expiring: {
     title: 'Un document est à renouveler pour {{player_name}}',
     body: 'Il expire d’ici un mois. Retrouvez-le dans son profil.',

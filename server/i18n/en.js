@@ -12,6 +12,38 @@ export const texts = {
       ],
     },
   },
+  export: {
+    readmeName: 'README.txt',
+    title: '{{playerName}}: record on Tamis',
+    introduction:
+      'Downloaded by {{display_name}} on {{date}}. This archive holds what that account could see about the player, from the club and from any committee or league.',
+    format:
+      'The .json files open in any text editor; their timestamps are in UTC. Photos, videos, voice notes and PDFs are in the folder named after their subject, and the “file” line of an item gives its path.',
+    medicalNote:
+      'A medical document’s file is included only if you are one of its named readers. This archive is not encrypted: keep it somewhere safe.',
+    withoutVideos:
+      'You chose to leave the videos out. Their captions, comments and annotations are included.',
+    missingFiles: 'These files were no longer available during the download:',
+    subjects: {
+      profile: 'Profile, family, consent to photos and shares',
+      sessions: 'Sessions, attendance and reasons for absence',
+      attachments: 'Files attached to sessions',
+      announcements: 'Announcements',
+      rankings: 'Rankings',
+      results: 'Match results',
+      remarks: 'Remarks',
+      objectives: 'Objectives',
+      reviews: 'Quarterly reviews',
+      tournaments: 'Tournament programme',
+      call_ups: 'Call-ups',
+      physical_programmes: 'Physical programmes',
+      training_logs: 'Follow-up sheet',
+      media: 'Photos, videos and voice notes, with comments and annotations',
+      groups: 'Sharing groups',
+      messages: 'Messages, conversation by conversation',
+      medical: 'Medical documents',
+    },
+  },
   mail: {
     greeting: 'Hello {{display_name}},',
     footer: 'Sent by Tamis on behalf of {{organisation_name}}.',

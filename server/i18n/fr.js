@@ -12,6 +12,38 @@ export const texts = {
       ],
     },
   },
+  export: {
+    readmeName: 'LISEZMOI.txt',
+    title: '{{playerName}} : dossier Tamis',
+    introduction:
+      'Téléchargé par {{display_name}} le {{date}}. Cette archive contient ce que ce compte pouvait voir sur le joueur, qu’il s’agisse du club, du comité ou de la ligue.',
+    format:
+      'Les fichiers .json s’ouvrent dans tout éditeur de texte ; leurs horodatages sont en UTC. Les photos, vidéos, notes vocales et PDF sont dans le dossier qui porte le nom de leur rubrique, et la ligne « file » d’un élément en donne le chemin.',
+    medicalNote:
+      'Le fichier d’un document médical n’est inclus que si vous figurez parmi ses lecteurs désignés. Cette archive n’est pas chiffrée : gardez-la en lieu sûr.',
+    withoutVideos:
+      'Vous avez choisi d’exclure les vidéos. Leurs légendes, commentaires et annotations sont inclus.',
+    missingFiles: 'Ces fichiers n’étaient plus disponibles pendant le téléchargement :',
+    subjects: {
+      profile: 'Profil, famille, droit à l’image et partages',
+      sessions: 'Séances, présences et motifs d’absence',
+      attachments: 'Fichiers joints aux séances',
+      announcements: 'Annonces',
+      rankings: 'Classements',
+      results: 'Palmarès',
+      remarks: 'Remarques',
+      objectives: 'Objectifs',
+      reviews: 'Bilans trimestriels',
+      tournaments: 'Programme de tournois',
+      call_ups: 'Convocations',
+      physical_programmes: 'Programmes physiques',
+      training_logs: 'Fiche de suivi',
+      media: 'Photos, vidéos et notes vocales, avec commentaires et annotations',
+      groups: 'Groupes de partage',
+      messages: 'Messages, conversation par conversation',
+      medical: 'Documents médicaux',
+    },
+  },
   mail: {
     greeting: 'Bonjour {{display_name}},',
     footer: 'Envoyé par Tamis pour {{organisation_name}}.',

@@ -13,6 +13,8 @@ const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
 const MAIL_FALLBACK_TYPES = [
   ...ATTENDANCE_TYPES,
   ...CANCELLATION_TYPES,
+  'account_deletion_requested',
+  'player_deletion_requested',
   'session_changed',
   'tournament_cancelled',
   'tournament_changed',

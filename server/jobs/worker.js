@@ -38,8 +38,9 @@ const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'de
 // correction, nor a voided link by its replacement. The job's own writes commit outside this transaction.
 function runWithRecipientLock(dependencies, accountId, work) {
   return runInTransaction(createOwnerContext(dependencies), async (lockContext) => {
-    await lockRecipient(lockContext, accountId);
-    await work();
+    if (await lockRecipient(lockContext, accountId)) {
+      await work();
+    }
   });
 }
 

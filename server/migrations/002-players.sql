@@ -22,7 +22,7 @@ CREATE TABLE player_profiles (
   birth_date date NOT NULL,
   club_coach_id uuid,
   FOREIGN KEY (player_id, org_id) REFERENCES players (id, org_id) ON DELETE CASCADE,
-  FOREIGN KEY (club_coach_id, org_id) REFERENCES accounts (id, org_id)
+  FOREIGN KEY (club_coach_id, org_id) REFERENCES accounts (id, org_id) ON DELETE SET NULL (club_coach_id)
 );
 CREATE INDEX ON player_profiles (club_coach_id);
 

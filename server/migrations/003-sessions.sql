@@ -10,9 +10,10 @@ CREATE TABLE session_series (
   end_date date NOT NULL,
   skipped_ranges jsonb NOT NULL DEFAULT '[]',
   court text NOT NULL,
-  coach_id uuid NOT NULL,
+  -- NULL once the coach is erased.
+  coach_id uuid,
   UNIQUE (org_id, id),
-  FOREIGN KEY (coach_id, org_id) REFERENCES accounts (id, org_id)
+  FOREIGN KEY (coach_id, org_id) REFERENCES accounts (id, org_id) ON DELETE SET NULL (coach_id)
 );
 
 CREATE TABLE series_players (
@@ -35,13 +36,14 @@ CREATE TABLE sessions (
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL CHECK (ends_at > starts_at),
   court text NOT NULL,
-  coach_id uuid NOT NULL,
+  -- NULL once the coach is erased.
+  coach_id uuid,
   cancelled_at timestamptz(3),
   UNIQUE (series_id, series_date),
   UNIQUE (id, org_id, starts_at, coach_id),
   CHECK ((series_id IS NULL) = (series_date IS NULL)),
   FOREIGN KEY (series_id, org_id) REFERENCES session_series (id, org_id),
-  FOREIGN KEY (coach_id, org_id) REFERENCES accounts (id, org_id)
+  FOREIGN KEY (coach_id, org_id) REFERENCES accounts (id, org_id) ON DELETE SET NULL (coach_id)
 );
 CREATE INDEX ON sessions (org_id, starts_at, id);
 CREATE INDEX ON sessions (coach_id, starts_at, id);
@@ -54,7 +56,7 @@ CREATE TABLE attendance (
   -- The foreign key keeps these two equal to the session's. They let one index serve a player's
   -- schedule, and triggers on this table alone maintain coached_players.
   starts_at timestamptz(3) NOT NULL,
-  coach_id uuid NOT NULL,
+  coach_id uuid,
   -- Derived from attendance_updates; update_id is the update that decides the status.
   status text NOT NULL DEFAULT 'expected'
     CHECK (status IN ('expected', 'present', 'absent', 'late', 'excused')),

@@ -44,6 +44,7 @@ BEGIN
   INSERT INTO coached_players
   SELECT coach_id, season_start, player_id, sum(session_count)
   FROM unnest(additions || removals)
+  WHERE coach_id IS NOT NULL
   GROUP BY coach_id, season_start, player_id
   HAVING sum(session_count) <> 0
   -- A fixed lock order, against deadlocks.

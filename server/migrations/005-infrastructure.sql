@@ -25,8 +25,9 @@ DECLARE
 BEGIN
   -- A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   PERFORM graphile_worker.add_jobs(ARRAY(
-    SELECT (task_name, payload, NULL, NULL, 3 * 24 * 60, NULL, job_priority, NULL)::graphile_worker.job_spec
-    FROM json_array_elements(payloads) AS payload
+    SELECT (task_name, payload, NULL, NULL, 3 * 24 * 60, NULL, job_priority, flags)::graphile_worker.job_spec
+    -- The view of jobs has no payload, so erase_account finds an account's jobs by this flag.
+    FROM json_array_elements(payloads) AS payload, array_remove(ARRAY[payload ->> 'account_id'], NULL) AS flags
   ));
 END $$;
 

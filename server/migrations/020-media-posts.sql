@@ -26,7 +26,7 @@ CREATE TABLE media_comments (
   player_id uuid NOT NULL,
   -- The author's organisation, which can differ from the post's.
   org_id uuid NOT NULL,
-  author_id uuid REFERENCES accounts ON DELETE SET NULL,
+  author_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   body text NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   edited_at timestamptz(3),

@@ -77,7 +77,8 @@ export function getOwnAccess(context) {
         get_linked_player_ids() AS linked_player_ids,
         CASE WHEN get_managed_org_id() IS NULL THEN get_assigned_player_ids() ELSE '{}' END AS assigned_player_ids,
         get_revoked_player_ids() AS revoked_player_ids,
-        get_active_group_ids() AS group_ids
+        get_active_group_ids() AS group_ids,
+        (SELECT erasure_count FROM organisations WHERE id = get_org_id() AND get_role() <> 'family') AS erasure_count
     `,
   );
 }
@@ -106,6 +107,17 @@ export async function listStaff(context, roles, { search, ...page }) {
     `,
   );
   return createAccountPage(rows, page.limit);
+}
+
+/** Returns the ids of the active accounts of the caller's organisation that have one of `roles`. */
+export async function listActiveMemberIds({ account, models, transaction }, roles) {
+  const members = await models.Account.findAll({
+    attributes: ['id'],
+    where: { org_id: account.org_id, role: roles, status: 'active' },
+    raw: true,
+    transaction,
+  });
+  return members.map((member) => member.id);
 }
 
 export function listActiveCoaches({ models, transaction }, orgIds) {

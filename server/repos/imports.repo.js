@@ -66,7 +66,7 @@ export function listRemovedLinks(context) {
     sql`
       SELECT account_id, player_id
       FROM audit_entries
-      WHERE org_id = ${context.account.org_id} AND action = 'guardian_unlinked'
+      WHERE org_id = ${context.account.org_id} AND action = 'guardian_unlinked' AND account_id IS NOT NULL
     `,
   );
 }

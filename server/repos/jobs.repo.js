@@ -23,7 +23,14 @@ export async function rescheduleFailedJobs(context) {
   );
 }
 
-/** Waits until no other transaction holds the recipient's lock, and holds it until this one ends. */
+/**
+ * Waits until no other transaction holds the recipient's lock, and holds it until this one ends. Returns false
+ * if the account was erased.
+ */
 export async function lockRecipient(context, accountId) {
-  await runQuery(context, sql`SELECT pg_advisory_xact_lock(hashtext('recipient'), hashtext(${accountId}))`);
+  const rows = await runQuery(
+    context,
+    sql`SELECT pg_advisory_xact_lock(hashtext('recipient'), hashtext(id::text)) FROM accounts WHERE id = ${accountId}`,
+  );
+  return rows.length > 0;
 }

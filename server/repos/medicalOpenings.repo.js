@@ -15,6 +15,18 @@ export async function insertOpening(context, documentId, openingId) {
   );
 }
 
+/** Records that the caller opened each of `documentIds`. */
+export async function insertOpenings(context, documentIds) {
+  await runQuery(
+    context,
+    sql`
+      INSERT INTO medical_openings (id, document_id, account_id)
+      SELECT gen_random_uuid(), document_id, ${context.account.id}
+      FROM unnest(${documentIds}::uuid[]) AS document_id
+    `,
+  );
+}
+
 export async function listOpenings(context, documentId, page) {
   const rows = await runQuery(
     context,

@@ -15,9 +15,9 @@ export async function insertNotifications(context, notifications) {
     context,
     sql`
       INSERT INTO notifications
-        (org_id, id, account_id, type, audience, player_id, session_id, group_id, subject_id, data)
+        (org_id, id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data)
       SELECT ${context.account.org_id},
-        id, account_id, type, audience, player_id, session_id, group_id, subject_id, data
+        id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data
       FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
     `,
   );

@@ -8,9 +8,13 @@ import { announcementsRouter } from './announcements.routes.js';
 import { assessmentsRouter } from './assessments.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
+import { auditRouter } from './audit.routes.js';
 import { authRouter } from './auth.routes.js';
 import { callUpsRouter } from './callUps.routes.js';
 import { commentsRouter } from './comments.routes.js';
+import { deletionRequestsRouter } from './deletionRequests.routes.js';
+import { erasureRouter } from './erasure.routes.js';
+import { exportDownloadsRouter, exportsRouter } from './exports.routes.js';
 import { downloadsRouter, filesRouter } from './files.routes.js';
 import { groupsRouter } from './groups.routes.js';
 import { healthRouter } from './health.routes.js';
@@ -37,7 +41,14 @@ import { tournamentsRouter } from './tournaments.routes.js';
 import { trainingRouter } from './training.routes.js';
 import { uploadsRouter } from './uploads.routes.js';
 
-const publicRouters = [healthRouter, downloadsRouter, medicalDownloadsRouter, authRouter, linkPagesRouter];
+const publicRouters = [
+  healthRouter,
+  downloadsRouter,
+  medicalDownloadsRouter,
+  exportDownloadsRouter,
+  authRouter,
+  linkPagesRouter,
+];
 
 const authenticatedRouters = [
   sessionsRouter,
@@ -68,6 +79,10 @@ const authenticatedRouters = [
   attachmentsRouter,
   filesRouter,
   uploadsRouter,
+  exportsRouter,
+  deletionRequestsRouter,
+  erasureRouter,
+  auditRouter,
   accountsRouter,
   importsRouter,
   organisationsRouter,

@@ -13,7 +13,7 @@ function recordAccountAction(context, action, accountId) {
   return auditRepo.insertAuditEntries(context, action, [{ account_id: accountId }]);
 }
 
-async function assertNotLastAdmin(context, accountId) {
+export async function assertNotLastAdmin(context, accountId) {
   const adminIds = await accountsRepo.lockActiveAdmins(context);
   if (adminIds.every((adminId) => adminId === accountId)) {
     throw new HttpError(
@@ -54,6 +54,9 @@ export async function updateAccount(context, accountId, { email, ...changes }) {
   }
   const account = await accountsRepo.lockAccount(context, accountId);
   await accountsRepo.updateAccount(context, accountId, changes);
+  if (changes.display_name && changes.display_name !== account.display_name) {
+    await recordAccountAction(context, 'account_renamed', accountId);
+  }
   if (changes.role && changes.role !== account.role) {
     await recordAccountAction(context, 'account_role_changed', accountId);
   }
@@ -102,5 +105,8 @@ export async function confirmOwnEmail(context, email) {
     throw new HttpError(409, 'EMAIL_MISMATCH', `${email} is not the current email of account ${account.id}`);
   }
   await accountsRepo.updateAccountEmail(context, account.id, { is_email_confirmed: true });
+  if (!account.is_email_confirmed) {
+    await recordAccountAction(context, 'account_email_confirmed', account.id);
+  }
   return accountsRepo.getAccount(context, account.id);
 }

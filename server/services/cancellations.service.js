@@ -28,6 +28,7 @@ function createDraft(announcement, accountId, sessions, children = []) {
     session_id: sessions[0].id,
     subject_id: announcement.id,
     data: {
+      player_ids: children.map((child) => child.id),
       player_names: children.map((child) => child.first_name),
       session_count: sessions.length,
       starts_at: sessions[0].starts_at,

@@ -16,6 +16,7 @@ export async function addFamilyLinks(context, links) {
     links.map(({ guardian, player }) => ({
       type: 'guardian_linked',
       player_id: player.id,
+      named_account_id: guardian.id,
       data: { player_name: player.first_name, guardian_name: guardian.display_name },
     })),
   );

@@ -47,6 +47,7 @@ function buildNotification(type, group, accountId) {
     player_id: group.player_id,
     group_id: group.id,
     subject_id: group.id,
+    named_account_id: accountId,
     data: { player_name: group.player.first_name, member_name: findMember(group, accountId).display_name },
   };
 }

@@ -6,13 +6,13 @@ import * as medicalRepo from '../repos/medical.repo.js';
 import * as medicalOpeningsRepo from '../repos/medicalOpenings.repo.js';
 import { createSignedUrl } from '../utils/signedUrls.js';
 
-const URL_LIFETIME_MINUTES = 5;
+export const MEDICAL_URL_LIFETIME_MINUTES = 5;
 
 /** The URL names the caller's access token by its id, so signing out voids it, and a new opening. */
 export async function createDownloadUrl(context, documentId) {
   const { kind, mime } = await medicalRepo.getDocumentFile(context, documentId);
   const path = `/medical/${documentId}/content/${context.account.access_token_id}/${randomUUID()}`;
-  const expires_at = dayjs(context.now).add(URL_LIFETIME_MINUTES, 'minute').toDate();
+  const expires_at = dayjs(context.now).add(MEDICAL_URL_LIFETIME_MINUTES, 'minute').toDate();
   return { url: createSignedUrl(context, path, expires_at), expires_at, kind, mime };
 }
 

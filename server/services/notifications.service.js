@@ -8,12 +8,13 @@ import { publishEvent } from './events.service.js';
 
 // A draft is `{ type, player_id?, session_id?, group_id?, subject_id?, data }`. Its `data` ends up on lock
 // screens and in mail: it holds first names, dates and courts, never the text of a message, remark or
-// absence reason.
+// absence reason. So that an erasure finds it, a draft that names an account other than the caller's sets
+// `named_account_id`, and one that names several players sets `data.player_ids`.
 
-/** Sends each draft to its `account_id`, unless that is the caller, for its `audience`. */
+/** Sends each draft to its `account_id`, unless that is the caller or null (an erased coach), for its `audience`. */
 export async function notifyAccounts(context, drafts) {
   const notifications = drafts
-    .filter((draft) => draft.account_id !== context.account.id)
+    .filter((draft) => draft.account_id !== null && draft.account_id !== context.account.id)
     .map((draft) => ({ ...draft, id: randomUUID() }));
   if (notifications.length === 0) {
     return;

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../database/context.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as organisationsRepo from '../repos/organisations.repo.js';
 import { OperatorError } from '../utils/errors.js';
@@ -28,6 +29,8 @@ export function createOrganisation(ownerContext, { organisation, admin }) {
     const orgId = await organisationsRepo.insertOrganisation(context, organisation);
     const adminId = await accountsRepo.insertAccount(context, { ...admin, org_id: orgId, role: 'admin' });
     await jobsRepo.enqueueJobs(context, 'sendActivationMail', [{ account_id: adminId }]);
+    const operatorContext = { ...context, account: { id: null, org_id: orgId } };
+    await auditRepo.insertAuditEntries(operatorContext, 'organisation_created', [{ account_id: adminId }]);
     return orgId;
   });
 }

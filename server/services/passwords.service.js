@@ -1,6 +1,7 @@
 import { runInTransaction } from '../database/context.js';
 import * as accessTokensRepo from '../repos/accessTokens.repo.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as auditRepo from '../repos/audit.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import * as passwordsRepo from '../repos/passwords.repo.js';
@@ -9,6 +10,10 @@ import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { issueAccessToken } from './accessTokens.service.js';
 import { consumeLinkToken } from './linkTokens.service.js';
 import { countPasswordAttempt, countResetRequest, refundPasswordAttempt } from './rateLimits.service.js';
+
+function recordOwnAction(context, action, account) {
+  return auditRepo.insertAuditEntries({ ...context, account }, action, [{ account_id: account.id }]);
+}
 
 /** Also voids any reset link and signs out every device but that of `keptTokenId`. */
 async function setPassword(context, accountId, password, keptTokenId) {
@@ -21,10 +26,11 @@ async function setPassword(context, accountId, password, keptTokenId) {
 /** `activated_at` also records when the holder accepted the data notice. */
 export function activateAccount(ownerContext, { token, password }) {
   return runInTransaction(ownerContext, async (context) => {
-    const { id } = await consumeLinkToken(context, token, 'activation');
+    const { id, org_id } = await consumeLinkToken(context, token, 'activation');
     await setPassword(context, id, password);
     await accountsRepo.updateAccount(context, id, { status: 'active', activated_at: context.now });
     await accountsRepo.updateAccountEmail(context, id, { is_email_confirmed: true });
+    await recordOwnAction(context, 'account_activated', { id, org_id });
     return issueAccessToken(context, id);
   });
 }
@@ -38,8 +44,9 @@ export async function requestPasswordReset(context, email) {
 
 export function resetPassword(ownerContext, { token, password }) {
   return runInTransaction(ownerContext, async (context) => {
-    const { id } = await consumeLinkToken(context, token, 'password_reset');
+    const { id, org_id } = await consumeLinkToken(context, token, 'password_reset');
     await setPassword(context, id, password);
+    await recordOwnAction(context, 'password_reset', { id, org_id });
     return issueAccessToken(context, id);
   });
 }
@@ -52,7 +59,8 @@ export async function changePassword(ownerContext, { current_password, new_passw
     throw new HttpError(409, 'CURRENT_PASSWORD_INVALID', `current_password does not match account ${id}`);
   }
   await refundPasswordAttempt(ownerContext, email);
-  await runInTransaction(ownerContext, (context) =>
-    setPassword(context, id, new_password, context.account.access_token_id),
-  );
+  await runInTransaction(ownerContext, async (context) => {
+    await setPassword(context, id, new_password, context.account.access_token_id);
+    await recordOwnAction(context, 'password_changed', context.account);
+  });
 }

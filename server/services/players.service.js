@@ -46,7 +46,7 @@ async function announceClubCoach(context, player, previousCoachId) {
     coach_name: player.club_coach_name,
     author_name: author.display_name,
   };
-  const notification = { type: 'club_coach_changed', player_id, data };
+  const notification = { type: 'club_coach_changed', player_id, named_account_id: coachId, data };
 
   await auditRepo.insertAuditEntries(context, `club_coach_${status}`, [
     { player_id, account_id: coachId ?? previousCoachId },

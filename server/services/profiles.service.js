@@ -5,7 +5,7 @@ import { notifyGuardians } from './notifications.service.js';
 import { publishPlayerChange, updatePlayer } from './players.service.js';
 import { getWritablePlayers } from './recordPermissions.service.js';
 
-async function assertGuardian(context, playerId) {
+export async function assertGuardian(context, playerId) {
   await getWritablePlayers(context, [playerId], { writers: ['guardian'] });
 }
 

@@ -27,11 +27,15 @@ export function createRateLimiters(database) {
   };
 }
 
-// Keys are hashed so that the table holds no e-mail or client address.
+// Hashed, so that the table holds no e-mail or client address; part by part, so that erase_account finds an e-mail.
+function createKey(keyParts) {
+  return keyParts.map(hashToken).join(':');
+}
+
 async function consumeQuotas(quotas) {
   try {
-    for (const { limiter, key } of quotas) {
-      await limiter.consume(hashToken(key));
+    for (const { limiter, keyParts } of quotas) {
+      await limiter.consume(createKey(keyParts));
     }
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) {
@@ -46,9 +50,9 @@ async function consumeQuotas(quotas) {
 
 function listPasswordQuotas({ rateLimiters, clientAddress }, email) {
   return [
-    { limiter: rateLimiters.passwordFailuresByEmailAndAddress, key: `${email} ${clientAddress}` },
-    { limiter: rateLimiters.passwordFailuresByAddress, key: clientAddress },
-    { limiter: rateLimiters.passwordFailuresByEmail, key: email },
+    { limiter: rateLimiters.passwordFailuresByEmailAndAddress, keyParts: [email, clientAddress] },
+    { limiter: rateLimiters.passwordFailuresByAddress, keyParts: [clientAddress] },
+    { limiter: rateLimiters.passwordFailuresByEmail, keyParts: [email] },
   ];
 }
 
@@ -60,13 +64,13 @@ export async function countPasswordAttempt(context, email) {
 /** Takes back the count of an attempt whose password was correct. */
 export async function refundPasswordAttempt(context, email) {
   await Promise.all(
-    listPasswordQuotas(context, email).map(({ limiter, key }) => limiter.reward(hashToken(key))),
+    listPasswordQuotas(context, email).map(({ limiter, keyParts }) => limiter.reward(createKey(keyParts))),
   );
 }
 
 export async function countResetRequest({ rateLimiters, clientAddress }, email) {
   await consumeQuotas([
-    { limiter: rateLimiters.resetRequestsByEmail, key: email },
-    { limiter: rateLimiters.resetRequestsByAddress, key: clientAddress },
+    { limiter: rateLimiters.resetRequestsByEmail, keyParts: [email] },
+    { limiter: rateLimiters.resetRequestsByAddress, keyParts: [clientAddress] },
   ]);
 }

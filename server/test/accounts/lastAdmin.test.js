@@ -11,6 +11,7 @@ const server = setUpServer();
 describe.each([
   ['suspension', (caller, admin) => caller.client.post(`/accounts/${admin.id}/suspend`)],
   ['demotion', (caller, admin) => caller.client.patch(`/accounts/${admin.id}`, { role: 'coach' })],
+  ['erasure', (caller, admin) => caller.client.delete(`/accounts/${admin.id}`)],
 ])('the %s of an admin', (_name, removeAdmin) => {
   it('is refused for the last one', async () => {
     const { admin } = await createClubFixture(server);

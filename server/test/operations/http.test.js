@@ -12,6 +12,7 @@ const PUBLIC_ROUTES = [
   'GET /files/{key}/content',
   'GET /health',
   'GET /medical/{id}/content/{access_token_id}/{opening_id}',
+  'GET /players/{id}/export/{scope}/{access_token_id}',
   'GET /reset-password',
   'POST /auth/activate',
   'POST /auth/forgot-password',
