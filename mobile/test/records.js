@@ -57,6 +57,7 @@ export function buildAccess(overrides) {
     assigned_player_ids: [],
     revoked_player_ids: [],
     group_ids: [],
+    erasure_count: 0,
     ...overrides,
   };
 }

@@ -19,6 +19,7 @@ export function mockBackgroundRoutes(account) {
     'GET /announcements': EMPTY_PAGE,
     'GET /attachments': EMPTY_PAGE,
     'GET /callups': EMPTY_PAGE,
+    'GET /deletion-requests': EMPTY_PAGE,
     'GET /groups': EMPTY_PAGE,
     'GET /me': { data: account },
     'GET /me/access': { data: buildAccess() },

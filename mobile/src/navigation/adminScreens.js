@@ -10,6 +10,7 @@ import { ImportClassesScreen } from '../screens/imports/ImportClassesScreen';
 import { ImportColumnsScreen } from '../screens/imports/ImportColumnsScreen';
 import { NewImportClassScreen } from '../screens/imports/NewImportClassScreen';
 import { PlayerImportScreen } from '../screens/imports/PlayerImportScreen';
+import { adminDataScreens } from './dataRightsScreens';
 import { Stack } from './navigators';
 
 /** Registered only for admins, so that these screens close when the account loses the role. */
@@ -27,5 +28,6 @@ export const adminScreens = (
     <Stack.Screen name="NewPlayer" component={NewPlayerScreen} />
     <Stack.Screen name="PlayerAdmin" component={PlayerAdminScreen} />
     <Stack.Screen name="PlayerImport" component={PlayerImportScreen} />
+    {adminDataScreens}
   </>
 );

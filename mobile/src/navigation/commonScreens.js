@@ -9,6 +9,7 @@ import { ReviewScreen } from '../screens/reviews/ReviewScreen';
 import { analysisScreens } from './analysisScreens';
 import { announcementScreens } from './announcementScreens';
 import { attachmentScreens } from './attachmentScreens';
+import { ownDataScreens } from './dataRightsScreens';
 import { feedScreens } from './mediaScreens';
 import { medicalScreens } from './medicalScreens';
 import { messageScreens } from './messageScreens';
@@ -35,6 +36,7 @@ export const commonScreens = (
     {medicalScreens}
     {playerTournamentScreens}
     {messageScreens}
+    {ownDataScreens}
     {progressScreens}
     {trainingScreens}
   </>

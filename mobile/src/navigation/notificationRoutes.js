@@ -51,6 +51,13 @@ function getTarget(notification) {
       return notification.audience === 'family'
         ? { tab: 'Profile' }
         : { screen: 'Player', params: { playerId: notification.player_id } };
+    case 'account_deletion_requested':
+    case 'player_deletion_requested':
+      return notification.audience === 'staff'
+        ? { screen: 'DeletionRequests' }
+        : { screen: 'DeletionRequest', params: { playerId: notification.player_id } };
+    case 'account_deletion_declined':
+      return { screen: 'Account' };
     case 'group_created':
     case 'group_member_added':
       return { screen: 'Group', params: { groupId: notification.subject_id } };
@@ -85,6 +92,8 @@ function getTarget(notification) {
     case 'consent_changed':
     case 'document_expiring':
     case 'guardian_linked':
+    case 'player_deletion_declined':
+    case 'player_erased':
       return { tab: 'Profile' };
     default:
       return getSessionTarget(notification);

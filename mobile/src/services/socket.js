@@ -10,6 +10,7 @@ const RESOURCES_BY_EVENT = {
   'announcement.changed': ['announcements', 'notifications'],
   'attachment.changed': ['attachments', 'notifications'],
   'callup.changed': ['callups', 'notifications'],
+  'deletion-request.changed': ['deletion-requests', 'notifications'],
   'group.changed': ['attachments', 'groups', 'threads'],
   'medical.changed': ['medical'],
   'message.deleted': ['messages', 'threads'],

@@ -2,14 +2,18 @@ import { BYTES_PER_MB } from '@tamis/domain';
 import { i18n } from '../i18n';
 
 const BYTES_PER_KB = 1024;
+const MB_PER_GB = 1024;
 
-/** "240 KB", "3.2 MB" or "480 MB" */
+/** "240 KB", "3.2 MB", "480 MB" or "2.4 GB" */
 export function formatFileSize(sizeBytes) {
   const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
   if (sizeKb < 1000) {
     return i18n.t('files:size.kilobytes', { size: sizeKb });
   }
   const sizeMb = sizeBytes / BYTES_PER_MB;
+  if (sizeMb >= 1000) {
+    return i18n.t('files:size.gigabytes', { size: Number((sizeMb / MB_PER_GB).toFixed(1)) });
+  }
   return i18n.t('files:size.megabytes', { size: Number(sizeMb.toFixed(sizeMb < 10 ? 1 : 0)) });
 }
 

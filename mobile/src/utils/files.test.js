@@ -8,6 +8,7 @@ it.each([
   ['en', 3_355_443, '3.2\u00a0MB'],
   ['fr', 3_355_443, '3,2\u00a0Mo'],
   ['fr', 503_400_000, '480\u00a0Mo'],
+  ['fr', 2_577_000_000, '2,4\u00a0Go'],
 ])('formats a size in %s: %i bytes as %s', async (locale, sizeBytes, expectedText) => {
   await setLanguage(locale);
 

@@ -49,7 +49,7 @@ function describeRefusal({ code, payload }) {
 }
 
 function getRefusalAction({ code, payload }) {
-  if (code !== 'SESSION_STARTED') {
+  if (code !== 'SESSION_STARTED' || payload.coachId === null) {
     return null;
   }
   const params = getThreadParams({ playerId: payload.update.player_id, staffId: payload.coachId });

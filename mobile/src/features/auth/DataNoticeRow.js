@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 
-const SECTION_KEYS = ['controller', 'data', 'readers', 'device', 'retention', 'rights'];
+const SECTION_KEYS = ['controller', 'accountData', 'playerData', 'readers', 'device', 'retention', 'rights'];
 
 /** A list row that opens the data notice. */
 export function DataNoticeRow({ organisationName }) {

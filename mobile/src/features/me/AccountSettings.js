@@ -10,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAccount } from '../../services/accountStore';
 import { DataNoticeRow } from '../auth/DataNoticeRow';
 import { useSignOut } from '../auth/hooks';
+import { DeletionRequestRow } from '../erasure/DeletionRequestRow';
 import { PushPermissionRow } from '../notifications/PushPermissionRow';
 import { AudienceSwitch } from './AudienceSwitch';
 import { IdentityCard } from './IdentityCard';
@@ -33,6 +34,7 @@ export function AccountSettings() {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <DataNoticeRow organisationName={account.organisation.name} />
+        <DeletionRequestRow />
       </ListGroup>
       <SectionHeader title={t('language')} />
       <LanguageList />

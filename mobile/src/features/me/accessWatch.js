@@ -14,6 +14,7 @@ function hasMissingId(ids, otherIds) {
 function hasLostAccess(previous, current) {
   return (
     previous.role !== current.role ||
+    previous.erasure_count !== current.erasure_count ||
     hasMissingId(previous.linked_player_ids, current.linked_player_ids) ||
     hasMissingId(previous.assigned_player_ids, current.assigned_player_ids) ||
     hasMissingId(previous.group_ids, current.group_ids) ||

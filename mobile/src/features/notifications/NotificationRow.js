@@ -10,12 +10,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Target from 'lucide-react-native/icons/target';
+import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -60,6 +62,11 @@ const APPEARANCES_BY_TYPE = {
   tournament_changed: { icon: CalendarClock, tone: 'warning' },
   tournament_cancelled: { icon: Ban, tone: 'danger' },
   message_received: { icon: MessageCircle, tone: 'info' },
+  account_deletion_requested: { icon: Hourglass, tone: 'warning' },
+  account_deletion_declined: { icon: Ban, tone: 'neutral' },
+  player_deletion_requested: { icon: Hourglass, tone: 'warning' },
+  player_deletion_declined: { icon: Ban, tone: 'neutral' },
+  player_erased: { icon: Trash, tone: 'neutral' },
   club_coach_changed: { icon: UserRound, tone: 'info' },
   consent_changed: { icon: Camera, tone: 'info' },
   document_expiring: { icon: FileClock, tone: 'warning' },

@@ -41,7 +41,7 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
     );
   }
 
-  const canMessageCoach = session.coach_id !== account.id;
+  const canMessageCoach = session.coach_id !== null && session.coach_id !== account.id;
   const messageCoach = canMessageCoach && (() => showDirectThread({ playerId, staffId: session.coach_id }));
 
   function openRangeForm() {

@@ -6,11 +6,14 @@ import announcements from './announcements.json';
 import assessments from './assessments.json';
 import attachments from './attachments.json';
 import attendance from './attendance.json';
+import audit from './audit.json';
 import auth from './auth.json';
 import callUps from './callUps.json';
 import comments from './comments.json';
 import common from './common.json';
+import dataExport from './dataExport.json';
 import dataNotice from './dataNotice.json';
+import erasure from './erasure.json';
 import errors from './errors.json';
 import family from './family.json';
 import files from './files.json';
@@ -60,11 +63,14 @@ export const en = {
   assessments,
   attachments,
   attendance,
+  audit,
   auth,
   callUps,
   comments,
   common,
+  dataExport,
   dataNotice,
+  erasure,
   errors,
   family,
   files,

@@ -16,6 +16,7 @@ import { AccountStatusBadge } from '../../features/accounts/AccountStatusBadge';
 import { AccountStatusBanner } from '../../features/accounts/AccountStatusBanner';
 import { ChildrenSection } from '../../features/accounts/ChildrenSection';
 import { useManagedAccount } from '../../features/accounts/hooks';
+import { ErasureRow } from '../../features/erasure/ErasureRow';
 import { useAccount } from '../../services/accountStore';
 import { formatDate } from '../../utils/dates';
 
@@ -66,6 +67,7 @@ export function AccountAdminScreen({ navigation, route }) {
       <AccountDetails account={account} isOwnAccount={isOwnAccount} />
       <ChildrenSection account={account} />
       {account.status !== 'suspended' && !isOwnAccount && <SuspendButton account={account} />}
+      <ErasureRow kind="account" onPress={() => navigation.navigate('EraseAccount', { accountId })} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { AccountList } from '../../features/accounts/AccountList';
+import { PendingRequestsRow } from '../../features/erasure/PendingRequestsRow';
 import { AccountButton } from '../../features/me/AccountButton';
 import { PlayerAdminList } from '../../features/players/PlayerAdminList';
 import { PlanButton } from '../../features/sessions/PlanButton';
@@ -44,12 +46,18 @@ export function AdminScreen({ navigation }) {
           onPress={() => navigation.navigate('NewTournament')}
         />
       )}
+      <IconButton
+        icon={ScrollText}
+        label={t('audit:title')}
+        onPress={() => navigation.navigate('AuditLog')}
+      />
       <AccountButton />
     </>
   );
   // Each segment renders this at the top of its list, so that it scrolls away with the rows.
   const header = (
     <>
+      {!isSearching && <PendingRequestsRow />}
       {!isSearching && <SetupChecklist />}
       <SegmentedControl
         label={t('segmentsLabel')}

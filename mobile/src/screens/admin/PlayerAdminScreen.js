@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GuardiansSection } from '../../features/accounts/GuardiansSection';
+import { ErasureRow } from '../../features/erasure/ErasureRow';
 import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerAdminDetails } from '../../features/players/PlayerAdminDetails';
@@ -45,6 +46,7 @@ export function PlayerAdminScreen({ navigation, route }) {
       <PlayerAdminDetails player={player} />
       <GuardiansSection player={player} />
       <SharesSection player={player} />
+      <ErasureRow kind="player" onPress={() => navigation.navigate('ErasePlayer', { playerId })} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { usePlayer } from '../../features/players/hooks';
 import { AttendanceSection } from '../../features/profile/AttendanceSection';
 import { ConsentRow } from '../../features/profile/ConsentRow';
 import { ContactsSection } from '../../features/profile/ContactsSection';
+import { DataSection } from '../../features/profile/DataSection';
 import { EditableIdentity } from '../../features/profile/EditableIdentity';
 import { TypicalWeekSection } from '../../features/profile/TypicalWeekSection';
 import { SharesSection } from '../../features/shares/SharesSection';
@@ -35,7 +36,9 @@ export function ProfileScreen() {
           {accountSection}
         </>
       }
-      onRefresh={() => invalidateResources(['groups', 'me', 'medical', 'players', 'shares'])}
+      onRefresh={() =>
+        invalidateResources(['deletion-requests', 'groups', 'me', 'medical', 'players', 'shares'])
+      }
     >
       {(player) => (
         <>
@@ -66,6 +69,7 @@ function ChildProfile({ playerId }) {
       <SharesSection player={player} />
       <GroupsSection player={player} />
       <AttendanceSection player={player} />
+      <DataSection player={player} />
     </>
   );
 }

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/Text';
+
+const PLACEHOLDER_PATTERN = /({{\w+}})/;
+
+/** Tells what an audit entry records, with its names in bold. */
+export function AuditSentence({ entry }) {
+  const { t } = useTranslation('audit');
+  const namesByPlaceholder = new Map([
+    ['{{actor}}', entry.actor_name ?? t('erased.actor')],
+    ['{{account}}', entry.account_name ?? t('erased.account')],
+    ['{{player}}', entry.player_name ?? t('erased.player')],
+    ['{{organisation}}', entry.organisation_name],
+  ]);
+  // Not Trans, which would read markup in a name. A newer server can record an action that has no sentence.
+  const template = t([`actions.${entry.action}`, 'unknownAction'], { skipInterpolation: true });
+
+  return (
+    <Text>
+      {template.split(PLACEHOLDER_PATTERN).map((part) =>
+        namesByPlaceholder.has(part) ? (
+          <Text key={part} variant="bodyStrong">
+            {namesByPlaceholder.get(part)}
+          </Text>
+        ) : (
+          part
+        ),
+      )}
+    </Text>
+  );
+}

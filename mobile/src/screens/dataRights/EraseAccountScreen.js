@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { RecordFormLoader } from '../../components/form/RecordFormLoader';
+import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
+import { useManagedAccount } from '../../features/accounts/hooks';
+import { eraseAccount } from '../../features/erasure/api';
+import { AccountErasureEffects } from '../../features/erasure/ErasureEffects';
+import { ErasureFormScreen } from '../../features/erasure/ErasureFormScreen';
+
+export function EraseAccountScreen({ route }) {
+  const { t } = useTranslation('erasure');
+  const accountQuery = useManagedAccount(route.params.accountId);
+
+  return (
+    <RecordFormLoader query={accountQuery} title={t('account.erase')}>
+      {(account) => (
+        <ErasureFormScreen
+          title={t('account.erase')}
+          name={account.display_name}
+          onErase={() => eraseAccount(account.id)}
+        >
+          <PersonHeader
+            avatar={<Avatar name={account.display_name} size={PERSON_HEADER_AVATAR_SIZE} />}
+            name={account.display_name}
+            subtitle={account.email}
+          >
+            <Badge label={t(`common:roles.${account.role}`)} />
+          </PersonHeader>
+          <AccountErasureEffects account={account} />
+        </ErasureFormScreen>
+      )}
+    </RecordFormLoader>
+  );
+}
