@@ -7,6 +7,7 @@ import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
 import { seedCallUps } from './callUps.js';
 import { seedClasses } from './classes.js';
+import { seedAuditLog, seedDeletionRequests } from './dataRights.js';
 import { seedMedicalDocuments } from './medical.js';
 import { seedMessages } from './messages.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
@@ -59,6 +60,8 @@ export function seedDemoData(server, now = new Date()) {
     await seedRemarks(context, demo);
     await seedObjectives(context, demo);
     await seedReviews(context, demo);
+    await seedDeletionRequests(context, demo);
+    await seedAuditLog(context, demo);
     await backdateNotifications(context);
     // After backdateNotifications, because a thread's notification follows its unread messages.
     await seedMessages(context, demo);
