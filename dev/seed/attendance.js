@@ -18,6 +18,14 @@ const RECENT_MARKS = [
   { playerKey: 'hugo', classKey: 'u10Matches', dayOffset: -3, status: 'late' },
 ];
 
+const UNMARKED_SESSIONS = [
+  { classKey: 'u8', dayOffset: -7 },
+  { classKey: 'u8Games', dayOffset: -1 },
+];
+
+// They missed the last two sessions of each of their classes.
+const ABSENT_PLAYER_KEYS = ['raphael', 'nathan'];
+
 // Prime periods spread the exceptions over the players of every roster size.
 function getUsualStatus(markNumber) {
   if (markNumber % 29 === 0) {
@@ -56,24 +64,35 @@ async function seedRecentMarks(context, demo) {
   }
 }
 
-async function markRemainingPlayers(context, series) {
+async function markRemainingPlayers(context, series, { unmarkedSessionIds, absentPlayerIds }) {
   const sessions = await listSeriesSessions(context, series.id);
   const updates = sessions
     .filter((session) => hasSessionEnded(session, context.now) && !session.cancelled_at)
+    .filter((session) => !unmarkedSessionIds.includes(session.id))
     .reverse()
-    .flatMap((session) =>
-      session.players.map((player) => ({ session, player, updated_at: session.starts_at })),
-    )
+    .flatMap((session, sessionIndex) => session.players.map((player) => ({ session, sessionIndex, player })))
     .filter(({ player }) => player.status === 'expected')
-    .map((fields, index) => buildAttendanceUpdate({ ...fields, status: getUsualStatus(index + 1) }));
+    .map(({ session, sessionIndex, player }, index) => {
+      const isAbsent = sessionIndex < 2 && absentPlayerIds.includes(player.id);
+      const status = isAbsent ? 'absent' : getUsualStatus(index + 1);
+      return buildAttendanceUpdate({ session, player, status, updated_at: session.starts_at });
+    });
   await saveAttendance(context, updates);
 }
 
 export async function seedAttendance(context, demo) {
   await seedFamilyReports(context, demo);
   await seedRecentMarks(context, demo);
+  const unmarkedSessionIds = [];
+  for (const reference of UNMARKED_SESSIONS) {
+    unmarkedSessionIds.push((await getClassSession(context, demo, reference)).id);
+  }
+  const absentPlayerIds = ABSENT_PLAYER_KEYS.map((playerKey) => demo.players[playerKey].id);
   for (const series of Object.values(demo.classes)) {
     const coach = Object.values(demo.accounts).find((account) => account.id === series.coach_id);
-    await markRemainingPlayers(await switchAccount(context, coach), series);
+    await markRemainingPlayers(await switchAccount(context, coach), series, {
+      unmarkedSessionIds,
+      absentPlayerIds,
+    });
   }
 }

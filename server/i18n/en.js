@@ -1,6 +1,40 @@
 export const texts = {
   tagline: 'Every player’s progress, shared with the people behind it.',
   defaultRoleLabel: 'Coach',
+  attendanceExport: {
+    fileName: 'attendance',
+    date: 'Date',
+    start: 'Start',
+    end: 'End',
+    coach: 'Coach',
+    class: 'Class',
+    lastName: 'Last name',
+    firstName: 'First name',
+    club: 'Club',
+    archived: 'Archived',
+    status: 'Attendance',
+    rate: 'Attendance (%)',
+    yes: 'Yes',
+    oneOff: 'One-off session',
+    weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
+    statuses: {
+      present: 'Present',
+      late: 'Late',
+      absent: 'Absent',
+      excused: 'Excused',
+      expected: 'Not marked',
+    },
+  },
+  calendar: {
+    names: { family: 'Tamis · My family', staff: 'Tamis · My sessions' },
+    untitledSession: 'Tennis session',
+    cancelled: 'Cancelled',
+    revoked: {
+      summary: 'Tamis: this calendar is no longer updated',
+      description:
+        'Its address was turned off or replaced, or the account’s password was changed. Remove this calendar, then subscribe again from your account in Tamis.',
+    },
+  },
   import: {
     familyName: '{{last_name}} family',
     template: {

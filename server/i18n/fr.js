@@ -1,6 +1,40 @@
 export const texts = {
   tagline: 'Les progrès de chaque joueur, partagés avec ceux qui l’accompagnent.',
   defaultRoleLabel: 'Entraîneur',
+  attendanceExport: {
+    fileName: 'presences',
+    date: 'Date',
+    start: 'Début',
+    end: 'Fin',
+    coach: 'Entraîneur',
+    class: 'Cours',
+    lastName: 'Nom',
+    firstName: 'Prénom',
+    club: 'Club',
+    archived: 'Archivé',
+    status: 'Présence',
+    rate: 'Taux de présence (%)',
+    yes: 'Oui',
+    oneOff: 'Séance ponctuelle',
+    weekdays: ['dimanche', 'lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi'],
+    statuses: {
+      present: 'Présent',
+      late: 'Retard',
+      absent: 'Absent',
+      excused: 'Excusé',
+      expected: 'Non pointé',
+    },
+  },
+  calendar: {
+    names: { family: 'Tamis · Ma famille', staff: 'Tamis · Mes séances' },
+    untitledSession: 'Séance de tennis',
+    cancelled: 'Annulé',
+    revoked: {
+      summary: 'Tamis : cet agenda n’est plus mis à jour',
+      description:
+        'Son adresse a été désactivée ou remplacée, ou le mot de passe du compte a changé. Supprimez cet agenda, puis abonnez-vous de nouveau depuis votre compte dans Tamis.',
+    },
+  },
   import: {
     familyName: 'Famille {{last_name}}',
     template: {

@@ -42,3 +42,11 @@ export function respondAsOwner(controller) {
     sendResult(response, await controller(context, request.input));
   };
 }
+
+/** Sends the iCalendar text that `controller` returns. It gets the owner's context, to look up a token. */
+export function respondWithCalendar(controller) {
+  return async (request, response) => {
+    const text = await controller(createRequestContext(request), request.input);
+    response.type('text/calendar').send(text);
+  };
+}

@@ -6,7 +6,7 @@ import { getFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
 // A certificate is replaced by one that lasts longer, or by a later upload if the dates do not decide.
-const IS_REPLACED = sql`
+export const IS_REPLACED = sql`
   EXISTS (
     SELECT FROM medical_documents AS other
     WHERE other.player_id = document.player_id AND other.kind = 'certificate' AND document.kind = 'certificate'

@@ -18,6 +18,7 @@ function selectEntries({ org_id, role }, { quarter, is_assigned }) {
       (review.assessment_id = assessment.id AND review.assessment_version < assessment.version) IS TRUE
         AS has_unpublished_changes
     FROM player_organisations AS membership
+    JOIN players AS player ON player.id = membership.player_id AND player.archived_at IS NULL
     LEFT JOIN reviews AS review
       ON review.player_id = membership.player_id AND review.org_id = ${org_id} AND review.quarter = ${quarter}
     LEFT JOIN assessments AS assessment

@@ -10,6 +10,7 @@ import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
 import { auditRouter } from './audit.routes.js';
 import { authRouter } from './auth.routes.js';
+import { calendarFeedRouter, calendarsRouter } from './calendars.routes.js';
 import { callUpsRouter } from './callUps.routes.js';
 import { commentsRouter } from './comments.routes.js';
 import { deletionRequestsRouter } from './deletionRequests.routes.js';
@@ -25,6 +26,7 @@ import { messagesRouter } from './messages.routes.js';
 import { notificationsRouter } from './notifications.routes.js';
 import { objectivesRouter } from './objectives.routes.js';
 import { organisationsRouter } from './organisations.routes.js';
+import { overviewRouter } from './overview.routes.js';
 import { ownAccountRouter } from './ownAccount.routes.js';
 import { playersRouter } from './players.routes.js';
 import { postsRouter } from './posts.routes.js';
@@ -46,6 +48,7 @@ const publicRouters = [
   downloadsRouter,
   medicalDownloadsRouter,
   exportDownloadsRouter,
+  calendarFeedRouter,
   authRouter,
   linkPagesRouter,
 ];
@@ -83,6 +86,8 @@ const authenticatedRouters = [
   deletionRequestsRouter,
   erasureRouter,
   auditRouter,
+  overviewRouter,
+  calendarsRouter,
   accountsRouter,
   importsRouter,
   organisationsRouter,

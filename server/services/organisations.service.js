@@ -1,10 +1,11 @@
+import { addDays } from '@tamis/domain';
 import { runInTransaction } from '../database/context.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as organisationsRepo from '../repos/organisations.repo.js';
 import { OperatorError } from '../utils/errors.js';
-import { toCalendarDate } from '../utils/timeZones.js';
+import { toCalendarDate, toInstant } from '../utils/timeZones.js';
 
 const PARENT_TYPES = { club: ['committee', 'league'], committee: ['league'], league: [] };
 
@@ -44,4 +45,14 @@ export async function getTimeZone(context) {
 /** Returns the current date in the caller's organisation. */
 export async function getTodayDate(context) {
   return toCalendarDate(context.now, await getTimeZone(context));
+}
+
+/** Returns the instants at which the date `from` starts and the date `to` ends in the caller's organisation. */
+export async function getPeriod(context, { from, to }) {
+  const time_zone = await getTimeZone(context);
+  return {
+    time_zone,
+    starts_at: toInstant(from, '00:00', time_zone),
+    ends_at: toInstant(addDays(to, 1), '00:00', time_zone),
+  };
 }

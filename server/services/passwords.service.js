@@ -2,6 +2,7 @@ import { runInTransaction } from '../database/context.js';
 import * as accessTokensRepo from '../repos/accessTokens.repo.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
+import * as calendarSubscriptionsRepo from '../repos/calendarSubscriptions.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import * as passwordsRepo from '../repos/passwords.repo.js';
@@ -15,10 +16,11 @@ function recordOwnAction(context, action, account) {
   return auditRepo.insertAuditEntries({ ...context, account }, action, [{ account_id: account.id }]);
 }
 
-/** Also voids any reset link and signs out every device but that of `keptTokenId`. */
+/** Also voids any reset link or calendar address, and signs out every device but that of `keptTokenId`. */
 async function setPassword(context, accountId, password, keptTokenId) {
   await passwordsRepo.savePasswordHash(context, accountId, await hashPassword(password));
   await linkTokensRepo.deleteLinkToken(context, accountId);
+  await calendarSubscriptionsRepo.deleteAccountSubscriptions(context, accountId);
   const deletedTokenIds = await accessTokensRepo.deleteAccessTokens(context, accountId, keptTokenId);
   context.afterCommit(() => context.realtime.disconnectTokens(deletedTokenIds));
 }

@@ -4,7 +4,7 @@ import { email, uuid } from './common.schema.js';
 
 const MAX_TOKEN_LENGTH = 200;
 
-const token = Joi.string().max(MAX_TOKEN_LENGTH);
+export const token = Joi.string().max(MAX_TOKEN_LENGTH);
 // Normalised, because keyboards encode an accented letter in different ways.
 const password = Joi.string().normalize().max(MAX_PASSWORD_LENGTH);
 const newPassword = password.min(MIN_PASSWORD_LENGTH);

@@ -101,7 +101,10 @@ export function createPageSchema(...sortKeySchemas) {
   });
 }
 
-export const pageByText = createPageSchema(createLineSchema(MAX_CURSOR_LENGTH).trim(false).allow(''), uuid);
+/** A text column of a sort key. */
+export const sortText = createLineSchema(MAX_CURSOR_LENGTH).trim(false).allow('');
+
+export const pageByText = createPageSchema(sortText, uuid);
 
 export const pageByDate = createPageSchema(calendarDate, uuid);
 

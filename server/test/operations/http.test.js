@@ -9,6 +9,7 @@ const server = setUpServer();
 
 const PUBLIC_ROUTES = [
   'GET /activate',
+  'GET /calendar.ics',
   'GET /files/{key}/content',
   'GET /health',
   'GET /medical/{id}/content/{access_token_id}/{opening_id}',

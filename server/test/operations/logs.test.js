@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getData } from '@tamis/dev/testing/apiClient.js';
+import { createCalendarUrl } from '@tamis/dev/testing/calendarFixtures.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { describe, expect, it } from 'vitest';
@@ -53,6 +54,17 @@ describe('logs', () => {
     expect(
       [email, linkToken, token, admin.token, NEW_PASSWORD].filter((secret) => log.includes(secret)),
     ).toEqual([]);
+  });
+
+  it('record a calendar request without its token', async () => {
+    const { family } = await createClubFixture(server);
+    const { pathname, search, searchParams } = new URL(await createCalendarUrl(family));
+
+    await fetch(`${server.url}${pathname}${search}`);
+
+    const log = await readLog();
+    expect(log).toContain('"path":"/calendar.ics","status":200');
+    expect(log).not.toContain(searchParams.get('token'));
   });
 
   it.each([451, 550])('record the SMTP reply %i without the recipient', async (replyCode) => {

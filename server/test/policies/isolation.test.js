@@ -26,6 +26,7 @@ const ROLES = ['admin', 'sectionHead', 'coach', 'specialist', 'family'];
 
 /** The tables in which a player's existence adds no row. */
 const UNRELATED_TABLES = [
+  'calendar_subscriptions',
   'device_tokens',
   'link_tokens',
   'organisations',

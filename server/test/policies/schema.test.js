@@ -88,6 +88,7 @@ describe('request connection', () => {
     'SELECT password_hash FROM account_passwords',
     'SELECT token_hash FROM access_tokens',
     'SELECT token_hash FROM link_tokens',
+    'SELECT token_hash FROM calendar_subscriptions',
     'SELECT token FROM device_tokens',
     'SELECT id FROM graphile_worker.jobs',
     'UPDATE accounts SET org_id = org_id',

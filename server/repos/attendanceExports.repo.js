@@ -1,0 +1,51 @@
+import sql from 'sql-template-tag';
+import { runQuery } from '../database/query.js';
+import { ATTENDANCE_COUNTS, selectRosterEntries } from './attendanceFigures.repo.js';
+
+const CLASS_AND_PLAYER_COLUMNS = sql`
+  series.title AS class_title, weekday_index, to_char(series.start_time, 'HH24:MI') AS class_start_time,
+  last_name, first_name, is_archived, (SELECT name FROM organisations WHERE id = player.org_id) AS club_name
+`;
+
+const CLASS_AND_PLAYER_JOINS = sql`
+  JOIN players AS player ON player.id = player_id
+  LEFT JOIN session_series AS series ON series.id = series_id
+`;
+
+const PLAYER_ORDER = sql`to_search_text(last_name), player.search_name, player.id`;
+
+/** Lists each player's attendance in each class. */
+export function listClassTotals(context, period, classId) {
+  return runQuery(
+    context,
+    sql`
+      SELECT ${CLASS_AND_PLAYER_COLUMNS}, attendance_counts, unmarked_count
+      FROM (
+        SELECT series_id, player_id, is_archived, ${ATTENDANCE_COUNTS} AS attendance_counts,
+          count(*) FILTER (WHERE status = 'expected')::int AS unmarked_count
+        FROM (${selectRosterEntries(context, period, classId)}) AS entry
+        GROUP BY series_id, player_id, is_archived
+      ) AS total
+      ${CLASS_AND_PLAYER_JOINS}
+      ORDER BY (weekday_index + 6) % 7, series.start_time, series.id, ${PLAYER_ORDER}
+    `,
+  );
+}
+
+/** Lists each player's status at each session, with its `date` and times in `period.time_zone`. */
+export function listRosterEntries(context, period, classId) {
+  const { time_zone } = period;
+  return runQuery(
+    context,
+    sql`
+      SELECT ${CLASS_AND_PLAYER_COLUMNS}, session_title, status,
+        to_char(starts_at AT TIME ZONE ${time_zone}, 'DD/MM/YYYY') AS date,
+        to_char(starts_at AT TIME ZONE ${time_zone}, 'HH24:MI') AS start_time,
+        to_char(ends_at AT TIME ZONE ${time_zone}, 'HH24:MI') AS end_time,
+        (SELECT display_name FROM accounts WHERE id = entry.coach_id) AS coach_name
+      FROM (${selectRosterEntries(context, period, classId)}) AS entry
+      ${CLASS_AND_PLAYER_JOINS}
+      ORDER BY starts_at, session_id, ${PLAYER_ORDER}
+    `,
+  );
+}
