@@ -14,12 +14,14 @@ function getItemId(item) {
 /**
  * A virtualised list of a query whose `data` is a flat array; pass `items` to show a derived array instead.
  * Rows form one card unless `isGrouped` is false. A section starts wherever `getSectionTitle(item)` changes.
+ * `firstSectionProps` go to the first SectionHeader.
  */
 export function QueryList({
   query,
   items = query.data,
   renderItem,
   getSectionTitle,
+  firstSectionProps,
   isGrouped = true,
   header,
   footer,
@@ -46,6 +48,7 @@ export function QueryList({
           <SectionHeader
             title={getSectionTitle(item)}
             style={index === 0 ? styles.firstSection : styles.section}
+            {...(index === 0 && firstSectionProps)}
           />
         )}
         {isGrouped ? (

@@ -23,6 +23,7 @@ import { commonScreens } from './commonScreens';
 import { postingScreens, useStaffMediaTabOptions } from './mediaScreens';
 import { useMessagesTabOptions } from './messageScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
+import { overviewScreens } from './overviewScreens';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 import { reviewScreens } from './reviewScreens';
 import { coachTournamentScreens, managerTournamentScreens } from './tournamentScreens';
@@ -86,6 +87,7 @@ export function StaffNavigator() {
       {reviewScreens}
       {coachTournamentScreens}
       {isManager && managerTournamentScreens}
+      {isManager && overviewScreens}
       {isAdmin && adminScreens}
       {commonScreens}
     </Stack.Navigator>

@@ -1,4 +1,5 @@
 import { AccountScreen } from '../screens/common/AccountScreen';
+import { CalendarSubscriptionScreen } from '../screens/common/CalendarSubscriptionScreen';
 import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
@@ -22,6 +23,7 @@ import { trainingScreens } from './trainingScreens';
 export const commonScreens = (
   <>
     <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />

@@ -54,6 +54,7 @@ export function startSocket(realtime, token) {
 
   function invalidateChangedSessions() {
     queryClient.invalidateQueries(createRecordFilters('sessions', [...changedSessionIds]));
+    invalidateResources(['overview']);
     changedSessionIds.clear();
     batchTimer = null;
   }

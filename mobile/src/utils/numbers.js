@@ -1,3 +1,5 @@
+import { i18n } from '../i18n';
+
 const MAX_BADGE_COUNT = 99;
 
 export function clamp(value, min, max) {
@@ -7,4 +9,9 @@ export function clamp(value, min, max) {
 /** "7" or "99+" */
 export function formatBadgeCount(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
+/** "75%", or "—" for a null `rate`. */
+export function formatRate(rate) {
+  return rate === null ? '—' : i18n.t('statistics:rate', { rate });
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listCalendarAudiences } from '@tamis/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAccount } from '../../services/accountStore';
 import { DataNoticeRow } from '../auth/DataNoticeRow';
 import { useSignOut } from '../auth/hooks';
+import { CalendarRow } from '../calendar/CalendarRow';
 import { DeletionRequestRow } from '../erasure/DeletionRequestRow';
 import { PushPermissionRow } from '../notifications/PushPermissionRow';
 import { AudienceSwitch } from './AudienceSwitch';
@@ -28,6 +30,7 @@ export function AccountSettings() {
       <AudienceSwitch account={account} />
       <ListGroup>
         <PushPermissionRow />
+        {listCalendarAudiences(account).length > 0 && <CalendarRow />}
         <ListRow
           leading={<IconTile icon={KeyRound} />}
           title={t('changePassword.title')}

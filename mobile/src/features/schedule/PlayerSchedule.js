@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ const PERIODS = ['upcoming', 'past'];
 /** One child's sessions and planned tournaments, with the sheet of `openSessionId` above them. */
 export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSession }) {
   const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
   const now = useServerNow();
   const schedule = useSchedule(player.id, now);
   const entries = useScheduledEntries(player.id, now);
@@ -53,6 +55,10 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
     );
   }
 
+  const calendarAction = {
+    actionLabel: t('calendar:shortcut'),
+    onAction: () => navigation.navigate('CalendarSubscription'),
+  };
   const header = (
     <>
       <ScheduleHeader player={player} nextSession={nextSession} now={now} onOpenSession={onOpenSession} />
@@ -76,6 +82,7 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
         skeleton={<Skeleton hasHero={period === 'upcoming'} />}
         empty={<ScheduleEmptyState player={player} period={period} hasNextSession={Boolean(nextSession)} />}
         getSectionTitle={(item) => formatWeekTitle(item.date, now)}
+        firstSectionProps={period === 'upcoming' && calendarAction}
         renderItem={renderItem}
         contentContainerStyle={styles.content}
         onRefresh={() =>

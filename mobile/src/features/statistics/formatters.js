@@ -1,8 +1,9 @@
 import { i18n } from '../../i18n';
+import { formatRate } from '../../utils/numbers';
 
 /** "75%", or "—" without matches. */
 export function formatWinRate({ win_rate }) {
-  return win_rate === null ? '—' : i18n.t('statistics:rate', { rate: win_rate });
+  return formatRate(win_rate);
 }
 
 /** "3 wins · 1 loss" */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { canAnnounceCancellation } from '@tamis/domain';
+import { canAnnounceCancellation, MANAGER_ROLES } from '@tamis/domain';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -9,7 +10,7 @@ import { Chip } from '../../components/Chip';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 
-/** Opens the sent announcements, the tournaments, or the cancellation of `sessions`, which are those of `date`. */
+/** Opens the announcements, the tournaments, the overview, or the cancellation of `sessions`, those of `date`. */
 export function TodayShortcuts({ date, sessions, now }) {
   const { t } = useTranslation('announcements');
   const navigation = useNavigation();
@@ -29,6 +30,14 @@ export function TodayShortcuts({ date, sessions, now }) {
         style={styles.chip}
         onPress={() => navigation.navigate('TournamentsOverview')}
       />
+      {MANAGER_ROLES.includes(account.role) && (
+        <Chip
+          icon={ChartColumn}
+          label={t('overview:title')}
+          style={styles.chip}
+          onPress={() => navigation.navigate('Overview')}
+        />
+      )}
       {sessions.some((session) => canAnnounceCancellation(account, session, now)) && (
         <Chip
           icon={CloudRain}

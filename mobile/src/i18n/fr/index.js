@@ -8,6 +8,7 @@ import attachments from './attachments.json';
 import attendance from './attendance.json';
 import audit from './audit.json';
 import auth from './auth.json';
+import calendar from './calendar.json';
 import callUps from './callUps.json';
 import comments from './comments.json';
 import common from './common.json';
@@ -27,6 +28,7 @@ import medical from './medical.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import objectives from './objectives.json';
+import overview from './overview.json';
 import playerAdmin from './playerAdmin.json';
 import playerPicker from './playerPicker.json';
 import players from './players.json';
@@ -65,6 +67,7 @@ export const fr = {
   attendance,
   audit,
   auth,
+  calendar,
   callUps,
   comments,
   common,
@@ -84,6 +87,7 @@ export const fr = {
   messages,
   notifications,
   objectives,
+  overview,
   playerAdmin,
   playerPicker,
   players,

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { AccountList } from '../../features/accounts/AccountList';
 import { PendingRequestsRow } from '../../features/erasure/PendingRequestsRow';
 import { AccountButton } from '../../features/me/AccountButton';
+import { OverviewShortcut } from '../../features/overview/OverviewShortcut';
 import { PlayerAdminList } from '../../features/players/PlayerAdminList';
 import { PlanButton } from '../../features/sessions/PlanButton';
 import { SessionManagement } from '../../features/sessions/SessionManagement';
@@ -59,6 +60,7 @@ export function AdminScreen({ navigation }) {
     <>
       {!isSearching && <PendingRequestsRow />}
       {!isSearching && <SetupChecklist />}
+      {!isSearching && <OverviewShortcut />}
       <SegmentedControl
         label={t('segmentsLabel')}
         options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}

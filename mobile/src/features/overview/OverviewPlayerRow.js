@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../components/ListRow';
+import { formatFullName } from '../../utils/names';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { PlayerAvatar } from '../players/PlayerAvatar';
+
+/** Opens the player's screen, which has the medical documents and a way to message the family. */
+export function OverviewPlayerRow({ player, subtitle, trailing }) {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      leading={<PlayerAvatar player={player} />}
+      title={formatFullName(player)}
+      subtitle={subtitle}
+      trailing={trailing}
+      onPress={() => navigation.navigate('Player', { playerId: player.id })}
+    >
+      <OrganisationLabel record={player} />
+    </ListRow>
+  );
+}
