@@ -8,7 +8,7 @@ import { formatClassSlot, formatClassTitle } from './formatters';
 import { useOverviewByDates } from './hooks';
 import { NoAttendanceState } from './NoAttendanceState';
 
-/** An optional SelectField over the classes that have attendance within `dates`, ended ones included. */
+/** An optional SelectField over the classes that have attendance within `dates`; disabled if that is null. */
 export function ExportClassField({ name, dates }) {
   const { t } = useTranslation('overview');
   const [search, setSearch] = useState('');
@@ -20,6 +20,7 @@ export function ExportClassField({ name, dates }) {
   return (
     <SelectField
       isOptional
+      isDisabled={!dates}
       name={name}
       label={t('export.class')}
       placeholder={t('export.allClasses')}

@@ -24,9 +24,13 @@ export function useOverview(periodName) {
   });
 }
 
-/** Queries the overview of any `dates`, which are `{ from, to }`. */
+/** Queries the overview of any `dates`, which are `{ from, to }` or null. */
 export function useOverviewByDates(dates) {
-  return useQuery({ queryKey: ['overview', 'figures', dates], queryFn: () => fetchOverview(dates) });
+  return useQuery({
+    queryKey: ['overview', 'figures', dates],
+    queryFn: () => fetchOverview(dates),
+    enabled: Boolean(dates),
+  });
 }
 
 /** `filters` are `class_id` and `has_repeated_absences`, both optional. */

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { QueryList } from '../../components/QueryList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { invalidateResources } from '../../services/queryClient';
 import { useServerNow } from '../../services/serverClock';
 import { useScheduledEntries } from '../programme/hooks';
@@ -23,6 +24,7 @@ const PERIODS = ['upcoming', 'past'];
 export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSession }) {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const now = useServerNow();
   const schedule = useSchedule(player.id, now);
   const entries = useScheduledEntries(player.id, now);
@@ -56,7 +58,8 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
   }
 
   const calendarAction = {
-    actionLabel: t('calendar:shortcut'),
+    actionLabel: isNarrowScreen ? t('calendar:narrowShortcut') : t('calendar:shortcut'),
+    actionAriaLabel: t('calendar:shortcut'),
     onAction: () => navigation.navigate('CalendarSubscription'),
   };
   const header = (

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 import { listRequests, mockData, mockError } from '../../../test/apiMock';
-import { pressText } from '../../../test/press';
+import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 import { buildSessionAt, family, lea, mockSchedule, renderSchedule } from '../../../test/schedule';
@@ -44,7 +44,7 @@ describe('before subscribing', () => {
     mockSchedule([buildSessionAt('2027-01-14T17:00'), buildSessionAt('2027-01-15T17:00')]);
     await renderSchedule();
 
-    await pressText('Add to calendar');
+    await pressLabel('Add to calendar');
 
     expect(await screen.findByText(/Your child’s first name/)).toBeOnTheScreen();
     expect(listRequests('POST /me/calendars')).toEqual([]);

@@ -41,6 +41,7 @@ export function AttendanceExportScreen({ route }) {
   const { shareDownload, isDownloading } = useShareDownload();
   const form = useForm({
     resolver: yupResolver(schema),
+    mode: 'onChange',
     defaultValues: { ...getPeriodDates(periodName), class: selectedClass, layout: 'totals' },
   });
   const [from, to, layout] = useWatch({ control: form.control, name: ['from', 'to', 'layout'] });
@@ -82,10 +83,15 @@ export function AttendanceExportScreen({ route }) {
             />
           </Field>
           <FieldRow hasDates>
-            <DateField name="from" label={t('export.from')} maxDate={getTodayDate()} />
+            <DateField
+              name="from"
+              label={t('export.from')}
+              maxDate={getTodayDate()}
+              onChange={() => form.trigger('to')}
+            />
             <DateField name="to" label={t('export.to')} minDate={from} maxDate={getTodayDate()} />
           </FieldRow>
-          <ExportClassField name="class" dates={{ from, to }} />
+          <ExportClassField name="class" dates={schema.isValidSync({ from, to }) ? { from, to } : null} />
           <ChipField
             name="layout"
             label={t('export.layout')}
