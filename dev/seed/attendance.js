@@ -20,7 +20,7 @@ const RECENT_MARKS = [
 
 const UNMARKED_SESSIONS = [
   { classKey: 'u8', dayOffset: -7 },
-  { classKey: 'u8Games', dayOffset: -1 },
+  { classKey: 'mini', dayOffset: -7 },
 ];
 
 // They missed the last two sessions of each of their classes.
