@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { openPlayer, pressButton, scrollToHeading, selectTab } from '../support/actions.js';
+import { switchPlayer } from '../support/family.js';
 import { scene } from '../support/scenes.js';
 
 scene("the committee's section head", async ({ launchApp, captureScreen, t }) => {
@@ -21,6 +22,9 @@ scene("the committee's section head", async ({ launchApp, captureScreen, t }) =>
   await page.goto('/');
   await selectTab(page, t('tabs:players'));
   await captureScreen(page, 'committee-players');
+  await pressButton(page, t('reviews:worklist.title'));
+  await captureScreen(page, 'committee-worklist');
+  await pressButton(page, t('common:back'));
   await openPlayer(page, 'Léa Martin');
   await captureScreen(page, 'committee-player');
   await scrollToHeading(page, t('groups:sectionTitle'));
@@ -44,4 +48,13 @@ scene("the league's admin", async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'league-players-filtered');
   await selectTab(page, t('tabs:admin'));
   await captureScreen(page, 'league-admin');
+});
+
+scene('a family writing to the committee', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.family);
+  await switchPlayer(page, 'Léa Martin');
+  await pressButton(page, 'Groupe départemental');
+  await pressButton(page, t('threads:messageCoach'));
+  await expect(page.getByRole('heading', { name: 'Olivier Brun' }).first()).toBeVisible();
+  await captureScreen(page, 'committee-thread');
 });

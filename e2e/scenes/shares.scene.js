@@ -7,7 +7,7 @@ import { scene } from '../support/scenes.js';
 scene('sharing a player', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.sectionHead);
   await openPlayer(page, 'Fatou Traoré');
-  await scrollToHeading(page, t('groups:sectionTitle'));
+  await scrollToHeading(page, t('shares:managerSectionTitle'));
   await captureScreen(page, 'shares-club');
   await pressButton(page, t('shares:statuses.unshared'));
   await captureScreen(page, 'share-unshared');

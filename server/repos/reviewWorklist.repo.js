@@ -32,7 +32,8 @@ export async function listWorklist(context, { quarter, is_assigned, status, sear
   const rows = await runQuery(
     context,
     sql`
-      SELECT id, first_name, last_name, search_name, photo_key, status, review_id, has_unpublished_changes
+      SELECT id, first_name, last_name, search_name, photo_key, status, review_id, has_unpublished_changes,
+        org_id, (SELECT name FROM organisations WHERE id = players.org_id) AS organisation_name
       FROM (${selectEntries(context.account, { quarter, is_assigned })}) AS entry
       JOIN players ON id = player_id
       WHERE true

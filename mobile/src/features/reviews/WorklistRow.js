@@ -6,6 +6,7 @@ import { formatFullName } from '../../utils/names';
 import { ASSESSMENT_ITEM_TYPE } from '../assessments/queueHandler';
 import { usePendingUploads } from '../files/hooks';
 import { PendingUploadRow } from '../files/PendingUploadRow';
+import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { ReviewStatusBadge } from './ReviewStatusBadge';
 import { REVIEW_UPLOAD_TYPE } from './uploadHandler';
@@ -39,6 +40,8 @@ export function WorklistRow({ player, quarter }) {
       subtitle={player.has_unpublished_changes && t('unpublishedChanges')}
       trailing={<ReviewStatusBadge status={status} />}
       onPress={openEntry}
-    />
+    >
+      <OrganisationLabel record={player} />
+    </ListRow>
   );
 }

@@ -29,15 +29,19 @@ export function SharesSection({ player }) {
   }
   return (
     <>
-      <SectionHeader title={t(canManage ? 'title' : 'sectionTitle')} />
+      <SectionHeader title={t(canManage ? 'managerSectionTitle' : 'sectionTitle')} />
       <QueryView isCompact query={sharesQuery}>
         {(shares) => (
           <ListGroup>
-            <ListRow
-              leading={<IconTile icon={Landmark} />}
-              title={player.organisation_name}
-              subtitle={t(shares.some(({ status }) => status === 'active') ? 'home.shared' : 'home.unshared')}
-            />
+            {!canManage && (
+              <ListRow
+                leading={<IconTile icon={Landmark} />}
+                title={player.organisation_name}
+                subtitle={t(
+                  shares.some(({ status }) => status === 'active') ? 'home.shared' : 'home.unshared',
+                )}
+              />
+            )}
             {shares.map((share) => (
               <ShareRow key={share.target_org_id} share={share} />
             ))}

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { Conversation } from '../../features/messages/Conversation';
@@ -7,10 +8,12 @@ import { ConversationFallback } from '../../features/messages/ConversationFallba
 import { useHistory } from '../../features/messages/historyQuery';
 import { MessageComposer } from '../../features/messages/MessageComposer';
 import { useVisibleThread } from '../../features/messages/visibleThread';
+import { OrganisationLabel } from '../../features/organisations/OrganisationLabel';
 import { formatThreadSubtitle, formatThreadTitle } from '../../features/threads/formatters';
 import { useThread } from '../../features/threads/hooks';
 import { ParticipantsButton } from '../../features/threads/ParticipantsButton';
 import { ThreadOpener } from '../../features/threads/ThreadOpener';
+import { spacing } from '../../theme';
 
 /** Takes a `threadId`, or the `playerId` and `staffId` of a direct thread that may not exist yet. */
 export function ThreadScreen({ navigation, route }) {
@@ -53,7 +56,14 @@ function ExistingThreadScreen({ navigation, threadId }) {
       actions={<ParticipantsButton thread={thread} />}
       footer={thread.is_closed ? closedBanner : <MessageComposer thread={thread} />}
     >
+      <View style={styles.organisation}>
+        <OrganisationLabel record={thread} />
+      </View>
       <Conversation thread={thread} historyQuery={historyQuery} isVisible={isVisible} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  organisation: { alignItems: 'center', paddingHorizontal: spacing.lg },
+});

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { mockData, mockError, mockList } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
 import {
+  buildCoachThread,
   emitEvent,
   expectRequestBodies,
   family,
@@ -35,6 +36,14 @@ async function readStorage() {
   await persistCache();
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
+
+it('names the organisation of a committee’s thread', async () => {
+  const thread = buildCoachThread({ org_id: 'committee', organisation_name: 'Comité du Rhône' });
+
+  await renderThread(mockThread([], thread));
+
+  expect(screen.getByText('Comité du Rhône')).toBeOnTheScreen();
+});
 
 describe('the composer', () => {
   it('renders no row for a keystroke in a thread of 5,000 messages', async () => {

@@ -76,6 +76,14 @@ describe('the latest results', () => {
     expect(screen.getByText('6–4 7–6⁵')).toBeOnTheScreen();
   });
 
+  it('name the organisation of a committee’s result', async () => {
+    mockRecords('/results', [{ ...RESULT, org_id: 'committee', organisation_name: 'Comité du Rhône' }]);
+
+    await renderProgress();
+
+    expect(await screen.findByText('Comité du Rhône')).toBeOnTheScreen();
+  });
+
   it('load with the other sections on Retry', async () => {
     ['/rankings', '/results', '/results/statistics'].forEach((path) =>
       mockError(`GET ${path}`, 422, 'VALIDATION_FAILED'),
