@@ -29,6 +29,7 @@ export const AUDIT_ACTIONS_BY_CATEGORY = {
   data: [
     'consent_given',
     'consent_refused',
+    'medical_document_deleted',
     'player_archived',
     'player_restored',
     'player_exported',

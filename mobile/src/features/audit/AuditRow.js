@@ -43,6 +43,7 @@ const APPEARANCES_BY_ACTION = {
   share_revoked: { icon: Landmark, tone: 'neutral' },
   consent_given: { icon: Camera, tone: 'success' },
   consent_refused: { icon: Camera, tone: 'neutral' },
+  medical_document_deleted: { icon: Trash, tone: 'neutral' },
   player_archived: { icon: Archive, tone: 'neutral' },
   player_restored: { icon: Archive, tone: 'info' },
   player_exported: { icon: Download, tone: 'info' },
