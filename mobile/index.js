@@ -10,6 +10,7 @@ import { PdfView } from './src/adapters/PdfView';
 import { permissions } from './src/adapters/permissions';
 import { pushNotifications } from './src/adapters/pushNotifications';
 import { realtime } from './src/adapters/realtime';
+import { screenCapture } from './src/adapters/screenCapture';
 import { secureStore } from './src/adapters/secureStore';
 import { sharing } from './src/adapters/sharing';
 import { videoThumbnails } from './src/adapters/videoThumbnails';
@@ -26,6 +27,7 @@ const adapters = {
   permissions,
   pushNotifications,
   realtime,
+  screenCapture,
   secureStore,
   sharing,
   videoThumbnails,

@@ -12,6 +12,7 @@ import { haptics } from './adapters/haptics';
 import { PdfView } from './adapters/PdfView';
 import { permissions } from './adapters/permissions';
 import { pushNotifications } from './adapters/pushNotifications';
+import { screenCapture } from './adapters/screenCapture';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
 import { videoThumbnails } from './adapters/videoThumbnails';
@@ -33,6 +34,7 @@ const adapters = {
   permissions,
   pushNotifications,
   realtime,
+  screenCapture,
   secureStore,
   sharing,
   videoThumbnails,

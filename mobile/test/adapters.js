@@ -56,6 +56,7 @@ export function createTestAdapters({ pushPermission = 'granted', launchPushData 
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     pushNotifications: createFakePushNotifications(pushPermission, launchPushData),
     realtime: createFakeRealtime(),
+    screenCapture: { setCapturePrevented: jest.fn() },
     secureStore: createFakeSecureStore(),
   };
 }

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { DarkScreen } from '../../components/DarkScreen';
 import { ErrorState } from '../../components/ErrorState';
 import { IconLabel } from '../../components/IconLabel';
@@ -20,12 +21,18 @@ function isAppActive() {
  */
 export function ConfidentialFileViewer({ title, fetchFile, ...screenProps }) {
   const { t } = useTranslation('files');
+  const { screenCapture } = useAdapters();
   // Not a query, which would be refetched in the background while the server logs each request.
   const { mutate, data: file, error } = useMutation({ mutationFn: () => fetchFile(), gcTime: 0 });
   // iOS saves a picture of an inactive app for its app switcher.
   const isVisible = useSyncExternalStore(focusManager.subscribe, isAppActive);
 
   useEffect(() => mutate(), [mutate]);
+
+  useEffect(() => {
+    screenCapture.setCapturePrevented(true);
+    return () => screenCapture.setCapturePrevented(false);
+  }, [screenCapture]);
 
   function renderContent() {
     if (error) {

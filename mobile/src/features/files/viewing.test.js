@@ -171,6 +171,15 @@ describe('a confidential document', () => {
     expect(pdfView).not.toBeVisible();
   });
 
+  it('prevents screen capture until it closes', async () => {
+    const { screenCapture } = renderConfidentialFile('pdf');
+    await screen.findByTestId('pdf-view');
+
+    screen.unmount();
+
+    expect(screenCapture.setCapturePrevented.mock.calls).toEqual([[true], [false]]);
+  });
+
   it('deletes its copy on close', async () => {
     const { fileSystem } = renderConfidentialFile('pdf');
     await screen.findByTestId('pdf-view');

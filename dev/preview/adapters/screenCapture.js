@@ -1,0 +1,2 @@
+// A page cannot prevent its own capture.
+export const screenCapture = { setCapturePrevented() {} };
