@@ -56,6 +56,7 @@ export const IMPORT_ERROR_CODES = [
   'BIRTH_DATE_CONFLICT',
   'PLAYER_AMBIGUOUS',
   'PLAYER_SHARED',
+  'PLAYER_ARCHIVED',
 ];
 
 /** What an admin should check in a row that is imported. The app translates each one. */

@@ -22,6 +22,7 @@ export const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[\s.()/-]{0,3}\d){6,17}\)?$/;
 export const MAX_ROSTER_SIZE = 200;
 export const MAX_SESSION_DURATION_HOURS = 24;
 export const MAX_SERIES_DURATION_DAYS = 400;
+export const MAX_SERIES_COPY_COUNT = 200;
 export const MAX_SKIPPED_RANGE_COUNT = 30;
 export const MAX_ATTENDANCE_UPDATE_COUNT = 500;
 export const MAX_WEEK_SLOT_COUNT = 28;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { MANAGER_ROLES } from './accounts.js';
 import { addDays, getDateInSameWeek, isDateInRange } from './calendar.js';
+import { toMatchKey } from './matching.js';
 
 export function hasSessionStarted(session, now) {
   return !dayjs(now).isBefore(session.starts_at);
@@ -51,4 +52,23 @@ export function listSeriesDates(series) {
     weeklyDates.push(date);
   }
   return weeklyDates.filter((date) => isSeriesActiveOn(series, date));
+}
+
+function isSameClass(first, second) {
+  return (
+    first.weekday_index === second.weekday_index &&
+    first.start_time === second.start_time &&
+    toMatchKey(first.title) === toMatchKey(second.title) &&
+    toMatchKey(first.court) === toMatchKey(second.court)
+  );
+}
+
+/**
+ * Tells whether one of `seriesList` continues `source` during `period`: a copy of it, however edited since, or
+ * a series with the same title, weekday, start time and court.
+ */
+export function hasSuccessor(source, seriesList, period) {
+  return seriesList
+    .filter((series) => series.start_date <= period.end_date && series.end_date >= period.start_date)
+    .some((series) => series.source_series_id === source.id || isSameClass(series, source));
 }

@@ -3,6 +3,7 @@ import { toCalendarDate } from '@tamis/server/utils/timeZones.js';
 import { seedAccounts } from './accounts.js';
 import { seedAnnotations } from './annotations.js';
 import { seedAnnouncements } from './announcements.js';
+import { seedArchivedPlayers } from './archivedPlayers.js';
 import { seedAttachments } from './attachments.js';
 import { seedAttendance } from './attendance.js';
 import { seedCallUps } from './callUps.js';
@@ -62,6 +63,7 @@ export function seedDemoData(server, now = new Date()) {
     await seedReviews(context, demo);
     await seedDeletionRequests(context, demo);
     await seedAuditLog(context, demo);
+    await seedArchivedPlayers(context, demo);
     await backdateNotifications(context);
     // After backdateNotifications, because a thread's notification follows its unread messages.
     await seedMessages(context, demo);

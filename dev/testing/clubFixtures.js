@@ -50,6 +50,11 @@ export async function createPlayer(admin, { guardians = [], ...fields } = {}) {
   return player;
 }
 
+/** Archives the club fixture's player. */
+export function archivePlayer({ admin, player }) {
+  return getData(admin.client.post(`/players/${player.id}/archive`));
+}
+
 /** Creates a club with an admin, a coach, and a family linked to one player. It has no sessions. */
 export async function createClubFixture(server, organisationFields) {
   const organisation = await createOrganisation(server, organisationFields);

@@ -222,6 +222,14 @@ export const notificationTexts = {
     title: 'A document needs renewing for {{player_name}}',
     body: 'It expires within a month. The profile shows which one.',
   },
+  player_archived: {
+    title: '{{player_name}}’s record was archived',
+    body: 'No more sessions are planned, and you keep the history. Contact the club if this is a mistake.',
+  },
+  player_restored: {
+    title: '{{player_name}}’s record is active again',
+    body: 'New sessions will appear as soon as they are planned.',
+  },
   guardian_linked: {
     title: 'A family member now follows {{player_name}}',
     body: 'The club gave {{guardian_name}} access. Contact the club if this is a mistake.',

@@ -223,6 +223,14 @@ export const notificationTexts = {
     title: 'Un document est à renouveler pour {{player_name}}',
     body: 'Il expire d’ici un mois. Retrouvez-le dans son profil.',
   },
+  player_archived: {
+    title: 'Fiche archivée pour {{player_name}}',
+    body: 'Plus aucune séance n’est prévue, et vous gardez tout l’historique. Contactez le club en cas d’erreur.',
+  },
+  player_restored: {
+    title: 'Fiche réactivée pour {{player_name}}',
+    body: 'Ses prochaines séances s’afficheront dès qu’elles seront planifiées.',
+  },
   guardian_linked: {
     title: 'Un proche suit désormais {{player_name}}',
     body: 'Le club a donné l’accès à {{guardian_name}}. Contactez le club en cas d’erreur.',

@@ -1,5 +1,6 @@
 import * as playersRepo from '../repos/players.repo.js';
 import * as familyLinksService from '../services/familyLinks.service.js';
+import * as playerArchiveService from '../services/playerArchive.service.js';
 import * as playersService from '../services/players.service.js';
 import * as profilesService from '../services/profiles.service.js';
 
@@ -17,6 +18,14 @@ export async function createPlayer(context, { body }) {
 
 export async function updatePlayer(context, { params, body }) {
   return { data: await playersService.updatePlayer(context, params.id, body) };
+}
+
+export async function archivePlayer(context, { params }) {
+  return { data: await playerArchiveService.archivePlayer(context, params.id) };
+}
+
+export async function restorePlayer(context, { params }) {
+  return { data: await playerArchiveService.restorePlayer(context, params.id) };
 }
 
 export async function updateProfile(context, { params, body }) {

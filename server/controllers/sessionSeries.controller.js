@@ -1,4 +1,5 @@
 import * as seriesRepo from '../repos/sessionSeries.repo.js';
+import * as seriesCopiesService from '../services/seriesCopies.service.js';
 import * as seriesService from '../services/sessionSeries.service.js';
 
 export function listSeries(context, { query }) {
@@ -11,6 +12,10 @@ export async function getSeries(context, { params }) {
 
 export async function createSeries(context, { body }) {
   return { status: 201, data: await seriesService.createSeries(context, body) };
+}
+
+export async function copySeries(context, { body }) {
+  return { status: 201, data: await seriesCopiesService.copySeries(context, body) };
 }
 
 export async function updateSeries(context, { params, body }) {

@@ -72,16 +72,3 @@ CREATE POLICY insert_as_source ON attendance_updates FOR INSERT WITH CHECK (
     WHERE session_id = attendance_updates.session_id AND player_id = attendance_updates.player_id
   )
 );
-
--- A trigger, because the club that revokes a share cannot write the recipient's rosters.
-CREATE FUNCTION remove_from_future_rosters() RETURNS trigger
-  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  DELETE FROM series_players WHERE player_id = NEW.player_id AND org_id = NEW.org_id;
-  UPDATE attendance SET is_rostered = false
-  WHERE player_id = NEW.player_id AND org_id = NEW.org_id AND starts_at > now();
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER remove_from_future_rosters AFTER UPDATE OF revoked_at ON player_organisations
-  FOR EACH ROW WHEN (NEW.revoked_at IS NOT NULL) EXECUTE FUNCTION remove_from_future_rosters();

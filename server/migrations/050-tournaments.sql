@@ -111,17 +111,3 @@ CREATE TRIGGER remove_entry_on_refusal AFTER UPDATE OF status ON call_ups
   FOR EACH ROW WHEN (OLD.status = 'accepted' AND NEW.status <> 'accepted') EXECUTE FUNCTION remove_call_up_entry();
 CREATE TRIGGER remove_entry_on_withdrawal AFTER DELETE ON call_ups
   FOR EACH ROW WHEN (OLD.status = 'accepted') EXECUTE FUNCTION remove_call_up_entry();
-
--- After a revocation, nobody would read an answer to the recipient or keep its entries current.
-CREATE FUNCTION remove_from_future_tournaments() RETURNS trigger
-  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  UPDATE call_ups SET deadline = now(), remind_at = NULL
-  WHERE player_id = NEW.player_id AND org_id = NEW.org_id AND deadline > now();
-  UPDATE programme_entries SET status = 'withdrawn'
-  WHERE player_id = NEW.player_id AND org_id = NEW.org_id AND start_date > current_date;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER remove_from_future_tournaments AFTER UPDATE OF revoked_at ON player_organisations
-  FOR EACH ROW WHEN (NEW.revoked_at IS NOT NULL) EXECUTE FUNCTION remove_from_future_tournaments();

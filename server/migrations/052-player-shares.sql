@@ -7,18 +7,6 @@ ALTER TABLE audit_entries ADD COLUMN target_org_id uuid REFERENCES organisations
 ALTER TABLE organisations
   ADD COLUMN search_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (to_search_text(name)) STORED;
 
--- Without this, sharing again would give the groups' members their access back without the family knowing.
-CREATE FUNCTION archive_recipient_groups() RETURNS trigger
-  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  UPDATE sharing_groups SET archived_at = now()
-  WHERE player_id = NEW.player_id AND org_id = NEW.org_id AND archived_at IS NULL;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER archive_recipient_groups AFTER UPDATE OF revoked_at ON player_organisations
-  FOR EACH ROW WHEN (NEW.revoked_at IS NOT NULL) EXECUTE FUNCTION archive_recipient_groups();
-
 -- The only notification that crosses organisations without a player_id: its readers have lost the player.
 CREATE POLICY select_own_revocation ON notifications FOR SELECT USING (
   account_id = (SELECT get_account_id()) AND type = 'shared_player_removed'

@@ -32,6 +32,7 @@ export function defineSessionModels(sequelize) {
       skipped_ranges: DataTypes.JSONB,
       court: DataTypes.TEXT,
       coach_id: DataTypes.UUID,
+      source_series_id: DataTypes.UUID,
     },
     { tableName: 'session_series' },
   );

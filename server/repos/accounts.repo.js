@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { HttpError, requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy } from './fragments.js';
+import { IS_FORMER_FAMILY, matchSearch, paginateBy } from './fragments.js';
 
 const SELECT_ACCOUNTS = sql`
   SELECT account.id, account.org_id, account.id AS auth_subject, email, is_email_confirmed, display_name,
@@ -17,11 +17,11 @@ const SELECT_ACCOUNTS = sql`
     (
       SELECT coalesce(json_agg(child), '[]')
       FROM (
-        SELECT players.id, first_name, last_name, photo_key
+        SELECT players.id, first_name, last_name, photo_key, archived_at
         FROM family_links
         JOIN players ON players.id = player_id
         WHERE family_links.account_id = account.id
-        ORDER BY players.search_name
+        ORDER BY archived_at IS NOT NULL, players.search_name
       ) AS child
     ) AS players
   FROM accounts AS account
@@ -48,7 +48,8 @@ export async function lockAccount(context, accountId) {
   return getAccount(context, accountId);
 }
 
-export async function listAccounts(context, { search, status, has_invitation, role, player_id, ...page }) {
+export async function listAccounts(context, filters) {
+  const { search, status, has_invitation, is_former_family, role, player_id, ...page } = filters;
   const rows = await runQuery(
     context,
     sql`
@@ -57,6 +58,7 @@ export async function listAccounts(context, { search, status, has_invitation, ro
       ${includeIf(search, sql`AND ${matchSearch(sql`search_name || ' ' || to_search_text(email)`, search)}`)}
       ${includeIf(status, sql`AND status = ${status}`)}
       ${includeIf(has_invitation !== undefined, sql`AND (invited_at IS NOT NULL) = ${has_invitation}`)}
+      ${includeIf(is_former_family !== undefined, sql`AND ${IS_FORMER_FAMILY} = ${is_former_family}`)}
       ${includeIf(role, sql`AND role = ${role}`)}
       ${includeIf(
         player_id,
@@ -166,14 +168,14 @@ export async function lockActiveAdmins(context) {
   return admins.map((admin) => admin.id);
 }
 
-/** Returns `{ id, invited_at }` for each account that is neither active nor suspended, after locking it. */
+/** Returns `{ id, invited_at }` for each account that is still expected to activate, after locking it. */
 export function lockUnactivatedAccounts(context) {
   return runQuery(
     context,
     sql`
       SELECT id, invited_at
-      FROM accounts
-      WHERE org_id = ${context.account.org_id} AND status = 'invited'
+      FROM accounts AS account
+      WHERE org_id = ${context.account.org_id} AND status = 'invited' AND NOT ${IS_FORMER_FAMILY}
       ORDER BY id
       FOR NO KEY UPDATE
     `,

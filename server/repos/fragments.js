@@ -2,6 +2,20 @@ import sql, { empty, join } from 'sql-template-tag';
 
 // SQL fragments that several repos share.
 
+/** Whether the row aliased `account` is a family account whose children are all archived. */
+export const IS_FORMER_FAMILY = sql`(
+  account.role = 'family' AND (
+    SELECT every((SELECT archived_at IS NOT NULL FROM players WHERE id = player_id))
+    FROM family_links
+    WHERE family_links.account_id = account.id
+  ) IS TRUE
+)`;
+
+/** Archiving revokes every share, so these are all the archived players that `orgId` follows. */
+export function selectArchivedPlayerIds(orgId) {
+  return sql`SELECT id FROM players WHERE org_id = ${orgId} AND archived_at IS NOT NULL`;
+}
+
 /** Matches when `searchTextColumn`, a result of to_search_text, contains every word of `search`. */
 export function matchSearch(searchTextColumn, search) {
   return sql`${searchTextColumn} LIKE ALL ((SELECT to_search_patterns(${search}))::text[])`;

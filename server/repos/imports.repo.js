@@ -25,7 +25,7 @@ export function listPlayers(context) {
   return runQuery(
     context,
     sql`
-      SELECT player.id, first_name, last_name, emergency_name, emergency_phone,
+      SELECT player.id, first_name, last_name, emergency_name, emergency_phone, archived_at,
         (SELECT birth_date FROM player_profiles WHERE player_id = player.id),
         home_org_id <> membership.org_id AS is_shared, ${selectCurrentRanking(sql`player.id`)} AS ranking
       FROM player_organisations AS membership
@@ -173,29 +173,6 @@ export async function saveRankingEntries(context, entries, date) {
       INSERT INTO ranking_entries (org_id, author_id, date, player_id, ranking)
       SELECT ${org_id}, ${id}, ${date}, player_id, ranking
       FROM json_populate_recordset(NULL::ranking_entries, ${JSON.stringify(entries)})
-    `,
-  );
-}
-
-/** Adds each `{ series_id, player_id }` to the series and to its sessions that have not started. */
-export async function insertEnrolments(context, enrolments) {
-  const enrolmentRows = sql`json_populate_recordset(NULL::series_players, ${JSON.stringify(enrolments)})`;
-  await runQuery(
-    context,
-    sql`
-      INSERT INTO series_players (org_id, series_id, player_id)
-      SELECT ${context.account.org_id}, series_id, player_id FROM ${enrolmentRows}
-    `,
-  );
-  await runQuery(
-    context,
-    sql`
-      INSERT INTO attendance (session_id, org_id, starts_at, coach_id, player_id)
-      SELECT sessions.id, sessions.org_id, starts_at, coach_id, player_id
-      FROM ${enrolmentRows} AS enrolment
-      JOIN sessions ON sessions.series_id = enrolment.series_id
-      WHERE sessions.org_id = ${context.account.org_id} AND starts_at > ${context.now}
-      ON CONFLICT (session_id, player_id) DO UPDATE SET is_rostered = true WHERE NOT attendance.is_rostered
     `,
   );
 }

@@ -103,7 +103,7 @@ export function claimExpiringDocuments(context, { noticeDayCount, startTime, end
       WHERE player.id = document.player_id AND reminded_valid_until IS DISTINCT FROM valid_until
         AND valid_until BETWEEN local_now::date AND local_now::date + ${noticeDayCount}::int
         AND local_now::time BETWEEN ${startTime} AND ${endTime}
-        AND NOT ${IS_REPLACED}
+        AND NOT ${IS_REPLACED} AND player.archived_at IS NULL
       RETURNING document.id, player_id, player.org_id, first_name
     `,
   );

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy } from './fragments.js';
+import { IS_FORMER_FAMILY, matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js';
 
 export function findOrganisation({ models, transaction }, organisationId) {
   return models.Organisation.findByPk(organisationId, { raw: true, transaction });
@@ -22,6 +22,7 @@ export async function listClubs(context, { search, ...page }) {
         SELECT home_org_id, count(*)::int AS player_count
         FROM player_organisations
         WHERE org_id = ${context.account.org_id} AND revoked_at IS NULL
+          AND player_id NOT IN (${selectArchivedPlayerIds(context.account.org_id)})
         GROUP BY home_org_id
       ) AS followed
       JOIN organisations ON id = home_org_id
@@ -39,6 +40,7 @@ export function getSetupProgress(context) {
     context,
     sql`
       SELECT account_counts.*, player_counts.*,
+        (SELECT count(*)::int FROM (${selectArchivedPlayerIds(orgId)}) AS archived) AS archived_player_count,
         EXISTS (SELECT FROM sessions WHERE org_id = ${orgId}) AS has_sessions,
         EXISTS (
           SELECT FROM player_organisations
@@ -51,15 +53,15 @@ export function getSetupProgress(context) {
           count(*) FILTER (WHERE invited_at IS NULL)::int AS not_invited_count,
           count(invited_at) FILTER (WHERE status = 'invited')::int AS invited_count,
           count(*) FILTER (WHERE status = 'active')::int AS active_count
-        FROM accounts
-        WHERE org_id = ${orgId} AND status <> 'suspended'
+        FROM accounts AS account
+        WHERE org_id = ${orgId} AND (status = 'active' OR (status = 'invited' AND NOT ${IS_FORMER_FAMILY}))
       ) AS account_counts, (
         SELECT count(*)::int AS player_count,
           count(*) FILTER (
             WHERE NOT EXISTS (SELECT FROM family_links WHERE player_id = players.id)
           )::int AS unlinked_player_count
         FROM players
-        WHERE org_id = ${orgId}
+        WHERE org_id = ${orgId} AND archived_at IS NULL
       ) AS player_counts
     `,
   );

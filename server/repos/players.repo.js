@@ -8,7 +8,8 @@ import { selectCurrentRanking } from './rankings.repo.js';
 
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
-  photo_key, media_consent, profile.player_id IS NOT NULL AS has_full_record, birth_date, club_coach_id,
+  photo_key, media_consent, archived_at, profile.player_id IS NOT NULL AS has_full_record, birth_date,
+  club_coach_id,
   (SELECT name FROM organisations WHERE id = player.org_id) AS organisation_name,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name,
   ${selectCurrentRanking(sql`profile.player_id`)} AS ranking
@@ -52,12 +53,12 @@ export async function getPlayer(context, playerId) {
         (
           SELECT coalesce(json_agg(class), '[]')
           FROM (
-            SELECT series.id, title, weekday_index,
+            SELECT series.id, title, weekday_index, start_date,
               to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
             FROM series_players
             JOIN session_series AS series ON series.id = series_id
             WHERE series_players.player_id = player.id AND end_date >= current_date
-            ORDER BY (weekday_index + 6) % 7, start_time
+            ORDER BY (weekday_index + 6) % 7, start_time, start_date
           ) AS class
         ) AS classes,
         (
@@ -88,6 +89,7 @@ export async function lockPlayer(context, playerId) {
 function selectPlayerPage(account, filters) {
   const {
     search,
+    status,
     org_id,
     birth_date,
     has_family,
@@ -103,6 +105,8 @@ function selectPlayerPage(account, filters) {
     FROM player_organisations AS membership
     JOIN players AS player ON player.id = membership.player_id
     WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
+    ${includeIf(status === 'active', sql`AND player.archived_at IS NULL`)}
+    ${includeIf(status === 'archived', sql`AND player.archived_at IS NOT NULL`)}
     ${includeIf(search, sql`AND ${matchSearch(sql`player_search_name`, search)}`)}
     ${includeIf(org_id, sql`AND home_org_id = ${org_id}`)}
     ${includeIf(birth_date, sql`AND player.id IN (SELECT player_id FROM player_profiles WHERE birth_date = ${birth_date})`)}
@@ -147,7 +151,7 @@ function requirePlayers(players, playerIds) {
 
 function selectOrganisationPlayers({ org_id }) {
   return sql`
-    SELECT players.id, players.org_id, first_name
+    SELECT players.id, players.org_id, first_name, archived_at
     FROM player_organisations AS membership
     JOIN players ON players.id = player_id
     WHERE membership.org_id = ${org_id} AND revoked_at IS NULL
@@ -173,7 +177,7 @@ export async function getPlayersWithRelations(context, playerIds) {
   const players = await runQuery(
     context,
     sql`
-      SELECT id, org_id, first_name, media_consent, get_player_relations(id) AS relations
+      SELECT id, org_id, first_name, media_consent, archived_at, get_player_relations(id) AS relations
       FROM players
       WHERE id = ANY (${playerIds})
     `,
@@ -199,6 +203,11 @@ export async function updatePlayer({ models, transaction }, playerId, changes) {
     { birth_date, club_coach_id, typical_week },
     { where: { player_id: playerId }, transaction },
   );
+}
+
+/** Archiving also ends the organisation's plans for the player; see end_player_plans. */
+export async function setPlayerArchived(context, playerId, isArchived) {
+  await runQuery(context, sql`SELECT set_player_archived(${playerId}, ${isArchived})`);
 }
 
 export async function saveMediaConsent(context, playerId, answer) {

@@ -1,4 +1,4 @@
-import { WEEKDAY_INDEXES } from '@tamis/domain';
+import { COACHING_ROLES, WEEKDAY_INDEXES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord, requireRecords } from '../utils/errors.js';
@@ -8,8 +8,10 @@ import { matchSearch, paginateBy } from './fragments.js';
 const SELECT_SERIES = sql`
   SELECT series.id, org_id, title, weekday_index,
     to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time,
-    start_date, end_date, skipped_ranges, court, coach_id, roster.player_ids, roster.players,
+    start_date, end_date, skipped_ranges, court, coach_id, source_series_id, roster.player_ids, roster.players,
     (SELECT display_name FROM accounts WHERE id = series.coach_id) AS coach_name,
+    (SELECT role = ANY (${COACHING_ROLES}) AND status <> 'suspended' FROM accounts WHERE id = series.coach_id)
+      IS TRUE AS has_eligible_coach,
     (
       SELECT count(*)::int
       FROM sessions
@@ -61,9 +63,21 @@ export async function listSeries(context, { search, coach_id, from_date, ...page
   return createPage(rows, page.limit, (series) => [getWeeklySlot(series), series.id]);
 }
 
-export async function insertSeries({ account, models, transaction }, fields) {
-  const series = await models.SessionSeries.create({ ...fields, org_id: account.org_id }, { transaction });
-  return series.id;
+/** Returns every series of the caller's organisation that ends on `fromDate` or later. */
+export function listSeriesFrom(context, fromDate) {
+  return runQuery(
+    context,
+    sql`${SELECT_SERIES} WHERE org_id = ${context.account.org_id} AND end_date >= ${fromDate}`,
+  );
+}
+
+/** Returns the new ids, in the order of `seriesList`. */
+export async function insertSeriesList({ account, models, transaction }, seriesList) {
+  const records = await models.SessionSeries.bulkCreate(
+    seriesList.map((series) => ({ ...series, org_id: account.org_id })),
+    { returning: false, transaction },
+  );
+  return records.map((record) => record.id);
 }
 
 export async function updateSeries({ models, transaction }, seriesId, changes) {
@@ -89,4 +103,27 @@ export async function addSeriesPlayers({ account, models, transaction }, seriesI
 
 export async function removeSeriesPlayers({ models, transaction }, seriesId, playerIds) {
   await models.SeriesPlayer.destroy({ where: { series_id: seriesId, player_id: playerIds }, transaction });
+}
+
+/** Adds each `{ series_id, player_id }` to the series and to its sessions that have not started. */
+export async function insertEnrolments(context, enrolments) {
+  const enrolmentRows = sql`json_populate_recordset(NULL::series_players, ${JSON.stringify(enrolments)})`;
+  await runQuery(
+    context,
+    sql`
+      INSERT INTO series_players (org_id, series_id, player_id)
+      SELECT ${context.account.org_id}, series_id, player_id FROM ${enrolmentRows}
+    `,
+  );
+  await runQuery(
+    context,
+    sql`
+      INSERT INTO attendance (session_id, org_id, starts_at, coach_id, player_id)
+      SELECT sessions.id, sessions.org_id, starts_at, coach_id, player_id
+      FROM ${enrolmentRows} AS enrolment
+      JOIN sessions ON sessions.series_id = enrolment.series_id
+      WHERE sessions.org_id = ${context.account.org_id} AND starts_at > ${context.now}
+      ON CONFLICT (session_id, player_id) DO UPDATE SET is_rostered = true WHERE NOT attendance.is_rostered
+    `,
+  );
 }

@@ -43,7 +43,7 @@ export async function activateShare(context, { player_id, target_org_id }) {
   return Boolean(share);
 }
 
-/** Triggers then end the recipient's future rosters, open call-ups, future programme entries and groups. */
+/** A trigger then ends the recipient's plans for the player; see end_player_plans. */
 export async function revokeShare({ models, transaction, now }, { player_id, target_org_id }) {
   await models.PlayerOrganisation.update(
     { revoked_at: now },

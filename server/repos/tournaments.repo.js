@@ -113,7 +113,7 @@ export function listConcernedPlayers(context, tournamentId) {
       SELECT id, org_id, first_name,
         to_json(ARRAY(SELECT account_id FROM family_links WHERE player_id = players.id)) AS guardian_ids
       FROM players
-      WHERE id IN (
+      WHERE archived_at IS NULL AND id IN (
         SELECT player_id FROM programme_entries WHERE tournament_id = ${tournamentId} AND status <> 'withdrawn'
         UNION
         SELECT player_id FROM call_ups

@@ -31,6 +31,20 @@ playersRouter.patch(
   respondAsAccount(controller.updatePlayer),
 );
 
+playersRouter.post(
+  '/players/:id/archive',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.archivePlayer),
+);
+
+playersRouter.post(
+  '/players/:id/restore',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.restorePlayer),
+);
+
 // Any role can be a guardian, so the service checks the family link.
 playersRouter.patch(
   '/players/:id/profile',

@@ -23,6 +23,13 @@ sessionSeriesRouter.post(
   respondAsAccount(controller.createSeries),
 );
 
+sessionSeriesRouter.post(
+  '/session-series/copies',
+  allowRoles(MANAGER_ROLES),
+  parseInput({ body: schemas.copySeriesBody }),
+  respondAsAccount(controller.copySeries),
+);
+
 sessionSeriesRouter.get(
   '/session-series/:id',
   allowRoles(COACHING_ROLES),

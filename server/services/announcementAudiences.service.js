@@ -50,7 +50,8 @@ async function listAddressedStaffIds(context, scope, targets) {
  * and the `accountIds` of all recipients, which exclude the caller.
  */
 export async function resolveAudience(context, scope, targets) {
-  const players = await listAddressedPlayers(context, scope, targets);
+  const addressedPlayers = await listAddressedPlayers(context, scope, targets);
+  const players = addressedPlayers.filter((player) => !player.archived_at);
   const guardians = await familyLinksRepo.listGuardians(
     context,
     players.map((player) => player.id),

@@ -15,6 +15,7 @@ import {
   publishCallUpChange,
 } from './callUpChanges.service.js';
 import { getTimeZone, getTodayDate } from './organisations.service.js';
+import { assertEligiblePlayers, assertNotArchived } from './players.service.js';
 import { publishProgrammeChange } from './programme.service.js';
 import {
   assertCanDeleteRecords,
@@ -54,7 +55,7 @@ function requireNewCallUps(insertedRows, playerIds) {
 
 export async function issueCallUps(context, fields) {
   const { player_ids, tournament_id, deadline } = fields;
-  await getWritablePlayers(context, player_ids);
+  assertNotArchived(await getWritablePlayers(context, player_ids));
   await assertValidDeadline(context, deadline, [await getCatalogueTournament(context, tournament_id)]);
 
   const insertedRows = await callUpsRepo.insertCallUps(context, {
@@ -77,6 +78,8 @@ export async function updateCallUps(context, { call_up_ids, deadline, note }) {
   await assertCanEditRecords(context, previousCallUps);
   if (deadline) {
     const tournaments = previousCallUps.map((callUp) => callUp.tournament);
+    const playerIds = previousCallUps.map((callUp) => callUp.player_id);
+    await assertEligiblePlayers(context, playerIds);
     await assertValidDeadline(context, deadline, tournaments);
     const remind_at = getReminderTime(deadline, context.now);
     await callUpsRepo.updateDeadlines(context, call_up_ids, { deadline, remind_at });

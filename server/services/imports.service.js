@@ -6,6 +6,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as importsRepo from '../repos/imports.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
+import * as seriesRepo from '../repos/sessionSeries.repo.js';
 import { writeCsv } from '../spreadsheets/writeCsv.js';
 import { HttpError } from '../utils/errors.js';
 import { toCalendarDate } from '../utils/timeZones.js';
@@ -73,7 +74,7 @@ async function saveRows(context, rowResults, { today, locale }) {
   );
   await savePlayers(context, rows, today);
   await saveGuardians(context, rows, locale);
-  await importsRepo.insertEnrolments(context, enrolments);
+  await seriesRepo.insertEnrolments(context, enrolments);
 }
 
 function listAffectedAccountIds(accounts, rowResults) {

@@ -15,13 +15,27 @@ export function assertOwnPlayer(context, player) {
   }
 }
 
+/** Nothing is planned for an archived player, and nobody gains access to one. */
+export function assertNotArchived(players) {
+  const player_ids = players.filter((player) => player.archived_at).map((player) => player.id);
+  if (player_ids.length > 0) {
+    throw new HttpError(409, 'PLAYER_ARCHIVED', `Players [${player_ids}] are archived`, { player_ids });
+  }
+}
+
+/** Checks the players that are about to join a roster of the caller's organisation. */
+export async function assertEligiblePlayers(context, playerIds) {
+  assertNotArchived(await playersRepo.getOrganisationPlayers(context, playerIds));
+}
+
 export function listPlayers(context, filters) {
   const { role } = context.account;
   // A coach reads only some family links, so the filter would report linked players as unlinked.
   if (filters.has_family !== undefined && !ADMIN_ROLES.includes(role)) {
     throw new HttpError(403, 'FORBIDDEN', `Role ${role} cannot filter players by has_family`);
   }
-  return playersRepo.listPlayers(context, filters);
+  const defaultStatus = role === 'family' ? 'all' : 'active';
+  return playersRepo.listPlayers(context, { status: defaultStatus, ...filters });
 }
 
 export async function createPlayer(context, fields) {

@@ -3,6 +3,7 @@ import * as programmeRepo from '../repos/programme.repo.js';
 import { publishToCoachesAndGuardians } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { getTodayDate } from './organisations.service.js';
+import { assertNotArchived } from './players.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -41,7 +42,7 @@ async function announceEntries(context, entries) {
 }
 
 export async function addEntries(context, fields) {
-  await getWritablePlayers(context, fields.player_ids, PROGRAMME_ENTRY_WRITE_RULE);
+  assertNotArchived(await getWritablePlayers(context, fields.player_ids, PROGRAMME_ENTRY_WRITE_RULE));
   const tournament = await getCatalogueTournament(context, fields.tournament_id);
   const changedIds = await programmeRepo.upsertEntries(context, tournament, fields);
   const entries = await programmeRepo.getOwnEntries(context, fields);

@@ -6,8 +6,8 @@ import { HttpError } from '../utils/errors.js';
 // instead. `rule` is a write rule of `getRecordPermissions`.
 
 /**
- * Returns `{ id, org_id, first_name, media_consent, relations }` for each of `playerIds`, if the caller may
- * create a record about all of them.
+ * Returns `{ id, org_id, first_name, media_consent, archived_at, relations }` for each of `playerIds`, if the
+ * caller may create a record about all of them.
  */
 export async function getWritablePlayers(context, playerIds, rule) {
   const players = await playersRepo.getPlayersWithRelations(context, playerIds);

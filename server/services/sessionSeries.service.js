@@ -9,17 +9,17 @@ import {
   MAX_SERIES_DURATION_DAYS,
 } from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
-import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as seriesRepo from '../repos/sessionSeries.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { toCalendarDate } from '../utils/timeZones.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { getTimeZone } from './organisations.service.js';
+import { assertEligiblePlayers } from './players.service.js';
 import { planSeriesEdit, planSessions } from './seriesPlan.service.js';
 import { notifyPlayerTransfer, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
 
-function assertValidDates(series) {
+export function assertValidDates(series) {
   const period = `${series.start_date} to ${series.end_date}`;
   if (countDaysBetween(series.start_date, series.end_date) > MAX_SERIES_DURATION_DAYS) {
     throw new HttpError(409, 'SERIES_TOO_LONG', `${period} exceeds ${MAX_SERIES_DURATION_DAYS} days`);
@@ -82,7 +82,7 @@ async function changeRoster(context, { series, followingSessions }, addedPlayerI
     assertRosterSize(roster, addedPlayerIds, removedPlayerIds),
   );
   const sessionIds = followingSessions.map((session) => session.id);
-  await playersRepo.getOrganisationPlayers(context, addedPlayerIds);
+  await assertEligiblePlayers(context, addedPlayerIds);
   await seriesRepo.removeSeriesPlayers(context, series.id, removedPlayerIds);
   await seriesRepo.addSeriesPlayers(context, series.id, addedPlayerIds);
   await attendanceRepo.removeFromRosters(context, sessionIds, removedPlayerIds);
@@ -110,9 +110,9 @@ export async function createSeries(context, { player_ids, ...fields }) {
   await sessionsRepo.lockSchedule(context);
   assertValidDates(fields);
   await assertEligibleCoach(context, fields.coach_id);
-  await playersRepo.getOrganisationPlayers(context, player_ids);
+  await assertEligiblePlayers(context, player_ids);
 
-  const id = await seriesRepo.insertSeries(context, fields);
+  const [id] = await seriesRepo.insertSeriesList(context, [fields]);
   await seriesRepo.addSeriesPlayers(context, id, player_ids);
   await addSessions(context, planSessions({ ...fields, id }, await getTimeZone(context)), player_ids);
   await publishSessionChange(context, player_ids);

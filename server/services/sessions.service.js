@@ -6,10 +6,10 @@ import {
   MANAGER_ROLES,
 } from '@tamis/domain';
 import * as attendanceRepo from '../repos/attendance.repo.js';
-import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
+import { assertEligiblePlayers } from './players.service.js';
 import { notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
 
 const COACH_EDITABLE_FIELDS = ['starts_at', 'ends_at', 'court'];
@@ -53,16 +53,17 @@ function assertMovable(session, movedSession, now) {
 }
 
 async function replaceRoster(context, session, playerIds) {
-  await playersRepo.getOrganisationPlayers(context, playerIds);
+  const addedPlayerIds = playerIds.filter((playerId) => !session.player_ids.includes(playerId));
   const removedPlayerIds = session.player_ids.filter((playerId) => !playerIds.includes(playerId));
+  await assertEligiblePlayers(context, addedPlayerIds);
   await attendanceRepo.removeFromRosters(context, [session.id], removedPlayerIds);
-  await attendanceRepo.addToRosters(context, [session.id], playerIds);
+  await attendanceRepo.addToRosters(context, [session.id], addedPlayerIds);
 }
 
 export async function createSession(context, { player_ids, ...fields }) {
   await sessionsRepo.lockSchedule(context);
   await assertEligibleCoach(context, fields.coach_id);
-  await playersRepo.getOrganisationPlayers(context, player_ids);
+  await assertEligiblePlayers(context, player_ids);
   const [sessionId] = await sessionsRepo.insertSessions(context, [fields]);
   await attendanceRepo.addToRosters(context, [sessionId], player_ids);
   await publishSessionChange(context, player_ids);

@@ -6,7 +6,7 @@ import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as sharesRepo from '../repos/shares.repo.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
-import { assertOwnPlayer } from './players.service.js';
+import { assertNotArchived, assertOwnPlayer } from './players.service.js';
 
 async function getOwnPlayer(context, playerId) {
   const player = await playersRepo.getPlayer(context, playerId);
@@ -42,7 +42,10 @@ export async function listShares(context, playerId) {
 }
 
 export async function sharePlayer(context, playerId, targetOrgId) {
+  // An archiving in progress would otherwise miss this share.
+  await sessionsRepo.lockSchedule(context);
   const player = await getOwnPlayer(context, playerId);
+  assertNotArchived([player]);
   const share = await sharesRepo.getShare(context, playerId, targetOrgId);
   if (await sharesRepo.activateShare(context, share)) {
     const data = { player_name: player.first_name, organisation_name: player.organisation_name };

@@ -10,6 +10,7 @@ export const listAccountsQuery = pageByText.keys({
   search,
   status: Joi.string().valid(...ACCOUNT_STATUSES),
   has_invitation: Joi.boolean(),
+  is_former_family: Joi.boolean(),
   role,
   player_id: uuid,
 });

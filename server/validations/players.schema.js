@@ -65,6 +65,7 @@ const playerBody = contactsBody.keys({
 
 export const listPlayersQuery = pageByText.keys({
   search,
+  status: Joi.string().valid('active', 'archived', 'all'),
   org_id: uuid,
   birth_date: calendarDate,
   has_family: Joi.boolean(),

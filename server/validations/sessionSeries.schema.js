@@ -1,4 +1,9 @@
-import { MAX_COURT_LENGTH, MAX_SKIPPED_RANGE_COUNT, MAX_TITLE_LENGTH } from '@tamis/domain';
+import {
+  MAX_COURT_LENGTH,
+  MAX_SERIES_COPY_COUNT,
+  MAX_SKIPPED_RANGE_COUNT,
+  MAX_TITLE_LENGTH,
+} from '@tamis/domain';
 import Joi from 'joi';
 import {
   calendarDate,
@@ -61,6 +66,19 @@ export const createSeriesBody = seriesBody
     player_ids: playerIds.required(),
   })
   .custom(requireOrderedDates);
+
+export const copySeriesBody = Joi.object({
+  series: Joi.array()
+    .items(Joi.object({ id: uuid.required(), coach_id: uuid }))
+    .min(1)
+    .max(MAX_SERIES_COPY_COUNT)
+    .unique('id')
+    .required(),
+  start_date: calendarDate.required(),
+  end_date: calendarDate.required(),
+  skipped_ranges: skippedRanges.default([]),
+  include_players: Joi.boolean().required(),
+}).custom(requireOrderedDates);
 
 export const updateSeriesBody = seriesBody.keys({
   from_date: calendarDate,

@@ -27,6 +27,7 @@ const CAUSES = {
   BIRTH_DATE_CONFLICT: 'differs from the birth date of the stored player of that name',
   PLAYER_AMBIGUOUS: 'several stored players have this name and birth date',
   PLAYER_SHARED: 'the player belongs to another organisation',
+  PLAYER_ARCHIVED: 'the player is archived; restore the player first',
 };
 
 export function formatErrorMessage({ row_number, column_name, code, value, other_value }) {

@@ -48,6 +48,8 @@ function checkStoredPlayer(row, players) {
       errors: [
         players.length > 1 && { code: 'PLAYER_AMBIGUOUS' },
         player.is_shared && { code: 'PLAYER_SHARED' },
+        // Last season's file must not bring back a player who has left.
+        player.archived_at && { code: 'PLAYER_ARCHIVED' },
       ],
     },
   );

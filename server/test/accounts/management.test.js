@@ -27,7 +27,7 @@ describe('creating an account', () => {
     const account = await getData(postAccount(admin, { player_ids: [player.id] }));
 
     expect(account.players).toEqual([
-      { id: player.id, first_name: 'Léa', last_name: 'Martin', photo_key: null },
+      { id: player.id, first_name: 'Léa', last_name: 'Martin', photo_key: null, archived_at: null },
     ]);
   });
 
@@ -198,6 +198,7 @@ describe('the set-up checklist', () => {
       coach_count: 1,
       player_count: 2,
       unlinked_player_count: 1,
+      archived_player_count: 0,
       family_count: 2,
       invited_family_count: 1,
       not_invited_count: 0,

@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { archivePlayer, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { describe, expect, it } from 'vitest';
@@ -34,6 +34,15 @@ async function createCertificateFixture(organisationFields) {
 describe('the expiry reminder', () => {
   it('is checked every hour', () => {
     expect(CRONTAB).toContain('5 * * * * sendMedicalReminders');
+  });
+
+  it('is not sent for an archived player', async () => {
+    const club = await createCertificateFixture();
+    await archivePlayer(club);
+
+    await runJob();
+
+    expect(await countReminders(club.family)).toBe(0);
   });
 
   it.each`
