@@ -9,6 +9,25 @@ export const NOTIFICATION_TEXTS = { en, fr };
 
 export const NOTIFICATION_TYPES = Object.keys(en);
 
+export const ATTENDANCE_NOTIFICATION_TYPES = ['attendance_absent', 'attendance_late', 'attendance_corrected'];
+
+export const CANCELLATION_NOTIFICATION_TYPES = [
+  'session_cancelled',
+  'cancellation_announced',
+  'session_restored',
+];
+
+/** Types that go by e-mail to an account that cannot receive a push, or is not activated yet. */
+export const MAIL_FALLBACK_TYPES = [
+  ...ATTENDANCE_NOTIFICATION_TYPES,
+  ...CANCELLATION_NOTIFICATION_TYPES,
+  'account_deletion_requested',
+  'player_deletion_requested',
+  'session_changed',
+  'tournament_cancelled',
+  'tournament_changed',
+];
+
 /** "Hugo, Léa and Zoé" */
 function formatList(items, conjunction) {
   return items.length < 2

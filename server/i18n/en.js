@@ -104,6 +104,8 @@ export const texts = {
     },
     notification: {
       note: 'You are receiving this e-mail because Tamis cannot send notifications to your phone. You can turn them on in the app.',
+      invitedNote:
+        'You are receiving this e-mail because your Tamis account is not activated yet. To activate it, use the link in your invitation, or ask the club for a new one.',
     },
   },
   reviewPdf: {

@@ -104,6 +104,8 @@ export const texts = {
     },
     notification: {
       note: 'Vous recevez cet e-mail parce que Tamis ne peut pas envoyer de notification sur votre téléphone. Vous pouvez les activer dans l’application.',
+      invitedNote:
+        'Vous recevez cet e-mail parce que votre compte Tamis n’est pas encore activé. Pour l’activer, utilisez le lien de votre invitation, ou demandez-en un nouveau au club.',
     },
   },
   reviewPdf: {

@@ -1,33 +1,25 @@
-import { formatNotification } from '@tamis/domain';
+import {
+  ATTENDANCE_NOTIFICATION_TYPES,
+  CANCELLATION_NOTIFICATION_TYPES,
+  formatNotification,
+  MAIL_FALLBACK_TYPES,
+} from '@tamis/domain';
 import { runAsAccount } from '../database/context.js';
 import { createDateFormatters, getTranslator } from '../i18n/index.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
 import { composeMail } from '../templates/index.js';
 
-const ATTENDANCE_TYPES = ['attendance_absent', 'attendance_late', 'attendance_corrected'];
-const CANCELLATION_TYPES = ['session_cancelled', 'cancellation_announced', 'session_restored'];
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
-
-/** Types that go by e-mail to an account that cannot receive a push. */
-const MAIL_FALLBACK_TYPES = [
-  ...ATTENDANCE_TYPES,
-  ...CANCELLATION_TYPES,
-  'account_deletion_requested',
-  'player_deletion_requested',
-  'session_changed',
-  'tournament_cancelled',
-  'tournament_changed',
-];
 
 /** For each type, the types of a later notification about the same session and player that replace it. */
 const SUPERSEDING_TYPES = {
-  attendance_absent: ATTENDANCE_TYPES,
-  attendance_late: ATTENDANCE_TYPES,
-  attendance_corrected: ATTENDANCE_TYPES,
-  session_cancelled: CANCELLATION_TYPES,
-  cancellation_announced: CANCELLATION_TYPES,
-  session_restored: CANCELLATION_TYPES,
+  attendance_absent: ATTENDANCE_NOTIFICATION_TYPES,
+  attendance_late: ATTENDANCE_NOTIFICATION_TYPES,
+  attendance_corrected: ATTENDANCE_NOTIFICATION_TYPES,
+  session_cancelled: CANCELLATION_NOTIFICATION_TYPES,
+  cancellation_announced: CANCELLATION_NOTIFICATION_TYPES,
+  session_restored: CANCELLATION_NOTIFICATION_TYPES,
   session_changed: ['session_changed', 'session_cancelled', 'cancellation_announced'],
   absence_reported: ABSENCE_REPORT_TYPES,
   absence_withdrawn: ABSENCE_REPORT_TYPES,
@@ -67,7 +59,7 @@ export async function deliverNotification(context, { notification_id, account_id
   const account = await accountsRepo.getAccount(context, account_id);
   const isDelayed = isJobDelayed(job, context.now);
   const notification = await findDeliverableNotification(context, account, notification_id, isDelayed);
-  if (account.status !== 'active' || !notification) {
+  if (account.status === 'suspended' || !notification) {
     return;
   }
 
@@ -77,10 +69,10 @@ export async function deliverNotification(context, { notification_id, account_id
   const { type, audience, player_id, session_id, subject_id } = notification;
   const data = { notification_id, account_id, type, audience, player_id, session_id, subject_id };
 
-  const isDelivered = await context.pushSender.send(account_id, { title, body, data });
+  const isActive = account.status === 'active';
+  const isDelivered = isActive && (await context.pushSender.send(account_id, { title, body, data }));
   if (!isDelivered && MAIL_FALLBACK_TYPES.includes(type)) {
-    await context.mailer.send(
-      composeMail(account, { subject: title, message: body, note: t('mail.notification.note') }),
-    );
+    const note = t(isActive ? 'mail.notification.note' : 'mail.notification.invitedNote');
+    await context.mailer.send(composeMail(account, { subject: title, message: body, note }));
   }
 }

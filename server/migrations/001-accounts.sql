@@ -35,6 +35,8 @@ CREATE TABLE accounts (
   locale text NOT NULL CHECK (locale IN ('fr', 'en')),
   invited_at timestamptz(3) NOT NULL DEFAULT now(),
   activated_at timestamptz(3),
+  -- Whether an absence or a cancellation reaches it. Until activation, that is by e-mail.
+  is_reachable boolean NOT NULL GENERATED ALWAYS AS (status <> 'suspended' AND invited_at IS NOT NULL) STORED,
   UNIQUE (id, org_id),
   CHECK (status <> 'active' OR activated_at IS NOT NULL),
   CHECK (status <> 'invited' OR activated_at IS NULL)

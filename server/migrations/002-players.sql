@@ -8,7 +8,7 @@ CREATE TABLE players (
     GENERATED ALWAYS AS (to_search_text(first_name || ' ' || last_name)) STORED,
   emergency_name text,
   emergency_phone text,
-  -- Equal for players with the same active guardians, and NULL without any. It lets a coach who may not read
+  -- Equal for players with the same reachable guardians, and NULL without any. It lets a coach who may not read
   -- family_links count the families that a roster notifies. Triggers maintain it.
   family_key text,
   UNIQUE (id, org_id)
@@ -59,7 +59,7 @@ BEGIN ATOMIC
     SELECT left(md5(string_agg(account_id::text, ',' ORDER BY account_id)), 12)
     FROM family_links
     -- Not a join: with the outdated statistics of an import, that scans the accounts once per player.
-    WHERE player_id = players.id AND (SELECT status FROM accounts WHERE id = account_id) = 'active'
+    WHERE player_id = players.id AND (SELECT is_reachable FROM accounts WHERE id = account_id)
   )
   WHERE id = ANY (player_ids);
 END;
@@ -87,8 +87,8 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER update_family_keys AFTER UPDATE OF status ON accounts
-  FOR EACH ROW WHEN (NEW.status <> OLD.status) EXECUTE FUNCTION update_guardian_family_keys();
+CREATE TRIGGER update_family_keys AFTER UPDATE OF status, invited_at ON accounts
+  FOR EACH ROW WHEN (NEW.is_reachable <> OLD.is_reachable) EXECUTE FUNCTION update_guardian_family_keys();
 
 CREATE TABLE sharing_groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

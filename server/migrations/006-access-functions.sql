@@ -158,15 +158,15 @@ BEGIN
   );
 END $$;
 
--- The active guardians to notify about players. A substitute coach notifies a family without being
+-- The guardians to notify about players. A substitute coach notifies a family without being
 -- allowed to read family_links.
-CREATE FUNCTION list_guardians(player_ids uuid[]) RETURNS TABLE (player_id uuid, account_id uuid)
+CREATE FUNCTION list_guardians(player_ids uuid[]) RETURNS TABLE (player_id uuid, account_id uuid, is_active boolean)
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   RETURN QUERY
-    SELECT link.player_id, link.account_id
+    SELECT link.player_id, link.account_id, guardian.status = 'active'
     FROM family_links AS link
-    JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.status = 'active'
+    JOIN accounts AS guardian ON guardian.id = link.account_id AND guardian.is_reachable
     WHERE link.player_id = ANY (player_ids)
       AND (
         link.org_id = (SELECT get_coaching_org_id())

@@ -20,7 +20,15 @@ export async function deleteFamilyLink({ models, transaction }, link) {
 
 /** Returns `{ player_id, account_id }` for each active guardian, even one hidden from the caller. */
 export function listGuardians(context, playerIds) {
-  return runQuery(context, sql`SELECT player_id, account_id FROM list_guardians(${playerIds})`);
+  return runQuery(
+    context,
+    sql`SELECT player_id, account_id FROM list_guardians(${playerIds}) WHERE is_active`,
+  );
+}
+
+/** Like `listGuardians`, with those who were sent an invitation and have not activated their account yet. */
+export function listReachableGuardians(context, playerIds) {
+  return runQuery(context, sql`SELECT player_id, account_id, is_active FROM list_guardians(${playerIds})`);
 }
 
 /** Includes the guardians who are invited or suspended. */

@@ -1,6 +1,7 @@
 import { hasSessionEnded } from '@tamis/domain';
 import dayjs from 'dayjs';
 import * as announcementsRepo from '../repos/announcements.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import { claimIdempotencyKey } from '../repos/idempotencyKeys.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { groupBy } from '../utils/collections.js';
@@ -74,13 +75,13 @@ export async function announceCancellation(context, { id, session_ids, body }) {
     { id, scope, is_cancellation: true, body, session_ids: sessions.map((session) => session.id) },
     audience,
   );
+  const playerIds = audience.players.map((player) => player.id);
+  // A guardian who cannot read the announcement yet still needs to know of the cancellation.
+  const guardians = await familyLinksRepo.listReachableGuardians(context, playerIds);
   await notifyAccounts(context, [
-    ...createFamilyDrafts(announcement, sessions, audience),
+    ...createFamilyDrafts(announcement, sessions, { players: audience.players, guardians }),
     ...createCoachDrafts(announcement, sessions, audience),
   ]);
-  await publishSessionChange(
-    context,
-    audience.players.map((player) => player.id),
-  );
+  await publishSessionChange(context, playerIds);
   return announcement;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAIL_FALLBACK_TYPES } from '@tamis/domain';
 import { setTransactionAccount } from '../database/context.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
@@ -32,15 +33,18 @@ export async function notifyAccounts(context, drafts) {
   );
 }
 
-/** Sends each draft to its player's guardians but the caller. */
+/** Sends each draft to its player's guardians but the caller. Until activation, a guardian gets only mail. */
 export async function notifyGuardians(context, drafts) {
   if (drafts.length === 0) {
     return;
   }
   const draftsByPlayerId = groupBy(drafts, (draft) => draft.player_id);
-  const guardians = await familyLinksRepo.listGuardians(context, [...draftsByPlayerId.keys()]);
-  const addressedDrafts = guardians.flatMap(({ player_id, account_id }) =>
-    draftsByPlayerId.get(player_id).map((draft) => ({ ...draft, account_id, audience: 'family' })),
+  const guardians = await familyLinksRepo.listReachableGuardians(context, [...draftsByPlayerId.keys()]);
+  const addressedDrafts = guardians.flatMap(({ player_id, account_id, is_active }) =>
+    draftsByPlayerId
+      .get(player_id)
+      .filter((draft) => is_active || MAIL_FALLBACK_TYPES.includes(draft.type))
+      .map((draft) => ({ ...draft, account_id, audience: 'family' })),
   );
   await notifyAccounts(context, addressedDrafts);
 }
