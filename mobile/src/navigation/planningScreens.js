@@ -1,3 +1,4 @@
+import { CopySeriesScreen } from '../screens/planning/CopySeriesScreen';
 import { EditSeriesPlayersScreen } from '../screens/planning/EditSeriesPlayersScreen';
 import { EditSeriesScreen } from '../screens/planning/EditSeriesScreen';
 import { EditSessionScreen } from '../screens/planning/EditSessionScreen';
@@ -19,6 +20,7 @@ export const coachPlanningScreens = (
 /** Registered only for managers, so that these screens close when the account loses the role. */
 export const managerPlanningScreens = (
   <>
+    <Stack.Screen name="CopySeries" component={CopySeriesScreen} />
     <Stack.Screen name="EditSeries" component={EditSeriesScreen} />
     <Stack.Screen name="EditSeriesPlayers" component={EditSeriesPlayersScreen} />
     <Stack.Screen name="EndSeries" component={EndSeriesScreen} />

@@ -88,6 +88,7 @@ export function startSocket(realtime, token) {
   socket.on('attendance.changed', handleAttendanceChange);
   // A new role, family link or share changes what every route returns.
   socket.on('account.changed', invalidateAllQueries);
+  socket.on('archive.changed', invalidateAllQueries);
   socket.on('share.changed', invalidateAllQueries);
   socket.on('import.saved', invalidateAllQueries);
   // The server does not replay the events that a closed socket missed.

@@ -8,6 +8,7 @@ export function CallUpButton({ tournament, player, ...buttonProps }) {
   const { t } = useTranslation('callUps');
   const navigation = useNavigation();
 
+  if (player?.archived_at) return null;
   return (
     <Button
       icon={Send}

@@ -24,8 +24,10 @@ export function GroupsSection({ player }) {
     { player_id: player.id, include_archived: true },
     { select: moveArchivedLast },
   );
-  const openForm = isCoach ? () => navigation.navigate('NewGroup', { playerId: player.id }) : undefined;
+  const canCreate = isCoach && !player.archived_at;
+  const openForm = canCreate ? () => navigation.navigate('NewGroup', { playerId: player.id }) : undefined;
 
+  if (player.archived_at && groupsQuery.data?.length === 0) return null;
   return (
     <>
       <SectionHeader

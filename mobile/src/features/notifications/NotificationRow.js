@@ -1,4 +1,6 @@
 import { formatNotification } from '@tamis/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -79,6 +81,8 @@ const APPEARANCES_BY_TYPE = {
   guardian_linked: { icon: UserPlus, tone: 'info' },
   objectives_changed: { icon: Target, tone: 'info' },
   objectives_set: { icon: Target, tone: 'info' },
+  player_archived: { icon: Archive, tone: 'neutral' },
+  player_restored: { icon: ArchiveRestore, tone: 'success' },
   remark_added: { icon: PenLine, tone: 'info' },
   review_corrected: { icon: FileText, tone: 'info' },
   review_published: { icon: FileText, tone: 'info' },

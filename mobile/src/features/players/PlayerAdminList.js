@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -15,14 +16,28 @@ import { useSetupProgress } from '../setup/hooks';
 import { usePlayers } from './hooks';
 import { PlayerAdminRow } from './PlayerAdminRow';
 
+const PARAMS_BY_FILTER = { all: {}, unlinked: { has_family: false }, archived: { status: 'archived' } };
+
 /** The players that an admin manages: the organisation's own, not those shared with it. */
 export function PlayerAdminList({ header, search, onSearch }) {
   const { t } = useTranslation('playerAdmin');
   const { org_id } = useAccount();
-  const [isUnlinkedOnly, setIsUnlinkedOnly] = useState(false);
-  const playersQuery = usePlayers({ search, org_id, has_family: isUnlinkedOnly ? false : undefined });
+  const [filter, setFilter] = useState('all');
+  const playersQuery = usePlayers({ search, org_id, ...PARAMS_BY_FILTER[filter] });
   const { data: setupProgress } = useSetupProgress();
   const unlinkedCount = setupProgress?.unlinked_player_count ?? 0;
+  const archivedCount = setupProgress?.archived_player_count ?? 0;
+  const filterOptions = [
+    { value: 'all', label: t('list.all') },
+    (unlinkedCount > 0 || filter === 'unlinked') && {
+      value: 'unlinked',
+      label: t('list.unlinked', { unlinkedCount }),
+    },
+    (archivedCount > 0 || filter === 'archived') && {
+      value: 'archived',
+      label: t('list.archived', { archivedCount }),
+    },
+  ].filter(Boolean);
   const hasNoPlayers = playersQuery.data?.length === 0 && setupProgress?.player_count === 0;
 
   const listHeader = (
@@ -30,16 +45,8 @@ export function PlayerAdminList({ header, search, onSearch }) {
       {header}
       {(!hasNoPlayers || search !== '') && <SearchField label={t('list.search')} onSearch={onSearch} />}
       {search === '' && <ImportPlayersRow />}
-      {(unlinkedCount > 0 || isUnlinkedOnly) && (
-        <ChipGroup
-          label={t('list.filter')}
-          options={[
-            { value: false, label: t('list.all') },
-            { value: true, label: t('list.unlinked', { unlinkedCount }) },
-          ]}
-          value={isUnlinkedOnly}
-          onChange={setIsUnlinkedOnly}
-        />
+      {filterOptions.length > 1 && (
+        <ChipGroup label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
       )}
     </>
   );
@@ -48,14 +55,14 @@ export function PlayerAdminList({ header, search, onSearch }) {
     <QueryList
       query={playersQuery}
       header={listHeader}
-      empty={<NoPlayersState hasSearch={search !== ''} isUnlinkedOnly={isUnlinkedOnly} />}
+      empty={<NoPlayersState hasSearch={search !== ''} filter={filter} />}
       renderItem={({ item }) => <PlayerAdminRow player={item} />}
       onRefresh={() => invalidateResources(['players', 'setup'])}
     />
   );
 }
 
-function NoPlayersState({ hasSearch, isUnlinkedOnly }) {
+function NoPlayersState({ hasSearch, filter }) {
   const { t } = useTranslation('playerAdmin');
   const navigation = useNavigation();
   const { organisation } = useAccount();
@@ -69,7 +76,12 @@ function NoPlayersState({ hasSearch, isUnlinkedOnly }) {
       />
     );
   }
-  if (isUnlinkedOnly) {
+  if (filter === 'archived') {
+    return (
+      <EmptyState icon={Archive} title={t('list.noArchivedTitle')} message={t('list.noArchivedMessage')} />
+    );
+  }
+  if (filter === 'unlinked') {
     return <EmptyState icon={UserRoundCheck} tone="success" title={t('list.allLinkedTitle')} />;
   }
   return (

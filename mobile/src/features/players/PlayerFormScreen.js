@@ -82,7 +82,9 @@ export function PlayerFormScreen({ initialFields, onSubmit, ...screenProps }) {
           tone="warning"
           message={message}
           actionLabel={t('duplicate.open')}
-          onAction={() => navigation.push('Player', { playerId: duplicate.id })}
+          onAction={() =>
+            navigation.push(duplicate.archived_at ? 'PlayerAdmin' : 'Player', { playerId: duplicate.id })
+          }
         />
       )}
       <CoachField isOptional name="club_coach" label={t('fields.clubCoach')} hint={t('clubCoachHint')} />

@@ -24,6 +24,7 @@ export function PlayerIdentity({
 
   return (
     <PersonHeader avatar={avatar} name={formatFullName(player)} subtitle={formatSubtitle(player, account)}>
+      {player.archived_at && <Badge tone="warning" label={t('players:archived')} />}
       {player.ranking && <RankingBadge ranking={player.ranking} />}
       {rate !== null && (
         <Badge

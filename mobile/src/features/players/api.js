@@ -19,3 +19,13 @@ export async function updatePlayer(playerId, changes) {
   const response = await apiClient.patch(`/players/${playerId}`, changes);
   return response.data.data;
 }
+
+export async function archivePlayer(playerId) {
+  const response = await apiClient.post(`/players/${playerId}/archive`);
+  return response.data.data;
+}
+
+export async function restorePlayer(playerId) {
+  const response = await apiClient.post(`/players/${playerId}/restore`);
+  return response.data.data;
+}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { invalidateResources, queryClient } from '../../services/queryClient';
-import { createPlayer, updatePlayer } from './api';
+import { invalidateQueries, invalidateResources, queryClient } from '../../services/queryClient';
+import { archivePlayer, createPlayer, restorePlayer, updatePlayer } from './api';
 
 export function handlePlayerSaved(player) {
   queryClient.setQueryData(['players', 'detail', player.id], player);
@@ -16,5 +16,16 @@ export function useUpdatePlayer(playerId) {
   return useMutation({
     mutationFn: (changes) => updatePlayer(playerId, changes),
     onSuccess: handlePlayerSaved,
+  });
+}
+
+export function useSetPlayerArchived(playerId) {
+  return useMutation({
+    mutationFn: (isArchived) => (isArchived ? archivePlayer(playerId) : restorePlayer(playerId)),
+    onSuccess: (player) => {
+      queryClient.setQueryData(['players', 'detail', playerId], player);
+      // The player joins or leaves nearly every list.
+      invalidateQueries();
+    },
   });
 }

@@ -17,7 +17,7 @@ export function useDuplicatePlayer(player) {
   const { birth_date } = player;
   const candidatesQuery = useQuery({
     queryKey: ['players', 'born', birth_date],
-    queryFn: () => fetchAllPages((page) => fetchPlayerPage({ ...page, birth_date })),
+    queryFn: () => fetchAllPages((page) => fetchPlayerPage({ ...page, birth_date, status: 'all' })),
     enabled: Boolean(birth_date),
     // Offline, the check must fail at once, so that the save reports the missing network.
     networkMode: 'always',
@@ -31,7 +31,8 @@ export function useDuplicatePlayer(player) {
   }
 
   function formatMessage(otherPlayer) {
-    return t('duplicate.message', { name: formatFullName(otherPlayer), date: formatDate(birth_date) });
+    const key = otherPlayer.archived_at ? 'duplicate.archivedMessage' : 'duplicate.message';
+    return t(key, { name: formatFullName(otherPlayer), date: formatDate(birth_date) });
   }
 
   async function confirmDuplicate() {

@@ -8,6 +8,7 @@ export function PlanTournamentButton({ tournament, player, ...buttonProps }) {
   const { t } = useTranslation('programme');
   const navigation = useNavigation();
 
+  if (player?.archived_at) return null;
   return (
     <Button
       icon={CalendarPlus}

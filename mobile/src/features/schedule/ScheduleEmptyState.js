@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,15 @@ export function ScheduleEmptyState({ player, period, hasNextSession }) {
 
   if (period === 'past') {
     return <State icon={History} title={t('empty.pastTitle')} message={t('empty.pastMessage', { name })} />;
+  }
+  if (player.archived_at) {
+    return (
+      <State
+        icon={Archive}
+        title={t('empty.archivedTitle', { name })}
+        message={t('empty.archivedMessage', { name })}
+      />
+    );
   }
   return (
     <State

@@ -24,22 +24,23 @@ function listDistinctRanges(ranges) {
 
 /**
  * The form's `skipped_ranges`. It lists those between `startDate` and the form's `end_date`, together with
- * the ones that the organisation's other series skip.
+ * the ones that the organisation's other series skip or, if there are none, with `suggestedRanges`.
  */
-export function HolidaysField({ startDate }) {
+export function HolidaysField({ startDate, suggestedRanges = [] }) {
   const { t } = useTranslation('series');
   const { field, fieldState } = useController({ name: 'skipped_ranges' });
-  const [weekdayIndex, endDate] = useWatch({ name: ['weekday_index', 'end_date'] });
+  const [weekdayIndex = null, endDate] = useWatch({ name: ['weekday_index', 'end_date'] });
   const { data: otherSeries = [] } = useSeriesList();
   // An unchecked range keeps its row, so that it can be checked again.
   const [ownRanges, setOwnRanges] = useState(field.value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const selectedKeys = new Set(field.value.map(getRangeKey));
-  const ranges = listDistinctRanges([
-    ...otherSeries.flatMap((series) => series.skipped_ranges),
-    ...ownRanges,
-  ]).filter((range) => range.end_date >= startDate && range.start_date <= endDate);
+  const isWithinDates = (range) => range.end_date >= startDate && range.start_date <= endDate;
+  const knownRanges = otherSeries.flatMap((series) => series.skipped_ranges).filter(isWithinDates);
+  const hasSuggestions = knownRanges.length === 0 && suggestedRanges.some(isWithinDates);
+  const offeredRanges = hasSuggestions ? suggestedRanges : knownRanges;
+  const ranges = listDistinctRanges([...offeredRanges, ...ownRanges, ...field.value]).filter(isWithinDates);
 
   function selectRanges(addedRanges) {
     field.onChange(listDistinctRanges([...field.value, ...addedRanges]));
@@ -81,7 +82,7 @@ export function HolidaysField({ startDate }) {
     <Field
       isOptional
       label={t('holidays.label')}
-      hint={t('holidays.hint')}
+      hint={hasSuggestions ? t('seasons:holidaysHint') : t('holidays.hint')}
       errorMessage={fieldState.error?.message}
     >
       <ListGroup>

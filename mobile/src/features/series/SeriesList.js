@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { formatWeekday } from '../../utils/dates';
+import { CopySeriesButton } from '../seasons/CopySeriesButton';
 import { TimeZoneBanner } from '../sessions/TimeZoneBanner';
 import { useSeriesList } from './hooks';
 import { SeriesRow } from './SeriesRow';
@@ -22,7 +23,9 @@ export function SeriesList({ header, search, onSearch }) {
       message={t('list.emptyMessage')}
       actionLabel={t('new.title')}
       onAction={() => navigation.navigate('NewSeries')}
-    />
+    >
+      <CopySeriesButton />
+    </EmptyState>
   );
   const noMatchState = (
     <EmptyState

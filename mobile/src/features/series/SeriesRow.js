@@ -3,16 +3,18 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { formatClockTime } from '../../utils/dates';
 import { formatCourtAndCoach } from '../sessions/formatters';
 import { TimeBlock } from '../sessions/TimeBlock';
-import { formatSeriesSlot } from './formatters';
+import { formatLaterStart, formatSeriesSlot } from './formatters';
 
 export function SeriesRow({ series }) {
   const { t } = useTranslation('playerPicker');
   const navigation = useNavigation();
   const playerCount = series.players.length;
   const subtitle = formatCourtAndCoach(series);
+  const laterStart = formatLaterStart(series);
 
   return (
     <ListRow
@@ -29,6 +31,12 @@ export function SeriesRow({ series }) {
       }
       trailing={<Badge icon={Users} label={playerCount} tone={playerCount > 0 ? 'info' : 'warning'} />}
       onPress={() => navigation.navigate('Series', { seriesId: series.id })}
-    />
+    >
+      {laterStart && (
+        <Text variant="captionStrong" tone="link">
+          {laterStart}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -26,13 +26,18 @@ export const SERIES_FIELD_NAMES_BY_ERROR_CODE = {
   SERIES_TOO_LONG: 'end_date',
 };
 
+export const skippedRangesSchema = array().max(
+  MAX_SKIPPED_RANGE_COUNT,
+  createMessage('series:holidays.tooMany'),
+);
+
 const seriesSchema = object({
   ...ASSIGNMENT_SCHEMAS,
   title: createRequiredTextSchema(MAX_TITLE_LENGTH),
   weekday_index: createRequiredSelectionSchema(),
   start_time: createRequiredSelectionSchema(),
   end_time: createEndTimeSchema(),
-  skipped_ranges: array().max(MAX_SKIPPED_RANGE_COUNT, createMessage('series:holidays.tooMany')),
+  skipped_ranges: skippedRangesSchema,
 });
 
 export const newSeriesSchema = seriesSchema.shape({ end_date: createEndDateSchema('start_date') });

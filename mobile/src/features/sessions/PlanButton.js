@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 
-/** The header's add button, which offers a weekly series or a one-off session. */
+/** The header's add button, which offers a weekly series, a one-off session or a season's copy. */
 export function PlanButton() {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
@@ -25,6 +26,12 @@ export function PlanButton() {
       description: t('plan.sessionDescription'),
       icon: CalendarPlus,
       onPress: () => navigation.navigate('NewSession'),
+    },
+    {
+      label: t('plan.copy'),
+      description: t('plan.copyDescription'),
+      icon: CopyPlus,
+      onPress: () => navigation.navigate('CopySeries'),
     },
   ];
 

@@ -21,7 +21,8 @@ export function useShare(playerId, targetOrgId) {
 
 export function useCanManageShares(player) {
   const { role, org_id } = useAccount();
-  return useAudience() === 'staff' && MANAGER_ROLES.includes(role) && player?.org_id === org_id;
+  const isOwnActivePlayer = player?.org_id === org_id && !player.archived_at;
+  return useAudience() === 'staff' && MANAGER_ROLES.includes(role) && isOwnActivePlayer;
 }
 
 function handleShareChange(savedShare) {

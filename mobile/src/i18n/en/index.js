@@ -43,6 +43,7 @@ import remarks from './remarks.json';
 import results from './results.json';
 import reviews from './reviews.json';
 import schedule from './schedule.json';
+import seasons from './seasons.json';
 import series from './series.json';
 import sessions from './sessions.json';
 import setup from './setup.json';
@@ -102,6 +103,7 @@ export const en = {
   results,
   reviews,
   schedule,
+  seasons,
   series,
   sessions,
   setup,

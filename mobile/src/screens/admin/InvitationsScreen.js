@@ -47,7 +47,7 @@ function RecipientList({ progress }) {
     .filter(({ accountCount }) => accountCount > 0)
     .map(({ value, accountCount }) => ({ value, label: t(`segments.${value}`, { accountCount }) }));
   const status = (options.find(({ value }) => value === selectedStatus) ?? options[0]).value;
-  const accountsQuery = useAccounts({ status });
+  const accountsQuery = useAccounts({ status, is_former_family: false });
 
   const header = (
     <>

@@ -1,16 +1,21 @@
+import Archive from 'lucide-react-native/icons/archive';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GuardiansSection } from '../../features/accounts/GuardiansSection';
 import { ErasureRow } from '../../features/erasure/ErasureRow';
+import { ArchivePlayerRow, RestorePlayerButton } from '../../features/players/ArchiveActions';
 import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerAdminDetails } from '../../features/players/PlayerAdminDetails';
 import { PlayerIdentity } from '../../features/players/PlayerIdentity';
 import { SharesSection } from '../../features/shares/SharesSection';
 import { findCachedRecord, invalidateResources } from '../../services/queryClient';
+import { formatDate } from '../../utils/dates';
 
 export function PlayerAdminScreen({ navigation, route }) {
   const { t } = useTranslation('playerAdmin');
@@ -39,13 +44,21 @@ export function PlayerAdminScreen({ navigation, route }) {
       isScrollable
       title={t('players:player')}
       actions={<EditPlayerButton player={player} />}
-      footer={inviteButton}
+      footer={player.archived_at ? <RestorePlayerButton player={player} /> : inviteButton}
       onRefresh={() => invalidateResources(['accounts', 'players', 'shares'])}
     >
       <PlayerIdentity player={player} />
+      {player.archived_at && (
+        <Banner icon={Archive} message={t('archive.banner', { date: formatDate(player.archived_at) })} />
+      )}
       <PlayerAdminDetails player={player} />
       <GuardiansSection player={player} />
       <SharesSection player={player} />
+      {!player.archived_at && (
+        <ListGroup>
+          <ArchivePlayerRow player={player} />
+        </ListGroup>
+      )}
       <ErasureRow kind="player" onPress={() => navigation.navigate('ErasePlayer', { playerId })} />
     </Screen>
   );

@@ -37,7 +37,7 @@ export function TournamentsScreen({ route }) {
     <Screen
       title={t('title')}
       subtitle={formatFullName(player)}
-      footer={isCoach && CoachButton && <CoachButton player={player} />}
+      footer={isCoach && !player.archived_at && CoachButton && <CoachButton player={player} />}
     >
       {segment === 'callUps' && <PlayerCallUps player={player} header={header} />}
       {segment === 'programme' && <PlayerProgramme player={player} header={header} />}

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchAllPages } from '../../services/pagination';
+import { getTodayDate } from '../../utils/dates';
+import { fetchSeriesPage } from '../series/api';
+import { getSeason, getSeasonDates } from './sources';
+
+/** Queries every series from the previous season on, ended or not. */
+export function useRecentSeries() {
+  function fetchPage(page) {
+    const previousSeason = getSeason(getTodayDate()) - 1;
+    return fetchSeriesPage({ ...page, from_date: getSeasonDates(previousSeason).start_date });
+  }
+
+  return useQuery({ queryKey: ['session-series', 'recent'], queryFn: () => fetchAllPages(fetchPage) });
+}
