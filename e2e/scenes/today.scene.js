@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
+import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { signIn } from '../support/actions.js';
 import { scene } from '../support/scenes.js';
 import { launchDuringClass } from '../support/today.js';
@@ -137,4 +139,15 @@ scene('roster, changed meanwhile', async ({ launchApp, captureScreen, server, t 
   await getData(client.delete(sessionPath));
   await waitForText(page, t('attendance:roster.deletedTitle'));
   await captureScreen(page, 'roster-deleted');
+});
+
+scene('a roster that was left unsaved', async ({ launchApp, captureScreen, server, t }) => {
+  const club = await createClubFixture(server);
+  await createSession(club, { starts_at: new Date() });
+  const page = await launchApp(club.coach);
+  await pressButton(page, t('today:hero.takeAttendance'));
+  await pressButton(page, t('attendance:roster.markRestPresent'));
+  await page.reload();
+  await waitForText(page, t('attendance:unsaved.action'));
+  await captureScreen(page, 'today-unsaved-roster');
 });

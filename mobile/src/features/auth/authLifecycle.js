@@ -6,6 +6,7 @@ import {
 } from '../../services/accountStore';
 import { createMutex, ignoreError } from '../../services/async';
 import { removePersistedCache, restoreCache, startCachePersistence } from '../../services/cachePersistence';
+import { deleteDrafts, loadDrafts } from '../../services/drafts';
 import { clearFileCaches } from '../../services/localFiles';
 import { loadQueue, unloadQueue } from '../../services/offlineQueue';
 import { queryClient } from '../../services/queryClient';
@@ -16,7 +17,6 @@ import { startUploadWorker } from '../../services/uploadWorker';
 import { startAccessWatch } from '../me/accessWatch';
 import { startAccountRefresh } from '../me/accountRefresh';
 import { startLocaleSync } from '../me/language';
-import { deleteDrafts, loadDrafts } from '../messages/drafts';
 import { startDeviceRegistration } from '../notifications/deviceRegistration';
 import { QUEUE_HANDLERS } from '../sync/queueHandlers';
 import { UPLOAD_HANDLERS } from '../sync/uploadHandlers';

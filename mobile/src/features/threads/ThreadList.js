@@ -6,9 +6,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
+import { useDraftStore } from '../../services/drafts';
 import { useServerNow } from '../../services/serverClock';
 import { spacing } from '../../theme';
-import { useDraftStore } from '../messages/drafts';
 import { useUnsentMessages } from '../messages/unsentMessages';
 import { useThreadSearch } from './hooks';
 import { OtherAudienceBanner } from './OtherAudienceBanner';
@@ -22,7 +22,7 @@ export function ThreadList({ audience, empty }) {
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const [search, setSearch] = useState('');
   const threadsQuery = useThreadSearch(audience, search);
-  const draftThreadIds = useDraftStore(useShallow(({ drafts }) => Object.keys(drafts)));
+  const draftThreadIds = useDraftStore(useShallow((drafts) => Object.keys(drafts.messages)));
   const unsentThreadIds = useUnsentMessages().map(({ thread_id }) => thread_id);
 
   // A direct thread exists as soon as someone looks at it, but is a conversation only once they write.

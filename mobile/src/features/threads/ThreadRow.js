@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../services/accountStore';
+import { useDraftStore } from '../../services/drafts';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
 import { formatBadgeCount } from '../../utils/numbers';
-import { useDraftStore } from '../messages/drafts';
 import { useHistoryPrefetch } from '../messages/historyQuery';
 import { useUnsentMessages } from '../messages/unsentMessages';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
@@ -69,7 +69,7 @@ export function ThreadRow({ thread, now }) {
 function usePreview(thread) {
   const { t } = useTranslation('threads');
   const account = useAccount();
-  const draft = useDraftStore(({ drafts }) => drafts[thread.id]);
+  const draft = useDraftStore((drafts) => drafts.messages[thread.id]);
   const unsentMessage = useUnsentMessages().findLast(({ thread_id }) => thread_id === thread.id);
 
   if (thread.unread_count === 0 && unsentMessage) {

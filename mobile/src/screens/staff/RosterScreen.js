@@ -8,7 +8,7 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { AttachmentsButton } from '../../features/attachments/AttachmentsButton';
 import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
-import { useRosterDraft } from '../../features/attendance/useRosterDraft';
+import { discardRosterDraft, useRosterDraft } from '../../features/attendance/useRosterDraft';
 import { useSession } from '../../features/sessions/hooks';
 import { SessionActionsButton } from '../../features/sessions/SessionActionsButton';
 import { formatSessionTitle } from '../../features/sessions/sessionTitle';
@@ -25,12 +25,13 @@ export function RosterScreen({ navigation, route }) {
   const { t } = useTranslation('attendance');
   const now = useServerNow();
   const isNarrowScreen = useIsNarrowScreen();
-  const sessionQuery = useSession(route.params.sessionId);
+  const { sessionId } = route.params;
+  const sessionQuery = useSession(sessionId);
   const session = sessionQuery.data;
   const players = session?.players ?? [];
-  const draft = useRosterDraft(players);
+  const draft = useRosterDraft(sessionId, players);
   const canMark = players.length > 0 && !session.cancelled_at;
-  useDiscardGuard(canMark && draft.changes.length > 0);
+  useDiscardGuard(canMark && draft.changes.length > 0, () => discardRosterDraft(sessionId));
 
   return (
     <Screen

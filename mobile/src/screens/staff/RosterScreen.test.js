@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockAttendanceSave, mockError, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import {
   buildAccount,
   buildNotification,
@@ -9,7 +10,7 @@ import {
   buildPushData,
   buildSession,
 } from '../../../test/records';
-import { navigateTo, renderApp } from '../../../test/renderApp';
+import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { mockSessions } from '../../../test/staff';
 import { PlayerAvatar } from '../../features/players/PlayerAvatar';
 
@@ -26,10 +27,10 @@ function mockRoster(fields) {
   mockSessions([buildSession({ id: 'monday', players: [hugo, lea], ...fields })]);
 }
 
-async function renderRoster(fields) {
+async function renderRoster(fields, account = coach) {
   mockRoster(fields);
   mockAttendanceSave();
-  const adapters = await renderApp({ account: coach });
+  const adapters = await renderApp({ account });
   navigateTo('Roster', { sessionId: 'monday' });
   await screen.findByText('U12 Competition');
   return adapters;
@@ -134,6 +135,41 @@ describe('unsaved marks', () => {
 
     pressControl('Back');
     expect(screen.getByLabelText('Late, Hugo Martin')).toBeChecked();
+  });
+
+  it('are offered on Today after the system has ended the app', async () => {
+    const adapters = await renderRoster();
+    pressControl('Late, Hugo Martin');
+
+    await restartApp(adapters);
+    await pressText('Resume');
+
+    expect(await screen.findByLabelText('Late, Hugo Martin')).toBeChecked();
+  });
+
+  it('stay when a push takes a coach to the family tabs', async () => {
+    const parentCoach = buildAccount({ role: 'coach', players: [buildPlayer()] });
+    const { pushNotifications } = await renderRoster({}, parentCoach);
+    const tapPush = (fields) =>
+      pushNotifications.tapPush(buildPushData(parentCoach, buildNotification(fields)));
+    pressControl('Late, Hugo Martin');
+
+    tapPush({ audience: 'family', session_id: null });
+    await waitFor(() => expect(screen.queryByLabelText('Late, Hugo Martin')).not.toBeOnTheScreen());
+    tapPush({ audience: 'staff', session_id: 'monday' });
+
+    expect(await screen.findByLabelText('Late, Hugo Martin')).toBeChecked();
+  });
+
+  it('are gone once the coach has discarded them', async () => {
+    await renderRoster();
+    pressControl('Late, Hugo Martin');
+
+    pressControl('Back');
+    await screen.findByText('My sessions');
+    navigateTo('Roster', { sessionId: 'monday' });
+
+    expect(await screen.findByLabelText('Late, Hugo Martin')).not.toBeChecked();
   });
 
   it('stay when the phone cannot store them', async () => {

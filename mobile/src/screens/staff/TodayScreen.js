@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
+import { UnsavedRosterBanners } from '../../features/attendance/UnsavedRosterBanners';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
 import { ManageSessionsRow } from '../../features/sessions/ManageSessionsRow';
@@ -52,6 +53,7 @@ export function TodayScreen({ navigation }) {
   );
   const header = (
     <>
+      <UnsavedRosterBanners />
       <WeekStrip
         selectedDate={selectedDate}
         todayDate={todayDate}
