@@ -1,8 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { isAccessLost } from '../services/ApiError';
 import { getErrorMessage } from '../utils/errors';
+import { CompactEmptyState } from './CompactEmptyState';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ListGroup } from './ListGroup';
@@ -22,6 +25,11 @@ export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} 
           subtitle={offlineMessage ?? t('query.offlineMessage')}
         />
       </ListGroup>
+    );
+  }
+  if (isAccessLost(query.error)) {
+    return (
+      <CompactEmptyState icon={EyeOff} title={t('query.unavailableTitle')} message={t('errors:NOT_FOUND')} />
     );
   }
   if (query.isError) {

@@ -1,13 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { isAccessLost } from '../services/ApiError';
 import { getErrorMessage } from '../utils/errors';
 import { EmptyState } from './EmptyState';
 import { UnavailableState } from './UnavailableState';
 
-export function ErrorState({ error, onRetry }) {
+export function ErrorState({ error, unavailableProps, onRetry }) {
   const { t } = useTranslation();
 
-  if (error?.code === 'NOT_FOUND') return <UnavailableState />;
+  if (isAccessLost(error)) return <UnavailableState {...unavailableProps} />;
   return (
     <EmptyState
       icon={TriangleAlert}

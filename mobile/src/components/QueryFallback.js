@@ -4,8 +4,11 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
-/** Explains why `query` has no data: it is offline, it failed, or it is loading. */
-export function QueryFallback({ query, skeleton = <Skeleton /> }) {
+/**
+ * Explains why `query` has no data: it is offline, its record is unavailable, it failed, or it is loading.
+ * `unavailableProps` are EmptyState props that name the kind of record.
+ */
+export function QueryFallback({ query, skeleton = <Skeleton />, unavailableProps }) {
   const { t } = useTranslation();
 
   if (query.isPaused) {
@@ -18,6 +21,10 @@ export function QueryFallback({ query, skeleton = <Skeleton /> }) {
       />
     );
   }
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  if (query.isError) {
+    return (
+      <ErrorState error={query.error} unavailableProps={unavailableProps} onRetry={() => query.refetch()} />
+    );
+  }
   return skeleton;
 }

@@ -27,6 +27,7 @@ export function QueryList({
   footer,
   empty,
   skeleton,
+  unavailableProps,
   contentContainerStyle,
   onRefresh = query.refetch,
   ...listProps
@@ -76,7 +77,11 @@ export function QueryList({
       renderItem={renderRow}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty
+        query.data === undefined ? (
+          <QueryFallback query={query} skeleton={skeleton} unavailableProps={unavailableProps} />
+        ) : (
+          empty
+        )
       }
       ListFooterComponent={
         <>

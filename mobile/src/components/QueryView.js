@@ -9,9 +9,16 @@ function isEmptyArray(data) {
  * Renders `children(query.data)`, or `empty` when `isEmpty(query.data)`. Cached data wins over an error.
  * `isCompact` suits one section among several.
  */
-export function QueryView({ query, skeleton, empty, isEmpty = isEmptyArray, isCompact = false, children }) {
+export function QueryView({
+  query,
+  empty,
+  isEmpty = isEmptyArray,
+  isCompact = false,
+  children,
+  ...fallbackProps
+}) {
   const Fallback = isCompact ? CompactQueryFallback : QueryFallback;
-  if (query.data === undefined) return <Fallback query={query} skeleton={skeleton} />;
+  if (query.data === undefined) return <Fallback query={query} {...fallbackProps} />;
   if (empty && isEmpty(query.data)) return empty;
   return children(query.data);
 }

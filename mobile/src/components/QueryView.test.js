@@ -23,6 +23,13 @@ describe.each([false, true])('without data, when isCompact is %s', (isCompact) =
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
+  it.each(['NOT_FOUND', 'FORBIDDEN'])('offers no Retry for a record that answers %s', (code) => {
+    renderQuery({ isError: true, error: { code } }, isCompact);
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('refetches a failed query on Retry', () => {
     const refetch = jest.fn();
     renderQuery({ isError: true, error: { code: 'TIMEOUT' }, refetch }, isCompact);

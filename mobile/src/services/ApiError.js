@@ -25,3 +25,8 @@ export class ApiError extends Error {
     return !this.isTransient && this.status !== 401 && this.code !== 'ACCOUNT_SUSPENDED';
   }
 }
+
+/** Tells whether a read failed because its record was deleted or is no longer visible to the account. */
+export function isAccessLost(error) {
+  return ['NOT_FOUND', 'FORBIDDEN'].includes(error?.code);
+}

@@ -1,13 +1,13 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { isAccessLost } from './ApiError';
 import { listRecords, mapRecords } from './cachedRecords';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
-const ACCESS_LOST_CODES = ['NOT_FOUND', 'FORBIDDEN'];
 
 // A failed refetch keeps its data, which is wrong for a record that was deleted or became invisible.
 function removeInaccessibleData(error, query) {
-  if (ACCESS_LOST_CODES.includes(error.code)) {
+  if (isAccessLost(error)) {
     query.setState({ data: undefined });
   }
 }

@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { fetchAccount, fetchAccountPage, fetchCoachPage } from './api';
 import { toStatusFilters } from './displayStatus';
 
@@ -17,10 +16,7 @@ export function useAccounts({ search, status, ...otherFilters }, options) {
 
 /** Queries any account of the organisation. `useAccount` returns the signed-in one. */
 export function useManagedAccount(accountId) {
-  return useQuery({
-    ...createDetailQueryOptions('accounts', accountId),
-    queryFn: () => fetchAccount(accountId),
-  });
+  return useDetailQuery('accounts', accountId, { queryFn: () => fetchAccount(accountId) });
 }
 
 export function useCoaches(search) {

@@ -1,7 +1,6 @@
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/DarkScreen';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { LoadingIndicator } from '../files/LoadingIndicator';
 import { useFrameTimes, usePost } from '../media/hooks';
@@ -18,17 +17,14 @@ export function VideoLoader({ postId, title, hasOfflineNotes = false, children }
   const [post, frameTimes, annotations] = queries.map((query) => query.data);
   const emptyQuery = queries.find((query) => query.data === undefined);
 
-  if (emptyQuery?.error?.code === 'NOT_FOUND') {
-    return (
-      <DarkScreen title={title}>
-        <EmptyState icon={VideoOff} title={t('removedTitle')} message={t('errors:NOT_FOUND')} />
-      </DarkScreen>
-    );
-  }
   if (emptyQuery) {
     return (
       <DarkScreen title={title}>
-        <QueryFallback query={emptyQuery} skeleton={<LoadingIndicator />} />
+        <QueryFallback
+          query={emptyQuery}
+          skeleton={<LoadingIndicator />}
+          unavailableProps={{ icon: VideoOff, title: t('removedTitle') }}
+        />
         {hasOfflineNotes && emptyQuery.isPaused && annotations?.length > 0 && (
           <AnnotationList annotations={annotations} />
         )}

@@ -2,7 +2,7 @@ import { addDays } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { fetchAllPages, useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { getTodayDate, toTimestamp } from '../../utils/dates';
 import { fetchSessionPage } from '../sessions/api';
 import {
@@ -34,8 +34,7 @@ export function useSentAnnouncements(options) {
 }
 
 export function useAnnouncementDetail(announcementId) {
-  return useQuery({
-    ...createDetailQueryOptions('announcements', announcementId),
+  return useDetailQuery('announcements', announcementId, {
     queryFn: () => fetchAnnouncement(announcementId),
     staleTime: 0,
   });

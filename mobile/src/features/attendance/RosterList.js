@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MANAGER_ROLES } from '@tamis/domain';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,6 +65,13 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
         header={renderHeader()}
         footer={canAddRemark && <RosterRemarkRow session={session} getStatus={draft.getStatus} />}
         skeleton={<Skeleton rowCount={6} />}
+        unavailableProps={{
+          icon: CalendarOff,
+          title: t('roster.deletedTitle'),
+          message: t('roster.deletedMessage'),
+          actionLabel: t('roster.leave'),
+          onAction: () => navigation.goBack(),
+        }}
         empty={
           <EmptyState
             icon={UsersRound}

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { isAccessLost } from '../../services/ApiError';
 import { useDraftStore } from '../../services/drafts';
 import { useSession } from '../sessions/hooks';
 import { formatDatedSessionTitle } from '../sessions/sessionTitle';
@@ -24,9 +25,7 @@ function UnsavedRosterBanner({ sessionId }) {
   const navigation = useNavigation();
   const { data: session, error } = useSession(sessionId);
   const { changes } = useRosterDraft(sessionId, session?.players ?? []);
-  const isObsolete = session
-    ? Boolean(session.cancelled_at) || changes.length === 0
-    : error?.code === 'NOT_FOUND';
+  const isObsolete = session ? Boolean(session.cancelled_at) || changes.length === 0 : isAccessLost(error);
 
   useEffect(() => {
     if (isObsolete) discardRosterDraft(sessionId);

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { listRecords } from '../../services/cachedRecords';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { fetchGroup, fetchGroupPage, fetchStaffPage } from './api';
 
 /** Queries every group that matches `filters`, which include `player_id`, `session_id` or `member_id`. */
@@ -14,7 +14,7 @@ export function useGroups(filters, options) {
 }
 
 export function useGroup(groupId) {
-  return useQuery({ ...createDetailQueryOptions('groups', groupId), queryFn: () => fetchGroup(groupId) });
+  return useDetailQuery('groups', groupId, { queryFn: () => fetchGroup(groupId) });
 }
 
 /** Queries the staff who match `search` and are not in `group` yet. */

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { fetchFrameTimes, fetchPost, fetchPostPage } from './api';
 
 const PAGE_SIZE = 12;
@@ -16,7 +16,7 @@ export function usePosts(filters, options) {
 }
 
 export function usePost(postId) {
-  return useQuery({ ...createDetailQueryOptions('posts', postId), queryFn: () => fetchPost(postId) });
+  return useDetailQuery('posts', postId, { queryFn: () => fetchPost(postId) });
 }
 
 /** Queries a video's presentation times in ms. They never change, and can be too large for the stored cache. */

@@ -1,7 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SkeletonFrame } from '../../components/Skeleton';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -26,11 +25,15 @@ export function ConversationFallback({ query }) {
 
   return (
     <StateContainer>
-      {query.error?.code === 'NOT_FOUND' ? (
-        <EmptyState icon={MessageCircleOff} title={t('removed.title')} message={t('removed.message')} />
-      ) : (
-        <QueryFallback query={query} skeleton={<ConversationSkeleton />} />
-      )}
+      <QueryFallback
+        query={query}
+        unavailableProps={{
+          icon: MessageCircleOff,
+          title: t('removed.title'),
+          message: t('removed.message'),
+        }}
+        skeleton={<ConversationSkeleton />}
+      />
     </StateContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '../../services/pagination';
-import { createDetailQueryOptions, invalidateResources } from '../../services/queryClient';
+import { invalidateResources } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import {
   createRankingEntry,
   deleteRankingEntry,
@@ -19,10 +20,7 @@ export function useRankingEntries(playerId, options) {
 }
 
 export function useRankingEntry(entryId) {
-  return useQuery({
-    ...createDetailQueryOptions('rankings', entryId),
-    queryFn: () => fetchRankingEntry(entryId),
-  });
+  return useDetailQuery('rankings', entryId, { queryFn: () => fetchRankingEntry(entryId) });
 }
 
 function useRankingMutation(mutationFn) {

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions, invalidateResources } from '../../services/queryClient';
+import { invalidateResources } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { createResult, deleteResult, fetchResult, fetchResultPage, updateResult } from './api';
 
 const PAGE_SIZE = 20;
@@ -24,7 +25,7 @@ export function useTournamentResults(tournamentId, playerId) {
 }
 
 export function useResult(resultId) {
-  return useQuery({ ...createDetailQueryOptions('results', resultId), queryFn: () => fetchResult(resultId) });
+  return useDetailQuery('results', resultId, { queryFn: () => fetchResult(resultId) });
 }
 
 function useResultMutation(mutationFn) {

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../services/accountStore';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions, invalidateResources } from '../../services/queryClient';
+import { invalidateResources } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { fetchReview, fetchReviewPage, fetchWorklistCounts, fetchWorklistPage } from './api';
 
 export function invalidateReviews() {
@@ -33,7 +34,7 @@ export function useOwnReview(playerId, quarter) {
 }
 
 export function useReview(reviewId) {
-  return useQuery({ ...createDetailQueryOptions('reviews', reviewId), queryFn: () => fetchReview(reviewId) });
+  return useDetailQuery('reviews', reviewId, { queryFn: () => fetchReview(reviewId) });
 }
 
 // Each autosave invalidates the worklist. While the editor covers it, it waits instead of refetching.

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Sheet } from '../../components/Sheet';
+import { UnavailableState } from '../../components/UnavailableState';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
@@ -81,10 +81,9 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
 
 function SessionFallback({ query }) {
   const { t } = useTranslation('schedule');
+  const unavailableProps = { icon: CalendarOff, title: t('removed.title'), message: t('removed.message') };
 
   // A session that the child has left still loads when the account sees it through a sibling or as staff.
-  if (query.data || query.error?.code === 'NOT_FOUND') {
-    return <EmptyState icon={CalendarOff} title={t('removed.title')} message={t('removed.message')} />;
-  }
-  return <QueryFallback query={query} />;
+  if (query.data) return <UnavailableState {...unavailableProps} />;
+  return <QueryFallback query={query} unavailableProps={unavailableProps} />;
 }

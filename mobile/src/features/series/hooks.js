@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { fetchAllPages } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { formatWeekday, getTodayDate, toTimestamp } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
 import { useSessions } from '../sessions/hooks';
@@ -26,10 +26,7 @@ export function useSeriesList(search = '') {
 }
 
 export function useSeries(seriesId) {
-  return useQuery({
-    ...createDetailQueryOptions('session-series', seriesId),
-    queryFn: () => fetchSeries(seriesId),
-  });
+  return useDetailQuery('session-series', seriesId, { queryFn: () => fetchSeries(seriesId) });
 }
 
 /** Queries the sessions of a series from today on. A series has few enough to fit in one page. */

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { listRecords } from '../../services/cachedRecords';
 import { useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions, findCachedRecord, queryClient } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { useSessionOverlay } from '../attendance/hooks';
 import { fetchSession, fetchSessionPage } from './api';
 
@@ -24,22 +23,9 @@ export function useSessions(filters, options) {
 
 /** Queries one session. It starts from the newest cached list that holds it, so it opens offline. */
 export function useSession(sessionId) {
-  const query = useQuery({
-    ...createDetailQueryOptions('sessions', sessionId),
+  return useDetailQuery('sessions', sessionId, {
     queryFn: () => fetchSession(sessionId),
     enabled: Boolean(sessionId),
     select: useSessionOverlay(),
   });
-
-  // A list can be newer than the copy from the last visit, which no refetch replaces while offline.
-  useEffect(() => {
-    const { queryKey } = createDetailQueryOptions('sessions', sessionId);
-    const cachedSession = queryClient.getQueryData(queryKey);
-    const newestSession = findCachedRecord('sessions', sessionId);
-    if (cachedSession && cachedSession !== newestSession) {
-      queryClient.setQueryData(queryKey, newestSession, { updatedAt: 0 });
-    }
-  }, [sessionId]);
-
-  return query;
 }

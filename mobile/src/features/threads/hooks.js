@@ -3,7 +3,7 @@ import { THREAD_PAGE_SIZE } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { useCursorList } from '../../services/pagination';
-import { createDetailQueryOptions } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { formatFullName } from '../../utils/names';
 import { matchesSearch } from '../../utils/search';
 import { fetchRecipients, fetchThread, fetchThreadPage, fetchUnreadCounts, openDirectThread } from './api';
@@ -41,8 +41,7 @@ export function useThreadSearch(audience, search) {
 }
 
 export function useThread(threadId) {
-  return useQuery({
-    ...createDetailQueryOptions('threads', threadId),
+  return useDetailQuery('threads', threadId, {
     queryFn: () => fetchThread(threadId),
     staleTime: STALE_TIME_MS,
   });

@@ -2,12 +2,8 @@ import { MANAGER_ROLES } from '@tamis/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount, useAudience } from '../../services/accountStore';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import {
-  createDetailQueryOptions,
-  invalidateResources,
-  listCachedRecords,
-  queryClient,
-} from '../../services/queryClient';
+import { invalidateResources, listCachedRecords, queryClient } from '../../services/queryClient';
+import { useDetailQuery } from '../../services/useDetailQuery';
 import { getTodayDate } from '../../utils/dates';
 import { useKnownPlayer } from '../players/hooks';
 import {
@@ -56,8 +52,7 @@ function findEmbeddedTournament(tournamentId) {
 }
 
 export function useTournament(tournamentId) {
-  return useQuery({
-    ...createDetailQueryOptions('tournaments', tournamentId),
+  return useDetailQuery('tournaments', tournamentId, {
     queryFn: () => fetchTournament(tournamentId),
     placeholderData: () => findEmbeddedTournament(tournamentId),
   });

@@ -1,7 +1,6 @@
 import { getAnnouncementPermissions } from '@tamis/domain';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { AnnouncementActionsButton } from '../../features/announcements/AnnouncementActionsButton';
@@ -18,11 +17,10 @@ export function AnnouncementScreen({ route }) {
   if (query.data) return <LoadedAnnouncement announcement={query.data} onRefresh={query.refetch} />;
   return (
     <Screen isScrollable title={t('announcement')}>
-      {query.error?.code === 'NOT_FOUND' ? (
-        <EmptyState icon={MegaphoneOff} title={t('removed.title')} message={t('removed.message')} />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <QueryFallback
+        query={query}
+        unavailableProps={{ icon: MegaphoneOff, title: t('removed.title'), message: t('removed.message') }}
+      />
     </Screen>
   );
 }

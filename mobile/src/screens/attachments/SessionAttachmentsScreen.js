@@ -1,8 +1,8 @@
 import { COACHING_ROLES } from '@tamis/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { UnavailableState } from '../../components/UnavailableState';
 import { AddAttachmentButton } from '../../features/attachments/AddAttachmentButton';
 import { AttachmentList } from '../../features/attachments/AttachmentList';
 import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
@@ -10,6 +10,7 @@ import { usePendingUploads } from '../../features/files/hooks';
 import { useSession } from '../../features/sessions/hooks';
 import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
 import { useAccount } from '../../services/accountStore';
+import { isAccessLost } from '../../services/ApiError';
 
 /** With the route param `playerId`, the screen shows what that player's family sees. */
 export function SessionAttachmentsScreen({ route }) {
@@ -26,8 +27,8 @@ export function SessionAttachmentsScreen({ route }) {
       subtitle={session && formatDatedSessionTitle(session)}
       footer={canAttach && <AddAttachmentButton session={session} />}
     >
-      {error?.code === 'NOT_FOUND' ? (
-        <EmptyState
+      {isAccessLost(error) ? (
+        <UnavailableState
           icon={CalendarOff}
           title={t('attendance:roster.deletedTitle')}
           message={t('empty.sessionDeleted')}

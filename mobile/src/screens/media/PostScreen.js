@@ -2,7 +2,6 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -45,11 +44,11 @@ export function PostScreen({ navigation, route }) {
   if (!post) {
     return (
       <Screen isScrollable title={t('title')}>
-        {postQuery.error?.code === 'NOT_FOUND' ? (
-          <EmptyState icon={ImageOff} title={t('removedTitle')} message={t('errors:NOT_FOUND')} />
-        ) : (
-          <QueryFallback query={postQuery} skeleton={<PostSkeleton cardCount={1} />} />
-        )}
+        <QueryFallback
+          query={postQuery}
+          unavailableProps={{ icon: ImageOff, title: t('removedTitle') }}
+          skeleton={<PostSkeleton cardCount={1} />}
+        />
       </Screen>
     );
   }

@@ -1,7 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/DarkScreen';
-import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { FileContent } from '../../features/files/FileContent';
 import { LoadingIndicator } from '../../features/files/LoadingIndicator';
@@ -20,13 +19,13 @@ export function ReviewScreen({ route }) {
       subtitle={review && formatQuarterName(review.quarter)}
       actions={review && <ReviewMenu review={review} />}
     >
-      {reviewQuery.error?.code === 'NOT_FOUND' ? (
-        <EmptyState icon={FileX} title={t('deleted.title')} message={t('deleted.message')} />
-      ) : (
-        <QueryView query={reviewQuery} skeleton={<LoadingIndicator />}>
-          {({ file }) => <FileContent key={file.key} file={file} />}
-        </QueryView>
-      )}
+      <QueryView
+        query={reviewQuery}
+        unavailableProps={{ icon: FileX, title: t('deleted.title'), message: t('deleted.message') }}
+        skeleton={<LoadingIndicator />}
+      >
+        {({ file }) => <FileContent key={file.key} file={file} />}
+      </QueryView>
     </DarkScreen>
   );
 }

@@ -1,7 +1,5 @@
 import { formatCourt } from '@tamis/domain';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
@@ -21,7 +19,7 @@ function formatSubtitle({ starts_at, ends_at, court }, now) {
   return isToday ? timeAndCourt : `${formatShortDate(starts_at)} · ${timeAndCourt}`;
 }
 
-export function RosterScreen({ navigation, route }) {
+export function RosterScreen({ route }) {
   const { t } = useTranslation('attendance');
   const now = useServerNow();
   const isNarrowScreen = useIsNarrowScreen();
@@ -48,17 +46,7 @@ export function RosterScreen({ navigation, route }) {
       }
       footer={canMark && <RosterSaveBar session={session} draft={draft} />}
     >
-      {sessionQuery.error?.code === 'NOT_FOUND' ? (
-        <EmptyState
-          icon={CalendarOff}
-          title={t('roster.deletedTitle')}
-          message={t('roster.deletedMessage')}
-          actionLabel={t('roster.leave')}
-          onAction={() => navigation.goBack()}
-        />
-      ) : (
-        <RosterList sessionQuery={sessionQuery} draft={draft} isReadOnly={!canMark} />
-      )}
+      <RosterList sessionQuery={sessionQuery} draft={draft} isReadOnly={!canMark} />
     </Screen>
   );
 }
