@@ -1,13 +1,9 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { addDays } from '@tamis/domain';
-import { pickDateTime } from '../support/actions.js';
+import { pickDateTime, pressButton } from '../support/actions.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function openSessions(page, t) {
   await pressButton(page, t('sessions:manage'));
@@ -70,6 +66,11 @@ scene('new class', async ({ launchApp, captureScreen, t }) => {
   await pressButton(page, t('sessions:plan.title'));
   await chooseAction(page, t('sessions:plan.series'));
   await captureScreen(page, 'class-new');
+  const weekday = page
+    .getByRole('radiogroup', { name: t('series:fields.weekday') })
+    .getByRole('radio')
+    .first();
+  expect((await weekday.boundingBox()).width).toBeGreaterThanOrEqual(44);
 
   await page.getByRole('textbox', { name: t('series:fields.title') }).fill('U10 Compétition');
   await page.getByRole('radio').nth(2).click();

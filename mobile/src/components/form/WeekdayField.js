@@ -6,11 +6,13 @@ import { formatShortWeekday, formatWeekday } from '../../utils/dates';
 import { InputFrame } from '../InputFrame';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { Field } from './Field';
 
 /** Holds a weekday index; 0 is Sunday. */
 export function WeekdayField({ name, label }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { field, fieldState } = useController({ name });
 
   return (
@@ -25,7 +27,11 @@ export function WeekdayField({ name, label }) {
                 role="radio"
                 aria-label={formatWeekday(weekdayIndex)}
                 aria-checked={isSelected}
-                style={[styles.weekday, isSelected && styles.selected]}
+                style={[
+                  styles.weekday,
+                  isNarrowScreen ? styles.inTwoRows : styles.inOneRow,
+                  isSelected && styles.selected,
+                ]}
                 onPress={() => field.onChange(weekdayIndex)}
               >
                 <Text
@@ -46,9 +52,11 @@ export function WeekdayField({ name, label }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { flex: 1, flexDirection: 'row', padding: 1 },
+  group: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', padding: 1 },
+  inOneRow: { flex: 1 },
+  // Seven touch targets do not fit in one row at 320 points.
+  inTwoRows: { width: '25%' },
   weekday: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

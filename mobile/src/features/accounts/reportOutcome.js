@@ -1,6 +1,5 @@
-import { showToast } from '../../components/toast';
+import { showErrorToast, showToast } from '../../components/toast';
 import { invalidateResources } from '../../services/queryClient';
-import { getErrorMessage } from '../../utils/errors';
 
 /** Shows `successMessage` in a toast when `requestPromise` resolves, and the error when it rejects. */
 export async function reportOutcome(requestPromise, successMessage) {
@@ -8,7 +7,7 @@ export async function reportOutcome(requestPromise, successMessage) {
     await requestPromise;
     showToast({ message: successMessage });
   } catch (error) {
-    showToast({ message: getErrorMessage(error) });
+    showErrorToast(error);
     // A refusal means that the cached account is stale, for example activated in the meantime.
     if (!error.isTransient) invalidateResources(['accounts']);
   }

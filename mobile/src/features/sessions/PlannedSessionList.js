@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canRescheduleSession, hasSessionStarted } from '@tamis/domain';
+import { canRescheduleSession } from '@tamis/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
@@ -8,10 +8,9 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 import { spacing } from '../../theme';
-import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
-import { CancelledBadge } from './CancelledBadge';
 import { formatCourtAndCoach } from './formatters';
 import { SessionActionSheet } from './SessionActionSheet';
+import { renderSessionBadge } from './sessionBadge';
 
 /** A QueryList of sessions. A row opens the session's actions, or its roster for those who have none. */
 export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps }) {
@@ -26,14 +25,8 @@ export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps })
     else navigation.navigate('Roster', { sessionId: session.id });
   }
 
-  function renderBadge(session) {
-    if (session.cancelled_at) return <CancelledBadge />;
-    const isAttendanceDue = session.players.length > 0 && hasSessionStarted(session, now);
-    return isAttendanceDue ? <AttendanceProgressBadge players={session.players} /> : null;
-  }
-
   function renderSession({ item: session }) {
-    const badge = renderBadge(session);
+    const badge = renderSessionBadge(session, now);
     return (
       <ListRow
         title={getRowTitle(session)}

@@ -9,12 +9,19 @@ import {
 } from '../../utils/validation';
 import { ASSIGNMENT_SCHEMAS, toAssignmentFields, toAssignmentValues } from './assignmentValues';
 
-// Seen from another time zone, a session can cross midnight. Beyond this duration, the times are swapped.
+// A session can cross midnight. Beyond this duration, the user has more likely swapped the times.
 const MAX_OVERNIGHT_DURATION_MINUTES = 12 * 60;
 
 export function isOvernight({ start_time, end_time }) {
-  if (!start_time || !end_time) return false;
-  return end_time < start_time && countClockMinutes(start_time, end_time) <= MAX_OVERNIGHT_DURATION_MINUTES;
+  return Boolean(start_time && end_time) && end_time <= start_time;
+}
+
+// The saved duration always passes, so that any session that the API accepts stays editable.
+function areTimesSwapped(values) {
+  if (!isOvernight(values)) return false;
+  const durationMinutes = countClockMinutes(values.start_time, values.end_time);
+  if (durationMinutes === values.saved_duration_minutes) return false;
+  return durationMinutes === 0 || durationMinutes > MAX_OVERNIGHT_DURATION_MINUTES;
 }
 
 export const sessionSchema = object({
@@ -24,18 +31,20 @@ export const sessionSchema = object({
   start_time: createRequiredSelectionSchema(),
   end_time: createRequiredSelectionSchema().test({
     message: createMessage('validation:endTime'),
-    test: (endTime, { parent }) =>
-      !endTime || !parent.start_time || parent.start_time < endTime || isOvernight(parent),
+    test: (_endTime, { parent }) => !areTimesSwapped(parent),
   }),
 });
 
 export function toSessionValues(session) {
+  const start_time = toClockTime(session.starts_at);
+  const end_time = toClockTime(session.ends_at);
   return {
     ...toAssignmentValues(session),
     title: session.title,
     date: toCalendarDate(session.starts_at),
-    start_time: toClockTime(session.starts_at),
-    end_time: toClockTime(session.ends_at),
+    start_time,
+    end_time,
+    saved_duration_minutes: countClockMinutes(start_time, end_time),
   };
 }
 

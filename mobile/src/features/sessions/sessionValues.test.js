@@ -33,3 +33,15 @@ it.each(['16:00', '17:00'])('rejects a session from 17:00 to %s', (endTime) => {
     'Choose a time after the start.',
   );
 });
+
+it('accepts a 14-hour session within one day', () => {
+  expect(sessionSchema.isValidSync({ ...VALUES, start_time: '07:00', end_time: '21:00' })).toBe(true);
+});
+
+it.each(['11:00', '17:00'])('moves a saved session that lasts from 17:00 to %s the next day', (endTime) => {
+  const session = { ...SESSION, ends_at: dayjs(`2027-01-14T${endTime}`).toISOString() };
+
+  const values = sessionSchema.validateSync({ ...toSessionValues(session), date: '2027-01-20' });
+
+  expect(getSessionChanges(session, values).ends_at).toBe(dayjs(`2027-01-21T${endTime}`).toISOString());
+});

@@ -1,4 +1,4 @@
-import { formatCourt, hasSessionStarted } from '@tamis/domain';
+import { formatCourt } from '@tamis/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
@@ -9,26 +9,17 @@ import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
-import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
 import { summarizeAttendance } from '../attendance/summary';
-import { CancelledBadge } from '../sessions/CancelledBadge';
+import { renderSessionBadge } from '../sessions/sessionBadge';
 import { formatSessionTitle } from '../sessions/sessionTitle';
 import { formatShortPlayerNames } from './playerNames';
 
 export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
   const { t } = useTranslation('today');
   const isNarrowScreen = useIsNarrowScreen();
-  const { reportCount, hasStaffMarks } = summarizeAttendance(session.players);
+  const { reportCount } = summarizeAttendance(session.players);
 
-  function renderBadge() {
-    if (session.cancelled_at) {
-      return <CancelledBadge />;
-    }
-    const isAttendanceDue = session.players.length > 0 && hasSessionStarted(session, now);
-    return isAttendanceDue || hasStaffMarks ? <AttendanceProgressBadge players={session.players} /> : null;
-  }
-
-  const badge = renderBadge();
+  const badge = renderSessionBadge(session, now);
 
   return (
     <ListRow
