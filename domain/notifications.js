@@ -17,12 +17,10 @@ export const CANCELLATION_NOTIFICATION_TYPES = [
   'session_restored',
 ];
 
-/** Types that go by e-mail to an account that cannot receive a push, or is not activated yet. */
-export const MAIL_FALLBACK_TYPES = [
+/** Types about where a child is or should be. They also reach a guardian who has not activated yet. */
+export const SCHEDULE_NOTIFICATION_TYPES = [
   ...ATTENDANCE_NOTIFICATION_TYPES,
   ...CANCELLATION_NOTIFICATION_TYPES,
-  'account_deletion_requested',
-  'player_deletion_requested',
   'session_changed',
   'tournament_cancelled',
   'tournament_changed',

@@ -2,7 +2,7 @@ import {
   ATTENDANCE_NOTIFICATION_TYPES,
   CANCELLATION_NOTIFICATION_TYPES,
   formatNotification,
-  MAIL_FALLBACK_TYPES,
+  SCHEDULE_NOTIFICATION_TYPES,
 } from '@tamis/domain';
 import { runAsAccount } from '../database/context.js';
 import { createDateFormatters, getTranslator } from '../i18n/index.js';
@@ -11,6 +11,13 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 import { composeMail } from '../templates/index.js';
 
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
+
+/** Types that go by e-mail to an account that cannot receive a push. */
+const MAIL_FALLBACK_TYPES = [
+  ...SCHEDULE_NOTIFICATION_TYPES,
+  'account_deletion_requested',
+  'player_deletion_requested',
+];
 
 /** For each type, the types of a later notification about the same session and player that replace it. */
 const SUPERSEDING_TYPES = {

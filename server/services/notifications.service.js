@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAIL_FALLBACK_TYPES } from '@tamis/domain';
+import { SCHEDULE_NOTIFICATION_TYPES } from '@tamis/domain';
 import { setTransactionAccount } from '../database/context.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
@@ -43,7 +43,7 @@ export async function notifyGuardians(context, drafts) {
   const addressedDrafts = guardians.flatMap(({ player_id, account_id, is_active }) =>
     draftsByPlayerId
       .get(player_id)
-      .filter((draft) => is_active || MAIL_FALLBACK_TYPES.includes(draft.type))
+      .filter((draft) => is_active || SCHEDULE_NOTIFICATION_TYPES.includes(draft.type))
       .map((draft) => ({ ...draft, account_id, audience: 'family' })),
   );
   await notifyAccounts(context, addressedDrafts);
