@@ -5,10 +5,10 @@ import { writeJsonEvictingCache } from './cachePersistence';
 import { readJson } from './storage';
 
 /**
- * The signed-in account's unsaved input, by kind. `messages` maps a thread's id to its composer's text, and
- * `rosters` maps a session's id to its marks by player id.
+ * The signed-in account's unsaved input, by kind. `messages` maps a thread's id to its composer's text,
+ * `rosters` a session's id to its marks by player id, and `annotations` a post's id to the drafts of its frames.
  */
-export const useDraftStore = create(() => ({ accountId: null, messages: {}, rosters: {} }));
+export const useDraftStore = create(() => ({ accountId: null, messages: {}, rosters: {}, annotations: {} }));
 
 function getStorageKey(accountId) {
   return `drafts:${accountId}`;

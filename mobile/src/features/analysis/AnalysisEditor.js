@@ -16,6 +16,7 @@ import { FramePosition } from './FramePosition';
 import { usePausedFrameMs } from './pausedFrame';
 import { SaveButton } from './SaveButton';
 import { StageCaption } from './StageCaption';
+import { storeDrafts } from './storedDrafts';
 import { Timeline } from './Timeline';
 import { TransportControls } from './TransportControls';
 import { useAnnotationDrafts } from './useAnnotationDrafts';
@@ -32,7 +33,7 @@ export function AnalysisEditor({ post, controller }) {
   const draft = getDraft(frameMs);
   const editor = useShapeEditor(draft, setDraft);
   const hasUnsavedDrafts = unsavedDrafts.length > 0;
-  useDiscardGuard(hasUnsavedDrafts);
+  useDiscardGuard(hasUnsavedDrafts, () => storeDrafts(post.id, []));
 
   const name = post.player.first_name;
   const isPaused = frameMs !== null;

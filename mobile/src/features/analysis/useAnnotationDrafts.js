@@ -1,9 +1,10 @@
 import { isAnnotationEmpty } from '@tamis/domain';
 import { hashKey, useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '../../services/accountStore';
 import { deleteAnnotation, saveAnnotation } from './api';
 import { cacheAnnotation, evictAnnotation, useAnnotations } from './hooks';
+import { listStoredDrafts, storeDrafts } from './storedDrafts';
 
 function createDraft(frameMs, annotation) {
   return { frame_ms: frameMs, shapes: annotation?.shapes ?? [], note: annotation?.note ?? '', undoStack: [] };
@@ -14,13 +15,13 @@ function hashContent({ shapes, note }) {
 }
 
 /**
- * Holds the account's unsaved work on a video: one draft per frame, so that it outlasts stepping and a failed
- * save. A draft's `undoStack` holds its former `shapes`. Saving an emptied draft deletes its annotation.
+ * Holds the account's unsaved work on a video: one draft per frame, which outlasts stepping, a failed save and
+ * a restart. A draft's `undoStack` holds its former `shapes`. Saving an emptied draft deletes its annotation.
  */
 export function useAnnotationDrafts(postId) {
   const account = useAccount();
   const { data: annotations = [] } = useAnnotations(postId);
-  const [drafts, setDrafts] = useState([]);
+  const [drafts, setDrafts] = useState(() => listStoredDrafts(postId));
 
   function findOwnAnnotation(frameMs) {
     return annotations.find(({ frame_ms, author_id }) => frame_ms === frameMs && author_id === account.id);
@@ -55,6 +56,9 @@ export function useAnnotationDrafts(postId) {
   const unsavedDrafts = drafts.filter(
     (draft) => hashContent(draft) !== hashContent(getSavedDraft(draft.frame_ms)),
   );
+
+  const storeUnsavedDrafts = useEffectEvent(() => storeDrafts(postId, unsavedDrafts));
+  useEffect(() => storeUnsavedDrafts(), [drafts]);
 
   const saveMutation = useMutation({
     async mutationFn() {

@@ -1,7 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildAnnotation, fireDrag, fireTap, renderAnalysis, RIGHT_ANGLE } from '../../../test/analysis';
+import {
+  buildAnnotation,
+  fireDrag,
+  fireTap,
+  loadVideos,
+  renderAnalysis,
+  RIGHT_ANGLE,
+} from '../../../test/analysis';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { pressLabel } from '../../../test/press';
+import { navigateTo, restartApp } from '../../../test/renderApp';
 
 function drawShape() {
   return fireDrag('stage-drag', { x: 240, y: 90 }, { x: 320, y: 90 });
@@ -157,6 +165,35 @@ describe('saving', () => {
 
     await waitFor(() => expect(adapters.dialogs.confirm).toHaveBeenCalledTimes(1));
     expect(screen.getByLabelText('Save')).toBeEnabled();
+  });
+});
+
+describe('after a restart', () => {
+  async function reopenVideo({ adapters, post }) {
+    await restartApp(adapters);
+    navigateTo('Analysis', { postId: post.id });
+    await loadVideos();
+  }
+
+  it('opens on the frame of an unsaved drawing', async () => {
+    const analysis = await renderAnalysis('coach');
+    await pressLabel('Next frame');
+    await drawShape();
+
+    await reopenVideo(analysis);
+
+    expect(screen.getByText('120°')).toBeOnTheScreen();
+  });
+
+  it('does not restore a discarded drawing', async () => {
+    const analysis = await renderAnalysis('coach');
+    await drawShape();
+    await pressLabel('Back');
+    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+
+    await reopenVideo(analysis);
+
+    expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 });
 
