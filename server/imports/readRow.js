@@ -2,7 +2,7 @@ import { foldText } from '@tamis/domain';
 import { parseBirthDate } from './cells/birthDates.js';
 import { CellError } from './cells/CellError.js';
 import { combineGuardians, parseEmails } from './cells/guardians.js';
-import { parseDisplayName, parseFullName, parseName } from './cells/names.js';
+import { parseDisplayName, parseFullName, parseName, parsePlayerFirstName } from './cells/names.js';
 import { parsePhoneNumber } from './cells/phoneNumbers.js';
 import { parseRankingCell } from './cells/rankings.js';
 
@@ -64,7 +64,10 @@ function createCellReader(cells, columns) {
 function readPlayerName({ readValue }, columns, nameOrder) {
   const hasField = (field) => columns.some((column) => column.field === field);
   if (hasField('last_name') && hasField('first_name')) {
-    return { last_name: readValue('last_name', parseName), first_name: readValue('first_name', parseName) };
+    return {
+      last_name: readValue('last_name', parseName),
+      first_name: readValue('first_name', parsePlayerFirstName),
+    };
   }
   return readValue('full_name', (text) => parseFullName(text, nameOrder));
 }

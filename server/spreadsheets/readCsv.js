@@ -4,6 +4,7 @@ import { HttpError } from '../utils/errors.js';
 import { createTooManyRowsError } from './refusals.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
+const DATE_PATTERN = /^\d+[/.-]\d+[/.-]\d+$/;
 const SAMPLE_LENGTH = 20_000;
 
 // Leaves room for title and header rows, which do not count towards the limit.
@@ -20,6 +21,14 @@ function findDelimiter(text, isHeaderRow) {
   return delimiters.find(hasHeaderRow) ?? delimiters[0];
 }
 
+// Two stray quotation marks make one cell of the rows between them. A row of players has a date cell.
+function containsRow(cell, delimiter) {
+  const laterLines = cell.split(/[\r\n]/).slice(1);
+  return laterLines
+    .map((line) => line.split(delimiter))
+    .some((cells) => cells.length > 2 && cells.some((text) => DATE_PATTERN.test(text)));
+}
+
 function createQuoteError(rowNumber) {
   const message = `Row ${rowNumber} opens a quotation mark that is never closed`;
   return new HttpError(422, 'SPREADSHEET_QUOTE_UNCLOSED', message, { row_number: rowNumber });
@@ -27,6 +36,7 @@ function createQuoteError(rowNumber) {
 
 /** Returns the records of `text` that are not empty, as `{ number, cells }`. */
 export function readCsv(text, isHeaderRow) {
+  const delimiter = findDelimiter(text, isHeaderRow);
   let recordCount = 0;
 
   function toRow(cells, { records, empty_lines }) {
@@ -37,12 +47,16 @@ export function readCsv(text, isHeaderRow) {
     if (recordCount > MAX_RECORD_COUNT) {
       throw createTooManyRowsError();
     }
-    return { number: records + empty_lines, cells };
+    const number = records + empty_lines;
+    if (cells.some((cell) => containsRow(cell, delimiter))) {
+      throw createQuoteError(number);
+    }
+    return { number, cells };
   }
 
   try {
     return parse(text, {
-      delimiter: findDelimiter(text, isHeaderRow),
+      delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

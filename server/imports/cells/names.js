@@ -7,8 +7,10 @@ export const NAME_PARTICLES = 'al ben d da das de del der des di do dos du el la
 // The replacement character, a question mark for a lost accent, or UTF-8 once saved as Windows-1252.
 const GARBLED_PATTERN = /\uFFFD|\p{L}\?|\?\p{L}|Ã[\u00A1-\u00BF‰€‡ˆ]/u;
 
-// An address, a formula's error, or no more than a number or a date.
-const NOT_A_NAME_PATTERN = /\S@\S|^#|^[\d\s.,/?:_–—-]+$/;
+// An address, a formula's error, a ditto mark, or no more than a number or a date.
+const NOT_A_NAME_PATTERN = /\S@\S|^#|^idem$|^[\d\s.,/?:_"”–—-]+$/i;
+
+const SEVERAL_NAMES_PATTERN = /\s(et|and|[&+/])\s|\p{L}[&+/]\p{L}/iu;
 
 function isUpperCase(word) {
   return /\p{Lu}.*\p{Lu}/u.test(word) && word === word.toUpperCase();
@@ -42,6 +44,13 @@ export function parseName(text) {
     .split(/\s/)
     .map((word) => (isLowerCase || isUpperCase(word) ? capitaliseWord(word) : word))
     .join(' ');
+}
+
+export function parsePlayerFirstName(text) {
+  if (SEVERAL_NAMES_PATTERN.test(text)) {
+    throw new CellError('NAME_MULTIPLE');
+  }
+  return parseName(text);
 }
 
 /** Returns `[firstName, lastName]` if capitals mark the last name: "LE GOFF Maël", "Léa de VILLIERS". */
@@ -84,7 +93,7 @@ export function needsNameOrder(text) {
 export function parseFullName(text, nameOrder) {
   assertName(text);
   const [firstName, lastName] = splitAtComma(text) ?? splitAtCapitals(text) ?? splitByOrder(text, nameOrder);
-  return { first_name: parseName(firstName), last_name: parseName(lastName) };
+  return { first_name: parsePlayerFirstName(firstName), last_name: parseName(lastName) };
 }
 
 /** Returns an adult's name on one line, the first name first when capitals identify the last name. */

@@ -6,6 +6,7 @@ const CAUSES = {
   VALUE_TOO_LONG: 'is too long',
   NAME_INVALID: 'is not a name',
   NAME_GARBLED: 'has lost an accented letter',
+  NAME_MULTIPLE: 'names several players',
   NAME_INCOMPLETE: 'lacks a first or a last name',
   NAME_ORDER_UNKNOWN: 'may start with the first or the last name; set name_order',
   NAME_SPLIT_UNKNOWN: 'can be split in several ways; write the last name in capitals',

@@ -11,7 +11,7 @@ const MAX_LAST_NAME_COUNT = 3;
 
 const COMMON_WORDS = new Set([
   ...NAME_PARTICLES,
-  ...'and et famille family m madame mme monsieur mr mrs ms'.split(' '),
+  ...'& and et famille family m madame mme monsieur mr mrs ms'.split(' '),
 ]);
 
 function listNameWords(name) {

@@ -21,6 +21,7 @@ describe('a last name', () => {
 
   it.each([
     ['', 'VALUE_MISSING'],
+    ['idem', 'NAME_INVALID'],
     ['#REF!', 'NAME_INVALID'],
     ['claire@example.org', 'NAME_INVALID'],
     ['LefÃ¨vre', 'NAME_GARBLED'],
@@ -29,6 +30,10 @@ describe('a last name', () => {
   ])('refuses "%s" with %s', async (text, code) => {
     expect(listCodes((await readSingleRow({ Nom: text })).errors)).toEqual([code]);
   });
+});
+
+it.each(['Léa et Hugo', 'Léa/Hugo'])('refuses the first name "%s"', async (text) => {
+  expect(listCodes((await readSingleRow({ Prénom: text })).errors)).toEqual(['NAME_MULTIPLE']);
 });
 
 describe('a full name', () => {

@@ -86,6 +86,12 @@ describe('a CSV file', () => {
     expect(await readRows(joinLines(HEADERS, cells))).toMatchObject([{ errors: [{ code }] }]);
   });
 
+  it('does not lose the rows between two stray quotation marks', async () => {
+    const text = joinLines([...HEADERS, 'Ville'], [...LEA, '"'], [...TOM, '"']);
+
+    await expect(readFile(text)).rejects.toMatchObject({ code: 'SPREADSHEET_QUOTE_UNCLOSED' });
+  });
+
   it('names the row of an unclosed quotation mark', async () => {
     await expect(readFile(joinLines(HEADERS, [], ['"Martin', 'Léa'], TOM))).rejects.toMatchObject({
       code: 'SPREADSHEET_QUOTE_UNCLOSED',
