@@ -86,7 +86,7 @@ export function startSocket(realtime, token) {
     socket.on(event, () => invalidateResources(resources));
   }
   socket.on('attendance.changed', handleAttendanceChange);
-  // A new role, family link or share changes what every route returns.
+  // A new role, family link, share or import changes what every route returns.
   socket.on('account.changed', invalidateAllQueries);
   socket.on('archive.changed', invalidateAllQueries);
   socket.on('share.changed', invalidateAllQueries);

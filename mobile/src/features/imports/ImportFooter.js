@@ -34,6 +34,12 @@ export function ImportFooter({ previewQuery, saveMutation }) {
     if (await confirmSave()) saveMutation.mutate(checksum, { onSuccess: () => haptics.playSuccess() });
   }
 
+  function getNote() {
+    if (previewQuery.isFetching) return t('preview.updating');
+    if (summary.invalid_count > 0) return t('save.invalidRows', { count: summary.invalid_count });
+    return t('save.noInvitations');
+  }
+
   return (
     <>
       {saveMutation.isError && (
@@ -41,14 +47,12 @@ export function ImportFooter({ previewQuery, saveMutation }) {
       )}
       <Button
         label={count > 0 ? t('save.action', { count }) : t('save.confirm')}
-        isLoading={saveMutation.isPending || previewQuery.isFetching}
-        isDisabled={count === 0}
+        isLoading={saveMutation.isPending}
+        isDisabled={count === 0 || previewQuery.isFetching}
         onPress={saveImport}
       />
       <Text variant="caption" tone="secondary" isCentered>
-        {summary.invalid_count > 0
-          ? t('save.invalidRows', { count: summary.invalid_count })
-          : t('save.noInvitations')}
+        {getNote()}
       </Text>
     </>
   );

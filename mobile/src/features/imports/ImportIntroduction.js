@@ -46,6 +46,9 @@ export function ImportIntroduction() {
         <Text tone="onHeroSecondary">{t('introduction.message')}</Text>
       </HeroCard>
       <ListGroup>
+        <TemplateRow />
+      </ListGroup>
+      <ListGroup>
         {Object.entries(ICONS_BY_STEP).map(([step, icon]) => (
           <ListRow
             key={step}
@@ -54,9 +57,6 @@ export function ImportIntroduction() {
             subtitle={t(`introduction.steps.${step}.detail`)}
           />
         ))}
-      </ListGroup>
-      <ListGroup>
-        <TemplateRow />
       </ListGroup>
     </Screen>
   );

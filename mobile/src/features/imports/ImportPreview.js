@@ -1,4 +1,9 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Equal from 'lucide-react-native/icons/equal';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -18,6 +23,14 @@ import { ImportSettings } from './ImportSettings';
 import { PreviewHero } from './PreviewHero';
 import { createPreviewLists, getRowKey } from './previewLists';
 import { InvalidRow, ResultRow } from './PreviewRows';
+
+const ICONS_BY_LIST = {
+  invalid: CircleAlert,
+  warning: TriangleAlert,
+  changed: Pencil,
+  new: Plus,
+  unchanged: Equal,
+};
 
 /** `saveMutation` is the result of `useSaveImport`. */
 export function ImportPreview({ saveMutation }) {
@@ -69,9 +82,11 @@ function PreviewList({ previewQuery }) {
       <PreviewHero summary={preview.summary} />
       <ImportSettings preview={preview} />
       <ChipGroup
+        isScrollable
         label={t('lists.label')}
         options={lists.map(({ name, rows }) => ({
           value: name,
+          icon: ICONS_BY_LIST[name],
           label: t(`lists.${name}`, { rowCount: rows.length }),
         }))}
         value={list.name}

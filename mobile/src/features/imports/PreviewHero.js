@@ -1,3 +1,4 @@
+import Link2 from 'lucide-react-native/icons/link-2';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
@@ -11,34 +12,41 @@ import { countSavedPlayers } from './previewLists';
 export function PreviewHero({ summary }) {
   const { t } = useTranslation('imports');
   const playerCount = countSavedPlayers(summary);
-  const statusText = formatCounts({
-    'counts.new': summary.new_count,
-    'counts.changed': summary.changed_count,
-    'counts.unchanged': summary.unchanged_count,
-    'counts.invalid': summary.invalid_count,
-  });
-  const familyText = formatCounts({
-    'counts.accounts': summary.new_account_count,
-    'counts.links': summary.new_link_count,
-  });
+
+  if (playerCount === 0) {
+    return (
+      <HeroCard>
+        <Text role="heading" variant="title" tone="onHero">
+          {t('preview.nothingToSave')}
+        </Text>
+        <Text variant="bodyStrong" tone="onHero">
+          {formatCounts({
+            'counts.unchanged': summary.unchanged_count,
+            'counts.invalid': summary.invalid_count,
+          })}
+        </Text>
+      </HeroCard>
+    );
+  }
+
+  const additions = [
+    { name: 'accounts', icon: UsersRound, count: summary.new_account_count },
+    { name: 'links', icon: Link2, count: summary.new_link_count },
+    { name: 'enrolments', icon: Repeat, count: summary.new_enrolment_count },
+  ].filter(({ count }) => count > 0);
 
   return (
     <HeroCard>
       <Badge tone="accent" label={t('preview.unsaved')} />
-      <Text role="heading" variant={playerCount > 0 ? 'display' : 'title'} tone="onHero">
-        {playerCount > 0 ? t('counts.players', { count: playerCount }) : t('preview.nothingToSave')}
+      <Text role="heading" variant="display" tone="onHero">
+        {t('counts.players', { count: playerCount })}
       </Text>
       <Text variant="bodyStrong" tone="onHero">
-        {statusText}
+        {formatCounts({ 'counts.new': summary.new_count, 'counts.changed': summary.changed_count })}
       </Text>
-      {familyText !== '' && <IconLabel icon={UsersRound} tone="onHeroSecondary" label={familyText} />}
-      {summary.new_enrolment_count > 0 && (
-        <IconLabel
-          icon={Repeat}
-          tone="onHeroSecondary"
-          label={t('counts.enrolments', { count: summary.new_enrolment_count })}
-        />
-      )}
+      {additions.map(({ name, icon, count }) => (
+        <IconLabel key={name} icon={icon} tone="onHeroSecondary" label={t(`counts.${name}`, { count })} />
+      ))}
     </HeroCard>
   );
 }

@@ -57,10 +57,11 @@ export function ResultRow({ row }) {
 
 function GuardianLine({ guardian, isAddition }) {
   const { t } = useTranslation('imports');
-  const text = `${guardian.display_name} · ${formatEmail(guardian.email)}`;
+  const name = guardian.display_name;
+  const email = formatEmail(guardian.email);
 
-  if (isAddition) return <DetailLine icon={Link2} tone="link" text={t('row.newLink', { guardian: text })} />;
-  return <DetailLine icon={Link2} text={text} />;
+  if (!isAddition) return <DetailLine icon={Link2} label={name} text={email} />;
+  return <DetailLine icon={Link2} tone="link" label={t('row.newLink', { name })} text={email} />;
 }
 
 function ClassLine({ rowClass: { title, series_id }, isAddition }) {

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
+import { StyleSheet, View } from 'react-native';
+import { IconLabel } from '../../components/IconLabel';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import { formatEmail } from '../accounts/formatters';
@@ -16,14 +19,18 @@ export function RecipientRow({ account }) {
 
   return (
     <ListRow
-      leading={<Avatar name={account.display_name} />}
       title={account.display_name}
       subtitle={formatEmail(account.email)}
       onPress={() => navigation.navigate('AccountAdmin', { accountId: account.id })}
     >
-      <Text variant="caption" tone="secondary">
-        {[access, sentOn].filter(Boolean).join(' · ')}
-      </Text>
+      <View style={styles.facts}>
+        <IconLabel icon={UsersRound} label={access} />
+        {sentOn && <IconLabel icon={Send} label={sentOn} />}
+      </View>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.xs / 2, marginTop: spacing.xs },
+});

@@ -100,7 +100,8 @@ describe('the preview', () => {
 
     await renderImport();
 
-    expect(await screen.findByText('New link: Paul Martin · paul\u200B@example.org')).toBeOnTheScreen();
+    expect(await screen.findByText('New link: Paul Martin')).toBeOnTheScreen();
+    expect(screen.getByText('paul\u200B@example.org')).toBeOnTheScreen();
   });
 
   it('mounts only a few of 5,000 rows', async () => {
