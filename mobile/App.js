@@ -42,7 +42,7 @@ function AppContent({ adapters, apiUrl }) {
   return (
     <AdaptersContext value={adapters}>
       <QueryClientProvider client={queryClient}>
-        <RootNavigator onReady={SplashScreen.hide} />
+        <RootNavigator apiUrl={apiUrl} onReady={SplashScreen.hide} />
         <ToastHost />
       </QueryClientProvider>
     </AdaptersContext>

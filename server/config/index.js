@@ -25,6 +25,11 @@ const serverSettings = {
   HOST: Joi.string().hostname().default('0.0.0.0'),
   PUSH_GATEWAY_URL: baseUrl,
   IOS_BUNDLE_ID: Joi.string().default('app.tamis.mobile'),
+  IOS_TEAM_ID: Joi.string().pattern(/^[A-Z\d]{10}$/, 'Apple team id'),
+  ANDROID_PACKAGE_NAME: Joi.string().default('app.tamis.mobile'),
+  ANDROID_CERTIFICATE_SHA256: Joi.string()
+    .uppercase()
+    .pattern(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'SHA-256 fingerprint'),
   APP_LINK_PREFIX: Joi.string().default('tamis://'),
   APP_STORE_URL: baseUrl,
   PLAY_STORE_URL: baseUrl,

@@ -5,6 +5,7 @@ import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { annotationsRouter } from './annotations.routes.js';
 import { announcementsRouter } from './announcements.routes.js';
+import { appLinksRouter } from './appLinks.routes.js';
 import { assessmentsRouter } from './assessments.routes.js';
 import { attachmentsRouter } from './attachments.routes.js';
 import { attendanceRouter } from './attendance.routes.js';
@@ -51,6 +52,7 @@ const publicRouters = [
   calendarFeedRouter,
   authRouter,
   linkPagesRouter,
+  appLinksRouter,
 ];
 
 const authenticatedRouters = [

@@ -12,7 +12,7 @@ import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { useAccountStore, useAudience } from '../services/accountStore';
 import { AuthNavigator } from './AuthNavigator';
 import { FamilyNavigator } from './FamilyNavigator';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { navigationRef, Stack, STACK_SCREEN_OPTIONS } from './navigators';
 import { StaffNavigator } from './StaffNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -32,7 +32,8 @@ function renderScreenLayout({ children }) {
   return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
 }
 
-export function RootNavigator({ onReady }) {
+export function RootNavigator({ apiUrl, onReady }) {
+  const linking = createLinking(apiUrl);
   const theme = useNavigationTheme();
   const audience = useAudience();
   const signInCount = useAccountStore((state) => state.signInCount);

@@ -1,9 +1,11 @@
-export const linking = {
-  prefixes: ['tamis://'],
-  config: {
-    screens: {
-      Activation: 'activate',
-      ResetPassword: 'reset-password',
-    },
+const LINKING_CONFIG = {
+  screens: {
+    Activation: 'activate',
+    ResetPassword: 'reset-password',
   },
 };
+
+/** A mailed link opens the app at `apiUrl` as an app link, or from its web page through the scheme. */
+export function createLinking(apiUrl) {
+  return { prefixes: ['tamis://', apiUrl], config: LINKING_CONFIG };
+}

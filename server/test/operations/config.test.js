@@ -21,6 +21,8 @@ describe('settings', () => {
     ['PUSH_GATEWAY_URL', 'gorush'],
     ['TRUSTED_PROXY_COUNT', 'true'],
     ['DATABASE_POOL_SIZE', '3'],
+    ['IOS_TEAM_ID', 'app.tamis.mobile'],
+    ['ANDROID_CERTIFICATE_SHA256', 'AB:CD'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => loadConfig({ ...DEV_SETTINGS, [name]: value })).toThrow(`"${name}"`);
   });
@@ -45,11 +47,12 @@ describe('settings', () => {
     );
   });
 
-  it('defaults to the bundle id and the scheme of the app', async () => {
+  it('defaults to the ids and the scheme of the app', async () => {
     const { expo } = JSON.parse(await readFile(new URL('../../../mobile/app.json', import.meta.url)));
 
     expect(loadConfig(DEV_SETTINGS)).toMatchObject({
       IOS_BUNDLE_ID: expo.ios.bundleIdentifier,
+      ANDROID_PACKAGE_NAME: expo.android.package,
       APP_LINK_PREFIX: `${expo.scheme}://`,
     });
   });

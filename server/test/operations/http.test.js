@@ -8,6 +8,8 @@ import { setUpServer } from '../support/server.js';
 const server = setUpServer();
 
 const PUBLIC_ROUTES = [
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /activate',
   'GET /calendar.ics',
   'GET /files/{key}/content',

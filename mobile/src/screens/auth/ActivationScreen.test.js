@@ -50,6 +50,15 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('opens from the mailed address as an app link', async () => {
+  mockInvitation();
+
+  await renderApp({ url: 'https://tamis.test/activate?token=link-token' });
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+  expect(listRequests('POST /auth/invitation')[0].body).toEqual({ token: 'link-token' });
+});
+
 it('names the organisation in the data notice', async () => {
   mockInvitation();
   await renderApp({ url });
