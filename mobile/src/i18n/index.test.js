@@ -19,7 +19,7 @@ it('has the same keys in French and English', () => {
 });
 
 it('translates every error code', () => {
-  const codes = [...ERROR_CODES, 'NETWORK_ERROR', 'TIMEOUT'];
+  const codes = [...ERROR_CODES, 'NETWORK_ERROR', 'QUEUE_FULL', 'STORAGE_FAILED', 'TIMEOUT'];
 
   expect(codes.filter((code) => !en.errors[code])).toEqual([]);
 });

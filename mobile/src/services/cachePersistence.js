@@ -4,13 +4,11 @@ import { useAccountStore } from './accountStore';
 import { ignoreError } from './async';
 import { DeviceError } from './DeviceError';
 import { queryClient } from './queryClient';
-import { readJson, writeJson } from './storage';
+import { countJsonBytes, MAX_VALUE_BYTES, readJson, writeJson } from './storage';
 
 /** Increment when a release cannot read the records that the previous release cached. */
 const CACHE_VERSION = 1;
 
-// Android's AsyncStorage reads at most 2 MB per key and holds 6 MB in all.
-const MAX_CACHE_BYTES = 1_800_000;
 const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const WRITE_DELAY_MS = 1_000;
 
@@ -43,12 +41,11 @@ function removeExpiredQueries(queries) {
 }
 
 function applySizeCap(queries) {
-  const encoder = new TextEncoder();
   const keptQueries = [];
   let totalBytes = 0;
   for (const query of [...queries].sort(compareQueries)) {
-    const queryBytes = encoder.encode(JSON.stringify(query)).length;
-    if (totalBytes + queryBytes <= MAX_CACHE_BYTES) {
+    const queryBytes = countJsonBytes(query);
+    if (totalBytes + queryBytes <= MAX_VALUE_BYTES) {
       keptQueries.push(query);
       totalBytes += queryBytes;
     }
@@ -93,17 +90,18 @@ export function removePersistedCache(accountId) {
 }
 
 /**
- * Stores an account's unsent work, or rejects with `STORAGE_FAILED`. If storage is full, the account's
- * cache makes room: cached reads can be fetched again.
+ * Stores an account's unsent work, or rejects with `QUEUE_FULL` or `STORAGE_FAILED`. If storage is full, the
+ * account's cache makes room: cached reads can be fetched again.
  */
 export async function writeJsonEvictingCache(accountId, key, value) {
+  if (countJsonBytes(value) > MAX_VALUE_BYTES) {
+    throw new DeviceError('QUEUE_FULL', `The value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+  }
   try {
-    await writeJson(key, value).catch(async () => {
-      await removePersistedCache(accountId);
-      await writeJson(key, value);
-    });
-  } catch (cause) {
-    throw new DeviceError('STORAGE_FAILED', `Cannot store ${key}`, { cause });
+    await writeJson(key, value);
+  } catch {
+    await removePersistedCache(accountId).catch(ignoreError);
+    await writeJson(key, value);
   }
 }
 

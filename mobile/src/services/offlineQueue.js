@@ -54,7 +54,7 @@ function appendItems(queue, type, payloads) {
   });
 }
 
-/** Appends one item per payload. Resolves once they are stored, or rejects with `STORAGE_FAILED`. */
+/** Appends one item per payload. Resolves once they are stored, or rejects with a `DeviceError`. */
 export function enqueueItems(type, payloads) {
   return runExclusive(() => appendItems(useQueueStore.getState(), type, payloads));
 }
