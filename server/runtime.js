@@ -27,7 +27,7 @@ export async function startRuntime({ config, logger, database, ...adapters }) {
   const rateLimiters = createRateLimiters(database);
   const dependencies = { config, logger, database, ...adapters, realtime, rateLimiters };
 
-  const worker = await startWorker(dependencies);
+  const worker = startWorker(dependencies);
   const httpServer = createServer(createApp(dependencies));
   realtime.attach(httpServer);
   await listen(httpServer, config);
@@ -40,5 +40,5 @@ export async function startRuntime({ config, logger, database, ...adapters }) {
     clearInterval(timer);
   }
 
-  return { port: httpServer.address().port, dependencies, workerPromise: worker.promise, stop };
+  return { port: httpServer.address().port, dependencies, stop };
 }

@@ -21,8 +21,7 @@ await runMain(async () => {
   });
   logger.info({ port: runtime.port }, 'Server started');
 
-  // A worker that cannot record a result stops for good; exiting lets the supervisor start a new one.
-  await Promise.race([waitForShutdownSignal(), runtime.workerPromise]);
+  await waitForShutdownSignal();
   await runtime.stop();
   await database.close();
   logger.info('Server stopped');

@@ -9,12 +9,22 @@ const DEAD_TOKEN_ERROR_PATTERN =
   /BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|entity was not found|not a valid FCM registration/i;
 
 // expo-notifications reads custom data from `body`. On Android it builds the notification from `data`.
+// With `collapse_id` and `tag`, a push that is sent again after a crash replaces its first copy.
 function createGorushNotification(device, { title, body, data }, iosBundleId) {
   const target = { tokens: [device.token], platform: GORUSH_PLATFORMS[device.platform], priority: 'high' };
+  const text = { title, message: body };
+  const id = data.notification_id;
   if (device.platform === 'ios') {
-    return { ...target, topic: iosBundleId, title, message: body, sound: 'default', data: { body: data } };
+    return {
+      ...target,
+      ...text,
+      topic: iosBundleId,
+      collapse_id: id,
+      sound: 'default',
+      data: { body: data },
+    };
   }
-  return { ...target, data: { title, message: body, body: JSON.stringify(data), channelId: 'default' } };
+  return { ...target, data: { ...text, body: JSON.stringify(data), channelId: 'default', tag: id } };
 }
 
 /**
@@ -22,38 +32,41 @@ function createGorushNotification(device, { title, body, data }, iosBundleId) {
  * reached, and rejects when the failure may be temporary, so that the job is retried.
  */
 export function createGatewayPushSender({ config, database }) {
-  async function postToGateway(devices, message) {
-    const notifications = devices.map((device) =>
-      createGorushNotification(device, message, config.IOS_BUNDLE_ID),
-    );
+  async function postToGateway(notification) {
     const response = await axios.post(
       `${config.PUSH_GATEWAY_URL}/api/push`,
-      { notifications },
-      { timeout: GATEWAY_TIMEOUT_MS },
+      { notifications: [notification] },
+      { timeout: GATEWAY_TIMEOUT_MS, maxRedirects: 0 },
     );
     return response.data;
+  }
+
+  // One request per device, because `counts` adds topics to tokens and so cannot tell devices apart.
+  async function sendToDevice(context, device, message) {
+    const { counts, logs } = await postToGateway(
+      createGorushNotification(device, message, config.IOS_BUNDLE_ID),
+    );
+    const failure = logs?.find((log) => log.type === 'failed-push');
+    if (!failure) {
+      // The gateway neither counts nor logs a device whose platform is disabled.
+      return counts !== 0;
+    }
+    if (!DEAD_TOKEN_ERROR_PATTERN.test(failure.error)) {
+      // The gateway's error text is left out because it can contain the device token.
+      throw new Error(`The push gateway failed for a device of platform ${device.platform}`);
+    }
+    await devicesRepo.deleteDevices(context, [device.token]);
+    return false;
   }
 
   async function send(accountId, message) {
     const context = createOwnerContext({ database });
     const devices = config.PUSH_GATEWAY_URL ? await devicesRepo.listDevices(context, accountId) : [];
-    if (devices.length === 0) {
-      return false;
-    }
-    // `counts` leaves out the devices of a platform that is disabled in the gateway, which logs nothing.
-    const { counts: attemptedCount = devices.length, logs = [] } = await postToGateway(devices, message);
-    const failures = logs.filter((log) => log.type === 'failed-push');
-    const deadTokens = failures
-      .filter((log) => DEAD_TOKEN_ERROR_PATTERN.test(log.error))
-      .map((log) => log.token);
-    if (deadTokens.length > 0) {
-      await devicesRepo.deleteDevices(context, deadTokens);
-    }
-
-    const isDelivered = failures.length < attemptedCount;
-    // The gateway's error text is left out because it can contain the device token.
-    if (!isDelivered && deadTokens.length < failures.length) {
-      throw new Error(`The push gateway failed for all ${devices.length} devices of account ${accountId}`);
+    const results = await Promise.allSettled(devices.map((device) => sendToDevice(context, device, message)));
+    const isDelivered = results.some((result) => result.value);
+    const rejection = results.find((result) => result.status === 'rejected');
+    if (rejection && !isDelivered) {
+      throw rejection.reason;
     }
     return isDelivered;
   }

@@ -1,7 +1,16 @@
+import dayjs from 'dayjs';
 import * as accessTokensRepo from '../repos/accessTokens.repo.js';
+import * as jobsRepo from '../repos/jobs.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
+import * as notificationsRepo from '../repos/notifications.repo.js';
 
-export async function deleteExpiredTokens(context) {
+// A notification only points to a record, which outlives it.
+const NOTIFICATION_RETENTION_DAYS = 180;
+
+export async function deleteExpiredData(context) {
   await accessTokensRepo.deleteExpiredAccessTokens(context);
   await linkTokensRepo.deleteExpiredLinkTokens(context);
+  await jobsRepo.deleteExhaustedJobs(context);
+  const cutoffTime = dayjs(context.now).subtract(NOTIFICATION_RETENTION_DAYS, 'day').toDate();
+  await notificationsRepo.deleteNotificationsBefore(context, cutoffTime);
 }

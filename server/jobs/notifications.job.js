@@ -4,9 +4,9 @@ import {
   formatNotification,
   SCHEDULE_NOTIFICATION_TYPES,
 } from '@tamis/domain';
-import { runAsAccount } from '../database/context.js';
 import { createDateFormatters, getTranslator } from '../i18n/index.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as jobsRepo from '../repos/jobs.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
 import { composeMail } from '../templates/index.js';
 
@@ -34,11 +34,7 @@ const SUPERSEDING_TYPES = {
 
 const BACKLOG_THRESHOLD_MS = 2000;
 
-function isJobDelayed(job, now) {
-  return job.attempts > 1 || now - job.created_at > BACKLOG_THRESHOLD_MS;
-}
-
-async function isSuperseded(context, notification) {
+async function isSuperseded(context, account, notification) {
   const { type, session_id, data } = notification;
   if (!SUPERSEDING_TYPES[type] || data.session_count > 1) {
     return false;
@@ -47,39 +43,52 @@ async function isSuperseded(context, notification) {
   if (!session_id) {
     return type === 'session_changed' || type === 'session_restored';
   }
-  return notificationsRepo.hasLaterNotification(context, notification, SUPERSEDING_TYPES[type]);
+  return notificationsRepo.hasLaterNotification(context, account.id, notification, SUPERSEDING_TYPES[type]);
 }
 
 // Reads as the recipient, so that one who has lost access since the job was queued receives nothing.
-function findDeliverableNotification(ownerContext, account, notificationId, isDelayed) {
-  return runAsAccount(ownerContext, account, async (context) => {
-    const notification = await notificationsRepo.findNotification(context, notificationId);
-    // After an outage or a backlog, "absent" could otherwise arrive after its own correction.
-    if (notification && isDelayed && (await isSuperseded(context, notification))) {
-      return null;
-    }
-    return notification;
-  });
+async function findDeliverableNotification(context, account, notificationId, job) {
+  const notification = await notificationsRepo.findRecipientNotification(context, account, notificationId);
+  if (!notification || account.status === 'suspended') {
+    return null;
+  }
+  // After an outage or a backlog, "absent" could otherwise arrive after its own correction.
+  const isDelayed = job.attempts > 1 || context.now - job.created_at > BACKLOG_THRESHOLD_MS;
+  return isDelayed && (await isSuperseded(context, account, notification)) ? null : notification;
 }
 
+function formatForAccount(notification, { locale, organisation }) {
+  const formatters = createDateFormatters(locale, organisation.time_zone);
+  return formatNotification(notification, { t: getTranslator(locale), ...formatters });
+}
+
+/** Sends the push. The e-mail fallback is a job of its own, so that SMTP never occupies a push worker. */
 export async function deliverNotification(context, { notification_id, account_id }, job) {
   const account = await accountsRepo.getAccount(context, account_id);
-  const isDelayed = isJobDelayed(job, context.now);
-  const notification = await findDeliverableNotification(context, account, notification_id, isDelayed);
-  if (account.status === 'suspended' || !notification) {
+  const notification = await findDeliverableNotification(context, account, notification_id, job);
+  if (!notification) {
     return;
   }
 
-  const t = getTranslator(account.locale);
-  const formatters = createDateFormatters(account.locale, account.organisation.time_zone);
-  const { title, body } = formatNotification(notification, { t, ...formatters });
+  const { title, body } = formatForAccount(notification, account);
   const { type, audience, player_id, session_id, subject_id } = notification;
   const data = { notification_id, account_id, type, audience, player_id, session_id, subject_id };
-
   const isActive = account.status === 'active';
   const isDelivered = isActive && (await context.pushSender.send(account_id, { title, body, data }));
   if (!isDelivered && MAIL_FALLBACK_TYPES.includes(type)) {
-    const note = t(isActive ? 'mail.notification.note' : 'mail.notification.invitedNote');
-    await context.mailer.send(composeMail(account, { subject: title, message: body, note }));
+    await jobsRepo.enqueueJobs(context, 'sendNotificationMail', [job.payload], job.priority);
   }
+}
+
+export async function sendNotificationMail(context, { notification_id, account_id }, job) {
+  const account = await accountsRepo.getAccount(context, account_id);
+  const notification = await findDeliverableNotification(context, account, notification_id, job);
+  if (!notification) {
+    return;
+  }
+
+  const { title, body } = formatForAccount(notification, account);
+  const t = getTranslator(account.locale);
+  const note = t(account.status === 'active' ? 'mail.notification.note' : 'mail.notification.invitedNote');
+  await context.mailer.send(composeMail(account, { subject: title, message: body, note }));
 }

@@ -1,27 +1,35 @@
-import { Logger, run, runOnce } from 'graphile-worker';
-import { createOwnerContext, runInTransaction } from '../database/context.js';
-import { lockRecipient, rescheduleFailedJobs } from '../repos/jobs.repo.js';
+import { runOnce } from 'graphile-worker';
+import { rescheduleFailedJobs } from '../repos/jobs.repo.js';
+import { startLoop } from '../utils/loops.js';
 import { sendActivationMail, sendEmailChangedMail, sendPasswordResetMail } from './accountMail.job.js';
-import { deleteExpiredTokens } from './cleanUp.job.js';
+import { deleteExpiredData } from './cleanUp.job.js';
 import { deleteAbandonedUploads, deleteUnusedBytes } from './files.job.js';
+import { HEARTBEAT_INTERVAL_MS, sendHeartbeat } from './heartbeat.js';
 import { sendMedicalReminders } from './medicalReminders.job.js';
-import { deliverNotification } from './notifications.job.js';
+import { deliverNotification, sendNotificationMail } from './notifications.job.js';
+import { createPoolOptions, runPool } from './pool.js';
 import { announceTournamentChange, sendCallUpReminders } from './tournaments.job.js';
 
-// A job takes `(context, payload, job)`. If it throws, it is retried.
+// A job takes `(context, payload, job)`. If it throws, or its process is killed, it runs again.
 const JOBS = {
   announceTournamentChange,
   deleteAbandonedUploads,
-  deleteExpiredTokens,
+  deleteExpiredData,
   deleteUnusedBytes,
   deliverNotification,
   rescheduleFailedJobs,
-  sendActivationMail,
   sendCallUpReminders,
-  sendEmailChangedMail,
   sendMedicalReminders,
-  sendPasswordResetMail,
 };
+
+// Mail has a pool of its own, so that a slow SMTP server delays no push.
+const MAIL_JOBS = { sendActivationMail, sendEmailChangedMail, sendNotificationMail, sendPasswordResetMail };
+
+// A push mostly waits for the gateway: at 100 ms each, this allows 500 a second.
+const JOB_CONCURRENCY = 50;
+// SMTP servers limit the connections of one client.
+const MAIL_CONCURRENCY = 4;
+const POOL_RESTART_DELAY_MS = 500;
 
 // Times are UTC. rescheduleFailedJobs caps graphile-worker's backoff, which grows to six hours.
 export const CRONTAB = `
@@ -29,52 +37,35 @@ export const CRONTAB = `
   * * * * * sendCallUpReminders ?max=1
   5 * * * * sendMedicalReminders ?max=1
   30 * * * * deleteAbandonedUploads ?max=1
-  0 3 * * * deleteExpiredTokens
+  0 3 * * * deleteExpiredData
 `;
 
-const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
-
-// Jobs for one account run one at a time across processes, so that a slow push is not overtaken by its
-// correction, nor a voided link by its replacement. The job's own writes commit outside this transaction.
-function runWithRecipientLock(dependencies, accountId, work) {
-  return runInTransaction(createOwnerContext(dependencies), async (lockContext) => {
-    if (await lockRecipient(lockContext, accountId)) {
-      await work();
-    }
-  });
-}
-
-function createTask(dependencies, runJob) {
-  return (payload, { job }) => {
-    const work = () => runJob(createOwnerContext(dependencies), payload, job);
-    return payload.account_id ? runWithRecipientLock(dependencies, payload.account_id, work) : work();
-  };
-}
-
-function createWorkerOptions(dependencies, jobs) {
-  const { database, logger } = dependencies;
-  const tasks = Object.entries(jobs).map(([name, runJob]) => [name, createTask(dependencies, runJob)]);
-  return {
-    pgPool: database.listenerPool,
-    taskList: Object.fromEntries(tasks),
-    logger: new Logger(() => (level, message) => logger[PINO_LEVELS[level]](message)),
-    noHandleSignals: true,
-    // Only batched results are awaited when the worker stops. A job whose result is lost stays locked for
-    // four hours and then runs again.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  };
-}
-
+/** Starts both pools and the heartbeat. `stop` waits for the jobs in progress. */
 export function startWorker(dependencies) {
-  return run({
-    ...createWorkerOptions(dependencies, JOBS),
-    // Each recipient lock holds an owner connection; half of the pool stays free for queries.
-    concurrency: Math.floor(dependencies.config.DATABASE_POOL_SIZE / 2),
-    crontab: CRONTAB,
+  const runningJobs = new Set();
+  const onError = (error) => dependencies.logger.error({ err: error }, 'Job worker failed');
+
+  function startPool(jobs, runOptions) {
+    const options = { ...createPoolOptions(dependencies, jobs, runningJobs), ...runOptions };
+    return startLoop((signal) => runPool(options, signal), { delayMs: POOL_RESTART_DELAY_MS, onError });
+  }
+
+  const stopMainPool = startPool(JOBS, { concurrency: JOB_CONCURRENCY, crontab: CRONTAB });
+  const stopMailPool = startPool(MAIL_JOBS, { concurrency: MAIL_CONCURRENCY, parsedCronItems: [] });
+  const stopHeartbeat = startLoop(() => sendHeartbeat(dependencies, runningJobs), {
+    delayMs: HEARTBEAT_INTERVAL_MS,
+    onError,
   });
+
+  async function stop() {
+    await Promise.all([stopMainPool(), stopMailPool()]);
+    await stopHeartbeat();
+  }
+
+  return { stop };
 }
 
 /** Runs the queued jobs of the tasks in `jobs` once. A failed job stays queued for the server's worker. */
 export function runQueuedJobs(dependencies, jobs) {
-  return runOnce(createWorkerOptions(dependencies, jobs));
+  return runOnce(createPoolOptions(dependencies, jobs));
 }

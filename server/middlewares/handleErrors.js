@@ -2,6 +2,15 @@ import { constants } from 'node:os';
 import { ConnectionError } from 'sequelize';
 import { HttpError } from '../utils/errors.js';
 
+// PostgreSQL's codes for a connection that a shutdown, a crash or an administrator has ended.
+const TERMINATED_CONNECTION_CODES = ['57P01', '57P02'];
+
+function isDatabaseUnavailable(error) {
+  return (
+    error instanceof ConnectionError || TERMINATED_CONNECTION_CODES.includes((error.original ?? error).code)
+  );
+}
+
 function toHttpError(error) {
   if (error instanceof HttpError) {
     return error;
@@ -16,7 +25,7 @@ function toHttpError(error) {
   if (error.code === 'ENOSPC' || error.errno === -constants.errno.EDQUOT) {
     return new HttpError(507, 'STORAGE_FULL', 'The file storage is full');
   }
-  if (error instanceof ConnectionError) {
+  if (isDatabaseUnavailable(error)) {
     return new HttpError(503, 'SERVICE_UNAVAILABLE', 'The database is unreachable');
   }
   return new HttpError(500, 'INTERNAL_ERROR', 'Internal server error');

@@ -13,21 +13,28 @@ CREATE TABLE socket_io_attachments (
 );
 ALTER TABLE socket_io_attachments ENABLE ROW LEVEL SECURITY;
 
+CREATE SEQUENCE job_numbers;
+
 -- Lets the request role add jobs, one per element of payloads, without access to the job tables.
 -- A failed job is retried every minute, so max_attempts covers an outage of three days.
 -- A slow batch, such as a league's announcement or a club's invitations, runs after other jobs, so that it
 -- cannot delay them.
-CREATE FUNCTION enqueue_jobs(task_name text, payloads json) RETURNS void
+-- A payload with an account_id gets the key TASK:ACCOUNT_ID#NUMBER, so that the index of keys finds the
+-- jobs of one task for one recipient.
+CREATE FUNCTION enqueue_jobs(task_name text, payloads json, priority integer DEFAULT NULL) RETURNS void
   LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   max_urgent_count integer := CASE task_name WHEN 'sendActivationMail' THEN 20 ELSE 500 END;
-  job_priority integer := CASE WHEN json_array_length(payloads) > max_urgent_count THEN 1 ELSE 0 END;
+  batch_priority integer := CASE WHEN json_array_length(payloads) > max_urgent_count THEN 1 ELSE 0 END;
 BEGIN
   -- A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   PERFORM graphile_worker.add_jobs(ARRAY(
-    SELECT (task_name, payload, NULL, NULL, 3 * 24 * 60, NULL, job_priority, flags)::graphile_worker.job_spec
-    -- The view of jobs has no payload, so erase_account finds an account's jobs by this flag.
-    FROM json_array_elements(payloads) AS payload, array_remove(ARRAY[payload ->> 'account_id'], NULL) AS flags
+    SELECT (
+      task_name, payload, NULL, NULL, 3 * 24 * 60,
+      task_name || ':' || (payload ->> 'account_id') || '#' || nextval('job_numbers'),
+      coalesce(priority, batch_priority), NULL
+    )::graphile_worker.job_spec
+    FROM json_array_elements(payloads) AS payload
   ));
 END $$;
 

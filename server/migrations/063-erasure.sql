@@ -77,7 +77,10 @@ BEGIN
   WHERE sender_id = target_id;
   DELETE FROM accounts WHERE id = target_id;
 
-  PERFORM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE flags ? target_id::text));
+  -- The view of jobs has no payload, but enqueue_jobs puts the account's id in the key.
+  PERFORM graphile_worker.complete_jobs(
+    ARRAY(SELECT id FROM graphile_worker.jobs WHERE strpos(key, target_id::text) > 0)
+  );
   -- The counts of an address that another account uses stay: erasing must not grant new guesses at its password.
   DELETE FROM rate_limits
   WHERE strpos(key, encode(sha256(convert_to(target_email, 'UTF8')), 'hex')) > 0

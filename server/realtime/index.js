@@ -9,7 +9,8 @@ import { HttpError } from '../utils/errors.js';
 // Clients send only their handshake.
 const MAX_INCOMING_MESSAGE_BYTES = 4096;
 
-function createAdapterPool(pool) {
+/** Calls `onReconnect` each time the adapter listens again after losing its connection. */
+function createAdapterPool(pool, onReconnect) {
   let listenPromise;
 
   // The adapter replaces a lost LISTEN connection without releasing it, so each PostgreSQL restart would
@@ -20,13 +21,20 @@ function createAdapterPool(pool) {
     return client;
   }
 
+  async function observeListen(clientPromise, isReconnection) {
+    // The client emits `drain` after its first query, which is the adapter's LISTEN.
+    await once(await clientPromise, 'drain');
+    if (isReconnection) {
+      onReconnect();
+    }
+  }
+
   return {
     query: (text, values) => pool.query(text, values),
 
     connect() {
       const clientPromise = connectClient();
-      // The client emits `drain` after its first query, which is the adapter's LISTEN.
-      listenPromise = Promise.allSettled([clientPromise.then((client) => once(client, 'drain'))]);
+      listenPromise = Promise.allSettled([observeListen(clientPromise, listenPromise !== undefined)]);
       return clientPromise;
     },
 
@@ -39,7 +47,7 @@ function createAdapterPool(pool) {
 }
 
 export function createRealtime({ database, logger }) {
-  const adapterPool = createAdapterPool(database.listenerPool);
+  const adapterPool = createAdapterPool(database.listenerPool, closeTransports);
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
@@ -48,6 +56,14 @@ export function createRealtime({ database, logger }) {
       errorHandler: (error) => logger.error({ err: error }, 'Socket adapter failed'),
     }),
   });
+
+  // Events and revocations that other processes published meanwhile are lost. A client whose transport
+  // closes reconnects, which checks its token again, and then refetches everything.
+  function closeTransports() {
+    for (const socket of io.of('/').sockets.values()) {
+      socket.conn.close();
+    }
+  }
 
   io.use(async (socket, next) => {
     try {

@@ -1,9 +1,30 @@
 import sql from 'sql-template-tag';
-import { runQuery } from '../database/query.js';
+import { findRow, runQuery } from '../database/query.js';
 
-/** Adds one job of the task `taskName` per payload. The jobs exist only if the transaction commits. */
-export async function enqueueJobs(context, taskName, payloads) {
-  await runQuery(context, sql`SELECT enqueue_jobs(${taskName}, ${JSON.stringify(payloads)})`);
+// The largest value of the sequence job_numbers has 19 digits.
+const MAX_JOB_NUMBER = '9'.repeat(19);
+
+/**
+ * Adds one job of the task `taskName` per payload. The jobs exist only if the transaction commits. Jobs with
+ * a lower `priority` run first; by default it depends on the number of payloads.
+ */
+export async function enqueueJobs(context, taskName, payloads, priority = null) {
+  await runQuery(context, sql`SELECT enqueue_jobs(${taskName}, ${JSON.stringify(payloads)}, ${priority})`);
+}
+
+/** Tells whether a job of the same task and recipient as `job` was started before it and is still running. */
+export async function hasEarlierRunningJob(context, job) {
+  const [keyPrefix] = job.key.split('#');
+  const earlierJob = await findRow(
+    context,
+    sql`
+      SELECT id
+      FROM graphile_worker.jobs
+      WHERE key BETWEEN ${keyPrefix} AND ${`${keyPrefix}#${MAX_JOB_NUMBER}`}
+        AND (locked_at, id) < (SELECT locked_at, id FROM graphile_worker.jobs WHERE id = ${job.id})
+    `,
+  );
+  return Boolean(earlierJob);
 }
 
 /** Makes every failed job due now, at a lower priority than new jobs so that a backlog cannot starve them. */
@@ -23,14 +44,14 @@ export async function rescheduleFailedJobs(context) {
   );
 }
 
-/**
- * Waits until no other transaction holds the recipient's lock, and holds it until this one ends. Returns false
- * if the account was erased.
- */
-export async function lockRecipient(context, accountId) {
-  const rows = await runQuery(
+/** Deletes the jobs whose last attempt has failed, which graphile-worker would keep with their payloads. */
+export async function deleteExhaustedJobs(context) {
+  await runQuery(
     context,
-    sql`SELECT pg_advisory_xact_lock(hashtext('recipient'), hashtext(id::text)) FROM accounts WHERE id = ${accountId}`,
+    sql`
+      SELECT FROM graphile_worker.complete_jobs(
+        ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts)
+      )
+    `,
   );
-  return rows.length > 0;
 }

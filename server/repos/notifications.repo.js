@@ -23,21 +23,22 @@ export async function insertNotifications(context, notifications) {
   );
 }
 
-export function findNotification(context, notificationId) {
+/** Returns the notification if the policies let `account` read it. It needs no transaction. */
+export function findRecipientNotification({ database }, { id, org_id, role }, notificationId) {
   return findRow(
-    context,
-    sql`SELECT ${NOTIFICATION_COLUMNS} FROM notifications WHERE id = ${notificationId}`,
+    { sequelize: database.request },
+    sql`SELECT ${NOTIFICATION_COLUMNS} FROM read_notification_as(${id}, ${org_id}, ${role}, ${notificationId})`,
   );
 }
 
-/** Tells whether the caller has a later notification of one of `types` for the same session and player. */
-export async function hasLaterNotification(context, { session_id, player_id, created_at }, types) {
+/** Tells whether the account has a later notification of one of `types` for the same session and player. */
+export async function hasLaterNotification(context, accountId, { session_id, player_id, created_at }, types) {
   const laterNotification = await findRow(
     context,
     sql`
       SELECT id
       FROM notifications
-      WHERE account_id = ${context.account.id} AND created_at > ${created_at} AND type = ANY (${types})
+      WHERE account_id = ${accountId} AND created_at > ${created_at} AND type = ANY (${types})
         AND session_id = ${session_id} AND player_id IS NOT DISTINCT FROM ${player_id}
       LIMIT 1
     `,
@@ -105,4 +106,8 @@ export async function markAllNotificationsRead(context) {
       WHERE account_id = ${context.account.id} AND read_at IS NULL
     `,
   );
+}
+
+export async function deleteNotificationsBefore(context, cutoffTime) {
+  await runQuery(context, sql`DELETE FROM notifications WHERE created_at < ${cutoffTime}`);
 }

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
-import { deleteExpiredTokens } from '../../jobs/cleanUp.job.js';
+import { deleteExpiredData } from '../../jobs/cleanUp.job.js';
 import { activateAccount, inviteAccount, signInOnOtherDevice } from '../support/accounts.js';
 import { ageTokens, queryAsOwner } from '../support/ownerQueries.js';
 import { setUpServer } from '../support/server.js';
@@ -32,7 +32,7 @@ describe('access tokens', () => {
     const { coach, family } = await createClubFixture(server);
     await ageTokens(server, 'access_tokens', family, '121 days');
 
-    await deleteExpiredTokens(createOwnerContext(server));
+    await deleteExpiredData(createOwnerContext(server));
 
     const rows = await queryAsOwner(
       server,

@@ -41,6 +41,7 @@ describe('push payloads', () => {
         platform: 1,
         priority: 'high',
         topic: 'app.tamis.mobile',
+        collapse_id: expectedData.notification_id,
         title: 'Léa was marked absent',
         message: 'Session of Wednesday 26 March at 17:00.',
         sound: 'default',
@@ -63,6 +64,7 @@ describe('push payloads', () => {
           message: 'Session of Wednesday 26 March at 17:00.',
           body: JSON.stringify(expectedData),
           channelId: 'default',
+          tag: expectedData.notification_id,
         },
       },
     ]);

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import express from 'express';
 
 /**
- * Starts a gateway on loopback that answers as Gorush does with `core.sync: true` and `log.hide_token: false`.
+ * Starts a gateway on loopback that answers as Gorush does with `core.sync: true`.
  * `tokenErrors` maps a device token to its APNs or FCM error, and `onRequest` can delay a delivery.
  */
 export async function startMockGateway() {
@@ -15,6 +15,10 @@ export async function startMockGateway() {
       return;
     }
     await state.onRequest?.();
+    // Gorush cancels the pushes of a client that has disconnected.
+    if (request.socket.destroyed) {
+      return;
+    }
     const notifications = request.body.notifications.filter(
       ({ platform }) => platform !== state.disabledPlatform,
     );
@@ -27,7 +31,9 @@ export async function startMockGateway() {
         deliveredNotifications.push(notification);
       }
     }
-    response.json({ success: 'ok', counts: notifications.length, logs });
+    // Gorush counts each token, and each topic too.
+    const counts = notifications.length + notifications.filter(({ topic }) => topic).length;
+    response.json({ success: 'ok', counts, logs });
   }
 
   const httpServer = express().post('/api/push', express.json(), handlePush).listen(0, '127.0.0.1');

@@ -12,6 +12,8 @@ export function createProductionSettings({ databaseUrl, smtpServer }) {
   return {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
+    // Tells the connections of a server process from those of the test.
+    PGAPPNAME: 'tamis_server',
     PUBLIC_URL: 'https://tamis.example.org',
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'Tamis <tamis@example.org>',

@@ -1,6 +1,6 @@
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createTestDatabase, dropTestDatabase } from '@tamis/dev/testing/testServer.js';
-import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, inject, onTestFinished } from 'vitest';
 import { loadDatabaseConfig } from '../../config/index.js';
 import { connectDatabase } from '../../database/connection.js';
 import { createLogger } from '../../utils/logger.js';
@@ -29,6 +29,20 @@ export async function startProductionServer() {
   return { ...serverProcess, settings, database, mailer: smtpServer, gateway, tearDown };
 }
 
+/** Runs the production entry for the current test. */
+export async function startServerForTest() {
+  const server = await startProductionServer();
+  onTestFinished(server.tearDown);
+  return server;
+}
+
+/** Runs another process on the database, storage, SMTP server and gateway of `server`, for the current test. */
+export async function startSecondProcess(server) {
+  const serverProcess = await startServerProcess(server.settings);
+  onTestFinished(serverProcess.stop);
+  return { ...server, ...serverProcess };
+}
+
 /** Runs the production entry for the calling test file, and empties its job queue after each test. */
 export function setUpProductionServer() {
   const server = {};
@@ -36,7 +50,7 @@ export function setUpProductionServer() {
     Object.assign(server, await startProductionServer());
   });
   afterEach(async () => {
-    server.mailer.isDown = false;
+    Object.assign(server.mailer, { isDown: false, onMail: null });
     server.mailer.rejectionCodes.clear();
     server.gateway.tokenErrors.clear();
     Object.assign(server.gateway, { isDown: false, disabledPlatform: null, onRequest: null });
@@ -46,17 +60,19 @@ export function setUpProductionServer() {
   return server;
 }
 
+/** Leaves out the crontab's jobs, which have one attempt. */
 export function listQueuedJobs(server) {
-  return queryAsOwner(
-    server,
-    "SELECT last_error FROM graphile_worker.jobs WHERE task_identifier <> 'rescheduleFailedJobs'",
-  );
+  return queryAsOwner(server, 'SELECT last_error FROM graphile_worker.jobs WHERE max_attempts > 1');
 }
 
-/** Queues the job that the crontab queues every minute, and waits until the failed jobs have succeeded. */
+/** Repeats the job that the crontab queues every minute, until the failed jobs have succeeded. */
 export async function retryFailedJobs(server) {
-  await queryAsOwner(server, "SELECT graphile_worker.add_job('rescheduleFailedJobs')");
-  await expect.poll(() => listQueuedJobs(server)).toEqual([]);
+  async function requestRetry() {
+    await queryAsOwner(server, "SELECT graphile_worker.add_job('rescheduleFailedJobs', max_attempts => 1)");
+    return listQueuedJobs(server);
+  }
+
+  await expect.poll(requestRetry).toEqual([]);
 }
 
 /** Gives the failed jobs the attempt count and the backoff of an outage of one day. */

@@ -6,10 +6,13 @@ function createSmtpError(responseCode, message) {
   return Object.assign(new Error(message), { responseCode });
 }
 
-/** Starts an SMTP server on loopback. `rejectionCodes` maps a recipient to the reply code that refuses it. */
+/**
+ * Starts an SMTP server on loopback. `rejectionCodes` maps a recipient to the reply code that refuses it, and
+ * `onMail` can delay a delivery.
+ */
 export async function startSmtpServer() {
   const mails = [];
-  const state = { isDown: false, rejectionCodes: new Map() };
+  const state = { isDown: false, rejectionCodes: new Map(), onMail: null };
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -19,7 +22,9 @@ export async function startSmtpServer() {
       callback(code ? createSmtpError(code, `<${address}>: recipient rejected`) : null);
     },
     async onData(stream, _session, callback) {
-      mails.push(await simpleParser(stream));
+      const mail = await simpleParser(stream);
+      await state.onMail?.();
+      mails.push(mail);
       callback();
     },
   });
