@@ -1,4 +1,6 @@
-import axios from 'axios';
+import http from 'node:http';
+import https from 'node:https';
+import { json } from 'node:stream/consumers';
 import { createOwnerContext } from '../database/context.js';
 import * as devicesRepo from '../repos/devices.repo.js';
 
@@ -27,25 +29,33 @@ function createGorushNotification(device, { title, body, data }, iosBundleId) {
   return { ...target, data: { ...text, body: JSON.stringify(data), channelId: 'default', tag: id } };
 }
 
+async function postToGateway(gatewayUrl, notification) {
+  const client = gatewayUrl.startsWith('https:') ? https : http;
+  const request = client.request(`${gatewayUrl}/api/push`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
+  });
+  const response = await new Promise((resolve, reject) => {
+    request.on('response', resolve).on('error', reject);
+    request.end(JSON.stringify({ notifications: [notification] }));
+  });
+  if (response.statusCode !== 200) {
+    response.resume();
+    throw new Error(`The push gateway answered with status ${response.statusCode}`);
+  }
+  return json(response);
+}
+
 /**
  * The production `PushSender`, for a gateway with Gorush's API. `send` resolves to whether a device was
  * reached, and rejects when the failure may be temporary, so that the job is retried.
  */
 export function createGatewayPushSender({ config, database }) {
-  async function postToGateway(notification) {
-    const response = await axios.post(
-      `${config.PUSH_GATEWAY_URL}/api/push`,
-      { notifications: [notification] },
-      { timeout: GATEWAY_TIMEOUT_MS, maxRedirects: 0 },
-    );
-    return response.data;
-  }
-
   // One request per device, because `counts` adds topics to tokens and so cannot tell devices apart.
   async function sendToDevice(context, device, message) {
-    const { counts, logs } = await postToGateway(
-      createGorushNotification(device, message, config.IOS_BUNDLE_ID),
-    );
+    const notification = createGorushNotification(device, message, config.IOS_BUNDLE_ID);
+    const { counts, logs } = await postToGateway(config.PUSH_GATEWAY_URL, notification);
     const failure = logs?.find((log) => log.type === 'failed-push');
     if (!failure) {
       // The gateway neither counts nor logs a device whose platform is disabled.

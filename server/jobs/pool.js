@@ -7,6 +7,11 @@ import { hasEarlierRunningJob } from '../repos/jobs.repo.js';
 const EARLIER_JOB_POLL_INTERVAL_MS = 50;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
+// graphile-worker warns of fewer connections than workers, although batching needs only a few.
+function getLogLevel(level, message) {
+  return message.includes('maxPoolSize') ? 'debug' : PINO_LEVELS[level];
+}
+
 // A task's jobs for one recipient run one at a time across processes, so that a slow push is not overtaken
 // by its correction, nor a voided link by its replacement. Neither job holds a connection meanwhile.
 async function waitForEarlierJobs(dependencies, job) {
@@ -44,7 +49,7 @@ export function createPoolOptions(dependencies, jobs, runningJobs = new Set()) {
   return {
     pgPool: database.listenerPool,
     taskList: Object.fromEntries(tasks),
-    logger: new Logger(() => (level, message) => logger[PINO_LEVELS[level]](message)),
+    logger: new Logger(() => (level, message) => logger[getLogLevel(level, message)](message)),
     noHandleSignals: true,
     // Only batched results are awaited when the pool stops.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -60,4 +65,6 @@ export async function runPool(options, signal) {
     preset: { extends: [options.preset], worker: { localQueue: { size: options.concurrency } } },
   });
   await Promise.race([runner.promise, abortPromise.then(() => runner.stop())]);
+  // `stop` does not wait for a pool that was already stopping.
+  await runner.promise;
 }

@@ -25,8 +25,8 @@ const JOBS = {
 // Mail has a pool of its own, so that a slow SMTP server delays no push.
 const MAIL_JOBS = { sendActivationMail, sendEmailChangedMail, sendNotificationMail, sendPasswordResetMail };
 
-// A push mostly waits for the gateway: at 100 ms each, this allows 500 a second.
-const JOB_CONCURRENCY = 50;
+// A push mostly waits for the gateway: at 100 ms each, this allows 1,000 a second.
+const JOB_CONCURRENCY = 100;
 // SMTP servers limit the connections of one client.
 const MAIL_CONCURRENCY = 4;
 const POOL_RESTART_DELAY_MS = 500;

@@ -1,9 +1,6 @@
 import sql from 'sql-template-tag';
 import { findRow, runQuery } from '../database/query.js';
 
-// The largest value of the sequence job_numbers has 19 digits.
-const MAX_JOB_NUMBER = '9'.repeat(19);
-
 /**
  * Adds one job of the task `taskName` per payload. The jobs exist only if the transaction commits. Jobs with
  * a lower `priority` run first; by default it depends on the number of payloads.
@@ -12,19 +9,10 @@ export async function enqueueJobs(context, taskName, payloads, priority = null) 
   await runQuery(context, sql`SELECT enqueue_jobs(${taskName}, ${JSON.stringify(payloads)}, ${priority})`);
 }
 
-/** Tells whether a job of the same task and recipient as `job` was started before it and is still running. */
+/** Tells whether a running job of the same task and recipient started before `job`, and less than 15 s ago. */
 export async function hasEarlierRunningJob(context, job) {
-  const [keyPrefix] = job.key.split('#');
-  const earlierJob = await findRow(
-    context,
-    sql`
-      SELECT id
-      FROM graphile_worker.jobs
-      WHERE key BETWEEN ${keyPrefix} AND ${`${keyPrefix}#${MAX_JOB_NUMBER}`}
-        AND (locked_at, id) < (SELECT locked_at, id FROM graphile_worker.jobs WHERE id = ${job.id})
-    `,
-  );
-  return Boolean(earlierJob);
+  const row = await findRow(context, sql`SELECT has_earlier_running_job(${job.id})`);
+  return row.has_earlier_running_job;
 }
 
 /** Makes every failed job due now, at a lower priority than new jobs so that a backlog cannot starve them. */

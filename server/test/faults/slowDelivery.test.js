@@ -1,5 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
+import { sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { sendHeartbeat } from '../../jobs/heartbeat.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
@@ -74,6 +75,22 @@ describe('with a slow push gateway', () => {
     await expect.poll(() => server.gateway.onRequest).toHaveBeenCalledTimes(5);
     expect(await listRunningJobs()).toMatchObject(Array(5).fill({ attempts: 1 }));
     server.gateway.onRequest.resume();
+  });
+
+  it("a job that stays locked stops holding its recipient's later pushes", async () => {
+    const { coach, player, session, sendAbsence, listPushTitles } = await createFaultFixture(server);
+    const blockingHandler = createBlockingHandler();
+    server.gateway.onRequest = blockingHandler;
+    await sendAbsence();
+    await expect.poll(() => blockingHandler).toHaveBeenCalled();
+    server.gateway.onRequest = null;
+    await ageJobLocks(server);
+
+    await sendAttendanceUpdate(coach, { session, player, status: 'present' });
+
+    // The timeout is shorter than the gateway's, which would end the first job.
+    await expect.poll(listPushTitles, { timeout: 8000 }).toEqual(['Attendance corrected for Léa']);
+    blockingHandler.resume();
   });
 
   it('a job that its process reports as running is not started again', async () => {

@@ -43,10 +43,11 @@ describe('the clean-up of expired data', () => {
     const taskName = `failed${attemptCount}`;
     await enqueueJobs(createOwnerContext(server), taskName, [{}]);
     const [job] = await listJobs(taskName);
-    await queryAsOwner(server, 'SELECT graphile_worker.reschedule_jobs($1, attempts => $2)', [
-      [job.id],
-      attemptCount,
-    ]);
+    await queryAsOwner(
+      server,
+      "SELECT graphile_worker.reschedule_jobs($1, attempts => $2, run_at => now() + interval '6 hours')",
+      [[job.id], attemptCount],
+    );
 
     await deleteExpiredData(createOwnerContext(server));
 

@@ -34,6 +34,7 @@ const UNRELATED_TABLES = [
   'schema_migrations',
   'socket_io_attachments',
   'tournaments',
+  'worker_heartbeats',
 ];
 
 /** The tables of which a share gives the other party rows, by the kind of record in docs/permissions.md. */
