@@ -7,7 +7,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['{server,dev}/test/**/*.test.js'],
+          include: ['{server,dev,benchmarks}/test/**/*.test.js'],
           globalSetup: 'server/test/support/globalSetup.js',
           // Each file has its own server and database, so files can share loaded modules.
           isolate: false,

@@ -105,7 +105,7 @@ function listRoutes(resourceRouter) {
 
 const publicRoutes = publicRouters.flatMap(listRoutes);
 const authenticatedRoutes = authenticatedRouters.flatMap(listRoutes);
-const openApiDocument = createOpenApiDocument({ publicRoutes, authenticatedRoutes });
+export const openApiDocument = createOpenApiDocument({ publicRoutes, authenticatedRoutes });
 
 // One flat router: each nested router that a request passes through costs it a turn of the event loop.
 export const router = Router();
