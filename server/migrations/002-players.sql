@@ -39,7 +39,7 @@ CREATE TABLE player_organisations (
   CHECK (org_id <> home_org_id OR revoked_at IS NULL)
 );
 CREATE INDEX ON player_organisations (org_id, revoked_at) INCLUDE (player_id, home_org_id);
-CREATE INDEX ON player_organisations (home_org_id) WHERE org_id <> home_org_id;
+CREATE INDEX ON player_organisations (home_org_id, org_id) WHERE org_id <> home_org_id AND revoked_at IS NULL;
 
 CREATE TABLE family_links (
   account_id uuid NOT NULL,

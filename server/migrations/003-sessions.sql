@@ -15,6 +15,7 @@ CREATE TABLE session_series (
   UNIQUE (org_id, id),
   FOREIGN KEY (coach_id, org_id) REFERENCES accounts (id, org_id) ON DELETE SET NULL (coach_id)
 );
+CREATE INDEX ON session_series (coach_id);
 
 CREATE TABLE series_players (
   series_id uuid NOT NULL,

@@ -30,20 +30,13 @@ BEGIN
   RETURN ARRAY(SELECT player_id FROM family_links WHERE account_id = get_account_id());
 END $$;
 
--- Players that other organisations share with the caller's, if the caller is coaching staff.
-CREATE FUNCTION get_shared_player_ids() RETURNS uuid[]
-  LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  RETURN ARRAY(
-    SELECT player_id FROM player_organisations
-    WHERE org_id = get_coaching_org_id() AND org_id <> home_org_id AND revoked_at IS NULL
-  );
-END $$;
-
--- Players whose share with the caller's organisation was revoked.
+-- Players whose share with the caller's organisation was revoked, if the caller is staff.
 CREATE FUNCTION get_revoked_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
+  IF get_role() = 'family' THEN
+    RETURN '{}';
+  END IF;
   RETURN ARRAY(
     SELECT player_id FROM player_organisations WHERE org_id = get_org_id() AND revoked_at IS NOT NULL
   );
@@ -71,18 +64,26 @@ BEGIN
   RETURN ARRAY(SELECT group_id FROM group_members WHERE account_id = get_account_id());
 END $$;
 
--- Players of the sharing groups that the caller belongs to.
+-- The memberships that still give access: the group is not archived, and its organisation follows the player.
+-- The request role has no grant on this view.
+CREATE VIEW active_group_members WITH (security_invoker = true) AS
+  SELECT group_id, account_id, role_label, player_id
+  FROM group_members
+  JOIN sharing_groups ON sharing_groups.id = group_id
+  -- Not a join on revoked_at IS NULL: without statistics, the planner takes that as rare and starts from it.
+  WHERE archived_at IS NULL AND NOT EXISTS (
+    SELECT FROM player_organisations
+    WHERE player_id = sharing_groups.player_id AND org_id = sharing_groups.org_id AND revoked_at IS NOT NULL
+  );
+
+-- Players of the caller's active sharing groups.
 CREATE FUNCTION get_group_player_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  RETURN ARRAY(
-    SELECT player_id
-    FROM sharing_groups
-    JOIN player_organisations USING (player_id, org_id)
-    JOIN group_members ON group_id = sharing_groups.id
-    WHERE account_id = get_account_id() AND get_role() <> 'family'
-      AND archived_at IS NULL AND revoked_at IS NULL
-  );
+  IF get_role() = 'family' THEN
+    RETURN '{}';
+  END IF;
+  RETURN ARRAY(SELECT player_id FROM active_group_members WHERE account_id = get_account_id());
 END $$;
 
 -- Players whose full record a coach or a specialist reads. Managers need no assignment.
@@ -117,15 +118,16 @@ END $$;
 -- a committee and a league never read each other's records.
 CREATE FUNCTION can_organisation_read(record_player_id uuid, record_org_id uuid) RETURNS boolean
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  reader_org_id uuid := get_org_id();
 BEGIN
   RETURN EXISTS (
-    SELECT
-    FROM player_organisations AS reader
-    JOIN player_organisations AS writer USING (player_id)
-    WHERE player_id = record_player_id
-      AND reader.org_id = get_org_id() AND reader.revoked_at IS NULL
-      AND writer.org_id = record_org_id AND writer.revoked_at IS NULL
-      AND (reader.org_id = writer.org_id OR reader.home_org_id IN (reader.org_id, writer.org_id))
+    SELECT FROM player_organisations
+    -- The player's own organisation always follows the player, so the row of the other party decides.
+    WHERE player_id = record_player_id AND revoked_at IS NULL AND CASE org_id
+      WHEN reader_org_id THEN record_org_id IN (org_id, home_org_id)
+      WHEN record_org_id THEN reader_org_id = home_org_id
+    END
   );
 END $$;
 
@@ -141,21 +143,22 @@ BEGIN
   );
 END $$;
 
--- Organisations that follow, or followed, the caller's children; for staff, also the other party of
--- each active share of their organisation.
-CREATE FUNCTION get_related_org_ids() RETURNS uuid[]
+-- Whether another organisation follows, or followed, one of the caller's children or, for staff, is the other
+-- party of an active share of their organisation. A list of them would have hundreds of clubs for a league.
+CREATE FUNCTION is_related_organisation(other_org_id uuid) RETURNS boolean
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  party_ids uuid[] := ARRAY[get_org_id(), other_org_id];
 BEGIN
-  RETURN ARRAY(
+  IF get_role() <> 'family' AND EXISTS (
+    SELECT FROM player_organisations
+    WHERE home_org_id = ANY (party_ids) AND org_id = ANY (party_ids) AND org_id <> home_org_id AND revoked_at IS NULL
+  ) THEN
+    RETURN true;
+  END IF;
+  RETURN other_org_id = ANY (ARRAY(
     SELECT org_id FROM player_organisations WHERE player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
-    UNION
-    SELECT org_id FROM player_organisations
-    WHERE home_org_id = get_org_id() AND org_id <> home_org_id AND revoked_at IS NULL
-      AND get_role() <> 'family'
-    UNION
-    SELECT home_org_id FROM player_organisations
-    WHERE org_id = get_org_id() AND revoked_at IS NULL AND get_role() <> 'family'
-  );
+  ));
 END $$;
 
 -- The guardians to notify about players. A substitute coach notifies a family without being

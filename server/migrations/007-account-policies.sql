@@ -5,7 +5,7 @@ GRANT SELECT ON organisations TO :request_role;
 CREATE POLICY select_related ON organisations FOR SELECT USING (
   id = (SELECT get_org_id())
   OR id = ANY ((SELECT get_ancestor_org_ids())::uuid[])
-  OR id IN (SELECT unnest(get_related_org_ids()))
+  OR is_related_organisation(id)
 );
 
 ALTER TABLE accounts ENABLE ROW LEVEL SECURITY;
@@ -14,7 +14,7 @@ CREATE POLICY select_known ON accounts FOR SELECT USING (
   (role <> 'family' AND org_id = (SELECT get_org_id()))
   OR id = (SELECT get_account_id())
   OR org_id = (SELECT get_administered_org_id())
-  OR (role <> 'family' AND org_id IN (SELECT unnest(get_related_org_ids())))
+  OR (role <> 'family' AND is_related_organisation(org_id))
   OR EXISTS (SELECT FROM family_links WHERE account_id = accounts.id)
 );
 CREATE POLICY insert_as_admin ON accounts FOR INSERT

@@ -5,8 +5,8 @@ CREATE POLICY select_visible ON players FOR SELECT USING (
   org_id = (SELECT get_coaching_org_id())
   OR id = ANY ((SELECT get_linked_player_ids())::uuid[])
   OR id = ANY ((SELECT get_group_player_ids())::uuid[])
-  -- A league follows thousands of players: IN hashes the list, where ANY would scan it for each row.
-  OR id IN (SELECT unnest(get_shared_player_ids()))
+  -- Checked per row, because a league follows thousands of players and a query reads few of them.
+  OR ((SELECT get_coaching_org_id()) IS NOT NULL AND can_organisation_read(id, org_id))
 );
 CREATE POLICY insert_as_admin ON players FOR INSERT WITH CHECK (org_id = (SELECT get_administered_org_id()));
 CREATE POLICY update_as_admin_or_family ON players FOR UPDATE USING (

@@ -26,17 +26,11 @@ CALL delete_notifications_with('attachments');
 CREATE TRIGGER delete_former_audience_notifications AFTER UPDATE OF audience, group_id ON attachments
   FOR EACH ROW EXECUTE FUNCTION delete_subject_notifications();
 
--- The caller's groups that still give access: not archived, and about a player whom the organisation follows.
+-- The caller's groups that still give access.
 CREATE FUNCTION get_active_group_ids() RETURNS uuid[]
   LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  RETURN ARRAY(
-    SELECT sharing_groups.id
-    FROM sharing_groups
-    JOIN player_organisations USING (player_id, org_id)
-    JOIN group_members ON group_id = sharing_groups.id
-    WHERE account_id = get_account_id() AND archived_at IS NULL AND revoked_at IS NULL
-  );
+  RETURN ARRAY(SELECT group_id FROM active_group_members WHERE account_id = get_account_id());
 END $$;
 
 -- Reading attendance from a policy would also evaluate that table's policies, which are much slower.

@@ -89,7 +89,7 @@ GRANT SELECT, INSERT (id, thread_id, sender_id, body, attachment_key, attachment
 CREATE POLICY select_as_participant ON messages FOR SELECT
   USING (thread_id IN (SELECT unnest(get_thread_ids())));
 CREATE POLICY insert_as_participant ON messages FOR INSERT
-  WITH CHECK (sender_id = (SELECT get_account_id()) AND thread_id = ANY ((SELECT get_thread_ids())::uuid[]));
+  WITH CHECK (sender_id = (SELECT get_account_id()) AND is_thread_participant(thread_id));
 CREATE POLICY delete_as_sender_or_guardian ON messages FOR UPDATE
   USING (
     deleted_at IS NULL AND EXISTS (

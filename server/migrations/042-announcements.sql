@@ -79,6 +79,16 @@ BEGIN
   );
 END $$;
 
+-- The caller's children whose families an announcement addressed. The subquery makes it one lookup per child;
+-- with a join, the planner scans every addressed player. It returns a table so that the planner inlines it.
+CREATE FUNCTION list_addressed_children(target_announcement_id uuid) RETURNS TABLE (player_id uuid)
+  LANGUAGE sql STABLE
+BEGIN ATOMIC
+  SELECT child_id
+  FROM unnest((SELECT get_linked_player_ids())) AS child_id
+  WHERE (SELECT true FROM announcement_players WHERE announcement_id = target_announcement_id AND player_id = child_id);
+END;
+
 ALTER TABLE announcements ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, DELETE, UPDATE (title, body, edited_at) ON announcements TO :request_role;
 CREATE POLICY manage_as_author ON announcements
@@ -94,11 +104,7 @@ CREATE POLICY select_as_recipient ON announcements FOR SELECT USING (
     WHERE recipient.announcement_id = announcements.id AND account_id = (SELECT get_account_id())
       AND (
         (is_staff AND announcements.org_id = (SELECT get_org_id()) AND (SELECT get_role()) <> 'family')
-        OR EXISTS (
-          SELECT FROM announcement_players
-          WHERE announcement_id = recipient.announcement_id
-            AND player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
-        )
+        OR EXISTS (SELECT FROM list_addressed_children(recipient.announcement_id))
       )
   )
 );

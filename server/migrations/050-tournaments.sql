@@ -18,6 +18,7 @@ CREATE TABLE tournaments (
   CHECK (archived_at IS NOT NULL OR NOT is_cancelled)
 );
 CREATE INDEX ON tournaments (org_id, start_date, id, end_date) WHERE archived_at IS NULL;
+CREATE INDEX ON tournaments (org_id, category, level) INCLUDE (id) WHERE archived_at IS NULL;
 
 -- Each organisation that follows a player has its own entries, since a committee and a league may not read
 -- each other's. The dates are the tournament's, kept here so that an index sorts a player's programme.

@@ -23,10 +23,7 @@ const ANNOUNCEMENT_COLUMNS = sql`
   coalesce(recipient.is_staff, false) AS is_staff_recipient,
   (SELECT name FROM organisations WHERE id = announcement.org_id) AS organisation_name,
   (SELECT display_name FROM accounts WHERE id = announcement.author_id) AS author_name,
-  to_json(ARRAY(
-    SELECT player_id FROM announcement_players
-    WHERE announcement_id = announcement.id AND player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
-  )) AS player_ids,
+  to_json(ARRAY(SELECT player_id FROM list_addressed_children(announcement.id))) AS player_ids,
   CASE scope WHEN 'sessions' THEN ${SESSIONS} ELSE '[]' END AS sessions
 `;
 

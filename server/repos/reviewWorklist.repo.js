@@ -9,7 +9,7 @@ import { matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js
 function selectEntries({ org_id, role }, { quarter, is_assigned }) {
   const isLimitedToAssigned = is_assigned || !MANAGER_ROLES.includes(role);
   return sql`
-    SELECT membership.player_id, review.id AS review_id,
+    SELECT membership.player_id, player_search_name, review.id AS review_id,
       CASE
         WHEN review.id IS NOT NULL THEN 'published'
         WHEN assessment.id IS NOT NULL THEN 'draft'
@@ -18,7 +18,6 @@ function selectEntries({ org_id, role }, { quarter, is_assigned }) {
       (review.assessment_id = assessment.id AND review.assessment_version < assessment.version) IS TRUE
         AS has_unpublished_changes
     FROM player_organisations AS membership
-    JOIN players AS player ON player.id = membership.player_id AND player.archived_at IS NULL
     LEFT JOIN reviews AS review
       ON review.player_id = membership.player_id AND review.org_id = ${org_id} AND review.quarter = ${quarter}
     LEFT JOIN assessments AS assessment
@@ -39,8 +38,8 @@ export async function listWorklist(context, { quarter, is_assigned, status, sear
       JOIN players ON id = player_id
       WHERE true
       ${includeIf(status, sql`AND status = ${status}`)}
-      ${includeIf(search, sql`AND ${matchSearch(sql`search_name`, search)}`)}
-      ${paginateBy(sql`search_name`, sql`id`, page)}
+      ${includeIf(search, sql`AND ${matchSearch(sql`player_search_name`, search)}`)}
+      ${paginateBy(sql`player_search_name`, sql`player_id`, page)}
     `,
   );
   return createPage(rows, page.limit, (player) => [player.search_name, player.id]);

@@ -12,8 +12,11 @@ async function publishCommentChange(context, comment) {
 
 /** Answers 404 for a post that the caller does not see, so that the app drops its cached comments. */
 export async function listComments(context, postId, page) {
-  const post = await postsRepo.getPost(context, postId);
-  return commentsRepo.listComments(context, post.id, page);
+  const commentPage = await commentsRepo.listComments(context, postId, page);
+  if (commentPage.data.length === 0) {
+    await postsRepo.getPost(context, postId);
+  }
+  return commentPage;
 }
 
 /** Whoever sees a post can comment on it. */
