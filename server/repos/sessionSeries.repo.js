@@ -30,11 +30,11 @@ const SELECT_SERIES = sql`
   ) AS roster
 `;
 
-// Sorts Monday first, then by start time: "0 17:00" is Monday at 17:00.
-const WEEKLY_SLOT = sql`concat((weekday_index + 6) % 7, ' ', to_char(start_time, 'HH24:MI')) COLLATE "C"`;
+// Sorts Monday first, then by start time and start date: "0 17:00 2026-09-07" is Monday at 17:00.
+const WEEKLY_SLOT = sql`concat((weekday_index + 6) % 7, ' ', to_char(start_time, 'HH24:MI'), ' ', start_date) COLLATE "C"`;
 
 function getWeeklySlot(series) {
-  return `${WEEKDAY_INDEXES.indexOf(series.weekday_index)} ${series.start_time}`;
+  return `${WEEKDAY_INDEXES.indexOf(series.weekday_index)} ${series.start_time} ${series.start_date}`;
 }
 
 export async function getSeries(context, seriesId) {

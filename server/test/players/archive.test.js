@@ -6,6 +6,7 @@ import {
   createClubFixture,
   createPlayer,
 } from '@tamis/dev/testing/clubFixtures.js';
+import { downloadExport } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { saveImport } from '@tamis/dev/testing/importFixtures.js';
 import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import {
@@ -62,6 +63,16 @@ describe('archiving', () => {
     await archivePlayer(club);
 
     expect(await listSessions(club.family)).toMatchObject([{ players: [{ status: 'late' }] }]);
+  });
+
+  it("leaves the history in the family's export", async () => {
+    const club = await createClubFixture(server);
+    await getData(club.admin.client.post('/remarks', { player_ids: [club.player.id], body: 'Good serve' }));
+
+    await archivePlayer(club);
+
+    const entries = await downloadExport(club.family, club.player);
+    expect(JSON.parse(entries['remarks.json'])).toMatchObject([{ body: 'Good serve' }]);
   });
 
   it('expires a pending call-up', async () => {

@@ -3,7 +3,7 @@ import { archivePlayer, createClubFixture } from '@tamis/dev/testing/clubFixture
 import { createSeries } from '@tamis/dev/testing/sessionFixtures.js';
 import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
-import { listSessions } from '../support/records.js';
+import { listPages, listSessions } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -61,6 +61,17 @@ describe('a copy', () => {
     expect(sessions.map((session) => session.starts_at)).toEqual([
       '2099-10-14T15:00:00.000Z',
       '2099-10-28T16:00:00.000Z',
+    ]);
+  });
+
+  it('is listed after its source', async () => {
+    const { admin, source } = await createCopyFixture();
+
+    await postCopies(admin, [source]);
+
+    expect(await listPages(admin, '/session-series', { limit: 1 })).toMatchObject([
+      [SOURCE_DATES],
+      [COPY_DATES],
     ]);
   });
 

@@ -58,6 +58,8 @@ export function HolidaysField({ startDate, suggestedRanges = [] }) {
   }
 
   function describeRange(range) {
+    const isSuggested = hasSuggestions && suggestedRanges.map(getRangeKey).includes(getRangeKey(range));
+    if (isSuggested) return t('seasons:suggestedHolidays');
     if (weekdayIndex === null) return undefined;
     const dates = listSeriesDates({
       weekday_index: weekdayIndex,
