@@ -5,7 +5,7 @@ const MAX_SET_COUNT = 5;
 const MIN_UNBRACKETED_TIEBREAK_POINTS = 10;
 
 const ENDING_PATTERNS = {
-  retirement: /^(ab|abd|abandon|ret|retd|retired|rtd)$/,
+  retirement: /^(ab|abd|abandon|ret|retd|retired|rtd)(blessure|injury)?$/,
   default: /^(def|default|disq|disqualification|disqualifiee?|dsq)$/,
   walkover: /^(wo|walkover|forfait)$/,
 };
@@ -15,10 +15,15 @@ const ENDING_PATTERNS = {
 const PAIR_PATTERN = /^([12]?\d) ?[-/:.] ?([12]?\d)(?!\d)/;
 const BRACKETED_PAIR_PATTERN = /^[([] ?(\d{1,2}) ?[-/:] ?(\d{1,2}) ?[)\]]/;
 const COMPACT_PAIR_PATTERN = /^(10|\d) ?(10|\d)(?!\d)/;
+const COMPACT_TIEBREAK_PATTERN = /^(1\d|9)(1\d|9)(?!\d)/;
 
 // "(5)", or both sides' points: "(7-5)".
 const TIEBREAK_PATTERN = /^ ?\( ?(\d{1,2})(?: ?[-/:] ?(\d{1,2}))? ?\)/;
+// Points after each side's games, as on a scoreboard: "6(5)-7" or "7(7)-6(5)".
+const SCOREBOARD_SET_PATTERN = /^(\d)\((\d{1,2})\)[-/](\d)(?:\((\d{1,2})\))?(?!\d)/;
 const SEPARATOR_PATTERN = /^[-/,;. ]*/;
+// "6/4 et 6/3", "par forfait", "10/8 (STB)".
+const FILLER_PATTERN = /[&+|]|\(stb\)|\b(and|by|et|par|puis|stb|sur)\b/g;
 
 function normalizeText(text) {
   return text
@@ -26,8 +31,12 @@ function normalizeText(text) {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‐-―−]/g, '-')
+    .toLowerCase()
+    .replace(FILLER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
-    .toLowerCase();
+    .replace(/(\d) a (\d)/g, '$1-$2')
+    .replace(/\[(\d{1,2})\]/g, '($1)')
+    .replace(/(\d)\[([\d/-]+)\]/g, '$1($2)');
 }
 
 /** Splits `text` at its first letter. `ending` is null without letters, and undefined for an unknown word. */
@@ -44,7 +53,11 @@ function splitEnding(text) {
 /** Reads the games at the start of `text`. Returns the `set` and the `remainder` of the text, or null. */
 function readGames(text) {
   const bracketedMatch = BRACKETED_PAIR_PATTERN.exec(text);
-  const match = bracketedMatch ?? PAIR_PATTERN.exec(text) ?? COMPACT_PAIR_PATTERN.exec(text);
+  const match =
+    bracketedMatch ??
+    PAIR_PATTERN.exec(text) ??
+    COMPACT_PAIR_PATTERN.exec(text) ??
+    COMPACT_TIEBREAK_PATTERN.exec(text);
   if (!match) {
     return null;
   }
@@ -59,6 +72,21 @@ function areSetsLevel(sets) {
   return sets.length > 0 && getWinningSide({ sets, ending: null }) === null;
 }
 
+function readScoreboardSet(text) {
+  const match = SCOREBOARD_SET_PATTERN.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [setText, firstGames, firstPoints, secondGames, secondPoints = firstPoints] = match;
+  return {
+    set: {
+      games: [Number(firstGames), Number(secondGames)],
+      tiebreakPoints: Math.min(Number(firstPoints), Number(secondPoints)),
+    },
+    remainder: text.slice(setText.length),
+  };
+}
+
 /** Like `readGames`, with the tie-break points that follow the games. */
 function readSet(text, previousSets, ending) {
   const reading = readGames(text);
@@ -69,6 +97,12 @@ function readSet(text, previousSets, ending) {
   const { set } = reading;
   const remainder = reading.remainder.slice(match[0].length);
   const points = match.slice(1).filter(Boolean).map(Number);
+
+  // Official results count a match tie-break as one game: "1-0 (10-8)".
+  if (points.length === 2 && set.games[0] + set.games[1] === 1) {
+    const games = set.games.map((gameCount) => (gameCount === 1 ? Math.max(...points) : Math.min(...points)));
+    return { set: { games, isMatchTiebreak: true }, remainder };
+  }
 
   // The pair in "6-4 3-6 (10-7)" or "4-6 7-6 (10-7)" is the next set; the one in "6-4 7-6 (10-8)" is not.
   const hasTiebreakMargin = Math.abs(set.games[0] - set.games[1]) === 1;
@@ -88,7 +122,7 @@ function readSets(setsText, ending) {
   const sets = [];
   let text = setsText.replace(/^ |[-,;. ]+$/g, '');
   while (text !== '') {
-    const reading = readSet(text, sets, ending);
+    const reading = readScoreboardSet(text) ?? readSet(text, sets, ending);
     if (!reading || sets.length === MAX_SET_COUNT) {
       return null;
     }

@@ -45,11 +45,20 @@ function isUsualSet({ games, tiebreakPoints, isMatchTiebreak }) {
   return winnerCount === 7 ? margin <= 2 : winnerCount >= MIN_SET_TARGET && winnerCount <= MAX_SET_TARGET;
 }
 
+function hasMisplacedMatchTiebreak(sets) {
+  return sets.some(
+    (set, index) => set.isMatchTiebreak && getWinningSide({ sets: sets.slice(0, index) }) !== null,
+  );
+}
+
 /** Tells whether a common format produces `score`. An unusual score is valid, but may be mistyped. */
 export function isUsualScore(score) {
   const { sets, ending } = score;
   if (ending === 'walkover') {
     return sets.length === 0;
+  }
+  if (hasMisplacedMatchTiebreak(sets)) {
+    return false;
   }
   return ending
     ? sets.slice(0, -1).every(isUsualSet)
