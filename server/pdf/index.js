@@ -13,7 +13,7 @@ const pool = new Piscina({
 });
 
 /** Resolves to the bytes of a review's PDF. `review.js` documents the argument. */
-export function renderReviewPdf(review) {
+export async function renderReviewPdf(review) {
   if (pool.queueSize >= MAX_QUEUE_SIZE) {
     throw new HttpError(503, 'SERVICE_UNAVAILABLE', `${MAX_QUEUE_SIZE} PDFs are already queued`);
   }

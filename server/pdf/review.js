@@ -4,7 +4,7 @@ import PDFDocument from 'pdfkit';
 import { getTranslator } from '../i18n/index.js';
 import { addAssessment } from './assessment.js';
 import { addAttendance } from './attendance.js';
-import { loadFonts } from './fonts.js';
+import { createFontLoader } from './fonts.js';
 import { addHero } from './hero.js';
 import { addKeyFigures } from './keyFigures.js';
 import { addObjectives } from './objectives.js';
@@ -46,7 +46,7 @@ export default function renderReview(review) {
     displayTitle: true,
     info: { Title: title, Author: author_name, Creator: 'Tamis' },
   });
-  const canvas = { doc, fonts: loadFonts(), t: getTranslator(locale), locale };
+  const canvas = { doc, loadFont: createFontLoader(), t: getTranslator(locale), locale };
 
   doc.y = FRAME.top;
   addHero(canvas, review);

@@ -1,8 +1,8 @@
-// pdfkit wraps text in one font only. Emoji need a second one, so lines are measured and wrapped here.
-// A `canvas` is `{ doc, fonts, t, locale }`, and a `style` is a member of TEXT_STYLES.
+// pdfkit wraps text in one font only. Emoji and some scripts need others, so lines are measured and wrapped here.
+// A `canvas` is `{ doc, loadFont, t, locale }`, and a `style` is a member of TEXT_STYLES.
 
 import { LineBreaker } from 'linebreak';
-import { splitGraphemes, splitRuns } from './fonts.js';
+import { isRightToLeft, splitGraphemes, splitRuns } from './fonts.js';
 
 // Half of Inter's capital height, as a share of the font size.
 const BASELINE_OFFSET_RATIO = 0.364;
@@ -10,8 +10,8 @@ const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 // No line holds a longer word, and segmenting one takes quadratic time.
 const WORD_CHUNK_PATTERN = /.{1,200}/gsu;
 
-function listMeasuredRuns({ doc, fonts }, text, style) {
-  return splitRuns(text, [fonts[style.font], fonts.emoji]).map((run) => ({
+function listMeasuredRuns({ doc, loadFont }, text, style) {
+  return splitRuns(text, style.font, loadFont).map((run) => ({
     ...run,
     width: doc.font(run.font, style.size).widthOfString(run.text),
   }));
@@ -69,10 +69,12 @@ export function drawLine(canvas, text, { x, y, style, color = style.color, align
   const baselineY = y + style.lineHeight / 2 + style.size * BASELINE_OFFSET_RATIO;
   let runX = x - measureWidth(canvas, text, style) * ALIGNMENT_RATIOS[align];
   for (const run of listMeasuredRuns(canvas, text, style)) {
+    // Without `features`, pdfkit lays out each word alone, and orders the words from left to right.
+    const features = isRightToLeft(run.text) ? [] : undefined;
     canvas.doc
       .font(run.font, style.size)
       .fillColor(color)
-      .text(run.text, runX, baselineY, { baseline: 'alphabetic', lineBreak: false });
+      .text(run.text, runX, baselineY, { baseline: 'alphabetic', lineBreak: false, features });
     runX += run.width;
   }
 }

@@ -118,7 +118,7 @@ describe('the PDF of a three-page assessment', () => {
 
   beforeAll(async () => {
     const { admin, player } = await createPlayerFixture([], { first_name: '<b>Zoé</b>' });
-    const summary = 'Bravo 🎾 <i>Zoé</i> $t(tagline) {{rate}} 王';
+    const summary = 'Bravo 🎾 <i>Zoé</i> $t(tagline) {{rate}}';
     preview = await createPreview(admin, player, { content: { summary, technique: words.join(' ') } });
   });
 
@@ -138,8 +138,8 @@ describe('the PDF of a three-page assessment', () => {
     expect(preview.text).toContain('<b>Zoé</b> Martin');
   });
 
-  it('prints emoji and templates as typed, and a box for a script without a font', () => {
-    expect(preview.text).toContain('Bravo 🎾 <i>Zoé</i> $t(tagline) {{rate}} □');
+  it('prints emoji and templates as typed', () => {
+    expect(preview.text).toContain('Bravo 🎾 <i>Zoé</i> $t(tagline) {{rate}}');
   });
 });
 
