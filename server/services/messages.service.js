@@ -5,6 +5,7 @@ import * as threadsRepo from '../repos/threads.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { claimFile } from './files.service.js';
 import { announceDeletion, announceMessage, announceReadPosition } from './messageChanges.service.js';
+import { countSentMessage } from './rateLimits.service.js';
 
 export async function listMessages(context, threadId, query) {
   const page =
@@ -38,6 +39,7 @@ export async function sendMessage(context, threadId, { id, body, attachment_key 
   if (thread.is_closed) {
     throw new HttpError(409, 'THREAD_CLOSED', `No staff member takes part in thread ${threadId}`);
   }
+  await countSentMessage(context);
   const file = attachment_key && (await claimAttachment(context, thread, attachment_key));
   const fields = { id, thread_id: threadId, body, attachment_key, attachment_kind: file?.kind };
   const row = await messagesRepo.insertMessage(context, fields);

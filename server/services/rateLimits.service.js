@@ -2,6 +2,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { HttpError } from '../utils/errors.js';
 import { hashToken } from '../utils/tokens.js';
 
+const MINUTE_S = 60;
 const QUARTER_HOUR_S = 15 * 60;
 const HOUR_S = 60 * 60;
 
@@ -19,6 +20,8 @@ export function createRateLimiters(database) {
   }
 
   return {
+    // A short window, because the app's offline queue waits behind a message that gets 429.
+    messagesByAccount: createLimiter('message_account', 60, MINUTE_S),
     passwordFailuresByAddress: createLimiter('password_address', 500, QUARTER_HOUR_S),
     passwordFailuresByEmailAndAddress: createLimiter('password_email_address', 10, QUARTER_HOUR_S),
     passwordFailuresByEmail: createLimiter('password_email', 50, HOUR_S),
@@ -73,4 +76,8 @@ export async function countResetRequest({ rateLimiters, clientAddress }, email) 
     { limiter: rateLimiters.resetRequestsByEmail, keyParts: [email] },
     { limiter: rateLimiters.resetRequestsByAddress, keyParts: [clientAddress] },
   ]);
+}
+
+export async function countSentMessage({ rateLimiters, account }) {
+  await consumeQuotas([{ limiter: rateLimiters.messagesByAccount, keyParts: [account.id] }]);
 }
