@@ -62,3 +62,10 @@ export function formatNotification({ type, audience, data }, { t, formatDate, fo
   };
   return { title: t(`${type}.title`, options), body: t(`${type}.body`, options) };
 }
+
+const MIN_NOTIFICATION_INTERVAL_MS = 12 * 60 * 60 * 1000;
+
+/** Whether the last notification about `record` is old enough for an edit to cause another. */
+export function canNotifyAgain(record, now) {
+  return now - new Date(record.notified_at) >= MIN_NOTIFICATION_INTERVAL_MS;
+}

@@ -17,13 +17,6 @@ export const MAX_TRAINING_MINUTES = 600;
 export const MAX_TRAINING_NOTE_LENGTH = 500;
 export const MAX_EFFORT = 10;
 
-const PROGRAMME_NOTIFICATION_DEBOUNCE_MS = 60 * 60 * 1000;
-
-/** Saves that follow each other within an hour notify the family once. `programme` is undefined if new. */
-export function isProgrammeSaveNotified(programme, now) {
-  return !programme || now - new Date(programme.updated_at) >= PROGRAMME_NOTIFICATION_DEBOUNCE_MS;
-}
-
 /** Returns `log_count`, the total `minutes`, and the mean `effort` weighted by minutes (null without logs). */
 export function summarizeTrainingLogs(logs) {
   const minutes = logs.reduce((sum, log) => sum + log.minutes, 0);

@@ -45,6 +45,7 @@ export function buildPhysicalProgramme(overrides) {
     editor_id: randomUUID(),
     editor_name: 'Sofia Benali',
     updated_at: '2027-01-04T12:00:00.000Z',
+    notified_at: '2027-01-04T12:00:00.000Z',
     ...overrides,
   };
 }

@@ -8,6 +8,7 @@ CREATE TABLE physical_programmes (
   version integer NOT NULL DEFAULT 1,
   editor_id uuid REFERENCES accounts ON DELETE SET NULL,
   updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  notified_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (player_id, org_id),
   FOREIGN KEY (player_id, org_id) REFERENCES player_organisations ON DELETE CASCADE
 );
@@ -16,7 +17,7 @@ CREATE INDEX ON physical_programmes (editor_id);
 CALL add_player_record_policy('physical_programmes');
 CALL add_player_record_write_policies('physical_programmes', '{coach,specialist}', is_collaborative => true);
 CALL delete_notifications_with('physical_programmes');
-GRANT SELECT, INSERT, DELETE, UPDATE (exercises, version, editor_id, updated_at)
+GRANT SELECT, INSERT, DELETE, UPDATE (exercises, version, editor_id, updated_at, notified_at)
   ON physical_programmes TO :request_role;
 CREATE POLICY require_own_editor_id ON physical_programmes AS RESTRICTIVE
   USING (true) WITH CHECK (editor_id = (SELECT get_account_id()));

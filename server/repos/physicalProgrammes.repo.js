@@ -3,7 +3,7 @@ import { findRow, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 
 const SELECT_PROGRAMMES = sql`
-  SELECT id, player_id, org_id, exercises, version, editor_id, updated_at,
+  SELECT id, player_id, org_id, exercises, version, editor_id, updated_at, notified_at,
     (SELECT name FROM organisations WHERE id = programme.org_id) AS organisation_name,
     (SELECT display_name FROM accounts WHERE id = programme.editor_id) AS editor_name
   FROM physical_programmes AS programme
@@ -47,8 +47,8 @@ export async function insertProgramme(context, { player_id, exercises }) {
   const insertedRow = await findRow(
     context,
     sql`
-      INSERT INTO physical_programmes (player_id, org_id, exercises, editor_id, updated_at)
-      VALUES (${player_id}, ${account.org_id}, ${JSON.stringify(exercises)}, ${account.id}, ${now})
+      INSERT INTO physical_programmes (player_id, org_id, exercises, editor_id, updated_at, notified_at)
+      VALUES (${player_id}, ${account.org_id}, ${JSON.stringify(exercises)}, ${account.id}, ${now}, ${now})
       ON CONFLICT DO NOTHING
       RETURNING id
     `,
@@ -56,13 +56,13 @@ export async function insertProgramme(context, { player_id, exercises }) {
   return Boolean(insertedRow);
 }
 
-export async function updateProgramme(context, programmeId, exercises) {
+export async function updateProgramme(context, programmeId, { exercises, notified_at }) {
   await runQuery(
     context,
     sql`
       UPDATE physical_programmes
       SET exercises = ${JSON.stringify(exercises)}, version = version + 1,
-        editor_id = ${context.account.id}, updated_at = ${context.now}
+        editor_id = ${context.account.id}, updated_at = ${context.now}, notified_at = ${notified_at}
       WHERE id = ${programmeId}
     `,
   );

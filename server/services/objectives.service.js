@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { hasNewItems, OBJECTIVE_WRITE_RULE } from '@tamis/domain';
+import { canNotifyAgain, hasNewItems, OBJECTIVE_WRITE_RULE } from '@tamis/domain';
 import * as objectivesRepo from '../repos/objectives.repo.js';
 import { assertCurrentVersion, HttpError } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
-import { canNotifyAgain, notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './progressNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -36,7 +36,7 @@ async function replaceItems(
   }
   assertCurrentVersion(objective, version);
 
-  const shouldNotify = hasNewItems(objective.items, items) && canNotifyAgain(context, objective);
+  const shouldNotify = hasNewItems(objective.items, items) && canNotifyAgain(objective, context.now);
   await objectivesRepo.updateObjective(context, {
     id: objective.id,
     ...changes,

@@ -1,26 +1,25 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isProgrammeSaveNotified, PHYSICAL_PROGRAMME_WRITE_RULE } from '@tamis/domain';
+import { canNotifyAgain, PHYSICAL_PROGRAMME_WRITE_RULE } from '@tamis/domain';
 import * as programmesRepo from '../repos/physicalProgrammes.repo.js';
 import { assertCurrentVersion } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
-import { notifyGuardians } from './notifications.service.js';
+import { notifyAboutRecords } from './progressNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
   getWritablePlayers,
 } from './recordPermissions.service.js';
 
-function notifyFamily(context, type, programme, player) {
-  const data = { player_name: player.first_name, author_name: programme.editor_name };
-  return notifyGuardians(context, [{ type, player_id: player.id, subject_id: programme.id, data }]);
+function notifyFamily(context, type, programme) {
+  return notifyAboutRecords(context, [programme], { type, author_name: programme.editor_name });
 }
 
 export async function createProgramme(context, { player_id, exercises }) {
-  const [player] = await getWritablePlayers(context, [player_id], PHYSICAL_PROGRAMME_WRITE_RULE);
+  await getWritablePlayers(context, [player_id], PHYSICAL_PROGRAMME_WRITE_RULE);
   const isInserted = await programmesRepo.insertProgramme(context, { player_id, exercises });
   const programme = await programmesRepo.getOrganisationProgramme(context, player_id);
   if (isInserted) {
-    await notifyFamily(context, 'physical_programme_added', programme, player);
+    await notifyFamily(context, 'physical_programme_added', programme);
     await publishRecordChange(context, programme, 'physical-programme.changed');
   } else if (!isDeepStrictEqual(programme.exercises, exercises)) {
     assertCurrentVersion(programme, 0);
@@ -37,11 +36,12 @@ export async function updateProgramme(context, programmeId, { version, exercises
   }
   assertCurrentVersion(programme, version);
 
-  await programmesRepo.updateProgramme(context, programmeId, exercises);
+  const shouldNotify = canNotifyAgain(programme, context.now);
+  const notified_at = shouldNotify ? context.now : programme.notified_at;
+  await programmesRepo.updateProgramme(context, programmeId, { exercises, notified_at });
   const savedProgramme = await programmesRepo.getProgramme(context, programmeId);
-  if (isProgrammeSaveNotified(programme, context.now)) {
-    const [player] = await getWritablePlayers(context, [programme.player_id], PHYSICAL_PROGRAMME_WRITE_RULE);
-    await notifyFamily(context, 'physical_programme_changed', savedProgramme, player);
+  if (shouldNotify) {
+    await notifyFamily(context, 'physical_programme_changed', savedProgramme);
   }
   await publishRecordChange(context, programme, 'physical-programme.changed');
   return savedProgramme;

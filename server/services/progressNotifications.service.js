@@ -1,17 +1,9 @@
-import dayjs from 'dayjs';
 import * as playersRepo from '../repos/players.repo.js';
 import { notifyGuardians } from './notifications.service.js';
 
-const MIN_NOTIFICATION_INTERVAL_HOURS = 12;
-
-/** Whether the last notification about `record` is old enough for an edit to cause another. */
-export function canNotifyAgain({ now }, record) {
-  return dayjs(now).diff(record.notified_at, 'hour') >= MIN_NOTIFICATION_INTERVAL_HOURS;
-}
-
-/** Tells the family of each of `records` (remarks, objectives or reviews) who wrote it, without its text. */
+/** Tells the family of each of `records` (remarks, objectives, reviews or programmes) who wrote it. */
 export async function notifyAboutRecords(context, records, { type, author_name }) {
-  const players = await playersRepo.getOrganisationPlayers(
+  const players = await playersRepo.getPlayersWithRelations(
     context,
     records.map((record) => record.player_id),
   );

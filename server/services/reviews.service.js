@@ -1,8 +1,9 @@
+import { canNotifyAgain } from '@tamis/domain';
 import * as reviewsRepo from '../repos/reviews.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
 import { claimFile } from './files.service.js';
-import { canNotifyAgain, notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './progressNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -42,7 +43,7 @@ export async function replacePdf(context, reviewId, fields) {
   await claimFile(context, fields.pdf_key, ['pdf']);
   const review = await reviewsRepo.getReview(context, reviewId);
   await assertCanEditRecord(context, review);
-  const shouldNotify = canNotifyAgain(context, review);
+  const shouldNotify = canNotifyAgain(review, context.now);
   const notified_at = shouldNotify ? context.now : review.notified_at;
   await reviewsRepo.updatePdf(context, reviewId, { ...fields, notified_at });
   return announceReview(context, reviewId, shouldNotify ? 'review_corrected' : null);

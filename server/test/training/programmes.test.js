@@ -10,6 +10,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { queryAsOwner } from '../support/ownerQueries.js';
 import { listNotificationTypes } from '../support/records.js';
+import { ageNotification } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -123,9 +124,22 @@ describe('the family', () => {
     ]);
   });
 
-  it('hears once of two consecutive changes', async () => {
+  it.each([
+    ['11 hours 59 minutes', 1],
+    ['12 hours', 2],
+  ])('has, after a change %s later, %i notifications', async (interval, expectedCount) => {
     const { admin, family, programme } = await createProgrammeFixture();
-    await queryAsOwner(server, "UPDATE physical_programmes SET updated_at = now() - interval '1 day'");
+    const statement = 'UPDATE physical_programmes SET notified_at = notified_at - $1::interval WHERE id = $2';
+    await queryAsOwner(server, statement, [interval, programme.id]);
+
+    await getData(patchPhysicalProgramme(admin, programme, [PLANK]));
+
+    expect(await listNotificationTypes(family)).toHaveLength(expectedCount);
+  });
+
+  it('is notified once of two consecutive changes', async () => {
+    const { admin, family, programme } = await createProgrammeFixture();
+    await ageNotification(server, 'physical_programmes', programme);
 
     const savedProgramme = await getData(patchPhysicalProgramme(admin, programme, [PLANK]));
     await getData(patchPhysicalProgramme(admin, savedProgramme, [PLANK, LUNGES]));

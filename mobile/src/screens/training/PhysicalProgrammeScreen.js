@@ -1,4 +1,4 @@
-import { isProgrammeSaveNotified } from '@tamis/domain';
+import { canNotifyAgain } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -44,7 +44,7 @@ function ProgrammeForm({ navigation, player, programmes }) {
       form={form}
       title={t('editor.title')}
       subtitle={formatFullName(player)}
-      footerNote={isProgrammeSaveNotified(baseProgramme, now) && t('editor.notified')}
+      footerNote={(!baseProgramme || canNotifyAgain(baseProgramme, now)) && t('editor.notified')}
       onSubmit={saveDraft}
       onSuccess={handleSuccess}
     >
