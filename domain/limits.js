@@ -11,6 +11,7 @@ export const MAX_LOCATION_LENGTH = 120;
 /** A tournament's category or level. */
 export const MAX_CLASSIFICATION_LENGTH = 40;
 export const MAX_CALL_UP_NOTE_LENGTH = 1000;
+export const MAX_ROUND_LENGTH = 40;
 export const MAX_SCORE_LENGTH = 60;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_REMARK_LENGTH = 2000;

@@ -14,6 +14,9 @@ export const RANKINGS_BY_SERIES = {
 
 export const RANKINGS = Object.values(RANKINGS_BY_SERIES).flat();
 
+/** A ranking is the federation's figure, so any coach of the player corrects it; see `getRecordPermissions`. */
+export const RANKING_WRITE_RULE = { isCollaborative: true };
+
 const RANKINGS_BY_SPELLING = new Map([
   ...RANKINGS.map((ranking) => [ranking.toLowerCase(), ranking]),
   ['white', 'blanc'],

@@ -1,6 +1,7 @@
 // Rankings, rounds and scores in the reader's `locale`, for the app and the server's documents.
 
 import { TENNIS_TERMS } from './locales/tennis.js';
+import { ROUNDS } from './results.js';
 import { parseScore } from './scoreParser.js';
 import { formatScore } from './scores.js';
 
@@ -11,8 +12,9 @@ export function formatRanking(ranking, locale) {
   return TENNIS_TERMS[locale].colourLevels[ranking] ?? ranking;
 }
 
+/** A `round` outside `ROUNDS` is free text. */
 export function formatRound(round, locale) {
-  return TENNIS_TERMS[locale].rounds[round];
+  return ROUNDS.includes(round) ? TENNIS_TERMS[locale].rounds[round] : round;
 }
 
 function formatDisplaySet({ games, tiebreakPoints = '' }) {

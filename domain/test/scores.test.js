@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { LOCALES } from '../accounts.js';
-import { getWinRate, ROUNDS } from '../results.js';
+import { getWinRate, parseRound, ROUNDS } from '../results.js';
 import { parseScore } from '../scoreParser.js';
 import { formatScore, getWinningSide, isUsualScore, orientScore } from '../scores.js';
 import { formatDisplayScore, formatEditableScore, formatRound } from '../tennisFormats.js';
@@ -53,6 +53,7 @@ describe('isUsualScore', () => {
     '16-4',
     '4-6 6-3 10-9',
     '4-6 6-3 14-2',
+    '6-4 7-6 [7-5]',
     '6-4 WO',
   ])('flags %s', (text) => {
     expect(isUsualScore(parseScore(text))).toBe(false);
@@ -81,6 +82,22 @@ describe.each(LOCALES)('formatEditableScore in %s', (locale) => {
 describe('formatRound', () => {
   it.each(LOCALES)('names every round in %s', (locale) => {
     expect(ROUNDS.filter((round) => !formatRound(round, locale))).toEqual([]);
+  });
+
+  it('leaves free text as it is', () => {
+    expect(formatRound('Barrage', 'en')).toBe('Barrage');
+  });
+});
+
+describe('parseRound', () => {
+  it.each([
+    ['semi_final', 'semi_final'],
+    ['Quarter-final', 'quarter_final'],
+    ['POOL', 'pool'],
+    ['match par equipes', 'team_match'],
+    ['Barrage', null],
+  ])('reads %j as %j', (text, expectedRound) => {
+    expect(parseRound(text)).toBe(expectedRound);
   });
 });
 

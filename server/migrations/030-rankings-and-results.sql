@@ -44,7 +44,9 @@ CREATE INDEX ON ranking_entries (author_id);
 
 CALL add_player_record_policy('ranking_entries');
 CALL hide_from_specialists('ranking_entries');
-CALL add_player_record_write_policies('ranking_entries');
+CALL add_player_record_write_policies('ranking_entries', is_collaborative => true);
+CREATE POLICY require_own_author_id ON ranking_entries AS RESTRICTIVE FOR INSERT
+  WITH CHECK (author_id = (SELECT get_account_id()));
 GRANT SELECT, INSERT, DELETE, UPDATE (date, ranking, points) ON ranking_entries TO :request_role;
 
 CREATE TABLE match_results (
@@ -58,7 +60,7 @@ CREATE TABLE match_results (
   -- The year in which the season began, on 1 September.
   season integer NOT NULL GENERATED ALWAYS AS (extract(year FROM date - interval '8 months')) STORED,
   round text,
-  -- Orders the matches of one day. It follows the domain's ROUNDS, and is 0 without a round.
+  -- Orders the matches of one day. It follows the domain's ROUNDS, and is 0 for any other value.
   round_index integer NOT NULL GENERATED ALWAYS AS (
     coalesce(array_position(
       '{pool, qualifying, round_1, round_2, round_3, round_4, last_32, last_16, quarter_final, semi_final, final,
@@ -71,7 +73,6 @@ CREATE TABLE match_results (
   score text NOT NULL,
   won boolean NOT NULL,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  CHECK (round IS NULL OR round_index > 0),
   FOREIGN KEY (player_id, org_id) REFERENCES player_organisations ON DELETE CASCADE
 );
 CREATE INDEX ON match_results (player_id, date, round_index, created_at, id);

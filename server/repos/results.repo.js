@@ -1,7 +1,8 @@
 import { getSeasonRange } from '@tamis/domain';
+import { UniqueConstraintError } from 'sequelize';
 import sql, { empty } from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { requireRecord } from '../utils/errors.js';
+import { HttpError, requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
 import { paginateByColumns } from './fragments.js';
 
@@ -103,11 +104,18 @@ export async function getResultSummary(context, { player_id, season }) {
 }
 
 export async function insertResult({ account, models, now, transaction }, fields) {
-  const result = await models.MatchResult.create(
-    { ...fields, org_id: account.org_id, author_id: account.id, created_at: now },
-    { transaction },
-  );
-  return result.id;
+  try {
+    const result = await models.MatchResult.create(
+      { ...fields, org_id: account.org_id, author_id: account.id, created_at: now },
+      { transaction },
+    );
+    return result.id;
+  } catch (error) {
+    if (error instanceof UniqueConstraintError) {
+      throw new HttpError(403, 'FORBIDDEN', `Result id ${fields.id} belongs to another account`);
+    }
+    throw error;
+  }
 }
 
 export async function updateResult({ models, transaction }, resultId, changes) {

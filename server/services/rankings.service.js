@@ -1,3 +1,4 @@
+import { RANKING_WRITE_RULE } from '@tamis/domain';
 import * as rankingsRepo from '../repos/rankings.repo.js';
 import { publishRecordChange } from './events.service.js';
 import {
@@ -11,7 +12,7 @@ function publishRankingChange(context, entry) {
 }
 
 export async function createRankingEntry(context, fields) {
-  await getWritablePlayers(context, [fields.player_id]);
+  await getWritablePlayers(context, [fields.player_id], RANKING_WRITE_RULE);
   const entry = await rankingsRepo.getRankingEntry(
     context,
     await rankingsRepo.insertRankingEntry(context, fields),
@@ -22,7 +23,7 @@ export async function createRankingEntry(context, fields) {
 
 export async function updateRankingEntry(context, entryId, changes) {
   const entry = await rankingsRepo.getRankingEntry(context, entryId);
-  await assertCanEditRecord(context, entry);
+  await assertCanEditRecord(context, entry, RANKING_WRITE_RULE);
   await rankingsRepo.updateRankingEntry(context, entryId, changes);
   await publishRankingChange(context, entry);
   return rankingsRepo.getRankingEntry(context, entryId);
@@ -30,7 +31,7 @@ export async function updateRankingEntry(context, entryId, changes) {
 
 export async function deleteRankingEntry(context, entryId) {
   const entry = await rankingsRepo.getRankingEntry(context, entryId);
-  await assertCanDeleteRecord(context, entry);
+  await assertCanDeleteRecord(context, entry, RANKING_WRITE_RULE);
   await rankingsRepo.deleteRankingEntry(context, entryId);
   await publishRankingChange(context, entry);
 }

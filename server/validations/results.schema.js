@@ -1,9 +1,17 @@
-import { MAX_SCORE_LENGTH, MAX_TITLE_LENGTH, parseScore, ROUNDS } from '@tamis/domain';
+import {
+  MAX_ROUND_LENGTH,
+  MAX_SCORE_LENGTH,
+  MAX_TITLE_LENGTH,
+  parseRound,
+  parseScore,
+  ROUNDS,
+} from '@tamis/domain';
 import Joi from 'joi';
 import {
   calendarDate,
   createLineSchema,
   createPageSchema,
+  idempotencyKey,
   pastDate,
   timestamp,
   uuid,
@@ -25,8 +33,8 @@ const resultBody = Joi.object({
   date: pastDate,
   score: Joi.string().trim().max(MAX_SCORE_LENGTH).custom(requireReadableScore),
   won: Joi.boolean(),
-  round: Joi.string()
-    .valid(...ROUNDS)
+  round: createLineSchema(MAX_ROUND_LENGTH)
+    .custom((text) => parseRound(text) ?? text)
     .allow(null),
   opponent_ranking: ranking.allow(null),
   event_name: createLineSchema(MAX_TITLE_LENGTH).allow(null),
@@ -44,7 +52,7 @@ export const listResultsQuery = createPageSchema(calendarDate, roundIndex, times
 export const statisticsQuery = Joi.object({ player_id: uuid.required(), season });
 
 export const createResultBody = resultBody
-  .keys({ player_id: uuid })
+  .keys({ id: idempotencyKey, player_id: uuid })
   .fork(['player_id', 'date', 'score', 'won'], (field) => field.required());
 
 // Only `won` tells which side of a new score is the player's.

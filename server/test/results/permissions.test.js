@@ -57,6 +57,7 @@ describe.each([
     insertedColumns: { ranking: "'30'" },
     readers: [...COACHES, ...GUARDIANS],
     writers: COACHES,
+    editors: COACHES,
   },
   {
     path: '/results',
@@ -66,8 +67,9 @@ describe.each([
     insertedColumns: { score: "'WO'", won: 'true' },
     readers: [...COACHES, ...GUARDIANS, 'specialist'],
     writers: [...COACHES, ...GUARDIANS],
+    editors: ['coach'],
   },
-])('$tableName', ({ path, tableName, eventName, postRecord, insertedColumns, readers, writers }) => {
+])('$tableName', ({ path, tableName, eventName, postRecord, insertedColumns, readers, writers, editors }) => {
   let club;
   let recordId;
 
@@ -120,17 +122,28 @@ describe.each([
     expect(await filterSqlWriters(getStatement)).toEqual(writers);
   });
 
-  it('are edited by their author alone', async () => {
+  it('are inserted in SQL by nobody in another account’s name', async () => {
+    const statement = `
+      INSERT INTO ${tableName} (player_id, org_id, author_id, date, ${Object.keys(insertedColumns)})
+      VALUES (
+        '${club.player.id}', '${club.coach.org_id}', '${club.coach.id}', '2025-03-02', ${Object.values(insertedColumns)}
+      )
+    `;
+
+    expect(await filterSqlWriters(() => statement)).toEqual(['coach']);
+  });
+
+  it('are edited by their editors', async () => {
     const canEdit = async ({ client }) =>
       (await client.patch(`${path}/${recordId}`, { date: '2025-04-01' })).status === 200;
 
-    expect(await filterCallers(club, canEdit)).toEqual(['coach']);
+    expect(await filterCallers(club, canEdit)).toEqual(editors);
   });
 
-  it('are updated in SQL by their author alone', async () => {
+  it('are updated in SQL by their editors', async () => {
     const statement = `UPDATE ${tableName} SET date = date WHERE id = '${recordId}'`;
 
-    expect(await filterSqlWriters(() => statement)).toEqual(['coach']);
+    expect(await filterSqlWriters(() => statement)).toEqual(editors);
   });
 
   it('are deleted in SQL by their author and the managers', async () => {

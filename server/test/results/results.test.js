@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createResult, createResults, postResult } from '@tamis/dev/testing/resultFixtures.js';
@@ -45,6 +46,28 @@ describe('POST /results', () => {
     expect(await createResult(family, player, { score, won })).toMatchObject({ score: expectedScore, won });
   });
 
+  it.each([
+    ['Quarter-final', 'quarter_final'],
+    ['Barrage', 'Barrage'],
+  ])('stores the round %j as %j', async (round, expectedRound) => {
+    expect(await createResult(family, player, { round })).toMatchObject({ round: expectedRound });
+  });
+
+  it('records one match for a repeated id', async () => {
+    const id = randomUUID();
+
+    await createResults(family, player, [{ id }, { id }]);
+
+    expect(await listValues('id')).toEqual([id]);
+  });
+
+  it('refuses the id of another account’s result', async () => {
+    const otherClub = await createClubFixture(server);
+    const { id } = await createResult(otherClub.family, otherClub.player);
+
+    expect((await postResult(family, player, { id })).status).toBe(403);
+  });
+
   it('gives an example when the score is unreadable', async () => {
     const response = await postResult(family, player, { score: 'easy win' });
 
@@ -54,7 +77,7 @@ describe('POST /results', () => {
 
   it.each([
     ['won', undefined],
-    ['round', 'third_place'],
+    ['round', 'x'.repeat(41)],
     ['opponent_ranking', '16'],
     ['date', '2025-02-30'],
     ['date', '2199-01-01'],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getRankingTrend } from '@tamis/domain';
+import { getRankingTrend, RANKING_WRITE_RULE } from '@tamis/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -25,13 +25,13 @@ import { TrendBadge } from './TrendBadge';
 export function RankingHistory({ playerId }) {
   const { t } = useTranslation('rankings');
   const entriesQuery = useRankingEntries(playerId);
-  const { canCreate, canDelete } = usePlayerPermissions(playerId);
+  const { canCreate, canEdit } = usePlayerPermissions(playerId, RANKING_WRITE_RULE);
   const [openEntry, setOpenEntry] = useState(null);
 
   function renderEntry({ item: entry, index }) {
     const previousEntry = entriesQuery.data[index + 1];
     const stepCount = previousEntry ? getRankingTrend([previousEntry, entry]).stepCount : 0;
-    const actionsButton = canDelete(entry) && (
+    const actionsButton = canEdit(entry) && (
       <IconButton
         icon={Ellipsis}
         variant="plain"
@@ -76,7 +76,6 @@ export function RankingHistory({ playerId }) {
 function EntryActionSheet({ entry, onClose }) {
   const { t } = useTranslation('rankings');
   const navigation = useNavigation();
-  const { canEdit } = usePlayerPermissions(entry.player_id);
   const deleteEntry = useDeleteRankingEntry();
   const confirmDeletion = useConfirmedDeletion({
     title: t('delete.title'),
@@ -102,7 +101,7 @@ function EntryActionSheet({ entry, onClose }) {
       isOpen
       title={t('badge', { ranking: formatRankingLabel(entry.ranking) })}
       subtitle={formatDate(entry.date)}
-      actions={[canEdit(entry) && editAction, deleteAction]}
+      actions={[editAction, deleteAction]}
       onClose={onClose}
     />
   );

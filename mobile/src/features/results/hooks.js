@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
+import { useIdempotentMutation } from '../../services/useIdempotentMutation';
 import { createResult, deleteResult, fetchResult, fetchResultPage, updateResult } from './api';
 
 const PAGE_SIZE = 20;
@@ -28,23 +29,24 @@ export function useResult(resultId) {
   return useDetailQuery('results', resultId, { queryFn: () => fetchResult(resultId) });
 }
 
-function useResultMutation(mutationFn) {
-  return useMutation({
-    mutationFn,
-    onSettled() {
-      invalidateResources(['results']);
-    },
-  });
+function invalidateResults() {
+  invalidateResources(['results']);
 }
 
 export function useCreateResult(playerId) {
-  return useResultMutation((fields) => createResult({ ...fields, player_id: playerId }));
+  return useIdempotentMutation({
+    mutationFn: (fields) => createResult({ ...fields, player_id: playerId }),
+    onSettled: invalidateResults,
+  });
 }
 
 export function useUpdateResult(resultId) {
-  return useResultMutation((changes) => updateResult(resultId, changes));
+  return useMutation({
+    mutationFn: (changes) => updateResult(resultId, changes),
+    onSettled: invalidateResults,
+  });
 }
 
 export function useDeleteResult(resultId) {
-  return useResultMutation(() => deleteResult(resultId));
+  return useMutation({ mutationFn: () => deleteResult(resultId), onSettled: invalidateResults });
 }

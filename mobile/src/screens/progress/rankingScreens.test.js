@@ -130,15 +130,19 @@ describe('adding a ranking', () => {
 });
 
 describe('the ranking history', () => {
-  async function openHistory() {
-    mockRecords('/rankings', ENTRIES);
+  async function openHistory(entries = ENTRIES) {
+    mockRecords('/rankings', entries);
     await renderProgress('coach');
     await pressText('History');
     return screen.findAllByLabelText(/^Actions for the ranking/);
   }
 
-  it('offers actions only on the coach’s own entries', async () => {
-    expect(await openHistory()).toHaveLength(1);
+  it('offers actions on a colleague’s entries', async () => {
+    expect(await openHistory()).toHaveLength(3);
+  });
+
+  it('offers no action on a committee’s entry', async () => {
+    expect(await openHistory([LATEST_ENTRY, { ...ENTRIES[1], org_id: 'committee' }])).toHaveLength(1);
   });
 
   it('corrects an entry', async () => {

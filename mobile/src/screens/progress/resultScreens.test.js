@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
+import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { pressButton, waitForRequest } from '../../../test/planning';
 import { pressText } from '../../../test/press';
 import { mockRecords, OWN_RECORD_FIELDS, renderProgress } from '../../../test/progress';
@@ -175,6 +175,34 @@ describe('the result form', () => {
     expect(listRequests('POST /results')).toMatchObject([
       { body: { player_id: 'lea', date: '2027-01-13', score: '7-2 6-1', won: true, event_name: null } },
     ]);
+  });
+
+  async function countDistinctIds(requestCount) {
+    await waitFor(() => expect(listRequests('POST /results')).toHaveLength(requestCount));
+    return new Set(listRequests('POST /results').flatMap(({ body }) => body.id ?? [])).size;
+  }
+
+  it('repeats the id when a lost response is retried', async () => {
+    await openForm('6-4 6-3');
+    mockRoute('POST /results').networkError();
+    await pressText('Save');
+    await screen.findByText(/^Tamis can’t be reached/);
+
+    await pressText('Save');
+
+    expect(await countDistinctIds(2)).toBe(1);
+  });
+
+  it('gives a new id to a second match with the same fields', async () => {
+    await openForm('4-2 4-1');
+    mockData('POST /results', { ...RESULT, date: '2027-01-13', event_name: null });
+    await pressText('Save and add another');
+    await waitFor(() => expect(screen.getByLabelText('Score')).toHaveDisplayValue(''));
+    await typeScore('4-2 4-1');
+
+    await pressText('Save');
+
+    expect(await countDistinctIds(2)).toBe(2);
   });
 
   it('keeps the event for the next match', async () => {
