@@ -1,5 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAccessLost } from './ApiError';
+import { ignoreError } from './async';
 import { listRecords, mapRecords } from './cachedRecords';
 
 const STALE_TIME_MS = 30_000;
@@ -26,7 +27,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-function isFirstFetchRunning({ state }) {
+export function isFirstFetchRunning({ state }) {
   return state.data === undefined && state.fetchStatus === 'fetching';
 }
 
@@ -36,7 +37,9 @@ function isFirstFetchRunning({ state }) {
  */
 export async function invalidateQueries(filters) {
   const loadingQueries = queryClient.getQueryCache().findAll(filters).filter(isFirstFetchRunning);
-  await queryClient.invalidateQueries(filters);
+  const firstFetches = loadingQueries.map((query) => query.promise.catch(ignoreError));
+  // TanStack Query does not wait for a prefetch, which has no observer.
+  await Promise.all([queryClient.invalidateQueries(filters), ...firstFetches]);
   await queryClient.invalidateQueries({
     predicate: (query) => loadingQueries.includes(query) && query.state.data !== undefined,
   });

@@ -1,6 +1,11 @@
 import { apiClient } from './apiClient';
 import { addResumeListener } from './connectivity';
-import { createRecordFilters, invalidateQueries, invalidateResources, queryClient } from './queryClient';
+import {
+  createRecordFilters,
+  invalidateQueries,
+  invalidateResources,
+  isFirstFetchRunning,
+} from './queryClient';
 
 const REOPEN_DELAY_MS = 15_000;
 const EVENT_BATCH_DELAY_MS = 50;
@@ -53,7 +58,14 @@ export function startSocket(realtime, token) {
   let reopenTimer = null;
 
   function invalidateChangedSessions() {
-    queryClient.invalidateQueries(createRecordFilters('sessions', [...changedSessionIds]));
+    const { queryKey, predicate: hasChangedSession } = createRecordFilters('sessions', [
+      ...changedSessionIds,
+    ]);
+    // A first fetch may return one of the sessions, as it was before the change.
+    invalidateQueries({
+      queryKey,
+      predicate: (query) => hasChangedSession(query) || isFirstFetchRunning(query),
+    });
     invalidateResources(['overview']);
     changedSessionIds.clear();
     batchTimer = null;

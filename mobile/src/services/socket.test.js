@@ -5,12 +5,17 @@ import { queryClient } from './queryClient';
 import { startSocket } from './socket';
 
 const RESOURCES = ['me', 'notifications', 'players', 'sessions'];
+const FETCH_DURATION_MS = 200;
 
 let realtime;
 let stopSocket;
 
 function listInvalidatedResources() {
   return RESOURCES.filter((resource) => queryClient.getQueryState([resource]).isInvalidated);
+}
+
+function fetchSlowly() {
+  return new Promise((resolve) => setTimeout(() => resolve([{ id: 'monday' }]), FETCH_DURATION_MS));
 }
 
 beforeEach(() => {
@@ -61,6 +66,27 @@ it('refetches once for a burst of attendance.changed events', () => {
   unsubscribe();
 
   expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+it('on attendance.changed during a first fetch, fetches again', async () => {
+  const queryFn = jest.fn(fetchSlowly);
+  const observer = new QueryObserver(queryClient, { queryKey: ['sessions', 'week'], queryFn });
+  const unsubscribe = observer.subscribe(() => {});
+
+  realtime.emitEvent('attendance.changed', { session_id: 'monday' });
+  await jest.advanceTimersByTimeAsync(3 * FETCH_DURATION_MS);
+  unsubscribe();
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+it('on an event during a prefetch, invalidates its result', async () => {
+  queryClient.prefetchQuery({ queryKey: ['sessions', 'week'], queryFn: fetchSlowly });
+
+  realtime.emitEvent('session.changed');
+  await jest.advanceTimersByTimeAsync(2 * FETCH_DURATION_MS);
+
+  expect(queryClient.getQueryState(['sessions', 'week']).isInvalidated).toBe(true);
 });
 
 it('invalidates every query after a reconnection', () => {
