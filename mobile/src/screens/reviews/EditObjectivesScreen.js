@@ -34,6 +34,7 @@ function ObjectivesForm({ title, objectives, playerId, quarter, initialItems = [
     >
       {mergedObjective && (
         <Banner
+          tone="warning"
           message={t('form.merged', { name: mergedObjective.editor_name ?? t('remarks:formerAuthor') })}
         />
       )}
