@@ -67,9 +67,19 @@ scene('announcements, author', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'announcement-form-offline');
 });
 
-scene('announcements, empty', async ({ launchApp, captureScreen, t }) => {
+scene('announcements, states', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.otherClubCoach);
+  const heldRoutes = [];
+  await page.route('**/announcements/sent?*', (route) => heldRoutes.push(route));
   await pressButton(page, t('announcements:title'));
+  await captureScreen(page, 'announcements-loading');
+  await page.route('**/announcements/sent?*', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'announcements-error');
+  await page.unroute('**/announcements/sent?*');
+  await pressButton(page, t('common:retry'));
+  await expect(page.getByText(t('announcements:empty.title'))).toBeVisible();
   await captureScreen(page, 'announcements-empty');
 });
 

@@ -152,6 +152,23 @@ scene('reviews, writing', async ({ launchApp, captureScreen, server, t }) => {
   await captureScreen(page, 'assessment-preview-bilingual');
 });
 
+scene('reviews, refused draft', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.coach);
+  await openWorklist(page);
+  await pressButton(page, 'Adam Diallo');
+  await page.route('**/assessments', (route) =>
+    route.fulfill({ status: 403, json: { code: 'FORBIDDEN', message: 'The coach has lost the player' } }),
+  );
+  await page.getByPlaceholder(t('assessments:placeholders.summary')).fill('Adam a gagné en régularité.');
+  await pressButton(page, t('assessments:preview.action'));
+  await expect(page.getByText(t('assessments:preview.refusedMessage'))).toBeVisible();
+  await captureScreen(page, 'assessment-preview-refused');
+  await pressButton(page, t('common:back'));
+  await captureScreen(page, 'assessment-refused');
+  await pressButton(page, t('common:dismiss'));
+  await captureScreen(page, 'assessment-discard');
+});
+
 scene('reviews, correcting', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.coach);
   await openSegment(page, t, 'Léa Martin', 'reviews');

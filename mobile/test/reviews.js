@@ -10,6 +10,8 @@ export const LEA = buildPlayer();
 export const COACH = buildAccount({ role: 'coach', display_name: 'Julien Roche' });
 export const FAMILY = buildAccount({ players: [LEA] });
 export const COMMITTEE_FIELDS = { org_id: randomUUID(), organisation_name: 'Comité du Rhône' };
+export const ASSESSMENT_PARAMS = { playerId: LEA.id, quarter: '2026-Q4' };
+export const SUMMARY_LABEL = 'Overall assessment';
 
 function buildRecord(fields) {
   return {
@@ -101,4 +103,16 @@ export async function renderReviewRoute(routeName, params, { account = COACH, pl
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function typeAndBlur(label, text) {
+  await typeText(label, text);
+  fireEvent(screen.getByLabelText(label), 'blur');
+}
+
+export async function renderAssessmentEditor(assessment) {
+  const server = mockAssessmentRoutes(assessment);
+  const adapters = await renderReviewRoute('Assessment', ASSESSMENT_PARAMS);
+  await screen.findByLabelText(SUMMARY_LABEL);
+  return { server, adapters };
 }

@@ -13,12 +13,14 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatAnnouncementTitle, formatAudience, isActiveCancellation } from './formatters';
+import { useIsUnread } from './readReceipts';
 
 export function AnnouncementRow({ announcement, now, onPress }) {
   const { t } = useTranslation('announcements');
   const styles = useStyles();
-  const { author_name, body, created_at, is_recipient, read_at, read_count, recipient_count } = announcement;
+  const { author_name, body, created_at, is_recipient, read_count, recipient_count } = announcement;
   const account = useAccount();
+  const isUnread = useIsUnread(announcement);
   // The Schedule shows it whichever child is selected.
   const isAboutSomeChildren =
     is_recipient &&
@@ -37,9 +39,7 @@ export function AnnouncementRow({ announcement, now, onPress }) {
           <Text variant="bodyStrong" style={styles.title}>
             {formatAnnouncementTitle(announcement)}
           </Text>
-          {is_recipient && !read_at && (
-            <View accessible role="img" aria-label={t('unread')} style={styles.dot} />
-          )}
+          {isUnread && <View accessible role="img" aria-label={t('unread')} style={styles.dot} />}
         </View>
         <Text variant="caption" numberOfLines={2}>
           {body.replace(/\s*\n\s*/g, ' ')}

@@ -6,16 +6,22 @@ import { fetchAllPages } from '../../services/pagination';
 import { createPreview, fetchAssessmentPage } from './api';
 import { ASSESSMENT_ITEM_TYPE, getAssessmentsQueryKey } from './queueHandler';
 
-function overlayEdits(savedAssessments, edits) {
+function overlayEdits(savedAssessments, entries) {
   const assessmentsByQuarter = new Map(
     savedAssessments.map((assessment) => [assessment.quarter, assessment]),
   );
-  for (const { quarter, content } of edits) {
-    const assessment = assessmentsByQuarter.get(quarter) ?? { quarter, content: EMPTY_ASSESSMENT_CONTENT };
+  for (const { payload, code } of entries) {
+    const { player_id, quarter, content } = payload;
+    const assessment = assessmentsByQuarter.get(quarter) ?? {
+      player_id,
+      quarter,
+      content: EMPTY_ASSESSMENT_CONTENT,
+    };
     assessmentsByQuarter.set(quarter, {
       ...assessment,
       content: { ...assessment.content, ...content },
       is_pending: true,
+      refusal_code: code,
     });
   }
   return assessmentsByQuarter;
@@ -23,7 +29,8 @@ function overlayEdits(savedAssessments, edits) {
 
 /**
  * Returns `assessmentsQuery` and the map `assessmentsByQuarter`, with the unsent edits applied. An assessment
- * with such edits `is_pending`, and has no `id` if the server has never received it.
+ * with such edits `is_pending`, has no `id` if the server has never received it, and has a `refusal_code` if
+ * the last of them was refused.
  */
 export function useAssessments(playerId, options) {
   const assessmentsQuery = useQuery({
@@ -31,10 +38,11 @@ export function useAssessments(playerId, options) {
     queryFn: () => fetchAllPages((page) => fetchAssessmentPage({ player_id: playerId, ...page })),
     ...options,
   });
-  const edits = useQueueStore((queue) => queue.items)
-    .filter(({ type, payload }) => type === ASSESSMENT_ITEM_TYPE && payload.player_id === playerId)
-    .map((item) => item.payload);
-  return { assessmentsQuery, assessmentsByQuarter: overlayEdits(assessmentsQuery.data ?? [], edits) };
+  const { items, refusals } = useQueueStore();
+  const entries = [...refusals, ...items].filter(
+    ({ type, payload }) => type === ASSESSMENT_ITEM_TYPE && payload.player_id === playerId,
+  );
+  return { assessmentsQuery, assessmentsByQuarter: overlayEdits(assessmentsQuery.data ?? [], entries) };
 }
 
 /** Has the server render `assessment`, once it has received every edit. */

@@ -1,6 +1,7 @@
+import { ASSESSMENT_LABELS, ASSESSMENT_SECTIONS } from '@tamis/domain';
 import { showToast } from '../../components/toast';
 import { i18n } from '../../i18n';
-import { enqueueOrMergeItem } from '../../services/offlineQueue';
+import { dismissRefusals, enqueueOrMergeItem, useQueueStore } from '../../services/offlineQueue';
 import { invalidateResources, queryClient } from '../../services/queryClient';
 import { getErrorMessage } from '../../utils/errors';
 import { formatQuarterName } from '../quarters/formatters';
@@ -23,11 +24,26 @@ export function combineEdits(firstEdit, secondEdit) {
   };
 }
 
-export function enqueueEdit(edit) {
-  return enqueueOrMergeItem(ASSESSMENT_ITEM_TYPE, edit, (queuedEdit) => {
-    const isSameAssessment = queuedEdit.player_id === edit.player_id && queuedEdit.quarter === edit.quarter;
-    return isSameAssessment ? combineEdits(queuedEdit, edit) : null;
-  });
+function isSameAssessment(firstEdit, secondEdit) {
+  return firstEdit.player_id === secondEdit.player_id && firstEdit.quarter === secondEdit.quarter;
+}
+
+/** Queues `newEdit` together with the refused edits of its assessment, on top of which it was typed. */
+export async function enqueueEdit(newEdit) {
+  const refusals = useQueueStore
+    .getState()
+    .refusals.filter(
+      ({ type, payload }) => type === ASSESSMENT_ITEM_TYPE && isSameAssessment(payload, newEdit),
+    );
+  const edit = [...refusals.map((refusal) => refusal.payload), newEdit].reduce(combineEdits);
+  await enqueueOrMergeItem(ASSESSMENT_ITEM_TYPE, edit, (queuedEdit) =>
+    isSameAssessment(queuedEdit, edit) ? combineEdits(queuedEdit, edit) : null,
+  );
+  if (refusals.length > 0) await dismissRefusals(refusals);
+}
+
+export function retryRefusedEdits({ player_id, quarter }) {
+  return enqueueEdit({ player_id, quarter });
 }
 
 async function sendItems([{ payload: edit }]) {
@@ -61,4 +77,16 @@ function describeRefusal({ code, payload }) {
   });
 }
 
-export const assessmentQueueHandler = { maxBatchSize: 1, sendItems, updateCache, describeRefusal };
+function getUnsavedText({ payload: { content } }) {
+  return ASSESSMENT_SECTIONS.filter((section) => content[section])
+    .map((section) => `${ASSESSMENT_LABELS[i18n.language][section]}\n${content[section]}`)
+    .join('\n\n');
+}
+
+export const assessmentQueueHandler = {
+  maxBatchSize: 1,
+  sendItems,
+  updateCache,
+  describeRefusal,
+  getUnsavedText,
+};

@@ -1,11 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { showErrorToast, showToast } from '../../components/toast';
+import { copyText } from '../../components/clipboard';
+import { showToast } from '../../components/toast';
 
 // Android opens a webcal address only if the user has installed an app for it.
 const HAS_WEBCAL_HANDLER = Platform.OS === 'ios';
@@ -19,17 +19,13 @@ export function AddressButtons({ url }) {
     );
   }
 
-  function copyAddress() {
-    setStringAsync(url).then(() => showToast({ message: t('address.copied') }), showErrorToast);
-  }
-
   return (
     <ButtonRow>
       <Button
         variant={HAS_WEBCAL_HANDLER ? 'secondary' : 'primary'}
         icon={Copy}
         label={t('address.copy')}
-        onPress={copyAddress}
+        onPress={() => copyText(url, t('address.copied'))}
       />
       <Button
         variant={HAS_WEBCAL_HANDLER ? 'primary' : 'secondary'}

@@ -1,5 +1,4 @@
 import { canDeleteMessage } from '@tamis/domain';
-import { setStringAsync } from 'expo-clipboard';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -7,9 +6,9 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
+import { copyText } from '../../components/clipboard';
 import { IconLabel } from '../../components/IconLabel';
 import { openLink } from '../../components/LinkedText';
-import { showErrorToast, showToast } from '../../components/toast';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { splitLinks } from '../../utils/links';
@@ -42,10 +41,6 @@ export function MessageActionSheet({ thread, message, onClose }) {
     deleteRecord: () => queueDeletion(message),
   });
 
-  function copyText() {
-    setStringAsync(message.body).then(() => showToast({ message: t('actions.copied') }), showErrorToast);
-  }
-
   const readers = (
     <IconLabel
       icon={CheckCheck}
@@ -59,7 +54,7 @@ export function MessageActionSheet({ thread, message, onClose }) {
       subtitle={formatSendingTime(message)}
       accessory={readerNames.length > 0 && readers}
       actions={[
-        message.body && { label: t('actions.copy'), icon: Copy, onPress: copyText },
+        message.body && { label: t('common:copyText'), icon: Copy, onPress: () => copyText(message.body) },
         message.file && { label: t('actions.open'), icon: Maximize2, onPress: openFile },
         ...listLinkActions(message.body ?? ''),
         canDeleteMessage(account, thread, message) && {

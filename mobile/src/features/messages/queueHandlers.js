@@ -36,6 +36,7 @@ export const textQueueHandler = {
       routeName: 'Thread',
       params: { threadId: refusal.payload.thread_id },
     },
+  getUnsavedText: (refusal) => (hasThreadAccess(refusal) ? null : refusal.payload.body),
   // The text stays in its thread, to be copied, sent again or deleted.
   shouldKeepRefusal: hasThreadAccess,
 };

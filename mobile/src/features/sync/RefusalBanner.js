@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { copyText } from '../../components/clipboard';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { hideToast } from '../../components/toast';
@@ -17,6 +19,10 @@ function describeRefusal(refusal) {
 
 function shouldKeepRefusal(refusal) {
   return QUEUE_HANDLERS[refusal.type].shouldKeepRefusal?.(refusal);
+}
+
+function getUnsavedText(refusal) {
+  return QUEUE_HANDLERS[refusal.type].getUnsavedText?.(refusal);
 }
 
 // The toast that confirmed a change would contradict its refusal.
@@ -35,15 +41,32 @@ export function RefusalBanner() {
 
 function RefusalSummary({ refusals }) {
   const { t } = useTranslation('sync');
+  const { dialogs } = useAdapters();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function dismiss(dismissedRefusals) {
+  function confirmDiscard() {
+    return dialogs.confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('common:form.discard'),
+      isDestructive: true,
+    });
+  }
+
+  async function dismiss(dismissedRefusals) {
+    if (dismissedRefusals.some(getUnsavedText) && !(await confirmDiscard())) {
+      return;
+    }
     setIsSheetOpen(false);
     acknowledgeRefusals(dismissedRefusals, shouldKeepRefusal);
   }
 
   function getActionProps(refusal) {
+    const unsavedText = getUnsavedText(refusal);
+    if (unsavedText) {
+      return { actionLabel: t('common:copyText'), onAction: () => copyText(unsavedText) };
+    }
     const action = QUEUE_HANDLERS[refusal.type].getRefusalAction?.(refusal);
     if (!action) {
       return {};

@@ -1,3 +1,4 @@
+import { ANNOUNCEMENT_RECEIPT_TYPE, receiptQueueHandler } from '../announcements/readReceipts';
 import { ASSESSMENT_ITEM_TYPE, assessmentQueueHandler } from '../assessments/queueHandler';
 import { attendanceQueueHandler } from '../attendance/queueHandler';
 import { MESSAGE_DELETION_TYPE, MESSAGE_TYPE, READ_POSITION_TYPE } from '../messages/outbox';
@@ -8,9 +9,11 @@ import { trainingLogQueueHandler } from '../training/queueHandler';
  * The handler of each type of queue item: the members that `startQueueReplay` documents, and:
  * - `describeRefusal(refusal)`: returns the sentence that the user reads;
  * - `getRefusalAction(refusal)`, optional: returns `{ label, routeName, params }`, a screen to offer;
+ * - `getUnsavedText(refusal)`, optional: returns the typed text, if any, that dismissing it would lose;
  * - `shouldKeepRefusal(refusal)`, optional: whether its feature still shows it after the banner is dismissed.
  */
 export const QUEUE_HANDLERS = {
+  [ANNOUNCEMENT_RECEIPT_TYPE]: receiptQueueHandler,
   [ASSESSMENT_ITEM_TYPE]: assessmentQueueHandler,
   attendance: attendanceQueueHandler,
   [MESSAGE_TYPE]: textQueueHandler,

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { AnnouncementActionsButton } from '../../features/announcements/AnnouncementActionsButton';
 import { AnnouncementContent } from '../../features/announcements/AnnouncementContent';
 import { useAnnouncementDetail } from '../../features/announcements/hooks';
-import { useReadReceipt } from '../../features/announcements/mutations';
+import { useReadReceipt } from '../../features/announcements/readReceipts';
 import { ReceiptList } from '../../features/announcements/ReceiptList';
 import { useAccount } from '../../services/accountStore';
 

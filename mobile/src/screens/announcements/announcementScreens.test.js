@@ -6,7 +6,7 @@ import { setOnline } from '../../../test/device';
 import { waitForRequest } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSeries, buildSession } from '../../../test/records';
-import { navigateTo, renderApp } from '../../../test/renderApp';
+import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { mockSessions } from '../../../test/staff';
 
 const PATH = '/announcements/announcement';
@@ -64,17 +64,31 @@ describe('a recipient', () => {
     expect(await screen.findByText('For Léa')).toBeOnTheScreen();
   });
 
-  it('reads it offline, and reports that on reconnection', async () => {
+  async function readOffline() {
     mockReceived();
-    await renderAs('family');
+    const adapters = await renderAs('family');
     await screen.findByText('Club party');
     setOnline(false);
     await pressText('Club party');
     await screen.findByText('For Léa');
+    return adapters;
+  }
+
+  it('reports an offline reading after a restart', async () => {
+    await restartApp(await readOffline());
 
     setOnline(true);
 
     await waitFor(() => expect(listRequests(`POST ${PATH}/read`)).toHaveLength(1));
+  });
+
+  it('sees it as read while still offline', async () => {
+    await readOffline();
+
+    await pressLabel('Back');
+
+    await screen.findByText('Club party');
+    expect(screen.queryByLabelText('Not read yet')).toBeNull();
   });
 
   it('is told when the open announcement is deleted', async () => {

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/DarkScreen';
@@ -26,6 +27,16 @@ export function AssessmentPreviewScreen({ route }) {
     }
     if (preview) {
       return <FileContent key={preview.file.key} isConfidential file={preview.file} />;
+    }
+    if (assessment.refusal_code) {
+      return (
+        <EmptyState
+          icon={FileX}
+          tone="danger"
+          title={t('saveStatus.refused')}
+          message={t('preview.refusedMessage')}
+        />
+      );
     }
     if (isOffline) {
       return (
