@@ -18,9 +18,9 @@ async function openProfile(launchApp, t) {
   return page;
 }
 
-scene('export and data notice', async ({ launchApp, captureScreen, t }) => {
+scene('export and data notice', async ({ launchApp, captureScreen, server, t }) => {
+  await server.database.owner.query('DELETE FROM medical_readers WHERE NOT is_uploader');
   const page = await openProfile(launchApp, t);
-  await scrollToHeading(page, t('dataExport:sectionTitle', { name: 'Léa' }));
   await pressButton(page, t('dataExport:title'));
   await expect(page.getByText(t('dataExport:format'))).toBeVisible();
   await captureScreen(page, 'data-export');
@@ -29,7 +29,7 @@ scene('export and data notice', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'data-export-contents');
   await pressButton(page, t('common:back'));
 
-  await scrollToHeading(page, t('dataExport:sectionTitle', { name: 'Léa' }));
+  await scrollToHeading(page, /Léa’s data|Données de Léa/);
   await captureScreen(page, 'data-profile');
   await pressButton(page, t('dataNotice:title'));
   await captureScreen(page, 'data-notice');
@@ -64,7 +64,7 @@ scene('deletion request', async ({ launchApp, captureScreen, server, t }) => {
   await expect(page.getByText(t('erasure:request.otherGuardian'))).toBeVisible();
   await captureScreen(page, 'data-request-other-guardian');
   await changeData("DELETE FROM players WHERE first_name = 'Léa'");
-  await expect(page.getByText(t('erasure:player.goneTitle'))).toBeVisible();
+  await expect(page.getByText(t('common:query.unavailableTitle'))).toBeVisible();
   await captureScreen(page, 'data-request-erased');
 });
 

@@ -44,7 +44,7 @@ test('a family downloads its child’s record, then has the record and its accou
 
   await sendRequest(familyPage, 'Erase the record');
   await carryOutRequest(adminPage, 'Léa Martin');
-  await expect(familyPage.getByText('This record is gone')).toBeVisible();
+  await expect(familyPage.getByText('No longer available')).toBeVisible();
   for (const page of [adminPage, familyPage]) {
     await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Léa');
   }

@@ -35,7 +35,7 @@ function selectDatedFile(keyColumn, timeColumn) {
 /** The query of each subject of an export, as a function of the player's id. */
 export const EXPORT_QUERIES = {
   profile: (playerId) => sql`
-    SELECT first_name, last_name, birth_date, ${ORGANISATION_NAME},
+    SELECT first_name, last_name, birth_date, ${ORGANISATION_NAME}, archived_at,
       ${selectName(sql`club_coach_id`)} AS club_coach_name, emergency_name, emergency_phone, typical_week,
       media_consent, ${selectName(sql`consent_answered_by`)} AS consent_guardian_name, consent_answered_at,
       ARRAY(SELECT ${selectName(sql`account_id`)} FROM family_links WHERE player_id = record.id) AS guardian_names,

@@ -1,10 +1,9 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { UnavailableState } from '../../components/UnavailableState';
 import { SendRequestButton, WithdrawRequestButton } from '../../features/erasure/DeletionRequestButtons';
 import { DeletionRequestHero } from '../../features/erasure/DeletionRequestHero';
 import { AccountErasureEffects, PlayerErasureEffects } from '../../features/erasure/ErasureEffects';
@@ -26,7 +25,7 @@ export function DeletionRequestScreen({ route }) {
   if (playerId && !player) {
     return (
       <Screen isScrollable title={title}>
-        <EmptyState icon={UserRoundX} title={t('player.goneTitle')} message={t('player.goneMessage')} />
+        <UnavailableState />
       </Screen>
     );
   }

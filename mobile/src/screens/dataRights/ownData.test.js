@@ -128,6 +128,6 @@ describe('a deletion request', () => {
 
     realtime.emitEvent('account.changed');
 
-    expect(await screen.findByText('This record is gone')).toBeOnTheScreen();
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });
 });
