@@ -81,6 +81,7 @@ BEGIN
   PERFORM graphile_worker.complete_jobs(
     ARRAY(SELECT id FROM graphile_worker.jobs WHERE strpos(key, target_id::text) > 0)
   );
+  DELETE FROM rate_limits WHERE strpos(key, encode(sha256(convert_to(target_id::text, 'UTF8')), 'hex')) > 0;
   -- The counts of an address that another account uses stay: erasing must not grant new guesses at its password.
   DELETE FROM rate_limits
   WHERE strpos(key, encode(sha256(convert_to(target_email, 'UTF8')), 'hex')) > 0

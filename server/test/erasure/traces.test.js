@@ -115,10 +115,12 @@ describe('an erased account', () => {
     await waitForJobs(server);
   });
 
-  it.each(ERASED_ACCOUNTS)('has no id, name, address or hashed address in any table: %s', async (name) => {
+  it.each(ERASED_ACCOUNTS)('has no name, id or address, even hashed, in any table: %s', async (name) => {
     const { id, display_name, email } = club[name];
 
-    expect(await listTablesContaining(server, [id, display_name, email, hashToken(email)])).toEqual([]);
+    expect(
+      await listTablesContaining(server, [id, display_name, email, hashToken(id), hashToken(email)]),
+    ).toEqual([]);
   });
 
   it('has no stored file of its messages', async () => {

@@ -1,6 +1,6 @@
 import { rm, truncate } from 'node:fs/promises';
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { archivePlayer, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { downloadExport, getExportUrl, readAuditLog } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { downloadFile } from '@tamis/dev/testing/fileFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
@@ -76,6 +76,18 @@ describe('the download of an export', () => {
     expect(headers.get('Content-Disposition')).toMatch(
       /^attachment; filename="Tamis _b_Tom__b_ Martin [\d-]+\.zip"$/,
     );
+  });
+
+  it('still works once the player is archived', async () => {
+    const club = await createClubFixture(server);
+    await archivePlayer(club);
+
+    const entries = await downloadExport(club.family, club.player);
+
+    expect(JSON.parse(entries['profile.json'])).toMatchObject({
+      first_name: 'Léa',
+      archived_at: expect.any(String),
+    });
   });
 
   it('is audited', async () => {

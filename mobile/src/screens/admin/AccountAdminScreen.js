@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -67,7 +68,9 @@ export function AccountAdminScreen({ navigation, route }) {
       <AccountDetails account={account} isOwnAccount={isOwnAccount} />
       <ChildrenSection account={account} />
       {account.status !== 'suspended' && !isOwnAccount && <SuspendButton account={account} />}
-      <ErasureRow kind="account" onPress={() => navigation.navigate('EraseAccount', { accountId })} />
+      <ListGroup>
+        <ErasureRow kind="account" onPress={() => navigation.navigate('EraseAccount', { accountId })} />
+      </ListGroup>
     </Screen>
   );
 }

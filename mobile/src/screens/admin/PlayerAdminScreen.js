@@ -54,12 +54,10 @@ export function PlayerAdminScreen({ navigation, route }) {
       <PlayerAdminDetails player={player} />
       <GuardiansSection player={player} />
       <SharesSection player={player} />
-      {!player.archived_at && (
-        <ListGroup>
-          <ArchivePlayerRow player={player} />
-        </ListGroup>
-      )}
-      <ErasureRow kind="player" onPress={() => navigation.navigate('ErasePlayer', { playerId })} />
+      <ListGroup>
+        {!player.archived_at && <ArchivePlayerRow player={player} />}
+        <ErasureRow kind="player" onPress={() => navigation.navigate('ErasePlayer', { playerId })} />
+      </ListGroup>
     </Screen>
   );
 }
