@@ -21,13 +21,14 @@ BEGIN
   EXECUTE format(
     'CREATE POLICY select_player_record ON %s FOR SELECT USING (
       player_id = ANY ((SELECT get_linked_player_ids())::uuid[])
-      OR (
-        ((SELECT get_managed_org_id()) IS NOT NULL OR player_id = ANY ((SELECT get_assigned_player_ids())::uuid[]))
-        AND CASE org_id
-          WHEN (SELECT get_org_id()) THEN player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
-          ELSE can_organisation_read(player_id, org_id)
-        END
-      )
+      OR CASE
+        WHEN (SELECT get_managed_org_id()) IS NULL THEN (
+          player_id = ANY ((SELECT get_taught_player_ids())::uuid[])
+          OR player_id = ANY ((SELECT get_group_player_ids())::uuid[])
+        ) AND (org_id = (SELECT get_org_id()) OR can_organisation_read(player_id, org_id))
+        WHEN org_id = (SELECT get_org_id()) THEN player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
+        ELSE can_organisation_read(player_id, org_id)
+      END
     )',
     table_name
   );

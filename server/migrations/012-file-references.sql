@@ -50,3 +50,37 @@ BEGIN
     table_name, column_name, format('select_with_%s_%s', table_name, column_name)
   );
 END $$;
+
+-- What the API shows of a file. None of it ever changes.
+CREATE FUNCTION describe_file(file files) RETURNS json LANGUAGE sql STABLE
+  RETURN json_build_object(
+    'key', file.key, 'kind', file.kind, 'mime', file.mime, 'file_name', file.file_name,
+    'size_bytes', file.size_bytes, 'width', file.width, 'height', file.height, 'duration_ms', file.duration_ms,
+    'has_thumbnail', file.has_thumbnail
+  );
+
+CREATE FUNCTION copy_file_description() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  old_key uuid := to_jsonb(OLD) ->> TG_ARGV[0];
+  new_key uuid := to_jsonb(NEW) ->> TG_ARGV[0];
+BEGIN
+  IF new_key IS NULL THEN
+    NEW.file := NULL;
+  ELSIF new_key IS DISTINCT FROM old_key THEN
+    NEW.file := (SELECT describe_file(files) FROM files WHERE key = new_key AND uploader_id = get_account_id());
+  END IF;
+  RETURN NEW;
+END $$;
+
+-- Gives table_name a column, file, that describes the file of its reference column_name. A list that joined
+-- files instead would initialise the policies of every table that references one, and run its own twice.
+CREATE PROCEDURE add_file_description(table_name regclass, column_name name) LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('ALTER TABLE %s ADD COLUMN file json', table_name);
+  EXECUTE format(
+    'CREATE TRIGGER copy_file_description BEFORE INSERT OR UPDATE OF %2$I ON %1$s
+      FOR EACH ROW EXECUTE FUNCTION copy_file_description(%2$L)',
+    table_name, column_name
+  );
+END $$;

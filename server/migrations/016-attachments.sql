@@ -21,6 +21,7 @@ CREATE INDEX ON attachments (group_id, created_at, id) WHERE group_id IS NOT NUL
 CREATE INDEX ON attachments (created_by);
 
 CALL add_file_reference('attachments', 'file_key');
+CALL add_file_description('attachments', 'file_key');
 CALL delete_notifications_with('attachments');
 
 CREATE TRIGGER delete_former_audience_notifications AFTER UPDATE OF audience, group_id ON attachments

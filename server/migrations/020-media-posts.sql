@@ -38,6 +38,7 @@ CREATE INDEX ON media_comments (player_id, org_id);
 CREATE INDEX ON media_comments (author_id);
 
 CALL add_file_reference('media_posts', 'file_key');
+CALL add_file_description('media_posts', 'file_key');
 CALL delete_notifications_with('media_posts');
 
 CALL add_player_record_policy('media_posts');

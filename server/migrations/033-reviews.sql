@@ -48,6 +48,7 @@ CREATE INDEX ON reviews (org_id, quarter);
 CREATE INDEX ON reviews (author_id);
 
 CALL add_file_reference('reviews', 'pdf_key');
+CALL add_file_description('reviews', 'pdf_key');
 CALL delete_notifications_with('reviews');
 
 CALL add_player_record_policy('reviews');

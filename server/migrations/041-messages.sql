@@ -23,6 +23,7 @@ CREATE TABLE messages (
 CREATE INDEX ON messages (sender_id);
 
 CALL add_file_reference('messages', 'attachment_key');
+CALL add_file_description('messages', 'attachment_key');
 
 -- The thread's row stays locked until the commit, so revisions become visible in order: whoever has seen one
 -- has missed none below it. A timestamp gives no such guarantee.

@@ -2,12 +2,11 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { selectFile, signFile } from './files.repo.js';
+import { signFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
 const SELECT_ATTACHMENTS = sql`
-  SELECT id, org_id, session_id, audience, group_id, player_id, file_key, created_by, created_at,
-    ${selectFile(sql`attachments.file_key`)} AS file,
+  SELECT id, org_id, session_id, audience, group_id, player_id, file_key, file, created_by, created_at,
     (SELECT name FROM organisations WHERE id = attachments.org_id) AS organisation_name,
     (SELECT name FROM sharing_groups WHERE id = attachments.group_id) AS group_name,
     (SELECT display_name FROM accounts WHERE id = attachments.created_by) AS author_name

@@ -22,7 +22,7 @@ function selectList(query) {
   return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${query}) AS item)`;
 }
 
-/** Unlike `selectFile`, it includes a restricted file that the caller reads. */
+/** Includes a restricted file that the caller reads. */
 function selectDatedFile(keyColumn, timeColumn) {
   return sql`(
     SELECT to_json(dated_file)

@@ -7,22 +7,12 @@ const URL_LIFETIME_MS = 60 * 60_000;
 // A refetch within one interval returns the same URLs, so it does not restart a playing video.
 const URL_ROTATION_INTERVAL_MS = 10 * 60_000;
 
-const FILE_COLUMNS = sql`key, kind, mime, file_name, size_bytes, width, height, duration_ms, has_thumbnail`;
-
-/** Selects the file that `keyColumn` references, as one JSON value to pass to `signFile`. */
-export function selectFile(keyColumn) {
-  return sql`(
-    SELECT to_json(selected_file)
-    FROM (SELECT ${FILE_COLUMNS} FROM files WHERE key = ${keyColumn} AND NOT is_restricted) AS selected_file
-  )`;
-}
-
-/** Returns the API's `file` object for a value of `selectFile`. */
-export function signFile(context, selectedFile) {
-  if (!selectedFile) {
+/** Returns the API's `file` object for a result of describe_file, such as a record's `file` column. */
+export function signFile(context, description) {
+  if (!description) {
     return null;
   }
-  const { has_thumbnail, ...file } = selectedFile;
+  const { has_thumbnail, ...file } = description;
   const intervalStartMs = context.now - (context.now % URL_ROTATION_INTERVAL_MS);
   const expires_at = new Date(intervalStartMs + URL_LIFETIME_MS);
   const url = createSignedUrl(context, `/files/${file.key}/content`, expires_at);
@@ -30,17 +20,17 @@ export function signFile(context, selectedFile) {
 }
 
 export async function getFile(context, key) {
-  const file = await findRow(context, sql`SELECT ${FILE_COLUMNS} FROM files WHERE key = ${key}`);
-  return requireRecord(file, `File ${key}`);
+  const row = await findRow(context, sql`SELECT describe_file(files) AS file FROM files WHERE key = ${key}`);
+  return requireRecord(row?.file, `File ${key}`);
 }
 
 /** Leaves out unattached files too, because a record may yet make them restricted. */
 export async function getDownloadableFile(context, key) {
-  const file = await findRow(
+  const row = await findRow(
     context,
-    sql`SELECT ${FILE_COLUMNS} FROM files WHERE key = ${key} AND record_table IS NOT NULL AND NOT is_restricted`,
+    sql`SELECT describe_file(files) AS file FROM files WHERE key = ${key} AND record_table IS NOT NULL AND NOT is_restricted`,
   );
-  return requireRecord(file, `File ${key}`);
+  return requireRecord(row?.file, `File ${key}`);
 }
 
 export async function getFrameTimes(context, key) {

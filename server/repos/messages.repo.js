@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { selectFile, signFile } from './files.repo.js';
+import { signFile } from './files.repo.js';
 import { paginateByColumns } from './fragments.js';
 
 const MESSAGE_COLUMNS = sql`id, thread_id, sequence, revision, sender_id, body, attachment_key, sent_at, deleted_at`;
@@ -13,11 +13,11 @@ async function queryMessages(context, threadId, clauses) {
     context,
     sql`
       WITH reader AS (SELECT * FROM list_thread_readers(${threadId}))
-      SELECT ${MESSAGE_COLUMNS}, ${selectFile(sql`message.attachment_key`)} AS file,
+      SELECT ${MESSAGE_COLUMNS}, file,
         (SELECT display_name FROM reader WHERE id = sender_id) AS sender_name,
         to_json(ARRAY(SELECT id FROM reader WHERE read_sequence >= sequence AND id IS DISTINCT FROM sender_id))
           AS read_by
-      FROM messages AS message
+      FROM messages
       WHERE thread_id = ${threadId} ${clauses}
     `,
   );

@@ -2,14 +2,13 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { selectFile, signFile } from './files.repo.js';
+import { signFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
 const POST_COLUMNS = sql`
-  post.*, ${selectFile(sql`post.file_key`)} AS file,
+  post.*,
   (SELECT name FROM organisations WHERE id = post.org_id) AS organisation_name,
-  (SELECT display_name FROM accounts WHERE id = post.author_id) AS author_name,
-  (SELECT role FROM accounts WHERE id = post.author_id) AS author_role,
+  author.display_name AS author_name, author.role AS author_role,
   (
     SELECT role_label FROM group_members WHERE group_id = post.group_id AND account_id = post.author_id
   ) AS author_role_label,
@@ -27,6 +26,8 @@ const POST_COLUMNS = sql`
   (SELECT count(*)::int FROM annotations WHERE media_id = post.id AND post.kind = 'video') AS annotation_count
 `;
 
+const JOIN_AUTHOR = sql`LEFT JOIN accounts AS author ON author.id = post.author_id`;
+
 function toPost(context, row) {
   const file = signFile(context, row.file);
   return { ...row, file, url: file.url, duration_s: file.duration_ms && Math.round(file.duration_ms / 1000) };
@@ -35,7 +36,7 @@ function toPost(context, row) {
 export async function getPost(context, postId) {
   const row = await findRow(
     context,
-    sql`SELECT ${POST_COLUMNS} FROM media_posts AS post WHERE id = ${postId}`,
+    sql`SELECT ${POST_COLUMNS} FROM media_posts AS post ${JOIN_AUTHOR} WHERE post.id = ${postId}`,
   );
   return toPost(context, requireRecord(row, `Post ${postId}`));
 }
@@ -54,7 +55,8 @@ export async function listPosts(context, { player_id, group_id, is_own, kind, ..
         ${includeIf(kind, sql`AND kind = ${kind}`)}
         ${paginateBy(sql`created_at`, sql`id`, { ...page, order: 'desc' })}
       ) AS post
-      ORDER BY created_at DESC, id DESC
+      ${JOIN_AUTHOR}
+      ORDER BY created_at DESC, post.id DESC
     `,
   );
   const posts = rows.map((row) => toPost(context, row));

@@ -2,11 +2,11 @@ import sql from 'sql-template-tag';
 import { findRow, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { selectFile, signFile } from './files.repo.js';
+import { signFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
 const SELECT_REVIEWS = sql`
-  SELECT *, ${selectFile(sql`reviews.pdf_key`)} AS file,
+  SELECT *,
     (SELECT name FROM organisations WHERE id = reviews.org_id) AS organisation_name,
     (SELECT display_name FROM accounts WHERE id = reviews.author_id) AS author_name
   FROM reviews

@@ -32,6 +32,7 @@ export function setUpFileServer(options) {
   const server = setUpServer(options);
   beforeAll(async () => {
     await createRecordTable(server, 'test_records', false);
+    await server.database.owner.query("CALL add_file_description('test_records', 'file_key')");
     await createRecordTable(server, 'restricted_records', true);
   });
   return server;
