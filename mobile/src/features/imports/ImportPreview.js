@@ -14,6 +14,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { getErrorMessage } from '../../utils/errors';
 import { useImportDraft } from './draft';
 import { useFileChoice, useImportPreview } from './hooks';
@@ -74,6 +75,8 @@ function PreviewList({ previewQuery }) {
   const { t } = useTranslation('imports');
   const preview = previewQuery.data;
   const lists = useMemo(() => createPreviewLists(preview), [preview]);
+  // On a narrow screen two chips fill the line, and nothing would show that it scrolls.
+  const isNarrowScreen = useIsNarrowScreen();
   const [listName, setListName] = useState(null);
   const list = lists.find(({ name }) => name === listName) ?? lists[0];
 
@@ -82,11 +85,11 @@ function PreviewList({ previewQuery }) {
       <PreviewHero summary={preview.summary} />
       <ImportSettings preview={preview} />
       <ChipGroup
-        isScrollable
+        isScrollable={!isNarrowScreen}
         label={t('lists.label')}
         options={lists.map(({ name, rows }) => ({
           value: name,
-          icon: ICONS_BY_LIST[name],
+          icon: isNarrowScreen ? undefined : ICONS_BY_LIST[name],
           label: t(`lists.${name}`, { rowCount: rows.length }),
         }))}
         value={list.name}
