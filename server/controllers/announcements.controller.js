@@ -35,8 +35,8 @@ export async function deleteAnnouncement(context, { params }) {
   await announcementsService.deleteAnnouncement(context, params.id);
 }
 
-export async function markAnnouncementRead(context, { params }) {
-  return { data: await announcementsService.markAnnouncementRead(context, params.id) };
+export async function markAnnouncementRead(context, { params, body }) {
+  return { data: await announcementsService.markAnnouncementRead(context, params.id, body) };
 }
 
 export function listRecipients(context, { params, query }) {

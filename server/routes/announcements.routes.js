@@ -65,7 +65,7 @@ announcementsRouter.delete(
 
 announcementsRouter.post(
   '/announcements/:id/read',
-  parseInput({ params: idParams }),
+  parseInput({ params: idParams, body: schemas.markReadBody }),
   respondAsAccount(controller.markAnnouncementRead),
 );
 

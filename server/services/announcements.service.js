@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getAnnouncementPermissions } from '@tamis/domain';
 import * as recipientsRepo from '../repos/announcementRecipients.repo.js';
 import * as announcementsRepo from '../repos/announcements.repo.js';
@@ -93,7 +94,12 @@ export async function deleteAnnouncement(context, announcementId) {
   publishAnnouncementChange(context, recipientIds);
 }
 
-export async function markAnnouncementRead(context, announcementId) {
+/** `edited_at`, if given, is that of the text that was read: a receipt queued offline can predate a correction. */
+export async function markAnnouncementRead(context, announcementId, { edited_at } = {}) {
+  const announcement = await announcementsRepo.getAnnouncement(context, announcementId);
+  if (edited_at !== undefined && !isDeepStrictEqual(edited_at, announcement.edited_at)) {
+    return announcement;
+  }
   await recipientsRepo.markRead(context, announcementId);
   await notificationsRepo.markSubjectNotificationsRead(context, announcementId);
   return announcementsRepo.getAnnouncement(context, announcementId);

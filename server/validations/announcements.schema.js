@@ -5,7 +5,14 @@ import {
   MAX_TITLE_LENGTH,
 } from '@tamis/domain';
 import Joi from 'joi';
-import { createLineSchema, createTextSchema, idempotencyKey, pageByText, uuid } from './common.schema.js';
+import {
+  createLineSchema,
+  createTextSchema,
+  idempotencyKey,
+  pageByText,
+  timestamp,
+  uuid,
+} from './common.schema.js';
 
 const title = createLineSchema(MAX_TITLE_LENGTH);
 
@@ -41,5 +48,7 @@ export const updateAnnouncementBody = Joi.object({ title, body, is_resent: Joi.b
   'title',
   'body',
 );
+
+export const markReadBody = Joi.object({ edited_at: timestamp.allow(null) });
 
 export const listRecipientsQuery = pageByText.keys({ is_read: Joi.boolean() });

@@ -135,6 +135,24 @@ describe('reading an announcement', () => {
 describe('correcting an announcement', () => {
   const body = 'The courts reopen on Wednesday.';
 
+  it('ignores a late receipt for the previous text', async () => {
+    const { admin, family, path } = await createAnnouncementFixture();
+    await admin.client.patch(path, { body });
+
+    const announcement = await getData(family.client.post(`${path}/read`, { edited_at: null }));
+
+    expect(announcement.read_at).toBeNull();
+  });
+
+  it('accepts a receipt for the corrected text', async () => {
+    const { admin, family, path } = await createAnnouncementFixture();
+    const { edited_at } = await getData(admin.client.patch(path, { body }));
+
+    const announcement = await getData(family.client.post(`${path}/read`, { edited_at }));
+
+    expect(announcement.read_at).toEqual(expect.any(String));
+  });
+
   it('makes it unread again', async () => {
     const { admin, family, path } = await createAnnouncementFixture();
     await family.client.post(`${path}/read`);

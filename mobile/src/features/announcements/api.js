@@ -47,6 +47,6 @@ export async function deleteAnnouncement(announcementId) {
   await apiClient.delete(`/announcements/${announcementId}`);
 }
 
-export async function markAnnouncementRead(announcementId) {
-  await apiClient.post(`/announcements/${announcementId}/read`);
+export async function markAnnouncementRead({ id, edited_at }) {
+  await apiClient.post(`/announcements/${id}/read`, { edited_at });
 }

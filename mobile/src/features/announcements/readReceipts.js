@@ -8,7 +8,7 @@ import { invalidateAnnouncements } from './mutations';
 export const ANNOUNCEMENT_RECEIPT_TYPE = 'announcementReceipt';
 
 async function sendItems([{ payload }]) {
-  await markAnnouncementRead(payload.id);
+  await markAnnouncementRead(payload);
   return [{}];
 }
 
@@ -20,12 +20,12 @@ export const receiptQueueHandler = {
 };
 
 /** Queues the report that the account has read `announcement`. */
-export function useReadReceipt({ id, is_recipient, read_at }) {
+export function useReadReceipt({ id, edited_at, is_recipient, read_at }) {
   const isReading = useIsFocused() && is_recipient && !read_at;
 
   useEffect(() => {
-    if (isReading) enqueueItems(ANNOUNCEMENT_RECEIPT_TYPE, [{ id }]).catch(ignoreError);
-  }, [id, isReading]);
+    if (isReading) enqueueItems(ANNOUNCEMENT_RECEIPT_TYPE, [{ id, edited_at }]).catch(ignoreError);
+  }, [edited_at, id, isReading]);
 }
 
 /** A queued receipt counts as a reading. */

@@ -79,7 +79,7 @@ describe('a recipient', () => {
 
     setOnline(true);
 
-    await waitFor(() => expect(listRequests(`POST ${PATH}/read`)).toHaveLength(1));
+    expect(await getSentBody(`POST ${PATH}/read`)).toEqual({ edited_at: null });
   });
 
   it('sees it as read while still offline', async () => {
