@@ -7,7 +7,7 @@ import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { useQueueStore } from '../../services/offlineQueue';
 import { useUploadStore } from '../../services/uploadQueue';
 import { requestPushPermission } from '../notifications/deviceRegistration';
-import { QUEUE_HANDLERS } from '../sync/queueHandlers';
+import { countUnsentChanges } from '../sync/queueHandlers';
 import { fetchInvitation } from './api';
 import { signIn, signOut } from './authLifecycle';
 
@@ -26,10 +26,10 @@ export function useSignOut() {
   const adapters = useAdapters();
   return async function confirmSignOut() {
     const uploadCount = useUploadStore.getState().uploads.length;
-    const unsentItems = useQueueStore.getState().items.filter(({ type }) => !QUEUE_HANDLERS[type].isSilent);
+    const changeCount = countUnsentChanges(useQueueStore.getState());
     const paragraphs = [
       uploadCount > 0 && t('files:upload.signOutWarning', { count: uploadCount }),
-      t('signOut.message', { count: unsentItems.length }),
+      t('signOut.message', { count: changeCount }),
     ];
     const isConfirmed = await adapters.dialogs.confirm({
       title: t('signOut.title'),

@@ -50,6 +50,7 @@ function RefusalSummary({ refusals }) {
       title: t('discardTitle'),
       message: t('discardMessage'),
       confirmLabel: t('common:form.discard'),
+      cancelLabel: t('keepText'),
       isDestructive: true,
     });
   }

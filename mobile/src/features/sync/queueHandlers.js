@@ -21,3 +21,8 @@ export const QUEUE_HANDLERS = {
   [READ_POSITION_TYPE]: readPositionQueueHandler,
   trainingLog: trainingLogQueueHandler,
 };
+
+/** Counts the items of `queue` that the user asked for, which leaves out read receipts. */
+export function countUnsentChanges(queue) {
+  return queue.items.filter(({ type }) => !QUEUE_HANDLERS[type].isSilent).length;
+}

@@ -10,6 +10,7 @@ import {
   typeAndBlur,
   typeText,
 } from '../../../test/reviews';
+import { countUnsentChanges } from './queueHandlers';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -77,4 +78,10 @@ describe('a message to a thread that the account has lost', () => {
     await screen.findByText('Text copied');
     expect(setStringAsync).toHaveBeenLastCalledWith('See you on Wednesday');
   });
+});
+
+it('counts no read receipt as an unsent change', () => {
+  const items = [{ type: 'announcementReceipt' }, { type: 'message' }, { type: 'readPosition' }];
+
+  expect(countUnsentChanges({ items })).toBe(1);
 });
