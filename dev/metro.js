@@ -1,15 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import { OperatorError } from '@tamis/server/utils/errors.js';
 import { LAN_ADDRESS, LAN_API_URL, LOCAL_API_URL, METRO_PORT, PREVIEW_PORT } from './addresses.js';
 
-const EXPO_CLI_PATH = fileURLToPath(import.meta.resolve('expo/bin/cli'));
 // Expo then needs neither the internet nor a display.
 const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 function startMetro({ projectUrl, options, settings, portSettingName }) {
-  const child = spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...options], {
+  const expoCliPath = createRequire(projectUrl).resolve('expo/bin/cli');
+  const child = spawn(process.execPath, [expoCliPath, 'start', ...options], {
     cwd: projectUrl,
     env: { ...EXPO_SETTINGS, ...process.env, ...settings },
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -20,7 +20,9 @@ function startMetro({ projectUrl, options, settings, portSettingName }) {
 
   async function rejectOnExit() {
     const [exitCode, signal] = await exitPromise;
-    throw new OperatorError(`Metro exited (${signal ?? exitCode}); if its port is in use, set ${portSettingName}`);
+    throw new OperatorError(
+      `Metro exited (${signal ?? exitCode}); if its port is in use, set ${portSettingName}`,
+    );
   }
 
   async function stop() {
@@ -33,7 +35,7 @@ function startMetro({ projectUrl, options, settings, portSettingName }) {
 
 export function startPhoneMetro() {
   return startMetro({
-    projectUrl: new URL('../mobile', import.meta.url),
+    projectUrl: new URL('../mobile/', import.meta.url),
     options: ['--dev-client', '--port', METRO_PORT],
     settings: { EXPO_PUBLIC_API_URL: LAN_API_URL, REACT_NATIVE_PACKAGER_HOSTNAME: LAN_ADDRESS },
     portSettingName: 'METRO_PORT',
@@ -42,7 +44,7 @@ export function startPhoneMetro() {
 
 export function startPreviewMetro() {
   return startMetro({
-    projectUrl: new URL('preview', import.meta.url),
+    projectUrl: new URL('preview/', import.meta.url),
     options: ['--web', '--port', PREVIEW_PORT],
     settings: { EXPO_PUBLIC_API_URL: LOCAL_API_URL, BROWSER: 'none' },
     portSettingName: 'PREVIEW_PORT',
