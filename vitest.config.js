@@ -1,9 +1,11 @@
 import { defineConfig } from 'vitest/config';
+import { TEST_WORKER_COUNT } from './dev/testing/concurrency.js';
 
 export default defineConfig({
   test: {
+    maxWorkers: TEST_WORKER_COUNT,
     projects: [
-      { test: { name: 'domain', include: ['domain/test/**/*.test.js'] } },
+      { test: { name: 'domain', include: ['domain/test/**/*.test.js'], isolate: false } },
       {
         test: {
           name: 'server',

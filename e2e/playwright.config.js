@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { TEST_WORKER_COUNT } from '@tamis/dev/testing/concurrency.js';
 import which from 'which';
 
 // The headless shell comes first because it opens a page in half the time.
@@ -22,7 +23,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: TEST_WORKER_COUNT,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase, dropDatabase, getDatabaseName, getDatabaseUrl } from '../databases.js';
 import { startDevServer } from '../server.js';
+import { TEST_POOL_SIZE } from './concurrency.js';
 
 /** Returns the temporary directory that holds the files of a test database. */
 export function getStorageDirectory(databaseUrl) {
@@ -15,6 +16,7 @@ function createTestSettings(databaseUrl) {
     HOST: '127.0.0.1',
     PORT: 0,
     DATABASE_URL: databaseUrl,
+    DATABASE_POOL_SIZE: TEST_POOL_SIZE,
     STORAGE_DIRECTORY: getStorageDirectory(databaseUrl),
   };
 }

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
+import { TEST_POOL_SIZE } from '@tamis/dev/testing/concurrency.js';
 import { getStorageDirectory } from '@tamis/dev/testing/testServer.js';
 import { vi } from 'vitest';
 
@@ -11,7 +12,7 @@ const START_TIMEOUT_MS = 25_000;
 export function createProductionSettings({ databaseUrl, smtpServer }) {
   return {
     DATABASE_URL: databaseUrl,
-    DATABASE_POOL_SIZE: '4',
+    DATABASE_POOL_SIZE: String(TEST_POOL_SIZE),
     // Tells the connections of a server process from those of the test.
     PGAPPNAME: 'tamis_server',
     PUBLIC_URL: 'https://tamis.example.org',

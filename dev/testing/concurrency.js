@@ -1,0 +1,8 @@
+import { availableParallelism } from 'node:os';
+
+// A server has three pools, and a test worker runs at most two servers: 4 × 2 × 3 × 4 = 96 connections, within
+// PostgreSQL's default of 100.
+const MAX_WORKER_COUNT = 4;
+export const TEST_POOL_SIZE = 4;
+
+export const TEST_WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
