@@ -71,3 +71,10 @@ export async function createLeagueFixture(server) {
   const { player } = club;
   return { club, committee: { ...committee, player }, league: { ...league, player } };
 }
+
+/** A league fixture whose player is shared with the committee. */
+export async function createSharedPlayerFixture(server) {
+  const fixture = await createLeagueFixture(server);
+  await sharePlayer(fixture.club, fixture.committee.organisation);
+  return fixture;
+}

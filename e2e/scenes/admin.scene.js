@@ -1,23 +1,12 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
-import { pickDateTime } from '../support/actions.js';
+import { answerDialog, pickDateTime, pressButton, selectTab } from '../support/actions.js';
 import { scene } from '../support/scenes.js';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 // A segment has the same role as a tab of the tab bar, and comes before it.
-function selectTab(page, name) {
-  return page.getByRole('tab', { name }).first().click();
-}
 
 function fillField(page, name, text) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function answerDialog(page, name) {
-  return pressButton(page.getByRole('alertdialog'), name);
 }
 
 scene('admin account list', async ({ launchApp, captureScreen, t }) => {

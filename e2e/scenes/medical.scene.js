@@ -3,14 +3,10 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createImageSample } from '@tamis/dev/testing/sampleFiles.js';
 import { createOwnerContext } from '@tamis/server/database/context.js';
 import { sendMedicalReminders } from '@tamis/server/jobs/medicalReminders.job.js';
-import { pickDateTime } from '../support/actions.js';
+import { pickDateTime, pressExactButton } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles } from '../support/files.js';
 import { scene } from '../support/scenes.js';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openDocument(page, t, kind) {
   return page
@@ -19,7 +15,7 @@ function openDocument(page, t, kind) {
     .click();
 }
 
-function scrollToHeading(page, name) {
+function centerHeading(page, name) {
   return page
     .getByRole('heading', { name })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
@@ -33,40 +29,40 @@ async function launchOnProfile(launchApp, login, t) {
 
 scene('medical, uploader', async ({ launchApp, captureScreen, t }) => {
   const page = await launchOnProfile(launchApp, TEST_LOGINS.family, t);
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-expiring');
   await openDocument(page, t, 'certificate');
   await captureScreen(page, 'medical-document-expiring');
-  await scrollToHeading(page, t('medical:openings.title'));
+  await centerHeading(page, t('medical:openings.title'));
   await captureScreen(page, 'medical-document-unopened');
-  await pressButton(page, t('common:back'));
+  await pressExactButton(page, t('common:back'));
 
   await switchPlayer(page, 'Léa Martin');
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section');
   await openDocument(page, t, 'certificate');
   await captureScreen(page, 'medical-document');
-  await pressButton(page, t('medical:open'));
+  await pressExactButton(page, t('medical:open'));
   await expect(page.getByRole('document', { name: 'Certificat médical' })).toBeVisible();
   await captureScreen(page, 'medical-viewer');
-  await pressButton(page, t('common:back'));
-  await pressButton(page, t('medical:openings.seeAll'));
+  await pressExactButton(page, t('common:back'));
+  await pressExactButton(page, t('medical:openings.seeAll'));
   await captureScreen(page, 'medical-openings');
-  await pressButton(page, t('common:back'));
-  await pressButton(page, t('medical:edit.title'));
+  await pressExactButton(page, t('common:back'));
+  await pressExactButton(page, t('medical:edit.title'));
   await captureScreen(page, 'medical-edit');
-  await pressButton(page, t('common:back'));
-  await pressButton(page, t('medical:delete.action'));
+  await pressExactButton(page, t('common:back'));
+  await pressExactButton(page, t('medical:delete.action'));
   await captureScreen(page, 'medical-delete');
 });
 
 scene('medical, upload', async ({ launchApp, captureScreen, t }) => {
   const page = await launchOnProfile(launchApp, TEST_LOGINS.twinsFamily, t);
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-empty');
   await page.getByText(t('medical:section.missingPrompt')).click();
   await captureScreen(page, 'medical-form');
-  await pressButton(page, t('medical:create.submit'));
+  await pressExactButton(page, t('medical:create.submit'));
   await captureScreen(page, 'medical-form-invalid');
 
   await page.getByText(t('medical:form.filePlaceholder')).click();
@@ -81,24 +77,24 @@ scene('medical, upload', async ({ launchApp, captureScreen, t }) => {
   await page.getByText(t('medical:readers.add')).click();
   await page.getByRole('checkbox', { name: 'Julien Roche' }).click();
   await captureScreen(page, 'medical-form-readers');
-  await pressButton(page, t('common:done'));
+  await pressExactButton(page, t('common:done'));
   await captureScreen(page, 'medical-form-filled');
 
   await page.context().setOffline(true);
-  await pressButton(page, t('medical:create.submit'));
-  await scrollToHeading(page, t('medical:section.title'));
+  await pressExactButton(page, t('medical:create.submit'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-pending');
   await page.context().setOffline(false);
   await expect(page.getByText(t('medical:create.success'))).toBeVisible();
   await captureScreen(page, 'medical-section-expired');
   await openDocument(page, t, 'certificate');
-  await pressButton(page, t('medical:open'));
+  await pressExactButton(page, t('medical:open'));
   await captureScreen(page, 'medical-viewer-photo');
 
   await page.context().setOffline(true);
   await page.goto('/');
   await page.getByRole('tab', { name: t('tabs:profile') }).click();
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-offline');
 });
 
@@ -106,23 +102,23 @@ scene('medical, staff', async ({ launchApp, captureScreen, server, t }) => {
   const page = await launchApp(TEST_LOGINS.sectionHead);
   await page.getByRole('tab', { name: t('tabs:players') }).click();
   await page.getByRole('button', { name: 'Adam Diallo' }).click();
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-staff-empty');
-  await pressButton(page, t('common:back'));
+  await pressExactButton(page, t('common:back'));
 
   await page.getByRole('searchbox').fill('lea');
   await page.getByRole('button', { name: 'Léa Martin' }).click();
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-restricted');
   await openDocument(page, t, 'certificate');
   await captureScreen(page, 'medical-document-restricted');
-  await pressButton(page, t('common:back'));
+  await pressExactButton(page, t('common:back'));
 
   await server.database.owner.query("DELETE FROM group_members WHERE role_label = 'Ostéopathe'");
   await openDocument(page, t, 'other');
   await page.getByText(t('medical:delete.orphanNote')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'medical-document-orphaned');
-  await pressButton(page, t('common:back'));
+  await pressExactButton(page, t('common:back'));
 
   await server.database.owner.query('DELETE FROM medical_documents');
   await openDocument(page, t, 'other');
@@ -154,7 +150,7 @@ scene('medical, specialist and failures', async ({ launchApp, captureScreen, t }
   const isListUrl = (url) => url.pathname === '/medical';
   await page.route(isListUrl, (route) => route.abort());
   await page.getByRole('button', { name: 'Léa Martin' }).click();
-  await scrollToHeading(page, t('medical:section.title'));
+  await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-loading');
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'medical-section-error');
@@ -164,18 +160,18 @@ scene('medical, specialist and failures', async ({ launchApp, captureScreen, t }
     .last()
     .click();
 
-  await pressButton(page, t('medical:section.add'));
+  await pressExactButton(page, t('medical:section.add'));
   await page.getByText(t('medical:readers.add')).click();
   await page.getByRole('checkbox', { name: 'Claire Martin' }).click();
   await captureScreen(page, 'medical-form-shared-readers');
-  await pressButton(page, t('common:done'));
+  await pressExactButton(page, t('common:done'));
   await page.getByText(t('medical:form.filePlaceholder')).click();
   await chooseFiles(page.getByText(t('files:sources.documents.title')), {
     name: 'Bilan.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from('<html></html>'),
   });
-  await pressButton(page, t('medical:create.submit'));
+  await pressExactButton(page, t('medical:create.submit'));
   await expect(page.getByText(t('errors:FILE_TYPE_UNSUPPORTED'))).toBeVisible();
   await captureScreen(page, 'medical-section-failed-upload');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
-import { answerDialog, pressButton, scrollToHeading } from '../support/actions.js';
+import { answerDialog, openPlayer, pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { scene } from '../support/scenes.js';
 
@@ -8,12 +8,6 @@ async function launchOnProgress(launchApp, login, t) {
   const page = await launchApp(login);
   await page.getByRole('tab', { name: t('tabs:progress') }).click();
   return page;
-}
-
-async function openPlayer(page, t, fullName) {
-  await page.getByRole('tab', { name: t('tabs:players') }).click();
-  await page.getByRole('searchbox').fill(fullName);
-  await pressButton(page, fullName);
 }
 
 async function pickOption(page, name) {
@@ -97,7 +91,7 @@ scene('progress, staff', async ({ launchApp, captureScreen, server, t }) => {
   const page = await launchApp(TEST_LOGINS.sectionHead);
   await page.getByRole('tab', { name: t('tabs:players') }).click();
   await captureScreen(page, 'ranking-badges');
-  await openPlayer(page, t, 'Fatou Traoré');
+  await openPlayer(page, 'Fatou Traoré');
   await captureScreen(page, 'ranking-badge');
   await pressButton(page, t('tabs:progress'));
   await captureScreen(page, 'progress-chart-100-entries');

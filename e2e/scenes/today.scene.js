@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { signIn } from '../support/actions.js';
+import { pressButton, signIn } from '../support/actions.js';
 import { scene } from '../support/scenes.js';
 import { launchDuringClass } from '../support/today.js';
 
@@ -14,10 +14,6 @@ async function openCurrentRoster(page, server, t) {
   const { email, password } = TEST_LOGINS.sectionHead;
   const { token } = await getData(createApiClient(server.url).post('/auth/login', { email, password }));
   return { sessionPath: new URL((await request).url()).pathname, client: createApiClient(server.url, token) };
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 function markPlayer(page, t, name, status) {

@@ -1,17 +1,16 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
-import { answerDialog, pickDateTime, pressButton, scrollToHeading } from '../support/actions.js';
+import {
+  answerDialog,
+  pickDateTime,
+  pressButton,
+  pressExactButton,
+  scrollToHeading,
+  selectTab,
+} from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { checkPlayers } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
-
-function selectTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
-
-function pressExactButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 function selectRadio(page, name) {
   return page.getByRole('radio', { name }).first().click();

@@ -27,6 +27,11 @@ export function pressButton(scope, name) {
   return scope.getByRole('button', { name }).first().click();
 }
 
+/** Like `pressButton`, but `name` must be the button's whole name. */
+export function pressExactButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).first().click();
+}
+
 export function answerDialog(page, buttonName) {
   return pressButton(page.getByRole('alertdialog'), buttonName);
 }
@@ -35,8 +40,9 @@ export function scrollToHeading(page, name) {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
+/** Selects the first tab named `name`: a screen's segments come before the tab bar. */
 export function selectTab(page, name) {
-  return page.getByRole('tab', { name }).click();
+  return page.getByRole('tab', { name }).first().click();
 }
 
 export async function openPlayer(page, fullName) {

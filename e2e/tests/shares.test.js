@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 import { createActiveAccount } from '@tamis/dev/testing/clubFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  createSharedPlayerFixture,
+  revokeShare,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { createTournament } from '@tamis/dev/testing/tournamentFixtures.js';
 import { addDays } from '@tamis/domain';
 import { openPlayer, pickDateTime, pressButton } from '../support/actions.js';
@@ -62,8 +66,7 @@ test('a revocation removes the player from the committee’s screen and cache', 
   launchApp,
   server,
 }) => {
-  const { club, committee } = await createLeagueFixture(server);
-  await sharePlayer(club, committee.organisation);
+  const { club, committee } = await createSharedPlayerFixture(server);
   const page = await launchApp(committee.admin);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await openPlayer(page, 'Léa Martin');

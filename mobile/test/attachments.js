@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { mockData, mockList, mockRoute } from './apiMock';
+import { pressText } from './press';
 import { buildAccount, buildAttachment, buildFile, buildPlayer, buildSession } from './records';
 import { navigateTo, renderApp } from './renderApp';
 import { mockUploadRoutes } from './uploadMock';
@@ -29,10 +30,6 @@ export async function openSessionFiles(attachments = []) {
   navigateTo('SessionAttachments', { sessionId: session.id });
   await screen.findByLabelText('Add a file');
   return { ...adapters, uploadServer };
-}
-
-export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 /** Picks `assets` and waits for the audience form. */

@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { mockData, mockRoute } from './apiMock';
-import { waitForRequest } from './planning';
-import { pressText } from './press';
+import { pressLabel, pressText } from './press';
 import { buildAccount, buildPlayer, buildPost } from './records';
 import { navigateTo, renderApp } from './renderApp';
+import { waitForBody } from './requests';
 
 export const lea = buildPlayer();
 export const family = buildAccount({ players: [lea] });
@@ -25,7 +24,7 @@ export function mockPosts(posts) {
 /** Opens the Media tab of `account`. Resolves to the adapters. */
 export async function renderMediaTab(account) {
   const adapters = await renderApp({ account });
-  fireEvent.press(await screen.findByLabelText('Media'));
+  await pressLabel('Media');
   return adapters;
 }
 
@@ -40,5 +39,5 @@ export async function renderPlayerFeed({ account = coach, player = lea } = {}) {
 /** Submits the post form, and resolves to the body of the request that creates the post. */
 export async function submitPost() {
   await pressText('Post');
-  return (await waitForRequest('POST /media/posts')).body;
+  return waitForBody('POST /media/posts');
 }

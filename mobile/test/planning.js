@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { listRequests, mockData, mockList } from './apiMock';
+import { mockData, mockList } from './apiMock';
 import { setServerTime } from './clock';
+import { pressButton } from './press';
 import { buildAccount, buildPlayer, buildSeries, buildSession } from './records';
 import { navigateTo, renderApp } from './renderApp';
 import { mockSessions } from './staff';
@@ -47,16 +48,6 @@ export async function renderPlanningScreen(
   return adapters;
 }
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** `localTime` is `YYYY-MM-DDTHH:mm`. */
-export async function pickDateTime(label, localTime) {
-  await pressButton(label);
-  fireEvent.changeText(screen.getByTestId('date-time-picker'), localTime);
-}
-
 /** Chooses court 3, COACH and LEA. */
 export async function fillAssignmentFields() {
   fireEvent.changeText(screen.getByLabelText('Court'), '3');
@@ -65,10 +56,4 @@ export async function fillAssignmentFields() {
   await pressButton('Players');
   fireEvent.press(await screen.findByRole('checkbox', { name: /Léa Martin/ }));
   await pressButton('Done');
-}
-
-/** Resolves to the only request that was sent to `route`. */
-export async function waitForRequest(route) {
-  await waitFor(() => expect(listRequests(route)).toHaveLength(1));
-  return listRequests(route)[0];
 }

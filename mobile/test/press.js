@@ -7,3 +7,7 @@ export async function pressText(text) {
 export async function pressLabel(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}

@@ -1,12 +1,7 @@
 import './resetState';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { loadQueue } from '../src/services/offlineQueue';
-import { queryClient } from '../src/services/queryClient';
-
-function QueryProvider({ children }) {
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-}
+import { QueryProvider } from './QueryProvider';
 
 /** Renders a data hook without the app: it has the query client, and a queue that nothing replays. */
 export async function renderQueryHook(useHook) {

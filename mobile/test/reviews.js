@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EMPTY_ASSESSMENT_CONTENT, mergeAssessmentContent } from '@tamis/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { isRouteMocked, mockData, mockList, mockRoute } from './apiMock';
 import { setServerTime } from './clock';
 import { buildAccount, buildFile, buildPlayer } from './records';
@@ -99,15 +99,6 @@ export async function renderReviewRoute(routeName, params, { account = COACH, pl
   const adapters = await renderApp({ account });
   navigateTo(routeName, { playerId: LEA.id, ...params });
   return adapters;
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function typeAndBlur(label, text) {
-  await typeText(label, text);
-  fireEvent(screen.getByLabelText(label), 'blur');
 }
 
 export async function renderAssessmentEditor(assessment) {

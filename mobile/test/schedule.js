@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockAttendanceSave, mockRoute } from './apiMock';
 import { setServerTime } from './clock';
+import { pressText } from './press';
 import { buildAccount, buildPlayer, buildSession } from './records';
 import { renderApp } from './renderApp';
 
@@ -60,5 +61,5 @@ export function findSession(title) {
 }
 
 export async function openSession(title = 'U12 Competition') {
-  fireEvent.press(await screen.findByText(title));
+  await pressText(title);
 }

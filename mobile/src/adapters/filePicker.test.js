@@ -4,6 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { createCacheFile } from '../../test/cacheFiles';
 import { filePicker } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -18,12 +19,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
-
-function createFile(name, content = 'abcdef') {
-  const file = new File(Paths.cache, name);
-  file.write(content);
-  return file.uri;
-}
 
 beforeEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
 
@@ -65,7 +60,7 @@ describe('picking', () => {
 
 describe('preparing a photo', () => {
   function mockDecodedImage(width, height) {
-    const saveAsync = async () => ({ uri: createFile('converted.jpg', 'jpeg') });
+    const saveAsync = async () => ({ uri: createCacheFile('converted.jpg', 'jpeg') });
     const context = {
       renderAsync: jest.fn(async () => ({ width, height, saveAsync, release: jest.fn() })),
       resize: jest.fn(() => context),
@@ -76,11 +71,15 @@ describe('preparing a photo', () => {
   }
 
   function prepareHeicPhoto() {
-    return filePicker.prepareFile({ uri: createFile('1.heic'), file_name: 'IMG_1.HEIC', mime: 'image/heic' });
+    return filePicker.prepareFile({
+      uri: createCacheFile('1.heic'),
+      file_name: 'IMG_1.HEIC',
+      mime: 'image/heic',
+    });
   }
 
   it('moves a JPEG to the temporary directory unchanged', async () => {
-    const file = await filePicker.prepareFile({ uri: createFile('1.jpg'), mime: 'image/jpeg' });
+    const file = await filePicker.prepareFile({ uri: createCacheFile('1.jpg'), mime: 'image/jpeg' });
 
     expect(file).toMatchObject({ uri: expect.stringMatching(/\/temporary\/.+\.jpg$/), size_bytes: 6 });
   });
@@ -120,11 +119,11 @@ describe('preparing a photo', () => {
 
 describe('preparing a video', () => {
   function prepareVideo(overrides) {
-    return filePicker.prepareFile({ uri: createFile('1.mp4'), mime: 'video/mp4', ...overrides });
+    return filePicker.prepareFile({ uri: createCacheFile('1.mp4'), mime: 'video/mp4', ...overrides });
   }
 
   beforeEach(() =>
-    getThumbnailAsync.mockImplementation(async () => ({ uri: createFile('frame.jpg', 'jpeg') })),
+    getThumbnailAsync.mockImplementation(async () => ({ uri: createCacheFile('frame.jpg', 'jpeg') })),
   );
 
   it('makes a poster', async () => {

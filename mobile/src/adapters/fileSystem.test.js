@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { clearVideoCacheAsync } from 'expo-video';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { createCacheFile } from '../../test/cacheFiles';
 import { fileSystem } from './fileSystem';
 import { sharing } from './sharing';
 
@@ -12,12 +13,6 @@ jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.f
 
 const FILE_URL = 'https://tamis.test/files/1/content';
 const DOWNLOAD_OPTIONS = { cacheKey: 'key', onProgress: jest.fn() };
-
-function createFile(name, content = 'abcdef') {
-  const file = new File(Paths.cache, name);
-  file.write(content);
-  return file.uri;
-}
 
 function listNames(...pathSegments) {
   return new Directory(...pathSegments).list().map((entry) => entry.name);
@@ -33,7 +28,7 @@ function mockDownload(finishDownload) {
 beforeEach(() => [...Paths.cache.list(), ...Paths.document.list()].forEach((entry) => entry.delete()));
 
 it('reads only the requested bytes', async () => {
-  const bytes = await fileSystem.readChunk(createFile('clip.mp4'), 2, 3);
+  const bytes = await fileSystem.readChunk(createCacheFile('clip.mp4'), 2, 3);
 
   expect(String.fromCharCode(...bytes)).toBe('cde');
 });
@@ -44,13 +39,13 @@ it('ignores the deletion of a missing file', async () => {
 
 describe('the upload directory', () => {
   it('is outside the cache directory', async () => {
-    const uri = await fileSystem.moveToUploadDirectory(createFile('clip.mp4'), 'account');
+    const uri = await fileSystem.moveToUploadDirectory(createCacheFile('clip.mp4'), 'account');
 
     expect(uri).toBe('file:///mock/document/uploads/account/clip.mp4');
   });
 
   it('is excluded from iOS backups', async () => {
-    await fileSystem.moveToUploadDirectory(createFile('clip.mp4'), 'account');
+    await fileSystem.moveToUploadDirectory(createCacheFile('clip.mp4'), 'account');
 
     const expectedCalls = Platform.OS === 'ios' ? [['/mock/document/uploads/account']] : [];
     expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(expectedCalls);
@@ -66,8 +61,8 @@ describe('the upload directory', () => {
   });
 
   it('keeps only the queued files when it is cleared', async () => {
-    const queuedUri = await fileSystem.moveToUploadDirectory(createFile('queued.mp4'), 'account');
-    await fileSystem.moveToUploadDirectory(createFile('orphan.mp4'), 'account');
+    const queuedUri = await fileSystem.moveToUploadDirectory(createCacheFile('queued.mp4'), 'account');
+    await fileSystem.moveToUploadDirectory(createCacheFile('orphan.mp4'), 'account');
 
     await fileSystem.clearUploadDirectory('account', [queuedUri]);
 
@@ -129,7 +124,11 @@ it('clears the video cache with the temporary files', async () => {
 });
 
 it("shares a temporary copy that has the file's name", async () => {
-  await sharing.shareFile({ uri: createFile('key'), file_name: 'Draw [U12].pdf', mime: 'application/pdf' });
+  await sharing.shareFile({
+    uri: createCacheFile('key'),
+    file_name: 'Draw [U12].pdf',
+    mime: 'application/pdf',
+  });
 
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/temporary\/.+\/Draw%20_U12_\.pdf$/), {
     mimeType: 'application/pdf',

@@ -1,5 +1,6 @@
 import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { pressButton } from '../../test/press';
 import { ListRow } from './ListRow';
 import { QueryList } from './QueryList';
 
@@ -41,7 +42,7 @@ it('loads a failed next page on Retry', async () => {
     .mockResolvedValueOnce(LAST_PAGE);
   renderList({ fetchPage });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Hugo')).toBeOnTheScreen();
 });

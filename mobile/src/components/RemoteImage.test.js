@@ -1,18 +1,13 @@
 import '../../test/resetState';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockRoute } from '../../test/apiMock';
+import { QueryProvider } from '../../test/QueryProvider';
 import { buildFile } from '../../test/records';
 import { retryConnection } from '../services/connectivity';
-import { queryClient } from '../services/queryClient';
 import { RemoteImage } from './RemoteImage';
 
 const file = buildFile({ key: 'photo', kind: 'image' });
 const renewedFile = buildFile({ key: 'photo', kind: 'image', signature: 'second' });
-
-function QueryProvider({ children }) {
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-}
 
 function renderImage(imageFile = file) {
   render(<RemoteImage file={imageFile} label="Backhand" />, { wrapper: QueryProvider });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockList } from '../../test/apiMock';
+import { pressLabel, pressText } from '../../test/press';
 import { buildAccount, buildNotification, buildPushData } from '../../test/records';
 import { navigateTo } from '../../test/renderApp';
 import { buildSessionAt, family, hugo, lea, mockSchedule, renderSchedule } from '../../test/schedule';
@@ -32,7 +33,7 @@ it('opens the session of the right child from the inbox', async () => {
   await renderSchedule();
   navigateTo('Inbox');
 
-  fireEvent.press(await screen.findByText(/was marked absent$/));
+  await pressText(/was marked absent$/);
 
   expect(await findSessionSheet()).toHaveTextContent(/Hugo Martin/);
 });
@@ -40,7 +41,7 @@ it('opens the session of the right child from the inbox', async () => {
 it('opens the same session again after its sheet was closed', async () => {
   const { pushNotifications } = await renderSchedule();
   pushNotifications.tapPush(buildPushData(family, familyNotification));
-  fireEvent.press(await screen.findByLabelText('Close'));
+  await pressLabel('Close');
 
   pushNotifications.tapPush(buildPushData(family, familyNotification));
 

@@ -1,10 +1,10 @@
 import { createAnnotation, listAnnotations, sendAnnotation } from '@tamis/dev/testing/annotationFixtures.js';
 import { createPost } from '@tamis/dev/testing/postFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture } from '../support/groups.js';
 import { canWriteAs, MISSING_GRANT, queryAs } from '../support/policies.js';
-import { createGuardian } from '../support/roles.js';
+import { createGuardian, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -38,11 +38,6 @@ describe('in one club', () => {
     club.parentHead = await createGuardian(server, club, { role: 'section_head' });
   });
 
-  async function filterCallers(isAllowed) {
-    const results = await Promise.all(CALLERS.map((caller, index) => isAllowed(club[caller], index)));
-    return CALLERS.filter((_caller, index) => results[index]);
-  }
-
   describe.each([
     {
       audience: 'general',
@@ -71,7 +66,9 @@ describe('in one club', () => {
     });
 
     it('decides who lists annotations', async () => {
-      const readers = await filterCallers(
+      const readers = await filterAccountNames(
+        club,
+        CALLERS,
         async ({ client }) => (await client.get(`/media/posts/${post.id}/annotations`)).status !== 404,
       );
 
@@ -79,7 +76,9 @@ describe('in one club', () => {
     });
 
     it('decides who reads them in SQL', async () => {
-      const readers = await filterCallers(
+      const readers = await filterAccountNames(
+        club,
+        CALLERS,
         async (account) =>
           (await queryAs(server, account, 'SELECT FROM annotations WHERE id = $1', [annotation.id])).rowCount,
       );
@@ -88,7 +87,9 @@ describe('in one club', () => {
     });
 
     it('decides who annotates', async () => {
-      const writers = await filterCallers(
+      const writers = await filterAccountNames(
+        club,
+        CALLERS,
         async (account) => (await sendAnnotation(account, post, { frame_ms: 33 })).status === 201,
       );
 
@@ -96,11 +97,13 @@ describe('in one club', () => {
     });
 
     it('decides who annotates in SQL', async () => {
-      expect(await filterCallers((account) => canInsertAnnotation(account, post))).toEqual(expectedWriters);
+      expect(
+        await filterAccountNames(club, CALLERS, (account) => canInsertAnnotation(account, post)),
+      ).toEqual(expectedWriters);
     });
 
     it('lets only the author update in SQL', async () => {
-      const editors = await filterCallers((account) =>
+      const editors = await filterAccountNames(club, CALLERS, (account) =>
         canWriteAs(server, account, `UPDATE annotations SET note = 'Edited' WHERE id = '${annotation.id}'`),
       );
 
@@ -110,7 +113,7 @@ describe('in one club', () => {
     it("decides who deletes the coach's annotation", async () => {
       const otherPost = await createVideoPost();
 
-      const deleters = await filterCallers(async ({ client }, index) => {
+      const deleters = await filterAccountNames(club, CALLERS, async ({ client }, index) => {
         const { id } = await createAnnotation(club.coach, otherPost, { frame_ms: index * 100 });
         return (await client.delete(`/media/annotations/${id}`)).status === 200;
       });
@@ -119,7 +122,7 @@ describe('in one club', () => {
     });
 
     it('decides who deletes it in SQL', async () => {
-      const deleters = await filterCallers((account) =>
+      const deleters = await filterAccountNames(club, CALLERS, (account) =>
         canWriteAs(server, account, `DELETE FROM annotations WHERE id = '${annotation.id}'`),
       );
 
@@ -146,8 +149,7 @@ describe('for a player shared with a committee and a league', () => {
   let committeePost;
 
   beforeAll(async () => {
-    ({ club, committee, league } = await createLeagueFixture(server));
-    await sharePlayer(club, committee.organisation);
+    ({ club, committee, league } = await createSharedPlayerFixture(server));
     await sharePlayer(club, league.organisation);
     clubPost = await createPost(club.admin, club.player, { kind: 'video' });
     committeePost = await createPost(committee.admin, club.player, { kind: 'video' });

@@ -2,7 +2,11 @@ import { createAnnouncement, postAnnouncement } from '@tamis/dev/testing/announc
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import {
+  createLeagueFixture,
+  createSharedPlayerFixture,
+  revokeShare,
+} from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listNotifications, listNotificationTypes } from '../support/records.js';
 import { createGuardian, createRolesFixture, filterAccountNames } from '../support/roles.js';
@@ -91,8 +95,7 @@ it('notifies a coach whose child plays once, and lists the announcement in both 
 
 describe('a committee’s announcement', () => {
   async function createCommitteeFixture() {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     return { club, committee, announcement: await createAnnouncement(committee.admin) };
   }
 

@@ -7,6 +7,7 @@ import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
 import { collectEvents } from '../support/events.js';
+import { listNotifications } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -202,7 +203,7 @@ describe('notifications and events', () => {
   async function listNotifiedCallers() {
     const callers = [];
     for (const caller of ['coach', 'substitute', 'osteopath', 'family', 'teammateFamily']) {
-      const notifications = await getData(club[caller].client.get('/notifications'));
+      const notifications = await listNotifications(club[caller]);
       const matches = notifications.filter(
         ({ type, session_id }) => type === 'attachment_added' && session_id === session.id,
       );

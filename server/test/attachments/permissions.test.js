@@ -2,16 +2,12 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { uploadImage, uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import {
-  createLeagueFixture,
-  formGroup,
-  revokeShare,
-  sharePlayer,
-} from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, formGroup, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
 import { deleteMember } from '../support/groups.js';
 import { canWriteAs, MISSING_GRANT, queryAs } from '../support/policies.js';
+import { filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -46,21 +42,13 @@ describe('in one club', () => {
     });
   });
 
-  async function filterCallers(isAllowed) {
-    const results = [];
-    for (const caller of CALLERS) {
-      results.push(await isAllowed(club[caller]));
-    }
-    return CALLERS.filter((_caller, index) => results[index]);
-  }
-
   describe.each([
     ['staff', ['admin', 'sectionHead', 'coach', 'substitute']],
     ['families', ['admin', 'sectionHead', 'coach', 'substitute', 'family', 'teammateFamily']],
     ['group', ['coach', 'osteopath', 'family']],
   ])('the audience %s', (audience, expectedReaders) => {
     it('decides who lists the attachment', async () => {
-      const readers = await filterCallers(async (account) =>
+      const readers = await filterAccountNames(club, CALLERS, async (account) =>
         (await listAttachments(account, club.session)).some(({ id }) => id === attachments[audience].id),
       );
 
@@ -68,7 +56,7 @@ describe('in one club', () => {
     });
 
     it('decides who reads the row in SQL', async () => {
-      const readers = await filterCallers(async (account) => {
+      const readers = await filterAccountNames(club, CALLERS, async (account) => {
         const statement = 'SELECT FROM attachments WHERE id = $1';
         return (await queryAs(server, account, statement, [attachments[audience].id])).rowCount;
       });
@@ -77,7 +65,9 @@ describe('in one club', () => {
     });
 
     it("decides who renews the file's URL", async () => {
-      const readers = await filterCallers(
+      const readers = await filterAccountNames(
+        club,
+        CALLERS,
         async ({ client }) => (await client.get(`/files/${attachments[audience].file_key}`)).status === 200,
       );
 
@@ -88,7 +78,9 @@ describe('in one club', () => {
   it('lets coaching staff attach to any session of their organisation', async () => {
     const session = await createSession(club);
 
-    const authors = await filterCallers(
+    const authors = await filterAccountNames(
+      club,
+      CALLERS,
       async (account) => (await postAttachment(account, session)).status === 201,
     );
 
@@ -101,7 +93,7 @@ describe('in one club', () => {
   ])('limits who inserts for the audience %s in SQL', async (audience, expectedAuthors) => {
     const groupValues = audience === 'group' ? `'${club.group.id}', '${club.player.id}'` : 'NULL, NULL';
 
-    const authors = await filterCallers(async (account) =>
+    const authors = await filterAccountNames(club, CALLERS, async (account) =>
       canWriteAs(
         server,
         account,
@@ -117,7 +109,9 @@ describe('in one club', () => {
   it('lets only the author change the audience through the API', async () => {
     const path = `/attachments/${attachments.families.id}`;
 
-    const editors = await filterCallers(
+    const editors = await filterAccountNames(
+      club,
+      CALLERS,
       async ({ client }) => (await client.patch(path, { audience: 'families' })).status === 200,
     );
 
@@ -127,7 +121,9 @@ describe('in one club', () => {
   it('lets only the author change the audience in SQL', async () => {
     const statement = `UPDATE attachments SET audience = 'families' WHERE id = '${attachments.staff.id}'`;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual(['coach']);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(['coach']);
   });
 
   it.each([
@@ -138,7 +134,9 @@ describe('in one club', () => {
   ])('limits who deletes the %s attachment in SQL', async (name, expectedCallers) => {
     const statement = `DELETE FROM attachments WHERE id = '${attachments[name].id}'`;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual(expectedCallers);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(expectedCallers);
   });
 
   it.each([
@@ -199,8 +197,7 @@ describe('losing access', () => {
 
 describe('across a share', () => {
   async function createCommitteeSession() {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     return { club, committee, session: await createSession(committee) };
   }
 

@@ -8,25 +8,18 @@ import { createOwnerContext, runAsAccount } from '../../database/context.js';
 import { saveAttendance } from '../../services/attendance.service.js';
 import { deleteSession, updateSession } from '../../services/sessions.service.js';
 import { createSessionFixture } from '../support/attendance.js';
+import { countLockWaiters } from '../support/ownerQueries.js';
 import { listNotificationTypes, listRoster, sendAttendanceUpdates } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
-
-async function countBlockedQueries() {
-  const { query_count } = await server.database.owner.query(
-    "SELECT count(*)::int AS query_count FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    { plain: true },
-  );
-  return query_count;
-}
 
 /** Sends a request while the transaction of `work` is open, commits once it blocks, and returns its result. */
 async function raceTransaction(account, work, sendRequest) {
   const { resultPromise } = await runAsAccount(createOwnerContext(server), account, async (context) => {
     await work(context);
     const request = { resultPromise: sendRequest() };
-    await expect.poll(countBlockedQueries).toBe(1);
+    await expect.poll(() => countLockWaiters(server)).toBe(1);
     return request;
   });
   return resultPromise;

@@ -8,7 +8,7 @@ import {
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import {
   answerCallUp,
   createCallUp,
@@ -170,8 +170,7 @@ describe('a tournament', () => {
   });
 
   it('appears once when two organisations plan it', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     const { tournament } = await planTournament(committee);
     await createProgrammeEntry(club.admin, { player: club.player, tournament });
 

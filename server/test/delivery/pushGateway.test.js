@@ -1,4 +1,3 @@
-import { getData } from '@tamis/dev/testing/apiClient.js';
 import { sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
@@ -7,6 +6,7 @@ import { listMails, registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { ageTokens } from '../support/ownerQueries.js';
 import { retryFailedJobs, setUpProductionServer } from '../support/productionServer.js';
+import { listNotifications } from '../support/records.js';
 
 const server = setUpProductionServer();
 
@@ -18,7 +18,7 @@ async function sendAbsentPush(platform) {
   });
   const token = await registerDevice(family, { platform });
   await markPlayer('absent');
-  const [notification] = await getData(family.client.get('/notifications'));
+  const [notification] = await listNotifications(family);
   const expectedData = {
     notification_id: notification.id,
     account_id: family.id,

@@ -4,20 +4,15 @@ import { createAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { erasePlayer } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
+import { listNotifications } from '../support/records.js';
 import { createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
-
-async function createSharedFixture() {
-  const fixture = await createLeagueFixture(server);
-  await sharePlayer(fixture.club, fixture.committee.organisation);
-  return fixture;
-}
 
 describe.each([
   ['family', 403],
@@ -55,7 +50,7 @@ describe.each([
 
 describe('erasing a player', () => {
   it('is refused to the admin of an organisation that only receives a share', async () => {
-    const { committee } = await createSharedFixture();
+    const { committee } = await createSharedPlayerFixture(server);
 
     expect(await committee.admin.client.delete(`/players/${committee.player.id}`)).toMatchObject({
       status: 403,
@@ -74,24 +69,22 @@ describe('erasing a player', () => {
 
     await erasePlayer(admin, player);
 
-    const notifications = await getData(family.client.get('/notifications'));
+    const notifications = await listNotifications(family);
     expect(notifications.map(({ type, data }) => ({ type, data }))).toEqual([
       { type: 'player_erased', data: { organisation_name: 'TC des Tilleuls' } },
     ]);
   });
 
   it('notifies the managers of a committee that followed the player', async () => {
-    const { club, committee } = await createSharedFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await erasePlayer(club.admin, club.player);
 
-    expect(await getData(committee.admin.client.get('/notifications'))).toMatchObject([
-      { type: 'shared_player_removed' },
-    ]);
+    expect(await listNotifications(committee.admin)).toMatchObject([{ type: 'shared_player_removed' }]);
   });
 
   it('tells the apps of the family and of each organisation that followed the player', async () => {
-    const { club, committee, league } = await createSharedFixture();
+    const { club, committee, league } = await createSharedPlayerFixture(server);
     const accounts = {
       family: club.family,
       club: club.coach,
@@ -107,7 +100,7 @@ describe('erasing a player', () => {
   });
 
   it('shows in GET /me/access, for a phone that was offline', async () => {
-    const { club, committee, league } = await createSharedFixture();
+    const { club, committee, league } = await createSharedPlayerFixture(server);
 
     await erasePlayer(club.admin, club.player);
 

@@ -9,6 +9,7 @@ import {
 } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { canWriteAs } from '../support/policies.js';
+import { listNotificationTypes } from '../support/records.js';
 import { createGuardian, createRolesFixture, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
@@ -27,11 +28,6 @@ const CALLERS = [
 async function createTwoGuardianFixture() {
   const club = await createRolesFixture(server);
   return { ...club, otherGuardian: await createGuardian(server, club) };
-}
-
-async function listNotificationTypes(account) {
-  const notifications = await getData(account.client.get('/notifications'));
-  return notifications.map((notification) => notification.type);
 }
 
 function withdrawRequest(account, request) {

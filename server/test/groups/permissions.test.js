@@ -1,13 +1,9 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import {
-  createLeagueFixture,
-  formGroup,
-  revokeShare,
-  sharePlayer,
-} from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, formGroup, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
 import { canWriteAs } from '../support/policies.js';
+import { collectStatuses } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -36,19 +32,10 @@ describe('roles that write groups through the API', () => {
     otherClubAdmin: 404,
   };
 
-  async function collectStatuses(club, sendRequest) {
-    const statuses = {};
-    for (const caller of CALLERS) {
-      const response = await sendRequest(club[caller]);
-      statuses[caller] = response.status;
-    }
-    return statuses;
-  }
-
   it("lets managers and the player's coaches create one", async () => {
     const club = await createGroupFixture(server);
 
-    const statuses = await collectStatuses(club, ({ client }) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.post('/groups', { player_id: club.player.id, name: 'Recovery' }),
     );
 
@@ -67,7 +54,7 @@ describe('roles that write groups through the API', () => {
   it('lets members and admins rename it', async () => {
     const club = await createGroupFixture(server);
 
-    const statuses = await collectStatuses(club, ({ client }) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.patch(`/groups/${club.group.id}`, { name: 'Recovery' }),
     );
 
@@ -77,7 +64,9 @@ describe('roles that write groups through the API', () => {
   it('lets members and admins add a member', async () => {
     const club = await createGroupFixture(server);
 
-    const statuses = await collectStatuses(club, (caller) => postMember(caller, club.group, club.admin));
+    const statuses = await collectStatuses(club, CALLERS, (caller) =>
+      postMember(caller, club.group, club.admin),
+    );
 
     expect(statuses).toEqual({ ...MANAGE_STATUSES, admin: 201, coach: 201, osteopath: 201 });
   });
@@ -85,7 +74,7 @@ describe('roles that write groups through the API', () => {
   it('lets members and admins remove a member', async () => {
     const club = await createGroupFixture(server);
 
-    const statuses = await collectStatuses(club, async (caller) => {
+    const statuses = await collectStatuses(club, CALLERS, async (caller) => {
       await getData(postMember(club.coach, club.group, club.admin));
       return deleteMember(caller, club.group, club.admin);
     });
@@ -96,7 +85,7 @@ describe('roles that write groups through the API', () => {
   it('lets its coaches and the managers delete it', async () => {
     const club = await createGroupFixture(server);
 
-    const statuses = await collectStatuses(club, async ({ client }) => {
+    const statuses = await collectStatuses(club, CALLERS, async ({ client }) => {
       const group = await formGroup(club.coach, club.player, { members: [club.osteopath] });
       return client.delete(`/groups/${group.id}`);
     });
@@ -145,8 +134,7 @@ describe('accounts that the policies let write groups', () => {
 
 describe("a committee's group around a shared player", () => {
   async function createCommitteeFixture() {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     const group = await formGroup(committee.admin, club.player, { members: [committee.coach] });
     return { club, committee, group };
   }

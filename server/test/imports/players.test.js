@@ -7,7 +7,7 @@ import {
   saveImport,
 } from '@tamis/dev/testing/importFixtures.js';
 import { createWorkbook } from '@tamis/dev/testing/sampleWorkbooks.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { buildCsv, createEmptyClubAdmin, listCodes } from '../support/imports.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
@@ -195,8 +195,7 @@ describe('a stored player', () => {
   });
 
   it('is neither changed nor copied by a committee that it is shared with', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { committee } = await createSharedPlayerFixture(server);
 
     expect(listCodes((await previewImport(committee.admin, buildCsv({}))).row_errors)).toEqual([
       'PLAYER_SHARED',

@@ -3,6 +3,7 @@ import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createCareFixture, getMedicalDocument, listMedicalDocuments } from '../support/medical.js';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
+import { filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -40,9 +41,8 @@ function insertReaderStatement(reader) {
   return `INSERT INTO medical_readers VALUES ('${document.id}', '${reader.id}')`;
 }
 
-async function listWriters(statement) {
-  const results = await Promise.all(ALL_CALLERS.map((caller) => canWriteAs(server, club[caller], statement)));
-  return ALL_CALLERS.filter((_caller, index) => results[index]);
+function listWriters(statement) {
+  return filterAccountNames(club, ALL_CALLERS, (account) => canWriteAs(server, account, statement));
 }
 
 describe.each(UNNAMED_CALLERS)('%s, who sees the player but is not named', (caller) => {

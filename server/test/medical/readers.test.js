@@ -8,6 +8,7 @@ import {
 } from '@tamis/dev/testing/medicalFixtures.js';
 import {
   createLeagueFixture,
+  createSharedPlayerFixture,
   createSharingGroup,
   revokeShare,
   sharePlayer,
@@ -89,8 +90,7 @@ describe('eligible readers', () => {
   });
 
   it("are in the club and the committee, not in the league, for a committee's document", async () => {
-    const { club, committee, league } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee, league } = await createSharedPlayerFixture(server);
     await sharePlayer(club, league.organisation);
     const doctor = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
     await createSharingGroup(server, club.player, doctor);

@@ -11,6 +11,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture } from '../support/groups.js';
 import { canWriteAs, MISSING_GRANT, queryAs } from '../support/policies.js';
+import { filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -39,13 +40,8 @@ beforeAll(async () => {
   };
 });
 
-async function filterCallers(isAllowed) {
-  const results = await Promise.all(CALLERS.map((caller) => isAllowed(club[caller])));
-  return CALLERS.filter((_caller, index) => results[index]);
-}
-
 function filterCallersWithout404(sendRequest) {
-  return filterCallers(async (account) => (await sendRequest(account)).status !== 404);
+  return filterAccountNames(club, CALLERS, async (account) => (await sendRequest(account)).status !== 404);
 }
 
 describe.each([
@@ -76,7 +72,9 @@ describe.each([
     'list_thread_readers($1)',
     'list_thread_summaries(ARRAY[$1::uuid])',
   ])('shows only its participants the rows of %s', async (source) => {
-    const readers = await filterCallers(
+    const readers = await filterAccountNames(
+      club,
+      CALLERS,
       async (account) => (await queryAs(server, account, `SELECT FROM ${source}`, [thread.id])).rowCount > 0,
     );
 
@@ -84,7 +82,7 @@ describe.each([
   });
 
   it('lets only its participants insert a message in SQL', async () => {
-    const writers = await filterCallers((account) =>
+    const writers = await filterAccountNames(club, CALLERS, (account) =>
       canWriteAs(
         server,
         account,
@@ -101,10 +99,9 @@ describe.each([
       UPDATE messages SET attachment_key = NULL, attachment_kind = NULL, deleted_at = now() WHERE id = '${photo.id}'
     `;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual([
-      'coach',
-      'family',
-    ]);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(['coach', 'family']);
   });
 });
 

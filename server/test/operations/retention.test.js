@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getData } from '@tamis/dev/testing/apiClient.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
@@ -8,6 +7,7 @@ import { CRONTAB } from '../../jobs/worker.js';
 import { enqueueJobs } from '../../repos/jobs.repo.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
+import { listNotifications } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -33,7 +33,7 @@ describe('the clean-up of expired data', () => {
 
     await deleteExpiredData(createOwnerContext(server));
 
-    expect(await getData(family.client.get('/notifications'))).toHaveLength(expectedCount);
+    expect(await listNotifications(family)).toHaveLength(expectedCount);
   });
 
   it.each([

@@ -8,7 +8,7 @@ import {
 import { downloadFile } from '@tamis/dev/testing/fileFixtures.js';
 import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { postAssessment, postReview } from '@tamis/dev/testing/reviewFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { addDays } from '@tamis/domain';
 import { describe, expect, it } from 'vitest';
 import { toCalendarDate } from '../../utils/timeZones.js';
@@ -70,8 +70,7 @@ describe('the overview', () => {
   });
 
   it('covers the shared players and the own sessions of a committee', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     await createMarkedClass(club, STATUSES);
     await createMarkedClass(committee, ['present']);
     await createCertificate(club, -5);
@@ -85,8 +84,7 @@ describe('the overview', () => {
   });
 
   it('loses a player whose share is revoked', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     await createMarkedClass(committee, STATUSES);
 
     await revokeShare(club, committee.organisation);

@@ -1,6 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listPlayerNames } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
@@ -36,16 +36,14 @@ describe('has_family', () => {
 
 describe('a committee with a shared player', () => {
   it('lists only its own players when filtering by org_id', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { committee } = await createSharedPlayerFixture(server);
     await createPlayer(committee.admin, { first_name: 'Hugo' });
 
     expect(await listPlayerNames(committee.admin, { org_id: committee.organisation.id })).toEqual(['Hugo']);
   });
 
   it('reports the share in its set-up progress', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { committee } = await createSharedPlayerFixture(server);
 
     expect(await getData(committee.admin.client.get('/organisation/setup'))).toMatchObject({
       player_count: 0,

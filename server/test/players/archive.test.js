@@ -11,6 +11,7 @@ import { saveImport } from '@tamis/dev/testing/importFixtures.js';
 import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import {
   createLeagueFixture,
+  createSharedPlayerFixture,
   formGroup,
   postShare,
   sharePlayer,
@@ -238,8 +239,7 @@ describe('restoring', () => {
   });
 
   it('gives no access back to a committee', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     await archivePlayer(club);
 
     await restorePlayer(club);

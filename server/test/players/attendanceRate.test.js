@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { queryAsOwner } from '../support/ownerQueries.js';
@@ -55,8 +55,7 @@ describe('attendance rate', () => {
   });
 
   it("ignores a committee's session", async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await createMarkedSession(committee, 'absent');
 

@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { queryAs } from '../support/policies.js';
 import {
@@ -63,8 +63,7 @@ describe('linking a guardian', () => {
   });
 
   it("answers 404 for an account of the player's committee", async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     const response = await club.admin.client.post(`/players/${club.player.id}/family-links`, {
       account_id: committee.coach.id,

@@ -1,6 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
@@ -104,8 +104,7 @@ describe.each([
   });
 
   async function createShareFixture() {
-    const { club: homeClub, committee } = await createLeagueFixture(server);
-    await sharePlayer(homeClub, committee.organisation);
+    const { club: homeClub, committee } = await createSharedPlayerFixture(server);
     return { homeClub, committee, note: await insertNote('team_notes', committee.player, committee.admin) };
   }
 

@@ -1,7 +1,7 @@
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
-import { createRolesFixture } from '../support/roles.js';
+import { collectStatuses, createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -19,15 +19,6 @@ const ADMIN_ONLY = {
   admin: 200,
 };
 
-async function collectStatuses(club, sendRequest) {
-  const statuses = {};
-  for (const caller of CALLERS) {
-    const response = await sendRequest(club[caller].client);
-    statuses[caller] = response.status;
-  }
-  return statuses;
-}
-
 describe('roles that write through the API', () => {
   it('lets admins create a player', async () => {
     const club = await createRolesFixture(server);
@@ -38,7 +29,7 @@ describe('roles that write through the API', () => {
       club_coach_id: club.coach.id,
     };
 
-    const statuses = await collectStatuses(club, (client) => client.post('/players', body));
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) => client.post('/players', body));
 
     expect(statuses).toEqual({ ...ADMIN_ONLY, admin: 201 });
   });
@@ -46,7 +37,7 @@ describe('roles that write through the API', () => {
   it('lets admins rename a player', async () => {
     const club = await createRolesFixture(server);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.patch(`/players/${club.player.id}`, { first_name: 'Léna' }),
     );
 
@@ -56,7 +47,7 @@ describe('roles that write through the API', () => {
   it('lets admins link a guardian', async () => {
     const club = await createRolesFixture(server);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.post(`/players/${club.player.id}/family-links`, { account_id: club.otherFamily.id }),
     );
 
@@ -66,7 +57,7 @@ describe('roles that write through the API', () => {
   it('lets admins unlink a guardian', async () => {
     const club = await createRolesFixture(server);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.delete(`/players/${club.player.id}/family-links/${club.family.id}`),
     );
 
@@ -77,7 +68,7 @@ describe('roles that write through the API', () => {
     const club = await createRolesFixture(server);
     const { starts_at, ends_at, court, coach_id, player_ids } = await createSession(club);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.post('/sessions', { starts_at, ends_at, court, coach_id, player_ids }),
     );
 
@@ -89,7 +80,7 @@ describe('roles that write through the API', () => {
     const session = await createSession(club);
     const changes = { starts_at: dayjs().add(5, 'hour'), ends_at: dayjs().add(6, 'hour'), court: '5' };
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.patch(`/sessions/${session.id}`, changes),
     );
 
@@ -100,7 +91,7 @@ describe('roles that write through the API', () => {
     const club = await createRolesFixture(server);
     const session = await createSession(club);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.patch(`/sessions/${session.id}`, { [field]: session[field] }),
     );
 
@@ -111,7 +102,7 @@ describe('roles that write through the API', () => {
     const club = await createRolesFixture(server);
     const session = await createSession(club);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.post(`/sessions/${session.id}/${action}`),
     );
 
@@ -121,7 +112,7 @@ describe('roles that write through the API', () => {
   it('lets managers delete a session', async () => {
     const club = await createRolesFixture(server);
 
-    const statuses = await collectStatuses(club, async (client) => {
+    const statuses = await collectStatuses(club, CALLERS, async ({ client }) => {
       const session = await createSession(club);
       return client.delete(`/sessions/${session.id}`);
     });
@@ -143,7 +134,9 @@ describe('roles that write through the API', () => {
       player_ids: [],
     };
 
-    const statuses = await collectStatuses(club, (client) => client.post('/session-series', body));
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
+      client.post('/session-series', body),
+    );
 
     expect(statuses).toEqual({ ...ADMIN_ONLY, sectionHead: 201, admin: 201 });
   });
@@ -152,7 +145,7 @@ describe('roles that write through the API', () => {
     const club = await createRolesFixture(server);
     const series = await createSeries(club);
 
-    const statuses = await collectStatuses(club, (client) =>
+    const statuses = await collectStatuses(club, CALLERS, ({ client }) =>
       client.patch(`/session-series/${series.id}`, { court: '5' }),
     );
 
@@ -162,7 +155,7 @@ describe('roles that write through the API', () => {
   it('lets managers end a series', async () => {
     const club = await createRolesFixture(server);
 
-    const statuses = await collectStatuses(club, async (client) => {
+    const statuses = await collectStatuses(club, CALLERS, async ({ client }) => {
       const series = await createSeries(club);
       return client.delete(`/session-series/${series.id}`);
     });

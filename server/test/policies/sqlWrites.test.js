@@ -3,7 +3,7 @@ import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/te
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
 import { POLICY_VIOLATION } from '../support/policies.js';
-import { createRolesFixture } from '../support/roles.js';
+import { createRolesFixture, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -63,14 +63,8 @@ function canWrite(account, statement) {
   });
 }
 
-async function listWriters(statement) {
-  const writers = [];
-  for (const caller of CALLERS) {
-    if (await canWrite(club[caller], statement)) {
-      writers.push(caller);
-    }
-  }
-  return writers;
+function listWriters(statement) {
+  return filterAccountNames(club, CALLERS, (account) => canWrite(account, statement));
 }
 
 function buildUpdateInsert(source, author) {

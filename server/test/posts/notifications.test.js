@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { createGroupFixture, deleteMember } from '../support/groups.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
+import { listNotifications } from '../support/records.js';
 import { createGuardian } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
@@ -25,7 +26,7 @@ async function listPushes(account) {
 }
 
 async function listInboxEntries(account) {
-  const notifications = await getData(account.client.get('/notifications'));
+  const notifications = await listNotifications(account);
   return notifications.filter(({ type }) => MEDIA_TYPES.includes(type));
 }
 

@@ -10,7 +10,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
 import { canWriteAs, MISSING_GRANT, queryAs } from '../support/policies.js';
-import { createGuardian } from '../support/roles.js';
+import { createGuardian, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -45,11 +45,6 @@ describe('in one club', () => {
     club = await createGroupFixture(server);
   });
 
-  async function filterCallers(isAllowed) {
-    const results = await Promise.all(CALLERS.map((caller) => isAllowed(club[caller])));
-    return CALLERS.filter((_caller, index) => results[index]);
-  }
-
   describe.each([
     {
       audience: 'general',
@@ -72,7 +67,7 @@ describe('in one club', () => {
     });
 
     it('decides who lists the post', async () => {
-      const readers = await filterCallers(async (account) =>
+      const readers = await filterAccountNames(club, CALLERS, async (account) =>
         (await listPosts(account, club.player)).some(({ id }) => id === post.id),
       );
 
@@ -80,7 +75,9 @@ describe('in one club', () => {
     });
 
     it.each(['', '/frames', '/comments'])('decides who gets /media/posts/:id%s', async (suffix) => {
-      const readers = await filterCallers(
+      const readers = await filterAccountNames(
+        club,
+        CALLERS,
         async ({ client }) => (await client.get(`/media/posts/${post.id}${suffix}`)).status !== 404,
       );
 
@@ -88,7 +85,9 @@ describe('in one club', () => {
     });
 
     it('decides who gets the file', async () => {
-      const readers = await filterCallers(
+      const readers = await filterAccountNames(
+        club,
+        CALLERS,
         async ({ client }) => (await client.get(`/files/${post.file_key}`)).status !== 404,
       );
 
@@ -98,7 +97,9 @@ describe('in one club', () => {
     it.each(['SELECT FROM media_posts WHERE id = $1', 'SELECT FROM media_comments WHERE media_id = $1'])(
       'decides who gets rows from %s',
       async (statement) => {
-        const readers = await filterCallers(
+        const readers = await filterAccountNames(
+          club,
+          CALLERS,
           async (account) => (await queryAs(server, account, statement, [post.id])).rowCount,
         );
 
@@ -107,7 +108,9 @@ describe('in one club', () => {
     );
 
     it('decides who posts', async () => {
-      const writers = await filterCallers(
+      const writers = await filterAccountNames(
+        club,
+        CALLERS,
         async (account) => (await sendPost(account, club.player, { group_id: group?.id })).status === 201,
       );
 
@@ -115,13 +118,17 @@ describe('in one club', () => {
     });
 
     it('decides who inserts a post in SQL', async () => {
-      const writers = await filterCallers((account) => canInsertPhoto(account, club.player, group));
+      const writers = await filterAccountNames(club, CALLERS, (account) =>
+        canInsertPhoto(account, club.player, group),
+      );
 
       expect(writers).toEqual(expectedWriters);
     });
 
     it('decides who comments', async () => {
-      const writers = await filterCallers(
+      const writers = await filterAccountNames(
+        club,
+        CALLERS,
         async (account) => (await sendComment(account, post)).status === 201,
       );
 
@@ -129,7 +136,7 @@ describe('in one club', () => {
     });
 
     it('decides who inserts a comment in SQL', async () => {
-      const writers = await filterCallers((account) =>
+      const writers = await filterAccountNames(club, CALLERS, (account) =>
         canWriteAs(
           server,
           account,
@@ -155,7 +162,7 @@ describe('in one club', () => {
     }
 
     it(`is allowed to ${expectedCallers.join(', ')}`, async () => {
-      const callers = await filterCallers(async ({ client }) => {
+      const callers = await filterAccountNames(club, CALLERS, async ({ client }) => {
         const post = await createCoachPost();
         return (await client.delete(`/media/posts/${post.id}`)).status === 200;
       });
@@ -166,7 +173,7 @@ describe('in one club', () => {
     it('is allowed to the same accounts in SQL', async () => {
       const post = await createCoachPost();
 
-      const callers = await filterCallers((account) =>
+      const callers = await filterAccountNames(club, CALLERS, (account) =>
         canWriteAs(server, account, `DELETE FROM media_posts WHERE id = '${post.id}'`),
       );
 
@@ -177,7 +184,9 @@ describe('in one club', () => {
   it('lets only the author edit a caption', async () => {
     const post = await createPost(club.coach, club.player);
 
-    const editors = await filterCallers(
+    const editors = await filterAccountNames(
+      club,
+      CALLERS,
       async ({ client }) =>
         (await client.patch(`/media/posts/${post.id}`, { caption: 'Serve' })).status === 200,
     );
@@ -188,7 +197,7 @@ describe('in one club', () => {
   it('lets only the author update a caption in SQL', async () => {
     const post = await createPost(club.coach, club.player);
 
-    const editors = await filterCallers((account) =>
+    const editors = await filterAccountNames(club, CALLERS, (account) =>
       canWriteAs(server, account, `UPDATE media_posts SET caption = 'Serve' WHERE id = '${post.id}'`),
     );
 

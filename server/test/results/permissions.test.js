@@ -9,7 +9,7 @@ import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testin
 import { beforeAll, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
-import { createGuardian, createRolesFixture } from '../support/roles.js';
+import { createGuardian, createRolesFixture, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -30,16 +30,6 @@ async function createProgressFixture() {
     '/results': await createResult(coach, player, { opponent_ranking: '30/2' }),
   };
   return { ...club, specialistParent, records };
-}
-
-async function filterCallers(club, isAllowed) {
-  const callers = [];
-  for (const [index, caller] of CALLERS.entries()) {
-    if (await isAllowed(club[caller], index)) {
-      callers.push(caller);
-    }
-  }
-  return callers;
 }
 
 async function countResultsInSql(account, player) {
@@ -79,21 +69,21 @@ describe.each([
   });
 
   function filterSqlWriters(getStatement) {
-    return filterCallers(club, (account) => canWriteAs(server, account, getStatement(account)));
+    return filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, getStatement(account)));
   }
 
   it('are listed to their readers', async () => {
     const canList = async ({ client }) =>
       (await getData(client.get(path, { player_id: club.player.id }))).length > 0;
 
-    expect(await filterCallers(club, canList)).toEqual(readers);
+    expect(await filterAccountNames(club, CALLERS, canList)).toEqual(readers);
   });
 
   it('are selected in SQL by their readers', async () => {
     const canSelect = async (account) =>
       (await countVisibleRows(server, account, [tableName]))[tableName] > 0;
 
-    expect(await filterCallers(club, canSelect)).toEqual(readers);
+    expect(await filterAccountNames(club, CALLERS, canSelect)).toEqual(readers);
   });
 
   it('are announced to their readers', async () => {
@@ -110,7 +100,7 @@ describe.each([
     const canCreate = async (account, index) =>
       (await postRecord(account, club.player, { date: `2025-02-1${index}` })).status === 201;
 
-    expect(await filterCallers(club, canCreate)).toEqual(writers);
+    expect(await filterAccountNames(club, CALLERS, canCreate)).toEqual(writers);
   });
 
   it('are inserted in SQL by their writers', async () => {
@@ -137,7 +127,7 @@ describe.each([
     const canEdit = async ({ client }) =>
       (await client.patch(`${path}/${recordId}`, { date: '2025-04-01' })).status === 200;
 
-    expect(await filterCallers(club, canEdit)).toEqual(editors);
+    expect(await filterAccountNames(club, CALLERS, canEdit)).toEqual(editors);
   });
 
   it('are updated in SQL by their editors', async () => {
@@ -180,19 +170,19 @@ describe('values derived from rankings and results', () => {
   it('give the current ranking only to the readers of rankings', async () => {
     const hasRanking = async ({ client }) => (await getData(client.get('/players')))[0]?.ranking;
 
-    expect(await filterCallers(club, hasRanking)).toEqual([...COACHES, ...GUARDIANS]);
+    expect(await filterAccountNames(club, CALLERS, hasRanking)).toEqual([...COACHES, ...GUARDIANS]);
   });
 
   it('answer 404 for the statistics of an unreadable record', async () => {
     const isRefused = async (account) => (await requestStatistics(account)).status === 404;
 
-    expect(await filterCallers(club, isRefused)).toEqual(OUTSIDERS);
+    expect(await filterAccountNames(club, CALLERS, isRefused)).toEqual(OUTSIDERS);
   });
 
   it('count nothing in SQL for an unreadable record', async () => {
     const countsNothing = async (account) => (await countResultsInSql(account, club.player)) === 0;
 
-    expect(await filterCallers(club, countsNothing)).toEqual(OUTSIDERS);
+    expect(await filterAccountNames(club, CALLERS, countsNothing)).toEqual(OUTSIDERS);
   });
 
   it('do not let a specialist infer the ranking from the opponents’ levels', async () => {

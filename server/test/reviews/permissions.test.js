@@ -6,11 +6,11 @@ import {
   postReview,
   assignClubCoach,
 } from '@tamis/dev/testing/reviewFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
 import { listPlayerRecords } from '../support/reviews.js';
-import { createGuardian, createRolesFixture } from '../support/roles.js';
+import { createGuardian, createRolesFixture, filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -47,22 +47,21 @@ describe('in one club', () => {
     records = await createRecords(club.coach, club.player);
   });
 
-  async function filterCallers(isAllowed) {
-    const results = await Promise.all(CALLERS.map((caller, index) => isAllowed(club[caller], index)));
-    return CALLERS.filter((_caller, index) => results[index]);
-  }
-
   it.each([
     ['remarks', [...PLAYER_COACHES, ...GUARDIANS]],
     ['objectives', [...PLAYER_COACHES, ...GUARDIANS, 'specialist']],
     ['reviews', [...PLAYER_COACHES, ...GUARDIANS]],
     ['assessments', PLAYER_COACHES],
   ])('lets %s be read by %j, in the API and in SQL', async (tableName, expectedReaders) => {
-    const apiReaders = await filterCallers(
+    const apiReaders = await filterAccountNames(
+      club,
+      CALLERS,
       async ({ client }) =>
         (await client.get(`/${tableName}`, { player_id: club.player.id })).body.data?.length,
     );
-    const sqlReaders = await filterCallers(
+    const sqlReaders = await filterAccountNames(
+      club,
+      CALLERS,
       async (account) => (await queryAs(server, account, `SELECT FROM ${tableName}`)).rowCount,
     );
 
@@ -74,7 +73,9 @@ describe('in one club', () => {
       club.coach.client.post(`/assessments/${records.assessments.id}/preview`, {}),
     );
 
-    const readers = await filterCallers(
+    const readers = await filterAccountNames(
+      club,
+      CALLERS,
       async ({ client }) => (await client.get(`/files/${file.key}`)).status === 200,
     );
 
@@ -82,7 +83,9 @@ describe('in one club', () => {
   });
 
   it('lets only the player’s coaches post a remark', async () => {
-    const writers = await filterCallers(
+    const writers = await filterAccountNames(
+      club,
+      CALLERS,
       async (account) => (await postRemark(account, club.player)).body.data,
     );
 
@@ -94,7 +97,9 @@ describe('in one club', () => {
     ['a review', postReview],
     ['an assessment', postAssessment],
   ])('lets only the player’s coaches post %s', async (_title, postRecord) => {
-    const writers = await filterCallers(
+    const writers = await filterAccountNames(
+      club,
+      CALLERS,
       async (account, index) =>
         (await postRecord(account, club.player, { quarter: `201${index}-Q1` })).body.data,
     );
@@ -110,7 +115,9 @@ describe('in one club', () => {
     const statement = `INSERT INTO ${tableName} (player_id, org_id, ${columns})
       VALUES ('${club.player.id}', get_org_id(), ${values})`;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual(PLAYER_COACHES);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(PLAYER_COACHES);
   });
 
   it.each([
@@ -121,13 +128,17 @@ describe('in one club', () => {
   ])('lets %s.%s be updated by %j', async (tableName, columnName, expectedWriters) => {
     const statement = `UPDATE ${tableName} SET ${columnName} = now() WHERE id = '${records[tableName].id}'`;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual(expectedWriters);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(expectedWriters);
   });
 
   it.each(TABLE_NAMES)('lets only the player’s coaches delete from %s', async (tableName) => {
     const statement = `DELETE FROM ${tableName} WHERE id = '${records[tableName].id}'`;
 
-    expect(await filterCallers((account) => canWriteAs(server, account, statement))).toEqual(PLAYER_COACHES);
+    expect(
+      await filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, statement)),
+    ).toEqual(PLAYER_COACHES);
   });
 
   it.each(TABLE_NAMES)('denies moving a row of %s to another player', async (tableName) => {
@@ -145,8 +156,7 @@ describe('in one club', () => {
 
 describe('for a shared player', () => {
   async function createShareFixture() {
-    const { club, committee, league } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee, league } = await createSharedPlayerFixture(server);
     await sharePlayer(club, league.organisation);
     await createRecords(club.admin, club.player);
     const committeeRecords = await createRecords(committee.admin, club.player);

@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { archivePlayer, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listPages, listSessions } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
@@ -93,8 +93,7 @@ describe('a copy', () => {
   });
 
   it('leaves out a player who is no longer shared', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await sharePlayer(club, committee.organisation);
+    const { club, committee } = await createSharedPlayerFixture(server);
     const source = await createSeries(committee, SOURCE_DATES);
     await revokeShare(club, committee.organisation);
 

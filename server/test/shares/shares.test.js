@@ -5,6 +5,7 @@ import { createResult } from '@tamis/dev/testing/resultFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import {
   createLeagueFixture,
+  createSharedPlayerFixture,
   deleteShare,
   formGroup,
   postShare,
@@ -18,12 +19,6 @@ import { listNotificationTypes, listPlayerNames, listSessions } from '../support
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
-
-async function createShareFixture() {
-  const fixture = await createLeagueFixture(server);
-  await sharePlayer(fixture.club, fixture.committee.organisation);
-  return fixture;
-}
 
 async function listStatuses(account, player) {
   const shares = await getData(account.client.get(`/players/${player.id}/shares`));
@@ -54,7 +49,7 @@ describe('sharing a player', () => {
   });
 
   it('lists the player for the recipient, with the club', async () => {
-    const { committee } = await createShareFixture();
+    const { committee } = await createSharedPlayerFixture(server);
 
     expect(await getData(committee.coach.client.get('/players'))).toMatchObject([
       { first_name: 'Léa', organisation_name: 'TC des Tilleuls' },
@@ -62,7 +57,7 @@ describe('sharing a player', () => {
   });
 
   it('lets the recipient find the player under a corrected name', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await getData(club.admin.client.patch(`/players/${club.player.id}`, { first_name: 'Zoé' }));
 
@@ -79,7 +74,7 @@ describe('sharing a player', () => {
   });
 
   it('notifies the family', async () => {
-    const { club } = await createShareFixture();
+    const { club } = await createSharedPlayerFixture(server);
 
     expect(await listPushTexts(club.family)).toEqual([
       'Léa’s record is now shared. Shared with Comité du Finistère. See what this means.',
@@ -87,7 +82,7 @@ describe('sharing a player', () => {
   });
 
   it('notifies the recipient’s managers, not its coaches', async () => {
-    const { committee } = await createShareFixture();
+    const { committee } = await createSharedPlayerFixture(server);
 
     expect(await listPushTexts(committee.admin)).toEqual(['You now follow Léa. Shared by TC des Tilleuls.']);
     expect(await listPushTexts(committee.coach)).toEqual([]);
@@ -117,7 +112,7 @@ describe('sharing a player', () => {
 
 describe('revoking a share', () => {
   it('notifies the family', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await revokeShare(club, committee.organisation);
 
@@ -127,7 +122,7 @@ describe('revoking a share', () => {
   });
 
   it('notifies the recipient’s managers without naming the player', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await revokeShare(club, committee.organisation);
 
@@ -137,7 +132,7 @@ describe('revoking a share', () => {
   });
 
   it('notifies once when two requests race', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await Promise.all([revokeShare(club, committee.organisation), revokeShare(club, committee.organisation)]);
 
@@ -145,7 +140,7 @@ describe('revoking a share', () => {
   });
 
   it('leaves the player on no roster that the recipient saves at the same time', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await Promise.allSettled([
       revokeShare(club, committee.organisation),
@@ -156,7 +151,7 @@ describe('revoking a share', () => {
   });
 
   it('tells the apps of the family and of both parties’ staff', async () => {
-    const { club, committee, league } = await createShareFixture();
+    const { club, committee, league } = await createSharedPlayerFixture(server);
     const specialist = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
     const accounts = { family: club.family, clubCoach: club.coach, specialist, league: league.admin };
 
@@ -168,7 +163,7 @@ describe('revoking a share', () => {
   });
 
   it('is audited, like the share', async () => {
-    const { club, committee } = await createShareFixture();
+    const { club, committee } = await createSharedPlayerFixture(server);
 
     await revokeShare(club, committee.organisation);
 
@@ -190,7 +185,7 @@ describe('sharing again after a revocation', () => {
   let specialist;
 
   beforeAll(async () => {
-    ({ club, committee } = await createShareFixture());
+    ({ club, committee } = await createSharedPlayerFixture(server));
     specialist = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
     await formGroup(committee.admin, club.player, { members: [specialist] });
     await createResult(committee.admin, club.player);
@@ -226,7 +221,7 @@ describe('roles', () => {
   let committeeOrganisation;
 
   beforeAll(async () => {
-    const { club, committee, league } = await createShareFixture();
+    const { club, committee, league } = await createSharedPlayerFixture(server);
     const createMember = (role) => createActiveAccount(server, club.organisation, { role });
     player = club.player;
     committeeOrganisation = committee.organisation;

@@ -1,6 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { listMessages } from '@tamis/dev/testing/messageFixtures.js';
+import { listNotifications } from './records.js';
 
 export async function listBodies(account, thread, query) {
   const messages = await listMessages(account, thread, query);
@@ -13,7 +14,7 @@ export async function listMessagePushes(server, account) {
 }
 
 export async function listMessageNotifications(account) {
-  const notifications = await getData(account.client.get('/notifications'));
+  const notifications = await listNotifications(account);
   return notifications.filter((notification) => notification.type === 'message_received');
 }
 

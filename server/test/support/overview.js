@@ -2,6 +2,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { buildAttendanceUpdate, createSeries } from '@tamis/dev/testing/sessionFixtures.js';
 import { addDays } from '@tamis/domain';
 import { queryAsOwner } from './ownerQueries.js';
+import { listPages } from './records.js';
 
 export const PERIOD = { from: '2025-01-01', to: '2025-06-30' };
 
@@ -30,7 +31,6 @@ export async function markPlayerArchived(server, player) {
 
 /** Reads the whole list at `path` in pages of one record. */
 export async function listByCursor(account, path, query) {
-  const { body } = await account.client.get(path, { ...query, limit: 1 });
-  const cursor = body.meta.next_cursor;
-  return cursor ? [...body.data, ...(await listByCursor(account, path, { ...query, cursor }))] : body.data;
+  const pages = await listPages(account, path, { ...query, limit: 1 });
+  return pages.flat();
 }

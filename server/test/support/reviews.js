@@ -2,6 +2,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
 import { queryAsOwner } from './ownerQueries.js';
+import { listNotifications } from './records.js';
 
 export async function createCoachedClub(server) {
   return assignClubCoach(await createClubFixture(server));
@@ -14,7 +15,7 @@ export function listPlayerRecords(account, resource, player) {
 
 /** Returns the notifications whose type starts with `typePrefix`, newest first. */
 export async function listNotificationsOfType(account, typePrefix) {
-  const notifications = await getData(account.client.get('/notifications'));
+  const notifications = await listNotifications(account);
   return notifications.filter(({ type }) => type.startsWith(typePrefix));
 }
 

@@ -30,8 +30,23 @@ export async function createRolesFixture(server) {
   return { ...club, sectionHead, substitute, specialist, otherSpecialist, otherFamily, otherClubAdmin };
 }
 
-/** Returns those of `names` for whose account in `accountsByName` the async `predicate` is truthy. */
+/** Returns those of `names` for whose account the async `predicate(account, index)` is truthy. */
 export async function filterAccountNames(accountsByName, names, predicate) {
-  const results = await Promise.all(names.map((name) => predicate(accountsByName[name])));
-  return names.filter((_name, index) => results[index]);
+  const matchingNames = [];
+  for (const [index, name] of names.entries()) {
+    if (await predicate(accountsByName[name], index)) {
+      matchingNames.push(name);
+    }
+  }
+  return matchingNames;
+}
+
+/** Calls `sendRequest(account)` for each of `names` in turn, and returns the response statuses by name. */
+export async function collectStatuses(accountsByName, names, sendRequest) {
+  const statuses = {};
+  for (const name of names) {
+    const response = await sendRequest(accountsByName[name]);
+    statuses[name] = response.status;
+  }
+  return statuses;
 }

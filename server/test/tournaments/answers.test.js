@@ -1,6 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createActiveAccount } from '@tamis/dev/testing/clubFixtures.js';
-import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import {
   answerCallUp,
   backdateDeadline,
@@ -23,8 +23,7 @@ import {
 const server = setUpServer();
 
 async function createCommitteeCallUpFixture() {
-  const { club, committee } = await createLeagueFixture(server);
-  await sharePlayer(club, committee.organisation);
+  const { club, committee } = await createSharedPlayerFixture(server);
   const tournament = await createTournament(committee.admin);
   const callUp = await createCallUp(committee.admin, { player: club.player, tournament });
   return { ...club, issuer: committee.admin, callUp };

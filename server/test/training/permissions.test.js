@@ -31,12 +31,8 @@ describe('in a club', () => {
     log = await createTrainingLog(club.family, club.player);
   });
 
-  function filterCallers(isAllowed) {
-    return filterAccountNames(club, CALLERS, isAllowed);
-  }
-
   function filterSqlWriters(getStatement) {
-    return filterCallers((account) => canWriteAs(server, account, getStatement(account)));
+    return filterAccountNames(club, CALLERS, (account) => canWriteAs(server, account, getStatement(account)));
   }
 
   it.each(['/training/programmes', '/training/logs'])(
@@ -45,7 +41,7 @@ describe('in a club', () => {
       const canList = async ({ client }) =>
         (await getData(client.get(path, { player_id: club.player.id }))).length > 0;
 
-      expect(await filterCallers(canList)).toEqual([...STAFF, ...GUARDIANS]);
+      expect(await filterAccountNames(club, CALLERS, canList)).toEqual([...STAFF, ...GUARDIANS]);
     },
   );
 
@@ -53,14 +49,14 @@ describe('in a club', () => {
     const canSelect = async (account) =>
       (await countVisibleRows(server, account, [tableName]))[tableName] > 0;
 
-    expect(await filterCallers(canSelect)).toEqual([...STAFF, ...GUARDIANS]);
+    expect(await filterAccountNames(club, CALLERS, canSelect)).toEqual([...STAFF, ...GUARDIANS]);
   });
 
   it('all of the player’s staff edit the programme', async () => {
     const canEdit = async (account) =>
       (await patchPhysicalProgramme(account, programme, programme.exercises)).status === 200;
 
-    expect(await filterCallers(canEdit)).toEqual(STAFF);
+    expect(await filterAccountNames(club, CALLERS, canEdit)).toEqual(STAFF);
   });
 
   it('they alone update it in SQL', async () => {
@@ -78,7 +74,7 @@ describe('in a club', () => {
   it('only guardians log training', async () => {
     const canLog = async (account) => (await postTrainingLog(account, club.player)).status === 201;
 
-    expect(await filterCallers(canLog)).toEqual(GUARDIANS);
+    expect(await filterAccountNames(club, CALLERS, canLog)).toEqual(GUARDIANS);
   });
 
   it('they alone insert a log in SQL', async () => {
@@ -94,7 +90,7 @@ describe('in a club', () => {
     const canEdit = async ({ client }) =>
       (await client.patch(`/training/logs/${log.id}`, { effort: 4 })).status === 200;
 
-    expect(await filterCallers(canEdit)).toEqual(['family']);
+    expect(await filterAccountNames(club, CALLERS, canEdit)).toEqual(['family']);
   });
 
   it('its author and the managers delete a log in SQL', async () => {

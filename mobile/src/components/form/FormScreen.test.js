@@ -41,7 +41,7 @@ async function renderForm({ email = 'claire@example.org', onSubmit = jest.fn(), 
   await fireEventAsync.changeText(screen.getByLabelText('E-mail'), email);
 }
 
-function pressButton(name) {
+function pressButtonAsync(name) {
   return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
@@ -49,7 +49,7 @@ it('submits the values that the schema casts', async () => {
   const onSubmit = jest.fn();
   await renderForm({ email: ' claire@example.org ', onSubmit });
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(onSubmit).toHaveBeenCalledWith({ email: 'claire@example.org' });
 });
@@ -58,7 +58,7 @@ it('shows a validation error in place of submitting', async () => {
   const onSubmit = jest.fn();
   await renderForm({ email: '', onSubmit });
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
@@ -67,7 +67,7 @@ it('shows a validation error in place of submitting', async () => {
 it('shows a failed save and keeps the input', async () => {
   await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'FORBIDDEN' }) });
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Your account isn’t allowed to do this.');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('claire@example.org');
@@ -75,9 +75,9 @@ it('shows a failed save and keeps the input', async () => {
 
 it('saves on a second attempt after a failure', async () => {
   await renderForm({ onSubmit: jest.fn().mockRejectedValueOnce({ code: 'TIMEOUT' }) });
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(screen.queryByText('New account')).toBeNull();
 });
@@ -85,7 +85,7 @@ it('saves on a second attempt after a failure', async () => {
 it('attaches a mapped error code to its field', async () => {
   await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'EMAIL_TAKEN' }) });
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(screen.getByHintText('Another account already uses this e-mail address.')).toHaveAccessibleName(
     'E-mail',
@@ -96,7 +96,7 @@ it('goes back without a prompt after a save', async () => {
   const confirm = jest.fn();
   await renderForm({ confirm });
 
-  await pressButton('Save');
+  await pressButtonAsync('Save');
 
   expect(screen.queryByText('New account')).toBeNull();
   expect(confirm).not.toHaveBeenCalled();
@@ -106,7 +106,7 @@ it('goes back without a prompt when nothing changed', async () => {
   const confirm = jest.fn();
   await renderForm({ email: '', confirm });
 
-  await pressButton('Back');
+  await pressButtonAsync('Back');
 
   expect(screen.queryByText('New account')).toBeNull();
   expect(confirm).not.toHaveBeenCalled();
@@ -115,7 +115,7 @@ it('goes back without a prompt when nothing changed', async () => {
 it('stays when the user declines to discard changes', async () => {
   await renderForm({ confirm: jest.fn().mockResolvedValue(false) });
 
-  await pressButton('Back');
+  await pressButtonAsync('Back');
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('claire@example.org');
 });
@@ -123,7 +123,7 @@ it('stays when the user declines to discard changes', async () => {
 it('goes back when the user discards changes', async () => {
   await renderForm({ confirm: jest.fn().mockResolvedValue(true) });
 
-  await pressButton('Back');
+  await pressButtonAsync('Back');
 
   expect(screen.queryByText('New account')).toBeNull();
 });

@@ -1,7 +1,8 @@
 import { BYTES_PER_MB } from '@tamis/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { pressLabel, pressText } from '../../../test/press';
 import { renderScreen } from '../../../test/renderScreen';
 import { retryConnection } from '../../services/connectivity';
 import { FileField } from './FileField';
@@ -18,10 +19,6 @@ function renderPicker() {
   );
 }
 
-async function pressButton(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
 function expectPickedFiles(expectedFiles) {
   return waitFor(() => expect(onPick.mock.calls).toMatchObject([[expectedFiles]]));
 }
@@ -30,7 +27,7 @@ describe('the picker', () => {
   it('passes on the files chosen in the library', async () => {
     renderPicker().filePicker.selectFiles({ kind: 'image' }, { kind: 'video' });
 
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
 
     await expectPickedFiles([{ file_name: 'Backhand.jpg', isOnlyCopy: false }, { file_name: 'Serve.mp4' }]);
   });
@@ -38,7 +35,7 @@ describe('the picker', () => {
   it('names a photo from the camera by its date', async () => {
     renderPicker().filePicker.selectFiles({ kind: 'image' });
 
-    await pressButton('Take a photo');
+    await pressText('Take a photo');
 
     await expectPickedFiles([
       { file_name: expect.stringMatching(/^Photo \d+ \w+ \d+\.\d\d\.jpg$/), isOnlyCopy: true },
@@ -52,16 +49,16 @@ describe('the picker', () => {
   ])('explains the refusal of %j', async (asset, expectedMessage) => {
     renderPicker().filePicker.selectFiles(asset);
 
-    await pressButton('Browse files');
+    await pressText('Browse files');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('continues with the files that were not refused', async () => {
     renderPicker().filePicker.selectFiles(OVERSIZED_PHOTO, { kind: 'video' });
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
 
-    await pressButton('Continue with the other file');
+    await pressText('Continue with the other file');
 
     await expectPickedFiles([{ file_name: 'Serve.mp4' }]);
   });
@@ -69,9 +66,9 @@ describe('the picker', () => {
   it('lets the user save a clip from the camera that is too large to send', async () => {
     const { filePicker, fileSystem, sharing } = renderPicker();
     filePicker.selectFiles({ kind: 'video', size_bytes: 600 * BYTES_PER_MB });
-    await pressButton('Film a video');
+    await pressText('Film a video');
 
-    await pressButton('Save a copy');
+    await pressText('Save a copy');
 
     expect(sharing.shareFile.mock.calls).toMatchObject([[{ uri: fileSystem.listUris()[0] }]]);
   });
@@ -79,7 +76,7 @@ describe('the picker', () => {
   it('deletes the files that it did not pass on', async () => {
     const { filePicker, fileSystem } = renderPicker();
     filePicker.selectFiles(OVERSIZED_PHOTO, { kind: 'video' });
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
     await screen.findByText('Continue with the other file');
 
     screen.unmount();
@@ -90,7 +87,7 @@ describe('the picker', () => {
   it('reports a picker that fails', async () => {
     renderPicker().filePicker.openLibrary.mockRejectedValue(new Error('Failed to read video'));
 
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
 
     expect(await screen.findByText(/^Your phone couldn’t provide this file/)).toBeOnTheScreen();
   });
@@ -100,7 +97,7 @@ describe('a denied permission', () => {
   async function openDeniedCamera() {
     const adapters = renderPicker();
     adapters.permissions.deniedNames.add('camera');
-    await pressButton('Take a photo');
+    await pressText('Take a photo');
     await screen.findByText('Tamis can’t use the camera');
     return adapters;
   }
@@ -108,7 +105,7 @@ describe('a denied permission', () => {
   it('links to the settings', async () => {
     const { permissions } = await openDeniedCamera();
 
-    await pressButton('Open settings');
+    await pressText('Open settings');
 
     expect(permissions.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -125,7 +122,7 @@ describe('a denied permission', () => {
   it('offers the library in place of the camera', async () => {
     const { filePicker } = await openDeniedCamera();
 
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
 
     await waitFor(() => expect(filePicker.openLibrary).toHaveBeenCalledTimes(1));
   });
@@ -133,7 +130,7 @@ describe('a denied permission', () => {
   it('is explained for the photo library', async () => {
     renderPicker().permissions.deniedNames.add('photos');
 
-    await pressButton('Choose from the library');
+    await pressText('Choose from the library');
 
     expect(await screen.findByText('Tamis can’t open your photos')).toBeOnTheScreen();
   });
@@ -157,7 +154,7 @@ describe('the form field', () => {
   async function choosePdf() {
     const adapters = renderScreen(<ReviewForm />);
     adapters.filePicker.selectFiles({ file_name: 'Review.pdf' });
-    await pressButton('Choose a file');
+    await pressText('Choose a file');
     return adapters;
   }
 
@@ -170,7 +167,7 @@ describe('the form field', () => {
   it('deletes a file that is removed', async () => {
     const { fileSystem } = await choosePdf();
 
-    fireEvent.press(await screen.findByLabelText('Remove Review.pdf'));
+    await pressLabel('Remove Review.pdf');
 
     expect(fileSystem.listUris()).toEqual([]);
   });

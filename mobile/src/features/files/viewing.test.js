@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestAdapters } from '../../../test/adapters';
 import { mockData, mockError } from '../../../test/apiMock';
+import { pressLabel } from '../../../test/press';
 import { buildFile } from '../../../test/records';
 import { renderScreen } from '../../../test/renderScreen';
 import { ConfidentialFileViewer } from './ConfidentialFileViewer';
@@ -59,7 +60,7 @@ describe('a PDF', () => {
   it('is shared under its own name', async () => {
     const { sharing } = renderFile({ kind: 'pdf' });
 
-    fireEvent.press(await screen.findByLabelText('Save, print or share'));
+    await pressLabel('Save, print or share');
 
     expect(sharing.shareFile.mock.calls).toMatchObject([
       [{ uri: 'downloads/key', file_name: 'Match routine.pdf' }],

@@ -1,11 +1,10 @@
 import '../../../test/resetState';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { listRequests, mockList, mockRoute } from '../../../test/apiMock';
+import { QueryProvider } from '../../../test/QueryProvider';
 import { buildAccount, buildPlayer } from '../../../test/records';
 import { useAccountStore } from '../../services/accountStore';
-import { queryClient } from '../../services/queryClient';
 import { PlayersField } from './PlayersField';
 
 const LEA = buildPlayer();
@@ -14,11 +13,11 @@ const ADAM = buildPlayer({ first_name: 'Adam', last_name: 'Diallo' });
 function TestForm({ players = [] }) {
   const form = useForm({ defaultValues: { players } });
   return (
-    <QueryClientProvider client={queryClient}>
+    <QueryProvider>
       <FormProvider {...form}>
         <PlayersField name="players" label="Players" />
       </FormProvider>
-    </QueryClientProvider>
+    </QueryProvider>
   );
 }
 

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { mockAttendanceSave, mockData, mockError } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { navigateTo } from '../../../test/renderApp';
 import {
@@ -60,7 +61,7 @@ describe('an absence report', () => {
     await renderSheet();
     fireEvent.press(screen.getByText('Illness'));
 
-    fireEvent.press(await screen.findByText('Undo'));
+    await pressText('Undo');
 
     await expectSentUpdates([{ status: 'excused' }, { status: 'expected' }]);
   });

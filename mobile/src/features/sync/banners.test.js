@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { mockAttendanceSave, mockData, mockRoute } from '../../../test/apiMock';
 import { setNetworkState, setOnline } from '../../../test/device';
+import { pressButton } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { queueAttendanceChanges } from '../attendance/queueItems';
@@ -72,7 +73,7 @@ it('keeps a refusal after a restart', async () => {
 it('does not restore a dismissed refusal', async () => {
   const adapters = await renderWithLateReports(['Léa']);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  await pressButton('Dismiss');
   await restartApp(adapters);
 
   expect(screen.queryByText(LATE_REPORT_MESSAGE)).not.toBeOnTheScreen();

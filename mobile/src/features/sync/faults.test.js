@@ -4,6 +4,7 @@ import { listRequests, mockAttendanceSave, mockData, mockRoute } from '../../../
 import { setOnline } from '../../../test/device';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { waitForEmptyQueue } from '../../../test/requests';
 import { submitSignInForm } from '../../../test/signIn';
 import { useQueueStore } from '../../services/offlineQueue';
 import { queueAttendanceChanges } from '../attendance/queueItems';
@@ -26,10 +27,6 @@ async function renderOfflineWithQueue(reportCount) {
   const adapters = await renderApp({ account: buildAccount() });
   await queueReports(reportCount);
   return { adapters, queuedIds: listQueuedIds() };
-}
-
-function waitForEmptyQueue() {
-  return waitFor(() => expect(listQueuedIds().length).toBe(0));
 }
 
 function runWithFullStorage(work) {

@@ -1,15 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { mockError } from '../../../test/apiMock';
+import { typeAndBlur, typeText } from '../../../test/fields';
 import { mockThread, renderThread } from '../../../test/messages';
 import { pressLabel, pressText } from '../../../test/press';
-import {
-  mockAssessmentRoutes,
-  renderAssessmentEditor,
-  SUMMARY_LABEL,
-  typeAndBlur,
-  typeText,
-} from '../../../test/reviews';
+import { mockAssessmentRoutes, renderAssessmentEditor, SUMMARY_LABEL } from '../../../test/reviews';
 import { countUnsentChanges } from './queueHandlers';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

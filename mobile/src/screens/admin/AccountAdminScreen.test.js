@@ -2,6 +2,7 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 import dayjs from 'dayjs';
 import { buildAdmin, renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockRoute } from '../../../test/apiMock';
+import { pressText } from '../../../test/press';
 import { buildAccount, buildPlayer } from '../../../test/records';
 
 const lea = buildPlayer({ id: 'lea' });
@@ -181,7 +182,7 @@ describe('a family link', () => {
     await renderAccountScreen(coach);
 
     fireEvent.press(screen.getByText('Link a child'));
-    fireEvent.press(await screen.findByText('Léa Martin'));
+    await pressText('Léa Martin');
 
     expect(await screen.findByLabelText('Unlink Léa Martin')).toBeOnTheScreen();
     expect(listRequests('POST /players/lea/family-links')[0].body).toEqual({ account_id: 'claire' });

@@ -74,7 +74,7 @@ describe('the set-up checklist', () => {
   it('opens the account form with the coach role', async () => {
     await renderAdminTab({ setupProgress: { coach_count: 0, has_sessions: false } });
 
-    fireEvent.press(await screen.findByText('Invite your coaches'));
+    await pressText('Invite your coaches');
 
     expect(screen.getByLabelText('Coach')).toBeChecked();
   });
@@ -87,7 +87,7 @@ describe('the set-up checklist', () => {
     mockList('GET /session-series', []);
     await renderAdminTab({ setupProgress: { player_count: 0, has_sessions: false } });
 
-    fireEvent.press(await screen.findByText(stepTitle));
+    await pressText(stepTitle);
 
     expect(await screen.findByLabelText(expectedFieldLabel)).toBeOnTheScreen();
   });
@@ -136,7 +136,7 @@ describe('a new account', () => {
     fillAccountForm();
 
     fireEvent.press(screen.getByLabelText('Children'));
-    fireEvent.press(await screen.findByText('Léa Martin'));
+    await pressText('Léa Martin');
     fireEvent.press(screen.getByText('Done'));
     fireEvent.press(screen.getByText('Send invitation'));
 

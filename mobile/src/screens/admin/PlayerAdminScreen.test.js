@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
+import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer } from '../../../test/records';
 import { navigateTo } from '../../../test/renderApp';
 
@@ -20,7 +21,7 @@ async function renderPlayersSegment(records) {
 
 async function renderPlayerScreen(records) {
   await renderPlayersSegment({ players: [lea], ...records });
-  fireEvent.press(await screen.findByText('Léa Martin'));
+  await pressText('Léa Martin');
   await screen.findByText('Link an existing account');
 }
 
@@ -32,7 +33,7 @@ async function renderFilledForm(players = [lea]) {
   fireEvent.press(screen.getByLabelText('Date of birth'));
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '2015-01-01T00:00');
   fireEvent.press(screen.getByLabelText('Club coach'));
-  fireEvent.press(await screen.findByText('Julien Roche'));
+  await pressText('Julien Roche');
   return adapters;
 }
 
@@ -46,7 +47,7 @@ describe('the player list', () => {
   it('filters the own players without a family', async () => {
     await renderPlayersSegment({ setupProgress: { unlinked_player_count: 3 } });
 
-    fireEvent.press(await screen.findByText('No family linked (3)'));
+    await pressText('No family linked (3)');
 
     await waitFor(() =>
       expect(listRequests('GET /players').at(-1).params).toEqual({ org_id: lea.org_id, has_family: false }),
@@ -113,7 +114,7 @@ describe('an edit', () => {
     await renderAdminTab({ players: [lea] });
     navigateTo('Player', { playerId: 'lea' });
 
-    fireEvent.press(await screen.findByLabelText('Edit player'));
+    await pressLabel('Edit player');
 
     expect(screen.getByLabelText('First name')).toHaveDisplayValue('Léa');
   });
@@ -136,7 +137,7 @@ describe('a guardian', () => {
 
     fireEvent.press(screen.getByText('Link an existing account'));
     fireEvent.changeText(screen.getByLabelText('Search'), 'claire');
-    fireEvent.press(await screen.findByText('Claire Martin'));
+    await pressText('Claire Martin');
 
     expect(await screen.findByLabelText('Unlink Claire Martin')).toBeOnTheScreen();
     expect(listRequests('POST /players/lea/family-links')[0].body).toEqual({ account_id: 'claire' });

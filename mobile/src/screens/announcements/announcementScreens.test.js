@@ -3,10 +3,11 @@ import { buildAnnouncement } from '../../../test/announcements';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
-import { waitForRequest } from '../../../test/planning';
+import { typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSeries, buildSession } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import { mockSessions } from '../../../test/staff';
 
 const PATH = '/announcements/announcement';
@@ -31,10 +32,6 @@ function buildSessionAt(time, overrides) {
     players: [LEA],
     ...overrides,
   });
-}
-
-async function getSentBody(route) {
-  return (await waitForRequest(route)).body;
 }
 
 describe('a recipient', () => {
@@ -79,7 +76,7 @@ describe('a recipient', () => {
 
     setOnline(true);
 
-    expect(await getSentBody(`POST ${PATH}/read`)).toEqual({ edited_at: null });
+    expect(await waitForBody(`POST ${PATH}/read`)).toEqual({ edited_at: null });
   });
 
   it('sees it as read while still offline', async () => {
@@ -151,11 +148,11 @@ describe('the author', () => {
 
     await pressLabel('Announcement actions');
     await pressText('Correct');
-    fireEvent.changeText(await screen.findByLabelText('Message'), 'Bring two cakes.');
+    await typeText('Message', 'Bring two cakes.');
     await pressLabel('No, it’s minor');
     await pressLabel('Save');
 
-    expect(await getSentBody(`PATCH ${PATH}`)).toEqual({
+    expect(await waitForBody(`PATCH ${PATH}`)).toEqual({
       title: 'Club party',
       body: 'Bring two cakes.',
       is_resent: false,
@@ -197,7 +194,7 @@ describe('sending', () => {
     mockData('POST /announcements', SENT_ANNOUNCEMENT);
     await renderAs(role);
     navigateTo('NewAnnouncement');
-    fireEvent.changeText(await screen.findByLabelText('Title'), 'Club party');
+    await typeText('Title', 'Club party');
     fireEvent.changeText(screen.getByLabelText('Message'), 'Bring a cake.');
   }
 
@@ -219,7 +216,7 @@ describe('sending', () => {
     await pressLabel('Done');
     await pressLabel('Send');
 
-    expect(await getSentBody('POST /announcements')).toMatchObject({
+    expect(await waitForBody('POST /announcements')).toMatchObject({
       scope: 'classes',
       series_ids: ['u10', 'u12'],
     });
@@ -234,7 +231,7 @@ describe('sending', () => {
     await pressLabel('Done');
     await pressLabel('Send');
 
-    expect(await getSentBody('POST /announcements')).toMatchObject({
+    expect(await waitForBody('POST /announcements')).toMatchObject({
       scope: 'sessions',
       session_ids: ['evening'],
     });
@@ -273,7 +270,7 @@ describe('sending', () => {
 
     await submitRainForm();
 
-    expect(await getSentBody('POST /announcements/cancellations')).toMatchObject({
+    expect(await waitForBody('POST /announcements/cancellations')).toMatchObject({
       session_ids: expectedIds,
       body: 'The rain has made the courts unplayable. See you at the next session!',
     });

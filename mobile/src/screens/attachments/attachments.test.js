@@ -6,10 +6,10 @@ import {
   lea,
   openSessionFiles,
   pickFiles,
-  pressText,
   sendToAudience,
   session,
 } from '../../../test/attachments';
+import { pressLabel, pressText } from '../../../test/press';
 import {
   buildAccount,
   buildAttachment,
@@ -19,12 +19,9 @@ import {
   buildPushData,
 } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 
 const CONSENT_WARNING = 'Photos and videos refused for Chloé Fabre.\nNo consent yet for Adam Diallo.';
-
-function expectRequestBodies(route, expectedBodies) {
-  return waitFor(() => expect(listRequests(route).map(({ body }) => body)).toEqual(expectedBodies));
-}
 
 describe('choosing the audience', () => {
   it("attaches a file for one of the coach's groups", async () => {
@@ -34,9 +31,12 @@ describe('choosing the audience', () => {
 
     await sendToAudience('Julien Roche and Léa’s family');
 
-    await expectRequestBodies('POST /attachments', [
-      { session_id: session.id, audience: 'group', group_id: group.id, file_key: 'key:a.pdf' },
-    ]);
+    expect(await waitForBody('POST /attachments')).toEqual({
+      session_id: session.id,
+      audience: 'group',
+      group_id: group.id,
+      file_key: 'key:a.pdf',
+    });
   });
 
   it('names the families who will see the file', async () => {
@@ -128,7 +128,7 @@ describe('managing an attachment', () => {
   const attachment = buildAttachment({ session, created_by: coach.id });
 
   async function chooseAction(label) {
-    fireEvent.press(await screen.findByLabelText('Options for Match routine.pdf'));
+    await pressLabel('Options for Match routine.pdf');
     await pressText(label);
   }
 
@@ -140,7 +140,10 @@ describe('managing an attachment', () => {
     await pressText('Staff only');
     await pressText('Save');
 
-    await expectRequestBodies(`PATCH /attachments/${attachment.id}`, [{ audience: 'staff', group_id: null }]);
+    expect(await waitForBody(`PATCH /attachments/${attachment.id}`)).toEqual({
+      audience: 'staff',
+      group_id: null,
+    });
   });
 
   it('removes a deleted attachment from the list', async () => {
@@ -194,7 +197,7 @@ describe('reaching attachments', () => {
     await openFamilySheet([attachment]);
     await pressText('Backhand.jpg');
 
-    fireEvent.press(await screen.findByLabelText('Delete file'));
+    await pressLabel('Delete file');
 
     expect(await screen.findByText('File deleted')).toBeOnTheScreen();
   });

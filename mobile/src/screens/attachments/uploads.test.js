@@ -1,8 +1,9 @@
 import { BYTES_PER_MB } from '@tamis/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { openSessionFiles, pickFiles, pressText, sendToAudience } from '../../../test/attachments';
+import { openSessionFiles, pickFiles, sendToAudience } from '../../../test/attachments';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { navigateTo, restartApp } from '../../../test/renderApp';
 import { waitForAbort } from '../../../test/uploadMock';
 import { signOut } from '../../features/auth/authLifecycle';

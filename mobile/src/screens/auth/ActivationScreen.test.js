@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listRequests, mockData, mockError } from '../../../test/apiMock';
+import { typeText } from '../../../test/fields';
+import { pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { mockBackgroundRoutes, renderApp } from '../../../test/renderApp';
 
@@ -17,7 +19,7 @@ function mockInvitation() {
 }
 
 async function submitForm({ password = 'ten-letters', acceptsNotice = true } = {}) {
-  fireEvent.changeText(await screen.findByLabelText('Password'), password);
+  await typeText('Password', password);
   if (acceptsNotice) {
     fireEvent.press(screen.getByRole('checkbox'));
   }
@@ -63,7 +65,7 @@ it('names the organisation in the data notice', async () => {
   mockInvitation();
   await renderApp({ url });
 
-  fireEvent.press(await screen.findByText('Data notice'));
+  await pressText('Data notice');
 
   expect(screen.getByText(/^TC Les Tilleuls is responsible for your data/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { mockList } from '../../../test/apiMock';
+import { pressButton } from '../../../test/press';
 import { buildAccount, buildNotification } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 
@@ -10,7 +11,7 @@ it('restarts signed in after a screen crashes', async () => {
   await renderApp({ account: buildAccount() });
   navigateTo('Inbox');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Restart Tamis' }));
+  await pressButton('Restart Tamis');
 
   expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
   logError.mockRestore();

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
+import { typeText } from '../../../test/fields';
+import { pressLabel, pressText } from '../../../test/press';
 import {
   buildAccess,
   buildAccount,
@@ -12,6 +14,7 @@ import {
   buildSession,
 } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import { persistCache } from '../../services/cachePersistence';
 
 const player = buildPlayer({ id: 'lea' });
@@ -39,15 +42,6 @@ async function renderGroup(account, fields) {
   return adapters;
 }
 
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-async function waitForBody(route) {
-  await waitFor(() => expect(listRequests(route)).toHaveLength(1));
-  return listRequests(route)[0].body;
-}
-
 describe('a group', () => {
   const ACTIONS = ['Add a member', 'Leave the group', 'Delete the group', 'Archive the group'];
 
@@ -73,7 +67,7 @@ describe('a group', () => {
     await renderApp({ account: coach });
     navigateTo('Player', { playerId: 'lea' });
 
-    fireEvent.press(await screen.findByLabelText('New sharing group'));
+    await pressLabel('New sharing group');
     await pressText('Create the group');
 
     expect(await waitForBody('POST /groups')).toEqual({
@@ -86,7 +80,7 @@ describe('a group', () => {
   it('shows its new name after a rename', async () => {
     await renderGroup(coach);
     fireEvent.press(screen.getByLabelText('Rename the group'));
-    fireEvent.changeText(await screen.findByLabelText('Group name'), 'Recovery');
+    await typeText('Group name', 'Recovery');
     mockData('PATCH /groups/team', mockGroup({ name: 'Recovery' }));
 
     await pressText('Save');
@@ -137,7 +131,7 @@ describe('its members', () => {
     ]);
     await renderGroup(coach);
     await pressText('Add a member');
-    fireEvent.press(await screen.findByLabelText('Person'));
+    await pressLabel('Person');
     await screen.findByText('Vincent Aubert');
   }
 
@@ -166,7 +160,7 @@ describe('its members', () => {
     await renderGroup(coach);
     await pressText('Sofia Benali');
 
-    fireEvent.changeText(await screen.findByLabelText('Role in the group'), 'Nutritionist');
+    await typeText('Role in the group', 'Nutritionist');
     await pressText('Save');
 
     expect(await waitForBody('PATCH /groups/team/members/sofia')).toEqual({ role_label: 'Nutritionist' });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockData, mockList } from '../../../test/apiMock';
+import { pressButton } from '../../../test/press';
 import { buildAccount, buildNotification } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 
@@ -11,7 +12,7 @@ function mockInbox(notifications) {
 
 async function openInbox(bellLabel) {
   await renderApp({ account: buildAccount() });
-  fireEvent.press(await screen.findByRole('button', { name: bellLabel }));
+  await pressButton(bellLabel);
 }
 
 it('describes each notification', async () => {

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AUDIT_ACTIONS } from '@tamis/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAdmin, renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { buildAuditEntry, buildDeletionRequest } from '../../../test/dataRights';
+import { typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccess, buildAccount, buildPlayer } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
@@ -15,7 +16,7 @@ const player = buildPlayer({ id: 'lea' });
 const family = buildAccount({ id: 'claire' });
 
 async function submitErasure(typedName) {
-  fireEvent.changeText(await screen.findByLabelText(/^To confirm, type/), typedName);
+  await typeText(/^To confirm, type/, typedName);
   await pressText('Erase for good');
 }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import {
   buildReportedPlayer,
   buildSessionAt,
@@ -19,7 +20,7 @@ function pickDate(label, date) {
 async function renderForm(sessions, pageSize) {
   mockSchedule(sessions, pageSize);
   await renderSchedule();
-  fireEvent.press(await screen.findByText('Away for several days?'));
+  await pressText('Away for several days?');
 }
 
 // Only the first page of a sibling's schedule is prefetched.
@@ -32,7 +33,7 @@ async function renderFormWithPartlyCachedSibling() {
 
 async function submitForm(submitLabel) {
   fireEvent.press(screen.getByText('School'));
-  fireEvent.press(await screen.findByText(submitLabel));
+  await pressText(submitLabel);
 }
 
 it('reports the sessions from the start of the first day to the end of the last', async () => {
@@ -103,7 +104,7 @@ it('withdraws the reports of the range', async () => {
   ]);
   pickDate('Last day', '2027-01-22');
 
-  fireEvent.press(await screen.findByText('Withdraw'));
+  await pressText('Withdraw');
 
   await expectSentUpdates([{ session_id: 'inside', status: 'expected' }]);
 });

@@ -2,8 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { typeText } from '../../../test/fields';
+import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildFile, buildPlayer } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 
 const PROFILE_ROUTE = 'PATCH /players/lea/profile';
@@ -22,19 +25,6 @@ async function renderProfile(fields) {
   navigateTo('Profile');
   await screen.findByText('Contacts');
   return adapters;
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-async function waitForBody(route) {
-  await waitFor(() => expect(listRequests(route)).toHaveLength(1));
-  return listRequests(route)[0].body;
 }
 
 it('shows the attendance rate with the sessions behind it', async () => {
@@ -137,7 +127,7 @@ describe('the contacts', () => {
     await renderProfile({ emergency_name: 'Claire Martin' });
     await pressText('Add an emergency contact');
 
-    fireEvent.changeText(await screen.findByLabelText('Phone number'), '06 39 98 12 34');
+    await typeText('Phone number', '06 39 98 12 34');
     await pressText('Save');
 
     expect(await waitForBody(PROFILE_ROUTE)).toEqual({ emergency_phone: '06 39 98 12 34' });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockError } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { restartApp } from '../../../test/renderApp';
 import {
@@ -23,7 +24,7 @@ function listHeadings() {
 }
 
 async function showPastSessions() {
-  fireEvent.press(await screen.findByText('Past'));
+  await pressText('Past');
 }
 
 function switchToHugo() {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockList, mockRoute } from '../../../test/apiMock';
+import { typeText } from '../../../test/fields';
 import {
   buildImportColumns,
   buildRowResult,
@@ -188,7 +189,7 @@ describe('an unknown class', () => {
     await renderImport({}, { coaches: [{ id: 'julien', display_name: 'Julien Roche', role: 'coach' }] });
     await pressText('2 classes to set up');
     await pressText('Create the 2 classes');
-    fireEvent.changeText(await screen.findByLabelText('Court'), '3');
+    await typeText('Court', '3');
     await pressLabel('Coach');
     await pressText('Julien Roche');
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listActivePlayers, setAudioModeAsync } from 'expo-audio';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { typeText } from '../../../test/fields';
 import {
   buildCoachPost,
   coach,
@@ -11,10 +12,10 @@ import {
   renderMediaTab,
   renderPlayerFeed,
 } from '../../../test/media';
-import { waitForRequest } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildComment, buildFile, buildGroup, buildNotification, buildPushData } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 
 const photo = buildCoachPost({ caption: 'Forehand', comment_count: 2 });
 const video = buildCoachPost({ kind: 'video', caption: 'Serve' });
@@ -78,10 +79,10 @@ describe('the feed', () => {
     await pressLabel('Post options');
     await pressText('Edit the caption');
 
-    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Backhand');
+    await typeText('Caption', 'Backhand');
     await pressText('Save');
 
-    expect((await waitForRequest(`PATCH /media/posts/${photo.id}`)).body).toEqual({ caption: 'Backhand' });
+    expect(await waitForBody(`PATCH /media/posts/${photo.id}`)).toEqual({ caption: 'Backhand' });
   });
 
   it('is closed to a coach who does not teach the player', async () => {
@@ -182,7 +183,7 @@ describe('a post', () => {
   }
 
   async function sendComment(text) {
-    fireEvent.changeText(await screen.findByLabelText('Add a comment'), text);
+    await typeText('Add a comment', text);
     await pressLabel('Send');
   }
 
@@ -265,7 +266,7 @@ describe('a post', () => {
     fireEvent.changeText(await screen.findByDisplayValue('Thank you'), 'Thanks');
     await pressText('Save');
 
-    expect((await waitForRequest(`PATCH /media/comments/${ownComment.id}`)).body).toEqual({ body: 'Thanks' });
+    expect(await waitForBody(`PATCH /media/comments/${ownComment.id}`)).toEqual({ body: 'Thanks' });
   });
 
   it("deletes one's own comment", async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockList, mockRoute } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
+import { typeText } from '../../../test/fields';
 import {
   buildCoachPost,
   coach,
@@ -9,10 +10,10 @@ import {
   renderPlayerFeed,
   submitPost,
 } from '../../../test/media';
-import { waitForRequest } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildGroup, buildGroupMember } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 import { invalidateResources } from '../../services/queryClient';
 
@@ -88,7 +89,7 @@ describe('the camera', () => {
     await restartApp(adapters);
     setOnline(true);
 
-    expect((await waitForRequest('POST /media/posts')).body.kind).toBe('video');
+    expect((await waitForBody('POST /media/posts')).kind).toBe('video');
   });
 
   it('deletes a clip that is retaken', async () => {
@@ -164,14 +165,14 @@ describe('a clip that was not posted before a restart', () => {
   it('is posted from its form', async () => {
     await pressText('Continue');
 
-    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Serve');
+    await typeText('Caption', 'Serve');
 
     expect(await submitPost()).toMatchObject({ player_id: lea.id, kind: 'video', caption: 'Serve' });
   });
 
   it('is kept when the edits of its form are discarded', async () => {
     await pressText('Continue');
-    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Serve');
+    await typeText('Caption', 'Serve');
 
     await pressLabel('Back');
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
+import { mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
 import {
   buildMedicalDocument,
@@ -10,14 +10,11 @@ import {
   renderMedicalSection,
 } from '../../../test/medical';
 import { pressLabel, pressText } from '../../../test/press';
+import { listRequestBodies } from '../../../test/requests';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 import { persistCache } from '../../services/cachePersistence';
 
 const OSTEOPATH = buildMedicalReader();
-
-function listBodies(route) {
-  return listRequests(route).map((request) => request.body);
-}
 
 async function nameOsteopath() {
   mockList('GET /medical/eligible-readers', [OSTEOPATH]);
@@ -72,7 +69,7 @@ describe('adding a document', () => {
     await pressText('Add the document');
 
     await screen.findByText('Document added');
-    expect(listBodies('POST /medical')).toEqual([
+    expect(listRequestBodies('POST /medical')).toEqual([
       {
         player_id: 'lea',
         kind: 'certificate',
@@ -162,7 +159,7 @@ describe('editing a document', () => {
     await pressText('Save');
 
     expect(await screen.findByText('Valid until 30 Sep 2027')).toBeOnTheScreen();
-    expect(listBodies('PATCH /medical/first')).toEqual([{ valid_until: '2027-09-30' }]);
+    expect(listRequestBodies('PATCH /medical/first')).toEqual([{ valid_until: '2027-09-30' }]);
   });
 
   it('removes a reader', async () => {
@@ -173,7 +170,7 @@ describe('editing a document', () => {
     await pressText('Save');
 
     await screen.findByText('Document updated');
-    expect(listBodies('PATCH /medical/first')).toEqual([{ reader_ids: [] }]);
+    expect(listRequestBodies('PATCH /medical/first')).toEqual([{ reader_ids: [] }]);
   });
 
   it('keeps the chosen readers when the server refuses one', async () => {

@@ -7,17 +7,17 @@ import { setAppState, setOnline } from '../../../test/device';
 import {
   buildCoachThread,
   emitEvent,
-  expectRequestBodies,
   family,
   mockThread,
   player,
   renderThread,
   sendText,
-  typeText,
+  typeMessage,
 } from '../../../test/messages';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccess } from '../../../test/records';
 import { navigateTo, restartApp } from '../../../test/renderApp';
+import { expectRequestBodies } from '../../../test/requests';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 import { signOut } from '../../features/auth/authLifecycle';
 import { MessageRow } from '../../features/messages/MessageRow';
@@ -54,7 +54,7 @@ describe('the composer', () => {
     expect(MessageRow).toHaveBeenCalled();
     MessageRow.mockClear();
 
-    typeText('H');
+    typeMessage('H');
 
     expect(screen.getByDisplayValue('H')).toBeOnTheScreen();
     expect(MessageRow).not.toHaveBeenCalled();
@@ -63,7 +63,7 @@ describe('the composer', () => {
   it('keeps its draft across a restart', async () => {
     const server = mockThread();
     const adapters = await renderThread(server);
-    typeText('See you on');
+    typeMessage('See you on');
 
     await restartApp(adapters);
     navigateTo('Thread', { threadId: server.thread.id });
@@ -73,9 +73,9 @@ describe('the composer', () => {
 
   it('leaves no draft on the phone after a sign-out', async () => {
     const adapters = await renderThread(mockThread());
-    typeText('See you on');
+    typeMessage('See you on');
     setAppState('background');
-    typeText('See you on Monday');
+    typeMessage('See you on Monday');
 
     await act(() => signOut(adapters));
 
@@ -85,7 +85,7 @@ describe('the composer', () => {
   it('keeps a text that is too long, and says by how much', async () => {
     await renderThread(mockThread());
 
-    typeText('a'.repeat(4003));
+    typeMessage('a'.repeat(4003));
 
     expect(screen.getByText('This message is 3 characters too long.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();

@@ -4,7 +4,6 @@ import { setAppState, setOnline } from '../../../test/device';
 import {
   buildCoachThread,
   emitEvent,
-  expectRequestBodies,
   family,
   mockThread,
   player,
@@ -13,6 +12,7 @@ import {
 import { pressLabel, pressText } from '../../../test/press';
 import { buildNotification, buildPushData } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { expectRequestBodies } from '../../../test/requests';
 
 function buildMessagePush(threadId) {
   const fields = { type: 'message_received', player_id: player.id, session_id: null, subject_id: threadId };

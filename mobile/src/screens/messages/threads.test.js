@@ -1,17 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockAttendanceSave, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
-import {
-  buildCoachThread,
-  coach,
-  expectRequestBodies,
-  family,
-  mockThread,
-  player,
-} from '../../../test/messages';
+import { buildCoachThread, coach, family, mockThread, player } from '../../../test/messages';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildGroup, buildGroupMember, buildPlayer } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { expectRequestBodies } from '../../../test/requests';
 import { buildSessionAt, mockSchedule, openSession, renderSchedule } from '../../../test/schedule';
 
 function buildListedThread(body, overrides) {

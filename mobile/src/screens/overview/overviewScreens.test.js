@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockList } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
-import { pickDateTime } from '../../../test/planning';
+import { pickDateTime } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';

@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
-import { COACH, pickDateTime, renderPlanningScreen, waitForRequest } from '../../../test/planning';
+import { pickDateTime } from '../../../test/fields';
+import { COACH, renderPlanningScreen } from '../../../test/planning';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSeries } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 
 describe('copying classes', () => {
   const COPY_ROUTE = 'POST /session-series/copies';
@@ -32,7 +34,7 @@ describe('copying classes', () => {
 
     await pressText('Copy 1 class');
 
-    expect((await waitForRequest(COPY_ROUTE)).body).toEqual({
+    expect(await waitForBody(COPY_ROUTE)).toEqual({
       series: [{ id: u10.id }],
       start_date: '2027-09-06',
       end_date: '2028-06-25',

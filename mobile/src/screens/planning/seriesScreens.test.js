@@ -1,18 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockData } from '../../../test/apiMock';
+import { pickDateTime, typeText } from '../../../test/fields';
 import {
   ADAM,
   COACH,
   fillAssignmentFields,
   LEA,
-  pickDateTime,
-  pressButton,
   renderPlanningScreen,
   SERIES,
   SERIES_SESSIONS,
-  waitForRequest,
 } from '../../../test/planning';
+import { pressButton, pressText } from '../../../test/press';
 import { buildSeries } from '../../../test/records';
+import { waitForBody, waitForRequest } from '../../../test/requests';
 
 const HOLIDAY = { start_date: '2027-01-23', end_date: '2027-01-31' };
 const OTHER_SERIES = buildSeries({
@@ -78,7 +78,7 @@ describe('new class', () => {
     await fillAssignmentFields();
     await pressButton('Create class');
 
-    expect((await waitForRequest('POST /session-series')).body).toEqual({
+    expect(await waitForBody('POST /session-series')).toEqual({
       title: 'U10',
       weekday_index: 0,
       start_time: '09:30',
@@ -98,13 +98,13 @@ describe('class edit', () => {
     await renderSeries('Series');
     mockData(`PATCH ${SERIES_PATH}`);
     fireEvent.press(await screen.findByRole('tab', { name: 'Upcoming' }));
-    fireEvent.press(await screen.findByText('20'));
+    await pressText('20');
     await pressButton('Edit this and following');
 
-    fireEvent.changeText(await screen.findByLabelText('Court'), '5');
+    await typeText('Court', '5');
     await pressButton('Save');
 
-    expect((await waitForRequest(`PATCH ${SERIES_PATH}`)).body).toEqual({
+    expect(await waitForBody(`PATCH ${SERIES_PATH}`)).toEqual({
       court: '5',
       from_date: '2027-01-20',
     });
@@ -162,7 +162,7 @@ describe('class roster', () => {
     await pressButton('Actions for Léa Martin');
     await pressButton('Remove from the class');
 
-    expect((await waitForRequest(`PATCH ${SERIES_PATH}`)).body).toEqual({ removed_player_ids: [LEA.id] });
+    expect(await waitForBody(`PATCH ${SERIES_PATH}`)).toEqual({ removed_player_ids: [LEA.id] });
   });
 
   it('moves a player to the only other class', async () => {
@@ -175,7 +175,7 @@ describe('class roster', () => {
     fireEvent.press(await screen.findByRole('radio'));
     await pressButton('Move player');
 
-    expect((await waitForRequest(`POST ${SERIES_PATH}/transfers`)).body).toEqual({
+    expect(await waitForBody(`POST ${SERIES_PATH}/transfers`)).toEqual({
       player_id: LEA.id,
       target_series_id: OTHER_SERIES.id,
       from_date: '2027-01-11',

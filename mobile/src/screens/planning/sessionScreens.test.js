@@ -1,18 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { listRequests, mockData, mockError } from '../../../test/apiMock';
+import { pickDateTime, typeText } from '../../../test/fields';
 import {
   buildPlannedSession,
   COACH,
   fillAssignmentFields,
   LEA,
-  pickDateTime,
-  pressButton,
   renderPlanningScreen,
-  waitForRequest,
 } from '../../../test/planning';
+import { pressButton } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { navigateTo } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import { mockSessions } from '../../../test/staff';
 import { queryClient } from '../../services/queryClient';
 
@@ -36,7 +36,7 @@ describe('new session', () => {
     await fillAssignmentFields();
     await pressButton('Create session');
 
-    expect((await waitForRequest('POST /sessions')).body).toEqual({
+    expect(await waitForBody('POST /sessions')).toEqual({
       title: null,
       starts_at: dayjs('2027-01-11T17:00').toISOString(),
       ends_at: dayjs('2027-01-11T18:00').toISOString(),
@@ -61,10 +61,10 @@ describe('session edit', () => {
     mockData(`PATCH /sessions/${SESSION.id}`);
 
     await chooseAction('Change time or court');
-    fireEvent.changeText(await screen.findByLabelText('Court'), '5');
+    await typeText('Court', '5');
     await pressButton('Save');
 
-    expect((await waitForRequest(`PATCH /sessions/${SESSION.id}`)).body).toEqual({ court: '5' });
+    expect(await waitForBody(`PATCH /sessions/${SESSION.id}`)).toEqual({ court: '5' });
   });
 
   it.each([
@@ -73,7 +73,7 @@ describe('session edit', () => {
   ])('says after a change of %s: %s', async (label, expectedNote) => {
     await renderSession('EditSession');
 
-    fireEvent.changeText(await screen.findByLabelText(label), 'Gym');
+    await typeText(label, 'Gym');
 
     expect(screen.getByText(expectedNote)).toBeOnTheScreen();
   });

@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
-import { pressButton, waitForRequest } from '../../../test/planning';
-import { pressLabel, pressText } from '../../../test/press';
+import { pressButton, pressLabel, pressText } from '../../../test/press';
 import { mockRecords, OWN_RECORD_FIELDS, PLAYER, renderProgress } from '../../../test/progress';
 import { buildAccount, buildRankingEntry } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 
 const LATEST_ENTRY = buildRankingEntry({
   ...OWN_RECORD_FIELDS,
@@ -155,7 +155,7 @@ describe('the ranking history', () => {
 
     await pressButton('Save');
 
-    expect((await waitForRequest('PATCH /rankings/latest')).body).toEqual({
+    expect(await waitForBody('PATCH /rankings/latest')).toEqual({
       date: '2027-01-05',
       ranking: '15/4',
       points: null,

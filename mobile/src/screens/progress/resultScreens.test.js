@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
-import { pressButton, waitForRequest } from '../../../test/planning';
-import { pressText } from '../../../test/press';
+import { typeText } from '../../../test/fields';
+import { pressButton, pressText } from '../../../test/press';
 import { mockRecords, OWN_RECORD_FIELDS, renderProgress } from '../../../test/progress';
 import { buildResult, buildStatistics } from '../../../test/records';
+import { waitForBody } from '../../../test/requests';
 
 const RESULT = buildResult({ ...OWN_RECORD_FIELDS, id: 'first' });
 const STATISTICS = buildStatistics({
@@ -18,10 +19,6 @@ const STATISTICS = buildStatistics({
     { season: 2025, wins: 1, losses: 0, win_rate: 100 },
   ],
 });
-
-async function typeScore(text) {
-  fireEvent.changeText(await screen.findByLabelText('Score'), text);
-}
 
 function getOutcomeChip(name) {
   return screen.getByRole('radio', { name });
@@ -113,7 +110,7 @@ describe('the result form', () => {
     mockData('POST /results', RESULT);
     await renderProgress();
     await pressText('Add a result');
-    await typeScore(score);
+    await typeText('Score', score);
   }
 
   it('shows how it read the score', async () => {
@@ -134,7 +131,7 @@ describe('the result form', () => {
   it('withdraws its proposal for a retirement', async () => {
     await openForm('6-4');
 
-    await typeScore('6-4 2-3 ab.');
+    await typeText('Score', '6-4 2-3 ab.');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
@@ -143,7 +140,7 @@ describe('the result form', () => {
     await openForm('');
     fireEvent.press(getOutcomeChip('Loss'));
 
-    await typeScore('6-4 6-3');
+    await typeText('Score', '6-4 6-3');
 
     expect(await screen.findByLabelText('Score for Léa: 4–6 3–6')).toBeOnTheScreen();
   });
@@ -198,7 +195,7 @@ describe('the result form', () => {
     mockData('POST /results', { ...RESULT, date: '2027-01-13', event_name: null });
     await pressText('Save and add another');
     await waitFor(() => expect(screen.getByLabelText('Score')).toHaveDisplayValue(''));
-    await typeScore('4-2 4-1');
+    await typeText('Score', '4-2 4-1');
 
     await pressText('Save');
 
@@ -239,7 +236,7 @@ describe('a result', () => {
 
     await pressText('Save');
 
-    expect((await waitForRequest('PATCH /results/first')).body).toMatchObject({
+    expect(await waitForBody('PATCH /results/first')).toMatchObject({
       round: 'final',
       score: '6-4 7-6(5)',
       won: true,

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
-import { waitForRequest } from '../../../test/planning';
+import { typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildNotification, buildPlayer, buildSession } from '../../../test/records';
+import { waitForBody } from '../../../test/requests';
 import {
   buildObjective,
   buildRemark,
@@ -11,7 +12,6 @@ import {
   FAMILY,
   LEA,
   renderReviewRoute,
-  typeText,
 } from '../../../test/reviews';
 
 describe('remarks', () => {
@@ -39,7 +39,7 @@ describe('remarks', () => {
     await pressLabel('Add remark');
     await typeText('Remark', 'Good serve.');
     await pressText('Send remark');
-    const { body } = await waitForRequest('POST /remarks');
+    const body = await waitForBody('POST /remarks');
     await waitFor(() => expect(screen.getByLabelText('Send remark')).not.toBeBusy());
     mockData('POST /remarks', []);
 
@@ -61,7 +61,7 @@ describe('remarks', () => {
     await typeText('Remark', 'Good session.');
     await pressText('Send remark');
 
-    expect((await waitForRequest('POST /remarks')).body.player_ids).toEqual([LEA.id]);
+    expect((await waitForBody('POST /remarks')).player_ids).toEqual([LEA.id]);
   });
 
   it('offers a substitute no remark on the roster', async () => {
@@ -83,7 +83,7 @@ describe('remarks', () => {
     await typeText('Remark', 'Corrected.');
     await pressText('Save');
 
-    expect((await waitForRequest(`PATCH /remarks/${remark.id}`)).body).toEqual({
+    expect(await waitForBody(`PATCH /remarks/${remark.id}`)).toEqual({
       body: 'Corrected.',
       include_batch: true,
     });
@@ -155,7 +155,7 @@ describe('objectives', () => {
     await pressText('Volley');
 
     expect(await screen.findByText('1 of 2 achieved')).toBeVisible();
-    expect((await waitForRequest(achievementRoute)).body).toEqual({ item: 'Volley', is_achieved: true });
+    expect(await waitForBody(achievementRoute)).toEqual({ item: 'Volley', is_achieved: true });
   });
 
   it('undoes an achievement that the server refuses', async () => {
@@ -175,7 +175,7 @@ describe('objectives', () => {
     await pressText('Carry over 1 objective');
     await pressText('Save');
 
-    expect((await waitForRequest('POST /objectives')).body).toMatchObject({
+    expect(await waitForBody('POST /objectives')).toMatchObject({
       quarter: '2027-Q1',
       items: ['Volley'],
     });

@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockList } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
-import { waitForRequest } from '../../../test/planning';
-import { pressLabel, pressText } from '../../../test/press';
+import { typeAndBlur, typeText } from '../../../test/fields';
+import { pressButton, pressLabel, pressText } from '../../../test/press';
 import { buildFile } from '../../../test/records';
 import { navigateTo, restartApp } from '../../../test/renderApp';
+import { waitForBody } from '../../../test/requests';
 import {
   ASSESSMENT_PARAMS,
   buildAssessment,
@@ -16,8 +17,6 @@ import {
   renderAssessmentEditor,
   renderReviewRoute,
   SUMMARY_LABEL,
-  typeAndBlur,
-  typeText,
 } from '../../../test/reviews';
 import { mockUploadRoutes } from '../../../test/uploadMock';
 
@@ -40,7 +39,7 @@ describe('the assessment editor', () => {
 
     await pressLabel('Back');
 
-    expect((await waitForRequest('POST /assessments')).body.content).toEqual({ tactics_level: 3 });
+    expect((await waitForBody('POST /assessments')).content).toEqual({ tactics_level: 3 });
   });
 
   it('keeps text that was typed offline across a restart', async () => {
@@ -92,7 +91,7 @@ describe('the assessment editor', () => {
 
     await pressText('Retry');
 
-    expect((await waitForRequest('POST /assessments')).body.content).toEqual({ summary: 'Good quarter' });
+    expect((await waitForBody('POST /assessments')).content).toEqual({ summary: 'Good quarter' });
   });
 
   it('asks for the overall assessment before a preview', async () => {
@@ -128,7 +127,7 @@ describe('the preview', () => {
 
     await pressText('Publish review');
 
-    expect((await waitForRequest(publishRoute)).body).toEqual({ version: 1, locale: 'fr' });
+    expect(await waitForBody(publishRoute)).toEqual({ version: 1, locale: 'fr' });
   });
 
   it('is rendered again in the other language of a bilingual family', async () => {
@@ -163,7 +162,7 @@ describe('published reviews', () => {
     const adapters = await renderReviewRoute('Progress', { segment: 'reviews' });
     adapters.filePicker.selectFiles({ kind: 'pdf', file_name: 'review.pdf' });
     await pressText('Upload review');
-    fireEvent.press(await screen.findByRole('button', { name: /October – December 2026/ }));
+    await pressButton(/October – December 2026/);
     await pressText('Choose a PDF');
     await screen.findByText('review.pdf');
     await pressText('Publish review');
@@ -184,7 +183,7 @@ describe('published reviews', () => {
 
     await uploadPdf();
 
-    expect((await waitForRequest('POST /reviews')).body).toEqual({
+    expect(await waitForBody('POST /reviews')).toEqual({
       player_id: LEA.id,
       quarter: '2026-Q4',
       pdf_key: 'key:review.pdf',
@@ -197,7 +196,7 @@ describe('published reviews', () => {
 
     await uploadPdf();
 
-    expect((await waitForRequest(`PATCH /reviews/${review.id}`)).body).toEqual({ pdf_key: 'key:review.pdf' });
+    expect(await waitForBody(`PATCH /reviews/${review.id}`)).toEqual({ pdf_key: 'key:review.pdf' });
   });
 
   it('reminds the coach of a correction that is not published', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSeries, buildSession } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 
@@ -60,7 +61,7 @@ describe('the list', () => {
     mockList('GET /players', []);
     fireEvent.press(await findFilterOption('U12 Club'));
 
-    fireEvent.press(await screen.findByText('Remove the filter'));
+    await pressText('Remove the filter');
 
     expect(await screen.findByText('Éloïse Roy')).toBeOnTheScreen();
   });
@@ -157,7 +158,7 @@ describe('a player', () => {
     mockData(`GET /sessions/${session.id}`, session);
     await openPlayer();
 
-    fireEvent.press(await screen.findByText('Match play'));
+    await pressText('Match play');
 
     expect(await screen.findByText('0 of 1 marked')).toBeOnTheScreen();
   });

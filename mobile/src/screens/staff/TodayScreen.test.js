@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { listRequests, mockData } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setAppState, setOnline } from '../../../test/device';
+import { pressText } from '../../../test/press';
 import { buildAccount, buildFile, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { mockSessions } from '../../../test/staff';
@@ -179,8 +180,8 @@ describe('prefetching', () => {
     setServerTime('2027-01-27T17:05');
     await restartApp(adapters);
 
-    fireEvent.press(await screen.findByText('Take attendance'));
-    fireEvent.press(await screen.findByText('Léa Martin'));
+    await pressText('Take attendance');
+    await pressText('Léa Martin');
 
     expect(screen.getByText('Emergency · 06 39 98 12 34')).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
-import { pickDateTime, waitForRequest } from '../../../test/planning';
+import { pickDateTime, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildResult } from '../../../test/records';
+import { waitForBody } from '../../../test/requests';
 import {
   buildCallUp,
   buildEntry,
@@ -169,7 +170,7 @@ describe('the catalogue', () => {
   it('searches from today on', async () => {
     await renderTournaments('family', 'Tournaments', { segment: 'catalogue' });
 
-    fireEvent.changeText(await screen.findByLabelText('Name or place'), 'bron');
+    await typeText('Name or place', 'bron');
 
     await expectLastParams({ search: 'bron', from: '2027-01-13' });
   });
@@ -191,9 +192,9 @@ describe('the catalogue', () => {
 describe('results', () => {
   async function saveResult() {
     mockData('POST /results', buildResult());
-    fireEvent.changeText(await screen.findByLabelText('Score'), '6-4 6-3');
+    await typeText('Score', '6-4 6-3');
     await pressText('Save');
-    const { body } = await waitForRequest('POST /results');
+    const body = await waitForBody('POST /results');
     await screen.findByText('Result added');
     return body;
   }

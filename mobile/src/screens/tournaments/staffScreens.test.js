@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { mockData, mockError, mockList } from '../../../test/apiMock';
-import { pickDateTime, waitForRequest } from '../../../test/planning';
+import { pickDateTime, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
+import { waitForBody } from '../../../test/requests';
 import {
   ADAM,
   buildCallUp,
@@ -23,8 +24,8 @@ async function choosePlayers(names) {
 }
 
 /** Resolves to the body of the request to `route`, once the screen shows `finalText`. */
-async function getSentBody(route, finalText) {
-  const { body } = await waitForRequest(route);
+async function waitForSave(route, finalText) {
+  const body = await waitForBody(route);
   await screen.findByText(finalText);
   return body;
 }
@@ -80,7 +81,7 @@ describe('call-ups', () => {
     fireEvent.changeText(screen.getByLabelText('Note for the families'), ' Bring lunch. ');
     await pressText('Send 2 call-ups');
 
-    expect(await getSentBody('POST /callups', '2 call-ups sent')).toEqual({
+    expect(await waitForSave('POST /callups', '2 call-ups sent')).toEqual({
       tournament_id: 'regional',
       player_ids: ['adam', 'lea'],
       deadline: dayjs('2027-01-20T18:00').toISOString(),
@@ -97,7 +98,7 @@ describe('call-ups', () => {
     await screen.findByText(/^Léa already has a call-up/);
     await pressText('Send the call-up');
 
-    expect(await getSentBody('POST /callups', 'Call-up sent')).toMatchObject({ player_ids: ['adam'] });
+    expect(await waitForSave('POST /callups', 'Call-up sent')).toMatchObject({ player_ids: ['adam'] });
   });
 
   it('show a refused deadline beside its field', async () => {
@@ -121,7 +122,7 @@ describe('call-ups', () => {
     await pickDateTime('Answer by', '2027-01-22T12:00');
     await pressText('Save');
 
-    expect(await getSentBody('PATCH /callups', 'Edit all')).toEqual({
+    expect(await waitForSave('PATCH /callups', 'Edit all')).toEqual({
       call_up_ids: ['first', 'second'],
       deadline: dayjs('2027-01-22T18:00').toISOString(),
     });
@@ -133,7 +134,7 @@ describe('call-ups', () => {
 
     await pressText('Withdraw');
 
-    expect(await getSentBody('POST /callups/withdraw', 'Call-up withdrawn')).toEqual({
+    expect(await waitForSave('POST /callups/withdraw', 'Call-up withdrawn')).toEqual({
       call_up_ids: ['first'],
     });
   });
@@ -174,7 +175,7 @@ describe('programmes', () => {
     await pressText('Add to the programme');
 
     expect(
-      await getSentBody('POST /programme', 'Added. It overlaps with another tournament for Léa.'),
+      await waitForSave('POST /programme', 'Added. It overlaps with another tournament for Léa.'),
     ).toEqual({
       tournament_id: 'regional',
       player_ids: ['adam', 'lea'],
@@ -194,7 +195,7 @@ describe('programmes', () => {
 
     await pressText('Mark as withdrawn');
 
-    expect(await getSentBody('PATCH /programme/first', 'Withdrawn')).toEqual({ status: 'withdrawn' });
+    expect(await waitForSave('PATCH /programme/first', 'Withdrawn')).toEqual({ status: 'withdrawn' });
   });
 
   it('lose a deleted entry', async () => {
@@ -235,7 +236,7 @@ describe('the catalogue', () => {
     mockData('POST /tournaments', TOURNAMENT);
     await renderTournaments('section_head', 'NewTournament');
 
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Winter Open');
+    await typeText('Name', 'Winter Open');
     fireEvent.changeText(screen.getByLabelText('Place'), 'Bron');
     await pickDateTime('First day', '2027-02-06T12:00');
     fireEvent.press(screen.getAllByText('Other')[0]);
@@ -243,7 +244,7 @@ describe('the catalogue', () => {
     await pressText('Departmental');
     await pressText('Add to the catalogue');
 
-    expect(await getSentBody('POST /tournaments', 'No call-ups yet')).toEqual({
+    expect(await waitForSave('POST /tournaments', 'No call-ups yet')).toEqual({
       name: 'Winter Open',
       location: 'Bron',
       start_date: '2027-02-06',
@@ -262,7 +263,7 @@ describe('the catalogue', () => {
     await pickDateTime('First day', '2027-02-06T12:00');
     await pressText('Save');
 
-    expect(await getSentBody('PATCH /tournaments/regional', 'No call-ups yet')).toEqual({
+    expect(await waitForSave('PATCH /tournaments/regional', 'No call-ups yet')).toEqual({
       start_date: '2027-02-06',
       end_date: '2027-02-07',
     });
