@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, runQuery } from '../database/query.js';
 import { createPage } from '../utils/pagination.js';
 import { paginateByColumns } from './fragments.js';
-import { IS_REPLACED } from './medical.repo.js';
+import { selectCurrentCertificate } from './medical.repo.js';
 
 // Selects only what a person who is not a named reader may know: that a certificate exists, and its date.
 function selectCertificateStatuses({ org_id }, todayDate) {
@@ -17,13 +17,7 @@ function selectCertificateStatuses({ org_id }, todayDate) {
       END AS status
     FROM player_organisations AS membership
     JOIN players AS player ON player.id = membership.player_id AND archived_at IS NULL
-    LEFT JOIN LATERAL (
-      SELECT id, valid_until
-      FROM medical_documents AS document
-      WHERE player_id = player.id AND kind = 'certificate'
-      ORDER BY ${IS_REPLACED}, valid_until DESC NULLS LAST
-      LIMIT 1
-    ) AS certificate ON true
+    LEFT JOIN LATERAL (${selectCurrentCertificate(sql`player.id`)}) AS certificate ON true
     WHERE membership.org_id = ${org_id} AND revoked_at IS NULL
   `;
 }

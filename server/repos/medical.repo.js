@@ -5,17 +5,22 @@ import { createPage } from '../utils/pagination.js';
 import { getFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
-// A certificate is replaced by one that lasts longer, or by a later upload if the dates do not decide.
-export const IS_REPLACED = sql`
-  EXISTS (
-    SELECT FROM medical_documents AS other
-    WHERE other.player_id = document.player_id AND other.kind = 'certificate' AND document.kind = 'certificate'
-      AND CASE
-        WHEN other.valid_until <> document.valid_until THEN other.valid_until > document.valid_until
-        ELSE other.created_at > document.created_at
-      END
-  )
-`;
+/** A player's current certificate: the latest upload if it has no date, otherwise the one that lasts longest. */
+export function selectCurrentCertificate(playerIdColumn) {
+  return sql`
+    SELECT id, valid_until
+    FROM medical_documents
+    WHERE player_id = ${playerIdColumn} AND kind = 'certificate'
+    ORDER BY (valid_until IS NULL AND created_at = max(created_at) OVER ()) DESC,
+      valid_until DESC NULLS LAST, created_at DESC, id
+    LIMIT 1
+  `;
+}
+
+const IS_REPLACED = sql`(
+  document.kind = 'certificate'
+  AND document.id <> (SELECT id FROM (${selectCurrentCertificate(sql`document.player_id`)}) AS certificate)
+)`;
 
 const SELECT_DOCUMENTS = sql`
   SELECT document.id, player_id, org_id, kind, valid_until, created_at, ${IS_REPLACED} AS is_replaced,

@@ -98,6 +98,16 @@ describe('the expiry reminder', () => {
     expect(await countReminders(family)).toBe(0);
   });
 
+  it('is sent for a certificate that outlasts a later one, despite an undated one between them', async () => {
+    const { family, player } = await createCertificateFixture();
+    await createMedicalDocument(family, player, { valid_until: null });
+    await createMedicalDocument(family, player, { valid_until: '2098-06-30' });
+
+    await runJob();
+
+    expect(await countReminders(family)).toBe(1);
+  });
+
   it('is sent again for a corrected date', async () => {
     const { family, document } = await createCertificateFixture();
     await runJob();
