@@ -110,6 +110,7 @@ export async function readPlayerFile(bytes, options) {
     dateOrder: layout.date_order,
     nameOrder: layout.name_order,
     hasSwappedDates: dates.hasSwappedDates,
+    hasCompactDates: dates.hasCompactDates,
   };
   const usedColumns = columns.filter((column) => column.field);
   const rows = table.rows

@@ -49,9 +49,15 @@ function detectSwappedDates(isoDates, numericDates) {
   );
 }
 
+// "120415" is a date without separators. Excel shortens "010415" to 10415, the serial number of a day in 1928.
+function detectCompactDates(texts) {
+  const countMatches = (pattern) => texts.filter((text) => pattern.test(text)).length;
+  return countMatches(/^\d{6}$/) > countMatches(/^\d{5}$/) / 2;
+}
+
 /**
  * Returns what a whole column says about its dates: their `order`, null if the column contradicts itself;
- * the first `ambiguousText` that depends on it; and whether the column `hasSwappedDates`.
+ * the first `ambiguousText` that depends on it; and whether the column `hasSwappedDates` or `hasCompactDates`.
  */
 export function inspectBirthDates(texts) {
   const dates = texts.map(parseDateParts);
@@ -61,6 +67,7 @@ export function inspectBirthDates(texts) {
     order: inferOrder(numericDates),
     ambiguousText: texts[dates.findIndex(isAmbiguous)],
     hasSwappedDates: detectSwappedDates(isoDates, numericDates),
+    hasCompactDates: detectCompactDates(texts),
   };
 }
 
@@ -86,12 +93,12 @@ function expandYear(year, currentYear) {
 }
 
 /** Returns the birth date that `text` spells, as YYYY-MM-DD. */
-export function parseBirthDate(text, { today, dateOrder, hasSwappedDates }) {
+export function parseBirthDate(text, { today, dateOrder, hasSwappedDates, hasCompactDates }) {
   const parts = parseDateParts(text);
   if (/^(19|20)\d\d([.,]0+)?$/.test(text) || parts?.year === YEAR_AS_SERIAL_NUMBER) {
     throw new CellError('DATE_YEAR_ONLY');
   }
-  if (!parts) {
+  if (!parts || (hasCompactDates && /^\d{5}$/.test(text))) {
     throw new CellError('DATE_INVALID');
   }
   if (hasSwappedDates && parts.format === 'iso' && canSwapDayAndMonth(parts)) {

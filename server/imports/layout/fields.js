@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, REPEATABLE_IMPORT_FIELDS } from '@tamis/domain';
 import { groupBy, removeDuplicates } from '../../utils/collections.js';
+import { NAME_SUBJECTS } from './headers.js';
 
 const PARENT_OWNERS = ['mother', 'father'];
 const GUARDIAN_OWNERS = ['guardian', ...PARENT_OWNERS];
@@ -11,6 +12,9 @@ const GUARDIAN_FIELD_SUFFIXES = {
   full_name: 'name',
   name: 'name',
 };
+
+const MAX_CATEGORY_COUNT = 5;
+const NAME_CELL_PATTERN = /^(?!(oui|non|yes|no)$)\p{L}\D+$/iu;
 
 function matchesMostValues({ values }, pattern) {
   return values.filter((value) => pattern.test(value)).length > values.length / 2;
@@ -24,6 +28,29 @@ function getSubject(column) {
     return 'email';
   }
   return matchesMostValues(column, /(\d\D?){6}/) ? 'phone' : 'full_name';
+}
+
+// A header such as "Adhérent" also stands above numbers, answers and categories.
+function holdsNames(column) {
+  if (column.header.subject !== 'unspecified') {
+    return true;
+  }
+  const isVaried = new Set(column.values).size > Math.min(column.values.length / 2, MAX_CATEGORY_COUNT);
+  return isVaried && matchesMostValues(column, NAME_CELL_PATTERN);
+}
+
+// In the export of a registration form, "Nom" and "Prénom" beside "Enfant" name the adult who filled it in.
+function omitRespondentNames(headers, columns) {
+  const nameHeaders = headers.filter(({ subject }) => NAME_SUBJECTS.includes(subject));
+  const unownedHeaders = nameHeaders.filter(({ owner }) => !owner);
+  const unownedSubjects = new Set(unownedHeaders.map(({ subject }) => subject));
+  const isCompleteName = unownedSubjects.has('full_name') || unownedSubjects.size > 1;
+  const hasPlayerName = nameHeaders.some(
+    ({ owner, index }) => owner === 'player' && holdsNames(columns[index]),
+  );
+  return isCompleteName && hasPlayerName
+    ? headers.filter((header) => !unownedHeaders.includes(header))
+    : headers;
 }
 
 // Guardians without a number are numbered in column order. Of three such columns, none is chosen.
@@ -103,9 +130,10 @@ function resolveNameField(field, column, candidateFields) {
 
 /** Returns the member of `IMPORT_FIELDS`, or null, for each of `columns`: `{ header, values }`. */
 export function guessFields(columns) {
-  const headers = columns.flatMap((column, index) =>
+  const allHeaders = columns.flatMap((column, index) =>
     column.header ? { ...column.header, subject: getSubject(column), index } : [],
   );
+  const headers = omitRespondentNames(allHeaders, columns);
   const headersByField = groupBy(headers, (header) => getCandidateField(header, headers));
   const fields = columns.map(() => null);
   for (const [field, candidates] of headersByField) {

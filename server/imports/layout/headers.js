@@ -53,7 +53,7 @@ const SUBJECTS = [
   { subject: 'unspecified', pattern: /^$/ },
 ];
 
-const NAME_SUBJECTS = ['last_name', 'first_name', 'full_name', 'name'];
+export const NAME_SUBJECTS = ['last_name', 'first_name', 'full_name', 'name'];
 
 function listWords(text) {
   const foldedText = foldText(text)

@@ -95,6 +95,10 @@ describe('a column of birth dates', () => {
     expect(dates.slice(0, 2)).toEqual(['2015-03-04', 'DATE_INVALID']);
   });
 
+  it('does not read a six-digit date that lost its leading zero as a serial number', async () => {
+    expect(await readDates(['120415', '31215'])).toEqual(['DATE_INVALID', 'DATE_INVALID']);
+  });
+
   it('follows date_order', async () => {
     expect(await readDates(['04/03/2015'], { date_order: 'month_first' })).toEqual(['2015-04-03']);
   });

@@ -68,6 +68,33 @@ it('reads the cells under a header that names only a person', async () => {
   ]);
 });
 
+it.each(['Enfant', 'Nom de l’enfant', 'Nom et prénom de l’élève', 'Child’s name'])(
+  'reads the player from "%s" instead of the adult in "Nom" and "Prénom"',
+  async (header) => {
+    const rows = await readRows(`Nom;Prénom;${header};Né le\nDurand;Claire;MARTIN Léa;12/04/2015`);
+
+    expect(rows).toMatchObject([{ first_name: 'Léa', last_name: 'Martin' }]);
+  },
+);
+
+it('asks for the last name when the only one is the adult’s', async () => {
+  await expect(
+    readFile('Nom Prénom;Prénom enfant;Né le\nDURAND Claire;Léa;12/04/2015'),
+  ).rejects.toMatchObject({
+    code: 'IMPORT_COLUMNS_MISSING',
+  });
+});
+
+it.each([
+  ['Licencié', 'Oui', 'Non'],
+  ['N° adhérent', '41', 'A42'],
+  ['Adhérent', 'Nouveau', 'Nouveau'],
+])('does not take "%s" above %s and %s for the player’s name', async (header, firstCell, secondCell) => {
+  const content = `Nom;Prénom;Né le;${header}\nMartin;Léa;12/04/2015;${firstCell}\nRoux;Tom;13/05/2016;${secondCell}`;
+
+  expect(await listFields(content)).toEqual(['last_name', 'first_name', 'birth_date', null]);
+});
+
 it('does not choose between two "Nom" columns', async () => {
   await expect(readFile('Nom;Nom;Prénom;Né le\nDubois;Martin;Léa;12/04/2015')).rejects.toMatchObject({
     code: 'IMPORT_COLUMNS_MISSING',
