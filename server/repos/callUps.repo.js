@@ -43,12 +43,17 @@ export async function getCallUp(context, callUpId) {
   return callUp;
 }
 
-/** Returns the call-ups after locking them. The locks are advisory, because a family cannot lock the rows. */
+/**
+ * Returns the call-ups after locking them. `lockSchedule` and `lockTournamentForUpdate` also wait for this
+ * transaction. The locks are advisory, because a family cannot lock the rows.
+ */
 export async function lockCallUps(context, callUpIds) {
   await runQuery(
     context,
     sql`
-      SELECT pg_advisory_xact_lock(hashtext('call_ups'), hashtext(org_id::text || tournament_id))
+      SELECT pg_advisory_xact_lock_shared(hashtext(org_id::text)),
+        pg_advisory_xact_lock_shared(hashtext('tournament'), hashtext(tournament_id::text)),
+        pg_advisory_xact_lock(hashtext('call_ups'), hashtext(org_id::text || tournament_id))
       FROM (SELECT DISTINCT org_id, tournament_id FROM call_ups WHERE id = ANY (${callUpIds}) ORDER BY 1, 2) AS selection
     `,
   );

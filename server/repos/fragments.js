@@ -16,6 +16,15 @@ export function selectArchivedPlayerIds(orgId) {
   return sql`SELECT id FROM players WHERE org_id = ${orgId} AND archived_at IS NOT NULL`;
 }
 
+/** The name of a rostered player's club, or NULL if the roster is that club's own. */
+export function selectOtherClubName(playerOrgIdColumn, rosterOrgIdColumn) {
+  return sql`
+    CASE WHEN ${playerOrgIdColumn} <> ${rosterOrgIdColumn}
+      THEN (SELECT name FROM organisations WHERE id = ${playerOrgIdColumn})
+    END
+  `;
+}
+
 /** Matches when `searchTextColumn`, a result of to_search_text, contains every word of `search`. */
 export function matchSearch(searchTextColumn, search) {
   return sql`${searchTextColumn} LIKE ALL ((SELECT to_search_patterns(${search}))::text[])`;

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord, requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy } from './fragments.js';
+import { matchSearch, paginateBy, selectOtherClubName } from './fragments.js';
 
 const SELECT_SERIES = sql`
   SELECT series.id, org_id, title, weekday_index,
@@ -21,7 +21,8 @@ const SELECT_SERIES = sql`
   CROSS JOIN LATERAL (
     SELECT coalesce(json_agg(player.id), '[]') AS player_ids, coalesce(json_agg(player), '[]') AS players
     FROM (
-      SELECT players.id, first_name, last_name, photo_key
+      SELECT players.id, first_name, last_name, photo_key,
+        ${selectOtherClubName(sql`players.org_id`, sql`series.org_id`)} AS club_name
       FROM series_players
       JOIN players ON players.id = player_id
       WHERE series_id = series.id

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord, requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { paginateBy } from './fragments.js';
+import { paginateBy, selectOtherClubName } from './fragments.js';
 
 const SELECT_SESSIONS = sql`
   SELECT session.id, session.org_id, series_id, series_date, title, session.starts_at, ends_at, court,
@@ -18,7 +18,7 @@ const SELECT_SESSIONS = sql`
           json_build_object(
             'id', player.id, 'first_name', first_name, 'last_name', last_name, 'photo_key', photo_key,
             'emergency_name', emergency_name, 'emergency_phone', emergency_phone, 'family_key', family_key,
-            'media_consent', media_consent,
+            'media_consent', media_consent, 'club_name', ${selectOtherClubName(sql`player.org_id`, sql`session.org_id`)},
             'status', attendance.status, 'reason', reason, 'source', source, 'updated_at', updated_at
           )
           ORDER BY search_name
@@ -98,6 +98,11 @@ export function listSeriesSessions(context, seriesId) {
 /** Makes other changes to the organisation's sessions and attendance wait for this transaction. */
 export async function lockSchedule(context, orgId = context.account.org_id) {
   await runQuery(context, sql`SELECT pg_advisory_xact_lock(hashtext(${orgId}))`);
+}
+
+/** Makes `lockSchedule` wait for this transaction in the caller's organisation. */
+export async function lockOwnScheduleShared(context) {
+  await runQuery(context, sql`SELECT pg_advisory_xact_lock_shared(hashtext(${context.account.org_id}))`);
 }
 
 /** Makes `lockSchedule` wait for this transaction in the organisations of `sessionIds`. */

@@ -116,8 +116,11 @@ export function listConcernedPlayers(context, tournamentId) {
       WHERE archived_at IS NULL AND id IN (
         SELECT player_id FROM programme_entries WHERE tournament_id = ${tournamentId} AND status <> 'withdrawn'
         UNION
-        SELECT player_id FROM call_ups
-        WHERE tournament_id = ${tournamentId} AND (status = 'accepted' OR deadline > ${context.now})
+        SELECT player_id
+        FROM call_ups AS call_up
+        LEFT JOIN programme_entries AS entry USING (tournament_id, player_id, org_id)
+        WHERE tournament_id = ${tournamentId}
+          AND (deadline > ${context.now} OR (call_up.status = 'accepted' AND entry.id IS NULL))
       )
     `,
   );

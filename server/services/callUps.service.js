@@ -15,7 +15,7 @@ import {
   publishCallUpChange,
 } from './callUpChanges.service.js';
 import { getTimeZone, getTodayDate } from './organisations.service.js';
-import { assertEligiblePlayers, assertNotArchived } from './players.service.js';
+import { assertEligiblePlayers, lockPlannablePlayers } from './players.service.js';
 import { publishProgrammeChange } from './programme.service.js';
 import {
   assertCanDeleteRecords,
@@ -55,7 +55,7 @@ function requireNewCallUps(insertedRows, playerIds) {
 
 export async function issueCallUps(context, fields) {
   const { player_ids, tournament_id, deadline } = fields;
-  assertNotArchived(await getWritablePlayers(context, player_ids));
+  await lockPlannablePlayers(context, player_ids);
   await assertValidDeadline(context, deadline, [await getCatalogueTournament(context, tournament_id)]);
 
   const insertedRows = await callUpsRepo.insertCallUps(context, {

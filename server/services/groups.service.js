@@ -8,8 +8,7 @@ import { HttpError, requireRecord } from '../utils/errors.js';
 import { assertActiveGroup } from './audiences.service.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
-import { assertNotArchived } from './players.service.js';
-import { getWritablePlayers } from './recordPermissions.service.js';
+import { lockPlannablePlayers } from './players.service.js';
 
 /** Locks an active group on which the caller has `permission`, a key of `getGroupPermissions`. */
 async function lockActiveGroup(context, groupId, permission) {
@@ -60,7 +59,7 @@ async function getDefaultRoleLabel(context) {
 
 export async function createGroup(context, { player_id, name, role_label }) {
   const creatorId = context.account.id;
-  assertNotArchived(await getWritablePlayers(context, [player_id]));
+  await lockPlannablePlayers(context, [player_id]);
   const groupId = await groupsRepo.insertGroup(context, { player_id, name });
   await groupsRepo.insertMember(context, {
     group_id: groupId,

@@ -2,11 +2,13 @@ import { ADMIN_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
+import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { publishEvent } from './events.service.js';
 import { claimFile } from './files.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
+import { getWritablePlayers } from './recordPermissions.service.js';
 
 /** An organisation that only receives a share cannot change the player or the family's links. */
 export function assertOwnPlayer(context, player) {
@@ -26,6 +28,15 @@ export function assertNotArchived(players) {
 /** Checks the players that are about to join a roster of the caller's organisation. */
 export async function assertEligiblePlayers(context, playerIds) {
   assertNotArchived(await playersRepo.getOrganisationPlayers(context, playerIds));
+}
+
+/**
+ * Checks the players of a new call-up, programme entry or sharing group. Archiving them or revoking their share
+ * then waits for the commit, so that it ends the new record too.
+ */
+export async function lockPlannablePlayers(context, playerIds, rule) {
+  await sessionsRepo.lockOwnScheduleShared(context);
+  assertNotArchived(await getWritablePlayers(context, playerIds, rule));
 }
 
 export function listPlayers(context, filters) {

@@ -3,12 +3,8 @@ import * as programmeRepo from '../repos/programme.repo.js';
 import { publishToCoachesAndGuardians } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { getTodayDate } from './organisations.service.js';
-import { assertNotArchived } from './players.service.js';
-import {
-  assertCanDeleteRecord,
-  assertCanEditRecord,
-  getWritablePlayers,
-} from './recordPermissions.service.js';
+import { lockPlannablePlayers } from './players.service.js';
+import { assertCanDeleteRecord, assertCanEditRecord } from './recordPermissions.service.js';
 import { getCatalogueTournament } from './tournaments.service.js';
 
 /** Tells the organisation, the club and the family of each of `records`, which have `org_id` and `player`. */
@@ -42,7 +38,7 @@ async function announceEntries(context, entries) {
 }
 
 export async function addEntries(context, fields) {
-  assertNotArchived(await getWritablePlayers(context, fields.player_ids, PROGRAMME_ENTRY_WRITE_RULE));
+  await lockPlannablePlayers(context, fields.player_ids, PROGRAMME_ENTRY_WRITE_RULE);
   const tournament = await getCatalogueTournament(context, fields.tournament_id);
   const changedIds = await programmeRepo.upsertEntries(context, tournament, fields);
   const entries = await programmeRepo.getOwnEntries(context, fields);
@@ -58,6 +54,9 @@ export async function updateEntry(context, entryId, { status }) {
   await assertCanEditRecord(context, previous, PROGRAMME_ENTRY_WRITE_RULE);
   if (status === previous.status) {
     return previous;
+  }
+  if (status !== 'withdrawn') {
+    await lockPlannablePlayers(context, [previous.player_id], PROGRAMME_ENTRY_WRITE_RULE);
   }
   await programmeRepo.updateEntryStatus(context, entryId, status);
   const entry = await programmeRepo.getEntry(context, entryId);

@@ -4,26 +4,14 @@ import {
   sendAttendanceUpdate,
 } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
-import { createOwnerContext, runAsAccount } from '../../database/context.js';
 import { saveAttendance } from '../../services/attendance.service.js';
 import { deleteSession, updateSession } from '../../services/sessions.service.js';
 import { createSessionFixture } from '../support/attendance.js';
-import { countLockWaiters } from '../support/ownerQueries.js';
+import { raceTransaction } from '../support/races.js';
 import { listNotificationTypes, listRoster, sendAttendanceUpdates } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
-
-/** Sends a request while the transaction of `work` is open, commits once it blocks, and returns its result. */
-async function raceTransaction(account, work, sendRequest) {
-  const { resultPromise } = await runAsAccount(createOwnerContext(server), account, async (context) => {
-    await work(context);
-    const request = { resultPromise: sendRequest() };
-    await expect.poll(() => countLockWaiters(server)).toBe(1);
-    return request;
-  });
-  return resultPromise;
-}
 
 function markAbsent(context, { session, player }) {
   return saveAttendance(context, [
@@ -37,6 +25,7 @@ describe('concurrent changes', () => {
     const { admin, coach, session, player } = club;
 
     await raceTransaction(
+      server,
       coach,
       (context) => markAbsent(context, club),
       () => sendAttendanceUpdate(admin, { session, player, status: 'late', updated_at: '2025-03-12T13:00Z' }),
@@ -61,6 +50,7 @@ describe('concurrent changes', () => {
     const club = await createSessionFixture(server);
 
     const response = await raceTransaction(
+      server,
       club.coach,
       (context) => markAbsent(context, club),
       () => club.admin.client.delete(`/sessions/${club.session.id}`),
@@ -73,6 +63,7 @@ describe('concurrent changes', () => {
     const club = await createSessionFixture(server);
 
     const response = await raceTransaction(
+      server,
       club.coach,
       (context) => markAbsent(context, club),
       () => club.admin.client.patch(`/sessions/${club.session.id}`, { player_ids: [] }),
@@ -85,6 +76,7 @@ describe('concurrent changes', () => {
     const { admin, coach, session, player } = await createSessionFixture(server);
 
     const entry = await raceTransaction(
+      server,
       admin,
       (context) => deleteSession(context, session.id),
       () => sendAttendanceUpdate(coach, { session, player, status: 'absent' }),
@@ -97,6 +89,7 @@ describe('concurrent changes', () => {
     const { admin, family, session, player } = await createSessionFixture(server);
 
     const entry = await raceTransaction(
+      server,
       admin,
       (context) => updateSession(context, session.id, { starts_at: context.now }),
       () => sendAttendanceUpdate(family, { session, player, status: 'excused' }),

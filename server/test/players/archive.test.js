@@ -120,6 +120,17 @@ describe('an archived player', () => {
     expect(await listPlayerNames(family)).toEqual(['Léa']);
   });
 
+  it('cannot have a withdrawn programme entry reinstated', async () => {
+    const club = await createClubFixture(server);
+    const { admin, player } = club;
+    const entry = await createProgrammeEntry(admin, { player, tournament: await createTournament(admin) });
+    await archivePlayer(club);
+
+    const response = await admin.client.patch(`/programme/${entry.id}`, { status: 'planned' });
+
+    expect(response.body.code).toBe('PLAYER_ARCHIVED');
+  });
+
   it("comes after the family's other children", async () => {
     const { admin, family } = await createArchivedFixture();
     await createPlayer(admin, { first_name: 'Zoé', guardians: [family] });

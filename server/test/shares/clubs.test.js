@@ -1,5 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listPages, listPlayerNames } from '../support/records.js';
@@ -40,6 +41,17 @@ describe('the clubs of a committee', () => {
 
   it('filter the players', async () => {
     expect(await listPlayerNames(committee.coach, { org_id: club.organisation.id })).toEqual(['Hugo', 'Léa']);
+  });
+
+  it.each([
+    ['session', createSession],
+    ['series', createSeries],
+  ])('are named on the roster of its %s', async (_description, createRecord) => {
+    expect((await createRecord(committee)).players).toMatchObject([{ club_name: 'TC des Tilleuls' }]);
+  });
+
+  it('are not named on their own rosters', async () => {
+    expect((await createSession(club)).players).toMatchObject([{ club_name: null }]);
   });
 
   it('are refused to a family', async () => {

@@ -1,17 +1,22 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createResult, postResult } from '@tamis/dev/testing/resultFixtures.js';
-import { createLeagueFixture } from '@tamis/dev/testing/sharingFixtures.js';
+import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import {
+  answerCallUp,
+  createCallUp,
   createProgrammeEntry,
   createTournament,
   postAnswer,
   postProgrammeEntry,
 } from '@tamis/dev/testing/tournamentFixtures.js';
 import { describe, expect, it } from 'vitest';
+import { createOwnerContext } from '../../database/context.js';
+import { sendCallUpReminders } from '../../jobs/tournaments.job.js';
 import { setUpServer } from '../support/server.js';
 import {
   createCallUpFixture,
   createTournamentFixture,
+  listCallUps,
   listProgramme,
   listPushTexts,
   PAST_DATES,
@@ -82,12 +87,52 @@ describe('editing a tournament', () => {
     expect(await listPushTexts(server, family, 'tournament_changed')).toEqual([]);
   });
 
+  it('announces nothing about a call-up that was accepted under a share revoked since', async () => {
+    const { club, committee } = await createLeagueFixture(server);
+    await sharePlayer(club, committee.organisation);
+    const tournament = await createTournament(committee.admin);
+    const callUp = await createCallUp(committee.admin, { player: club.player, tournament });
+    await answerCallUp(club.family, callUp, 'accepted');
+    await revokeShare(club, committee.organisation);
+
+    await updateTournament(committee.admin, tournament, NEW_DATES);
+
+    expect(await listPushTexts(server, club.family, 'tournament_changed')).toEqual([]);
+  });
+
   it('announces no correction of a past tournament', async () => {
     const { organiser, tournament, family } = await createUnsharedEntryFixture(PAST_DATES);
 
     await updateTournament(organiser, tournament, { location: 'Écully' });
 
     expect(await listPushTexts(server, family, 'tournament_changed')).toEqual([]);
+  });
+});
+
+describe('moving a committee’s tournament from 31 January to 17 and 18 January', () => {
+  async function createMovedCallUpFixture(deadline) {
+    const { admin, organiser, tournament, family, player } = await createUnsharedEntryFixture();
+    await createCallUp(admin, { player, tournament, deadline });
+    await updateTournament(organiser, tournament, { start_date: '2099-01-17', end_date: '2099-01-18' });
+    return { family, player };
+  }
+
+  it.each([
+    ['2099-01-10T17:00:00.000Z', '2099-01-10T17:00:00.000Z'],
+    ['2099-01-29T17:00:00.000Z', '2099-01-16T22:59:00.000Z'],
+    ['2099-01-31T17:00:00.000Z', '2099-01-18T22:59:00.000Z'],
+  ])('turns a club’s deadline %s into %s', async (deadline, expectedDeadline) => {
+    const { family, player } = await createMovedCallUpFixture(deadline);
+
+    expect(await listCallUps(family, player)).toMatchObject([{ deadline: expectedDeadline }]);
+  });
+
+  it('sends the reminder 24 hours before the new deadline', async () => {
+    const { family } = await createMovedCallUpFixture('2099-01-29T17:00:00.000Z');
+
+    await sendCallUpReminders({ ...createOwnerContext(server), now: new Date('2099-01-15T22:59Z') });
+
+    expect(await listPushTexts(server, family, 'call_up_reminder')).toHaveLength(1);
   });
 });
 
