@@ -73,6 +73,38 @@ const DOCUMENTS = [
   },
 ];
 
+// DOCUMENTS covers the first two, and the twins show the empty state.
+const SKIPPED_PLAYER_KEYS = ['lea', 'hugo', 'noe', 'zoe'];
+
+function buildAttestation([playerKey, { first_name, guardians }], accounts) {
+  const uploadDayOffset = playerKey === 'tom' ? -372 : -120;
+  return {
+    playerKey,
+    uploaderKey: Object.keys(accounts).find((key) => accounts[key] === guardians[0]),
+    readerKeys: [],
+    kind: 'certificate',
+    uploadDayOffset,
+    expiryDayOffset: uploadDayOffset + 365,
+    openings: [],
+    fileName: `Attestation ${first_name}.pdf`,
+    paper: {
+      author: guardians[0].display_name,
+      profession: 'Titulaire de l’autorité parentale',
+      title: 'Attestation parentale',
+      paragraphs: [
+        `J’atteste avoir rempli avec ${first_name} le questionnaire de santé du sportif mineur et répondu non à toutes les questions.`,
+      ],
+    },
+  };
+}
+
+// A guardian who has not activated their account has uploaded nothing.
+function listAttestations({ accounts, players }) {
+  return Object.entries(players)
+    .filter(([key, { guardians }]) => !SKIPPED_PLAYER_KEYS.includes(key) && guardians[0].status === 'active')
+    .map((entry) => buildAttestation(entry, accounts));
+}
+
 async function backdateDocument(context, documentId, { uploadDayOffset, openings }, { accounts, today }) {
   const getInstant = (dayOffset, time) => toInstant(addDays(today, dayOffset), time, 'Europe/Paris');
   // Marked as reminded, so that the hourly job sends no push for the demo data.
@@ -93,7 +125,7 @@ async function backdateDocument(context, documentId, { uploadDayOffset, openings
 
 export async function seedMedicalDocuments(context, demo) {
   const { accounts, players, today } = demo;
-  for (const definition of DOCUMENTS) {
+  for (const definition of [...DOCUMENTS, ...listAttestations(demo)]) {
     const { kind, paper, readerKeys, uploadDayOffset, expiryDayOffset } = definition;
     const uploaderContext = await switchAccount(context, accounts[definition.uploaderKey]);
     const content = await renderMedicalPaper({ ...paper, date: addDays(today, uploadDayOffset) });
