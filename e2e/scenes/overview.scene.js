@@ -18,7 +18,7 @@ scene('overview', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'overview-entry-today');
   await page.getByLabel(t('tabs:admin'), { exact: true }).click();
   await captureScreen(page, 'overview-entry-admin');
-  await pressButton(page, t('overview:summary'));
+  await pressButton(page, t('overview:title'));
   await captureScreen(page, 'overview');
   await captureLists({ page, captureScreen, t });
   await page.getByRole('tab', { name: t('overview:shortPeriods.last90Days') }).click();

@@ -38,7 +38,7 @@ scene('tournaments, family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'tournament-expired');
   await pressButton(page, t('common:back'));
 
-  await selectTab(page, t('tournaments:segments.programme_family'));
+  await selectTab(page, t('tournaments:segments.programme'));
   await captureScreen(page, 'tournaments-programme');
   await pressButton(page, 'Open des Tilleuls');
   await captureScreen(page, 'tournament-results');
@@ -56,7 +56,7 @@ scene('tournaments, catalogue and failures', async ({ launchApp, captureScreen, 
   const page = await launchApp(TEST_LOGINS.family);
   await pressButton(page, t('tournaments:title'));
   await captureScreen(page, 'tournaments-call-ups-empty');
-  await selectTab(page, t('tournaments:segments.programme_family'));
+  await selectTab(page, t('tournaments:segments.programme'));
   await captureScreen(page, 'tournaments-programme-cancelled');
   await pressButton(page, 'Plateau vert');
   await captureScreen(page, 'tournament-cancelled');

@@ -32,9 +32,14 @@ function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
       >
         <PlayerAvatar player={player} size={32} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" style={styles.text}>
-            {name}
-          </Text>
+          <View style={styles.text}>
+            <Text variant="bodyStrong">{name}</Text>
+            {Boolean(player.club_name) && (
+              <Text variant="caption" tone="secondary">
+                {player.club_name}
+              </Text>
+            )}
+          </View>
           {player.source === 'family' && (
             <Text variant="caption" tone="secondary" style={styles.text}>
               {formatFamilyReport(t, player)}

@@ -4,12 +4,9 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { ShortcutGrid, ShortcutTile } from '../../components/ShortcutTile';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
-import { spacing, useTheme } from '../../theme';
 
 /** Each route takes the parameter `playerId`. */
 const SHORTCUTS = [
@@ -22,39 +19,22 @@ const SHORTCUTS = [
 /** The tiles that open the parts of a player's record. A narrow screen has two per line. */
 export function PlayerShortcuts({ player }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const isSpecialist = useAccount().role === 'specialist';
   const shortcuts = SHORTCUTS.filter((shortcut) => !(isSpecialist && shortcut.isHiddenFromSpecialists));
 
   return (
-    <View style={styles.row}>
-      {shortcuts.map(({ routeName, icon: Icon, labelKey }) => (
-        <Card
+    <ShortcutGrid>
+      {shortcuts.map(({ routeName, icon, labelKey }) => (
+        <ShortcutTile
           key={routeName}
-          style={[styles.tile, isNarrowScreen && styles.halfTile]}
+          icon={icon}
+          label={t(labelKey)}
+          isIconAbove={!isNarrowScreen}
           onPress={() => navigation.navigate(routeName, { playerId: player.id })}
-        >
-          <Icon size={20} color={colors.link} />
-          <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
-            {t(labelKey)}
-          </Text>
-        </Card>
+        />
       ))}
-    </View>
+    </ShortcutGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 0,
-    paddingVertical: 10,
-  },
-  halfTile: { flexBasis: '40%' },
-});

@@ -28,6 +28,7 @@ export function SeriesPlayers({ query, header, isEditable }) {
     return (
       <ListRow
         title={name}
+        subtitle={player.club_name}
         leading={<PlayerAvatar player={player} />}
         action={
           isEditable && (

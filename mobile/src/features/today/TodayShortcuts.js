@@ -1,56 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import { canAnnounceCancellation, MANAGER_ROLES } from '@tamis/domain';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import { MANAGER_ROLES } from '@tamis/domain';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { ShortcutGrid, ShortcutTile } from '../../components/ShortcutTile';
 import { useAccount } from '../../services/accountStore';
-import { spacing } from '../../theme';
+import { OverviewShortcut } from '../overview/OverviewShortcut';
 
-/** Opens the announcements, the tournaments, the overview, or the cancellation of `sessions`, those of `date`. */
-export function TodayShortcuts({ date, sessions, now }) {
-  const { t } = useTranslation('announcements');
+export function TodayShortcuts() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useAccount();
+  const isManager = MANAGER_ROLES.includes(useAccount().role);
 
   return (
-    <View style={styles.row}>
-      <Chip
+    <ShortcutGrid>
+      <ShortcutTile
         icon={Megaphone}
-        label={t('title')}
-        style={styles.chip}
+        label={t('announcements:title')}
         onPress={() => navigation.navigate('Announcements', { segment: 'sent' })}
       />
-      <Chip
+      <ShortcutTile
         icon={Trophy}
         label={t('tournaments:title')}
-        style={styles.chip}
         onPress={() => navigation.navigate('TournamentsOverview')}
       />
-      {MANAGER_ROLES.includes(account.role) && (
-        <Chip
-          icon={ChartColumn}
-          label={t('overview:title')}
-          style={styles.chip}
-          onPress={() => navigation.navigate('Overview')}
-        />
+      {isManager && (
+        <>
+          <ShortcutTile
+            icon={CalendarCog}
+            label={t('sessions:manage')}
+            onPress={() => navigation.navigate('Sessions')}
+          />
+          <OverviewShortcut />
+        </>
       )}
-      {sessions.some((session) => canAnnounceCancellation(account, session, now)) && (
-        <Chip
-          icon={CloudRain}
-          label={t('cancel.shortcut')}
-          style={styles.chip}
-          onPress={() => navigation.navigate('CancelSessions', { date })}
-        />
-      )}
-    </View>
+    </ShortcutGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
-});

@@ -39,12 +39,10 @@ export function TournamentRow({
         <Text variant="caption" tone="secondary">
           {formatDatesAndLocation(tournament)}
         </Text>
-        <View style={styles.line}>
-          <Text variant="caption" tone="secondary" style={styles.classification}>
-            {formatClassification(tournament)}
-          </Text>
-          {isNarrowScreen && badge}
-        </View>
+        <Text variant="caption" tone="secondary">
+          {formatClassification(tournament)}
+        </Text>
+        {isNarrowScreen && badge && <View style={styles.line}>{badge}</View>}
         {children}
       </View>
     </Touchable>
@@ -62,6 +60,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   name: { flex: 1 },
-  classification: { flexGrow: 1, flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { ShortcutGrid, ShortcutTile } from '../../components/ShortcutTile';
 import { AccountList } from '../../features/accounts/AccountList';
 import { PendingRequestsRow } from '../../features/erasure/PendingRequestsRow';
 import { AccountButton } from '../../features/me/AccountButton';
@@ -47,20 +48,26 @@ export function AdminScreen({ navigation }) {
           onPress={() => navigation.navigate('NewTournament')}
         />
       )}
-      <IconButton
-        icon={ScrollText}
-        label={t('audit:title')}
-        onPress={() => navigation.navigate('AuditLog')}
-      />
       <AccountButton />
     </>
   );
   // Each segment renders this at the top of its list, so that it scrolls away with the rows.
   const header = (
     <>
-      {!isSearching && <PendingRequestsRow />}
-      {!isSearching && <SetupChecklist />}
-      {!isSearching && <OverviewShortcut />}
+      {!isSearching && (
+        <>
+          <PendingRequestsRow />
+          <SetupChecklist />
+          <ShortcutGrid>
+            <OverviewShortcut />
+            <ShortcutTile
+              icon={ScrollText}
+              label={t('audit:title')}
+              onPress={() => navigation.navigate('AuditLog')}
+            />
+          </ShortcutGrid>
+        </>
+      )}
       <SegmentedControl
         label={t('segmentsLabel')}
         options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}

@@ -66,9 +66,9 @@ function ChildProfile({ playerId }) {
       <ContactsSection player={player} />
       <MedicalSection player={player} />
       <TypicalWeekSection player={player} />
-      <SharesSection player={player} />
-      <GroupsSection player={player} />
       <AttendanceSection player={player} />
+      <GroupsSection player={player} />
+      <SharesSection player={player} />
       <DataSection player={player} />
     </>
   );

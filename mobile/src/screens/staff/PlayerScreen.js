@@ -45,13 +45,13 @@ export function PlayerScreen({ route }) {
             <ConsentRow player={player} />
           </ListGroup>
           {player.has_full_record && <MedicalSection player={player} />}
-          {player.has_full_record && <GroupsSection player={player} />}
-          {player.has_full_record && <SharesSection player={player} />}
-          <TypicalWeekSection player={player} />
           <PlayerDetails player={player} />
+          <TypicalWeekSection player={player} />
+          <PlayerClasses classes={player.classes} />
           <PlayerNextSessions playerId={playerId} />
           <AttendanceSection player={player} />
-          <PlayerClasses classes={player.classes} />
+          {player.has_full_record && <GroupsSection player={player} />}
+          {player.has_full_record && <SharesSection player={player} />}
         </>
       ) : (
         <QueryFallback query={playerQuery} />

@@ -47,6 +47,12 @@ async function saveRoster() {
   return listRequests('POST /attendance')[0].body.attendance_updates;
 }
 
+it('names the club of a shared player', async () => {
+  await renderRoster({ players: [{ ...lea, club_name: 'AS Beaurivage' }] });
+
+  expect(screen.getByText('AS Beaurivage')).toBeOnTheScreen();
+});
+
 describe('marking', () => {
   it('presets a reported absence to excused, with its reason', async () => {
     await renderRoster({ players: [{ ...lea, ...FAMILY_REPORT }] });

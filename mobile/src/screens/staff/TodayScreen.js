@@ -1,14 +1,14 @@
-import { getWeekStartDate } from '@tamis/domain';
+import { canAnnounceCancellation, getWeekStartDate } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { CancelSessionsButton } from '../../features/announcements/CancelSessionsButton';
 import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
 import { UnsavedRosterBanners } from '../../features/attendance/UnsavedRosterBanners';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
-import { ManageSessionsRow } from '../../features/sessions/ManageSessionsRow';
 import { useCurrentOrNextSession, useSelectedDate, useSessionScope } from '../../features/today/hooks';
 import { NoSessionsState } from '../../features/today/NoSessionsState';
 import { TodayHero } from '../../features/today/TodayHero';
@@ -36,6 +36,7 @@ export function TodayScreen({ navigation }) {
   const weekSessions = weekQuery.data ?? [];
   const daySessions = weekSessions.filter((session) => toCalendarDate(session.starts_at) === selectedDate);
   const hasSessions = daySessions.length > 0;
+  const canCancel = daySessions.some((session) => canAnnounceCancellation(account, session, now));
   const listedSessions = daySessions.filter((session) => session.id !== heroSession?.id);
   const listTitle =
     listedSessions.length < daySessions.length ? t('alsoToday') : formatDayTitle(selectedDate);
@@ -70,9 +71,8 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
-      <TodayShortcuts date={selectedDate} sessions={daySessions} now={now} />
+      <TodayShortcuts />
       <CurrentAnnouncements now={now} />
-      {hasSessions && <ManageSessionsRow />}
     </>
   );
 
@@ -82,7 +82,7 @@ export function TodayScreen({ navigation }) {
         query={weekQuery}
         items={listedSessions}
         header={header}
-        footer={!hasSessions && <ManageSessionsRow />}
+        footer={canCancel && <CancelSessionsButton date={selectedDate} />}
         skeleton={<Skeleton hasHero={isToday} rowCount={3} />}
         empty={
           hasSessions ? null : (
