@@ -1,8 +1,11 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { ActivityIndicator, Platform, TextInput, View } from 'react-native';
 import { createThemedStyles, sizes, spacing, typography, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+
+// Android resets a removed numberOfLines to 1, and would then show a single line of the typed text.
+const PLACEHOLDER_LINE_COUNT = Platform.OS === 'android' ? undefined : 1;
 
 /**
  * A text input that grows with its `value`, and its Send button. As the `footer` of a Screen, it follows the
@@ -31,8 +34,7 @@ export function Composer({
         value={value}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        // Only typed text takes several lines, never the placeholder.
-        numberOfLines={value ? undefined : 1}
+        numberOfLines={value ? undefined : PLACEHOLDER_LINE_COUNT}
         maxFontSizeMultiplier={2}
         style={styles.input}
         {...inputProps}
