@@ -50,9 +50,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // More than two segments share the width by their labels' lengths, which French needs on a small phone.
   half: { flexBasis: 0 },
   thumb: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    // With flexGrow, Yoga would stretch a thumb that is taller than this to the height of the screen.
+    minHeight: sizes.touchTarget - 2 * THUMB_INSET,
     paddingHorizontal: spacing.xs / 2,
     borderRadius: radii.control - THUMB_INSET,
   },

@@ -7,6 +7,11 @@ const COLOR_NAMES = { default: 'text', secondary: 'textSecondary' };
 const MAX_FONT_SCALES = { display: 1.2, title: 1.3, subtitle: 1.4, heading: 1.6, badge: 1.5, micro: 1.4 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
+// A phone scales the font but not lineHeight: a frame rounded just under it would get the minimum font size.
+function omitLineHeight({ lineHeight, ...fontStyle }) {
+  return fontStyle;
+}
+
 /**
  * `variant` is a key of `typography`. `tone` is `default`, `secondary` or the name of a theme colour
  * (`link`, `danger`, `onHero`…). `isTabular` gives digits equal widths, for times and scores.
@@ -19,7 +24,7 @@ export function Text({ variant = 'body', tone = 'default', isTabular, isCentered
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        textProps.adjustsFontSizeToFit ? omitLineHeight(typography[variant]) : typography[variant],
         { color },
         isTabular && styles.tabular,
         isCentered && styles.centered,
