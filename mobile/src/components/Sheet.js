@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorSchemeContext, createThemedStyles, radii, spacing } from '../theme';
 import { SheetHeader } from './SheetHeader';
+import { SheetContainer } from './SheetProvider';
 import { hideToast } from './toast';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -65,6 +66,8 @@ function PresentedSheet({
     <View
       role="dialog"
       aria-label={title}
+      // A flattened view receives no escape gesture. On Android, its label would replace its texts.
+      collapsable={Platform.OS !== 'ios'}
       style={isFullHeight && styles.fill}
       onAccessibilityEscape={onClose}
     >
@@ -122,16 +125,6 @@ function useCloseOnNavigation(onClose) {
   }, []);
 }
 
-// VoiceOver ignores only the siblings of a modal view, so the outermost view is the modal one.
-function SheetContainer({ children }) {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
-  );
-}
-
 // The portal is outside the colour scheme of a DarkScreen.
 function DarkSheetContainer({ children }) {
   return (
@@ -168,7 +161,6 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.hero,

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScreenBannersContext } from '../components/ScreenBannersContext';
+import { SheetProvider } from '../components/SheetProvider';
 import { FailedUploadsBanner } from '../features/files/FailedUploadsBanner';
 import { EmailConfirmationBanner } from '../features/me/EmailConfirmationBanner';
 import { usePushHandlers } from '../features/notifications/hooks';
@@ -29,7 +29,7 @@ const signedInBanners = (
 
 // One provider per root screen, so that open sheets unmount with their account's navigator.
 function renderScreenLayout({ children }) {
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return <SheetProvider>{children}</SheetProvider>;
 }
 
 export function RootNavigator({ apiUrl, onReady }) {
