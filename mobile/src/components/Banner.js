@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../theme';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -44,7 +45,7 @@ export function Banner({
     </Touchable>
   );
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: background }, style]}>
+    <LiveRegion style={[styles.banner, { backgroundColor: background }, style]}>
       <Icon size={18} color={foreground} />
       <View style={styles.content}>
         <Text role="alert" variant="captionStrong" style={[styles.message, { color: foreground }]}>
@@ -58,7 +59,7 @@ export function Banner({
           <X size={18} color={foreground} />
         </Touchable>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

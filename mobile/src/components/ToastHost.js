@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { hideToast, useToastStore } from './toast';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ import { useAnnouncement } from './useAnnouncement';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
-/** Shows what `showToast` sends. Render it once, after BottomSheetModalProvider, so that it covers sheets. */
+/** Shows what `showToast` sends. Render it once, after SheetProvider, so that it covers sheets. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -21,7 +21,7 @@ export function ToastHost() {
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.host, { bottom }]}>
-      <View aria-live="polite">{toast && <Toast toast={toast} />}</View>
+      <LiveRegion>{toast && <Toast toast={toast} />}</LiveRegion>
     </KeyboardStickyView>
   );
 }

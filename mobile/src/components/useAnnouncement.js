@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Reads `message` aloud in VoiceOver. iOS has no live regions; elsewhere `aria-live` does this. */
+/** Reads `message` aloud in VoiceOver. iOS has no live regions; on Android a LiveRegion does this. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { LiveRegion } from '../LiveRegion';
 import { Text } from '../Text';
 
 /** Puts `label` above a control, and `errorMessage` or `hint` below it. */
@@ -29,13 +30,13 @@ export function Field({
         )}
       </View>
       {children}
-      <View aria-live="polite">
+      <LiveRegion>
         {Boolean(note) && (
           <Text variant="caption" tone={errorMessage ? 'danger' : hintTone} style={styles.note}>
             {note}
           </Text>
         )}
-      </View>
+      </LiveRegion>
     </View>
   );
 }

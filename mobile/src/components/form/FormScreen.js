@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { LiveRegion } from '../LiveRegion';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -81,9 +82,11 @@ export function FormScreen({
         />
       )}
       {Boolean(footerNote) && (
-        <Text aria-live="polite" variant="caption" tone="secondary" isCentered>
-          {footerNote}
-        </Text>
+        <LiveRegion>
+          <Text variant="caption" tone="secondary" isCentered>
+            {footerNote}
+          </Text>
+        </LiveRegion>
       )}
     </>
   );

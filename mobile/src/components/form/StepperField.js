@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing, typography } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Input } from '../Input';
+import { LiveRegion } from '../LiveRegion';
 import { Text } from '../Text';
 
 const INPUT_WIDTH = 48;
@@ -62,13 +63,13 @@ export function StepperField({ name, label, max, step = 1 }) {
           />
         </View>
       </View>
-      <View aria-live="polite">
+      <LiveRegion>
         {error && (
           <Text variant="caption" tone="danger" style={styles.error}>
             {error.message}
           </Text>
         )}
-      </View>
+      </LiveRegion>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconLabel } from '../../components/IconLabel';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
@@ -38,9 +39,9 @@ export function RosterSaveBar({ session, draft }) {
         isLoading={queueAttendance.isPending}
         onPress={saveChanges}
       />
-      <View aria-live="polite" style={styles.status}>
+      <LiveRegion style={styles.status}>
         <SaveStatus players={session.players} changes={draft.changes} />
-      </View>
+      </LiveRegion>
     </>
   );
 }

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { LiveRegion } from '../../components/LiveRegion';
 import { Text } from '../../components/Text';
 import { formatQuarterName } from './formatters';
 
@@ -18,9 +19,11 @@ export function QuarterStepper({ value, maxValue, style, onChange }) {
         label={t('previous')}
         onPress={() => onChange(addQuarters(value, -1))}
       />
-      <Text role="heading" aria-live="polite" variant="bodyStrong" isCentered style={styles.name}>
-        {formatQuarterName(value)}
-      </Text>
+      <LiveRegion style={styles.name}>
+        <Text role="heading" variant="bodyStrong" isCentered>
+          {formatQuarterName(value)}
+        </Text>
+      </LiveRegion>
       <IconButton
         icon={ChevronRight}
         variant="plain"
