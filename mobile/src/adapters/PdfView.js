@@ -25,6 +25,8 @@ export function PdfView({ uri, password, style, onPageChange, onPasswordError, o
       password={password}
       fitPolicy={FIT_WIDTH_POLICY}
       maxScale={MAX_SCALE}
+      // The library declares no default for this prop, which iOS then reads as false.
+      enableDoubleTapZoom
       trustAllCerts={false}
       renderActivityIndicator={() => null}
       style={style}

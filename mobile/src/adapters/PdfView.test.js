@@ -13,6 +13,10 @@ function renderPdf() {
   return Pdf.mock.lastCall[0];
 }
 
+it('enables zooming with a double tap', () => {
+  expect(renderPdf().enableDoubleTapZoom).toBe(true);
+});
+
 it('reports a locked document', () => {
   renderPdf().onError(new Error('Password required or incorrect password.'));
 

@@ -46,7 +46,10 @@ export function ConfidentialFileViewer({ title, fetchFile, ...screenProps }) {
 
   return (
     <DarkScreen title={title} {...screenProps}>
-      <View style={[styles.content, !isVisible && styles.hidden]}>{renderContent()}</View>
+      {/* If flattened, this view would reattach the PDF at each change of opacity, which reloads it. */}
+      <View collapsable={false} style={[styles.content, !isVisible && styles.hidden]}>
+        {renderContent()}
+      </View>
       <View style={styles.note}>
         <IconLabel icon={Lock} label={t('viewer.confidential')} />
       </View>
