@@ -21,7 +21,8 @@ export function App({ adapters, apiUrl }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading focuses a hidden input, which can show iOS's keyboard over the splash screen. */}
+        <KeyboardProvider preload={false}>
           <StatusBar style="auto" />
           <ErrorBoundary onError={SplashScreen.hide}>
             <AppContent adapters={adapters} apiUrl={apiUrl} />
