@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { PHONE_RULES } from './eslint.phone.js';
 
 const SERVER_LAYERS = ['routes', 'controllers', 'services', 'repos', 'models'];
 const MOBILE_LAYERS = ['navigation', 'screens', 'features', 'components', 'services'];
@@ -60,6 +61,7 @@ export default defineConfig([
       globals: { ...globals['shared-node-browser'], ...globals.commonjs, process: 'readonly' },
     },
   },
+  { files: ['domain/**/*.js', 'mobile/**/*.js'], ignores: TEST_FILES, rules: PHONE_RULES },
   { files: ['mobile/**/*.test.js', 'mobile/test/**/*.js'], languageOptions: { globals: globals.jest } },
   { files: ['dev/preview/**/*.js', 'e2e/**/*.js'], languageOptions: { globals: globals.browser } },
 ]);
