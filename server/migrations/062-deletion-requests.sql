@@ -29,3 +29,9 @@ CREATE POLICY insert_as_holder_or_guardian ON deletion_requests FOR INSERT WITH 
 );
 CREATE POLICY delete_as_admin_or_requester ON deletion_requests FOR DELETE
   USING (org_id = (SELECT get_administered_org_id()) OR requester_id = (SELECT get_account_id()));
+
+-- A former admin loses these notifications with the requests that they open.
+CREATE POLICY exclude_former_admins ON notifications AS RESTRICTIVE FOR SELECT USING (
+  type NOT IN ('account_deletion_requested', 'player_deletion_requested') OR audience = 'family'
+  OR (SELECT get_administered_org_id()) IS NOT NULL
+);

@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import {
   eraseAccount,
   listDeletionRequests,
@@ -70,6 +70,15 @@ describe.each([
     await getData(withdrawRequest(family, request));
 
     expect([await listDeletionRequests(admin), await listNotificationTypes(admin)]).toEqual([[], []]);
+  });
+
+  it('leaves the inbox of a demoted admin', async () => {
+    const { admin, organisation } = await createRequestFixture();
+    const otherAdmin = await createActiveAccount(server, organisation, { role: 'admin' });
+
+    await getData(otherAdmin.client.patch(`/accounts/${admin.id}`, { role: 'section_head' }));
+
+    expect(await listNotificationTypes(admin)).toEqual([]);
   });
 
   it('notifies its author when declined', async () => {
