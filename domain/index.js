@@ -8,6 +8,7 @@ export * from './calendar.js';
 export * from './calendarSubscriptions.js';
 export * from './callUps.js';
 export * from './dataRights.js';
+export * from './elision.js';
 export * from './errorCodes.js';
 export * from './files.js';
 export * from './groups.js';

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { formatFrenchPossessive } from '@tamis/domain';
 import { createInstance } from 'i18next';
 import { test } from './fixtures.js';
 
@@ -22,11 +23,13 @@ export const scene = test.extend({
   /** The app's translation function for the project's language: `t('auth:signIn.submit')`. */
   t: async ({ locale }, provide) => {
     const { language } = new Intl.Locale(locale);
-    const t = await createInstance().init({
+    const i18n = createInstance();
+    const t = await i18n.init({
       lng: language,
       resources: { [language]: loadTranslations(language) },
       interpolation: { escapeValue: false },
     });
+    i18n.services.formatter.add('possessive', formatFrenchPossessive);
     await provide(t);
   },
 

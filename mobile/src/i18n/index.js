@@ -2,7 +2,7 @@ import 'dayjs/locale/en-gb';
 import 'dayjs/locale/fr';
 // Hermes lacks Intl.PluralRules, which i18next needs to treat a French count of 0 as singular.
 import 'intl-pluralrules';
-import { LOCALES, NOTIFICATION_NAMESPACE, NOTIFICATION_TEXTS } from '@tamis/domain';
+import { formatFrenchPossessive, LOCALES, NOTIFICATION_NAMESPACE, NOTIFICATION_TEXTS } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
@@ -12,9 +12,6 @@ import { fr } from './fr';
 
 const FALLBACK_LOCALE = 'en';
 const DAYJS_LOCALES = { en: 'en-gb', fr: 'fr' };
-
-// "de" elides before a vowel sound: d’Éloïse, d’Hugo and d’Yves, but de Yanis.
-const FRENCH_ELISION_PATTERN = /^([aeiouhœæ]|y[^aeiou])/i;
 
 export const i18n = createInstance();
 
@@ -26,10 +23,6 @@ export function getDeviceLocale() {
 
 export function setLanguage(locale) {
   return i18n.changeLanguage(locale);
-}
-
-function formatFrenchPossessive(name) {
-  return FRENCH_ELISION_PATTERN.test(name.normalize('NFD')) ? `d’${name}` : `de ${name}`;
 }
 
 i18n.on('languageChanged', (locale) => dayjs.locale(DAYJS_LOCALES[locale]));
