@@ -1,3 +1,4 @@
+import { NOTIFICATION_TYPES } from '@tamis/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockList } from '../../test/apiMock';
 import { pressLabel, pressText } from '../../test/press';
@@ -5,6 +6,7 @@ import { buildAccount, buildNotification, buildPushData } from '../../test/recor
 import { navigateTo } from '../../test/renderApp';
 import { buildSessionAt, family, hugo, lea, mockSchedule, renderSchedule } from '../../test/schedule';
 import { navigationRef } from './navigators';
+import { getNotificationRoute } from './notificationRoutes';
 
 const coach = buildAccount({ role: 'coach', players: [lea, hugo] });
 const session = buildSessionAt('2027-01-18T17:00', { players: [lea, hugo] });
@@ -19,6 +21,41 @@ beforeEach(() => {
 function findSessionSheet() {
   return screen.findByLabelText('U12 Competition');
 }
+
+/** Lists the notification types whose screen or tab is missing from the mounted navigator of `audience`. */
+function listTypesWithoutScreen(audience) {
+  const stackState = navigationRef.getRootState().routes[0].state;
+  const tabsRoute = stackState.routes[0];
+  return NOTIFICATION_TYPES.filter((type) => {
+    const target = getNotificationRoute(buildNotification({ type, audience, subject_id: 'subject' })).params;
+    return target.screen === tabsRoute.name
+      ? !tabsRoute.state.routeNames.includes(target.params.screen)
+      : !stackState.routeNames.includes(target.screen);
+  });
+}
+
+it('lacks a family screen only for types that go to staff alone', async () => {
+  await renderSchedule();
+
+  expect(listTypesWithoutScreen('family')).toEqual(['shared_player_added', 'shared_player_removed']);
+});
+
+it('lacks a staff screen only for types that go to families alone', async () => {
+  await renderSchedule({ account: buildAccount({ role: 'admin' }) });
+
+  expect(listTypesWithoutScreen('staff')).toEqual([
+    'remark_added',
+    'objectives_set',
+    'objectives_changed',
+    'review_published',
+    'review_corrected',
+    'consent_changed',
+    'player_deletion_declined',
+    'player_erased',
+    'document_expiring',
+    'guardian_linked',
+  ]);
+});
 
 it('opens the session of the right child from a push', async () => {
   const { pushNotifications } = await renderSchedule();
