@@ -1,26 +1,26 @@
 export const notificationTexts = {
   attendance_absent: {
     title: '{{player_name}} was marked absent',
-    body: 'Session of {{date}} at {{time}}.',
+    body: 'Session on {{date}} at {{time}}.',
   },
   attendance_late: {
     title: '{{player_name}} was marked late',
-    body: 'Session of {{date}} at {{time}}.',
+    body: 'Session on {{date}} at {{time}}.',
   },
   attendance_corrected: {
     title: 'Attendance corrected for {{player_name}}',
-    body_present: '{{player_name}} did attend the session of {{date}} at {{time}}.',
-    body_excused: 'The absence of {{date}} at {{time}} is now excused.',
-    body_expected: 'The mark for the session of {{date}} at {{time}} was removed.',
+    body_present: '{{player_name}} did attend the session on {{date}} at {{time}}.',
+    body_excused: 'The absence on {{date}} at {{time}} is now excused.',
+    body_expected: 'The mark for the session on {{date}} at {{time}} was removed.',
   },
   absence_reported: {
     title: 'Absence reported for {{player_name}}',
-    body_one: 'Session of {{date}} at {{time}}.',
+    body_one: 'Session on {{date}} at {{time}}.',
     body_other: '{{count}} sessions, starting {{date}}.',
   },
   absence_withdrawn: {
     title: '{{player_name}} is coming after all',
-    body_one: 'Session of {{date}} at {{time}}.',
+    body_one: 'Session on {{date}} at {{time}}.',
     body_other: '{{count}} sessions, starting {{date}}.',
   },
   session_cancelled: {
@@ -28,7 +28,7 @@ export const notificationTexts = {
     title_family_other: 'Sessions cancelled for {{player_name}}',
     title_staff_one: 'Your session is cancelled',
     title_staff_other: 'Your sessions are cancelled',
-    body_one: 'The session of {{date}} at {{time}} will not take place.',
+    body_one: 'The session on {{date}} at {{time}} will not take place.',
     body_other: '{{count}} sessions will not take place, starting {{date}}.',
   },
   session_restored: {
@@ -36,7 +36,7 @@ export const notificationTexts = {
     title_family_other: 'Sessions added for {{player_name}}',
     title_staff_one: 'Your session is back on',
     title_staff_other: 'Sessions added to your class',
-    body_one: 'The session of {{date}} at {{time}} will take place after all.',
+    body_one: 'The session on {{date}} at {{time}} will take place after all.',
     body_other: '{{count}} sessions will take place after all, starting {{date}}.',
   },
   session_changed: {
@@ -52,8 +52,8 @@ export const notificationTexts = {
     title_family_other: 'Sessions cancelled for {{player_names}}',
     title_staff_one: 'Your session is cancelled',
     title_staff_other: 'Your sessions are cancelled',
-    body_one: 'The session of {{date}} at {{start_times}} will not take place.',
-    body_other: 'The sessions of {{date}} at {{start_times}} will not take place.',
+    body_one: 'The session on {{date}} at {{start_times}} will not take place.',
+    body_other: 'The sessions on {{date}} at {{start_times}} will not take place.',
     conjunction: 'and',
   },
   announcement_added: {
@@ -75,7 +75,7 @@ export const notificationTexts = {
   attachment_added: {
     title_family: 'New file for {{player_name}}',
     title_staff: '{{author_name}} shared a file',
-    body: 'Session of {{date}} at {{time}}.',
+    body: 'Session on {{date}} at {{time}}.',
   },
   post_added: {
     title_photo: 'New photo of {{player_name}}',
@@ -88,7 +88,7 @@ export const notificationTexts = {
     body: 'Posted by {{author_name}}.',
   },
   annotation_added: {
-    title: 'New video analysis for {{player_name}}',
+    title: 'New posture analysis for {{player_name}}',
     body: '{{author_name}} annotated a video.',
   },
   comment_added: {
@@ -132,11 +132,11 @@ export const notificationTexts = {
   },
   call_up_changed: {
     title: 'Call-up updated for {{player_name}}',
-    body: '{{tournament_name}}. Its note or deadline has changed.',
+    body: '{{tournament_name}}. The note or the deadline has changed.',
   },
   call_up_withdrawn: {
     title: 'Call-up withdrawn for {{player_name}}',
-    body: '{{tournament_name}}. You have nothing to do.',
+    body: '{{tournament_name}}. No action is needed.',
   },
   call_up_answered: {
     title_accepted: 'Call-up accepted for {{player_name}}',
@@ -146,7 +146,7 @@ export const notificationTexts = {
   programme_entry_changed: {
     title_planned: 'Tournament planned for {{player_name}}',
     title_entered: '{{player_name}} is entered for a tournament',
-    title_withdrawn: '{{player_name}} is withdrawn from a tournament',
+    title_withdrawn: '{{player_name}} has been withdrawn from a tournament',
     body: '{{tournament_name}}, {{start_date}}.',
   },
   tournament_changed: {

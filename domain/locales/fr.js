@@ -11,7 +11,7 @@ export const notificationTexts = {
     title: 'Appel corrigé pour {{player_name}}',
     body_present: '{{player_name}} était bien à la séance du {{date}} à {{time}}.',
     body_excused: 'L’absence du {{date}} à {{time}} est désormais excusée.',
-    body_expected: 'La mention portée sur la séance du {{date}} à {{time}} a été retirée.',
+    body_expected: 'Le pointage de la séance du {{date}} à {{time}} a été effacé.',
   },
   absence_reported: {
     title: 'Absence signalée pour {{player_name}}',
@@ -88,7 +88,7 @@ export const notificationTexts = {
     body: 'Publiés par {{author_name}}.',
   },
   annotation_added: {
-    title: 'Nouvelle analyse vidéo pour {{player_name}}',
+    title: 'Nouvelle analyse de posture pour {{player_name}}',
     body: '{{author_name}} a annoté une vidéo.',
   },
   comment_added: {
@@ -132,7 +132,7 @@ export const notificationTexts = {
   },
   call_up_changed: {
     title: 'Convocation modifiée pour {{player_name}}',
-    body: '{{tournament_name}}. Son message ou sa date limite a changé.',
+    body: '{{tournament_name}}. Le message ou la date limite a changé.',
   },
   call_up_withdrawn: {
     title: 'Convocation retirée pour {{player_name}}',

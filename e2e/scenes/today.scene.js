@@ -17,7 +17,7 @@ async function openCurrentRoster(page, server, t) {
 }
 
 function markPlayer(page, t, name, status) {
-  return page.getByRole('radio', { name: `${t(`attendance:statuses.${status}`)}, ${name}` }).click();
+  return page.getByRole('radio', { name: `${t(`attendance:shortStatuses.${status}`)}, ${name}` }).click();
 }
 
 function waitForText(page, text) {

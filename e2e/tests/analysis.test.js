@@ -87,7 +87,7 @@ test('acceptance 7: the family sees the angle on the frame at 1200 ms', async ({
 
   await test.step("the family's notification opens that frame", async () => {
     await pressButton(page, /^Notifications/);
-    await pressButton(page, 'New video analysis for Hugo');
+    await pressButton(page, 'New posture analysis for Hugo');
     await expectRightAngle(page);
     await expectDisplayedFrame(page.locator('video'), 36);
     await expect(page.getByText('Bend a little more.')).toBeVisible();

@@ -12,7 +12,7 @@ test('acceptance 6: a coach’s search never finds another club’s player', asy
   await expect(playerNames).toHaveText(['Léa Martin']);
 
   await page.getByRole('searchbox').fill('blanc');
-  await expect(page.getByText('No matches')).toBeVisible();
+  await expect(page.getByText('Nothing found')).toBeVisible();
 
   await page.getByRole('searchbox').fill('lea');
   await expect(playerNames).toHaveText(['Léa Martin']);

@@ -1,5 +1,5 @@
 export const texts = {
-  tagline: 'Les progrès de chaque joueur, partagés avec ceux qui l’accompagnent.',
+  tagline: 'Les progrès de chaque joueur, partagés avec ceux qui l’entourent.',
   defaultRoleLabel: 'Entraîneur',
   attendanceExport: {
     fileName: 'presences',
@@ -40,7 +40,7 @@ export const texts = {
     template: {
       fileName: 'joueurs-tamis.csv',
       rows: [
-        'Nom;Prénom;Date de naissance;Parent 1;E-mail parent 1;Parent 2;E-mail parent 2;Téléphone d’urgence;Classement;Groupe',
+        'Nom;Prénom;Date de naissance;Parent 1;E-mail parent 1;Parent 2;E-mail parent 2;Téléphone d’urgence;Classement;Cours',
         'Exemple;Léa;23/04/2015;Claire Exemple;claire@example.org;Thomas Exemple;thomas@example.org;06 39 98 12 34;NC;',
         'Exemple;Hugo;17/09/2018;Claire Exemple;claire@example.org;;;06 39 98 12 34;Orange;',
       ],
@@ -54,7 +54,7 @@ export const texts = {
     format:
       'Les fichiers .json s’ouvrent dans tout éditeur de texte ; leurs horodatages sont en UTC. Les photos, vidéos, notes vocales et PDF sont dans le dossier qui porte le nom de leur rubrique, et la ligne « file » d’un élément en donne le chemin.',
     medicalNote:
-      'Le fichier d’un document médical n’est inclus que si vous figurez parmi ses lecteurs désignés. Cette archive n’est pas chiffrée : gardez-la en lieu sûr.',
+      'Le fichier d’un document médical n’est inclus que si vous faites partie des personnes désignées. Cette archive n’est pas chiffrée : gardez-la en lieu sûr.',
     withoutVideos:
       'Vous avez choisi d’exclure les vidéos. Leurs légendes, commentaires et annotations sont inclus.',
     missingFiles: 'Ces fichiers n’étaient plus disponibles pendant le téléchargement :',
@@ -94,7 +94,7 @@ export const texts = {
       message:
         'Ouvrez ce lien sur votre téléphone pour choisir le nouveau mot de passe de votre compte {{organisation_name}}.',
       action: 'Choisir un mot de passe',
-      note: 'Ce lien à usage unique est valable 1 heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste le même.',
+      note: 'Ce lien à usage unique est valable une heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste le même.',
     },
     email_changed: {
       subject: 'Votre adresse de connexion à Tamis a changé',
@@ -103,7 +103,7 @@ export const texts = {
       note: 'Si cette adresse n’est pas la vôtre, ne la confirmez pas dans l’application et contactez {{organisation_name}}. Personne ne peut réinitialiser votre mot de passe tant que vous ne l’avez pas confirmée.',
     },
     notification: {
-      note: 'Vous recevez cet e-mail parce que Tamis ne peut pas envoyer de notification sur votre téléphone. Vous pouvez les activer dans l’application.',
+      note: 'Vous recevez cet e-mail parce que Tamis ne peut pas envoyer de notifications sur votre téléphone. Vous pouvez les activer dans l’application.',
       invitedNote:
         'Vous recevez cet e-mail parce que votre compte Tamis n’est pas encore activé. Pour l’activer, utilisez le lien de votre invitation, ou demandez-en un nouveau au club.',
     },
@@ -145,9 +145,9 @@ export const texts = {
     },
     results: {
       title: 'Palmarès',
-      winRate: 'Victoires',
-      note_one: '{{count}} match sur {{total}}',
-      note_other: '{{count}} matchs sur {{total}}',
+      winRate: 'Réussite',
+      note_one: '{{count}} victoire sur {{total}}',
+      note_other: '{{count}} victoires sur {{total}}',
       unnamedEvent: 'Match',
       opponent: 'contre {{ranking}}',
       win: 'V',
@@ -178,7 +178,7 @@ export const texts = {
       invalid: {
         title: 'Ce lien ne fonctionne plus',
         message:
-          'Il est valable 1 heure et ne sert qu’une fois. Dans l’application, touchez « Mot de passe oublié ? » pour en recevoir un nouveau.',
+          'Il est valable une heure et ne sert qu’une fois. Dans l’application, touchez « Mot de passe oublié ? » pour en recevoir un nouveau.',
       },
     },
   },

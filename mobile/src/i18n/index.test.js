@@ -1,4 +1,10 @@
-import { ERROR_CODES, IMPORT_ERROR_CODES, IMPORT_WARNING_CODES, ROLES } from '@tamis/domain';
+import {
+  ERROR_CODES,
+  IMPORT_ERROR_CODES,
+  IMPORT_WARNING_CODES,
+  NOTIFICATION_TEXTS,
+  ROLES,
+} from '@tamis/domain';
 import { getLocales } from 'expo-localization';
 import { en } from './en';
 import { fr } from './fr';
@@ -12,6 +18,10 @@ function listKeys(resources, prefix = '') {
       typeof value === 'string' ? prefix + key : listKeys(value, `${prefix}${key}.`),
     )
     .sort();
+}
+
+function listTexts(resources) {
+  return Object.values(resources).flatMap((value) => (typeof value === 'string' ? value : listTexts(value)));
 }
 
 it('has the same keys in French and English', () => {
@@ -30,6 +40,15 @@ it('translates every import issue', () => {
 
 it('translates every role', () => {
   expect(Object.keys(en.common.roles)).toEqual(ROLES);
+});
+
+it.each([
+  ['straight apostrophe', /'/],
+  ['colon, semicolon or closing mark without a non-breaking space', /[^\u00a0]([;?!%»]|:(?!{{))/],
+  ['opening guillemet without a non-breaking space', /«[^\u00a0]/],
+  ['"de" or "que" that a name would elide', /\b(de|que) {{\w*(name|value)s?}}/i],
+])('has no %s in French', (_description, pattern) => {
+  expect(listTexts([fr, NOTIFICATION_TEXTS.fr]).filter((text) => pattern.test(text))).toEqual([]);
 });
 
 it('uses the singular for a count of 0 in French', () => {

@@ -69,7 +69,7 @@ describe('cancelling several sessions', () => {
     const mails = server.mailer.listMailsTo(family.email);
     expect(mails).toMatchObject([{ subject: 'Sessions cancelled for Léa and Zoé' }]);
     expect(mails[0].text).toContain(
-      'The sessions of Wednesday 14 January at 14:00 and 17:00 will not take place.',
+      'The sessions on Wednesday 14 January at 14:00 and 17:00 will not take place.',
     );
     expect(mails[0].text).not.toContain('flooded');
   });

@@ -43,7 +43,7 @@ describe('push payloads', () => {
         topic: 'app.tamis.mobile',
         collapse_id: expectedData.notification_id,
         title: 'Léa was marked absent',
-        message: 'Session of Wednesday 26 March at 17:00.',
+        message: 'Session on Wednesday 26 March at 17:00.',
         sound: 'default',
         data: { body: expectedData },
       },
@@ -61,7 +61,7 @@ describe('push payloads', () => {
         priority: 'high',
         data: {
           title: 'Léa was marked absent',
-          message: 'Session of Wednesday 26 March at 17:00.',
+          message: 'Session on Wednesday 26 March at 17:00.',
           body: JSON.stringify(expectedData),
           channelId: 'default',
           tag: expectedData.notification_id,

@@ -34,14 +34,14 @@ describe('notification texts', () => {
       'family',
       { status: 'absent' },
       'Léa was marked absent',
-      'Session of Wednesday 31 March at 17:00.',
+      'Session on Wednesday 31 March at 17:00.',
     ],
     [
       'attendance_corrected',
       'family',
       { status: 'excused' },
       'Attendance corrected for Léa',
-      'The absence of Wednesday 31 March at 17:00 is now excused.',
+      'The absence on Wednesday 31 March at 17:00 is now excused.',
     ],
     [
       'absence_reported',

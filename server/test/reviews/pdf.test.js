@@ -99,7 +99,7 @@ describe('the PDF of an empty quarter, for a French family', () => {
 
   it.each([
     "Éloïse Świątek-N'Diaye Octobre – décembre 2025",
-    'Victoires — Aucune donnée',
+    'Réussite — Aucune donnée',
     'Palmarès Aucun match n’a été enregistré ce trimestre.',
   ])('reads "%s"', (expectedText) => {
     expect(preview.text).toContain(expectedText);

@@ -60,9 +60,9 @@ describe('listCurrentAnnouncements', () => {
 });
 
 it.each([
-  ['Sessions of 20\u00a0Jan cancelled', [CANCELLED_SESSION, CANCELLED_SESSION]],
-  ['Session of 20\u00a0Jan cancelled', [CANCELLED_SESSION, RESTORED_SESSION]],
-  ['Session of 20\u00a0Jan back on', [RESTORED_SESSION]],
+  ['Sessions on 20\u00a0Jan cancelled', [CANCELLED_SESSION, CANCELLED_SESSION]],
+  ['Session on 20\u00a0Jan cancelled', [CANCELLED_SESSION, RESTORED_SESSION]],
+  ['Session back on for 20\u00a0Jan', [RESTORED_SESSION]],
   ['Cancellation', []],
 ])('titles a cancellation "%s"', (expectedTitle, sessions) => {
   expect(formatAnnouncementTitle({ ...CANCELLATION, sessions })).toBe(expectedTitle);

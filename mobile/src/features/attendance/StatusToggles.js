@@ -27,7 +27,7 @@ export function StatusToggles({ playerName, value, onToggle }) {
     <View role="radiogroup" aria-label={playerName} style={styles.group}>
       {MARK_STATUSES.map((status) => {
         const { icon: Icon } = STATUS_APPEARANCES[status];
-        const label = t(`statuses.${status}`);
+        const label = t(`shortStatuses.${status}`);
         const isSelected = status === value;
         return (
           <Touchable

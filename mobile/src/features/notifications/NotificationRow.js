@@ -36,7 +36,7 @@ import { openNotification } from './openNotification';
 
 const DEFAULT_APPEARANCE = { icon: Bell, tone: 'info' };
 
-const APPEARANCES_BY_TYPE = {
+export const APPEARANCES_BY_TYPE = {
   attendance_absent: STATUS_APPEARANCES.absent,
   attendance_late: STATUS_APPEARANCES.late,
   attendance_corrected: STATUS_APPEARANCES.present,

@@ -23,11 +23,11 @@ it('registers each device token once', async () => {
   await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token', 'rotated-token']));
 });
 
-it('registers only after the user turns alerts on', async () => {
+it('registers only after the user turns notifications on', async () => {
   await renderAccountScreen('undetermined');
   expect(listRegisteredTokens()).toEqual([]);
 
-  fireEvent.press(screen.getByText('Turn on alerts'));
+  fireEvent.press(screen.getByText('Turn on notifications'));
 
   await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
 });
@@ -35,7 +35,7 @@ it('registers only after the user turns alerts on', async () => {
 it('opens the system settings when the permission is denied', async () => {
   const pushNotifications = await renderAccountScreen('denied');
 
-  fireEvent.press(screen.getByText('Alerts are off'));
+  fireEvent.press(screen.getByText('Notifications are off'));
 
   expect(pushNotifications.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -153,7 +153,7 @@ describe('a new account', () => {
   it('appears in the list', async () => {
     const account = buildAccount({ status: 'invited' });
     await renderAdminTab();
-    await screen.findByText('No matches');
+    await screen.findByText('Nothing found');
     mockData('POST /accounts', account);
     mockList('GET /accounts', [account]);
     fillAccountForm();

@@ -96,7 +96,7 @@ describe('a recipient', () => {
 
     act(() => realtime.emitEvent('announcement.changed'));
 
-    expect(await screen.findByText('This announcement is gone')).toBeOnTheScreen();
+    expect(await screen.findByText('Announcement unavailable')).toBeOnTheScreen();
   });
 
   it('finds the message in the sheet of the cancelled session', async () => {

@@ -128,7 +128,7 @@ describe('managing an attachment', () => {
   const attachment = buildAttachment({ session, created_by: coach.id });
 
   async function chooseAction(label) {
-    await pressLabel('Options for Match routine.pdf');
+    await pressLabel('Actions for Match routine.pdf');
     await pressText(label);
   }
 
@@ -162,7 +162,7 @@ describe('managing an attachment', () => {
 
     await screen.findByText('Match routine.pdf');
 
-    expect(screen.queryByLabelText('Options for Match routine.pdf')).toBeNull();
+    expect(screen.queryByLabelText('Actions for Match routine.pdf')).toBeNull();
   });
 });
 

@@ -1,8 +1,10 @@
+import { NOTIFICATION_TYPES } from '@tamis/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockData, mockList } from '../../../test/apiMock';
 import { pressButton } from '../../../test/press';
 import { buildAccount, buildNotification } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
+import { APPEARANCES_BY_TYPE } from '../../features/notifications/NotificationRow';
 
 function mockInbox(notifications) {
   const unreadNotifications = notifications.filter((notification) => !notification.read_at);
@@ -20,7 +22,11 @@ it('describes each notification', async () => {
 
   await openInbox('Notifications, 1 unread');
 
-  expect(await screen.findByText('Session of Wednesday 13 January at 17:00.')).toBeOnTheScreen();
+  expect(await screen.findByText('Session on Wednesday 13 January at 17:00.')).toBeOnTheScreen();
+});
+
+it('has an icon for every notification type', () => {
+  expect(NOTIFICATION_TYPES.filter((type) => !APPEARANCES_BY_TYPE[type]?.icon)).toEqual([]);
 });
 
 it('explains an empty inbox', async () => {

@@ -96,14 +96,14 @@ describe('a deletion request', () => {
   it('shows when its answer is due', async () => {
     await renderProfileTab([request]);
 
-    await pressText('Erasure requested');
+    await pressText('Deletion requested');
 
     expect(await screen.findByText('Answer due by 13 Feb 2027')).toBeOnTheScreen();
   });
 
   it('can be sent again once withdrawn', async () => {
     await renderProfileTab([request]);
-    await pressText('Erasure requested');
+    await pressText('Deletion requested');
     mockData('DELETE /deletion-requests/request');
     mockList('GET /deletion-requests', []);
 
@@ -115,7 +115,7 @@ describe('a deletion request', () => {
   it('cannot be withdrawn by the other guardian', async () => {
     await renderProfileTab([{ ...request, requester_id: 'thomas' }]);
 
-    await pressText('Erasure requested');
+    await pressText('Deletion requested');
 
     await screen.findByText(/^Only the person who asked can withdraw/);
     expect(screen.queryByText('Withdraw the request')).not.toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('a deletion request', () => {
 
   it('says so when the child is erased while it is open', async () => {
     const { realtime } = await renderProfileTab([request]);
-    await pressText('Erasure requested');
+    await pressText('Deletion requested');
     mockData('GET /me', { ...family, players: [] });
 
     realtime.emitEvent('account.changed');

@@ -56,7 +56,7 @@ describe('the feed', () => {
   it('lets the family delete a photo', async () => {
     mockData(`DELETE /media/posts/${photo.id}`);
     await renderMediaTab(family);
-    await pressLabel('Post options');
+    await pressLabel('Post actions');
     mockPosts([]);
 
     await pressText('Delete the photo');
@@ -70,13 +70,13 @@ describe('the feed', () => {
     await renderMediaTab(family);
     await screen.findByLabelText('Play the voice note');
 
-    expect(screen.queryByLabelText('Post options')).toBeNull();
+    expect(screen.queryByLabelText('Post actions')).toBeNull();
   });
 
   it("lets an author edit a caption from the staff's tab", async () => {
     mockData(`PATCH /media/posts/${photo.id}`, photo);
     await renderMediaTab(coach);
-    await pressLabel('Post options');
+    await pressLabel('Post actions');
     await pressText('Edit the caption');
 
     await typeText('Caption', 'Backhand');
@@ -254,13 +254,13 @@ describe('a post', () => {
     await openFromPush();
     await screen.findByText('You are welcome');
 
-    expect(screen.queryByLabelText('Options for Julien Roche’s comment')).toBeNull();
+    expect(screen.queryByLabelText('Actions for Julien Roche’s comment')).toBeNull();
   });
 
   it("edits one's own comment", async () => {
     mockData(`PATCH /media/comments/${ownComment.id}`, ownComment);
     await openFromPush();
-    await pressLabel('Options for Claire Martin’s comment');
+    await pressLabel('Actions for Claire Martin’s comment');
     await pressText('Edit the comment');
 
     fireEvent.changeText(await screen.findByDisplayValue('Thank you'), 'Thanks');
@@ -272,7 +272,7 @@ describe('a post', () => {
   it("deletes one's own comment", async () => {
     mockData(`DELETE /media/comments/${ownComment.id}`);
     await openFromPush();
-    await pressLabel('Options for Claire Martin’s comment');
+    await pressLabel('Actions for Claire Martin’s comment');
     mockList(`GET ${commentsPath}`, []);
 
     await pressText('Delete the comment');

@@ -194,7 +194,7 @@ describe('offline', () => {
     setOnline(true);
 
     expect(
-      await screen.findByText(/^Léa’s workout of Wednesday 13 January \(45 min\) wasn’t saved/),
+      await screen.findByText(/^Léa’s workout on Wednesday 13 January \(45 min\) wasn’t saved/),
     ).toBeOnTheScreen();
   });
 });
