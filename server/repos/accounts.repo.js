@@ -122,13 +122,15 @@ export async function listActiveMemberIds({ account, models, transaction }, role
   return members.map((member) => member.id);
 }
 
-export function listActiveCoaches({ models, transaction }, orgIds) {
-  return models.Account.findAll({
-    attributes: ['id', 'org_id'],
-    where: { org_id: orgIds, role: COACHING_ROLES, status: 'active' },
-    raw: true,
-    transaction,
-  });
+export function listActiveCoaches(context, orgIds) {
+  return runQuery(
+    context,
+    sql`
+      SELECT id, org_id
+      FROM accounts
+      WHERE org_id = ANY (${orgIds}) AND role = ANY (${COACHING_ROLES}) AND status = 'active'
+    `,
+  );
 }
 
 export function listActiveStaff({ models, transaction }, orgIds) {

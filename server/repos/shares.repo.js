@@ -9,10 +9,11 @@ function selectShares(playerId) {
       target.name AS organisation_name, target.type AS organisation_type, shared_at, revoked_at,
       CASE WHEN shared_at IS NULL THEN 'unshared' WHEN revoked_at IS NULL THEN 'active' ELSE 'revoked' END AS status
     FROM players AS player
-    JOIN organisations AS target ON target.id <> player.org_id AND target.id = ANY (
-      ARRAY(SELECT org_id FROM player_organisations WHERE player_id = player.id)
-        || CASE WHEN player.org_id = get_managed_org_id() THEN get_ancestor_org_ids() END
-    )
+    JOIN organisations AS target ON target.id <> player.org_id AND target.id = ANY (ARRAY(
+      SELECT org_id FROM player_organisations WHERE player_id = ${playerId}
+      UNION ALL
+      SELECT unnest(get_ancestor_org_ids()) FROM players WHERE id = ${playerId} AND org_id = get_managed_org_id()
+    ))
     LEFT JOIN player_organisations AS share ON share.player_id = player.id AND share.org_id = target.id
     WHERE player.id = ${playerId}
   `;
