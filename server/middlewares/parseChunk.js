@@ -1,7 +1,23 @@
 import { MAX_CHUNK_SIZE_BYTES } from '@tamis/domain';
 import { HttpError } from '../utils/errors.js';
+import { describeRawContent, documentHandler } from '../utils/openApi.js';
 
 const CONTENT_RANGE_PATTERN = /^bytes (\d{1,15})-(\d{1,15})\/(\d{1,15})$/;
+
+const CHUNK_OPERATION = {
+  parameters: [
+    {
+      name: 'Content-Range',
+      in: 'header',
+      required: true,
+      schema: { type: 'string', pattern: CONTENT_RANGE_PATTERN.source },
+    },
+  ],
+  requestBody: {
+    required: true,
+    ...describeRawContent(`At most ${MAX_CHUNK_SIZE_BYTES} bytes of the file`, ['application/octet-stream']),
+  },
+};
 
 function createLengthError(expectedByteCount) {
   return new HttpError(
@@ -48,7 +64,7 @@ async function* readBody(request, expectedByteCount) {
  * Adds `chunk: { start, end, totalSize, bytes }` to the input of `parseInput`. `end` is exclusive, and
  * `bytes` streams the body: it throws unless the body has exactly the length of the range.
  */
-export function parseChunk(request, _response, next) {
+export const parseChunk = documentHandler(CHUNK_OPERATION, (request, _response, next) => {
   const range = parseContentRange(request.headers['content-range']);
   const byteCount = range.end - range.start;
   const contentLength = Number(request.headers['content-length'] ?? byteCount);
@@ -60,4 +76,4 @@ export function parseChunk(request, _response, next) {
   }
   request.input.chunk = { ...range, bytes: readBody(request, byteCount) };
   next();
-}
+});

@@ -3,7 +3,17 @@ import { BYTES_PER_MB, MAX_IMPORT_SIZE_MB } from '@tamis/domain';
 import express from 'express';
 import { readPlayerFileInWorker } from '../imports/index.js';
 import { createTooLargeError } from '../spreadsheets/refusals.js';
+import { describeRawContent, documentHandler } from '../utils/openApi.js';
 import { toCalendarDate } from '../utils/timeZones.js';
+
+const PLAYER_FILE_OPERATION = {
+  requestBody: {
+    required: true,
+    ...describeRawContent(`A CSV or XLSX file of at most ${MAX_IMPORT_SIZE_MB} MB`, [
+      'application/octet-stream',
+    ]),
+  },
+};
 
 const parseRawBody = promisify(express.raw({ type: () => true, limit: MAX_IMPORT_SIZE_MB * BYTES_PER_MB }));
 
@@ -19,9 +29,9 @@ async function readBytes(request, response) {
 }
 
 /** Adds the body, read as `playerFile`, to the input of `parseInput`. It holds no database connection. */
-export async function parsePlayerFile(request, response, next) {
+export const parsePlayerFile = documentHandler(PLAYER_FILE_OPERATION, async (request, response, next) => {
   const bytes = await readBytes(request, response);
   const options = { ...request.input.query, today: toCalendarDate(new Date(), 'UTC') };
   request.input.playerFile = await readPlayerFileInWorker(bytes, options);
   next();
-}
+});

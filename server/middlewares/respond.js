@@ -1,5 +1,9 @@
 import { create as createContentDisposition } from 'content-disposition';
 import { createOwnerContext, runAsAccount } from '../database/context.js';
+import { describeRawContent, documentHandler } from '../utils/openApi.js';
+
+const DOWNLOAD_OPERATION = { responses: { 200: describeRawContent('A spreadsheet', ['text/csv']) } };
+const CALENDAR_OPERATION = { responses: { 200: describeRawContent('An iCalendar feed', ['text/calendar']) } };
 
 // A controller takes `(context, { params, query, body })` and returns `{ status?, data?, meta? }`.
 function sendResult(response, { status = 200, data = null, meta } = {}) {
@@ -26,10 +30,10 @@ export function respondAsAccount(controller) {
 
 /** Does the same for a `controller` that returns `{ file_name, mime, content }`, and sends that file. */
 export function respondWithDownload(controller) {
-  return async (request, response) => {
+  return documentHandler(DOWNLOAD_OPERATION, async (request, response) => {
     const { file_name, mime, content } = await runController(controller, request);
     response.type(mime).set('Content-Disposition', createContentDisposition(file_name)).send(content);
-  };
+  });
 }
 
 /**
@@ -45,8 +49,8 @@ export function respondAsOwner(controller) {
 
 /** Sends the iCalendar text that `controller` returns. It gets the owner's context, to look up a token. */
 export function respondWithCalendar(controller) {
-  return async (request, response) => {
+  return documentHandler(CALENDAR_OPERATION, async (request, response) => {
     const text = await controller(createRequestContext(request), request.input);
     response.type('text/calendar').send(text);
-  };
+  });
 }

@@ -2,6 +2,17 @@ import { create as createContentDisposition } from 'content-disposition';
 import { createOwnerContext } from '../database/context.js';
 import { HttpError } from '../utils/errors.js';
 import { toStoredFileName } from '../utils/fileNames.js';
+import { describeRawContent, documentHandler } from '../utils/openApi.js';
+
+const MEDIA_TYPES = ['application/pdf', 'audio/*', 'image/*', 'video/*'];
+
+const FILE_OPERATION = {
+  parameters: [{ name: 'Range', in: 'header', schema: { type: 'string' }, example: 'bytes=0-1023' }],
+  responses: {
+    200: describeRawContent('The file', MEDIA_TYPES),
+    206: describeRawContent('The requested range of the file', MEDIA_TYPES),
+  },
+};
 
 function createFileHeaders(file, variant) {
   const mime = variant === 'thumbnail' ? 'image/jpeg' : file.mime;
@@ -26,7 +37,7 @@ function toDownloadError(error, file) {
 
 /** Sends the `{ file, variant? }` that `controller` returns, after it has released its connections. */
 export function respondWithFile(controller) {
-  return async (request, response) => {
+  return documentHandler(FILE_OPERATION, async (request, response) => {
     const context = createOwnerContext(request.app.locals.dependencies);
     const { file, variant = 'content' } = await controller(context, request.input);
     const filePath = context.fileStorage.getFilePath(file.key, variant);
@@ -43,5 +54,5 @@ export function respondWithFile(controller) {
       response.removeHeader('Content-Disposition');
     }
     throw toDownloadError(error, file);
-  };
+  });
 }

@@ -39,6 +39,7 @@ const shape = Joi.object({
     .required(),
   points: Joi.array()
     .items(Joi.object({ x: coordinate, y: coordinate }))
+    .max(Math.max(...Object.values(POINT_COUNTS_BY_SHAPE_TYPE)))
     .required(),
 }).custom(requirePointCount);
 

@@ -15,7 +15,7 @@ function requireValidPeriod(query) {
   return query;
 }
 
-const classId = uuid.allow(ONE_OFF_CLASS_ID);
+const classId = Joi.alternatives(uuid, Joi.string().valid(ONE_OFF_CLASS_ID));
 
 export const periodQuery = Joi.object({ from: calendarDate.required(), to: calendarDate.required() }).custom(
   requireValidPeriod,

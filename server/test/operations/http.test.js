@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { describe, expect, it } from 'vitest';
+import { router } from '../../routes/index.js';
 import { generateEmail, signIn } from '../support/accounts.js';
 import { setUpServer } from '../support/server.js';
 
@@ -110,6 +111,46 @@ describe('the error envelope', () => {
 });
 
 describe('OpenAPI', () => {
+  it('lists every route of the router but its own', async () => {
+    const servedRoutes = router.stack
+      .filter(({ route }) => route && route.path !== '/openapi.json')
+      .flatMap(({ route }) =>
+        Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`),
+      );
+
+    const routes = await listRoutes();
+
+    const documentedRoutes = routes.map(
+      ({ method, path }) => `${method} ${path.replaceAll(/{(\w+)}/g, ':$1')}`,
+    );
+    expect(documentedRoutes.sort()).toEqual(servedRoutes.sort());
+  });
+
+  it.each([
+    ['put', '/media/uploads/{id}'],
+    ['post', '/imports/players'],
+  ])('describes the body of %s %s as bytes', async (method, path) => {
+    const { paths } = await getOpenApiDocument();
+
+    expect(paths[path][method].requestBody.content).toEqual({ 'application/octet-stream': {} });
+  });
+
+  it('requires the Content-Range header of a chunk', async () => {
+    const { paths } = await getOpenApiDocument();
+
+    expect(paths['/media/uploads/{id}'].put.parameters).toMatchObject([
+      { name: 'id' },
+      { name: 'Content-Range', in: 'header', required: true },
+    ]);
+  });
+
+  it('allows null in a nullable enumeration', async () => {
+    const { paths } = await getOpenApiDocument();
+
+    const { schema } = paths['/attendance'].post.requestBody.content['application/json'];
+    expect(schema.properties.attendance_updates.items.properties.reason.enum).toContain(null);
+  });
+
   it('marks only the public routes as needing no token', async () => {
     const routes = await listRoutes();
 
