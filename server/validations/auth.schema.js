@@ -1,12 +1,17 @@
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@tamis/domain';
 import Joi from 'joi';
-import { email, uuid } from './common.schema.js';
+import { createLineSchema, email, uuid } from './common.schema.js';
 
 const MAX_TOKEN_LENGTH = 200;
 
-export const token = Joi.string().max(MAX_TOKEN_LENGTH);
-// Normalised, because keyboards encode an accented letter in different ways.
-const password = Joi.string().normalize().max(MAX_PASSWORD_LENGTH);
+export const token = createLineSchema(MAX_TOKEN_LENGTH);
+// Normalised, because keyboards encode an accented letter in different ways. Unpaired surrogates would all hash
+// alike. Joi's own message would repeat the password.
+const password = Joi.string()
+  .normalize()
+  .max(MAX_PASSWORD_LENGTH)
+  .pattern(/^[^\0\p{Cs}]*$/u)
+  .message('{{#label}} must not contain NUL or an unpaired surrogate');
 const newPassword = password.min(MIN_PASSWORD_LENGTH);
 
 export const loginBody = Joi.object({ email: email.required(), password: password.required(), org_id: uuid });
