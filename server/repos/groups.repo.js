@@ -15,7 +15,7 @@ const GROUP_COLUMNS = sql`
   (
     SELECT coalesce(json_agg(member), '[]')
     FROM (
-      SELECT account_id, display_name, role, role_label
+      SELECT group_id, account_id, display_name, role, role_label
       FROM group_members
       JOIN accounts ON accounts.id = account_id
       WHERE group_id = sharing_groups.id

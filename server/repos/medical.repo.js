@@ -25,15 +25,24 @@ const IS_REPLACED = sql`(
 const SELECT_DOCUMENTS = sql`
   SELECT document.id, player_id, org_id, kind, valid_until, created_at, ${IS_REPLACED} AS is_replaced,
     (SELECT name FROM organisations WHERE id = org_id) AS organisation_name,
+    (SELECT file_key FROM medical_files WHERE document_id = document.id),
     reader_ids, uploader_id, uploader_name
   FROM medical_documents AS document, get_medical_reader_summary(document.id)
 `;
 
-function toDocument({ created_at, reader_ids, uploader_id, uploader_name, ...publicFields }) {
+function toDocument({ created_at, file_key, reader_ids, uploader_id, uploader_name, ...publicFields }) {
   if (!reader_ids) {
     return { ...publicFields, is_restricted: true };
   }
-  return { ...publicFields, is_restricted: false, created_at, reader_ids, uploader_id, uploader_name };
+  return {
+    ...publicFields,
+    is_restricted: false,
+    created_at,
+    file_key,
+    reader_ids,
+    uploader_id,
+    uploader_name,
+  };
 }
 
 export async function listDocuments(context, { player_id, ...page }) {

@@ -9,7 +9,7 @@ import { selectCurrentRanking } from './rankings.repo.js';
 const PLAYER_COLUMNS = sql`
   player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
   photo_key, media_consent, archived_at, profile.player_id IS NOT NULL AS has_full_record, birth_date,
-  club_coach_id,
+  club_coach_id, typical_week,
   (SELECT name FROM organisations WHERE id = player.org_id) AS organisation_name,
   (SELECT display_name FROM accounts WHERE id = club_coach_id) AS club_coach_name,
   ${selectCurrentRanking(sql`profile.player_id`)} AS ranking
@@ -48,7 +48,7 @@ export async function getPlayer(context, playerId) {
     context,
     sql`
       SELECT ${PLAYER_COLUMNS}, get_player_relations(player.id) AS relations,
-        typical_week, consent_answered_at, ${SEASON_ATTENDANCE_COUNTS} AS attendance_counts,
+        consent_answered_at, ${SEASON_ATTENDANCE_COUNTS} AS attendance_counts,
         (SELECT display_name FROM accounts WHERE id = consent_answered_by) AS consent_guardian_name,
         (
           SELECT coalesce(json_agg(class), '[]')

@@ -90,12 +90,10 @@ describe("a medical document's file_key", () => {
     expect(response.body.code).toBe(expectedCode);
   });
 
-  it('is in no response to a reader', async () => {
-    const paths = [`?player_id=${club.player.id}`, `/${document.id}`, `/${document.id}/url`];
+  it('is in no response to an account that is not named', async () => {
+    const paths = [`?player_id=${club.player.id}`, `/${document.id}`];
 
-    const bodies = await Promise.all(
-      paths.map((path) => getData(club.osteopath.client.get(`/medical${path}`))),
-    );
+    const bodies = await Promise.all(paths.map((path) => getData(club.admin.client.get(`/medical${path}`))));
 
     expect(JSON.stringify(bodies)).not.toContain(fileKey);
   });
