@@ -2,6 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAccessLost } from './ApiError';
 import { ignoreError } from './async';
 import { listRecords, mapRecords } from './cachedRecords';
+import { canRefetch } from './refetchDeferral';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
@@ -20,6 +21,9 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       // Prefetched queries have no observer. The size cap of cachePersistence.js evicts instead.
       gcTime: Infinity,
+      refetchOnMount: canRefetch,
+      refetchOnReconnect: canRefetch,
+      refetchOnWindowFocus: canRefetch,
       retry: (retryCount, error) => Boolean(error.isTransient) && retryCount < MAX_RETRY_COUNT,
     },
     // A form reports a missing network at once. Writes that can wait go through the offline queue.

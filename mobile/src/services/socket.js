@@ -6,8 +6,10 @@ import {
   invalidateResources,
   isFirstFetchRunning,
 } from './queryClient';
+import { setRefetchesDeferred } from './refetchDeferral';
 
 const REOPEN_DELAY_MS = 15_000;
+const MAX_REFETCH_DEFERRAL_MS = 2_000;
 const EVENT_BATCH_DELAY_MS = 50;
 
 /** The resources that each server event makes stale. */
@@ -55,7 +57,21 @@ export function startSocket(realtime, token) {
   const socket = realtime.createSocket(apiClient.defaults.baseURL, token);
   const changedSessionIds = new Set();
   let batchTimer = null;
+  let deferralTimer = null;
   let reopenTimer = null;
+
+  function refetchAllQueries() {
+    clearTimeout(deferralTimer);
+    invalidateAllQueries();
+    setRefetchesDeferred(false);
+  }
+
+  // The timer serves a network that is slow, or that blocks WebSockets.
+  function deferRefetchesUntilConnected() {
+    clearTimeout(deferralTimer);
+    deferralTimer = setTimeout(refetchAllQueries, MAX_REFETCH_DEFERRAL_MS);
+    setRefetchesDeferred(true);
+  }
 
   function invalidateChangedSessions() {
     const { queryKey, predicate: hasChangedSession } = createRecordFilters('sessions', [
@@ -80,6 +96,7 @@ export function startSocket(realtime, token) {
 
   function reopenSocket() {
     if (!socket.connected) {
+      deferRefetchesUntilConnected();
       // disconnect() cancels socket.io's backoff, which connect() alone would wait for.
       socket.disconnect().connect();
     }
@@ -104,14 +121,19 @@ export function startSocket(realtime, token) {
   socket.on('share.changed', invalidateAllQueries);
   socket.on('import.saved', invalidateAllQueries);
   // The server does not replay the events that a closed socket missed.
-  socket.on('connect', invalidateAllQueries);
+  socket.on('connect', refetchAllQueries);
   socket.on('connect_error', handleClose);
   socket.on('disconnect', handleClose);
   const removeResumeListener = addResumeListener(reopenSocket);
+  if (!socket.connected) {
+    deferRefetchesUntilConnected();
+  }
 
   return () => {
     clearTimeout(batchTimer);
+    clearTimeout(deferralTimer);
     clearTimeout(reopenTimer);
+    setRefetchesDeferred(false);
     removeResumeListener();
     socket.removeAllListeners();
     socket.disconnect();

@@ -116,3 +116,36 @@ it('stays closed once stopped', () => {
 
   expect(realtime.listConnectedTokens()).toEqual([]);
 });
+
+describe('a stale query that is shown while the socket opens', () => {
+  const queryFn = jest.fn(async () => []);
+  let socket;
+  let unsubscribe;
+
+  beforeEach(() => {
+    stopSocket();
+    queryFn.mockClear();
+    socket = realtime.createSocket().disconnect();
+    stopSocket = startSocket({ createSocket: () => socket }, 'token');
+    unsubscribe = new QueryObserver(queryClient, { queryKey: ['me'], queryFn, staleTime: 0 }).subscribe(
+      () => {},
+    );
+  });
+
+  afterEach(() => unsubscribe());
+
+  it('is fetched once, when the socket connects', async () => {
+    socket.connect();
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(queryFn).toHaveBeenCalledTimes(1);
+  });
+
+  it('is fetched after 2 s if the socket does not connect', async () => {
+    expect(queryFn).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(queryFn).toHaveBeenCalledTimes(1);
+  });
+});

@@ -50,13 +50,14 @@ async function startAccountServices(adapters, state) {
   stopFunctions = [
     useAccountStore.subscribe((nextState) => writeAccountState(nextState).catch(ignoreError)),
     startCachePersistence(),
+    // Before any query is observed, because an opening socket defers refetches.
+    startSocket(adapters.realtime, state.token),
     startAccountRefresh(),
     startAccessWatch(adapters.fileSystem),
     startLocaleSync(),
     startQueueReplay(QUEUE_HANDLERS),
     startUploadWorker(adapters.fileSystem, UPLOAD_HANDLERS),
     startSessionPrefetch(),
-    startSocket(adapters.realtime, state.token),
     startDeviceRegistration(adapters.pushNotifications),
   ];
 }

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useAccount } from '../../services/accountStore';
 import { listRecords } from '../../services/cachedRecords';
 import { MEMORY_ONLY_QUERY_META, PINNED_QUERY_META } from '../../services/cachePersistence';
-import { runNowAndOnResume } from '../../services/connectivity';
 import { getCursorListOptions, useCursorList } from '../../services/pagination';
 import { queryClient } from '../../services/queryClient';
+import { startPrefetch } from '../../services/refetchDeferral';
 import { toCalendarDate } from '../../utils/dates';
 import { useSessionListSelector } from '../sessions/hooks';
 import { fetchSchedulePage, fetchSessionsInRange } from './api';
@@ -45,7 +45,7 @@ export function useSchedulePrefetch() {
   useEffect(() => {
     const prefetchSchedule = (player) =>
       queryClient.infiniteQuery(getCursorListOptions(getPeriodOptions(player.id, 'upcoming')));
-    return runNowAndOnResume(() => Promise.all(players.map(prefetchSchedule)));
+    return startPrefetch(() => Promise.all(players.map(prefetchSchedule)));
   }, [players]);
 }
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useAccount } from '../../services/accountStore';
-import { runNowAndOnResume } from '../../services/connectivity';
 import { getCursorListOptions } from '../../services/pagination';
 import { queryClient } from '../../services/queryClient';
+import { startPrefetch } from '../../services/refetchDeferral';
 import { getLogListOptions } from './logHooks';
 import { getProgrammesQueryOptions } from './programmeHooks';
 
@@ -16,5 +16,5 @@ function prefetchTraining({ id }) {
 /** Caches the programmes and logs of every linked child, for a gym or a park without signal. */
 export function useTrainingPrefetch() {
   const { players } = useAccount();
-  useEffect(() => runNowAndOnResume(() => Promise.all(players.map(prefetchTraining))), [players]);
+  useEffect(() => startPrefetch(() => Promise.all(players.map(prefetchTraining))), [players]);
 }
