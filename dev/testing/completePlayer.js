@@ -112,15 +112,15 @@ export async function createPlayerRecords(completeOrganisation, { player, family
  * Adds a player, a guardian and all their records to `completeOrganisation`. Returns `player`, `family` and
  * the `records` by name. No other fixture uses the names Éloïse, Maëlle and Kerbrat.
  */
-export async function createCompletePlayer(server, completeOrganisation) {
+export async function createCompletePlayer(server, completeOrganisation, lastName = 'Kerbrat') {
   const { organisation, admin, coach, specialist } = completeOrganisation;
   const family = await createActiveAccount(server, organisation, {
     role: 'family',
-    display_name: 'Maëlle Kerbrat',
+    display_name: `Maëlle ${lastName}`,
   });
   const { id } = await createPlayer(admin, {
     first_name: 'Éloïse',
-    last_name: 'Kerbrat',
+    last_name: lastName,
     guardians: [family],
   });
   await getData(family.client.post(`/players/${id}/consent`, { media_consent: 'given' }));

@@ -1,5 +1,5 @@
 import { createOwnerContext, runAsAccount } from '../../database/context.js';
-import { runQuery } from '../../database/query.js';
+import { findRow, runQuery } from '../../database/query.js';
 import { removeDuplicates } from '../../utils/collections.js';
 
 // A snapshot is an array of `{ table_name, content }`, where `content` is one row as JSON text. The tables come
@@ -33,6 +33,14 @@ export async function listReadableTableNames(sequelize) {
 
 export function takeOwnerSnapshot(server) {
   return readAllRows(createOwnerContext(server));
+}
+
+/** Returns a checksum of each table's rows, by table name. It is much cheaper than a snapshot. */
+export function getTableChecksums(server, tableNames) {
+  const checksums = tableNames.map(
+    (name) => `(SELECT sum(hashtextextended(record::text, 0)) FROM ${name} AS record) AS ${name}`,
+  );
+  return findRow(createOwnerContext(server), { text: `SELECT ${checksums.join(', ')}` });
 }
 
 /** Returns every row that SQL run as the request role gives `account`. */
