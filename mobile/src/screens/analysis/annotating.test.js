@@ -189,7 +189,7 @@ describe('after a restart', () => {
     const analysis = await renderAnalysis('coach');
     await drawShape();
     await pressLabel('Back');
-    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen());
 
     await reopenVideo(analysis);
 

@@ -10,6 +10,7 @@ import {
 } from '../../../test/analysis';
 import { mockData, mockError, mockList } from '../../../test/apiMock';
 import { setAppState } from '../../../test/device';
+import { waitForElementCount } from '../../../test/elements';
 import { getDisplayedIndex } from '../../../test/frames';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildFile, buildPost } from '../../../test/records';
@@ -160,7 +161,7 @@ describe('the video', () => {
 
   it('deletes the thumbnails of its filmstrip when the screen closes', async () => {
     const { adapters } = await renderAnalysis('family');
-    await waitFor(() => expect(screen.getAllByTestId('filmstrip-thumbnail')).toHaveLength(8));
+    await waitForElementCount(() => screen.queryAllByTestId('filmstrip-thumbnail'), 8);
 
     await pressLabel('Back');
 

@@ -3,6 +3,7 @@ import { buildAnnouncement } from '../../../test/announcements';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
+import { waitForElementCount } from '../../../test/elements';
 import { typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSeries, buildSession } from '../../../test/records';
@@ -107,8 +108,9 @@ describe('a recipient', () => {
 
     await pressText('U12 Competition');
 
-    await waitFor(() =>
-      expect(screen.getAllByText('Flooded courts.', { includeHiddenElements: true })).toHaveLength(2),
+    await waitForElementCount(
+      () => screen.queryAllByText('Flooded courts.', { includeHiddenElements: true }),
+      2,
     );
   });
 });

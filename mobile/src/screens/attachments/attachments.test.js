@@ -9,6 +9,7 @@ import {
   sendToAudience,
   session,
 } from '../../../test/attachments';
+import { waitForElementCount } from '../../../test/elements';
 import { pressLabel, pressText } from '../../../test/press';
 import {
   buildAccount,
@@ -187,7 +188,7 @@ describe('reaching attachments', () => {
 
     await pressText('See all 3 files');
 
-    await waitFor(() => expect(screen.getAllByText('Match routine.pdf')).toHaveLength(3));
+    await waitForElementCount(() => screen.queryAllByText('Match routine.pdf'), 3);
   });
 
   it("lets a family delete a group's photo of its child", async () => {

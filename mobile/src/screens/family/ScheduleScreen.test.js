@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { mockError } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
+import { waitForElementCount } from '../../../test/elements';
 import { pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { restartApp } from '../../../test/renderApp';
@@ -124,7 +125,7 @@ describe('past sessions', () => {
 
     await showPastSessions();
 
-    await waitFor(() => expect(screen.getAllByText('U12 Competition')).toHaveLength(3));
+    await waitForElementCount(() => screen.queryAllByText('U12 Competition'), 3);
     expect(listHeadings()).toEqual(['Schedule', 'This week', 'Last week', '14 Dec – 20 Dec 2026']);
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockAttendanceSave, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
+import { waitForElementCount } from '../../../test/elements';
 import { buildCoachThread, coach, family, mockThread, player } from '../../../test/messages';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildGroup, buildGroupMember, buildPlayer } from '../../../test/records';
@@ -46,7 +47,7 @@ describe('the Messages tab', () => {
 
     fireEvent.changeText(screen.getByLabelText('Search by name'), 'noe');
 
-    await waitFor(() => expect(screen.queryAllByText(/^Court \d$/)).toHaveLength(1));
+    await waitForElementCount(() => screen.queryAllByText(/^Court \d$/), 1);
     expect(screen.getByText('Court 2')).toBeOnTheScreen();
   });
 

@@ -261,6 +261,6 @@ describe('a result', () => {
 
     act(() => realtime.emitEvent('result.changed', { player_id: 'lea' }));
 
-    await waitFor(() => expect(screen.queryByText('Added by Julien Roche')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Added by Julien Roche')).not.toBeOnTheScreen());
   });
 });

@@ -74,7 +74,7 @@ describe('the list', () => {
 
     searchPlayers('eloise');
 
-    await waitFor(() => expect(screen.queryByText('Léa Martin')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Léa Martin')).not.toBeOnTheScreen());
     expect(screen.getByText('Éloïse Roy')).toBeOnTheScreen();
   });
 
