@@ -66,3 +66,15 @@ export async function createClubFixture(server, organisationFields) {
   const player = await createPlayer(admin, { guardians: [family] });
   return { organisation, admin, coach, family, player };
 }
+
+/** Sets the club coach of the club fixture's player; a null `coach` removes it. */
+export function setClubCoach({ admin, player }, coach) {
+  return getData(admin.client.patch(`/players/${player.id}`, { club_coach_id: coach?.id ?? null }));
+}
+
+/** A club fixture whose coach is the player's club coach. */
+export async function createCoachedClub(server) {
+  const club = await createClubFixture(server);
+  await setClubCoach(club, club.coach);
+  return club;
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getData } from './apiClient.js';
-import { createClubFixture } from './clubFixtures.js';
+import { createCoachedClub } from './clubFixtures.js';
 
 export function postThread(account, player, participants = []) {
   const participant_ids = participants.map(({ id }) => id);
@@ -48,14 +48,9 @@ export function markRead(account, { thread_id, sequence }) {
   return account.client.post(`/threads/${thread_id}/read`, { sequence });
 }
 
-export function setClubCoach({ admin, player }, coach) {
-  return getData(admin.client.patch(`/players/${player.id}`, { club_coach_id: coach?.id ?? null }));
-}
-
 /** A club fixture whose coach is the player's club coach, with their empty `thread`. */
 export async function createThreadFixture(server) {
-  const club = await createClubFixture(server);
-  await setClubCoach(club, club.coach);
+  const club = await createCoachedClub(server);
   return { ...club, thread: await openThread(club.family, club.player, [club.coach]) };
 }
 

@@ -1,15 +1,8 @@
-import { getData } from './apiClient.js';
 import { uploadPdf } from './fileFixtures.js';
 
 // Remarks, objectives and reviews. Each `post…` function resolves to the response.
 
 const QUARTER = '2025-Q4';
-
-/** Makes the club fixture's coach its player's club coach, and returns the fixture. */
-export async function assignClubCoach(club) {
-  await getData(club.admin.client.patch(`/players/${club.player.id}`, { club_coach_id: club.coach.id }));
-  return club;
-}
 
 export function postRemark(account, player, fields) {
   return account.client.post('/remarks', { player_id: player.id, body: 'Great footwork today.', ...fields });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { createThreadFixture, sendText, setClubCoach } from '@tamis/dev/testing/messageFixtures.js';
+import { createClubFixture, setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
+import { createThreadFixture, sendText } from '@tamis/dev/testing/messageFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { pressButton } from '../support/actions.js';

@@ -1,17 +1,10 @@
 import { expect } from '@playwright/test';
-import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createClubFixture, createCoachedClub } from '@tamis/dev/testing/clubFixtures.js';
 import { createPost, listPosts } from '@tamis/dev/testing/postFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { openMediaTab, openPlayerFeed } from '../support/media.js';
 import { launchFromPush } from '../support/pushes.js';
-
-async function createCoachedClub(server) {
-  const club = await createClubFixture(server);
-  await getData(club.admin.client.patch(`/players/${club.player.id}`, { club_coach_id: club.coach.id }));
-  return club;
-}
 
 function scrollToText(page, text) {
   return expect(async () => {

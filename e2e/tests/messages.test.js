@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createCoachedClub } from '@tamis/dev/testing/clubFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import {
   createThreadFixture,
@@ -8,7 +8,6 @@ import {
   listMessages,
   listThreads,
   sendText,
-  setClubCoach,
 } from '@tamis/dev/testing/messageFixtures.js';
 import { createPdfSample } from '@tamis/dev/testing/sampleFiles.js';
 import dayjs from 'dayjs';
@@ -27,8 +26,7 @@ test('a family and a coach converse live, and what was queued offline arrives in
   server,
   launchApp,
 }) => {
-  const club = await createClubFixture(server);
-  await setClubCoach(club, club.coach);
+  const club = await createCoachedClub(server);
   const [familyPage, coachPage] = await Promise.all([launchApp(club.family), launchApp(club.coach)]);
 
   await pressButton(familyPage, 'Message the coach');

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
-import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
-import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
+import { createClubFixture, createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { pressButton, selectTab } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
@@ -30,7 +29,7 @@ test('a remark from the roster reaches the family, on the right child', async ({
 });
 
 test('an assessment is previewed, published, and opened by the family', async ({ launchApp, server }) => {
-  const club = await assignClubCoach(await createClubFixture(server));
+  const club = await createCoachedClub(server);
   const coachPage = await launchApp(club.coach);
   await openWorklist(coachPage);
   await pressButton(coachPage, 'Léa Martin');

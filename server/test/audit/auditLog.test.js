@@ -1,7 +1,11 @@
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
-import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import {
+  createActiveAccount,
+  createClubFixture,
+  createPlayer,
+  setClubCoach,
+} from '@tamis/dev/testing/clubFixtures.js';
 import { readAuditLog } from '@tamis/dev/testing/dataRightsFixtures.js';
-import { setClubCoach } from '@tamis/dev/testing/messageFixtures.js';
 import {
   createLeagueFixture,
   formGroup,

@@ -5,8 +5,7 @@ import {
   fetchCalendarSummaries,
   fetchCalendarText,
 } from '@tamis/dev/testing/calendarFixtures.js';
-import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
-import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
+import { createClubFixture, createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import {
@@ -206,14 +205,14 @@ describe('a staff calendar', () => {
   });
 
   it("lists the tournaments of the coach's players", async () => {
-    const club = await assignClubCoach(await createClubFixture(server));
+    const club = await createCoachedClub(server);
     await planTournament(club);
 
     expect(await listSummaries(club.coach, 'staff')).toEqual(['Regional Championship']);
   });
 
   it("leaves out the tournaments of other coaches' players", async () => {
-    const club = await assignClubCoach(await createClubFixture(server));
+    const club = await createCoachedClub(server);
     await planTournament(club);
 
     expect(await listSummaries(club.admin, 'staff')).toEqual([]);

@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createActiveAccount } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
 import { uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import {
@@ -11,7 +11,6 @@ import {
   postMessage,
   sendAttachment,
   sendText,
-  setClubCoach,
 } from '@tamis/dev/testing/messageFixtures.js';
 import {
   createLeagueFixture,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
 import {
   createThreadFixture,
   deleteMessage,
@@ -6,7 +7,6 @@ import {
   listMessages,
   postMessage,
   sendText,
-  setClubCoach,
 } from '@tamis/dev/testing/messageFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { createOwnerContext, runAsAccount } from '../../database/context.js';

@@ -1,13 +1,9 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
+import { createCoachedClub } from '@tamis/dev/testing/clubFixtures.js';
 import { postObjective } from '@tamis/dev/testing/reviewFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
-import {
-  ageNotification,
-  createCoachedClub,
-  listNotificationsOfType,
-  listPlayerRecords,
-} from '../support/reviews.js';
+import { ageNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();

@@ -1,11 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import {
-  postAssessment,
-  postObjective,
-  postRemark,
-  postReview,
-  assignClubCoach,
-} from '@tamis/dev/testing/reviewFixtures.js';
+import { setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
+import { postAssessment, postObjective, postRemark, postReview } from '@tamis/dev/testing/reviewFixtures.js';
 import { createSharedPlayerFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
@@ -42,7 +37,8 @@ describe('in one club', () => {
   let records;
 
   beforeAll(async () => {
-    club = await assignClubCoach(await createRolesFixture(server));
+    club = await createRolesFixture(server);
+    await setClubCoach(club, club.coach);
     club.coachParent = await createGuardian(server, club, { role: 'coach' });
     records = await createRecords(club.coach, club.player);
   });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createActiveAccount, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { postRemark } from '@tamis/dev/testing/reviewFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
-import { createCoachedClub, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
+import { listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();

@@ -1,15 +1,10 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { downloadFile, uploadImage, uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
 import { postAssessment, postPublication, postReview } from '@tamis/dev/testing/reviewFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
-import {
-  ageNotification,
-  createCoachedClub,
-  listNotificationsOfType,
-  listPlayerRecords,
-} from '../support/reviews.js';
+import { ageNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();

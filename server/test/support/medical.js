@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createActiveAccount, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, createClubFixture, setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
 import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { createGuardian } from './roles.js';
 
@@ -9,7 +9,7 @@ export async function createCareFixture(server, organisationFields) {
   const [otherGuardian, osteopath] = await Promise.all([
     createGuardian(server, club, { display_name: 'Thomas Martin' }),
     createActiveAccount(server, club.organisation, { role: 'specialist', display_name: 'Vincent Aubert' }),
-    getData(club.admin.client.patch(`/players/${club.player.id}`, { club_coach_id: club.coach.id })),
+    setClubCoach(club, club.coach),
   ]);
   const groupId = await createSharingGroup(server, club.player, osteopath);
   return { ...club, otherGuardian, osteopath, groupId };

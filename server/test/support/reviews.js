@@ -1,12 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
 import { queryAsOwner } from './ownerQueries.js';
 import { listNotifications } from './records.js';
-
-export async function createCoachedClub(server) {
-  return assignClubCoach(await createClubFixture(server));
-}
 
 /** `resource` is `remarks`, `objectives`, `assessments` or `reviews`. */
 export function listPlayerRecords(account, resource, player) {

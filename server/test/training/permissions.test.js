@@ -1,4 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
+import { setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
 import { createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import {
   createPhysicalProgramme,
@@ -26,7 +27,7 @@ describe('in a club', () => {
   beforeAll(async () => {
     club = await createRolesFixture(server);
     club.secondGuardian = await createGuardian(server, club);
-    await getData(club.admin.client.patch(`/players/${club.player.id}`, { club_coach_id: club.coach.id }));
+    await setClubCoach(club, club.coach);
     programme = await createPhysicalProgramme(club.specialist, club.player);
     log = await createTrainingLog(club.family, club.player);
   });
