@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { apiMock, mockData, mockRoute } from './apiMock';
 import { setServerTime } from './clock';
-import { buildMessage, buildParticipant, buildThread } from './messageRecords';
-import { buildAccount, buildFile, buildPlayer } from './records';
+import { buildAccount, buildFile, buildMessage, buildParticipant, buildPlayer, buildThread } from './records';
 import { navigateTo, renderApp } from './renderApp';
 
 export const player = buildPlayer();

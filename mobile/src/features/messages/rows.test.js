@@ -1,4 +1,4 @@
-import { buildMessage, buildParticipant } from '../../../test/messageRecords';
+import { buildMessage, buildParticipant } from '../../../test/records';
 import { applyUnsentChanges, buildRows } from './rows';
 
 const mother = { id: 'mother', display_name: 'Claire', role: 'family' };
