@@ -39,7 +39,7 @@ async function isSuperseded(context, account, notification) {
   if (!SUPERSEDING_TYPES[type] || data.session_count > 1) {
     return false;
   }
-  // Deleting a session clears session_id in its notifications and announces a cancellation.
+  // Deleting a session clears session_id in its notifications and sends session_cancelled.
   if (!session_id) {
     return type === 'session_changed' || type === 'session_restored';
   }

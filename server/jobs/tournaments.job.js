@@ -19,7 +19,7 @@ export function sendCallUpReminders(ownerContext) {
 }
 
 /** `type` is `tournament_changed` or `tournament_cancelled`. The text has the tournament's current values. */
-export function announceTournamentChange(ownerContext, { tournament_id, type }) {
+export function broadcastTournamentChange(ownerContext, { tournament_id, type }) {
   return runInTransaction(ownerContext, async (context) => {
     const players = await tournamentsRepo.listConcernedPlayers(context, tournament_id);
     if (players.length === 0) {

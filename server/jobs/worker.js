@@ -8,11 +8,11 @@ import { HEARTBEAT_INTERVAL_MS, sendHeartbeat } from './heartbeat.js';
 import { sendMedicalReminders } from './medicalReminders.job.js';
 import { deliverNotification, sendNotificationMail } from './notifications.job.js';
 import { createPoolOptions, runPool } from './pool.js';
-import { announceTournamentChange, sendCallUpReminders } from './tournaments.job.js';
+import { broadcastTournamentChange, sendCallUpReminders } from './tournaments.job.js';
 
 // A job takes `(context, payload, job)`. If it throws, or its process is killed, it runs again.
 const JOBS = {
-  announceTournamentChange,
+  broadcastTournamentChange,
   deleteAbandonedUploads,
   deleteExpiredData,
   deleteUnusedBytes,

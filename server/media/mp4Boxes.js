@@ -19,7 +19,7 @@ async function listBoxes(handle, range) {
   let position = range.start;
   while (position < range.end) {
     const header = await readBytes(handle, position, LARGE_HEADER_SIZE_BYTES);
-    // A size of 1 announces a 64-bit size after the type.
+    // A size of 1 means that a 64-bit size follows the type.
     const isLarge = header.readUInt32BE(0) === 1;
     const size = isLarge ? Number(header.readBigUInt64BE(8)) : header.readUInt32BE(0);
     // Either the box extends to the end of the file, or this is padding and not a box.

@@ -29,7 +29,7 @@ async function getGroupPlayerId(context, session, groupId, kind) {
   return player.id;
 }
 
-async function announceAttachment(context, attachmentId, session) {
+async function broadcastAttachment(context, attachmentId, session) {
   const attachment = await attachmentsRepo.getAttachment(context, attachmentId);
   await notifyAudience(context, attachment, session);
   await publishAttachmentChange(context, attachment);
@@ -47,7 +47,7 @@ export async function createAttachment(context, fields) {
   }
   const player_id = group_id && (await getGroupPlayerId(context, session, group_id, kind));
   const attachmentId = await attachmentsRepo.insertAttachment(context, { ...fields, kind, player_id });
-  return announceAttachment(context, attachmentId, session);
+  return broadcastAttachment(context, attachmentId, session);
 }
 
 export async function updateAudience(context, attachmentId, { audience, group_id }) {
@@ -66,7 +66,7 @@ export async function updateAudience(context, attachmentId, { audience, group_id
     throw createForbiddenError(context, action);
   }
   await publishAttachmentChange(context, attachment);
-  return announceAttachment(context, attachmentId, session);
+  return broadcastAttachment(context, attachmentId, session);
 }
 
 export async function deleteAttachment(context, attachmentId) {

@@ -8,7 +8,7 @@ import {
 import * as attendanceRepo from '../repos/attendance.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
-import { announceAttendanceChanges } from './attendanceChanges.service.js';
+import { broadcastAttendanceChanges } from './attendanceChanges.service.js';
 
 function getRowKey({ session_id, player_id }) {
   return `${session_id} ${player_id}`;
@@ -114,7 +114,7 @@ export async function saveAttendance(context, requestedUpdates) {
       context,
       changes.map((change) => change.current),
     );
-    await announceAttendanceChanges(context, changes);
+    await broadcastAttendanceChanges(context, changes);
   }
 
   const attendanceByKey = new Map(

@@ -59,7 +59,7 @@ async function publishAttendanceChanges(context, rows) {
 }
 
 /** Each of `changes` is `{ previous, current }`, two states of an attendance row; they are in date order. */
-export async function announceAttendanceChanges(context, changes) {
+export async function broadcastAttendanceChanges(context, changes) {
   await notifyGuardians(context, createFamilyDrafts(changes));
   await notifyStaff(context, createCoachDrafts(changes));
   await publishAttendanceChanges(

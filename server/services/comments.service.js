@@ -2,7 +2,7 @@ import { COMMENT_WRITE_RULE } from '@tamis/domain';
 import * as commentsRepo from '../repos/comments.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { announceComment, getAudience, publishPostChange } from './postChanges.service.js';
+import { broadcastNewComment, getAudience, publishPostChange } from './postChanges.service.js';
 import { assertCanDeleteRecord, assertCanEditRecord } from './recordPermissions.service.js';
 
 async function publishCommentChange(context, comment) {
@@ -31,7 +31,7 @@ export async function createComment(context, postId, { body }) {
     body,
   });
   const comment = await commentsRepo.getComment(context, commentId);
-  await announceComment(context, post, comment);
+  await broadcastNewComment(context, post, comment);
   return comment;
 }
 

@@ -19,7 +19,7 @@ async function listFollowingOrgIds(context, player) {
 }
 
 /** These notifications outlive the player, so they hold neither the name nor the id. */
-async function announcePlayerErasure(context, player, orgIds) {
+async function broadcastPlayerErasure(context, player, orgIds) {
   const staff = await accountsRepo.listActiveStaff(context, orgIds);
   const recipientManagers = staff.filter(
     ({ org_id, role }) => org_id !== player.org_id && MANAGER_ROLES.includes(role),
@@ -49,7 +49,7 @@ export async function erasePlayer(context, playerId) {
   const lockedPlayer = await playersRepo.lockPlayer(context, playerId);
 
   // Before the erasure, which can hide the recipients' staff from the caller.
-  await announcePlayerErasure(context, lockedPlayer, orgIds);
+  await broadcastPlayerErasure(context, lockedPlayer, orgIds);
   await auditRepo.insertAuditEntries(context, 'player_erased', [{}]);
   await erasureRepo.erasePlayer(context, playerId);
 }

@@ -2,6 +2,8 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import { removeDuplicates } from '../utils/collections.js';
 
+// In the services, `publish…` sends socket events, `notify…` creates notifications, and `broadcast…` does both.
+
 /** Sends a socket event to the accounts once the transaction commits. `payload` holds ids only. */
 export function publishEvent(context, accountIds, eventName, payload = {}) {
   context.afterCommit(() => context.realtime.emitToAccounts(accountIds, eventName, payload));

@@ -8,7 +8,7 @@ import { publishEvent } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { assertOwnPlayer } from './players.service.js';
 
-/** Creates, audits and announces `links`, each `{ guardian, player }`, none of which exists yet. */
+/** Creates, audits and broadcasts `links`, each `{ guardian, player }`, none of which exists yet. */
 export async function addFamilyLinks(context, links) {
   // Before the insert, so that only the existing guardians are told.
   await notifyGuardians(

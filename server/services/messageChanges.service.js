@@ -5,7 +5,7 @@ import { notifyAccounts } from './notifications.service.js';
 // Events also go to the caller, whose other devices show the same thread.
 
 /** Each recipient's notification replaces their previous one for the thread, and its push if still unsent. */
-export async function announceMessage(context, thread, message) {
+export async function broadcastNewMessage(context, thread, message) {
   publishEvent(context, thread.participant_ids, 'message.new', {
     thread_id: thread.id,
     message_id: message.id,
@@ -33,7 +33,7 @@ async function updateInboxes(context, thread) {
   publishEvent(context, await messagesRepo.recountNotifications(context, thread.id), 'notification.new');
 }
 
-export async function announceDeletion(context, thread, message) {
+export async function broadcastMessageDeletion(context, thread, message) {
   publishEvent(context, thread.participant_ids, 'message.deleted', {
     thread_id: thread.id,
     message_id: message.id,
@@ -41,7 +41,7 @@ export async function announceDeletion(context, thread, message) {
   await updateInboxes(context, thread);
 }
 
-export async function announceReadPosition(context, thread) {
+export async function broadcastReadPosition(context, thread) {
   publishEvent(context, thread.participant_ids, 'message.read', {
     thread_id: thread.id,
     account_id: context.account.id,

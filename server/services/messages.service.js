@@ -4,7 +4,11 @@ import * as messagesRepo from '../repos/messages.repo.js';
 import * as threadsRepo from '../repos/threads.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { claimFile } from './files.service.js';
-import { announceDeletion, announceMessage, announceReadPosition } from './messageChanges.service.js';
+import {
+  broadcastMessageDeletion,
+  broadcastNewMessage,
+  broadcastReadPosition,
+} from './messageChanges.service.js';
 import { countSentMessage } from './rateLimits.service.js';
 
 export async function listMessages(context, threadId, query) {
@@ -48,7 +52,7 @@ export async function sendMessage(context, threadId, { id, body, attachment_key 
   }
   const sender_name = findParticipant(thread, context.account.id).display_name;
   const message = { ...row, sender_name, file: signFile(context, file), read_by: [] };
-  await announceMessage(context, thread, message);
+  await broadcastNewMessage(context, thread, message);
   return message;
 }
 
@@ -63,7 +67,7 @@ export async function deleteMessage(context, threadId, messageId) {
     throw new HttpError(403, 'FORBIDDEN', `Account ${account.id} may not delete message ${messageId}`);
   }
   await messagesRepo.deleteMessageContent(context, messageId);
-  await announceDeletion(context, thread, message);
+  await broadcastMessageDeletion(context, thread, message);
   return messagesRepo.getMessage(context, threadId, messageId);
 }
 
@@ -74,6 +78,6 @@ export async function markMessagesRead(context, threadId, sequence) {
   const readSequence = Math.min(sequence, thread.last_sequence);
   if (readSequence > reader.read_sequence) {
     await messagesRepo.saveReadPosition(context, threadId, readSequence);
-    await announceReadPosition(context, thread);
+    await broadcastReadPosition(context, thread);
   }
 }

@@ -12,7 +12,7 @@ import {
 } from './recordPermissions.service.js';
 
 /** Tells the objective's readers, notifies its family if `notificationType` is given, and returns it. */
-async function announceObjective(context, objectiveId, notificationType) {
+async function broadcastObjectiveChange(context, objectiveId, notificationType) {
   const objective = await objectivesRepo.getObjective(context, objectiveId);
   await publishRecordChange(context, objective, 'objective.changed');
   if (notificationType) {
@@ -43,7 +43,7 @@ async function replaceItems(
     editor_id: context.account.id,
     notified_at: shouldNotify ? context.now : objective.notified_at,
   });
-  return announceObjective(context, objective.id, shouldNotify ? 'objectives_changed' : null);
+  return broadcastObjectiveChange(context, objective.id, shouldNotify ? 'objectives_changed' : null);
 }
 
 export async function saveObjective(context, fields) {
@@ -51,7 +51,7 @@ export async function saveObjective(context, fields) {
   const newId = randomUUID();
   const objectiveId = await objectivesRepo.insertOrLockObjective(context, { ...fields, id: newId });
   if (objectiveId === newId) {
-    return announceObjective(context, objectiveId, 'objectives_set');
+    return broadcastObjectiveChange(context, objectiveId, 'objectives_set');
   }
   return replaceItems(context, await objectivesRepo.getObjective(context, objectiveId), fields);
 }
@@ -66,7 +66,7 @@ export async function markItem(context, objectiveId, { item: markedItem, is_achi
     item === markedItem ? is_achieved : objective.achieved_items.includes(item),
   );
   await objectivesRepo.updateObjective(context, { ...objective, achieved_items });
-  return announceObjective(context, objectiveId);
+  return broadcastObjectiveChange(context, objectiveId);
 }
 
 export async function deleteObjective(context, objectiveId, { version }) {

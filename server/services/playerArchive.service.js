@@ -9,7 +9,7 @@ import { assertOwnPlayer } from './players.service.js';
 import { revokeShare } from './shares.service.js';
 
 /** `action` is both the audit action and the type of the family's notification. */
-async function announceArchiveChange(context, action, player) {
+async function broadcastArchiveChange(context, action, player) {
   const staff = await accountsRepo.listActiveStaff(context, [player.org_id]);
   const accountIds = [...staff, ...player.guardians].map((account) => account.id);
   const data = { player_name: player.first_name };
@@ -37,7 +37,7 @@ export async function archivePlayer(context, playerId) {
     await revokeShare(context, playerId, targetOrgId);
   }
   await playersRepo.setPlayerArchived(context, playerId, true);
-  await announceArchiveChange(context, 'player_archived', player);
+  await broadcastArchiveChange(context, 'player_archived', player);
   return playersRepo.getPlayer(context, playerId);
 }
 
@@ -47,7 +47,7 @@ export async function restorePlayer(context, playerId) {
   assertOwnPlayer(context, player);
   if (player.archived_at) {
     await playersRepo.setPlayerArchived(context, playerId, false);
-    await announceArchiveChange(context, 'player_restored', player);
+    await broadcastArchiveChange(context, 'player_restored', player);
   }
   return { ...player, archived_at: null };
 }

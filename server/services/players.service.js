@@ -61,8 +61,8 @@ export async function publishPlayerChange(context, player) {
   publishEvent(context, accountIds, 'player.changed', { player_id: player.id });
 }
 
-// The club coach reads and writes the player's full record, so a change is announced like a new group member.
-async function announceClubCoach(context, player, previousCoachId) {
+// The club coach reads and writes the player's full record, so a change is broadcast like a new group member.
+async function broadcastClubCoachChange(context, player, previousCoachId) {
   const { id: player_id, club_coach_id: coachId } = player;
   const status = coachId ? 'chosen' : 'removed';
   const author = await accountsRepo.getOrganisationMember(context, context.account.id);
@@ -94,7 +94,7 @@ export async function updatePlayer(context, playerId, changes) {
 
   const player = await playersRepo.getPlayer(context, playerId);
   if (player.club_coach_id !== previousPlayer.club_coach_id) {
-    await announceClubCoach(context, player, previousPlayer.club_coach_id);
+    await broadcastClubCoachChange(context, player, previousPlayer.club_coach_id);
   }
   await publishPlayerChange(context, player);
   return player;

@@ -55,7 +55,7 @@ export async function notifyAboutPost(context, post, { type, data, staffIds }) {
   );
 }
 
-export async function announcePost(context, post) {
+export async function broadcastNewPost(context, post) {
   const audience = await getAudience(context, post);
   publishPostChange(context, post, audience);
 
@@ -83,7 +83,7 @@ export async function notifyAboutAnnotation(context, post, annotation, earlierAn
   });
 }
 
-export async function announceComment(context, post, comment) {
+export async function broadcastNewComment(context, post, comment) {
   const audience = await getAudience(context, post);
   publishPostChange(context, post, audience);
   await notifyAboutPost(context, post, {

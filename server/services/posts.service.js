@@ -4,7 +4,7 @@ import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
-import { announcePost, getAudience, publishPostChange } from './postChanges.service.js';
+import { broadcastNewPost, getAudience, publishPostChange } from './postChanges.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -33,7 +33,7 @@ export async function createPost(context, fields) {
   }
   const postId = await postsRepo.insertPost(context, { ...fields, caption: fields.caption || null });
   const post = await postsRepo.getPost(context, postId);
-  await announcePost(context, post);
+  await broadcastNewPost(context, post);
   return post;
 }
 

@@ -16,7 +16,7 @@ export function publishProgrammeChange(context, records) {
   return publishToCoachesAndGuardians(context, recipients, 'programme.changed');
 }
 
-async function announceEntries(context, entries) {
+async function broadcastEntryChanges(context, entries) {
   const todayDate = await getTodayDate(context);
   await notifyGuardians(
     context,
@@ -42,7 +42,7 @@ export async function addEntries(context, fields) {
   const tournament = await getCatalogueTournament(context, fields.tournament_id);
   const changedIds = await programmeRepo.upsertEntries(context, tournament, fields);
   const entries = await programmeRepo.getOwnEntries(context, fields);
-  await announceEntries(
+  await broadcastEntryChanges(
     context,
     entries.filter((entry) => changedIds.includes(entry.id)),
   );
@@ -60,7 +60,7 @@ export async function updateEntry(context, entryId, { status }) {
   }
   await programmeRepo.updateEntryStatus(context, entryId, status);
   const entry = await programmeRepo.getEntry(context, entryId);
-  await announceEntries(context, [entry]);
+  await broadcastEntryChanges(context, [entry]);
   return entry;
 }
 

@@ -15,7 +15,7 @@ function publishReviewChange(context, review) {
 }
 
 /** Tells the review's readers, notifies its family if `notificationType` is given, and returns it. */
-async function announceReview(context, reviewId, notificationType) {
+async function broadcastReviewChange(context, reviewId, notificationType) {
   const review = await reviewsRepo.getReview(context, reviewId);
   await publishReviewChange(context, review);
   if (notificationType) {
@@ -36,7 +36,7 @@ export async function createReview(context, fields) {
       `Player ${fields.player_id} has a review for ${fields.quarter}`,
     );
   }
-  return announceReview(context, reviewId, 'review_published');
+  return broadcastReviewChange(context, reviewId, 'review_published');
 }
 
 export async function replacePdf(context, reviewId, fields) {
@@ -46,7 +46,7 @@ export async function replacePdf(context, reviewId, fields) {
   const shouldNotify = canNotifyAgain(review, context.now);
   const notified_at = shouldNotify ? context.now : review.notified_at;
   await reviewsRepo.updatePdf(context, reviewId, { ...fields, notified_at });
-  return announceReview(context, reviewId, shouldNotify ? 'review_corrected' : null);
+  return broadcastReviewChange(context, reviewId, shouldNotify ? 'review_corrected' : null);
 }
 
 export async function deleteReview(context, reviewId) {

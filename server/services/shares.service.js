@@ -15,7 +15,7 @@ async function getOwnPlayer(context, playerId) {
 }
 
 /** `action` is both the audit action and the type of the family's notification. */
-async function announceShareChange(context, { action, player, share, managerDraft }) {
+async function broadcastShareChange(context, { action, player, share, managerDraft }) {
   const { player_id, target_org_id, organisation_name } = share;
   const staff = await accountsRepo.listActiveStaff(context, [player.org_id, target_org_id]);
   const managers = staff.filter(
@@ -50,7 +50,7 @@ export async function sharePlayer(context, playerId, targetOrgId) {
   if (await sharesRepo.activateShare(context, share)) {
     const data = { player_name: player.first_name, organisation_name: player.organisation_name };
     const managerDraft = { type: 'shared_player_added', player_id: playerId, data };
-    await announceShareChange(context, { action: 'share_created', player, share, managerDraft });
+    await broadcastShareChange(context, { action: 'share_created', player, share, managerDraft });
   }
   return sharesRepo.getShare(context, playerId, targetOrgId);
 }
@@ -69,7 +69,7 @@ export async function revokeShare(context, playerId, targetOrgId) {
     data: { organisation_name: player.organisation_name },
   };
   // Before the revocation, which can hide the recipient's staff from the caller.
-  await announceShareChange(context, { action: 'share_revoked', player, share, managerDraft });
+  await broadcastShareChange(context, { action: 'share_revoked', player, share, managerDraft });
   await sharesRepo.revokeShare(context, share);
   return sharesRepo.getShare(context, playerId, targetOrgId);
 }

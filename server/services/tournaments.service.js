@@ -5,7 +5,7 @@ import { HttpError } from '../utils/errors.js';
 import { publishToCoachesAndGuardians } from './events.service.js';
 import { getTodayDate } from './organisations.service.js';
 
-const ANNOUNCED_FIELDS = ['start_date', 'end_date', 'location'];
+const NOTIFIED_FIELDS = ['start_date', 'end_date', 'location'];
 
 function assertInCatalogue(tournament) {
   if (!tournament.is_in_catalogue) {
@@ -44,8 +44,8 @@ function publishTournamentChange(context, { id, org_id }) {
 }
 
 // A job notifies the families, because the caller may not know which players of other organisations take part.
-function enqueueAnnouncement(context, tournamentId, type) {
-  return jobsRepo.enqueueJobs(context, 'announceTournamentChange', [{ tournament_id: tournamentId, type }]);
+function enqueueBroadcast(context, tournamentId, type) {
+  return jobsRepo.enqueueJobs(context, 'broadcastTournamentChange', [{ tournament_id: tournamentId, type }]);
 }
 
 export async function createTournament(context, fields) {
@@ -62,8 +62,8 @@ export async function updateTournament(context, tournamentId, changes) {
 
   const todayDate = await getTodayDate(context);
   const isHistory = hasTournamentEnded(previous, todayDate) && hasTournamentEnded(tournament, todayDate);
-  if (!isHistory && ANNOUNCED_FIELDS.some((field) => tournament[field] !== previous[field])) {
-    await enqueueAnnouncement(context, tournamentId, 'tournament_changed');
+  if (!isHistory && NOTIFIED_FIELDS.some((field) => tournament[field] !== previous[field])) {
+    await enqueueBroadcast(context, tournamentId, 'tournament_changed');
   }
   await publishTournamentChange(context, tournament);
   return tournament;
@@ -81,7 +81,7 @@ export async function removeTournament(context, tournamentId) {
   const is_cancelled = !hasTournamentEnded(tournament, await getTodayDate(context));
   await tournamentsRepo.updateTournament(context, tournamentId, { archived_at: context.now, is_cancelled });
   if (is_cancelled) {
-    await enqueueAnnouncement(context, tournamentId, 'tournament_cancelled');
+    await enqueueBroadcast(context, tournamentId, 'tournament_cancelled');
   }
   return tournamentsRepo.getTournament(context, tournamentId);
 }

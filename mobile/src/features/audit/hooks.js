@@ -7,7 +7,7 @@ export function useAuditEntries({ category, search }) {
     queryKey: ['audit-entries', filters],
     fetchPage: (page) => fetchAuditEntryPage({ ...filters, ...page }),
     placeholderData: keepPreviousDataWhileOnline,
-    // No event announces a new entry.
+    // No event reports a new entry.
     staleTime: 0,
   });
 }
