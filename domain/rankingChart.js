@@ -16,8 +16,8 @@ function listTickIndexes(rankingIndexes) {
   const step = Math.max(1, Math.ceil(span / MAX_RANKING_INTERVAL_COUNT));
   const intervalCount = step === 1 ? Math.max(span, MIN_RANKING_INTERVAL_COUNT) : Math.ceil(span / step);
   const axisSpan = step * intervalCount;
-  const centredIndex = minIndex - Math.floor((axisSpan - span) / 2);
-  const firstIndex = Math.max(0, Math.min(centredIndex, RANKINGS.length - 1 - axisSpan));
+  const centeredIndex = minIndex - Math.floor((axisSpan - span) / 2);
+  const firstIndex = Math.max(0, Math.min(centeredIndex, RANKINGS.length - 1 - axisSpan));
   return Array.from({ length: intervalCount + 1 }, (_, index) =>
     Math.min(firstIndex + index * step, RANKINGS.length - 1),
   );

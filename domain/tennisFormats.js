@@ -9,7 +9,7 @@ const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** "30/1", or "Green" for a colour level. */
 export function formatRanking(ranking, locale) {
-  return TENNIS_TERMS[locale].colourLevels[ranking] ?? ranking;
+  return TENNIS_TERMS[locale].colorLevels[ranking] ?? ranking;
 }
 
 /** A `round` outside `ROUNDS` is free text. */

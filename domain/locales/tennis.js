@@ -1,5 +1,5 @@
 const en = {
-  colourLevels: { blanc: 'White', violet: 'Purple', rouge: 'Red', orange: 'Orange', vert: 'Green' },
+  colorLevels: { blanc: 'White', violet: 'Purple', rouge: 'Red', orange: 'Orange', vert: 'Green' },
   endings: { retirement: 'ret.', default: 'def.', walkover: 'Walkover' },
   rounds: {
     pool: 'Pool match',
@@ -20,7 +20,7 @@ const en = {
 };
 
 const fr = {
-  colourLevels: { blanc: 'Blanc', violet: 'Violet', rouge: 'Rouge', orange: 'Orange', vert: 'Vert' },
+  colorLevels: { blanc: 'Blanc', violet: 'Violet', rouge: 'Rouge', orange: 'Orange', vert: 'Vert' },
   endings: { retirement: 'ab.', default: 'disq.', walkover: 'Forfait' },
   rounds: {
     pool: 'Poule',

@@ -6,7 +6,7 @@ import { toCalendarDate } from '../utils/timeZones.js';
 const REFRESH_INTERVAL_S = 60 * 60;
 
 // ical-generator does not escape `name`, so it must hold no user input.
-function serialiseCalendar(name, events, now) {
+function serializeCalendar(name, events, now) {
   return createCalendar({
     prodId: '//Tamis//Calendar//EN',
     name,
@@ -48,7 +48,7 @@ export function writeCalendar({ audience, locale, sessions, tournaments, now }) 
     ...toAllDayFields(tournament),
     ...toSummaryFields(t, tournament.name, tournament),
   }));
-  return serialiseCalendar(t(`calendar.names.${audience}`), [...sessionEvents, ...tournamentEvents], now);
+  return serializeCalendar(t(`calendar.names.${audience}`), [...sessionEvents, ...tournamentEvents], now);
 }
 
 /** Returns a calendar whose only event, today, says that its address is revoked. */
@@ -61,5 +61,5 @@ export function writeRevokedCalendar({ locale, now }) {
     description: t('calendar.revoked.description'),
     ...toAllDayFields({ start_date: todayDate, end_date: todayDate }),
   };
-  return serialiseCalendar('Tamis', [notice], now);
+  return serializeCalendar('Tamis', [notice], now);
 }

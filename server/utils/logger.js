@@ -4,7 +4,7 @@ const BUFFER_SIZE_BYTES = 4096;
 const FLUSH_INTERVAL_MS = 100;
 
 // An allowlist: database and HTTP client errors also carry query parameters, headers and bodies.
-function serialiseError(error) {
+function serializeError(error) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 
@@ -17,7 +17,7 @@ export function createLogger(level, destination = createBufferedDestination()) {
   return pino(
     {
       level,
-      serializers: { err: serialiseError },
+      serializers: { err: serializeError },
       redact: ['password', 'token', 'email', 'url', '*.password', '*.token', '*.email', '*.url'],
     },
     destination,

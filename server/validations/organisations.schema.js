@@ -2,7 +2,7 @@ import { LOCALES, MAX_NAME_LENGTH, ORGANISATION_TYPES } from '@tamis/domain';
 import Joi from 'joi';
 import { createLineSchema, email, pageByText, search, uuid } from './common.schema.js';
 
-function canonicaliseTimeZone(timeZone) {
+function canonicalizeTimeZone(timeZone) {
   return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 }
 
@@ -21,6 +21,6 @@ export const createOrganisationOptions = Joi.object({
   'parent-id': uuid,
   'time-zone': Joi.string()
     .pattern(/^[A-Z]/i, 'IANA time zone name')
-    .custom(canonicaliseTimeZone)
+    .custom(canonicalizeTimeZone)
     .default('Europe/Paris'),
 });

@@ -16,7 +16,7 @@ function isUpperCase(word) {
   return /\p{Lu}.*\p{Lu}/u.test(word) && word === word.toUpperCase();
 }
 
-function capitaliseWord(word) {
+function capitalizeWord(word) {
   return word.toLowerCase().replace(/(?<=^|[-'’.(])\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
@@ -42,7 +42,7 @@ export function parseName(text) {
   const isLowerCase = /^[\p{Ll}\s'’.-]+$/u.test(text);
   return text
     .split(/\s/)
-    .map((word) => (isLowerCase || isUpperCase(word) ? capitaliseWord(word) : word))
+    .map((word) => (isLowerCase || isUpperCase(word) ? capitalizeWord(word) : word))
     .join(' ');
 }
 

@@ -43,7 +43,7 @@ function toRowErrors({ sheet_name, row_number, first_name, last_name, errors }, 
   });
 }
 
-function summariseResults(results, invalidRowCount) {
+function summarizeResults(results, invalidRowCount) {
   const countStatus = (status) => results.filter((result) => result.status === status).length;
   const newLinks = results.flatMap(({ guardians }) => guardians.filter(({ is_new_link }) => is_new_link));
   const newEmails = newLinks.filter(({ account_id }) => !account_id).map(({ email }) => email);
@@ -72,7 +72,7 @@ export function planImport({ layout, rows: fileRows }, records, { classChoices, 
   return {
     ...layout,
     classes,
-    summary: summariseResults(results, rows.length - results.length),
+    summary: summarizeResults(results, rows.length - results.length),
     row_results: results,
     row_errors: rows.flatMap((row) => toRowErrors(row, layout.columns)),
     checksum: createHash('sha256').update(JSON.stringify(results)).digest('hex'),

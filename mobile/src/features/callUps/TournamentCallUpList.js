@@ -12,7 +12,7 @@ import { OverlapLabel } from '../programme/OverlapLabel';
 import { refreshTournaments } from '../tournaments/hooks';
 import { ParticipantRow } from '../tournaments/ParticipantRow';
 import { AnswerCounts } from './AnswerCounts';
-import { ANSWER_GROUPS, getAnswerGroup, summariseCallUps } from './callUpLists';
+import { ANSWER_GROUPS, getAnswerGroup, summarizeCallUps } from './callUpLists';
 import { DeadlineBadge } from './DeadlineBadge';
 import { formatAnswer, formatDeadline } from './formatters';
 import { IssuerButtons } from './IssuerButtons';
@@ -29,7 +29,7 @@ export function TournamentCallUpList({ query, header }) {
   const navigation = useNavigation();
   const callUps = query.data ?? [];
   const now = useDeadlineClock(callUps);
-  const summary = callUps.length > 0 && summariseCallUps(callUps);
+  const summary = callUps.length > 0 && summarizeCallUps(callUps);
 
   function describeCallUp(callUp) {
     if (callUp.answered_at) return formatAnswer(callUp);

@@ -12,7 +12,7 @@ export function isAwaitingAnswer(callUp, now) {
 }
 
 /** Returns the counts and the deadline of `callUps`, in the shape of `GET /callups/summaries`. */
-export function summariseCallUps(callUps) {
+export function summarizeCallUps(callUps) {
   const listGroup = (group) => callUps.filter((callUp) => getAnswerGroup(callUp) === group);
   const unansweredCallUps = listGroup('unanswered');
   // The API lists the latest deadline first.

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/Input';
 import { spacing } from '../../theme';
-import { createOptions, normaliseValue, STANDARD_VALUES } from './classifications';
+import { createOptions, normalizeClassificationValue, STANDARD_VALUES } from './classifications';
 import { useClassifications } from './hooks';
 
 const OTHER_VALUE = null;
@@ -31,7 +31,7 @@ export function ClassificationField({ name, kind, label }) {
         <ChipGroup
           label={label}
           options={[...createOptions(kind, values.filter(Boolean)), otherOption]}
-          value={isTyping ? OTHER_VALUE : normaliseValue(kind, field.value)}
+          value={isTyping ? OTHER_VALUE : normalizeClassificationValue(kind, field.value)}
           onChange={selectValue}
         />
         {isTyping && (

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 export const STANDARD_VALUES = { categories: TOURNAMENT_CATEGORIES, levels: TOURNAMENT_LEVELS };
 
 /** Returns the standard spelling of `value` if it has one, otherwise `value`. */
-export function normaliseValue(kind, value) {
+export function normalizeClassificationValue(kind, value) {
   return (
     STANDARD_VALUES[kind].find((standardValue) => standardValue.toLowerCase() === value.toLowerCase()) ??
     value
@@ -14,9 +14,9 @@ export function normaliseValue(kind, value) {
 }
 
 export function formatValue(kind, value) {
-  const normalisedValue = normaliseValue(kind, value);
-  return STANDARD_VALUES[kind].includes(normalisedValue)
-    ? i18n.t(`tournaments:${kind}.${normalisedValue}`)
+  const normalizedValue = normalizeClassificationValue(kind, value);
+  return STANDARD_VALUES[kind].includes(normalizedValue)
+    ? i18n.t(`tournaments:${kind}.${normalizedValue}`)
     : value;
 }
 
@@ -27,7 +27,7 @@ export function formatClassification({ category, level }) {
 
 /** Returns one `{ value, label }` per distinct value: the standard ones in their order, then the others. */
 export function createOptions(kind, values) {
-  const distinctValues = [...new Set(values.map((value) => normaliseValue(kind, value)))];
+  const distinctValues = [...new Set(values.map((value) => normalizeClassificationValue(kind, value)))];
   const standardValues = STANDARD_VALUES[kind].filter((value) => distinctValues.includes(value));
   const otherValues = distinctValues.filter((value) => !standardValues.includes(value)).sort();
   return [...standardValues, ...otherValues].map((value) => ({ value, label: formatValue(kind, value) }));
