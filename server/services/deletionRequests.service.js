@@ -6,7 +6,7 @@ import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { publishEvent } from './events.service.js';
 import { notifyAccounts, notifyGuardians, notifyStaff } from './notifications.service.js';
-import { assertGuardian } from './profiles.service.js';
+import { assertGuardian } from './recordPermissions.service.js';
 
 /** Audits `change`, which is `requested`, `withdrawn` or `declined`, and tells the request's readers. */
 async function recordChange(context, request, change) {

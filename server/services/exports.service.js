@@ -9,7 +9,7 @@ import * as exportsRepo from '../repos/exports.repo.js';
 import * as medicalOpeningsRepo from '../repos/medicalOpenings.repo.js';
 import { createSignedUrl } from '../utils/signedUrls.js';
 import { MEDICAL_URL_LIFETIME_MINUTES } from './medicalDownloads.service.js';
-import { assertGuardian } from './profiles.service.js';
+import { assertGuardian } from './recordPermissions.service.js';
 
 /** Takes the family role until the transaction ends, so a coach's export has nothing that only staff read. */
 async function readRecordsAsGuardian(context, playerId) {

@@ -3,11 +3,7 @@ import * as auditRepo from '../repos/audit.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import { notifyGuardians } from './notifications.service.js';
 import { publishPlayerChange, updatePlayer } from './players.service.js';
-import { getWritablePlayers } from './recordPermissions.service.js';
-
-export async function assertGuardian(context, playerId) {
-  await getWritablePlayers(context, [playerId], { writers: ['guardian'] });
-}
+import { assertGuardian } from './recordPermissions.service.js';
 
 export async function updateProfile(context, playerId, changes) {
   await assertGuardian(context, playerId);

@@ -23,6 +23,10 @@ export async function getWritablePlayers(context, playerIds, rule) {
   return players;
 }
 
+export async function assertGuardian(context, playerId) {
+  await getWritablePlayers(context, [playerId], { writers: ['guardian'] });
+}
+
 /** `permissionName` is `canEdit` or `canDelete`. A record has `id`, `player_id`, `org_id` and `author_id`. */
 async function assertPermission(context, permissionName, records, rule) {
   const { account } = context;

@@ -1,10 +1,10 @@
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as threadsRepo from '../repos/threads.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { getWritablePlayers } from './recordPermissions.service.js';
+import { assertGuardian, getWritablePlayers } from './recordPermissions.service.js';
 
 export async function listRecipients(context, playerId) {
-  await getWritablePlayers(context, [playerId], { writers: ['guardian'] });
+  await assertGuardian(context, playerId);
   return threadsRepo.listRecipients(context, playerId);
 }
 

@@ -7,9 +7,7 @@ import {
   SHAPE_TYPES,
 } from '@tamis/domain';
 import Joi from 'joi';
-import { createPageSchema, createTextSchema, uuid } from './common.schema.js';
-
-const MAX_SQL_INTEGER = 2 ** 31 - 1;
+import { createPageSchema, createTextSchema, nonNegativeInteger, uuid } from './common.schema.js';
 
 function requirePointCount(shape) {
   const expectedCount = POINT_COUNTS_BY_SHAPE_TYPE[shape.type];
@@ -26,7 +24,7 @@ function requireContent(annotation) {
   return annotation;
 }
 
-const frameMs = Joi.number().integer().min(0).max(MAX_SQL_INTEGER);
+const frameMs = nonNegativeInteger;
 
 const coordinate = Joi.number().min(0).max(1).required();
 

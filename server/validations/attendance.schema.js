@@ -6,9 +6,7 @@ import {
   MAX_ROSTER_SIZE,
 } from '@tamis/domain';
 import Joi from 'joi';
-import { pageByText, timestamp, uuid } from './common.schema.js';
-
-const MAX_CLIENT_VERSION = 2 ** 31 - 1;
+import { nonNegativeInteger, pageByText, timestamp, uuid } from './common.schema.js';
 
 const attendanceUpdate = Joi.object({
   id: uuid.required(),
@@ -22,7 +20,7 @@ const attendanceUpdate = Joi.object({
     .valid(...ABSENCE_REASONS)
     .allow(null),
   updated_at: timestamp.required(),
-  client_version: Joi.number().integer().min(0).max(MAX_CLIENT_VERSION).required(),
+  client_version: nonNegativeInteger.required(),
 });
 
 // Without `limit`, one page holds the whole roster.

@@ -12,6 +12,7 @@ import { decodeCursor } from '../utils/pagination.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_CURSOR_LENGTH = 2000;
+const MAX_SQL_INTEGER = 2 ** 31 - 1;
 const MAX_UTC_OFFSET = '+14:00';
 const TIMESTAMP_PATTERN =
   /^(19|20|21)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
@@ -73,6 +74,9 @@ export const calendarDate = Joi.string()
 export const pastDate = calendarDate.custom(requirePastDate);
 
 export const quarter = Joi.string().pattern(QUARTER_PATTERN, 'YYYY-Qn');
+
+/** Fits PostgreSQL's `integer`. */
+export const nonNegativeInteger = Joi.number().integer().min(0).max(MAX_SQL_INTEGER);
 
 export const recordVersion = Joi.number().integer().min(0);
 

@@ -1,10 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@tamis/domain';
 import Joi from 'joi';
-import { createPageSchema, createTextSchema, idParams, uuid } from './common.schema.js';
+import { createPageSchema, createTextSchema, idParams, nonNegativeInteger, uuid } from './common.schema.js';
 
-const MAX_SQL_INTEGER = 2 ** 31 - 1;
-
-const revision = Joi.number().integer().min(0).max(MAX_SQL_INTEGER);
+const revision = nonNegativeInteger;
 
 const sequence = revision.min(1);
 
