@@ -11,7 +11,7 @@ import { notifyGuardians, notifyStaff } from './notifications.service.js';
 const NOTIFICATION_INTERVAL_MINUTES = 10;
 
 /** Returns the `staffIds` who see `attachment`, and the `playerIds` whose families do. */
-async function getAudience(context, { audience, group_id, org_id, session_id }) {
+async function getAttachmentAudience(context, { audience, group_id, org_id, session_id }) {
   if (audience === 'group') {
     const group = await groupsRepo.getGroup(context, group_id);
     return { staffIds: group.members.map((member) => member.account_id), playerIds: [group.player_id] };
@@ -28,7 +28,7 @@ export async function notifyAudience(context, attachment, session) {
     return;
   }
   const { id, group_id, player_id, author_name } = attachment;
-  const { staffIds, playerIds } = await getAudience(context, attachment);
+  const { staffIds, playerIds } = await getAttachmentAudience(context, attachment);
   const draft = { type: 'attachment_added', session_id: session.id, subject_id: id, group_id, player_id };
   const data = { author_name, starts_at: session.starts_at };
 
@@ -49,7 +49,7 @@ export async function notifyAudience(context, attachment, session) {
 }
 
 export async function publishAttachmentChange(context, attachment) {
-  const { staffIds, playerIds } = await getAudience(context, attachment);
+  const { staffIds, playerIds } = await getAttachmentAudience(context, attachment);
   const guardians = await familyLinksRepo.listGuardians(context, playerIds);
   const accountIds = [...staffIds, ...guardians.map((guardian) => guardian.account_id)];
   publishEvent(context, accountIds, 'attachment.changed', { session_id: attachment.session_id });

@@ -41,7 +41,7 @@ async function recordAccessChange(context, action, { player_id }, accountIds) {
   publishEvent(context, accountIds, 'account.changed');
 }
 
-function buildNotification(type, group, accountId) {
+function createDraft(type, group, accountId) {
   return {
     type,
     player_id: group.player_id,
@@ -69,7 +69,7 @@ export async function createGroup(context, { player_id, name, role_label }) {
 
   const group = await groupsRepo.getGroup(context, groupId);
   await recordAccessChange(context, 'group_created', group, [creatorId]);
-  await notifyGuardians(context, [buildNotification('group_created', group, creatorId)]);
+  await notifyGuardians(context, [createDraft('group_created', group, creatorId)]);
   await publishGroupChange(context, group);
   return group;
 }
@@ -121,7 +121,7 @@ export async function addMember(context, member) {
   await groupsRepo.insertMember(context, member);
 
   const group = await groupsRepo.getGroup(context, group_id);
-  const notification = buildNotification('group_member_added', group, account_id);
+  const notification = createDraft('group_member_added', group, account_id);
   await recordAccessChange(context, 'group_member_added', group, [account_id]);
   await notifyGuardians(context, [notification]);
   await notifyStaff(context, [{ ...notification, account_id }]);

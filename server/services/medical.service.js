@@ -30,7 +30,7 @@ async function setReaders(context, documentId, readerIds) {
   await medicalReadersRepo.replaceReaders(context, documentId, readerIds);
 }
 
-async function publishChange(context, document) {
+async function publishDocumentChange(context, document) {
   const guardians = await familyLinksRepo.listGuardians(context, [document.player_id]);
   const staff = await accountsRepo.listStaffReaders(context, document);
   const accountIds = [...guardians.map((guardian) => guardian.account_id), ...staff.map(({ id }) => id)];
@@ -59,7 +59,7 @@ export async function createDocument(context, { reader_ids, ...fields }) {
   const documentId = await medicalRepo.insertDocument(context, fields);
   await setReaders(context, documentId, reader_ids);
   const document = await getDocument(context, documentId);
-  await publishChange(context, document);
+  await publishDocumentChange(context, document);
   return document;
 }
 
@@ -70,7 +70,7 @@ export async function updateDocument(context, documentId, { reader_ids, ...chang
     await setReaders(context, documentId, reader_ids);
   }
   const document = await getDocument(context, documentId);
-  await publishChange(context, document);
+  await publishDocumentChange(context, document);
   return document;
 }
 
@@ -87,7 +87,7 @@ export async function deleteDocument(context, documentId) {
   await auditRepo.insertAuditEntries(context, 'medical_document_deleted', [
     { player_id: document.player_id },
   ]);
-  await publishChange(context, document);
+  await publishDocumentChange(context, document);
 }
 
 export async function listOpenings(context, documentId, page) {

@@ -4,7 +4,7 @@ import { canNotifyAgain, hasNewItems, OBJECTIVE_WRITE_RULE } from '@tamis/domain
 import * as objectivesRepo from '../repos/objectives.repo.js';
 import { assertCurrentVersion, HttpError } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
-import { notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './recordNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,

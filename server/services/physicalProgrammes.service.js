@@ -3,7 +3,7 @@ import { canNotifyAgain, PHYSICAL_PROGRAMME_WRITE_RULE } from '@tamis/domain';
 import * as programmesRepo from '../repos/physicalProgrammes.repo.js';
 import { assertCurrentVersion } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
-import { notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './recordNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,

@@ -28,7 +28,7 @@ async function listStaffReaders(context, post) {
 }
 
 /** Returns the `guardianIds` who see `post`, and the `staffIds` of its other readers. */
-export async function getAudience(context, post) {
+export async function getPostAudience(context, post) {
   const guardians = await familyLinksRepo.listGuardians(context, [post.player_id]);
   const guardianIds = guardians.map((guardian) => guardian.account_id);
   const staff = await listStaffReaders(context, post);
@@ -40,7 +40,7 @@ export function publishPostChange(context, { id, player_id }, { guardianIds, sta
 }
 
 /** Notifies the player's guardians and the accounts of `staffIds` about `post`. */
-export async function notifyAboutPost(context, post, { type, data, staffIds }) {
+async function notifyAboutPost(context, post, { type, data, staffIds }) {
   const draft = {
     type,
     player_id: post.player_id,
@@ -56,7 +56,7 @@ export async function notifyAboutPost(context, post, { type, data, staffIds }) {
 }
 
 export async function broadcastNewPost(context, post) {
-  const audience = await getAudience(context, post);
+  const audience = await getPostAudience(context, post);
   publishPostChange(context, post, audience);
 
   const notifiedIds = await postsRepo.mergeNotifications(context, post.id, getIntervalStart(context));
@@ -84,7 +84,7 @@ export async function notifyAboutAnnotation(context, post, annotation, earlierAn
 }
 
 export async function broadcastNewComment(context, post, comment) {
-  const audience = await getAudience(context, post);
+  const audience = await getPostAudience(context, post);
   publishPostChange(context, post, audience);
   await notifyAboutPost(context, post, {
     type: 'comment_added',

@@ -4,7 +4,7 @@ import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
-import { broadcastNewPost, getAudience, publishPostChange } from './postChanges.service.js';
+import { broadcastNewPost, getPostAudience, publishPostChange } from './postChanges.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -41,13 +41,13 @@ export async function updatePost(context, postId, { caption }) {
   const post = await postsRepo.getPost(context, postId);
   await assertCanEditRecord(context, post, POST_WRITE_RULE);
   await postsRepo.updatePost(context, postId, { caption: caption || null });
-  publishPostChange(context, post, await getAudience(context, post));
+  publishPostChange(context, post, await getPostAudience(context, post));
   return postsRepo.getPost(context, postId);
 }
 
 export async function deletePost(context, postId) {
   const post = await postsRepo.getPost(context, postId);
-  const audience = await getAudience(context, post);
+  const audience = await getPostAudience(context, post);
   const isPictureOfOwnChild = isPicturePost(post) && audience.guardianIds.includes(context.account.id);
   if (!isPictureOfOwnChild) {
     await assertCanDeleteRecord(context, post, POST_WRITE_RULE);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as remarksRepo from '../repos/remarks.repo.js';
 import { publishEvent } from './events.service.js';
-import { notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './recordNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,

@@ -3,7 +3,7 @@ import * as reviewsRepo from '../repos/reviews.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { publishRecordChange } from './events.service.js';
 import { claimFile } from './files.service.js';
-import { notifyAboutRecords } from './progressNotifications.service.js';
+import { notifyAboutRecords } from './recordNotifications.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
