@@ -8,7 +8,7 @@ import { radii, sizes, spacing, useTheme } from '../theme';
 import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
+import { useVoiceOverMessage } from './useVoiceOverMessage';
 
 const DEFAULT_ICONS = {
   neutral: Info,
@@ -31,7 +31,7 @@ export function Banner({
 }) {
   const { t } = useTranslation();
   const { foreground, background } = useTheme().colors.tones[tone];
-  useAnnouncement(message);
+  useVoiceOverMessage(message);
 
   const action = onAction && (
     <Touchable style={[styles.control, isActionBelow && styles.actionBelow]} onPress={onAction}>

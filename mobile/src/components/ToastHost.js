@@ -7,7 +7,7 @@ import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { hideToast, useToastStore } from './toast';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
+import { useVoiceOverMessage } from './useVoiceOverMessage';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -28,7 +28,7 @@ export function ToastHost() {
 
 function Toast({ toast }) {
   const styles = useStyles();
-  useAnnouncement(toast.message);
+  useVoiceOverMessage(toast.message);
 
   useEffect(() => {
     const timeoutId = setTimeout(hideToast, toast.onAction ? DURATION_WITH_ACTION_MS : DURATION_MS);

@@ -17,7 +17,7 @@ import { Text } from '../../components/Text';
 import { invalidateResources } from '../../services/queryClient';
 import { formatPastTime } from '../../utils/dates';
 import { formatNameList } from '../../utils/names';
-import { useRecipients } from './hooks';
+import { useAnnouncementRecipients } from './hooks';
 
 // An event per reading would make a league's author refetch thousands of times.
 const POLL_INTERVAL_MS = 15_000;
@@ -35,7 +35,7 @@ function startPolling() {
 export function ReceiptList({ announcement, header }) {
   const { t } = useTranslation('announcements');
   const [status, setStatus] = useState('unread');
-  const query = useRecipients(announcement.id, status === 'read');
+  const query = useAnnouncementRecipients(announcement.id, status === 'read');
   useFocusEffect(startPolling);
   const { read_count, recipient_count } = announcement;
   const summary = t('receipts.summary', { read_count, recipient_count });

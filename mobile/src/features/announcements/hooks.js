@@ -33,14 +33,14 @@ export function useSentAnnouncements(options) {
   });
 }
 
-export function useAnnouncementDetail(announcementId) {
+export function useAnnouncement(announcementId) {
   return useDetailQuery('announcements', announcementId, {
     queryFn: () => fetchAnnouncement(announcementId),
     staleTime: 0,
   });
 }
 
-export function useRecipients(announcementId, isRead) {
+export function useAnnouncementRecipients(announcementId, isRead) {
   return useCursorList({
     queryKey: ['announcement-recipients', announcementId, isRead],
     fetchPage: (page) => fetchRecipientPage(announcementId, { ...page, is_read: isRead }),

@@ -20,7 +20,7 @@ export const receiptQueueHandler = {
 };
 
 /** Queues the report that the account has read `announcement`. */
-export function useReadReceipt({ id, edited_at, is_recipient, read_at }) {
+export function useAnnouncementReceipt({ id, edited_at, is_recipient, read_at }) {
   const isReading = useIsFocused() && is_recipient && !read_at;
 
   useEffect(() => {

@@ -46,7 +46,7 @@ export function useAssessments(playerId, options) {
 }
 
 /** Has the server render `assessment`, once it has received every edit. */
-export function usePreview(assessment, locale) {
+export function useAssessmentPreview(assessment, locale) {
   return useQuery({
     queryKey: ['assessment-previews', assessment?.id, assessment?.version, locale],
     queryFn: () => createPreview(assessment.id, { locale }),

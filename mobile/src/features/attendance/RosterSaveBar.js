@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { IconLabel } from '../../components/IconLabel';
 import { LiveRegion } from '../../components/LiveRegion';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useVoiceOverMessage } from '../../components/useVoiceOverMessage';
 import { getErrorMessage } from '../../utils/errors';
 import { formatNameList } from '../../utils/names';
 import { useQueueAttendance } from './hooks';
@@ -84,7 +84,7 @@ function Caption({ text, tone = 'secondary' }) {
 }
 
 function Confirmation(labelProps) {
-  useAnnouncement(labelProps.label);
+  useVoiceOverMessage(labelProps.label);
   return <IconLabel {...labelProps} />;
 }
 

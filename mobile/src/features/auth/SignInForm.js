@@ -13,7 +13,7 @@ import { useAccountStore } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { createCurrentPasswordSchema, createEmailSchema } from '../../utils/validation';
-import { logIn } from './api';
+import { requestSignIn } from './api';
 import { useSignIn } from './hooks';
 import { OrganisationSheet } from './OrganisationSheet';
 
@@ -31,7 +31,7 @@ export function SignInForm({ onForgotPassword }) {
     setError(null);
     setOrganisations([]);
     try {
-      await completeSignIn(await logIn(credentials));
+      await completeSignIn(await requestSignIn(credentials));
     } catch (signInError) {
       if (signInError.code === 'ORGANISATION_REQUIRED') {
         setOrganisations(signInError.details.organisations);

@@ -5,7 +5,7 @@ async function postPublic(path, body) {
   return response.data.data;
 }
 
-export function logIn({ email, password, org_id }) {
+export function requestSignIn({ email, password, org_id }) {
   return postPublic('/auth/login', { email, password, org_id });
 }
 

@@ -9,7 +9,7 @@ import { showErrorToast } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
 import { formatReaders } from '../threads/formatters';
 import { AttachButton } from './AttachButton';
-import { useDraft } from './drafts';
+import { useMessageDraft } from './drafts';
 import { queueText } from './outbox';
 
 /** The footer of an open thread. */
@@ -17,7 +17,7 @@ export function MessageComposer({ thread }) {
   const { t } = useTranslation('messages');
   const { haptics } = useAdapters();
   const readers = formatReaders(thread, useAccount());
-  const { text, setText, clearText } = useDraft(thread.id);
+  const { text, setText, clearText } = useMessageDraft(thread.id);
   const body = text.trim();
   // maxLength would cut a pasted text without saying so.
   const excessLength = body.length - MAX_MESSAGE_LENGTH;

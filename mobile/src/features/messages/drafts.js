@@ -15,7 +15,7 @@ function saveMessageDraft(ownerId, threadId, text) {
  * Holds a composer's `text` as local state, so that a keystroke renders nothing else. It is stored after a
  * pause, and on leaving the screen or the foreground.
  */
-export function useDraft(threadId) {
+export function useMessageDraft(threadId) {
   const [{ accountId, messages: initialDrafts }] = useState(useDraftStore.getState);
   const [text, setText] = useState(initialDrafts[threadId] ?? '');
   const saveText = useEffectEvent(() => saveMessageDraft(accountId, threadId, text));

@@ -44,7 +44,7 @@ function getQueryOptions(threadId) {
   };
 }
 
-export function useHistory(threadId) {
+export function useMessageHistory(threadId) {
   return useQuery(getQueryOptions(threadId));
 }
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { useUnreadCount } from './hooks';
+import { useUnreadNotificationCount } from './hooks';
 
 export function BellButton() {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadNotificationCount();
   return (
     <IconButton
       icon={Bell}

@@ -13,7 +13,7 @@ export function useNotifications() {
   return useCursorList({ queryKey: ['notifications', 'list'], fetchPage: fetchNotificationPage });
 }
 
-export function useUnreadCount() {
+export function useUnreadNotificationCount() {
   const query = useQuery({ queryKey: ['notifications', 'unread-count'], queryFn: fetchUnreadCount });
   return query.data ?? 0;
 }

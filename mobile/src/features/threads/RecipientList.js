@@ -10,7 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useAccount, useSelectedPlayer } from '../../services/accountStore';
 import { NoLinkedPlayerState } from '../family/NoLinkedPlayerState';
-import { useRecipients } from './hooks';
+import { useThreadRecipients } from './hooks';
 
 /** Lets a family choose a child and one of their staff. It fills a Screen, and calls `onSelect(address)`. */
 export function RecipientList({ initialPlayerId, onSelect }) {
@@ -41,7 +41,7 @@ export function RecipientList({ initialPlayerId, onSelect }) {
 
 function PlayerRecipients({ player, header, onSelect }) {
   const { t } = useTranslation('threads');
-  const recipientsQuery = useRecipients(player.id);
+  const recipientsQuery = useThreadRecipients(player.id);
   const name = player.first_name;
 
   const note = (

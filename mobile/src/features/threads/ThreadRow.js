@@ -66,7 +66,7 @@ export function ThreadRow({ thread, now }) {
 }
 
 /** Returns the `text` that sums up `thread`, with a `label` and its `tone` if that text is unsent. */
-function usePreview(thread) {
+function useThreadPreview(thread) {
   const { t } = useTranslation('threads');
   const account = useAccount();
   const draft = useDraftStore((drafts) => drafts.messages[thread.id]);
@@ -90,7 +90,7 @@ function usePreview(thread) {
 
 function Preview({ thread }) {
   const styles = useStyles();
-  const { label, tone, text } = usePreview(thread);
+  const { label, tone, text } = useThreadPreview(thread);
 
   return (
     <Text tone={thread.unread_count > 0 ? 'default' : 'secondary'} numberOfLines={2} style={styles.fill}>

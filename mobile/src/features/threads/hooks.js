@@ -57,7 +57,7 @@ export function useUnreadMessageCounts() {
   return query.data ?? NO_UNREAD_COUNTS;
 }
 
-export function useRecipients(playerId) {
+export function useThreadRecipients(playerId) {
   return useQuery({ queryKey: ['recipients', playerId], queryFn: () => fetchRecipients(playerId) });
 }
 

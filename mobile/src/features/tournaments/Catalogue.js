@@ -14,7 +14,7 @@ import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { EntryStatusBadge } from '../programme/EntryStatusBadge';
 import { useUpcomingEntries } from '../programme/hooks';
 import { CatalogueFilterSheet } from './CatalogueFilterSheet';
-import { formatValue } from './classifications';
+import { formatClassificationValue } from './classifications';
 import { useCanManageCatalogue, useClassifications, useTournaments } from './hooks';
 import { TournamentRow } from './TournamentRow';
 
@@ -91,8 +91,8 @@ function ActiveFilters({ filters, onChange }) {
       filters={[
         from && createChip('from', t('filters.fromDate', { date: formatMediumDate(from) })),
         to && createChip('to', t('filters.toDate', { date: formatMediumDate(to) })),
-        category && createChip('category', formatValue('categories', category)),
-        level && createChip('level', formatValue('levels', level)),
+        category && createChip('category', formatClassificationValue('categories', category)),
+        level && createChip('level', formatClassificationValue('levels', level)),
       ]}
     />
   );

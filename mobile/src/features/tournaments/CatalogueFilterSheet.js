@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme';
 import { getTodayDate } from '../../utils/dates';
 import { createEndDateSchema } from '../../utils/validation';
-import { createOptions, STANDARD_VALUES } from './classifications';
+import { createClassificationOptions, STANDARD_VALUES } from './classifications';
 
 const schema = object({ to: createEndDateSchema('from').nullable() });
 
@@ -22,7 +22,10 @@ export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUE
   const fromDate = useWatch({ control: form.control, name: 'from' });
 
   function listOptions(kind) {
-    return [{ value: null, label: t(`filters.all.${kind}`) }, ...createOptions(kind, classifications[kind])];
+    return [
+      { value: null, label: t(`filters.all.${kind}`) },
+      ...createClassificationOptions(kind, classifications[kind]),
+    ];
   }
 
   function applyFilters(values) {

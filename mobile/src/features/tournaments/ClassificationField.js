@@ -6,7 +6,11 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/Input';
 import { spacing } from '../../theme';
-import { createOptions, normalizeClassificationValue, STANDARD_VALUES } from './classifications';
+import {
+  createClassificationOptions,
+  normalizeClassificationValue,
+  STANDARD_VALUES,
+} from './classifications';
 import { useClassifications } from './hooks';
 
 const OTHER_VALUE = null;
@@ -30,7 +34,7 @@ export function ClassificationField({ name, kind, label }) {
       <View style={styles.controls}>
         <ChipGroup
           label={label}
-          options={[...createOptions(kind, values.filter(Boolean)), otherOption]}
+          options={[...createClassificationOptions(kind, values.filter(Boolean)), otherOption]}
           value={isTyping ? OTHER_VALUE : normalizeClassificationValue(kind, field.value)}
           onChange={selectValue}
         />

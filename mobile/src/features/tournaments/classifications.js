@@ -13,7 +13,7 @@ export function normalizeClassificationValue(kind, value) {
   );
 }
 
-export function formatValue(kind, value) {
+export function formatClassificationValue(kind, value) {
   const normalizedValue = normalizeClassificationValue(kind, value);
   return STANDARD_VALUES[kind].includes(normalizedValue)
     ? i18n.t(`tournaments:${kind}.${normalizedValue}`)
@@ -22,13 +22,16 @@ export function formatValue(kind, value) {
 
 /** "U12 · Regional" */
 export function formatClassification({ category, level }) {
-  return `${formatValue('categories', category)} · ${formatValue('levels', level)}`;
+  return `${formatClassificationValue('categories', category)} · ${formatClassificationValue('levels', level)}`;
 }
 
 /** Returns one `{ value, label }` per distinct value: the standard ones in their order, then the others. */
-export function createOptions(kind, values) {
+export function createClassificationOptions(kind, values) {
   const distinctValues = [...new Set(values.map((value) => normalizeClassificationValue(kind, value)))];
   const standardValues = STANDARD_VALUES[kind].filter((value) => distinctValues.includes(value));
   const otherValues = distinctValues.filter((value) => !standardValues.includes(value)).sort();
-  return [...standardValues, ...otherValues].map((value) => ({ value, label: formatValue(kind, value) }));
+  return [...standardValues, ...otherValues].map((value) => ({
+    value,
+    label: formatClassificationValue(kind, value),
+  }));
 }

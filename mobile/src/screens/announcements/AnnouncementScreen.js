@@ -5,14 +5,14 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { AnnouncementActionsButton } from '../../features/announcements/AnnouncementActionsButton';
 import { AnnouncementContent } from '../../features/announcements/AnnouncementContent';
-import { useAnnouncementDetail } from '../../features/announcements/hooks';
-import { useReadReceipt } from '../../features/announcements/readReceipts';
+import { useAnnouncement } from '../../features/announcements/hooks';
+import { useAnnouncementReceipt } from '../../features/announcements/readReceipts';
 import { ReceiptList } from '../../features/announcements/ReceiptList';
 import { useAccount } from '../../services/accountStore';
 
 export function AnnouncementScreen({ route }) {
   const { t } = useTranslation('announcements');
-  const query = useAnnouncementDetail(route.params.announcementId);
+  const query = useAnnouncement(route.params.announcementId);
 
   if (query.data) return <LoadedAnnouncement announcement={query.data} onRefresh={query.refetch} />;
   return (
@@ -28,7 +28,7 @@ export function AnnouncementScreen({ route }) {
 function LoadedAnnouncement({ announcement, onRefresh }) {
   const { t } = useTranslation('announcements');
   const { isAuthor, canDelete } = getAnnouncementPermissions(useAccount(), announcement);
-  useReadReceipt(announcement);
+  useAnnouncementReceipt(announcement);
   const hasReceipts = announcement.recipient_count > 0;
   const content = <AnnouncementContent announcement={announcement} />;
 

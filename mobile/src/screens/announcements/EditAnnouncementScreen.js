@@ -7,7 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
 import { BodyField } from '../../features/announcements/BodyField';
-import { useAnnouncementDetail } from '../../features/announcements/hooks';
+import { useAnnouncement } from '../../features/announcements/hooks';
 import { useUpdateAnnouncement } from '../../features/announcements/mutations';
 import { bodySchema, titleSchema } from '../../features/announcements/schemas';
 
@@ -17,7 +17,7 @@ const announcementSchema = cancellationSchema.shape({ title: titleSchema });
 export function EditAnnouncementScreen({ route }) {
   const { t } = useTranslation('announcements');
   return (
-    <RecordFormLoader query={useAnnouncementDetail(route.params.announcementId)} title={t('edit.title')}>
+    <RecordFormLoader query={useAnnouncement(route.params.announcementId)} title={t('edit.title')}>
       {(announcement) => <AnnouncementForm announcement={announcement} />}
     </RecordFormLoader>
   );

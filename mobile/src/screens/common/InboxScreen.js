@@ -9,7 +9,11 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { showErrorToast } from '../../components/toast';
 import { usePushPermission } from '../../features/notifications/deviceRegistration';
-import { useMarkAllRead, useNotifications, useUnreadCount } from '../../features/notifications/hooks';
+import {
+  useMarkAllRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../features/notifications/hooks';
 import { NotificationRow } from '../../features/notifications/NotificationRow';
 import { PushPermissionRow } from '../../features/notifications/PushPermissionRow';
 import { useServerNow } from '../../services/serverClock';
@@ -19,7 +23,7 @@ export function InboxScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const now = useServerNow();
   const notificationsQuery = useNotifications();
-  const unreadCount = useUnreadCount();
+  const unreadCount = useUnreadNotificationCount();
   const markAllRead = useMarkAllRead();
   const permission = usePushPermission();
 

@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { Conversation } from '../../features/messages/Conversation';
 import { ConversationFallback } from '../../features/messages/ConversationFallback';
-import { useHistory } from '../../features/messages/historyQuery';
+import { useMessageHistory } from '../../features/messages/historyQuery';
 import { MessageComposer } from '../../features/messages/MessageComposer';
 import { useVisibleThread } from '../../features/messages/visibleThread';
 import { OrganisationLabel } from '../../features/organisations/OrganisationLabel';
@@ -28,7 +28,7 @@ export function ThreadScreen({ navigation, route }) {
 function ExistingThreadScreen({ navigation, threadId }) {
   const { t } = useTranslation('threads');
   const threadQuery = useThread(threadId);
-  const historyQuery = useHistory(threadId);
+  const historyQuery = useMessageHistory(threadId);
   const isVisible = useVisibleThread(threadId);
   const thread = threadQuery.data;
 

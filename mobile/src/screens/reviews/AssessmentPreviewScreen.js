@@ -6,7 +6,7 @@ import { DarkScreen } from '../../components/DarkScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { UnavailableState } from '../../components/UnavailableState';
-import { useAssessments, usePreview } from '../../features/assessments/hooks';
+import { useAssessmentPreview, useAssessments } from '../../features/assessments/hooks';
 import { PublishFooter } from '../../features/assessments/PublishFooter';
 import { FileContent } from '../../features/files/FileContent';
 import { LoadingIndicator } from '../../features/files/LoadingIndicator';
@@ -18,7 +18,7 @@ export function AssessmentPreviewScreen({ route }) {
   const isOffline = useConnectionStatus() === 'offline';
   const assessment = useAssessments(playerId).assessmentsByQuarter.get(quarter);
   const [locale, setLocale] = useState();
-  const previewQuery = usePreview(assessment, locale);
+  const previewQuery = useAssessmentPreview(assessment, locale);
   const preview = previewQuery.data;
 
   function renderContent() {
