@@ -9,7 +9,7 @@ import { QueryList } from '../../components/QueryList';
 import { spacing } from '../../theme';
 import { compareFullNames } from '../../utils/names';
 import { OverlapLabel } from '../programme/OverlapLabel';
-import { refreshTournaments } from '../tournaments/hooks';
+import { invalidateTournaments } from '../tournaments/hooks';
 import { ParticipantRow } from '../tournaments/ParticipantRow';
 import { AnswerCounts } from './AnswerCounts';
 import { ANSWER_GROUPS, getAnswerGroup, summarizeCallUps } from './callUpLists';
@@ -71,7 +71,7 @@ export function TournamentCallUpList({ query, header }) {
       }
       getSectionTitle={(callUp) => t(`groups.${getAnswerGroup(callUp)}`)}
       renderItem={renderCallUp}
-      onRefresh={refreshTournaments}
+      onRefresh={invalidateTournaments}
     />
   );
 }

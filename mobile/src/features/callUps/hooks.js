@@ -63,30 +63,30 @@ export function useCallUpSummaries() {
 }
 
 // After a refusal too, since it means that the call-up changed or expired.
-function refreshCallUps() {
+function invalidateCallUps() {
   invalidateResources(['callups', 'programme']);
 }
 
 export function useIssueCallUps() {
-  return useMutation({ mutationFn: issueCallUps, onSettled: refreshCallUps });
+  return useMutation({ mutationFn: issueCallUps, onSettled: invalidateCallUps });
 }
 
 export function useUpdateCallUps(callUpIds) {
   return useMutation({
     mutationFn: (changes) => updateCallUps(callUpIds, changes),
     onSuccess: (callUps) => replaceCachedRecords('callups', callUps),
-    onSettled: refreshCallUps,
+    onSettled: invalidateCallUps,
   });
 }
 
 export function useWithdrawCallUps() {
-  return useMutation({ mutationFn: withdrawCallUps, onSettled: refreshCallUps });
+  return useMutation({ mutationFn: withdrawCallUps, onSettled: invalidateCallUps });
 }
 
 export function useAnswerCallUp(callUpId) {
   return useMutation({
     mutationFn: (status) => answerCallUp(callUpId, status),
     onSuccess: (callUp) => replaceCachedRecords('callups', [callUp]),
-    onSettled: refreshCallUps,
+    onSettled: invalidateCallUps,
   });
 }

@@ -9,12 +9,12 @@ function cacheGroup(group) {
 }
 
 // After a refusal too, since it means that another member changed the group.
-function refreshGroups() {
+function invalidateGroups() {
   invalidateResources(['groups', 'players']);
 }
 
 function useGroupMutation(mutationFn) {
-  return useMutation({ mutationFn, onSuccess: cacheGroup, onSettled: refreshGroups });
+  return useMutation({ mutationFn, onSuccess: cacheGroup, onSettled: invalidateGroups });
 }
 
 export function useCreateGroup() {

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { useAchievements } from './hooks';
+import { ObjectiveActionsButton } from './ObjectiveActionsButton';
 import { ObjectiveItem } from './ObjectiveItem';
-import { ObjectiveMenu } from './ObjectiveMenu';
 
 /** One organisation's objectives for a quarter. `objectives` is the list around it, if any. */
 export function ObjectiveCard({ objective, objectives, canEdit, children }) {
@@ -29,7 +29,7 @@ export function ObjectiveCard({ objective, objectives, canEdit, children }) {
           <Text variant="bodyStrong">{summary}</Text>
           <OrganisationLabel record={objective} records={objectives} />
         </View>
-        {canEdit && <ObjectiveMenu objective={objective} style={styles.menu} />}
+        {canEdit && <ObjectiveActionsButton objective={objective} style={styles.menu} />}
       </View>
       <ProgressBar label={summary} value={achievedItems.length} max={objective.items.length} />
       <View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
 import { createOptionalTextSchema } from '../../utils/validation';
 
-export const CAPTION_SCHEMA = createOptionalTextSchema(MAX_CAPTION_LENGTH);
+export const captionSchema = createOptionalTextSchema(MAX_CAPTION_LENGTH);
 
 export function CaptionField(fieldProps) {
   const { t } = useTranslation('media');

@@ -10,13 +10,13 @@ import { useConnectionStatus } from '../../services/connectivity';
 import { formatFullName } from '../../utils/names';
 import { createRequiredSelectionSchema } from '../../utils/validation';
 import { usePlayer } from '../players/hooks';
-import { CAPTION_SCHEMA, CaptionField } from './CaptionField';
+import { CaptionField, captionSchema } from './CaptionField';
 import { ConsentBanner } from './ConsentBanner';
 import { usePostAudiences } from './hooks';
 import { GENERAL_AUDIENCE, PostAudienceField } from './PostAudienceField';
 import { discardPostFile, enqueuePost } from './postQueue';
 
-const schema = object({ caption: CAPTION_SCHEMA, audience: createRequiredSelectionSchema() });
+const schema = object({ caption: captionSchema, audience: createRequiredSelectionSchema() });
 
 function getDefaultAudience({ hasGeneralAudience, groups }) {
   if (hasGeneralAudience) {

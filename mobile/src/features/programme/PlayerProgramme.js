@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { useAudience } from '../../services/accountStore';
 import { getTodayDate } from '../../utils/dates';
-import { refreshTournaments } from '../tournaments/hooks';
+import { invalidateTournaments } from '../tournaments/hooks';
 import { useStartedEntries, useUpcomingEntries } from './hooks';
 import { ProgrammeRow } from './ProgrammeRow';
 
@@ -43,7 +43,7 @@ export function PlayerProgramme({ player, header }) {
       }
       getSectionTitle={(entry) => t(isPastEntry(entry) ? 'sections.past' : 'sections.upcoming')}
       renderItem={({ item }) => <ProgrammeRow entry={item} />}
-      onRefresh={refreshTournaments}
+      onRefresh={invalidateTournaments}
     />
   );
 }

@@ -9,7 +9,7 @@ import { QueryList } from '../../components/QueryList';
 import { compareFullNames } from '../../utils/names';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { useRecordPermissions } from '../players/useRecordPermissions';
-import { refreshTournaments } from '../tournaments/hooks';
+import { invalidateTournaments } from '../tournaments/hooks';
 import { ParticipantRow } from '../tournaments/ParticipantRow';
 import { EntrySheet } from './EntrySheet';
 import { EntryStatusBadge } from './EntryStatusBadge';
@@ -60,7 +60,7 @@ export function TournamentEntryList({ query, header }) {
           <CompactEmptyState icon={Users} title={t('noPlayers.title')} message={t('noPlayers.message')} />
         }
         renderItem={renderEntry}
-        onRefresh={refreshTournaments}
+        onRefresh={invalidateTournaments}
       />
       {openEntry && (
         <EntrySheet

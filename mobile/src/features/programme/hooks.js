@@ -59,23 +59,23 @@ export function usePlayerEntries(tournament, playerId) {
   });
 }
 
-function refreshProgrammes() {
+function invalidateProgrammes() {
   // A call-up lists the entries that overlap its tournament.
   invalidateResources(['callups', 'programme']);
 }
 
 export function useAddEntries() {
-  return useMutation({ mutationFn: addEntries, onSettled: refreshProgrammes });
+  return useMutation({ mutationFn: addEntries, onSettled: invalidateProgrammes });
 }
 
 export function useSetEntryStatus(entryId) {
   return useMutation({
     mutationFn: (status) => updateEntryStatus(entryId, status),
     onSuccess: (entry) => replaceCachedRecords('programme', [entry]),
-    onSettled: refreshProgrammes,
+    onSettled: invalidateProgrammes,
   });
 }
 
 export function useDeleteEntry(entryId) {
-  return useMutation({ mutationFn: () => deleteEntry(entryId), onSettled: refreshProgrammes });
+  return useMutation({ mutationFn: () => deleteEntry(entryId), onSettled: invalidateProgrammes });
 }

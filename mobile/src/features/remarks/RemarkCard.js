@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { RemarkMenu } from './RemarkMenu';
+import { RemarkActionsButton } from './RemarkActionsButton';
 
 export function RemarkCard({ remark, remarks, player, permissions }) {
   const { t } = useTranslation('remarks');
@@ -19,7 +19,7 @@ export function RemarkCard({ remark, remarks, player, permissions }) {
           <Text variant="bodyStrong">{authorName}</Text>
           <OrganisationLabel record={remark} records={remarks} />
         </View>
-        <RemarkMenu
+        <RemarkActionsButton
           key={remark.id}
           remark={remark}
           player={player}

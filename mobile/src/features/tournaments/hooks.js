@@ -18,7 +18,7 @@ import {
 const PAGE_SIZE = 20;
 
 /** Refetches the tournaments and every record that shows one. */
-export function refreshTournaments() {
+export function invalidateTournaments() {
   return invalidateResources(['callups', 'programme', 'results', 'tournaments']);
 }
 
@@ -77,7 +77,7 @@ function useTournamentMutation(mutationFn) {
       if (tournament) queryClient.setQueryData(['tournaments', 'detail', tournament.id], tournament);
     },
     onSettled() {
-      refreshTournaments();
+      invalidateTournaments();
     },
   });
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useUpdateCaption } from '../../features/media/mutations';
-import { CAPTION_SCHEMA, CaptionField } from '../../features/posting/CaptionField';
+import { CaptionField, captionSchema } from '../../features/posting/CaptionField';
 import { formatFullName } from '../../utils/names';
 
-const schema = object({ caption: CAPTION_SCHEMA });
+const schema = object({ caption: captionSchema });
 
 export function EditCaptionScreen({ route }) {
   const { t } = useTranslation('media');

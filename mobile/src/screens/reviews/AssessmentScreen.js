@@ -7,9 +7,9 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { AssessmentActionsButton } from '../../features/assessments/AssessmentActionsButton';
 import { AssessmentFields } from '../../features/assessments/AssessmentFields';
 import { AssessmentFooter } from '../../features/assessments/AssessmentFooter';
-import { AssessmentMenu } from '../../features/assessments/AssessmentMenu';
 import { useAssessments } from '../../features/assessments/hooks';
 import { useAutosave } from '../../features/assessments/useAutosave';
 import { useOwnObjectives } from '../../features/objectives/hooks';
@@ -73,7 +73,12 @@ export function AssessmentScreen({ navigation, route }) {
       isScrollable
       {...titles}
       actions={
-        <AssessmentMenu playerId={playerId} quarter={quarter} assessment={assessment} canDelete={canDelete} />
+        <AssessmentActionsButton
+          playerId={playerId}
+          quarter={quarter}
+          assessment={assessment}
+          canDelete={canDelete}
+        />
       }
       footer={<AssessmentFooter assessment={assessment} autosave={autosave} onPreview={openPreview} />}
     >

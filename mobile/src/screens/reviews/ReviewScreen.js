@@ -6,7 +6,7 @@ import { FileContent } from '../../features/files/FileContent';
 import { LoadingIndicator } from '../../features/files/LoadingIndicator';
 import { formatQuarterName } from '../../features/quarters/formatters';
 import { useReview } from '../../features/reviews/hooks';
-import { ReviewMenu } from '../../features/reviews/ReviewMenu';
+import { ReviewActionsButton } from '../../features/reviews/ReviewActionsButton';
 
 export function ReviewScreen({ route }) {
   const { t } = useTranslation('reviews');
@@ -17,7 +17,7 @@ export function ReviewScreen({ route }) {
     <DarkScreen
       title={t('title')}
       subtitle={review && formatQuarterName(review.quarter)}
-      actions={review && <ReviewMenu review={review} />}
+      actions={review && <ReviewActionsButton review={review} />}
     >
       <QueryView
         query={reviewQuery}

@@ -10,13 +10,13 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { Screen } from '../../components/Screen';
-import { ROLE_LABEL_SCHEMA, RoleLabelField } from '../../features/groups/fields';
+import { RoleLabelField, roleLabelSchema } from '../../features/groups/GroupFields';
 import { useGroup } from '../../features/groups/hooks';
 import { useUpdateMember } from '../../features/groups/mutations';
 import { RemoveMemberButton } from '../../features/groups/RemoveMemberButton';
 import { useAccount } from '../../services/accountStore';
 
-const schema = object({ role_label: ROLE_LABEL_SCHEMA });
+const schema = object({ role_label: roleLabelSchema });
 
 export function GroupMemberScreen({ route }) {
   const { t } = useTranslation('groups');

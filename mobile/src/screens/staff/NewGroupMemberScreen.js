@@ -6,12 +6,12 @@ import { object } from 'yup';
 import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
-import { CandidateField, ROLE_LABEL_SCHEMA, RoleLabelField } from '../../features/groups/fields';
+import { CandidateField, RoleLabelField, roleLabelSchema } from '../../features/groups/GroupFields';
 import { useGroup } from '../../features/groups/hooks';
 import { useAddMember } from '../../features/groups/mutations';
 import { createRequiredSelectionSchema } from '../../utils/validation';
 
-const schema = object({ account: createRequiredSelectionSchema(), role_label: ROLE_LABEL_SCHEMA });
+const schema = object({ account: createRequiredSelectionSchema(), role_label: roleLabelSchema });
 
 export function NewGroupMemberScreen({ route }) {
   const { t } = useTranslation('groups');

@@ -6,16 +6,16 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { Text } from '../../components/Text';
 import {
-  GROUP_NAME_SCHEMA,
   GroupNameField,
-  ROLE_LABEL_SCHEMA,
+  groupNameSchema,
   RoleLabelField,
-} from '../../features/groups/fields';
+  roleLabelSchema,
+} from '../../features/groups/GroupFields';
 import { useCreateGroup } from '../../features/groups/mutations';
 import { usePlayer } from '../../features/players/hooks';
 import { formatFullName } from '../../utils/names';
 
-const schema = object({ name: GROUP_NAME_SCHEMA, role_label: ROLE_LABEL_SCHEMA });
+const schema = object({ name: groupNameSchema, role_label: roleLabelSchema });
 
 export function NewGroupScreen({ navigation, route }) {
   const { t } = useTranslation('groups');

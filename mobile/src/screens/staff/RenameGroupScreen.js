@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
-import { GROUP_NAME_SCHEMA, GroupNameField } from '../../features/groups/fields';
+import { GroupNameField, groupNameSchema } from '../../features/groups/GroupFields';
 import { useGroup } from '../../features/groups/hooks';
 import { useRenameGroup } from '../../features/groups/mutations';
 import { formatFullName } from '../../utils/names';
 
-const schema = object({ name: GROUP_NAME_SCHEMA });
+const schema = object({ name: groupNameSchema });
 
 export function RenameGroupScreen({ route }) {
   const { t } = useTranslation('groups');

@@ -6,7 +6,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { CallUpSection } from '../../features/callUps/CallUpSection';
 import { EntrySection } from '../../features/programme/EntrySection';
 import { TournamentResults } from '../../features/results/TournamentResults';
-import { useTournamentPlayer, refreshTournaments, useTournament } from '../../features/tournaments/hooks';
+import { invalidateTournaments, useTournament, useTournamentPlayer } from '../../features/tournaments/hooks';
 import { TournamentActionsButton } from '../../features/tournaments/TournamentActionsButton';
 import { TournamentHero } from '../../features/tournaments/TournamentHero';
 import { formatFullName } from '../../utils/names';
@@ -24,7 +24,7 @@ export function TournamentScreen({ route }) {
       title={t('tournament')}
       subtitle={player && formatFullName(player)}
       actions={tournamentQuery.data && <TournamentActionsButton tournament={tournamentQuery.data} />}
-      onRefresh={refreshTournaments}
+      onRefresh={invalidateTournaments}
     >
       <QueryView query={player ? tournamentQuery : playerQuery} skeleton={<Skeleton hasHero rowCount={2} />}>
         {(tournament) => (

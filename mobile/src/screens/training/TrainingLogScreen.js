@@ -26,7 +26,7 @@ const schema = object({
   note: createOptionalTextSchema(MAX_TRAINING_NOTE_LENGTH),
 });
 
-function getDefaultValues({ date = getTodayDate(), minutes = 30, effort = null, note = null } = {}) {
+function toFormValues({ date = getTodayDate(), minutes = 30, effort = null, note = null } = {}) {
   return { date, minutes, effort, note };
 }
 
@@ -34,7 +34,7 @@ function getDefaultValues({ date = getTodayDate(), minutes = 30, effort = null, 
 export function TrainingLogScreen({ navigation, route }) {
   const { t } = useTranslation('training');
   const { player, log } = route.params;
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: getDefaultValues(log) });
+  const form = useForm({ resolver: yupResolver(schema), defaultValues: toFormValues(log) });
 
   async function saveCorrection(values) {
     const changes = pickChangedFields(log, values);

@@ -14,9 +14,9 @@ import { useMemberCandidates } from './hooks';
 
 const SUGGESTED_ROLES = ['coach', 'osteopath', 'fitnessTrainer', 'physiotherapist', 'mentalCoach', 'doctor'];
 
-export const GROUP_NAME_SCHEMA = createRequiredTextSchema(MAX_TITLE_LENGTH);
+export const groupNameSchema = createRequiredTextSchema(MAX_TITLE_LENGTH);
 
-export const ROLE_LABEL_SCHEMA = createRequiredTextSchema(MAX_ROLE_LABEL_LENGTH);
+export const roleLabelSchema = createRequiredTextSchema(MAX_ROLE_LABEL_LENGTH);
 
 export function GroupNameField() {
   const { t } = useTranslation('groups');

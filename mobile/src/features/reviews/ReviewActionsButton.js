@@ -10,7 +10,7 @@ import { formatQuarterName } from '../quarters/formatters';
 import { deleteReview } from './api';
 import { invalidateReviews } from './hooks';
 
-export function ReviewMenu({ review }) {
+export function ReviewActionsButton({ review }) {
   const { t } = useTranslation('reviews');
   const navigation = useNavigation();
   const { player_id: playerId, quarter, assessment_id: assessmentId } = review;

@@ -9,7 +9,7 @@ import { invalidateResources } from '../../services/queryClient';
 import { formatQuarterName } from '../quarters/formatters';
 import { deleteAssessment } from './api';
 
-export function AssessmentMenu({ playerId, quarter, assessment, canDelete }) {
+export function AssessmentActionsButton({ playerId, quarter, assessment, canDelete }) {
   const { t } = useTranslation('assessments');
   const navigation = useNavigation();
   const confirmDeletion = useConfirmedDeletion({

@@ -9,7 +9,7 @@ import { deleteRemark } from './api';
 import { invalidateRemarks } from './hooks';
 
 /** `permissions` is a result of `usePlayerPermissions`. */
-export function RemarkMenu({ remark, player, permissions, style }) {
+export function RemarkActionsButton({ remark, player, permissions, style }) {
   const { t } = useTranslation('remarks');
   const navigation = useNavigation();
   const hasBatch = remark.batch_size > 1;

@@ -8,7 +8,7 @@ import { formatQuarterName } from '../quarters/formatters';
 import { deleteObjective } from './api';
 import { invalidateObjectives } from './hooks';
 
-export function ObjectiveMenu({ objective, style }) {
+export function ObjectiveActionsButton({ objective, style }) {
   const { t } = useTranslation('objectives');
   const navigation = useNavigation();
   const { player_id: playerId, quarter } = objective;
