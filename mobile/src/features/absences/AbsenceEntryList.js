@@ -5,7 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatDayTitle, formatTime } from '../../utils/dates';
 import { PlayerAvatar } from '../players/PlayerAvatar';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatSessionTitle } from '../sessions/formatters';
 
 const COLLAPSED_ROW_COUNT = 10;
 

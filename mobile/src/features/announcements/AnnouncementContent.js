@@ -17,7 +17,7 @@ import { spacing } from '../../theme';
 import { formatMediumDate, formatTime, formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { CancelledBadge } from '../sessions/CancelledBadge';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatSessionTitle } from '../sessions/formatters';
 import { formatAnnouncementTitle, formatAudience } from './formatters';
 
 function formatDateTime(timestamp) {

@@ -12,8 +12,7 @@ import { useServerNow } from '../../services/serverClock';
 import { formatTimeRange } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
 import { SeriesSelectField } from '../series/SeriesSelectField';
-import { formatCourtAndCoach, formatSessionSlot } from '../sessions/formatters';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatCourtAndCoach, formatSessionSlot, formatSessionTitle } from '../sessions/formatters';
 import { useAddressableSessions } from './hooks';
 
 function getIds(records) {

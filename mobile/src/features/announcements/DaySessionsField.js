@@ -10,8 +10,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
-import { formatCourtAndCoach } from '../sessions/formatters';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatCourtAndCoach, formatSessionTitle } from '../sessions/formatters';
 import { TimeBlock } from '../sessions/TimeBlock';
 
 /** Holds the ids of the checked ones of `sessions`. */

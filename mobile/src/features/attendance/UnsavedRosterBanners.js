@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { isAccessLost } from '../../services/ApiError';
 import { useDraftStore } from '../../services/drafts';
+import { formatDatedSessionTitle } from '../sessions/formatters';
 import { useSession } from '../sessions/hooks';
-import { formatDatedSessionTitle } from '../sessions/sessionTitle';
 import { discardRosterDraft, useRosterDraft } from './useRosterDraft';
 
 /** Leads back to each roster that closed with unsaved marks, whose families have not been notified. */

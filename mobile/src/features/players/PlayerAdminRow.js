@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
+import { formatPlayerSubtitle } from './formatters';
 import { PlayerAvatar } from './PlayerAvatar';
-import { formatPlayerSubtitle } from './playerSubtitle';
 
 export function PlayerAdminRow({ player }) {
   const { t } = useTranslation('playerAdmin');

@@ -13,7 +13,7 @@ import { formatClockTime, formatTime, formatWeekday, toCalendarDate } from '../.
 import { formatFullName } from '../../utils/names';
 import { useGroups } from '../groups/hooks';
 import { useSeriesList } from '../series/hooks';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatSessionTitle } from '../sessions/formatters';
 import { useWeekSessions } from '../today/weekSessions';
 
 function createSessionFilter(session) {

@@ -17,9 +17,9 @@ import { formatFullName } from '../../utils/names';
 import { ClubFilter } from '../organisations/ClubFilter';
 import { useCanFilterByClub } from '../organisations/hooks';
 import { RankingBadge } from '../rankings/RankingBadge';
+import { formatPlayerSubtitle } from './formatters';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PlayerFilterSheet } from './PlayerFilterSheet';
-import { formatPlayerSubtitle } from './playerSubtitle';
 import { usePlayerSearch } from './usePlayerSearch';
 
 function getEmptyMessageKey({ role, organisation }) {

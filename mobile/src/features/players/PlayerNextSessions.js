@@ -18,8 +18,8 @@ import { AttendanceBadge } from '../attendance/AttendanceBadge';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { fetchSessionPage } from '../sessions/api';
 import { CancelledBadge } from '../sessions/CancelledBadge';
+import { formatSessionTitle } from '../sessions/formatters';
 import { useSessionListSelector } from '../sessions/hooks';
-import { formatSessionTitle } from '../sessions/sessionTitle';
 
 const SESSION_COUNT = 3;
 

@@ -7,9 +7,9 @@ import { useAccount } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
 import { ClubFilter } from '../organisations/ClubFilter';
 import { useCanFilterByClub } from '../organisations/hooks';
+import { formatPlayerSubtitle } from './formatters';
 import { usePlayers } from './hooks';
 import { PlayerAvatar } from './PlayerAvatar';
-import { formatPlayerSubtitle } from './playerSubtitle';
 
 /** A SelectSheet of the players that match `filters`. The server searches and pages them while it is open. */
 export function PlayersSheet({ isOpen, filters, ...sheetProps }) {

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { formatRelativeDay, formatRelativeTime, formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatSessionTitle } from '../sessions/formatters';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 function describeTiming(session, now, t) {

@@ -9,6 +9,7 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { invalidateResources } from '../../services/queryClient';
 import { useServerNow } from '../../services/serverClock';
 import { useScheduledEntries } from '../programme/hooks';
+import { formatWeekTitle } from './formatters';
 import { useSchedule } from './hooks';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleHeader } from './ScheduleHeader';
@@ -16,7 +17,6 @@ import { createScheduleItems } from './scheduleItems';
 import { ScheduleRow } from './ScheduleRow';
 import { ScheduleTournamentRow } from './ScheduleTournamentRow';
 import { SessionSheet } from './SessionSheet';
-import { formatWeekTitle } from './weekTitle';
 
 const PERIODS = ['upcoming', 'past'];
 

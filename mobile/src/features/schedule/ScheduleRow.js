@@ -8,7 +8,7 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { formatSessionTitle } from '../sessions/sessionTitle';
+import { formatSessionTitle } from '../sessions/formatters';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 /** Unlike in a ListRow, the badge shares only one line, so the other lines keep the full width. */

@@ -11,8 +11,8 @@ import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dat
 import { AbsenceSection } from '../absences/AbsenceSection';
 import { CancellationMessage } from '../announcements/CancellationMessage';
 import { AttachmentSummary } from '../attachments/AttachmentSummary';
+import { formatSessionTitle } from '../sessions/formatters';
 import { useSession } from '../sessions/hooks';
-import { formatSessionTitle } from '../sessions/sessionTitle';
 import { useShowDirectThread } from '../threads/hooks';
 import { SessionDetails } from './SessionDetails';
 import { findSessionPlayer } from './sessionLists';

@@ -12,8 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
-import { formatSessionSlot } from './formatters';
-import { formatSessionTitle } from './sessionTitle';
+import { formatSessionSlot, formatSessionTitle } from './formatters';
 import { hasAttendance, useSessionCommands } from './useSessionCommands';
 
 /** What a manager or the session's own coach can do with `session`. Open while mounted. */

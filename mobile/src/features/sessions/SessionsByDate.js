@@ -3,11 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { formatRelativeDay, formatTime, getTodayDate, toTimestamp } from '../../utils/dates';
+import { formatSessionTitle } from './formatters';
 import { FromDateButton } from './FromDateButton';
 import { useSessions } from './hooks';
 import { showSessionsFrom, useManagementViewStore } from './managementView';
 import { PlannedSessionList } from './PlannedSessionList';
-import { formatSessionTitle } from './sessionTitle';
 import { TimeBlock } from './TimeBlock';
 import { TimeZoneBanner } from './TimeZoneBanner';
 

@@ -1,6 +1,16 @@
 import { formatCourt, hasSessionEnded } from '@tamis/domain';
 import { i18n } from '../../i18n';
-import { formatDayTitle, formatTimeRange } from '../../utils/dates';
+import { formatDayTitle, formatShortDate, formatTimeRange } from '../../utils/dates';
+
+/** A session's `title` is optional. */
+export function formatSessionTitle(session) {
+  return session.title ?? i18n.t('session.untitled');
+}
+
+/** "U12 Competition · 16 Jan" */
+export function formatDatedSessionTitle(session) {
+  return `${formatSessionTitle(session)} · ${formatShortDate(session.starts_at)}`;
+}
 
 /** "Court 3 · Julien Roche", for a session or a series. */
 export function formatCourtAndCoach({ court, coach_name }) {

@@ -14,8 +14,8 @@ import { spacing } from '../../theme';
 import { formatRelativeDay, formatRelativeTime, formatTimeRange, toCalendarDate } from '../../utils/dates';
 import { AttendanceProgressBadge } from '../attendance/AttendanceProgressBadge';
 import { summarizeAttendance } from '../attendance/summary';
-import { formatSessionTitle } from '../sessions/sessionTitle';
-import { formatPlayerNames } from './playerNames';
+import { formatSessionTitle } from '../sessions/formatters';
+import { formatPlayerNames } from './formatters';
 
 /** The session in progress, or the next one, which may be on a later day. */
 export function TodayHero({ session, now, isCoachShown, onOpen }) {

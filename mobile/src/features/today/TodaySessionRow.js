@@ -10,9 +10,9 @@ import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { summarizeAttendance } from '../attendance/summary';
+import { formatSessionTitle } from '../sessions/formatters';
 import { renderSessionBadge } from '../sessions/sessionBadge';
-import { formatSessionTitle } from '../sessions/sessionTitle';
-import { formatShortPlayerNames } from './playerNames';
+import { formatShortPlayerNames } from './formatters';
 
 export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
   const { t } = useTranslation('today');

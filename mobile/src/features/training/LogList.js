@@ -11,7 +11,7 @@ import { showToast } from '../../components/toast';
 import { useServerNow } from '../../services/serverClock';
 import { toCalendarDate } from '../../utils/dates';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
-import { formatWeekTitle } from '../schedule/weekTitle';
+import { formatWeekTitle } from '../schedule/formatters';
 import { LogActionSheet } from './LogActionSheet';
 import { useTrainingLogs } from './logHooks';
 import { LogRow } from './LogRow';

@@ -10,8 +10,8 @@ import { toAudienceFields, toAudienceValue } from '../../features/attachments/au
 import { confirmConsent } from '../../features/attachments/consent';
 import { useUpdateAudience } from '../../features/attachments/hooks';
 import { FileRow } from '../../features/files/FileRow';
+import { formatDatedSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
-import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
 
 export function EditAttachmentScreen({ route }) {
   const { t } = useTranslation('attachments');

@@ -12,8 +12,8 @@ import { confirmConsent } from '../../features/attachments/consent';
 import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
 import { useLocalFileCleanup } from '../../features/files/hooks';
 import { PickedFileRow } from '../../features/files/PickedFileRow';
+import { formatDatedSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
-import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
 import { enqueueUpload } from '../../services/uploadQueue';
 
 /** Chooses the audience of the picked `files` of `session`, then queues them. */

@@ -7,8 +7,8 @@ import { AddAttachmentButton } from '../../features/attachments/AddAttachmentBut
 import { AttachmentList } from '../../features/attachments/AttachmentList';
 import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
 import { usePendingUploads } from '../../features/files/hooks';
+import { formatDatedSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
-import { formatDatedSessionTitle } from '../../features/sessions/sessionTitle';
 import { useAccount } from '../../services/accountStore';
 import { isAccessLost } from '../../services/ApiError';
 

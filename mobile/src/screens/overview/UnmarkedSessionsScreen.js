@@ -7,7 +7,7 @@ import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useUnmarkedSessions } from '../../features/overview/hooks';
-import { formatSessionTitle } from '../../features/sessions/sessionTitle';
+import { formatSessionTitle } from '../../features/sessions/formatters';
 import { formatMonth, formatTime } from '../../utils/dates';
 
 export function UnmarkedSessionsScreen({ navigation, route }) {

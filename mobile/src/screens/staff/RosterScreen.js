@@ -7,9 +7,9 @@ import { AttachmentsButton } from '../../features/attachments/AttachmentsButton'
 import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
 import { discardRosterDraft, useRosterDraft } from '../../features/attendance/useRosterDraft';
+import { formatSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
 import { SessionActionsButton } from '../../features/sessions/SessionActionsButton';
-import { formatSessionTitle } from '../../features/sessions/sessionTitle';
 import { useServerNow } from '../../services/serverClock';
 import { formatShortDate, formatTimeRange, toCalendarDate } from '../../utils/dates';
 

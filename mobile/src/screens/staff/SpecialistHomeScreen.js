@@ -10,7 +10,7 @@ import { useGroups } from '../../features/groups/hooks';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
 import { NextSessionCard } from '../../features/schedule/NextSessionCard';
-import { formatSessionTitle } from '../../features/sessions/sessionTitle';
+import { formatSessionTitle } from '../../features/sessions/formatters';
 import { FollowedPlayerCard } from '../../features/specialist/FollowedPlayerCard';
 import { findNextAttendance, listFollowedPlayers } from '../../features/specialist/followedPlayers';
 import { useUpcomingSessions } from '../../features/specialist/hooks';
