@@ -14,7 +14,6 @@ const PLACEHOLDER_LINE_COUNT = Platform.OS === 'android' ? undefined : 1;
 export function Composer({
   label,
   value,
-  sendLabel,
   leading,
   isSending = false,
   isSendDisabled = false,
@@ -41,7 +40,7 @@ export function Composer({
       />
       <IconButton
         icon={isSending ? ActivityIndicator : ArrowUp}
-        label={sendLabel ?? t('send')}
+        label={t('send')}
         variant="primary"
         isDisabled={isSending || isSendDisabled || !value.trim()}
         onPress={onSend}

@@ -89,6 +89,11 @@ export function formatNonBreakingDate(value) {
   return formatMediumDate(value).replaceAll(' ', '\u00a0');
 }
 
+/** The result of `formatShortDate` with a non-breaking space. */
+export function formatNonBreakingShortDate(value) {
+  return formatShortDate(value).replace(' ', '\u00a0');
+}
+
 /** "samedi 16 janvier", for use inside a sentence. */
 export function formatDay(value) {
   return formatWithTemplate(value, 'dddd D MMMM');

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatShortDate } from '../../utils/dates';
+import { formatNonBreakingShortDate } from '../../utils/dates';
 import { formatNameList } from '../../utils/names';
 
 /** Tells whether `announcement` cancelled sessions, and they have not all been restored since. */
@@ -14,7 +14,7 @@ export function formatAnnouncementTitle(announcement) {
   if (sessions.length === 0) return i18n.t('announcements:cancellation.undated');
 
   const cancelledCount = sessions.filter((session) => session.cancelled_at).length;
-  const date = formatShortDate(sessions[0].starts_at).replace(' ', '\u00a0');
+  const date = formatNonBreakingShortDate(sessions[0].starts_at);
   return cancelledCount > 0
     ? i18n.t('announcements:cancellation.title', { count: cancelledCount, date })
     : i18n.t('announcements:cancellation.withdrawn', { count: sessions.length, date });

@@ -1,13 +1,9 @@
 import { countDaysBetween } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { i18n } from '../../i18n';
-import { formatShortDate, formatTime, toCalendarDate } from '../../utils/dates';
+import { formatNonBreakingShortDate, formatTime, toCalendarDate } from '../../utils/dates';
 
 const DAYS_PER_WEEK = 7;
-
-function formatNonBreakingShortDate(timestamp) {
-  return formatShortDate(timestamp).replace(' ', '\u00a0');
-}
 
 function getDeadlineKey(dayCount) {
   if (dayCount === 0) return 'today';

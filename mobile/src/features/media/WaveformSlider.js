@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { sizes, useTheme } from '../../theme';
 import { formatPlaybackTime } from '../../utils/files';
+import { clamp } from '../../utils/numbers';
 import { getBarCount, Waveform } from './Waveform';
 import { resampleLevels } from './waveformLevels';
 
@@ -22,7 +23,7 @@ export function WaveformSlider({ waveform, positionMs, durationMs, onSeek }) {
   const playedRatio = dragX === null ? positionMs / durationMs : Math.max(dragX / width, 0);
 
   function seekTo(targetMs) {
-    onSeek(Math.min(Math.max(targetMs, 0), durationMs));
+    onSeek(clamp(targetMs, 0, durationMs));
   }
 
   function handleGestureEnd({ x }, isSuccessful) {

@@ -7,11 +7,11 @@ import { UnavailableState } from '../../components/UnavailableState';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
-import { formatDayTitle, formatTimeRange, toCalendarDate } from '../../utils/dates';
+import { toCalendarDate } from '../../utils/dates';
 import { AbsenceSection } from '../absences/AbsenceSection';
 import { CancellationMessage } from '../announcements/CancellationMessage';
 import { AttachmentSummary } from '../attachments/AttachmentSummary';
-import { formatSessionTitle } from '../sessions/formatters';
+import { formatSessionSlot, formatSessionTitle } from '../sessions/formatters';
 import { useSession } from '../sessions/hooks';
 import { useShowDirectThread } from '../threads/hooks';
 import { SessionDetails } from './SessionDetails';
@@ -49,12 +49,7 @@ export function SessionSheet({ sessionId, loadedSession, playerId, onClose }) {
   }
 
   return (
-    <Sheet
-      isOpen
-      title={formatSessionTitle(session)}
-      subtitle={`${formatDayTitle(session.starts_at)} · ${formatTimeRange(session.starts_at, session.ends_at)}`}
-      onClose={onClose}
-    >
+    <Sheet isOpen title={formatSessionTitle(session)} subtitle={formatSessionSlot(session)} onClose={onClose}>
       <SessionDetails session={session} player={player} now={now} onMessageCoach={messageCoach} />
       <CancellationMessage
         session={session}

@@ -6,7 +6,7 @@ import { DisclosureLabel } from '../../components/DisclosureLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, sizes, spacing } from '../../theme';
-import { formatWinRate } from './formatters';
+import { formatRate } from '../../utils/numbers';
 import { RecentForm } from './RecentForm';
 
 export function StatisticsCard({ playerId, statistics }) {
@@ -20,7 +20,7 @@ export function StatisticsCard({ playerId, statistics }) {
       <View style={styles.figures}>
         <Figure value={wins} label={t('wins', { count: wins })} />
         <Figure value={losses} label={t('losses', { count: losses })} />
-        <Figure value={formatWinRate(statistics)} label={t('winRate')} />
+        <Figure value={formatRate(statistics.win_rate)} label={t('winRate')} />
       </View>
       {recent_form.length > 0 && (
         <Touchable style={styles.link} onPress={() => navigation.navigate('Statistics', { playerId })}>

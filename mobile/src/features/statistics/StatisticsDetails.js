@@ -6,9 +6,10 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
+import { formatRate } from '../../utils/numbers';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { ResultRow } from '../results/ResultRow';
-import { formatSeason, formatWinRate, formatWinsAndLosses } from './formatters';
+import { formatSeason, formatWinsAndLosses } from './formatters';
 import { RecentForm } from './RecentForm';
 import { WinRateHero } from './WinRateHero';
 
@@ -70,7 +71,7 @@ export function StatisticsDetails({ playerId, season, statistics }) {
 function TotalsRow({ title, totals }) {
   const { t } = useTranslation('statistics');
   const description = totals.win_rate === null ? t('noMatches') : formatWinsAndLosses(totals);
-  const winRate = formatWinRate(totals);
+  const winRate = formatRate(totals.win_rate);
 
   return (
     <View accessible role="group" aria-label={[title, description, winRate].join(', ')} style={styles.totals}>

@@ -1,10 +1,4 @@
 import { i18n } from '../../i18n';
-import { formatRate } from '../../utils/numbers';
-
-/** "75%", or "—" without matches. */
-export function formatWinRate({ win_rate }) {
-  return formatRate(win_rate);
-}
 
 /** "3 wins · 1 loss" */
 export function formatWinsAndLosses({ wins, losses }) {

@@ -3,9 +3,8 @@ import { QueriesObserver } from '@tanstack/react-query';
 import { useAccountStore } from '../../services/accountStore';
 import { addResumeListener } from '../../services/connectivity';
 import { queryClient } from '../../services/queryClient';
-import { getServerNow } from '../../services/serverClock';
 import { prefetchThumbnails } from '../../services/thumbnails';
-import { toCalendarDate } from '../../utils/dates';
+import { getTodayDate } from '../../utils/dates';
 import { getWeekQueryOptions } from './weekSessions';
 
 // The current week and the next two hold at least the next 14 days, whatever the weekday.
@@ -16,7 +15,7 @@ function listPrefetchQueries() {
   if (!COACHING_ROLES.includes(account.role)) {
     return [];
   }
-  const weekStartDate = getWeekStartDate(toCalendarDate(getServerNow()));
+  const weekStartDate = getWeekStartDate(getTodayDate());
   return WEEK_OFFSETS_DAYS.map((offset) => getWeekQueryOptions(addDays(weekStartDate, offset), account.id));
 }
 
