@@ -76,6 +76,11 @@ export function replaceCachedRecords(resource, records) {
   );
 }
 
+/** Stores a saved `record` as the data of its detail query. */
+export function cacheRecord(resource, record) {
+  queryClient.setQueryData([resource, 'detail', record.id], record);
+}
+
 /** Returns the most recently fetched copy of a record among the queries of `resource`, if there is one. */
 export function findCachedRecord(resource, recordId) {
   return queryClient

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccountStore } from '../../services/accountStore';
-import { invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { setOwnAccount } from '../me/accountRefresh';
 import * as api from './api';
 
 function handleAccountSaved(account) {
-  queryClient.setQueryData(['accounts', 'detail', account.id], account);
+  cacheRecord('accounts', account);
   if (account.id === useAccountStore.getState().account.id) {
     setOwnAccount(account);
   }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { createDetailQueryOptions, invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { useIdempotentMutation } from '../../services/useIdempotentMutation';
 import { createAnnouncement, createCancellation, updateAnnouncement } from './api';
 
@@ -8,7 +8,7 @@ export function invalidateAnnouncements() {
 }
 
 function cacheAnnouncement(announcement) {
-  queryClient.setQueryData(createDetailQueryOptions('announcements', announcement.id).queryKey, announcement);
+  cacheRecord('announcements', announcement);
   invalidateAnnouncements();
 }
 

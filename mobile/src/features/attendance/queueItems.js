@@ -2,7 +2,7 @@ import { enqueueItems, useQueueStore } from '../../services/offlineQueue';
 import { getServerNow } from '../../services/serverClock';
 import { formatFullName } from '../../utils/names';
 
-const ITEM_TYPE = 'attendance';
+export const ATTENDANCE_ITEM_TYPE = 'attendance';
 
 /** Returns a queue item as an entry of the API's `attendance_updates`. */
 export function getItemUpdate({ id, sequence, payload }) {
@@ -12,7 +12,7 @@ export function getItemUpdate({ id, sequence, payload }) {
 /** Returns `listPendingUpdates(sessionId, playerId)`, a look-up of the attendance updates in `items`. */
 export function indexPendingUpdates(items) {
   const updatesByKey = new Map();
-  for (const update of items.filter((item) => item.type === ITEM_TYPE).map(getItemUpdate)) {
+  for (const update of items.filter((item) => item.type === ATTENDANCE_ITEM_TYPE).map(getItemUpdate)) {
     const key = `${update.session_id}/${update.player_id}`;
     updatesByKey.set(key, [...(updatesByKey.get(key) ?? []), update]);
   }
@@ -43,5 +43,5 @@ export function queueAttendanceChanges(changes) {
     sessionStartsAt: session.starts_at,
     coachId: session.coach_id,
   }));
-  return enqueueItems(ITEM_TYPE, payloads);
+  return enqueueItems(ATTENDANCE_ITEM_TYPE, payloads);
 }

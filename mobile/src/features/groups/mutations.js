@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { addMember, closeGroup, createGroup, removeMember, renameGroup, updateMember } from './api';
 
 function cacheGroup(group) {
   if (group) {
-    queryClient.setQueryData(['groups', 'detail', group.id], group);
+    cacheRecord('groups', group);
   }
 }
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateResources, queryClient } from '../../services/queryClient';
 import { deleteDocument, updateDocument } from './api';
 
 export function invalidateDocumentLists() {
@@ -14,7 +14,7 @@ export function useUpdateDocument(documentId) {
   return useMutation({
     mutationFn: (changes) => updateDocument(documentId, changes),
     onSuccess(document) {
-      queryClient.setQueryData(['medical', 'detail', documentId], document);
+      cacheRecord('medical', document);
       invalidateDocumentLists();
     },
   });

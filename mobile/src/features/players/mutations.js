@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { invalidateQueries, invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateQueries, invalidateResources } from '../../services/queryClient';
 import { archivePlayer, createPlayer, restorePlayer, updatePlayer } from './api';
 
 export function handlePlayerSaved(player) {
-  queryClient.setQueryData(['players', 'detail', player.id], player);
+  cacheRecord('players', player);
   // Accounts, groups, sessions and classes carry the names and photos of their players.
   invalidateResources(['accounts', 'groups', 'me', 'players', 'session-series', 'sessions', 'setup']);
 }
@@ -23,7 +23,7 @@ export function useSetPlayerArchived(playerId) {
   return useMutation({
     mutationFn: (isArchived) => (isArchived ? archivePlayer(playerId) : restorePlayer(playerId)),
     onSuccess: (player) => {
-      queryClient.setQueryData(['players', 'detail', playerId], player);
+      cacheRecord('players', player);
       // The player joins or leaves nearly every list.
       invalidateQueries();
     },

@@ -1,8 +1,10 @@
 import { ANNOUNCEMENT_RECEIPT_TYPE, receiptQueueHandler } from '../announcements/readReceipts';
 import { ASSESSMENT_ITEM_TYPE, assessmentQueueHandler } from '../assessments/queueHandler';
 import { attendanceQueueHandler } from '../attendance/queueHandler';
+import { ATTENDANCE_ITEM_TYPE } from '../attendance/queueItems';
 import { MESSAGE_DELETION_TYPE, MESSAGE_TYPE, READ_POSITION_TYPE } from '../messages/outbox';
 import { deletionQueueHandler, readPositionQueueHandler, textQueueHandler } from '../messages/queueHandlers';
+import { TRAINING_LOG_ITEM_TYPE } from '../training/logQueue';
 import { trainingLogQueueHandler } from '../training/queueHandler';
 
 /**
@@ -15,11 +17,11 @@ import { trainingLogQueueHandler } from '../training/queueHandler';
 export const QUEUE_HANDLERS = {
   [ANNOUNCEMENT_RECEIPT_TYPE]: receiptQueueHandler,
   [ASSESSMENT_ITEM_TYPE]: assessmentQueueHandler,
-  attendance: attendanceQueueHandler,
+  [ATTENDANCE_ITEM_TYPE]: attendanceQueueHandler,
   [MESSAGE_TYPE]: textQueueHandler,
   [MESSAGE_DELETION_TYPE]: deletionQueueHandler,
   [READ_POSITION_TYPE]: readPositionQueueHandler,
-  trainingLog: trainingLogQueueHandler,
+  [TRAINING_LOG_ITEM_TYPE]: trainingLogQueueHandler,
 };
 
 /** Counts the items of `queue` that the user asked for, which leaves out read receipts. */

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { cacheRecord } from '../../services/queryClient';
 import { ConversationFallback } from '../messages/ConversationFallback';
-import { cacheThread } from './cache';
 import { useDirectThread } from './hooks';
 
 /** The route Thread until the server has given the id of the direct thread that its parameters address. */
@@ -17,7 +17,7 @@ export function ThreadOpener({ playerId, staffId }) {
 
   useEffect(() => {
     if (!thread) return;
-    cacheThread(thread);
+    cacheRecord('threads', thread);
     navigation.setParams({ threadId: thread.id });
   }, [navigation, thread]);
 

@@ -2,7 +2,7 @@ import { MANAGER_ROLES } from '@tamis/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount, useAudience } from '../../services/accountStore';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { invalidateResources, listCachedRecords, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateResources, listCachedRecords } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { getTodayDate } from '../../utils/dates';
 import { useKnownPlayer } from '../players/hooks';
@@ -74,7 +74,7 @@ function useTournamentMutation(mutationFn) {
   return useMutation({
     mutationFn,
     onSuccess(tournament) {
-      if (tournament) queryClient.setQueryData(['tournaments', 'detail', tournament.id], tournament);
+      if (tournament) cacheRecord('tournaments', tournament);
     },
     onSettled() {
       invalidateTournaments();

@@ -4,10 +4,10 @@ import { enqueueItems } from '../../services/offlineQueue';
 import { getServerNow } from '../../services/serverClock';
 
 // An item's payload is `{ action, log, changes?, playerName }`, where `log` includes `changes`.
-const ITEM_TYPE = 'trainingLog';
+export const TRAINING_LOG_ITEM_TYPE = 'trainingLog';
 
 function enqueueWrite(player, write) {
-  return enqueueItems(ITEM_TYPE, [{ ...write, playerName: player.first_name }]);
+  return enqueueItems(TRAINING_LOG_ITEM_TYPE, [{ ...write, playerName: player.first_name }]);
 }
 
 export function queueLogCreation(player, fields) {
@@ -39,7 +39,7 @@ function getSortKey({ date, created_at, id }) {
 export function overlayLogs(logs, items, playerId) {
   const logsById = new Map(logs.map((log) => [log.id, log]));
   const playerItems = items.filter(
-    ({ type, payload }) => type === ITEM_TYPE && payload.log.player_id === playerId,
+    ({ type, payload }) => type === TRAINING_LOG_ITEM_TYPE && payload.log.player_id === playerId,
   );
   for (const { payload } of playerItems) {
     if (payload.action === 'delete') {
