@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActionSheet } from './ActionSheet';
 import { IconButton } from './IconButton';
 
-/** A "…" IconButton that opens an ActionSheet. Renders nothing if every entry of `actions` is falsy. */
+/** An IconButton, "…" by default, that opens an ActionSheet. Renders nothing if all `actions` are falsy. */
 export function MenuButton({ title, subtitle, actions, ...buttonProps }) {
   const [isOpen, setIsOpen] = useState(false);
 

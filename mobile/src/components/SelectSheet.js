@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
+import { NoMatchState } from './NoMatchState';
 import { QueryList } from './QueryList';
 import { SearchField } from './SearchField';
 import { SelectionMark } from './SelectionMark';
@@ -77,9 +76,6 @@ export function SelectSheet({
       onPress={() => onChange(unselectedItems.length > 0 ? [...value, ...unselectedItems] : [])}
     />
   );
-  const noMatchState = (
-    <EmptyState icon={SearchX} title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
-  );
 
   return (
     <Sheet
@@ -96,7 +92,7 @@ export function SelectSheet({
       </View>
       <QueryList
         query={query}
-        empty={empty && !hasSearch ? empty : noMatchState}
+        empty={empty && !hasSearch ? empty : <NoMatchState />}
         renderItem={renderOption}
         renderScrollComponent={renderSheetScrollView}
         // Pulling down closes the sheet.

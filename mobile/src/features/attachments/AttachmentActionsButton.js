@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { spacing } from '../../theme';
 import { useAttachmentPermissions, useDeleteAttachment } from './hooks';
 
@@ -15,7 +12,6 @@ export function AttachmentActionsButton({ attachment }) {
   const navigation = useNavigation();
   const { canEdit } = useAttachmentPermissions(attachment);
   const confirmDeletion = useDeleteAttachment(attachment);
-  const [isOpen, setIsOpen] = useState(false);
   const name = attachment.file.file_name;
 
   const actions = [
@@ -28,16 +24,13 @@ export function AttachmentActionsButton({ attachment }) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('actions', { name })}
-        variant="plain"
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet isOpen={isOpen} title={name} actions={actions} onClose={() => setIsOpen(false)} />
-    </>
+    <MenuButton
+      label={t('actions', { name })}
+      variant="plain"
+      style={styles.button}
+      title={name}
+      actions={actions}
+    />
   );
 }
 

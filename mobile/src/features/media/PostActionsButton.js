@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { useRecordPermissions } from '../players/useRecordPermissions';
@@ -18,7 +15,6 @@ export function PostActionsButton({ post, onDelete }) {
   const navigation = useNavigation();
   const permissions = useRecordPermissions(POST_WRITE_RULE);
   const confirmDeletion = useDeletePost(post, onDelete);
-  const [isOpen, setIsOpen] = useState(false);
 
   if (!permissions.canDelete(post) && !(permissions.isGuardian && isPicturePost(post))) {
     return null;
@@ -33,22 +29,14 @@ export function PostActionsButton({ post, onDelete }) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('actions')}
-        variant="plain"
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t(`kinds.${post.kind}`)}
-        subtitle={`${post.player.first_name} · ${formatDate(post.created_at)}`}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      label={t('actions')}
+      variant="plain"
+      style={styles.button}
+      title={t(`kinds.${post.kind}`)}
+      subtitle={`${post.player.first_name} · ${formatDate(post.created_at)}`}
+      actions={actions}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
@@ -68,13 +68,7 @@ function NoPlayersState({ hasSearch, filter }) {
   const { organisation } = useAccount();
 
   if (hasSearch) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('common:search.emptyTitle')}
-        message={t('common:search.emptyMessage')}
-      />
-    );
+    return <NoMatchState />;
   }
   if (filter === 'archived') {
     return (

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { formatSeriesSlot } from './formatters';
 
 export function SeriesActionsButton({ series }) {
   const { t } = useTranslation('series');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const params = { seriesId: series.id };
 
   const actions = [
@@ -27,15 +23,11 @@ export function SeriesActionsButton({ series }) {
   ];
 
   return (
-    <>
-      <IconButton icon={Ellipsis} label={t('detail.actions')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        title={series.title}
-        subtitle={formatSeriesSlot(series)}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      label={t('detail.actions')}
+      title={series.title}
+      subtitle={formatSeriesSlot(series)}
+      actions={actions}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { formatWeekday } from '../../utils/dates';
@@ -27,13 +27,7 @@ export function SeriesList({ header, search, onSearch }) {
       <CopySeriesButton />
     </EmptyState>
   );
-  const noMatchState = (
-    <EmptyState
-      icon={SearchX}
-      title={t('common:search.emptyTitle')}
-      message={t('common:search.emptyMessage')}
-    />
-  );
+  const noMatchState = <NoMatchState />;
 
   return (
     <QueryList

@@ -3,16 +3,13 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 
 /** The header's add button, which offers a weekly series, a one-off session or a season's copy. */
 export function PlanButton() {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
 
   const actions = [
     {
@@ -36,14 +33,12 @@ export function PlanButton() {
   ];
 
   return (
-    <>
-      <IconButton icon={Plus} variant="primary" label={t('plan.title')} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t('plan.title')}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      icon={Plus}
+      variant="primary"
+      label={t('plan.title')}
+      title={t('plan.title')}
+      actions={actions}
+    />
   );
 }

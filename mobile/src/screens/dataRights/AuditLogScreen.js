@@ -1,10 +1,10 @@
 import { AUDIT_CATEGORIES } from '@tamis/domain';
 import dayjs from 'dayjs';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -41,11 +41,7 @@ export function AuditLogScreen() {
     </>
   );
   const emptyState = search ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('common:search.emptyTitle')}
-      message={t('common:search.emptyMessage')}
-    />
+    <NoMatchState />
   ) : (
     <EmptyState icon={ScrollText} title={t('emptyTitle')} message={t(`emptyMessages.${segment}`)} />
   );

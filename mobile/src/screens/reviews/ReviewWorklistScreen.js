@@ -1,9 +1,9 @@
 import { getReviewQuarter } from '@tamis/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { invalidateReviews, useWorklist } from '../../features/reviews/hooks';
@@ -31,11 +31,7 @@ export function ReviewWorklistScreen() {
         header={<WorklistHeader filters={filters} onChange={changeFilters} />}
         empty={
           filters.search ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('common:search.emptyTitle')}
-              message={t('common:search.emptyMessage')}
-            />
+            <NoMatchState />
           ) : (
             <EmptyState icon={FileCheck} title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
           )
