@@ -14,7 +14,7 @@ export function useAbsenceActions() {
   const queueAttendance = useQueueAttendance();
   const isOnline = useConnectionStatus() === 'online';
 
-  function queueUpdates(entries, fields) {
+  function enqueueUpdates(entries, fields) {
     // Without `source`, the server would treat a coach's report about their own child as a staff mark.
     return queueAttendance.mutateAsync(entries.map((entry) => ({ ...entry, ...fields, source: 'family' })));
   }
@@ -24,17 +24,17 @@ export function useAbsenceActions() {
   }
 
   async function withdrawAbsences(entries) {
-    await queueUpdates(entries, { status: 'expected' });
+    await enqueueUpdates(entries, { status: 'expected' });
     showToast({ message: getConfirmation('toast.withdrawn', entries) });
   }
 
   async function changeReason(entries, reason) {
-    await queueUpdates(entries, { status: 'excused', reason });
+    await enqueueUpdates(entries, { status: 'excused', reason });
     showToast({ message: getConfirmation('toast.reasonChanged', entries) });
   }
 
   async function reportAbsences(entries, reason) {
-    await queueUpdates(entries, { status: 'excused', reason });
+    await enqueueUpdates(entries, { status: 'excused', reason });
     showToast({
       message: getConfirmation('toast.reported', entries),
       actionLabel: t('common:undo'),

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useQueueStore } from '../../services/offlineQueue';
 import { overlaySession } from './overlay';
-import { indexPendingUpdates, queueAttendanceChanges } from './queueItems';
+import { enqueueAttendanceChanges, indexPendingUpdates } from './queueItems';
 
 /** Returns a function that applies the unsent changes to a session's `players`. */
 export function useSessionOverlay() {
@@ -16,5 +16,5 @@ export function useSessionOverlay() {
  * `session.players`. It succeeds once the changes are stored on the phone, online or not.
  */
 export function useQueueAttendance() {
-  return useMutation({ mutationFn: queueAttendanceChanges });
+  return useMutation({ mutationFn: enqueueAttendanceChanges });
 }

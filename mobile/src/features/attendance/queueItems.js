@@ -27,7 +27,7 @@ function getUpdatedAt(previousUpdates) {
   return new Date(Math.max(getServerNow().getTime(), ...minimumTimes)).toISOString();
 }
 
-export function queueAttendanceChanges(changes) {
+export function enqueueAttendanceChanges(changes) {
   const listPendingUpdates = indexPendingUpdates(useQueueStore.getState().items);
   const payloads = changes.map(({ session, player, status, reason, source }) => ({
     update: {

@@ -12,10 +12,10 @@ import { setAppState, setOnline } from '../../../test/device';
 import { buildAccount, buildNotification, buildPlayer, buildSession } from '../../../test/records';
 import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { submitSignInForm } from '../../../test/signIn';
-import { queueAttendanceChanges } from '../attendance/queueItems';
+import { enqueueAttendanceChanges } from '../attendance/queueItems';
 
 function queueAbsence() {
-  return queueAttendanceChanges([
+  return enqueueAttendanceChanges([
     { session: buildSession(), player: buildPlayer(), status: 'excused', source: 'family' },
   ]);
 }

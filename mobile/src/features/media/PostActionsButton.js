@@ -10,11 +10,11 @@ import { formatDate } from '../../utils/dates';
 import { useRecordPermissions } from '../players/useRecordPermissions';
 import { useDeletePost } from './mutations';
 
-export function PostActionsButton({ post, onDelete }) {
+export function PostActionsButton({ post, onDeleted }) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
   const permissions = useRecordPermissions(POST_WRITE_RULE);
-  const confirmDeletion = useDeletePost(post, onDelete);
+  const confirmDeletion = useDeletePost(post, onDeleted);
 
   if (!permissions.canDelete(post) && !(permissions.isGuardian && isPicturePost(post))) {
     return null;

@@ -15,13 +15,13 @@ const CONTENTS_BY_KIND = { photo: PostPhoto, video: PostVideo, voice: PostVoice 
 const SUMMARY_LINE_COUNT = 4;
 
 /** With `onOpen`, the card is a summary that leads to the whole caption and the comments. */
-export function PostCard({ post, isPlayerShown = false, onOpen, onDelete }) {
+export function PostCard({ post, isPlayerShown = false, onOpen, onDeleted }) {
   const Content = CONTENTS_BY_KIND[post.kind];
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <PostHeader post={post} isPlayerShown={isPlayerShown} onDelete={onDelete} />
+        <PostHeader post={post} isPlayerShown={isPlayerShown} onDeleted={onDeleted} />
       </View>
       <Content post={post} />
       {onOpen ? <PostSummary post={post} onPress={onOpen} /> : <PostCaption post={post} />}

@@ -11,7 +11,7 @@ import { PlayerAvatar } from '../players/PlayerAvatar';
 import { PostActionsButton } from './PostActionsButton';
 
 /** Names a post's author or, with `isPlayerShown`, its player, whose feed it then opens. */
-export function PostHeader({ post, isPlayerShown, onDelete }) {
+export function PostHeader({ post, isPlayerShown, onDeleted }) {
   const { t } = useTranslation('media');
   const navigation = useNavigation();
   const time = formatPastTime(post.created_at);
@@ -32,7 +32,7 @@ export function PostHeader({ post, isPlayerShown, onDelete }) {
       };
 
   return (
-    <ListRow action={<PostActionsButton post={post} onDelete={onDelete} />} {...identityProps}>
+    <ListRow action={<PostActionsButton post={post} onDeleted={onDeleted} />} {...identityProps}>
       {post.group && <IconLabel icon={UsersRound} label={post.group.name} tone="link" />}
       <OrganisationLabel record={post} />
     </ListRow>

@@ -23,18 +23,20 @@ export function useUpdateCaption(postId) {
   return useMutation({ mutationFn: (caption) => updateCaption(postId, caption), onSuccess: invalidatePosts });
 }
 
-export function useDeletePost(post, onDelete) {
+export function useDeletePost(post, onDeleted) {
   const { t } = useTranslation('media');
+
+  function handleDeleted() {
+    removeFromCachedLists(post.id);
+    invalidatePosts();
+    onDeleted?.();
+  }
 
   return useConfirmedDeletion({
     title: t('delete.title'),
     message: t('delete.message'),
     successMessage: t('delete.success'),
     deleteRecord: () => deletePost(post.id),
-    onDeleted() {
-      removeFromCachedLists(post.id);
-      invalidatePosts();
-      onDelete?.();
-    },
+    onDeleted: handleDeleted,
   });
 }

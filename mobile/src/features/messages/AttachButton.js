@@ -11,7 +11,7 @@ import { showErrorToast } from '../../components/toast';
 import { deleteLocalFiles } from '../../services/localFiles';
 import { FilePickerSheet } from '../files/FilePickerSheet';
 import { FileRow } from '../files/FileRow';
-import { queueFiles } from './outbox';
+import { enqueueFiles } from './outbox';
 
 /** Picks files and sends each as a message. `readers` is the sentence that names who will see them. */
 export function AttachButton({ thread, readers }) {
@@ -22,7 +22,7 @@ export function AttachButton({ thread, readers }) {
 
   function sendFiles(files) {
     setPickedFiles([]);
-    queueFiles(thread, files).then(haptics.playSelection, showErrorToast);
+    enqueueFiles(thread, files).then(haptics.playSelection, showErrorToast);
   }
 
   function handlePick(files) {

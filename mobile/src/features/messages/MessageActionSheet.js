@@ -15,7 +15,7 @@ import { splitLinks } from '../../utils/links';
 import { formatNameList } from '../../utils/names';
 import { listReaders } from './deliveryStatus';
 import { formatSenderName, formatSendingTime } from './formatters';
-import { queueDeletion } from './outbox';
+import { enqueueDeletion } from './outbox';
 import { useOpenFile } from './useOpenFile';
 
 // A screen reader reads a bubble as one element, so it reaches the links here.
@@ -38,7 +38,7 @@ export function MessageActionSheet({ thread, message, onClose }) {
     title: t('delete.title'),
     message: t(message.entry ? 'delete.unsentMessage' : 'delete.message'),
     successMessage: t('deleted'),
-    deleteRecord: () => queueDeletion(message),
+    deleteRecord: () => enqueueDeletion(message),
   });
 
   const readers = (

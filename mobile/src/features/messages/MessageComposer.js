@@ -10,7 +10,7 @@ import { useAccount } from '../../services/accountStore';
 import { formatReaders } from '../threads/formatters';
 import { AttachButton } from './AttachButton';
 import { useMessageDraft } from './drafts';
-import { queueText } from './outbox';
+import { enqueueText } from './outbox';
 
 /** The footer of an open thread. */
 export function MessageComposer({ thread }) {
@@ -26,7 +26,7 @@ export function MessageComposer({ thread }) {
     // Before the text is stored, so that a second tap finds nothing to send.
     clearText();
     try {
-      await queueText(thread, body);
+      await enqueueText(thread, body);
       haptics.playSelection();
     } catch (error) {
       setText((laterText) => text + laterText);

@@ -52,11 +52,11 @@ function createPayload(thread) {
   };
 }
 
-export function queueText(thread, body, id = randomUUID()) {
+export function enqueueText(thread, body, id = randomUUID()) {
   return runExclusive(() => enqueueItems(MESSAGE_TYPE, [{ ...createPayload(thread), id, body }]));
 }
 
-export function queueFiles(thread, files) {
+export function enqueueFiles(thread, files) {
   return runExclusive(async () => {
     for (const file of files) {
       const payload = { ...createPayload(thread), id: randomUUID(), attachment_kind: file.kind };
@@ -67,12 +67,12 @@ export function queueFiles(thread, files) {
 
 /** Queues the text of a refused `message` again. It keeps its id, so a double tap sends it once. */
 export async function retryText(thread, { id, body, entry }) {
-  await queueText(thread, body, id);
+  await enqueueText(thread, body, id);
   await dismissRefusals([entry]);
 }
 
 /** Deletes a sent message, or an unsent text. */
-export async function queueDeletion({ id, thread_id, entry, errorCode }) {
+export async function enqueueDeletion({ id, thread_id, entry, errorCode }) {
   if (errorCode) {
     await dismissRefusals([entry]);
     return;
@@ -84,6 +84,6 @@ export async function queueDeletion({ id, thread_id, entry, errorCode }) {
   }
 }
 
-export function queueReadPosition(thread_id, sequence) {
+export function enqueueReadPosition(thread_id, sequence) {
   return enqueueItems(READ_POSITION_TYPE, [{ thread_id, sequence }]);
 }

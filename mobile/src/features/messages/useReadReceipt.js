@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAccount } from '../../services/accountStore';
 import { ignoreError } from '../../services/async';
 import { clearCachedUnreadCount } from '../threads/cache';
-import { queueReadPosition } from './outbox';
+import { enqueueReadPosition } from './outbox';
 
 /** While `isReading`, marks `thread` read up to the last received message of `history`, and no further. */
 export function useReadReceipt(thread, history, isReading) {
@@ -16,7 +16,7 @@ export function useReadReceipt(thread, history, isReading) {
     if (sequence <= Math.max(read_sequence, reportedSequenceRef.current)) return;
     reportedSequenceRef.current = sequence;
     clearCachedUnreadCount(thread);
-    queueReadPosition(thread.id, sequence).catch(ignoreError);
+    enqueueReadPosition(thread.id, sequence).catch(ignoreError);
   });
 
   useEffect(() => {

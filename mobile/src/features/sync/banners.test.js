@@ -5,7 +5,7 @@ import { setNetworkState, setOnline } from '../../../test/device';
 import { pressButton } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp, restartApp } from '../../../test/renderApp';
-import { queueAttendanceChanges } from '../attendance/queueItems';
+import { enqueueAttendanceChanges } from '../attendance/queueItems';
 
 const LATE_REPORT_MESSAGE =
   'Léa Martin’s absence on Wednesday 13 January at 17:00 wasn’t reported. ' +
@@ -15,7 +15,7 @@ async function renderWithLateReports(firstNames) {
   const session = buildSession({ starts_at: dayjs('2027-01-13T17:00').toISOString() });
   mockAttendanceSave(() => 'SESSION_STARTED');
   const adapters = await renderApp({ account: buildAccount() });
-  await queueAttendanceChanges(
+  await enqueueAttendanceChanges(
     firstNames.map((first_name) => ({
       session,
       player: buildPlayer({ first_name }),

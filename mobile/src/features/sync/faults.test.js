@@ -7,11 +7,11 @@ import { renderApp, restartApp } from '../../../test/renderApp';
 import { waitForEmptyQueue } from '../../../test/requests';
 import { submitSignInForm } from '../../../test/signIn';
 import { useQueueStore } from '../../services/offlineQueue';
-import { queueAttendanceChanges } from '../attendance/queueItems';
+import { enqueueAttendanceChanges } from '../attendance/queueItems';
 
 function queueReports(reportCount) {
   const change = { session: buildSession(), player: buildPlayer(), status: 'excused', source: 'family' };
-  return queueAttendanceChanges(Array(reportCount).fill(change));
+  return enqueueAttendanceChanges(Array(reportCount).fill(change));
 }
 
 function listQueuedIds() {

@@ -6,7 +6,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { formatDayTitle, formatMinuteCount } from '../../utils/dates';
 import { formatEffortScore } from './effort';
-import { queueLogDeletion } from './logQueue';
+import { enqueueLogDeletion } from './logQueue';
 
 /** Open while mounted. */
 export function LogActionSheet({ player, log, canEdit, onClose }) {
@@ -16,7 +16,7 @@ export function LogActionSheet({ player, log, canEdit, onClose }) {
     title: t('logs.deleteTitle'),
     message: t('logs.deleteMessage'),
     successMessage: t('logs.deleted'),
-    deleteRecord: () => queueLogDeletion(player, log),
+    deleteRecord: () => enqueueLogDeletion(player, log),
   });
 
   return (

@@ -10,7 +10,7 @@ function enqueueWrite(player, write) {
   return enqueueItems(TRAINING_LOG_ITEM_TYPE, [{ ...write, playerName: player.first_name }]);
 }
 
-export function queueLogCreation(player, fields) {
+export function enqueueLogCreation(player, fields) {
   const { account } = useAccountStore.getState();
   const log = {
     ...fields,
@@ -23,11 +23,11 @@ export function queueLogCreation(player, fields) {
   return enqueueWrite(player, { action: 'create', log });
 }
 
-export function queueLogUpdate(player, log, changes) {
+export function enqueueLogUpdate(player, log, changes) {
   return enqueueWrite(player, { action: 'update', log: { ...log, ...changes }, changes });
 }
 
-export function queueLogDeletion(player, log) {
+export function enqueueLogDeletion(player, log) {
   return enqueueWrite(player, { action: 'delete', log });
 }
 

@@ -66,7 +66,7 @@ export function PostScreen({ navigation, route }) {
       }}
       onRefresh={() => invalidateResources(['comments', 'posts'])}
     >
-      <PostCard post={post} onDelete={() => navigation.isFocused() && navigation.goBack()} />
+      <PostCard post={post} onDeleted={() => navigation.isFocused() && navigation.goBack()} />
       <CommentList postId={postId} />
     </Screen>
   );

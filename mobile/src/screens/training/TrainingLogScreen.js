@@ -9,7 +9,7 @@ import { showToast } from '../../components/toast';
 import { DurationField } from '../../features/training/DurationField';
 import { EffortField } from '../../features/training/EffortField';
 import { LogDateField } from '../../features/training/LogDateField';
-import { queueLogCreation, queueLogUpdate } from '../../features/training/logQueue';
+import { enqueueLogCreation, enqueueLogUpdate } from '../../features/training/logQueue';
 import { getTodayDate } from '../../utils/dates';
 import { pickChangedFields } from '../../utils/forms';
 import { formatFullName } from '../../utils/names';
@@ -38,7 +38,7 @@ export function TrainingLogScreen({ navigation, route }) {
 
   async function saveCorrection(values) {
     const changes = pickChangedFields(log, values);
-    if (Object.keys(changes).length > 0) await queueLogUpdate(player, log, changes);
+    if (Object.keys(changes).length > 0) await enqueueLogUpdate(player, log, changes);
   }
 
   function handleSuccess() {
@@ -51,7 +51,7 @@ export function TrainingLogScreen({ navigation, route }) {
       form={form}
       title={log ? t('logForm.editTitle') : t('logs.add')}
       subtitle={formatFullName(player)}
-      onSubmit={log ? saveCorrection : (values) => queueLogCreation(player, values)}
+      onSubmit={log ? saveCorrection : (values) => enqueueLogCreation(player, values)}
       onSuccess={handleSuccess}
     >
       <LogDateField name="date" label={t('logForm.day')} />
