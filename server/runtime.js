@@ -9,7 +9,7 @@ import { OperatorError } from './utils/errors.js';
 
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
-async function listen(httpServer, { HOST, PORT }) {
+async function startListening(httpServer, { HOST, PORT }) {
   try {
     await once(httpServer.listen(PORT, HOST), 'listening');
   } catch (error) {
@@ -30,7 +30,7 @@ export async function startRuntime({ config, logger, database, ...adapters }) {
   const worker = startWorker(dependencies);
   const httpServer = createServer(createApp(dependencies));
   realtime.attach(httpServer);
-  await listen(httpServer, config);
+  await startListening(httpServer, config);
 
   /** Refuses new connections and waits for the requests and jobs in progress. */
   async function stop() {

@@ -9,7 +9,7 @@ import { toStoredFileName } from '../utils/fileNames.js';
 const conversionsByUploadId = new Map();
 
 /** Moves the poster's thumbnail to `outputDirectory`. Returns false if it is gone or a record has it. */
-async function takePosterThumbnail(context, posterKey, outputDirectory) {
+async function movePosterThumbnail(context, posterKey, outputDirectory) {
   const isPosterAvailable = await filesRepo.deleteUnattachedFile(context, posterKey);
   if (isPosterAvailable) {
     const thumbnailPath = context.fileStorage.getFilePath(posterKey, 'thumbnail');
@@ -29,7 +29,7 @@ async function saveConvertedFile(context, upload, properties, outputDirectory) {
     file_name: toStoredFileName(upload.file_name, properties.mime),
   };
   if (file.kind === 'video' && upload.poster_key) {
-    file.has_thumbnail = await takePosterThumbnail(context, upload.poster_key, outputDirectory);
+    file.has_thumbnail = await movePosterThumbnail(context, upload.poster_key, outputDirectory);
   }
   await filesRepo.insertFile(context, file);
   await uploadsRepo.markUploadComplete(context, upload.id);

@@ -27,7 +27,6 @@ export function SeriesList({ header, search, onSearch }) {
       <CopySeriesButton />
     </EmptyState>
   );
-  const noMatchState = <NoMatchState />;
 
   return (
     <QueryList
@@ -39,7 +38,7 @@ export function SeriesList({ header, search, onSearch }) {
           <TimeZoneBanner messageKey="series:fields.timeZone" />
         </>
       }
-      empty={search ? noMatchState : emptyState}
+      empty={search ? <NoMatchState /> : emptyState}
       getSectionTitle={(series) => formatWeekday(series.weekday_index)}
       renderItem={({ item }) => <SeriesRow series={item} />}
     />

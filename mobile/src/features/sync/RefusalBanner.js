@@ -55,7 +55,7 @@ function RefusalSummary({ refusals }) {
     });
   }
 
-  async function dismiss(dismissedRefusals) {
+  async function confirmDismissal(dismissedRefusals) {
     if (dismissedRefusals.some(getUnsavedText) && !(await confirmDiscard())) {
       return;
     }
@@ -75,7 +75,7 @@ function RefusalSummary({ refusals }) {
     return {
       actionLabel: action.label,
       onAction() {
-        dismiss([refusal]);
+        confirmDismissal([refusal]);
         navigation.navigate(action.routeName, action.params, { pop: true });
       },
     };
@@ -87,7 +87,7 @@ function RefusalSummary({ refusals }) {
         isActionBelow
         tone="danger"
         message={describeRefusal(refusals[0])}
-        onDismiss={() => dismiss(refusals)}
+        onDismiss={() => confirmDismissal(refusals)}
         {...getActionProps(refusals[0])}
       />
     );
@@ -105,7 +105,7 @@ function RefusalSummary({ refusals }) {
         {refusals.map((refusal) => (
           <RefusalCard key={refusal.id} refusal={refusal} {...getActionProps(refusal)} />
         ))}
-        <Button label={t('acknowledge')} onPress={() => dismiss(refusals)} />
+        <Button label={t('acknowledge')} onPress={() => confirmDismissal(refusals)} />
       </Sheet>
     </>
   );
