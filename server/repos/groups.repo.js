@@ -24,7 +24,7 @@ const GROUP_COLUMNS = sql`
   ) AS members
 `;
 
-export function findGroup(context, groupId) {
+function findGroup(context, groupId) {
   return findRow(
     context,
     sql`SELECT ${GROUP_COLUMNS}, has_group_content(id) AS has_content FROM sharing_groups WHERE id = ${groupId}`,

@@ -12,10 +12,6 @@ export function findLinkToken({ models, now, transaction }, tokenHash, purpose) 
   });
 }
 
-export async function deleteLinkToken({ models, transaction }, accountId) {
-  await models.LinkToken.destroy({ where: { account_id: accountId }, transaction });
-}
-
 export async function deleteLinkTokens({ models, transaction }, accountIds) {
   await models.LinkToken.destroy({ where: { account_id: accountIds }, transaction });
 }

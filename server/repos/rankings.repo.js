@@ -41,7 +41,7 @@ export async function listRankingEntries(context, { player_id, ...page }) {
   return createPage(rows, page.limit, (entry) => [entry.date, entry.created_at, entry.id]);
 }
 
-function convertDuplicateError(error, date) {
+function translateDateConflict(error, date) {
   return error instanceof UniqueConstraintError
     ? new HttpError(409, 'RANKING_DATE_TAKEN', `The player already has a ranking entry dated ${date}`)
     : error;
@@ -55,7 +55,7 @@ export async function insertRankingEntry({ account, models, now, transaction }, 
     );
     return entry.id;
   } catch (error) {
-    throw convertDuplicateError(error, fields.date);
+    throw translateDateConflict(error, fields.date);
   }
 }
 
@@ -63,7 +63,7 @@ export async function updateRankingEntry({ models, transaction }, entryId, chang
   try {
     await models.RankingEntry.update(changes, { where: { id: entryId }, transaction });
   } catch (error) {
-    throw convertDuplicateError(error, changes.date);
+    throw translateDateConflict(error, changes.date);
   }
 }
 

@@ -27,7 +27,7 @@ export async function assertNotLastAdmin(context, accountId) {
 // An unconfirmed address receives no reset link, so an admin cannot take an account over through it.
 async function changeEmail(context, account, email) {
   await accountsRepo.updateAccountEmail(context, account.id, { email, is_email_confirmed: false });
-  await linkTokensRepo.deleteLinkToken(context, account.id);
+  await linkTokensRepo.deleteLinkTokens(context, [account.id]);
   await recordAccountAction(context, 'account_email_changed', account.id);
   if (account.status === 'invited' && account.invited_at) {
     await inviteAccounts(context, [account.id]);
@@ -74,7 +74,7 @@ export async function suspendAccount(context, accountId) {
     return account;
   }
   await accountsRepo.updateAccount(context, accountId, { status: 'suspended' });
-  await linkTokensRepo.deleteLinkToken(context, accountId);
+  await linkTokensRepo.deleteLinkTokens(context, [accountId]);
   await devicesRepo.deleteAccountDevices(context, accountId);
   const revokedTokenIds = await accessTokensRepo.revokeAccessTokens(context, accountId);
   context.afterCommit(() => context.realtime.disconnectTokens(revokedTokenIds));

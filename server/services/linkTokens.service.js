@@ -40,6 +40,6 @@ export async function consumeLinkToken(context, token, purpose) {
   await accountsRepo.lockAccount(context, id);
   // The transaction that held the lock may have used or voided the token.
   const account = await getLinkAccount(context, token, purpose);
-  await linkTokensRepo.deleteLinkToken(context, id);
+  await linkTokensRepo.deleteLinkTokens(context, [id]);
   return account;
 }

@@ -19,7 +19,7 @@ function recordOwnAction(context, action, account) {
 /** Also voids any reset link or calendar address, and signs out every device but that of `keptTokenId`. */
 async function setPassword(context, accountId, password, keptTokenId) {
   await passwordsRepo.savePasswordHash(context, accountId, await hashPassword(password));
-  await linkTokensRepo.deleteLinkToken(context, accountId);
+  await linkTokensRepo.deleteLinkTokens(context, [accountId]);
   await calendarSubscriptionsRepo.deleteAccountSubscriptions(context, accountId);
   const deletedTokenIds = await accessTokensRepo.deleteAccessTokens(context, accountId, keptTokenId);
   context.afterCommit(() => context.realtime.disconnectTokens(deletedTokenIds));
