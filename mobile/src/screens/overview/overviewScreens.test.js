@@ -60,7 +60,7 @@ describe('the overview', () => {
     mockData('GET /overview', { ...OVERVIEW, player_count: 0 });
     await renderAdminTab();
 
-    await pressText('Attendance, certificates, reviews');
+    await pressText('Overview');
 
     expect(await screen.findByText('No players to follow yet')).toBeOnTheScreen();
     expect(screen.getByText('Add a player')).toBeOnTheScreen();
