@@ -86,6 +86,15 @@ export async function lockPlayer(context, playerId) {
   return getPlayer(context, playerId);
 }
 
+// Sorted before the join, so that a page runs the policy of its own players, not of a league's every match.
+function selectMatchingMemberships(search) {
+  return sql`(
+    SELECT * FROM player_organisations
+    WHERE ${matchSearch(sql`player_search_name`, search)}
+    ORDER BY player_search_name, player_id
+  )`;
+}
+
 function selectPlayerPage(account, filters) {
   const {
     search,
@@ -102,12 +111,11 @@ function selectPlayerPage(account, filters) {
   } = filters;
   return sql`
     SELECT player.*
-    FROM player_organisations AS membership
+    FROM ${search ? selectMatchingMemberships(search) : sql`player_organisations`} AS membership
     JOIN players AS player ON player.id = membership.player_id
     WHERE membership.org_id = ${account.org_id} AND membership.revoked_at IS NULL
     ${includeIf(status === 'active', sql`AND player.archived_at IS NULL`)}
     ${includeIf(status === 'archived', sql`AND player.archived_at IS NOT NULL`)}
-    ${includeIf(search, sql`AND ${matchSearch(sql`player_search_name`, search)}`)}
     ${includeIf(org_id, sql`AND home_org_id = ${org_id}`)}
     ${includeIf(birth_date, sql`AND player.id IN (SELECT player_id FROM player_profiles WHERE birth_date = ${birth_date})`)}
     ${includeIf(has_family !== undefined, sql`AND ${HAS_FAMILY} = ${has_family}`)}
