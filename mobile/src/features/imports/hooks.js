@@ -5,7 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { DeviceError } from '../../services/DeviceError';
 import { deleteLocalFiles } from '../../services/localFiles';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries } from '../../services/queryClient';
 import { postImport } from './api';
 import { refreshImportPreview, setImportFile, useImportDraft } from './draft';
 
@@ -72,7 +72,7 @@ export function useSaveImport() {
     onError: (error) => error.code === 'IMPORT_OUTDATED' && refreshImportPreview(),
     // After a lost response, the import may have been saved too.
     onSettled: () => {
-      queryClient.invalidateQueries();
+      invalidateQueries();
     },
   });
 }

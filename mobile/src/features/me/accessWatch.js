@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { PINNED_QUERY_META } from '../../services/cachePersistence';
 import { clearFileCaches } from '../../services/localFiles';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { fetchOwnAccess } from './api';
 
 const QUERY_KEY = ['access'];
@@ -26,7 +26,7 @@ function hasLostAccess(previous, current) {
 function purgeCaches(fileSystem) {
   clearFileCaches(fileSystem);
   queryClient.removeQueries({ type: 'inactive' });
-  queryClient.invalidateQueries({ predicate: (query) => query.queryKey[0] !== QUERY_KEY[0] });
+  invalidateQueries({ predicate: (query) => query.queryKey[0] !== QUERY_KEY[0] });
 }
 
 /**

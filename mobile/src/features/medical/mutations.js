@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { cacheRecord, invalidateResources, queryClient } from '../../services/queryClient';
+import { cacheRecord, invalidateQueries, invalidateResources } from '../../services/queryClient';
 import { deleteDocument, updateDocument } from './api';
 
 export function invalidateDocumentLists() {
-  return queryClient.invalidateQueries({ queryKey: ['medical', 'list'] });
+  return invalidateQueries({ queryKey: ['medical', 'list'] });
 }
 
 export function invalidateOpenings(documentId) {
-  return queryClient.invalidateQueries({ queryKey: ['medical', 'openings', documentId] });
+  return invalidateQueries({ queryKey: ['medical', 'openings', documentId] });
 }
 
 export function useUpdateDocument(documentId) {

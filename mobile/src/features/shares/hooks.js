@@ -1,7 +1,7 @@
 import { MANAGER_ROLES } from '@tamis/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount, useAudience } from '../../services/accountStore';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { createShare, fetchShares, revokeShare } from './api';
 
 function getQueryKey(playerId) {
@@ -30,7 +30,7 @@ function handleShareChange(savedShare) {
     shares?.map((share) => (share.target_org_id === savedShare.target_org_id ? savedShare : share)),
   );
   // The recipient's records join or leave every list about the player.
-  queryClient.invalidateQueries();
+  invalidateQueries();
 }
 
 export function useCreateShare() {

@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { retryConnection, useConnectionStatus } from '../../services/connectivity';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries } from '../../services/queryClient';
 
 function retryRequests() {
   retryConnection();
-  queryClient.invalidateQueries();
+  invalidateQueries();
 }
 
 export function ConnectionBanner() {

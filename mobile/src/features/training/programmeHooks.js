@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { createProgramme, deleteProgramme, fetchProgrammes, updateProgramme } from './api';
 
 export function getProgrammesQueryOptions(playerId) {
@@ -23,7 +23,7 @@ function useProgrammeMutation(playerId, mutationFn, updateProgrammes) {
     onSuccess: (result) =>
       queryClient.setQueryData(queryKey, (programmes = []) => updateProgrammes(programmes, result)),
     onSettled() {
-      queryClient.invalidateQueries({ queryKey });
+      invalidateQueries({ queryKey });
     },
   });
 }

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { queryClient } from '../../services/queryClient';
+import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { formatDay, formatMinuteCount } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
 import { createLog, deleteLog, updateLog } from './api';
@@ -34,7 +34,7 @@ async function updateCache([{ log, savedLog }]) {
   // A fetch that started before the save would bring the previous list back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, (queryData) => queryData && replaceLog(queryData, log.id, savedLog));
-  queryClient.invalidateQueries({ queryKey });
+  invalidateQueries({ queryKey });
 }
 
 function describeRefusal({ code, payload: { action, log, playerName } }) {
