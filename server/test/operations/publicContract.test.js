@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture, createOrganisation, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import {
+  createClubFixture,
+  createOrganisation,
+  createPlayer,
+  setClubCoach,
+} from '@tamis/dev/testing/clubFixtures.js';
 import {
   downloadFile,
   postUpload,
@@ -9,7 +14,6 @@ import {
   uploadPdf,
 } from '@tamis/dev/testing/fileFixtures.js';
 import { previewImport, saveImport } from '@tamis/dev/testing/importFixtures.js';
-import { assignClubCoach } from '@tamis/dev/testing/reviewFixtures.js';
 import { readSample } from '@tamis/dev/testing/sampleFiles.js';
 import { buildAttendanceUpdate, createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { createCallUp, createTournament } from '@tamis/dev/testing/tournamentFixtures.js';
@@ -44,7 +48,8 @@ let club, admin, coach, family, player;
 
 beforeEach(async () => {
   const committee = await createOrganisation(server, { type: 'committee' });
-  club = await assignClubCoach(await createClubFixture(server, { parent_id: committee.id }));
+  club = await createClubFixture(server, { parent_id: committee.id });
+  await setClubCoach(club, club.coach);
   ({ admin, coach, family, player } = club);
 });
 
