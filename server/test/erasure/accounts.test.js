@@ -15,7 +15,7 @@ import { listTablesContaining } from '../support/erasure.js';
 import { setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
-const server = setUpServer();
+const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
 
 describe('erasing an account', () => {
   it('makes its token answer 401', async () => {
