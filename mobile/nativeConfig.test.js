@@ -78,7 +78,7 @@ describe('iOS', () => {
 
   it.each(USAGE_DESCRIPTION_KEYS)('has its own %s in both languages', (key) => {
     expect(ios.infoPlist[key]).toMatch(/^Tamis (uses|opens) /);
-    expect(frenchTexts.ios[key]).toMatch(/^Tamis (utilise|ouvre) /);
+    expect(frenchTexts.ios[key]).toMatch(/^Tamis (utilise|accède) /);
   });
 
   it('declares no background mode', () => {
