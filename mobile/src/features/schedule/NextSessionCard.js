@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
@@ -37,13 +38,13 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
         </Text>
         <SessionStatusBadge session={session} playerId={playerId} now={now} />
       </View>
-      <View style={styles.facts}>
+      <HeroFacts>
         <IconLabel icon={MapPin} label={formatCourt(session.court)} tone="onHeroSecondary" />
         {Boolean(session.coach_name) && (
           <IconLabel icon={UserRound} label={session.coach_name} tone="onHeroSecondary" />
         )}
         <OrganisationLabel record={session} tone="onHeroSecondary" />
-      </View>
+      </HeroFacts>
     </HeroCard>
   );
 }
@@ -52,11 +53,4 @@ const styles = StyleSheet.create({
   timing: { marginBottom: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
 });

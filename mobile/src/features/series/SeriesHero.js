@@ -3,9 +3,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
@@ -23,7 +24,7 @@ export function SeriesHero({ series }) {
       <Text variant="bodyStrong" tone="onHero">
         {t('detail.upcomingCount', { count: series.upcoming_session_count })}
       </Text>
-      <View style={styles.facts}>
+      <HeroFacts>
         <IconLabel icon={MapPin} label={formatCourt(series.court)} tone="onHeroSecondary" />
         {series.coach_name && <IconLabel icon={UserRound} label={series.coach_name} tone="onHeroSecondary" />}
         <IconLabel
@@ -31,18 +32,11 @@ export function SeriesHero({ series }) {
           label={formatDateRange(series.start_date, series.end_date)}
           tone="onHeroSecondary"
         />
-      </View>
+      </HeroFacts>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   time: { marginTop: spacing.xs },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
 });

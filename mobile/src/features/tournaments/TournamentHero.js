@@ -2,9 +2,10 @@ import { countDaysBetween, hasTournamentEnded } from '@tamis/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Medal from 'lucide-react-native/icons/medal';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
@@ -38,22 +39,15 @@ export function TournamentHero({ tournament }) {
       <Text variant="bodyStrong" tone="onHero">
         {formatCompactDateRange(tournament)}
       </Text>
-      <View style={styles.facts}>
+      <HeroFacts>
         <IconLabel icon={MapPin} label={tournament.location} tone="onHeroSecondary" />
         <IconLabel icon={Medal} label={formatClassification(tournament)} tone="onHeroSecondary" />
         <OrganisationLabel record={tournament} tone="onHeroSecondary" />
-      </View>
+      </HeroFacts>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   name: { marginTop: spacing.xs },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
 });
