@@ -120,18 +120,18 @@ scene('progress, staff', async ({ launchApp, captureScreen, server, t }) => {
 
 scene('progress, new player and specialist', async ({ launchApp, captureScreen, t }) => {
   const coachPage = await launchApp(TEST_LOGINS.coach);
-  await openPlayer(coachPage, t, 'Emma Bernard');
+  await openPlayer(coachPage, 'Emma Bernard');
   await pressButton(coachPage, t('tabs:progress'));
   await captureScreen(coachPage, 'progress-staff-empty');
   await pressButton(coachPage, t('common:back'));
   await pressButton(coachPage, t('common:back'));
-  await openPlayer(coachPage, t, 'Éloïse');
+  await openPlayer(coachPage, 'Éloïse');
   await pressButton(coachPage, t('tabs:progress'));
   await scrollToHeading(coachPage, t('results:latest'));
   await captureScreen(coachPage, 'progress-long-names');
 
   const specialistPage = await launchApp(TEST_LOGINS.specialist);
-  await openPlayer(specialistPage, t, 'Léa Martin');
+  await openPlayer(specialistPage, 'Léa Martin');
   await pressButton(specialistPage, t('tabs:progress'));
   await captureScreen(specialistPage, 'progress-specialist');
 });
