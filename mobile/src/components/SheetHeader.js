@@ -37,7 +37,7 @@ export function SheetHeader({ title, subtitle, accessory, onClose }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   close: { alignSelf: 'flex-start', marginRight: -spacing.sm, marginBottom: -spacing.xs },
   details: {
     flexDirection: 'row',
