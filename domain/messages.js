@@ -3,7 +3,7 @@ import { isPictureKind } from './attachments.js';
 export const MAX_MESSAGE_LENGTH = 4000;
 
 /** The page sizes that the app requests. */
-export const THREAD_PAGE_SIZE = 20;
+export const THREAD_PAGE_SIZE = 12;
 export const MESSAGE_PAGE_SIZE = 30;
 
 export const MESSAGE_FILE_KINDS = ['image', 'video', 'pdf'];

@@ -13,7 +13,11 @@ DECLARE
   caller_id uuid := get_account_id();
 BEGIN
   RETURN QUERY
-    SELECT id, org_id, player_id, group_id, last_revision, last_sequence, last_activity_at, unread_count,
+    SELECT id, org_id, player_id, group_id, last_revision, last_sequence, last_activity_at,
+      CASE
+        WHEN caller_read_sequence >= last_sequence THEN 0
+        ELSE (SELECT unread_count FROM count_unread_messages(thread.id, caller_id))
+      END,
       (SELECT name FROM sharing_groups WHERE id = thread.group_id),
       to_json(ARRAY(
         SELECT (SELECT json_build_object('id', id, 'display_name', display_name, 'role', role) FROM accounts
@@ -27,9 +31,10 @@ BEGIN
         FROM messages
         WHERE thread_id = thread.id AND sequence = last_sequence
       )
-    FROM threads AS thread, count_unread_messages(thread.id, caller_id), LATERAL (
+    FROM threads AS thread, LATERAL (
       SELECT json_agg(participant ORDER BY audience DESC, display_name) AS participants,
-        bool_or(id = caller_id) AS includes_caller
+        bool_or(id = caller_id) AS includes_caller,
+        max(read_sequence) FILTER (WHERE id = caller_id) AS caller_read_sequence
       FROM (
         -- Of an account's two rows, that of the family comes first.
         SELECT DISTINCT ON (id) id, display_name, role, role_label, audience,
