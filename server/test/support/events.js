@@ -17,6 +17,9 @@ async function openSocket(server, account) {
 
 /** Runs `action`, and returns the payloads of `eventName` that each of `accountsByName` receives. */
 export async function collectEvents(server, eventName, accountsByName, action) {
+  // The adapter emits an event only after its NOTIFY, so one from the test's set-up could reach the sockets
+  // opened below. This query queues behind those NOTIFYs, on the test pool's only connection that does not LISTEN.
+  await server.database.listenerPool.query('SELECT 1');
   const payloadsByName = {};
   const endEvents = [];
   for (const [name, account] of Object.entries(accountsByName)) {
