@@ -89,7 +89,7 @@ export async function getResultSummary(context, { player_id, season }) {
         (
           SELECT to_json(win)
           FROM (
-            SELECT id, event_name, date, round, opponent_ranking, score, won FROM match_results
+            ${SELECT_RESULTS}
             WHERE player_id = ${player_id} AND won AND opponent_ranking IS NOT NULL AND score <> 'WO'
               ${matchSeason(season)}
             ORDER BY opponent_ranking DESC, date DESC

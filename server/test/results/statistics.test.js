@@ -57,6 +57,15 @@ describe('GET /results/statistics', () => {
     expect((await getStatistics()).best_win).toMatchObject({ opponent_ranking: '15/5', date: '2025-10-12' });
   });
 
+  it('names the organisation that recorded the best win', async () => {
+    await createResult(family, player, { opponent_ranking: '15' });
+
+    expect((await getStatistics()).best_win).toMatchObject({
+      org_id: player.org_id,
+      organisation_name: 'TC des Tilleuls',
+    });
+  });
+
   it.each([
     ['a loss', { won: false }],
     ['a walkover', { score: 'forfait' }],
