@@ -7,7 +7,7 @@ export default defineConfig(testConfig, {
   metadata: { hasDemoData: true },
   use: { deviceScaleFactor: 2 },
   projects: [
-    { name: 'en-light-390' },
+    { name: 'en-light-430', use: { viewport: { width: 430, height: 932 } } },
     {
       name: 'fr-dark-320',
       use: { locale: 'fr-FR', colorScheme: 'dark', viewport: { width: 320, height: 640 } },
