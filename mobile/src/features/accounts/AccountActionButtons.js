@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { getDisplayStatus } from './displayStatus';
-import { useReactivateAccount, useResendActivation, useSuspendAccount } from './mutations';
+import { useReactivateAccount, useResendActivation, useSuspendAccount } from './hooks';
 import { reportOutcome } from './reportOutcome';
 
 export function ResendActivationButton({ account }) {

@@ -1,6 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { useAccountStore } from '../../services/accountStore';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
-import { fetchAccount, fetchAccountPage, fetchCoachPage } from './api';
+import { setOwnAccount } from '../me/accountRefresh';
+import {
+  createAccount,
+  createFamilyLink,
+  deleteFamilyLink,
+  fetchAccount,
+  fetchAccountPage,
+  fetchCoachPage,
+  reactivateAccount,
+  resendActivation,
+  suspendAccount,
+  updateAccount,
+} from './api';
 import { toStatusFilters } from './displayStatus';
 
 /** Queries accounts page by page, with the parameters of `GET /accounts`. `status` is a display status. */
@@ -26,4 +41,48 @@ export function useCoaches(search) {
     fetchPage: (page) => fetchCoachPage({ ...filters, ...page }),
     placeholderData: keepPreviousDataWhileOnline,
   });
+}
+
+function handleAccountSaved(account) {
+  cacheRecord('accounts', account);
+  if (account.id === useAccountStore.getState().account.id) {
+    setOwnAccount(account);
+  }
+  // Groups, players, sessions and classes carry the names of accounts.
+  invalidateResources(['accounts', 'coaches', 'groups', 'players', 'session-series', 'sessions', 'setup']);
+}
+
+function handleFamilyLinkSaved() {
+  return invalidateResources(['accounts', 'players', 'setup']);
+}
+
+export function useCreateAccount() {
+  return useMutation({ mutationFn: createAccount, onSuccess: handleAccountSaved });
+}
+
+export function useUpdateAccount(accountId) {
+  return useMutation({
+    mutationFn: (changes) => updateAccount(accountId, changes),
+    onSuccess: handleAccountSaved,
+  });
+}
+
+export function useResendActivation() {
+  return useMutation({ mutationFn: resendActivation, onSuccess: handleAccountSaved });
+}
+
+export function useSuspendAccount() {
+  return useMutation({ mutationFn: suspendAccount, onSuccess: handleAccountSaved });
+}
+
+export function useReactivateAccount() {
+  return useMutation({ mutationFn: reactivateAccount, onSuccess: handleAccountSaved });
+}
+
+export function useCreateFamilyLink() {
+  return useMutation({ mutationFn: createFamilyLink, onSuccess: handleFamilyLinkSaved });
+}
+
+export function useDeleteFamilyLink() {
+  return useMutation({ mutationFn: deleteFamilyLink, onSuccess: handleFamilyLinkSaved });
 }

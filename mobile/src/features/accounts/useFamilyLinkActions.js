@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { showToast } from '../../components/toast';
 import { formatFullName } from '../../utils/names';
-import { useCreateFamilyLink, useDeleteFamilyLink } from './mutations';
+import { useCreateFamilyLink, useDeleteFamilyLink } from './hooks';
 import { reportOutcome } from './reportOutcome';
 
 function getNames(account, player) {

@@ -6,7 +6,7 @@ import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { deleteAnnouncement } from './api';
 import { formatAnnouncementTitle, isActiveCancellation } from './formatters';
-import { invalidateAnnouncements } from './mutations';
+import { invalidateAnnouncements } from './hooks';
 
 export function AnnouncementActionsButton({ announcement, canEdit }) {
   const { t } = useTranslation('announcements');

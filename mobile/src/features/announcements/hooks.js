@@ -1,16 +1,21 @@
 import { addDays } from '@tamis/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { fetchAllPages, useCursorList } from '../../services/pagination';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
+import { useIdempotentMutation } from '../../services/useIdempotentMutation';
 import { getTodayDate, toTimestamp } from '../../utils/dates';
 import { fetchSessionPage } from '../sessions/api';
 import {
+  createAnnouncement,
+  createCancellation,
   fetchAnnouncement,
   fetchAudiencePreview,
   fetchReceivedPage,
   fetchRecipientPage,
   fetchSentPage,
+  updateAnnouncement,
 } from './api';
 
 const PAGE_SIZE = 10;
@@ -72,5 +77,35 @@ export function useAddressableSessions(coachId) {
     queryKey: ['sessions', 'addressable', { coachId }],
     queryFn: () => fetchAllPages(fetchPage),
     meta: MEMORY_ONLY_QUERY_META,
+  });
+}
+
+export function invalidateAnnouncements() {
+  return invalidateResources(['announcement-recipients', 'announcements', 'notifications']);
+}
+
+function cacheAnnouncement(announcement) {
+  cacheRecord('announcements', announcement);
+  invalidateAnnouncements();
+}
+
+export function useCreateAnnouncement() {
+  return useIdempotentMutation({ mutationFn: createAnnouncement, onSuccess: cacheAnnouncement });
+}
+
+export function useCreateCancellation() {
+  return useIdempotentMutation({
+    mutationFn: createCancellation,
+    onSuccess: cacheAnnouncement,
+    onSettled() {
+      invalidateResources(['session-series', 'sessions']);
+    },
+  });
+}
+
+export function useUpdateAnnouncement(announcementId) {
+  return useMutation({
+    mutationFn: (changes) => updateAnnouncement(announcementId, changes),
+    onSuccess: cacheAnnouncement,
   });
 }

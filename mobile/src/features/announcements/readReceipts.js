@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { ignoreError } from '../../services/async';
 import { enqueueItems, useQueueStore } from '../../services/offlineQueue';
 import { markAnnouncementRead } from './api';
-import { invalidateAnnouncements } from './mutations';
+import { invalidateAnnouncements } from './hooks';
 
 export const ANNOUNCEMENT_RECEIPT_TYPE = 'announcementReceipt';
 

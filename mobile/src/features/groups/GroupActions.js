@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
-import { useCloseGroup } from './mutations';
+import { useCloseGroup } from './hooks';
 import { RemoveMemberButton } from './RemoveMemberButton';
 
 /** The buttons that leave, delete or archive `group`, for those who may. Each then leaves the screen. */

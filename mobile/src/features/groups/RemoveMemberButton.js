@@ -5,7 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
-import { useRemoveMember } from './mutations';
+import { useRemoveMember } from './hooks';
 
 /** Asks, removes `member` from `group`, then calls `onRemoved`. For the signed-in account it reads "Leave". */
 export function RemoveMemberButton({ group, member, onRemoved }) {

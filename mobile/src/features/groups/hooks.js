@@ -1,8 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { listRecords } from '../../services/cachedRecords';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
+import { cacheRecord, invalidateResources } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
-import { fetchGroup, fetchGroupPage, fetchStaffPage } from './api';
+import {
+  addMember,
+  closeGroup,
+  createGroup,
+  fetchGroup,
+  fetchGroupPage,
+  fetchStaffPage,
+  removeMember,
+  renameGroup,
+  updateMember,
+} from './api';
 
 /** Queries every group that matches `filters`, which include `player_id`, `session_id` or `member_id`. */
 export function useGroups(filters, options) {
@@ -29,4 +40,43 @@ export function useMemberCandidates(group, search) {
     staleTime: 0,
     select: (queryData) => listRecords(queryData).filter((account) => !memberIds.includes(account.id)),
   });
+}
+
+function cacheGroup(group) {
+  if (group) {
+    cacheRecord('groups', group);
+  }
+}
+
+// After a refusal too, since it means that another member changed the group.
+function invalidateGroups() {
+  invalidateResources(['groups', 'players']);
+}
+
+function useGroupMutation(mutationFn) {
+  return useMutation({ mutationFn, onSuccess: cacheGroup, onSettled: invalidateGroups });
+}
+
+export function useCreateGroup() {
+  return useGroupMutation(createGroup);
+}
+
+export function useRenameGroup(groupId) {
+  return useGroupMutation((name) => renameGroup(groupId, name));
+}
+
+export function useCloseGroup(groupId) {
+  return useGroupMutation(() => closeGroup(groupId));
+}
+
+export function useAddMember(groupId) {
+  return useGroupMutation((member) => addMember(groupId, member));
+}
+
+export function useUpdateMember(groupId) {
+  return useGroupMutation((member) => updateMember(groupId, member));
+}
+
+export function useRemoveMember(groupId) {
+  return useGroupMutation((accountId) => removeMember(groupId, accountId));
 }

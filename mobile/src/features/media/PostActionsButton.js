@@ -8,7 +8,7 @@ import { MenuButton } from '../../components/MenuButton';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { useRecordPermissions } from '../players/useRecordPermissions';
-import { useDeletePost } from './mutations';
+import { useDeletePost } from './hooks';
 
 export function PostActionsButton({ post, onDeleted }) {
   const { t } = useTranslation('media');

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
-import { useDeleteDocument } from './mutations';
+import { useDeleteDocument } from './hooks';
 
 /** Asks, deletes `document`, then leaves its screen. */
 export function DeleteDocumentButton({ document }) {

@@ -1,8 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { fetchAllPages, keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { findCachedRecord } from '../../services/queryClient';
-import { fetchDocument, fetchDocumentPage, fetchEligibleReaderPage, fetchOpeningPage } from './api';
+import {
+  cacheRecord,
+  findCachedRecord,
+  invalidateQueries,
+  invalidateResources,
+} from '../../services/queryClient';
+import {
+  deleteDocument,
+  fetchDocument,
+  fetchDocumentPage,
+  fetchEligibleReaderPage,
+  fetchOpeningPage,
+  updateDocument,
+} from './api';
 
 // Nothing medical is stored on the phone, and each screen asks the server again who may read it.
 const MEDICAL_QUERY_OPTIONS = { meta: MEMORY_ONLY_QUERY_META, staleTime: 0 };
@@ -41,5 +53,33 @@ export function useOpenings(documentId) {
     queryKey: ['medical', 'openings', documentId],
     fetchPage: (page) => fetchOpeningPage(documentId, page),
     ...MEDICAL_QUERY_OPTIONS,
+  });
+}
+
+export function invalidateDocumentLists() {
+  return invalidateQueries({ queryKey: ['medical', 'list'] });
+}
+
+export function invalidateOpenings(documentId) {
+  return invalidateQueries({ queryKey: ['medical', 'openings', documentId] });
+}
+
+export function useUpdateDocument(documentId) {
+  return useMutation({
+    mutationFn: (changes) => updateDocument(documentId, changes),
+    onSuccess(document) {
+      cacheRecord('medical', document);
+      invalidateDocumentLists();
+    },
+  });
+}
+
+export function useDeleteDocument(documentId) {
+  return useMutation({
+    mutationFn: () => deleteDocument(documentId),
+    onSuccess() {
+      invalidateDocumentLists();
+      invalidateResources(['notifications']);
+    },
   });
 }

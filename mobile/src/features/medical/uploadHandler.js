@@ -1,7 +1,7 @@
 import { showToast } from '../../components/toast';
 import { i18n } from '../../i18n';
 import { createDocument } from './api';
-import { invalidateDocumentLists } from './mutations';
+import { invalidateDocumentLists } from './hooks';
 
 /** The queue stores the type of a confidential upload, so the type does not say what the document is. */
 export const MEDICAL_UPLOAD_TYPE = 'restrictedDocument';

@@ -7,7 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { showErrorToast, showToast } from '../../components/toast';
 import { formatFullName } from '../../utils/names';
-import { useSetPlayerArchived } from './mutations';
+import { useSetPlayerArchived } from './hooks';
 
 /** `action` is `archive` or `restore`. `confirmAction()` asks first, then reports the result. */
 function useArchiveAction(player, action) {

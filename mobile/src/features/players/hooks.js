@@ -1,8 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { keepPreviousDataWhileOnline, useCursorList } from '../../services/pagination';
-import { findCachedRecord } from '../../services/queryClient';
+import {
+  cacheRecord,
+  findCachedRecord,
+  invalidateQueries,
+  invalidateResources,
+} from '../../services/queryClient';
 import { formatFullName } from '../../utils/names';
-import { fetchPlayer, fetchPlayerPage } from './api';
+import {
+  archivePlayer,
+  createPlayer,
+  fetchPlayer,
+  fetchPlayerPage,
+  restorePlayer,
+  updatePlayer,
+} from './api';
 
 /**
  * Queries players page by page, with the parameters of `GET /players`. A blank `search` is left out, and
@@ -41,4 +53,32 @@ export function useKnownPlayer(playerId) {
 export function usePlayerName(playerId) {
   const { player } = useKnownPlayer(playerId);
   return player && formatFullName(player);
+}
+
+export function handlePlayerSaved(player) {
+  cacheRecord('players', player);
+  // Accounts, groups, sessions and classes carry the names and photos of their players.
+  invalidateResources(['accounts', 'groups', 'me', 'players', 'session-series', 'sessions', 'setup']);
+}
+
+export function useCreatePlayer() {
+  return useMutation({ mutationFn: createPlayer, onSuccess: handlePlayerSaved });
+}
+
+export function useUpdatePlayer(playerId) {
+  return useMutation({
+    mutationFn: (changes) => updatePlayer(playerId, changes),
+    onSuccess: handlePlayerSaved,
+  });
+}
+
+export function useSetPlayerArchived(playerId) {
+  return useMutation({
+    mutationFn: (isArchived) => (isArchived ? archivePlayer(playerId) : restorePlayer(playerId)),
+    onSuccess: (player) => {
+      cacheRecord('players', player);
+      // The player joins or leaves nearly every list.
+      invalidateQueries();
+    },
+  });
 }

@@ -10,7 +10,7 @@ import { SelectionMark } from '../../components/SelectionMark';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../utils/errors';
-import { useAnswerConsent } from './mutations';
+import { useAnswerConsent } from './hooks';
 
 export function ConsentSheet({ player, onClose }) {
   const { t } = useTranslation('profile');

@@ -17,7 +17,7 @@ import { usePendingUploads } from '../files/hooks';
 import { PendingUploadRow } from '../files/PendingUploadRow';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { PlayerIdentity } from '../players/PlayerIdentity';
-import { useUpdateProfile } from './mutations';
+import { useUpdateProfile } from './hooks';
 import { PHOTO_UPLOAD_TYPE } from './uploadHandler';
 
 /** PlayerIdentity for a guardian, who presses the photo to change it. */

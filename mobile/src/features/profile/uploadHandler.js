@@ -1,4 +1,4 @@
-import { handlePlayerSaved } from '../players/mutations';
+import { handlePlayerSaved } from '../players/hooks';
 import { updateProfile } from './api';
 
 export const PHOTO_UPLOAD_TYPE = 'playerPhoto';

@@ -12,8 +12,8 @@ import { useServerNow } from '../../services/serverClock';
 import { toCalendarDate } from '../../utils/dates';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { formatWeekTitle } from '../schedule/formatters';
+import { useTrainingLogs } from './hooks';
 import { LogActionSheet } from './LogActionSheet';
-import { useTrainingLogs } from './logHooks';
 import { LogRow } from './LogRow';
 import { WeeklySummary } from './WeeklySummary';
 

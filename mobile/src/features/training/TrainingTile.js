@@ -4,7 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { SummaryTile } from '../../components/SummaryTile';
 import { formatMinuteCount, toCalendarDate } from '../../utils/dates';
-import { useTrainingLogs } from './logHooks';
+import { useTrainingLogs } from './hooks';
 
 export function TrainingTile({ player, now }) {
   const { t } = useTranslation('training');

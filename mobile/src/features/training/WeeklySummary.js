@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatMinuteCount } from '../../utils/dates';
-import { CHART_WEEK_COUNT } from './logHooks';
+import { CHART_WEEK_COUNT } from './hooks';
 import { WeeklyChart } from './WeeklyChart';
 
 /** The total of the week that contains the date `today`, above the chart of the last weeks. */

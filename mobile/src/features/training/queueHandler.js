@@ -3,7 +3,7 @@ import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { formatDay, formatMinuteCount } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
 import { createLog, deleteLog, updateLog } from './api';
-import { getLogsQueryKey } from './logHooks';
+import { getLogsQueryKey } from './hooks';
 
 async function deleteLogIfExists(logId) {
   try {

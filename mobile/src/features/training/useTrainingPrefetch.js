@@ -3,8 +3,8 @@ import { useAccount } from '../../services/accountStore';
 import { getCursorListOptions } from '../../services/pagination';
 import { queryClient } from '../../services/queryClient';
 import { startPrefetch } from '../../services/refetchDeferral';
-import { getLogListOptions } from './logHooks';
-import { getProgrammesQueryOptions } from './programmeHooks';
+import { getProgrammesQueryOptions } from '../physicalProgrammes/hooks';
+import { getLogListOptions } from './hooks';
 
 function prefetchTraining({ id }) {
   return Promise.all([

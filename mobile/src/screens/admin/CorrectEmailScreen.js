@@ -7,8 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
 import { EmailChangeEffects } from '../../features/accounts/EmailChangeEffects';
-import { useManagedAccount } from '../../features/accounts/hooks';
-import { useUpdateAccount } from '../../features/accounts/mutations';
+import { useManagedAccount, useUpdateAccount } from '../../features/accounts/hooks';
 import { createEmailSchema, createMessage } from '../../utils/validation';
 
 const schema = object({

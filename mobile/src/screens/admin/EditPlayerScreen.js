@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
-import { usePlayer } from '../../features/players/hooks';
-import { useUpdatePlayer } from '../../features/players/mutations';
+import { usePlayer, useUpdatePlayer } from '../../features/players/hooks';
 import { PlayerFormScreen } from '../../features/players/PlayerFormScreen';
 import { pickChangedFields } from '../../utils/forms';
 

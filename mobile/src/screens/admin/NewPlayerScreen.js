@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
-import { useCreatePlayer } from '../../features/players/mutations';
+import { useCreatePlayer } from '../../features/players/hooks';
 import { PlayerFormScreen } from '../../features/players/PlayerFormScreen';
 import { formatFullName } from '../../utils/names';
 

@@ -7,8 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
 import { BodyField } from '../../features/announcements/BodyField';
-import { useAnnouncement } from '../../features/announcements/hooks';
-import { useUpdateAnnouncement } from '../../features/announcements/mutations';
+import { useAnnouncement, useUpdateAnnouncement } from '../../features/announcements/hooks';
 import { bodySchema, titleSchema } from '../../features/announcements/schemas';
 
 const cancellationSchema = object({ body: bodySchema });

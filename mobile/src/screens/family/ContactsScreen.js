@@ -14,7 +14,7 @@ import {
   EmergencyContactFields,
 } from '../../features/players/EmergencyContactFields';
 import { usePlayer } from '../../features/players/hooks';
-import { useUpdateProfile } from '../../features/profile/mutations';
+import { useUpdateProfile } from '../../features/profile/hooks';
 import { pickChangedFields } from '../../utils/forms';
 import { formatFullName } from '../../utils/names';
 

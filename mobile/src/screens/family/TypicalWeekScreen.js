@@ -4,7 +4,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { Text } from '../../components/Text';
 import { usePlayer } from '../../features/players/hooks';
-import { useUpdateProfile } from '../../features/profile/mutations';
+import { useUpdateProfile } from '../../features/profile/hooks';
 import { formatWeeklyDuration } from '../../features/profile/typicalWeek';
 import { TypicalWeekField } from '../../features/profile/TypicalWeekField';
 import { formatFullName } from '../../utils/names';

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useUpdateCaption } from '../../features/media/mutations';
+import { useUpdateCaption } from '../../features/media/hooks';
 import { CaptionField, captionSchema } from '../../features/posting/CaptionField';
 import { formatFullName } from '../../utils/names';
 

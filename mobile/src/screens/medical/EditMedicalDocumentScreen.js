@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
-import { useMedicalDocument } from '../../features/medical/hooks';
+import { useMedicalDocument, useUpdateDocument } from '../../features/medical/hooks';
 import { MedicalFormScreen, toDocumentFields } from '../../features/medical/MedicalFormScreen';
-import { useUpdateDocument } from '../../features/medical/mutations';
 import { pickChangedFields } from '../../utils/forms';
 
 function toFormValues({ kind, valid_until, readers }) {

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfidentialFileViewer } from '../../features/files/ConfidentialFileViewer';
 import { fetchDocumentUrl } from '../../features/medical/api';
-import { useMedicalDocument } from '../../features/medical/hooks';
-import { invalidateOpenings } from '../../features/medical/mutations';
+import { invalidateOpenings, useMedicalDocument } from '../../features/medical/hooks';
 import { usePlayerName } from '../../features/players/hooks';
 
 export function MedicalViewerScreen({ navigation, route }) {

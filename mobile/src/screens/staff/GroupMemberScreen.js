@@ -11,8 +11,7 @@ import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { Screen } from '../../components/Screen';
 import { RoleLabelField, roleLabelSchema } from '../../features/groups/GroupFields';
-import { useGroup } from '../../features/groups/hooks';
-import { useUpdateMember } from '../../features/groups/mutations';
+import { useGroup, useUpdateMember } from '../../features/groups/hooks';
 import { RemoveMemberButton } from '../../features/groups/RemoveMemberButton';
 import { useAccount } from '../../services/accountStore';
 

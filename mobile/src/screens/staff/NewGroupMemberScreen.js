@@ -7,8 +7,7 @@ import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { CandidateField, RoleLabelField, roleLabelSchema } from '../../features/groups/GroupFields';
-import { useGroup } from '../../features/groups/hooks';
-import { useAddMember } from '../../features/groups/mutations';
+import { useAddMember, useGroup } from '../../features/groups/hooks';
 import { createRequiredSelectionSchema } from '../../utils/validation';
 
 const schema = object({ account: createRequiredSelectionSchema(), role_label: roleLabelSchema });

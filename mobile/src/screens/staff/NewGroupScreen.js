@@ -11,7 +11,7 @@ import {
   RoleLabelField,
   roleLabelSchema,
 } from '../../features/groups/GroupFields';
-import { useCreateGroup } from '../../features/groups/mutations';
+import { useCreateGroup } from '../../features/groups/hooks';
 import { usePlayer } from '../../features/players/hooks';
 import { formatFullName } from '../../utils/names';
 

@@ -5,8 +5,7 @@ import { object } from 'yup';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { GroupNameField, groupNameSchema } from '../../features/groups/GroupFields';
-import { useGroup } from '../../features/groups/hooks';
-import { useRenameGroup } from '../../features/groups/mutations';
+import { useGroup, useRenameGroup } from '../../features/groups/hooks';
 import { formatFullName } from '../../utils/names';
 
 const schema = object({ name: groupNameSchema });

@@ -4,9 +4,9 @@ import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
-import { ExercisesField } from '../../features/training/ExercisesField';
-import { usePhysicalProgrammes } from '../../features/training/programmeHooks';
-import { useProgrammeEditor } from '../../features/training/useProgrammeEditor';
+import { ExercisesField } from '../../features/physicalProgrammes/ExercisesField';
+import { usePhysicalProgrammes } from '../../features/physicalProgrammes/hooks';
+import { useProgrammeEditor } from '../../features/physicalProgrammes/useProgrammeEditor';
 import { useServerNow } from '../../services/serverClock';
 import { formatFullName, formatNameList } from '../../utils/names';
 

@@ -8,7 +8,7 @@ import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { spacing } from '../../theme';
 import { formatNonBreakingDate } from '../../utils/dates';
 import { ExerciseRow } from './ExerciseRow';
-import { useDeleteProgramme } from './programmeHooks';
+import { useDeleteProgramme } from './hooks';
 
 export function ProgrammeCard({ programme, canDelete }) {
   const { t } = useTranslation('training');

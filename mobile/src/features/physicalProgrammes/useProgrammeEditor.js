@@ -17,8 +17,8 @@ import {
   createRequiredTextSchema,
 } from '../../utils/validation';
 import { fetchProgrammes } from './api';
+import { findOwnProgramme, useSaveProgramme } from './hooks';
 import { mergeExercises } from './mergeExercises';
-import { findOwnProgramme, useSaveProgramme } from './programmeHooks';
 
 const exerciseSchema = object({
   name: createRequiredTextSchema(),

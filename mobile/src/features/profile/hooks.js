@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { handlePlayerSaved } from '../players/mutations';
+import { handlePlayerSaved } from '../players/hooks';
 import { answerConsent, updateProfile } from './api';
 
 export function useUpdateProfile(playerId) {
