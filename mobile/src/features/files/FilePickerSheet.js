@@ -16,7 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { showErrorToast } from '../../components/toast';
 import { useTheme } from '../../theme';
-import { getErrorMessage } from '../../utils/errors';
+import { describeRefusal } from './describeRefusal';
 import { listSources } from './fileSources';
 import { PermissionState } from './PermissionState';
 import { useFileSelection } from './useFileSelection';
@@ -80,28 +80,25 @@ function OpenFilePickerSheet({
     <Sheet isOpen title={title ?? t('picker.title')} subtitle={subtitle} onClose={onClose}>
       {selection.status === 'failed' && <Banner tone="danger" message={t('picker.failed')} />}
       {selection.refusals?.map((refusal) => (
-        <RefusedFileBanner key={refusal.file.uri} refusal={refusal} />
+        <RefusedFileBanner key={refusal.file.uri} refusal={refusal} kinds={kinds} />
       ))}
       {renderActions()}
     </Sheet>
   );
 }
 
-function RefusedFileBanner({ refusal: { file, code } }) {
+function RefusedFileBanner({ refusal, kinds }) {
   const { t } = useTranslation('files');
   const { sharing } = useAdapters();
 
   return (
     <>
-      <Banner
-        tone="danger"
-        message={t('picker.refusal', { name: file.file_name, cause: getErrorMessage({ code }) })}
-      />
-      {file.isOnlyCopy && (
+      <Banner tone="danger" message={describeRefusal(refusal, kinds)} />
+      {refusal.file.isOnlyCopy && (
         <Button
           icon={Download}
           label={t('upload.saveCopy')}
-          onPress={() => sharing.shareFile(file).catch(showErrorToast)}
+          onPress={() => sharing.shareFile(refusal.file).catch(showErrorToast)}
         />
       )}
     </>

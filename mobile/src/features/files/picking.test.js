@@ -43,9 +43,15 @@ describe('the picker', () => {
   });
 
   it.each([
-    [OVERSIZED_PHOTO, /^Panorama.jpg: This file is too large/],
-    [{ kind: 'video', duration_ms: 601_000 }, /^Serve.mp4: This recording is too long/],
-    [{ kind: 'pdf' }, /^Match routine.pdf: This type of file can’t be added here/],
+    [OVERSIZED_PHOTO, 'Panorama.jpg: This file is too large. The limit is 15 MB.'],
+    [
+      { kind: 'video', duration_ms: 601_000 },
+      'Serve.mp4: This recording is too long. The limit is 10 minutes.',
+    ],
+    [
+      { kind: 'pdf' },
+      'Match routine.pdf: This type of file can’t be added here. You can add: photos, MP4 or MOV videos.',
+    ],
   ])('explains the refusal of %j', async (asset, expectedMessage) => {
     renderPicker().filePicker.selectFiles(asset);
 
