@@ -11,6 +11,11 @@ export function formatBadgeCount(count) {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
+/** "5,000" */
+export function formatNumber(number) {
+  return number.toLocaleString(i18n.language);
+}
+
 /** "75%", or "—" for a null `rate`. */
 export function formatRate(rate) {
   return rate === null ? '—' : i18n.t('statistics:rate', { rate });

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
+import { formatNumber } from '../../utils/numbers';
 
 const MIN_WIDTH = 132;
 
@@ -18,7 +19,7 @@ export function FigureTile({ icon, count, title, detail, onPress }) {
       onPress={onPress}
     >
       <View style={styles.countRow}>
-        <Text variant="title">{count}</Text>
+        <Text variant="title">{formatNumber(count)}</Text>
         {count > 0 ? <IconTile icon={icon} tone="warning" /> : <IconTile icon={Check} tone="success" />}
       </View>
       <Text variant="label">{title}</Text>
