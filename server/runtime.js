@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { assertDatabaseMigrated } from './database/migrator.js';
+import { createHttpServer } from './httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { createRealtime } from './realtime/index.js';
 import { createRateLimiters } from './services/rateLimits.service.js';
@@ -28,7 +28,7 @@ export async function startRuntime({ config, logger, database, ...adapters }) {
   const dependencies = { config, logger, database, ...adapters, realtime, rateLimiters };
 
   const worker = startWorker(dependencies);
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   realtime.attach(httpServer);
   await startListening(httpServer, config);
 
