@@ -13,9 +13,10 @@ const SELECT_SERIES = sql`
     (SELECT role = ANY (${COACHING_ROLES}) AND status <> 'suspended' FROM accounts WHERE id = series.coach_id)
       IS TRUE AS has_eligible_coach,
     (
-      SELECT count(*)::int
+      -- With these conditions in WHERE, the planner scans every upcoming session for each series.
+      SELECT count(*) FILTER (WHERE starts_at > now() AND cancelled_at IS NULL)::int
       FROM sessions
-      WHERE series_id = series.id AND starts_at > now() AND cancelled_at IS NULL
+      WHERE series_id = series.id
     ) AS upcoming_session_count
   FROM session_series AS series
   CROSS JOIN LATERAL (
