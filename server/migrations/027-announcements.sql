@@ -194,11 +194,12 @@ BEGIN
       recipient.is_staff, children.player_ids, recipient.read_at::timestamptz
     FROM announcement_recipients AS recipient
     CROSS JOIN LATERAL (
-      SELECT array_agg(link.player_id) AS player_ids
+      -- As a FILTER, the addressed players are read once instead of once per recipient.
+      SELECT array_agg(link.player_id) FILTER (
+        WHERE link.player_id IN (SELECT player_id FROM announcement_players WHERE announcement_id = target_announcement_id)
+      ) AS player_ids
       FROM family_links AS link
-      JOIN announcement_players AS addressed USING (player_id)
-      WHERE link.account_id = recipient.account_id AND addressed.announcement_id = target_announcement_id
-        AND link.player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
+      WHERE link.account_id = recipient.account_id AND link.player_id <> ALL ((SELECT get_revoked_player_ids())::uuid[])
     ) AS children
     LEFT JOIN accounts AS account ON account.id = recipient.account_id
       AND (children.player_ids IS NOT NULL OR (account.org_id = get_org_id() AND account.role <> 'family'))
