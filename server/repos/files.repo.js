@@ -16,7 +16,7 @@ export function signFile(context, description) {
   const intervalStartMs = context.now - (context.now % URL_ROTATION_INTERVAL_MS);
   const expires_at = new Date(intervalStartMs + URL_LIFETIME_MS);
   const url = createSignedUrl(context, `/files/${file.key}/content`, expires_at);
-  return { ...file, url, thumbnail_url: has_thumbnail ? `${url}&variant=thumbnail` : null, expires_at };
+  return { url, thumbnail_url: has_thumbnail ? `${url}&variant=thumbnail` : null, expires_at, ...file };
 }
 
 export async function getFile(context, key) {

@@ -6,7 +6,8 @@ import { signFile } from './files.repo.js';
 import { paginateBy } from './fragments.js';
 
 const POST_COLUMNS = sql`
-  post.*,
+  post.id, player_id, post.org_id, author_id, kind, file_key, file, caption, to_json(waveform) AS waveform,
+  group_id, created_at,
   (SELECT name FROM organisations WHERE id = post.org_id) AS organisation_name,
   author.display_name AS author_name, author.role AS author_role,
   (
@@ -30,7 +31,7 @@ const JOIN_AUTHOR = sql`LEFT JOIN accounts AS author ON author.id = post.author_
 
 function toPost(context, row) {
   const file = signFile(context, row.file);
-  return { ...row, file, url: file.url, duration_s: file.duration_ms && Math.round(file.duration_ms / 1000) };
+  return { url: file.url, duration_s: file.duration_ms && Math.round(file.duration_ms / 1000), ...row, file };
 }
 
 export async function getPost(context, postId) {

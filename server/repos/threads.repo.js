@@ -27,10 +27,10 @@ const SEARCH_TEXT = sql`concat_ws(
 function toThread(account, row) {
   const { participants } = row;
   return {
-    ...row,
     participant_ids: participants.map(({ id }) => id),
     audience: findParticipant(row, account.id).audience,
     is_closed: !participants.some(({ audience }) => audience === 'staff'),
+    ...row,
   };
 }
 

@@ -68,7 +68,7 @@ function deriveAttendance(updates = []) {
 /** Returns `{ previous, current }` for each of `rows` whose deciding update or family report changes. */
 function listChanges(rows, previousUpdatesByKey, updatesByKey) {
   function getRowState(row, updates = []) {
-    return { ...row, ...deriveAttendance(updates), has_family_report: hasFamilyReport(updates) };
+    return { has_family_report: hasFamilyReport(updates), ...row, ...deriveAttendance(updates) };
   }
 
   return rows
