@@ -55,7 +55,7 @@ CREATE TABLE attendance (
   player_id uuid NOT NULL,
   org_id uuid NOT NULL,
   -- The foreign key keeps these two equal to the session's. They let one index serve a player's
-  -- schedule, and triggers on this table alone maintain coached_players.
+  -- schedule or an organisation's season, and triggers on this table alone maintain coached_players.
   starts_at timestamptz(3) NOT NULL,
   coach_id uuid,
   -- Derived from attendance_updates; update_id is the update that decides the status.
@@ -72,6 +72,7 @@ CREATE TABLE attendance (
   FOREIGN KEY (player_id, org_id) REFERENCES player_organisations ON DELETE CASCADE
 );
 CREATE INDEX ON attendance (player_id, starts_at, session_id);
+CREATE INDEX ON attendance (org_id, starts_at);
 
 -- Every staff mark and family report, append-only. The client generates id, so a replay is a conflict.
 CREATE TABLE attendance_updates (

@@ -1,5 +1,6 @@
 -- When the player left the organisation. An archived player keeps every record and every family link.
 ALTER TABLE players ADD COLUMN archived_at timestamptz(3);
+CREATE INDEX ON players (org_id) WHERE archived_at IS NOT NULL;
 
 -- Ends what an organisation has planned for a player who leaves it, by archiving or by the revocation of a
 -- share. None of it comes back with the player, so nobody regains access without the family knowing.

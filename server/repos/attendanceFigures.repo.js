@@ -7,76 +7,97 @@ import {
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { createPage } from '../utils/pagination.js';
-import { paginateBy, paginateByColumns } from './fragments.js';
+import { paginateBy, paginateByColumns, selectArchivedPlayerIds } from './fragments.js';
 
 // Each `period` is a result of `getPeriod` in organisations.service.js.
 
 const CLASS_ID = sql`coalesce(series_id::text, ${ONE_OFF_CLASS_ID})`;
 
-/** An aggregate: the argument of `getAttendanceRate`. */
-export const ATTENDANCE_COUNTS = sql`
-  json_build_object(
-    'present', count(*) FILTER (WHERE status = 'present'), 'late', count(*) FILTER (WHERE status = 'late'),
-    'absent', count(*) FILTER (WHERE status = 'absent'), 'excused', count(*) FILTER (WHERE status = 'excused')
-  )
+export const STATUS_COUNTS = sql`
+  count(*) FILTER (WHERE status = 'present')::int AS present, count(*) FILTER (WHERE status = 'late')::int AS late,
+  count(*) FILTER (WHERE status = 'absent')::int AS absent, count(*) FILTER (WHERE status = 'excused')::int AS excused
 `;
 
-function matchHeldSessions({ account, now }, { starts_at, ends_at }) {
+const STATUS_SUMS = sql`
+  coalesce(sum(present), 0)::int AS present, coalesce(sum(late), 0)::int AS late,
+  coalesce(sum(absent), 0)::int AS absent, coalesce(sum(excused), 0)::int AS excused
+`;
+
+const MISSED_COUNT = sql`count(*) FILTER (WHERE status IN ('absent', 'excused'))`;
+
+const HAS_REPEATED_ABSENCES = sql`(
+  ${MISSED_COUNT} >= ${REPEATED_ABSENCE_MIN_COUNT}
+  AND 100 * ${MISSED_COUNT} >= ${REPEATED_ABSENCE_MIN_PERCENTAGE} * count(*)
+)`;
+
+/** Matches the rows of sessions or attendance that are the caller's organisation's and started in `period`. */
+function matchPeriod({ account, now }, { starts_at, ends_at }) {
   return sql`
-    session.org_id = ${account.org_id} AND cancelled_at IS NULL
-    AND session.starts_at >= ${starts_at} AND session.starts_at < ${ends_at} AND session.starts_at <= ${now}
+    org_id = ${account.org_id} AND starts_at >= ${starts_at} AND starts_at < ${ends_at} AND starts_at <= ${now}
   `;
 }
 
-/** One row per player of each session that the caller's organisation has held in `period`. */
-export function selectRosterEntries(context, period, classId) {
+/** The sessions that the caller's organisation has held in `period`. */
+export function selectHeldSessions(context, period, classId) {
   return sql`
-    SELECT session_id, series_id, ${CLASS_ID} AS class_id, session.title AS session_title, session.starts_at,
-      ends_at, session.coach_id, player_id, status, player.archived_at IS NOT NULL AS is_archived
-    FROM sessions AS session
-    JOIN attendance ON session_id = session.id AND is_listed
-    JOIN players AS player ON player.id = player_id
-    WHERE ${matchHeldSessions(context, period)} ${includeIf(classId, sql`AND ${CLASS_ID} = ${classId}`)}
+    SELECT * FROM sessions
+    WHERE ${matchPeriod(context, period)} AND cancelled_at IS NULL
+    ${includeIf(classId, sql`AND ${CLASS_ID} = ${classId}`)}
+  `;
+}
+
+/** The attendance rows of those sessions, except those of archived players. */
+function selectEntries(context, period, classId) {
+  return sql`
+    SELECT session_id, player_id, status, is_rostered
+    FROM attendance
+    WHERE ${matchPeriod(context, period)} AND player_id NOT IN (${selectArchivedPlayerIds(context.account.org_id)})
+      -- IS TRUE keeps this a filter on one range of the index; a join would search it once per session.
+      AND (session_id IN (SELECT id FROM (${selectHeldSessions(context, period, classId)}) AS session)) IS TRUE
   `;
 }
 
 function selectMarks(context, period, classId) {
-  return sql`
-    SELECT * FROM (${selectRosterEntries(context, period, classId)}) AS entry
-    WHERE status <> 'expected' AND NOT is_archived
-  `;
+  return sql`SELECT * FROM (${selectEntries(context, period, classId)}) AS entry WHERE status <> 'expected'`;
 }
 
-function addAttendanceRate(row) {
-  return { ...row, attendance_rate: getAttendanceRate(row.attendance_counts) };
+/** Replaces the columns of `STATUS_COUNTS` with `attendance_counts` and `attendance_rate`. */
+export function addAttendanceRate({ present, late, absent, excused, ...row }) {
+  const attendance_counts = { present, late, absent, excused };
+  return { attendance_counts, attendance_rate: getAttendanceRate(attendance_counts), ...row };
 }
 
-/** Returns the attendance of `period` in all, by week, and by class with the lowest rate first. */
+/**
+ * Returns the attendance of `period` in all, by week, and by class with the lowest rate first, and
+ * `repeatedly_absent_count`.
+ */
 export async function getAttendanceFigures(context, period) {
   const { weeks, classes, ...totals } = await findRow(
     context,
     sql`
       WITH mark AS (${selectMarks(context, period)}),
+      session_total AS (
+        SELECT series_id, starts_at, present, late, absent, excused
+        FROM (SELECT session_id, ${STATUS_COUNTS} FROM mark GROUP BY session_id) AS total
+        JOIN sessions ON id = session_id
+      ),
       week AS (
-        SELECT date_trunc('week', starts_at AT TIME ZONE ${period.time_zone})::date AS start_date,
-          ${ATTENDANCE_COUNTS} AS attendance_counts
-        FROM mark
+        SELECT date_trunc('week', starts_at AT TIME ZONE ${period.time_zone})::date AS start_date, ${STATUS_SUMS}
+        FROM session_total
         GROUP BY start_date
       ),
       class AS (
-        SELECT class_id AS id, title, weekday_index, to_char(start_time, 'HH24:MI') AS start_time,
-          to_char(end_time, 'HH24:MI') AS end_time, attendance_counts
-        FROM (
-          SELECT class_id, series_id, ${ATTENDANCE_COUNTS} AS attendance_counts
-          FROM mark
-          GROUP BY class_id, series_id
-        ) AS total
+        SELECT ${CLASS_ID} AS id, title, weekday_index, to_char(start_time, 'HH24:MI') AS start_time,
+          to_char(end_time, 'HH24:MI') AS end_time, present, late, absent, excused
+        FROM (SELECT series_id, ${STATUS_SUMS} FROM session_total GROUP BY series_id) AS total
         LEFT JOIN session_series AS series ON series.id = series_id
-      )
-      SELECT count(DISTINCT session_id)::int AS session_count, ${ATTENDANCE_COUNTS} AS attendance_counts,
+      ),
+      absent_player AS (SELECT FROM mark GROUP BY player_id HAVING ${HAS_REPEATED_ABSENCES})
+      SELECT count(*)::int AS session_count, ${STATUS_SUMS},
         (SELECT coalesce(json_agg(week ORDER BY start_date), '[]') FROM week) AS weeks,
-        (SELECT coalesce(json_agg(class ORDER BY title, id), '[]') FROM class) AS classes
-      FROM mark
+        (SELECT coalesce(json_agg(class ORDER BY title, id), '[]') FROM class) AS classes,
+        (SELECT count(*)::int FROM absent_player) AS repeatedly_absent_count
+      FROM session_total
     `,
   );
   return {
@@ -88,28 +109,19 @@ export async function getAttendanceFigures(context, period) {
   };
 }
 
-function selectPlayerTotals(context, period, { class_id, has_repeated_absences }) {
-  const missedCount = sql`count(*) FILTER (WHERE status IN ('absent', 'excused'))`;
-  const hasRepeatedAbsences = sql`
-    ${missedCount} >= ${REPEATED_ABSENCE_MIN_COUNT}
-    AND 100 * ${missedCount} >= ${REPEATED_ABSENCE_MIN_PERCENTAGE} * count(*)
-  `;
-  return sql`
-    SELECT player_id, ${ATTENDANCE_COUNTS} AS attendance_counts, ${missedCount}::int AS missed_count
-    FROM (${selectMarks(context, period, class_id)}) AS mark
-    GROUP BY player_id
-    ${includeIf(has_repeated_absences !== undefined, sql`HAVING (${hasRepeatedAbsences}) = ${has_repeated_absences}`)}
-  `;
-}
-
 /** Lists the players who have a mark in `period`, by descending `missed_count`. */
 export async function listPlayerAttendance(context, period, { class_id, has_repeated_absences, ...page }) {
   const rows = await runQuery(
     context,
     sql`
-      SELECT id, org_id, first_name, last_name, search_name, photo_key, attendance_counts, missed_count,
+      SELECT id, org_id, first_name, last_name, search_name, photo_key, present, late, absent, excused, missed_count,
         (SELECT name FROM organisations WHERE id = players.org_id) AS organisation_name
-      FROM (${selectPlayerTotals(context, period, { class_id, has_repeated_absences })}) AS total
+      FROM (
+        SELECT player_id, ${STATUS_COUNTS}, ${MISSED_COUNT}::int AS missed_count
+        FROM (${selectMarks(context, period, class_id)}) AS mark
+        GROUP BY player_id
+        ${includeIf(has_repeated_absences !== undefined, sql`HAVING ${HAS_REPEATED_ABSENCES} = ${has_repeated_absences}`)}
+      ) AS total
       JOIN players ON id = player_id
       WHERE true
       ${paginateByColumns([sql`-missed_count::bigint`, sql`search_name`, sql`id`], page)}
@@ -119,26 +131,19 @@ export async function listPlayerAttendance(context, period, { class_id, has_repe
   return createPage(players, page.limit, (player) => [-player.missed_count, player.search_name, player.id]);
 }
 
-export async function countRepeatedlyAbsentPlayers(context, period) {
-  const totals = selectPlayerTotals(context, period, { has_repeated_absences: true });
-  const { count } = await findRow(context, sql`SELECT count(*)::int FROM (${totals}) AS total`);
-  return count;
-}
-
 // A family's report is not a roll call, and a roster that is all excused needs none.
-function matchUnmarkedSessions(context, period) {
+function selectUnmarkedSessions(context, period) {
   return sql`
-    ${matchHeldSessions(context, period)} AND ends_at <= ${context.now}
-    AND EXISTS (
-      SELECT FROM attendance
-      JOIN players ON players.id = player_id
-      WHERE session_id = session.id AND is_rostered AND status = 'expected' AND archived_at IS NULL
-    )
-    AND NOT EXISTS (
-      SELECT FROM attendance
-      JOIN attendance_updates ON attendance_updates.id = update_id
-      WHERE attendance.session_id = session.id AND source = 'staff'
-    )
+    SELECT * FROM sessions AS session
+    WHERE id = ANY (ARRAY(
+        SELECT session_id FROM (${selectEntries(context, period)}) AS entry WHERE is_rostered AND status = 'expected'
+      ))
+      AND ends_at <= ${context.now}
+      AND NOT EXISTS (
+        SELECT FROM attendance
+        JOIN attendance_updates ON attendance_updates.id = update_id
+        WHERE attendance.session_id = session.id AND source = 'staff'
+      )
   `;
 }
 
@@ -148,8 +153,8 @@ export async function listUnmarkedSessions(context, period, page) {
     sql`
       SELECT id, title, starts_at, ends_at, court,
         (SELECT display_name FROM accounts WHERE id = session.coach_id) AS coach_name
-      FROM sessions AS session
-      WHERE ${matchUnmarkedSessions(context, period)}
+      FROM (${selectUnmarkedSessions(context, period)}) AS session
+      WHERE true
       ${paginateBy(sql`starts_at`, sql`id`, { ...page, order: 'desc' })}
     `,
   );
@@ -159,7 +164,7 @@ export async function listUnmarkedSessions(context, period, page) {
 export async function countUnmarkedSessions(context, period) {
   const { count } = await findRow(
     context,
-    sql`SELECT count(*)::int FROM sessions AS session WHERE ${matchUnmarkedSessions(context, period)}`,
+    sql`SELECT count(*)::int FROM (${selectUnmarkedSessions(context, period)}) AS session`,
   );
   return count;
 }

@@ -1,4 +1,3 @@
-import { getAttendanceRate } from '@tamis/domain';
 import { getTranslator } from '../i18n/index.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as attendanceExportsRepo from '../repos/attendanceExports.repo.js';
@@ -32,7 +31,7 @@ function listTotalColumns(labels) {
     [labels.statuses.absent, (row) => row.attendance_counts.absent],
     [labels.statuses.excused, (row) => row.attendance_counts.excused],
     [labels.statuses.expected, (row) => row.unmarked_count],
-    [labels.rate, (row) => getAttendanceRate(row.attendance_counts)],
+    [labels.rate, (row) => row.attendance_rate],
   ];
 }
 
