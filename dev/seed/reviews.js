@@ -39,6 +39,27 @@ const UPLOADS = [
   ['chloe', 'coach', 0, 'De nets progrès en coup droit.'],
 ];
 
+// With the drafts, the reviews that are still due. Every other player of the main club has one from the club coach.
+const UNREVIEWED_PLAYER_KEYS = ['adam', 'ines', 'jade', 'nathan'];
+
+const ROUTINE_REVIEW_TEXT = 'Un trimestre régulier, avec des progrès dans tous les secteurs du jeu.';
+
+function listRoutineUploads({ accounts, players }) {
+  const excludedKeys = [
+    ...UPLOADS.map(([playerKey]) => playerKey),
+    ...Object.keys(DRAFTS_BY_PLAYER),
+    ...UNREVIEWED_PLAYER_KEYS,
+  ];
+  return ['coach', 'parentCoach', 'sectionHead'].flatMap((coachKey) =>
+    Object.keys(players)
+      .filter(
+        (playerKey) =>
+          players[playerKey].club_coach_id === accounts[coachKey].id && !excludedKeys.includes(playerKey),
+      )
+      .map((playerKey) => [playerKey, coachKey, 0, ROUTINE_REVIEW_TEXT]),
+  );
+}
+
 async function seedUpload(context, { accounts, players, today }, [playerKey, authorKey, quarterCount, text]) {
   const authorContext = await switchAccount(context, accounts[authorKey]);
   const quarter = addQuarters(getReviewQuarter(today), -quarterCount);
@@ -50,7 +71,7 @@ async function seedUpload(context, { accounts, players, today }, [playerKey, aut
 }
 
 export async function seedReviews(context, demo) {
-  for (const upload of UPLOADS) {
+  for (const upload of [...UPLOADS, ...listRoutineUploads(demo)]) {
     await seedUpload(context, demo, upload);
   }
 

@@ -43,6 +43,14 @@ describe('demo data seeded on a Sunday of the Christmas holidays', () => {
     expect(await getData(client.get('/notifications/unread-count'))).toEqual({ unread_count: 3 });
   });
 
+  it('leaves the main club a few reviews to finish', async () => {
+    const { client } = await signIn(TEST_LOGINS.sectionHead);
+
+    const counts = await getData(client.get('/reviews/worklist/counts', { quarter: '2025-Q4' }));
+
+    expect(counts).toEqual({ total: 36, to_write: 4, draft: 2, published: 30 });
+  });
+
   it('sends no push', async () => {
     const family = await signIn(TEST_LOGINS.family);
 
