@@ -47,6 +47,9 @@ CREATE TABLE call_ups (
   author_id uuid REFERENCES accounts ON DELETE SET NULL,
   tournament_id uuid NOT NULL REFERENCES tournaments,
   deadline timestamptz(3) NOT NULL,
+  -- The deadline that the author chose and the tournament's first day at that time, once its dates have changed.
+  chosen_deadline timestamptz(3),
+  chosen_start_date date,
   note text,
   -- 'expired' is never stored: the domain's getCallUpStatus derives it from the deadline.
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'declined')),

@@ -51,7 +51,7 @@ CALL add_player_record_policy('call_ups');
 CALL add_player_record_write_policies('call_ups');
 -- The answer's columns have no grant: only answer_call_up sets them.
 GRANT SELECT, DELETE, INSERT (player_id, org_id, author_id, tournament_id, deadline, note, remind_at),
-  UPDATE (deadline, note, remind_at)
+  UPDATE (deadline, chosen_deadline, chosen_start_date, note, remind_at)
   ON call_ups TO :request_role;
 -- A share does not extend to call-ups, and specialists read none.
 CREATE POLICY restrict_to_issuer_and_family ON call_ups AS RESTRICTIVE FOR SELECT USING (

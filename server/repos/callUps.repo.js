@@ -122,7 +122,8 @@ export async function updateDeadlines(context, callUpIds, { deadline, remind_at 
   await runQuery(
     context,
     sql`
-      UPDATE call_ups SET deadline = ${deadline}, remind_at = ${remind_at}
+      UPDATE call_ups
+      SET deadline = ${deadline}, remind_at = ${remind_at}, chosen_deadline = NULL, chosen_start_date = NULL
       WHERE id = ANY (${callUpIds}) AND deadline <> ${deadline}
     `,
   );

@@ -136,6 +136,51 @@ describe('moving a committee’s tournament from 31 January to 17 and 18 January
   });
 });
 
+describe('correcting a tournament’s mistyped date back to 31 January', () => {
+  const CORRECT_DATES = { start_date: '2099-01-31', end_date: '2099-01-31' };
+
+  async function createMistypedDateFixture(mistypedDate, deadline = '2099-01-29T17:00:00.000Z') {
+    const fixture = await createUnsharedEntryFixture();
+    const { admin, organiser, tournament, player } = fixture;
+    const callUp = await createCallUp(admin, { player, tournament, deadline });
+    await updateTournament(organiser, tournament, { start_date: mistypedDate, end_date: mistypedDate });
+    return { ...fixture, callUp };
+  }
+
+  it.each([
+    ['2099-01-13', '2099-01-29T17:00:00.000Z'],
+    ['2019-01-31', '2099-01-29T17:00:00.000Z'],
+    ['2099-03-31', '2099-01-31T07:00:00.000Z'],
+  ])('from %s leaves the chosen deadline %s', async (mistypedDate, deadline) => {
+    const { organiser, tournament, family, player } = await createMistypedDateFixture(mistypedDate, deadline);
+
+    await updateTournament(organiser, tournament, CORRECT_DATES);
+
+    expect(await listCallUps(family, player)).toMatchObject([{ deadline, status: 'pending' }]);
+  });
+
+  it('keeps a deadline that the author set in between', async () => {
+    const { admin, organiser, tournament, family, player, callUp } =
+      await createMistypedDateFixture('2099-01-13');
+    const deadline = '2099-01-10T17:00:00.000Z';
+    await getData(admin.client.patch('/callups', { call_up_ids: [callUp.id], deadline }));
+
+    await updateTournament(organiser, tournament, CORRECT_DATES);
+
+    expect(await listCallUps(family, player)).toMatchObject([{ deadline }]);
+  });
+
+  it('restores a reminder that lapsed in between', async () => {
+    const { organiser, tournament, family } = await createMistypedDateFixture('2019-01-31');
+    await sendCallUpReminders(createOwnerContext(server));
+
+    await updateTournament(organiser, tournament, CORRECT_DATES);
+    await sendCallUpReminders({ ...createOwnerContext(server), now: new Date('2099-01-28T17:00Z') });
+
+    expect(await listPushTexts(server, family, 'call_up_reminder')).toHaveLength(1);
+  });
+});
+
 describe('deleting a tournament', () => {
   it('removes one without records', async () => {
     const { admin, tournament } = await createTournamentFixture(server);
