@@ -58,6 +58,7 @@ export const IMPORT_ERROR_CODES = [
   'PLAYER_AMBIGUOUS',
   'PLAYER_SHARED',
   'PLAYER_ARCHIVED',
+  'PLAYER_ERASED',
 ];
 
 /** What an admin should check in a row that is imported. The app translates each one. */
@@ -70,6 +71,7 @@ export const IMPORT_WARNING_CODES = [
   'STAFF_ACCOUNT',
   'SUSPENDED_ACCOUNT',
   'LINK_REMOVED',
+  'ACCOUNT_ERASED',
   'RANKING_ZERO',
   'CLASS_KEPT',
 ];

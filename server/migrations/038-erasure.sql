@@ -4,6 +4,20 @@
 -- Rises with each erasure, which tells the staff's phones to purge their caches.
 ALTER TABLE organisations ADD COLUMN erasure_count integer NOT NULL DEFAULT 0;
 
+-- Keyed digests of erased players and addresses, with which an import recognises them in an old file.
+CREATE TABLE erasure_digests (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  digest text NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON erasure_digests (org_id);
+
+ALTER TABLE erasure_digests ENABLE ROW LEVEL SECURITY;
+GRANT SELECT, INSERT (org_id, digest) ON erasure_digests TO :request_role;
+CREATE POLICY select_as_admin ON erasure_digests FOR SELECT USING (org_id = (SELECT get_administered_org_id()));
+CREATE POLICY insert_as_admin ON erasure_digests FOR INSERT WITH CHECK (org_id = (SELECT get_administered_org_id()));
+
 CREATE INDEX ON audit_entries (actor_id);
 CREATE INDEX ON audit_entries (account_id);
 CREATE INDEX ON audit_entries (player_id);

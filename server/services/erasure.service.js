@@ -7,6 +7,7 @@ import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as sharesRepo from '../repos/shares.repo.js';
 import { assertNotLastAdmin } from './accounts.service.js';
+import { recordErasedEmail, recordErasedPlayer } from './erasureDigests.service.js';
 import { publishEvent } from './events.service.js';
 import { notifyAccounts, notifyStaff } from './notifications.service.js';
 import { assertOwnPlayer } from './players.service.js';
@@ -51,13 +52,14 @@ export async function erasePlayer(context, playerId) {
   // Before the erasure, which can hide the recipients' staff from the caller.
   await broadcastPlayerErasure(context, lockedPlayer, orgIds);
   await auditRepo.insertAuditEntries(context, 'player_erased', [{}]);
+  await recordErasedPlayer(context, lockedPlayer);
   await erasureRepo.erasePlayer(context, playerId);
 }
 
 export async function eraseAccount(context, accountId) {
   await sessionsRepo.lockSchedule(context);
   await assertNotLastAdmin(context, accountId);
-  await accountsRepo.lockAccount(context, accountId);
+  const { email } = await accountsRepo.lockAccount(context, accountId);
 
   const tokenIds = await accessTokensRepo.revokeAccessTokens(context, accountId);
   context.afterCommit(() => context.realtime.disconnectTokens(tokenIds));
@@ -66,5 +68,6 @@ export async function eraseAccount(context, accountId) {
   publishEvent(context, otherMemberIds, 'account.changed');
   // Before the erasure, because the account can be the caller's.
   await auditRepo.insertAuditEntries(context, 'account_erased', [{}]);
+  await recordErasedEmail(context, email);
   await erasureRepo.eraseAccount(context, accountId);
 }

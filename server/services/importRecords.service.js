@@ -1,10 +1,11 @@
 import * as importsRepo from '../repos/imports.repo.js';
+import { loadErasures } from './erasureDigests.service.js';
 
 function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
-/** Loads the organisation's `players`, `accounts` and current `seriesList`, which refer to each other. */
+/** Loads the organisation's `erasures`, and its `players`, `accounts` and current `seriesList`, which refer to each other. */
 export async function loadImportRecords(context, today) {
   const storedPlayers = await importsRepo.listPlayers(context);
   const storedAccounts = await importsRepo.listAccounts(context);
@@ -34,5 +35,5 @@ export async function loadImportRecords(context, today) {
   for (const series of seriesList) {
     series.player_ids.forEach((playerId) => playersById.get(playerId)?.series_ids.push(series.id));
   }
-  return { players, accounts, seriesList };
+  return { players, accounts, seriesList, erasures: await loadErasures(context) };
 }

@@ -29,6 +29,7 @@ const CAUSES = {
   PLAYER_AMBIGUOUS: 'several stored players have this name and birth date',
   PLAYER_SHARED: 'the player belongs to another organisation',
   PLAYER_ARCHIVED: 'the player is archived; restore the player first',
+  PLAYER_ERASED: 'the player was erased; create the player with POST /players first',
 };
 
 export function formatErrorMessage({ row_number, column_name, code, value, other_value }) {

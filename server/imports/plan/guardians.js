@@ -94,7 +94,7 @@ function listLinkWarnings(row, guardian) {
   ];
 }
 
-function matchRow(row, addressesByEmail) {
+function matchRow(row, addressesByEmail, erasures) {
   const guardians = [];
   const errors = [];
   const warnings = [];
@@ -106,6 +106,8 @@ function matchRow(row, addressesByEmail) {
     } else if (row.player?.unlinked_account_ids.includes(account?.id)) {
       // An admin removed this link, perhaps after a custody ruling: an old file must not restore it.
       warnings.push({ code: 'LINK_REMOVED', field, value: email, other_value: display_name });
+    } else if (!account && erasures.hasEmail(email)) {
+      warnings.push({ code: 'ACCOUNT_ERASED', field, value: email });
     } else {
       const error = findLinkError(row, guardian);
       guardians.push({ ...guardian, isNewLink: true });
@@ -117,7 +119,7 @@ function matchRow(row, addressesByEmail) {
 }
 
 /** Adds to each guardian of `rows` its stored `account`, if any, its `display_name` and `isNewLink`. */
-export function matchGuardians(rows, accounts, formatFamilyName) {
+export function matchGuardians(rows, { accounts, erasures }, formatFamilyName) {
   const accountsByEmail = new Map(accounts.map((account) => [account.email, account]));
   const mentions = rows
     .filter(isValidRow)
@@ -126,5 +128,5 @@ export function matchGuardians(rows, accounts, formatFamilyName) {
   for (const [email, emailMentions] of groupBy(mentions, (mention) => mention.email)) {
     addressesByEmail.set(email, describeAddress(emailMentions, accountsByEmail.get(email), formatFamilyName));
   }
-  return mapValidRows(rows, (row) => matchRow(row, addressesByEmail));
+  return mapValidRows(rows, (row) => matchRow(row, addressesByEmail, erasures));
 }

@@ -60,12 +60,12 @@ function summarizeResults(results, invalidRowCount) {
 }
 
 /**
- * Compares a result of `readPlayerFile` with the organisation's `players`, `accounts` and `seriesList`, without
- * touching the database. Returns the preview, whose `row_results` are exactly what saving writes.
+ * Compares a result of `readPlayerFile` with the `records` of `loadImportRecords`, without touching the database.
+ * Returns the preview, whose `row_results` are exactly what saving writes.
  */
 export function planImport({ layout, rows: fileRows }, records, { classChoices, formatFamilyName }) {
-  const playerRows = matchPlayers(mergeDuplicateRows(fileRows), records.players);
-  const familyRows = matchGuardians(playerRows, records.accounts, formatFamilyName);
+  const playerRows = matchPlayers(mergeDuplicateRows(fileRows), records);
+  const familyRows = matchGuardians(playerRows, records, formatFamilyName);
   const { rows, classes } = matchClasses(familyRows, records.seriesList, classChoices);
 
   const results = rows.filter(isValidRow).map(toRowResult);

@@ -62,13 +62,17 @@ function checkRanking(row) {
 }
 
 /** Adds to each row its stored `player` or null, and its `changes`. A stored player keeps its spelling. */
-export function matchPlayers(rows, players) {
+export function matchPlayers(rows, { players, erasures }) {
   const playersByKey = groupBy(players, toPlayerKey);
   const playersByName = groupBy(players, toNameKey);
   const rowsByName = groupBy(rows.filter(isValidRow), toNameKey);
 
   return mapValidRows(rows, (row) => {
     const matches = playersByKey.get(toPlayerKey(row));
+    // An old file must not undo an erasure. A player who returns is added by hand, and then matches.
+    if (!matches && erasures.hasPlayer(row)) {
+      return addIssues(row, { errors: [{ code: 'PLAYER_ERASED' }] });
+    }
     const nameKey = toNameKey(row);
     return checkRanking(
       matches

@@ -28,6 +28,7 @@ const ROLES = ['admin', 'sectionHead', 'coach', 'specialist', 'family'];
 const UNRELATED_TABLES = [
   'calendar_subscriptions',
   'device_tokens',
+  'erasure_digests',
   'link_tokens',
   'organisations',
   'rate_limits',

@@ -2,6 +2,7 @@ import { COACHING_ROLES } from '@tamis/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hash from 'lucide-react-native/icons/hash';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
@@ -22,6 +23,7 @@ const ICONS_BY_EFFECT = {
   sharedRecords: Landmark,
   guardians: UserRound,
   commonItems: UsersRound,
+  digest: Hash,
   identity: KeyRound,
   messages: MessageCircle,
   access: Link2Off,
@@ -34,7 +36,7 @@ export function PlayerErasureEffects() {
   return (
     <ErasureEffects
       erasedItems={['record', 'files', 'threads', 'sharedRecords']}
-      keptItems={['guardians', 'commonItems']}
+      keptItems={['guardians', 'commonItems', 'digest']}
     />
   );
 }
@@ -44,6 +46,7 @@ export function AccountErasureEffects({ account }) {
     'contributions',
     account.players.length > 0 && 'children',
     COACHING_ROLES.includes(account.role) && 'sessions',
+    'digest',
   ];
   return (
     <ErasureEffects erasedItems={['identity', 'messages', 'access']} keptItems={keptItems.filter(Boolean)} />
