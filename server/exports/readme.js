@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-import { getTranslator } from '../i18n/index.js';
+import { formatDate, getTranslator } from '../i18n/index.js';
 
 // Without it, some text viewers do not read the accents as UTF-8.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,7 +10,7 @@ export function createReadmeEntry({ guardian, playerName, date, subjects, scope,
   const replace = {
     playerName,
     display_name,
-    date: DateTime.fromISO(date, { locale }).toFormat('d MMMM yyyy'),
+    date: formatDate(date, 'd MMMM y', locale),
   };
   const subjectLines = subjects.map(
     ({ name, records }) => `- ${name}.json (${records.length}) – ${t(`export.subjects.${name}`)}`,

@@ -22,14 +22,17 @@ export function getTranslator(locale) {
   return i18n.getFixedT(locale);
 }
 
+/** Formats an ISO date or timestamp with a Luxon `template`, writing the first of the month as "1er" in French. */
+export function formatDate(isoText, template, locale, timeZone = 'UTC') {
+  const dateTime = DateTime.fromISO(isoText, { locale, zone: timeZone });
+  const hasOrdinal = locale === 'fr' && dateTime.day === 1;
+  return dateTime.toFormat(hasOrdinal ? template.replace('d', "d'er'") : template);
+}
+
 /** Returns functions that format an ISO timestamp as "mercredi 1er mars" and "17:00". */
 export function createDateFormatters(locale, timeZone) {
-  const parseTimestamp = (timestamp) => DateTime.fromISO(timestamp, { locale, zone: timeZone });
   return {
-    formatDate(timestamp) {
-      const dateTime = parseTimestamp(timestamp);
-      return dateTime.toFormat(locale === 'fr' && dateTime.day === 1 ? "cccc '1er' MMMM" : 'cccc d MMMM');
-    },
-    formatTime: (timestamp) => parseTimestamp(timestamp).toFormat('H:mm'),
+    formatDate: (timestamp) => formatDate(timestamp, 'cccc d MMMM', locale, timeZone),
+    formatTime: (timestamp) => formatDate(timestamp, 'H:mm', locale, timeZone),
   };
 }

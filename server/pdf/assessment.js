@@ -1,5 +1,5 @@
 import { ASSESSMENT_AREAS, ASSESSMENT_LABELS, ASSESSMENT_LEVELS, getLevelFieldName } from '@tamis/domain';
-import { formatDate } from './formats.js';
+import { formatDate } from '../i18n/index.js';
 import { addBlock, addGap, addHeading, addText, drawRule, ensureSpace } from './layout.js';
 import { drawLine } from './text.js';
 import { COLORS, FRAME, TEXT_STYLES } from './theme.js';

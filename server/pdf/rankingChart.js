@@ -1,5 +1,5 @@
 import { addQuarters, formatRanking, getQuarterRange, getRankingChartScale } from '@tamis/domain';
-import { formatDate } from './formats.js';
+import { formatDate } from '../i18n/index.js';
 import { addBlock, addEmptySection, addHeading, drawRule } from './layout.js';
 import { drawLine } from './text.js';
 import { COLORS, FRAME, TEXT_STYLES } from './theme.js';

@@ -1,5 +1,5 @@
 import { formatDisplayScore, formatRanking, formatRound } from '@tamis/domain';
-import { formatDate } from './formats.js';
+import { formatDate } from '../i18n/index.js';
 import { addBlock, addEmptySection, addHeading, drawRule } from './layout.js';
 import { drawLine, drawLines, measureWidth, wrapText } from './text.js';
 import { COLORS, FRAME, TEXT_STYLES } from './theme.js';
