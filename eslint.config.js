@@ -6,7 +6,19 @@ import globals from 'globals';
 import { PHONE_RULES } from './eslint.phone.js';
 
 const SERVER_LAYERS = ['routes', 'controllers', 'services', 'repos', 'models'];
-const MOBILE_LAYERS = ['navigation', 'screens', 'features', 'components', 'services'];
+const SERVER_LIBRARIES = [
+  'calendar',
+  'exports',
+  'i18n',
+  'imports',
+  'media',
+  'pdf',
+  'spreadsheets',
+  'templates',
+  'utils',
+  'validations',
+];
+const MOBILE_LAYERS = ['navigation', 'screens', 'features', 'components', 'utils', 'services'];
 const REACT_FILES = ['mobile/**/*.js', 'dev/preview/**/*.js'];
 const TEST_FILES = ['**/*.test.js', '**/test/**/*.js'];
 
@@ -47,6 +59,10 @@ export default defineConfig([
           zones: [
             { target: ['domain', 'mobile', 'server'], from: 'dev' },
             ...createLayerZones('server', SERVER_LAYERS),
+            {
+              target: SERVER_LIBRARIES.map((library) => `server/${library}`),
+              from: SERVER_LAYERS.map((layer) => `server/${layer}`),
+            },
             ...createLayerZones('mobile/src', MOBILE_LAYERS),
           ],
         },

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createFileStream } from '../services/files.service.js';
+import { createReadStream } from 'node:fs';
 import { toCalendarDate } from '../utils/timeZones.js';
 import { createFilePath, toPortableName } from './paths.js';
 import { createReadmeEntry } from './readme.js';
@@ -26,7 +26,7 @@ function createJsonEntry({ name, records }) {
 
 /** Returns null if the bytes are gone: a download can last hours, during which records get deleted. */
 async function openFileStream(context, key) {
-  const stream = createFileStream(context, key);
+  const stream = createReadStream(context.fileStorage.getFilePath(key, 'content'));
   try {
     await once(stream, 'ready');
     return stream;

@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { copyFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import dayjs from 'dayjs';
@@ -70,9 +69,4 @@ export function storeFile(context, { file_name, content, poster }) {
     await fileStorage.saveFile(key, outputDirectory);
     return key;
   });
-}
-
-/** Does not check access: `key` must come from a row that the caller sees. */
-export function createFileStream({ fileStorage }, key) {
-  return createReadStream(fileStorage.getFilePath(key, 'content'));
 }

@@ -1,6 +1,5 @@
-import { mkdir, readdir, utimes } from 'node:fs/promises';
+import { mkdir, readdir, readFile, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import {
   downloadFile,
@@ -16,7 +15,7 @@ import { createDiskFileStorage } from '../../adapters/diskFileStorage.js';
 import { createOwnerContext } from '../../database/context.js';
 import { deleteAbandonedUploads } from '../../jobs/files.job.js';
 import { CRONTAB } from '../../jobs/worker.js';
-import { createFileStream, storeFile } from '../../services/files.service.js';
+import { storeFile } from '../../services/files.service.js';
 import { startUpload } from '../support/chunks.js';
 import {
   attachFile,
@@ -203,7 +202,7 @@ describe('a file that the server makes', () => {
 
     const { file_key } = await storeAndAttach(await createUploader(server), sample);
 
-    expect(await buffer(createFileStream(server, file_key))).toEqual(sample.content);
+    expect(await readFile(server.fileStorage.getFilePath(file_key, 'content'))).toEqual(sample.content);
   });
 
   it('gets its poster as a thumbnail', async () => {
