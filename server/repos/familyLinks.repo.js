@@ -26,6 +26,11 @@ export function listGuardians(context, playerIds) {
   );
 }
 
+export async function listGuardianIds(context, playerIds) {
+  const guardians = await listGuardians(context, playerIds);
+  return guardians.map((guardian) => guardian.account_id);
+}
+
 /** Like `listGuardians`, with those who were sent an invitation and have not activated their account yet. */
 export function listReachableGuardians(context, playerIds) {
   return runQuery(context, sql`SELECT player_id, account_id, is_active FROM list_guardians(${playerIds})`);

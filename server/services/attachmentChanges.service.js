@@ -50,7 +50,7 @@ export async function notifyAudience(context, attachment, session) {
 
 export async function publishAttachmentChange(context, attachment) {
   const { staffIds, playerIds } = await getAttachmentAudience(context, attachment);
-  const guardians = await familyLinksRepo.listGuardians(context, playerIds);
-  const accountIds = [...staffIds, ...guardians.map((guardian) => guardian.account_id)];
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, playerIds);
+  const accountIds = [...staffIds, ...guardianIds];
   publishEvent(context, accountIds, 'attachment.changed', { session_id: attachment.session_id });
 }

@@ -4,8 +4,8 @@ import * as groupsRepo from '../repos/groups.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { notifyAudience, publishAttachmentChange } from './attachmentChanges.service.js';
-import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
+import { assertCanShareWithGroup, assertPicturesAllowed } from './sharingRules.service.js';
 
 function createForbiddenError({ account }, action) {
   return new HttpError(403, 'FORBIDDEN', `Account ${account.id} cannot ${action}`);

@@ -1,9 +1,9 @@
 import { COMMENT_WRITE_RULE } from '@tamis/domain';
 import * as commentsRepo from '../repos/comments.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
-import { HttpError } from '../utils/errors.js';
 import { broadcastNewComment, getPostAudience, publishPostChange } from './postChanges.service.js';
 import { assertCanDeleteRecord, assertCanEditRecord } from './recordPermissions.service.js';
+import { createArchivedGroupError } from './sharingRules.service.js';
 
 async function publishCommentChange(context, comment) {
   const post = await postsRepo.getPost(context, comment.media_id);
@@ -23,7 +23,7 @@ export async function listComments(context, postId, page) {
 export async function createComment(context, postId, { body }) {
   const post = await postsRepo.getPost(context, postId);
   if (post.group?.is_archived) {
-    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${post.group_id} is archived`);
+    throw createArchivedGroupError(post.group_id);
   }
   const commentId = await commentsRepo.insertComment(context, {
     media_id: postId,

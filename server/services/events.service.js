@@ -19,10 +19,10 @@ export async function publishRecordChange(
   eventName,
   { isHiddenFromSpecialists = false, isShared = true } = {},
 ) {
-  const guardians = await familyLinksRepo.listGuardians(context, [record.player_id]);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [record.player_id]);
   const staff = await accountsRepo.listStaffReaders(context, record);
   const accountIds = [
-    ...guardians.map((guardian) => guardian.account_id),
+    ...guardianIds,
     ...staff
       .filter(({ role }) => role !== 'specialist' || !isHiddenFromSpecialists)
       .filter(({ org_id }) => isShared || org_id === record.org_id)
@@ -37,10 +37,7 @@ export async function publishRecordChange(
  */
 export async function publishToCoachesAndGuardians(context, { orgIds, playerIds }, eventName, payload) {
   const coaches = await accountsRepo.listActiveCoaches(context, removeDuplicates(orgIds));
-  const guardians = await familyLinksRepo.listGuardians(context, removeDuplicates(playerIds));
-  const accountIds = [
-    ...coaches.map((coach) => coach.id),
-    ...guardians.map((guardian) => guardian.account_id),
-  ];
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, removeDuplicates(playerIds));
+  const accountIds = [...coaches.map((coach) => coach.id), ...guardianIds];
   publishEvent(context, accountIds, eventName, payload);
 }

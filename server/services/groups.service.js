@@ -5,10 +5,10 @@ import * as auditRepo from '../repos/audit.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import { HttpError, requireRecord } from '../utils/errors.js';
-import { assertActiveGroup } from './audiences.service.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 import { lockPlannablePlayers } from './players.service.js';
+import { assertActiveGroup } from './sharingRules.service.js';
 
 /** Locks an active group on which the caller has `permission`, a key of `getGroupPermissions`. */
 async function lockActiveGroup(context, groupId, permission) {
@@ -29,9 +29,9 @@ function findMember(group, accountId) {
 }
 
 async function publishGroupChange(context, group) {
-  const guardians = await familyLinksRepo.listGuardians(context, [group.player_id]);
-  const accountIds = [...group.members, ...guardians].map(({ account_id }) => account_id);
-  publishEvent(context, accountIds, 'group.changed', { group_id: group.id });
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [group.player_id]);
+  const memberIds = group.members.map((member) => member.account_id);
+  publishEvent(context, [...memberIds, ...guardianIds], 'group.changed', { group_id: group.id });
 }
 
 /** Audits an `action` that gives `accountIds` access to the group's player or ends it, and tells their apps. */

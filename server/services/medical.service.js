@@ -31,9 +31,9 @@ async function setReaders(context, documentId, readerIds) {
 }
 
 async function publishDocumentChange(context, document) {
-  const guardians = await familyLinksRepo.listGuardians(context, [document.player_id]);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [document.player_id]);
   const staff = await accountsRepo.listStaffReaders(context, document);
-  const accountIds = [...guardians.map((guardian) => guardian.account_id), ...staff.map(({ id }) => id)];
+  const accountIds = [...guardianIds, ...staff.map(({ id }) => id)];
   publishEvent(context, removeDuplicates(accountIds), 'medical.changed');
 }
 

@@ -10,6 +10,7 @@ import {
   broadcastReadPosition,
 } from './messageChanges.service.js';
 import { countSentMessage } from './rateLimits.service.js';
+import { createConsentError } from './sharingRules.service.js';
 
 export async function listMessages(context, threadId, query) {
   const page =
@@ -25,11 +26,7 @@ export async function listMessages(context, threadId, query) {
 async function claimAttachment(context, thread, key) {
   const file = await claimFile(context, key, MESSAGE_FILE_KINDS);
   if (!listSendableFileKinds(thread).includes(file.kind)) {
-    throw new HttpError(
-      409,
-      'MEDIA_CONSENT_REFUSED',
-      `The media_consent of player ${thread.player_id} is refused`,
-    );
+    throw createConsentError(thread.player_id);
   }
   return file;
 }

@@ -29,8 +29,7 @@ async function listStaffReaders(context, post) {
 
 /** Returns the `guardianIds` who see `post`, and the `staffIds` of its other readers. */
 export async function getPostAudience(context, post) {
-  const guardians = await familyLinksRepo.listGuardians(context, [post.player_id]);
-  const guardianIds = guardians.map((guardian) => guardian.account_id);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [post.player_id]);
   const staff = await listStaffReaders(context, post);
   return { guardianIds, staffIds: staff.map(({ id }) => id).filter((id) => !guardianIds.includes(id)) };
 }

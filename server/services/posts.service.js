@@ -2,7 +2,6 @@ import { FILE_KINDS_BY_POST_KIND, isPicturePost, POST_WRITE_RULE } from '@tamis/
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { assertCanShareWithGroup, assertPicturesAllowed } from './audiences.service.js';
 import { claimFile } from './files.service.js';
 import { broadcastNewPost, getPostAudience, publishPostChange } from './postChanges.service.js';
 import {
@@ -10,6 +9,7 @@ import {
   assertCanEditRecord,
   getWritablePlayers,
 } from './recordPermissions.service.js';
+import { assertCanShareWithGroup, assertPicturesAllowed } from './sharingRules.service.js';
 
 export async function assertCanAddressGroup(context, player, groupId) {
   const group = await groupsRepo.lockGroup(context, groupId);

@@ -12,8 +12,7 @@ import {
 // The event has no player_id, because it reaches several families.
 async function publishRemarkChange(context, remarks) {
   const playerIds = remarks.map((remark) => remark.player_id);
-  const guardians = await familyLinksRepo.listGuardians(context, playerIds);
-  const guardianIds = guardians.map((guardian) => guardian.account_id);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, playerIds);
   publishEvent(context, [context.account.id, ...guardianIds], 'remark.changed');
 }
 

@@ -1,9 +1,13 @@
 import { getGroupPermissions } from '@tamis/domain';
 import { HttpError } from '../utils/errors.js';
 
+export function createArchivedGroupError(groupId) {
+  return new HttpError(409, 'GROUP_ARCHIVED', `Group ${groupId} is archived`);
+}
+
 export function assertActiveGroup(group) {
   if (group.archived_at) {
-    throw new HttpError(409, 'GROUP_ARCHIVED', `Group ${group.id} is archived`);
+    throw createArchivedGroupError(group.id);
   }
 }
 
@@ -14,8 +18,12 @@ export function assertCanShareWithGroup({ account }, group) {
   assertActiveGroup(group);
 }
 
+export function createConsentError(playerId) {
+  return new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${playerId} is refused`);
+}
+
 export function assertPicturesAllowed(player) {
   if (player.media_consent === 'refused') {
-    throw new HttpError(409, 'MEDIA_CONSENT_REFUSED', `The media_consent of player ${player.id} is refused`);
+    throw createConsentError(player.id);
   }
 }
