@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getAnnouncementPermissions } from '@tamis/domain';
 import * as recipientsRepo from '../repos/announcementRecipients.repo.js';
 import * as announcementsRepo from '../repos/announcements.repo.js';
-import { claimIdempotencyKey } from '../repos/idempotencyKeys.repo.js';
+import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { getTargets, resolveAudience } from './announcementAudiences.service.js';
@@ -52,7 +52,7 @@ export async function storeAnnouncement(context, { session_ids = [], series_ids 
 }
 
 export async function createAnnouncement(context, fields) {
-  if (!(await claimIdempotencyKey(context, fields.id))) {
+  if (!(await idempotencyKeysRepo.claimIdempotencyKey(context, fields.id))) {
     return announcementsRepo.getAnnouncement(context, fields.id);
   }
   const audience = await resolveAudience(context, fields.scope, await getTargets(context, fields));

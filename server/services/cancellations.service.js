@@ -2,7 +2,7 @@ import { hasSessionEnded } from '@tamis/domain';
 import dayjs from 'dayjs';
 import * as announcementsRepo from '../repos/announcements.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
-import { claimIdempotencyKey } from '../repos/idempotencyKeys.repo.js';
+import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { groupBy } from '../utils/collections.js';
 import { HttpError } from '../utils/errors.js';
@@ -54,7 +54,7 @@ function createCoachDrafts(announcement, sessions, { staffIds }) {
 
 /** Cancels sessions with one announcement. It leaves out those that have ended or are already cancelled. */
 export async function announceCancellation(context, { id, session_ids, body }) {
-  if (!(await claimIdempotencyKey(context, id))) {
+  if (!(await idempotencyKeysRepo.claimIdempotencyKey(context, id))) {
     return announcementsRepo.getAnnouncement(context, id);
   }
   await sessionsRepo.lockSchedule(context);

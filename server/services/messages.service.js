@@ -1,5 +1,5 @@
 import { canDeleteMessage, findParticipant, listSendableFileKinds, MESSAGE_FILE_KINDS } from '@tamis/domain';
-import { signFile } from '../repos/files.repo.js';
+import * as filesRepo from '../repos/files.repo.js';
 import * as messagesRepo from '../repos/messages.repo.js';
 import * as threadsRepo from '../repos/threads.repo.js';
 import { HttpError } from '../utils/errors.js';
@@ -48,7 +48,7 @@ export async function sendMessage(context, threadId, { id, body, attachment_key 
     throw new HttpError(409, 'MESSAGE_ID_TAKEN', `Another sender or thread has a message with the id ${id}`);
   }
   const sender_name = findParticipant(thread, context.account.id).display_name;
-  const message = { ...row, sender_name, file: signFile(context, file), read_by: [] };
+  const message = { ...row, sender_name, file: filesRepo.signFile(context, file), read_by: [] };
   await broadcastNewMessage(context, thread, message);
   return message;
 }

@@ -1,5 +1,5 @@
 import { formatScore, orientScore, parseScore, RESULT_WRITE_RULE } from '@tamis/domain';
-import { claimIdempotencyKey } from '../repos/idempotencyKeys.repo.js';
+import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as resultsRepo from '../repos/results.repo.js';
 import * as tournamentsRepo from '../repos/tournaments.repo.js';
 import { publishRecordChange } from './events.service.js';
@@ -22,7 +22,7 @@ async function getEventName(context, { tournament_id, event_name }) {
 }
 
 export async function createResult(context, fields) {
-  if (!(await claimIdempotencyKey(context, fields.id))) {
+  if (!(await idempotencyKeysRepo.claimIdempotencyKey(context, fields.id))) {
     return resultsRepo.getResult(context, fields.id);
   }
   await getWritablePlayers(context, [fields.player_id], RESULT_WRITE_RULE);

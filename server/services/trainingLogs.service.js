@@ -1,5 +1,5 @@
 import { TRAINING_LOG_WRITE_RULE } from '@tamis/domain';
-import { claimIdempotencyKey } from '../repos/idempotencyKeys.repo.js';
+import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as logsRepo from '../repos/trainingLogs.repo.js';
 import { publishRecordChange } from './events.service.js';
 import {
@@ -16,7 +16,7 @@ function publishLogChange(context, playerId) {
 }
 
 export async function createLog(context, fields) {
-  if (await claimIdempotencyKey(context, fields.id)) {
+  if (await idempotencyKeysRepo.claimIdempotencyKey(context, fields.id)) {
     await getWritablePlayers(context, [fields.player_id], TRAINING_LOG_WRITE_RULE);
     await logsRepo.insertLog(context, fields);
     await publishLogChange(context, fields.player_id);
@@ -25,7 +25,7 @@ export async function createLog(context, fields) {
 }
 
 export async function updateLog(context, logId, { update_id, ...changes }) {
-  if (await claimIdempotencyKey(context, update_id)) {
+  if (await idempotencyKeysRepo.claimIdempotencyKey(context, update_id)) {
     const log = await logsRepo.getLog(context, logId);
     await assertCanEditRecord(context, log, TRAINING_LOG_WRITE_RULE);
     await logsRepo.updateLog(context, logId, changes);
