@@ -33,7 +33,7 @@ export function buildRowResult(overrides) {
 }
 
 /** By default, the preview of one new player. `summary` overrides single counts. */
-export function buildImportPreview({ summary, ...overrides } = {}) {
+function buildImportPreview({ summary, ...overrides } = {}) {
   return {
     sheets: [{ index: 0, name: null, row_count: 1, is_selected: true }],
     columns: buildImportColumns({ Nom: 'last_name', Prénom: 'first_name', 'Né le': 'birth_date' }),

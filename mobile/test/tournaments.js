@@ -7,7 +7,7 @@ import { navigateTo, renderApp } from './renderApp';
 
 const ACCOUNT_ID = 'me';
 
-export const LEA = buildPlayer({ id: 'lea' });
+const LEA = buildPlayer({ id: 'lea' });
 export const ADAM = buildPlayer({ id: 'adam', first_name: 'Adam', last_name: 'Diallo' });
 
 const CLUB_FIELDS = { org_id: LEA.org_id, organisation_name: 'TC Les Tilleuls' };
