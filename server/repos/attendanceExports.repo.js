@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { runQuery } from '../database/query.js';
 import { addAttendanceRate, selectHeldSessions, STATUS_COUNTS } from './attendanceFigures.repo.js';
+import { WEEKDAY_ORDER } from './fragments.js';
 
 const CLASS_AND_PLAYER_COLUMNS = sql`
   series.title AS class_title, weekday_index, to_char(series.start_time, 'HH24:MI') AS class_start_time,
@@ -38,7 +39,7 @@ export async function listClassTotals(context, period, classId) {
         GROUP BY series_id, player_id
       ) AS total
       ${CLASS_AND_PLAYER_JOINS}
-      ORDER BY (weekday_index + 6) % 7, series.start_time, series.id, ${PLAYER_ORDER}
+      ORDER BY ${WEEKDAY_ORDER}, series.start_time, series.id, ${PLAYER_ORDER}
     `,
   );
   return rows.map(addAttendanceRate);

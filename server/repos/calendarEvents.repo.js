@@ -1,12 +1,13 @@
 import { ACTIVE_PROGRAMME_STATUSES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { runQuery } from '../database/query.js';
+import { matchAssignedPlayer, matchLinkedPlayer } from './fragments.js';
 
 // Each audience selects the ids of its events, with the `first_names` that their titles show.
 
 const MAX_ROW_COUNT = 2000;
 
-const IS_OWN_CHILD = sql`player_id = ANY ((SELECT get_linked_player_ids())::uuid[])`;
+const IS_OWN_CHILD = matchLinkedPlayer(sql`player_id`);
 
 function selectFamilySessions({ from, to }) {
   return sql`
@@ -63,7 +64,7 @@ function selectFamilyTournaments(period) {
 }
 
 function selectStaffTournaments(account, period) {
-  const isAssigned = sql`player_id = ANY ((SELECT get_assigned_player_ids())::uuid[])`;
+  const isAssigned = matchAssignedPlayer(sql`player_id`);
   const isCalledUp = sql`
     (tournament_id, player_id) IN (SELECT tournament_id, player_id FROM call_ups WHERE author_id = ${account.id})
   `;

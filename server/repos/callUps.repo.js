@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { includeIf, runQuery } from '../database/query.js';
 import { requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { paginateBy } from './fragments.js';
+import { matchLinkedPlayer, paginateBy } from './fragments.js';
 import { selectPlayerSummary } from './players.repo.js';
 import { selectOverlappingTournaments } from './programme.repo.js';
 import { selectTournament } from './tournaments.repo.js';
@@ -64,7 +64,7 @@ export async function lockCallUps(context, callUpIds) {
 export async function listCallUps(context, { player_id, tournament_id, ...page }) {
   const scopeCondition = player_id
     ? sql`player_id = ${player_id}`
-    : sql`(org_id = (SELECT get_coaching_org_id()) OR player_id = ANY ((SELECT get_linked_player_ids())::uuid[]))`;
+    : sql`(org_id = (SELECT get_coaching_org_id()) OR ${matchLinkedPlayer(sql`player_id`)})`;
   const callUps = await queryCallUps(
     context,
     sql`

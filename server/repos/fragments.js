@@ -2,6 +2,9 @@ import sql, { empty, join } from 'sql-template-tag';
 
 // SQL fragments that several repos share.
 
+/** Sorts the series of a week Monday first; `weekday_index` 0 is Sunday. */
+export const WEEKDAY_ORDER = sql`(weekday_index + 6) % 7`;
+
 /** Whether the row aliased `account` is a family account whose children are all archived. */
 export const IS_FORMER_FAMILY = sql`(
   account.role = 'family' AND (
@@ -10,6 +13,16 @@ export const IS_FORMER_FAMILY = sql`(
     WHERE family_links.account_id = account.id
   ) IS TRUE
 )`;
+
+/** Whether the player in `playerIdColumn` is a child of the caller. */
+export function matchLinkedPlayer(playerIdColumn) {
+  return sql`${playerIdColumn} = ANY ((SELECT get_linked_player_ids())::uuid[])`;
+}
+
+/** Whether the caller teaches the player in `playerIdColumn`, or shares a group with that player. */
+export function matchAssignedPlayer(playerIdColumn) {
+  return sql`${playerIdColumn} = ANY ((SELECT get_assigned_player_ids())::uuid[])`;
+}
 
 /** Archiving revokes every share, so these are all the archived players that `orgId` follows. */
 export function selectArchivedPlayerIds(orgId) {

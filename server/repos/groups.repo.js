@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { paginateBy } from './fragments.js';
+import { matchLinkedPlayer, paginateBy } from './fragments.js';
 
 const GROUP_COLUMNS = sql`
   id, player_id, org_id, name, search_name, archived_at,
@@ -47,7 +47,7 @@ function matchScope(account, playerId) {
     return sql`player_id = ${playerId}`;
   }
   if (account.role === 'family') {
-    return sql`player_id = ANY ((SELECT get_linked_player_ids())::uuid[])`;
+    return matchLinkedPlayer(sql`player_id`);
   }
   return sql`org_id = ${account.org_id}`;
 }

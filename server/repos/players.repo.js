@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy } from './fragments.js';
+import { matchAssignedPlayer, matchSearch, paginateBy, WEEKDAY_ORDER } from './fragments.js';
 import { selectCurrentRanking } from './rankings.repo.js';
 
 const PLAYER_COLUMNS = sql`
@@ -58,7 +58,7 @@ export async function getPlayer(context, playerId) {
             FROM series_players
             JOIN session_series AS series ON series.id = series_id
             WHERE series_players.player_id = player.id AND end_date >= current_date
-            ORDER BY (weekday_index + 6) % 7, start_time, start_date
+            ORDER BY ${WEEKDAY_ORDER}, start_time, start_date
           ) AS class
         ) AS classes,
         (
@@ -131,7 +131,7 @@ function selectPlayerPage(account, filters) {
     ${includeIf(has_group, sql`AND player.id IN (SELECT player_id FROM sharing_groups WHERE org_id = ${account.org_id} AND archived_at IS NULL)`)}
     ${includeIf(
       is_coached && !MANAGER_ROLES.includes(account.role),
-      sql`AND player.id = ANY ((SELECT get_assigned_player_ids())::uuid[])`,
+      sql`AND ${matchAssignedPlayer(sql`player.id`)}`,
     )}
     ${paginateBy(sql`player_search_name`, sql`membership.player_id`, page)}
   `;

@@ -2,7 +2,7 @@ import { MANAGER_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js';
+import { matchAssignedPlayer, matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js';
 
 // The worklist has one entry for each player whose review of a quarter the caller may write.
 
@@ -24,7 +24,7 @@ function selectEntries({ org_id, role }, { quarter, is_assigned }) {
       ON assessment.player_id = membership.player_id AND assessment.quarter = ${quarter}
     WHERE membership.org_id = ${org_id} AND membership.revoked_at IS NULL
       AND membership.player_id NOT IN (${selectArchivedPlayerIds(org_id)})
-    ${includeIf(isLimitedToAssigned, sql`AND membership.player_id = ANY ((SELECT get_assigned_player_ids())::uuid[])`)}
+    ${includeIf(isLimitedToAssigned, sql`AND ${matchAssignedPlayer(sql`membership.player_id`)}`)}
   `;
 }
 

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord, requireRecords } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy, selectOtherClubName } from './fragments.js';
+import { matchSearch, paginateBy, selectOtherClubName, WEEKDAY_ORDER } from './fragments.js';
 
 const SELECT_SERIES = sql`
   SELECT series.id, org_id, title, weekday_index,
@@ -33,7 +33,7 @@ const SELECT_SERIES = sql`
 `;
 
 // Sorts Monday first, then by start time and start date: "0 17:00 2026-09-07" is Monday at 17:00.
-const WEEKLY_SLOT = sql`concat((weekday_index + 6) % 7, ' ', to_char(start_time, 'HH24:MI'), ' ', start_date) COLLATE "C"`;
+const WEEKLY_SLOT = sql`concat(${WEEKDAY_ORDER}, ' ', to_char(start_time, 'HH24:MI'), ' ', start_date) COLLATE "C"`;
 
 function getWeeklySlot(series) {
   return `${WEEKDAY_INDEXES.indexOf(series.weekday_index)} ${series.start_time} ${series.start_date}`;
