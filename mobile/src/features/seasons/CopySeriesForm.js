@@ -10,10 +10,9 @@ import { getTodayDate } from '../../utils/dates';
 import { describeSessionDates } from '../series/formatters';
 import { SeriesDatesFields } from '../series/SeriesDatesFields';
 import { selectManagementView } from '../sessions/managementView';
-import { useScheduleMutation } from '../sessions/useScheduleMutation';
 import { formatSeason } from '../statistics/formatters';
-import { copySeries } from './api';
 import { createCopySchema, getInitialCopyValues, listSelectedSources, toCopyFields } from './copyValues';
+import { useCopySeries } from './hooks';
 import { listSources, listSuggestedHolidays } from './sources';
 import { SourcesField } from './SourcesField';
 
@@ -27,7 +26,7 @@ const FIELD_NAMES_BY_ERROR_CODE = {
 export function CopySeriesForm({ seriesList, season, header }) {
   const { t } = useTranslation('seasons');
   const { dialogs } = useAdapters();
-  const mutation = useScheduleMutation(copySeries);
+  const mutation = useCopySeries();
   const today = getTodayDate();
   const sources = listSources(seriesList, season);
   const form = useForm({

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '../../services/pagination';
 import { getTodayDate } from '../../utils/dates';
 import { fetchSeriesPage } from '../series/api';
+import { useScheduleMutation } from '../sessions/hooks';
+import { copySeries } from './api';
 import { getSeason, getSeasonDates } from './sources';
 
 /** Queries every series from the previous season on, ended or not. */
@@ -12,4 +14,8 @@ export function useRecentSeries() {
   }
 
   return useQuery({ queryKey: ['session-series', 'recent'], queryFn: () => fetchAllPages(fetchPage) });
+}
+
+export function useCopySeries() {
+  return useScheduleMutation(copySeries);
 }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../components/toast';
 import { EMPTY_ASSIGNMENT_VALUES } from '../sessions/assignmentValues';
-import { useScheduleMutation } from '../sessions/useScheduleMutation';
-import { createSeries } from './api';
 import { describeSessionDates } from './formatters';
+import { useCreateSeries } from './hooks';
 import { SeriesDatesFields } from './SeriesDatesFields';
 import { SeriesFields } from './SeriesFields';
 import { newSeriesSchema, SERIES_FIELD_NAMES_BY_ERROR_CODE, toSeriesFields } from './seriesValues';
@@ -15,7 +14,7 @@ import { newSeriesSchema, SERIES_FIELD_NAMES_BY_ERROR_CODE, toSeriesFields } fro
 /** A FormScreen. `initialValues` hold at least the dates, and `onCreate` receives the saved series. */
 export function NewSeriesForm({ initialValues, hasPlayersField, onCreate, ...screenProps }) {
   const { t } = useTranslation('series');
-  const creation = useScheduleMutation(createSeries);
+  const creation = useCreateSeries();
   const form = useForm({
     resolver: yupResolver(newSeriesSchema),
     defaultValues: {

@@ -6,10 +6,8 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../components/toast';
 import { useServerNow } from '../../services/serverClock';
 import { formatRelativeDay, getTodayDate } from '../../utils/dates';
-import { useScheduleMutation } from '../sessions/useScheduleMutation';
-import { updateSeries } from './api';
 import { getEditEffects } from './editEffects';
-import { useUpcomingSeriesSessions } from './hooks';
+import { useUpcomingSeriesSessions, useUpdateSeries } from './hooks';
 import {
   getFirstOpenDate,
   getSeriesChanges,
@@ -25,7 +23,7 @@ export function SeriesEditForm({ series, fromDate, title, children }) {
   const today = getTodayDate();
   const firstOpenDate = getFirstOpenDate(series, today);
   const { data: sessions } = useUpcomingSeriesSessions(series.id);
-  const update = useScheduleMutation((body) => updateSeries(series.id, body));
+  const update = useUpdateSeries(series.id);
   const form = useForm({
     resolver: yupResolver(seriesEditSchema),
     defaultValues: { ...toSeriesValues(series), from_date: fromDate ?? firstOpenDate },

@@ -6,15 +6,14 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { ActionSheet } from '../../components/ActionSheet';
 import { showErrorToast, showToast } from '../../components/toast';
 import { formatFullName } from '../../utils/names';
-import { useScheduleMutation } from '../sessions/useScheduleMutation';
-import { updateSeries } from './api';
+import { useUpdateSeries } from './hooks';
 
 /** The actions on one player of a series. Open while mounted. */
 export function SeriesPlayerSheet({ series, player, onClose }) {
   const { t } = useTranslation('series');
   const { dialogs } = useAdapters();
   const navigation = useNavigation();
-  const removal = useScheduleMutation(() => updateSeries(series.id, { removed_player_ids: [player.id] }));
+  const removal = useUpdateSeries(series.id);
   const name = player.first_name;
 
   async function confirmRemoval() {
@@ -26,7 +25,7 @@ export function SeriesPlayerSheet({ series, player, onClose }) {
     });
     if (!isConfirmed) return;
     try {
-      await removal.mutateAsync();
+      await removal.mutateAsync({ removed_player_ids: [player.id] });
       showToast({ message: t('roster.removeDone', { name }) });
     } catch (error) {
       showErrorToast(error);

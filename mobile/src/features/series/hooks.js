@@ -5,8 +5,8 @@ import { fetchAllPages } from '../../services/pagination';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { formatWeekday, getTodayDate, toTimestamp } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
-import { useSessions } from '../sessions/hooks';
-import { fetchSeries, fetchSeriesPage } from './api';
+import { useScheduleMutation, useSessions } from '../sessions/hooks';
+import { createSeries, endSeries, fetchSeries, fetchSeriesPage, transferPlayer, updateSeries } from './api';
 
 function toSearchText(series) {
   return [series.title, formatWeekday(series.weekday_index), series.coach_name].join(' ');
@@ -40,4 +40,20 @@ export function useUpcomingSeriesSessions(seriesId) {
 
 export function usePastSeriesSessions(seriesId) {
   return useSessions({ series_id: seriesId, to: toTimestamp(getTodayDate(), '00:00'), order: 'desc' });
+}
+
+export function useCreateSeries() {
+  return useScheduleMutation(createSeries);
+}
+
+export function useUpdateSeries(seriesId) {
+  return useScheduleMutation((body) => updateSeries(seriesId, body));
+}
+
+export function useTransferPlayer(seriesId) {
+  return useScheduleMutation((body) => transferPlayer(seriesId, body));
+}
+
+export function useEndSeries(seriesId) {
+  return useScheduleMutation(({ from_date }) => endSeries(seriesId, from_date));
 }

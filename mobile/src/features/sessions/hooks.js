@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { listRecords } from '../../services/cachedRecords';
 import { useCursorList } from '../../services/pagination';
+import { invalidateResources } from '../../services/queryClient';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { useSessionOverlay } from '../attendance/hooks';
-import { fetchSession, fetchSessionPage } from './api';
+import { createSession, fetchSession, fetchSessionPage, updateSession } from './api';
 
 /** Returns the `select` option of a list of sessions: a flat array that shows unsent attendance. */
 export function useSessionListSelector() {
@@ -28,4 +30,21 @@ export function useSession(sessionId) {
     enabled: Boolean(sessionId),
     select: useSessionOverlay(),
   });
+}
+
+function invalidateSchedule() {
+  invalidateResources(['players', 'session-series', 'sessions', 'setup']);
+}
+
+/** A write to a session or a series. A refusal refetches too, since it often means that the data is old. */
+export function useScheduleMutation(mutationFn) {
+  return useMutation({ mutationFn, onSettled: invalidateSchedule });
+}
+
+export function useCreateSession() {
+  return useScheduleMutation(createSession);
+}
+
+export function useUpdateSession(sessionId) {
+  return useScheduleMutation((changes) => updateSession(sessionId, changes));
 }

@@ -4,7 +4,7 @@ import { showErrorToast, showToast } from '../../components/toast';
 import { useServerNow } from '../../services/serverClock';
 import { cancelSession, deleteSession, restoreSession } from './api';
 import { describeNotification } from './formatters';
-import { useScheduleMutation } from './useScheduleMutation';
+import { useScheduleMutation } from './hooks';
 
 export function hasAttendance(session) {
   return session.players.some((player) => player.status !== 'expected');

@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
-import { updateSession } from '../../features/sessions/api';
 import { describeNotification } from '../../features/sessions/formatters';
-import { useSession } from '../../features/sessions/hooks';
+import { useSession, useUpdateSession } from '../../features/sessions/hooks';
 import { SessionFields } from '../../features/sessions/SessionFields';
 import { getSessionChanges, sessionSchema, toSessionValues } from '../../features/sessions/sessionValues';
-import { useScheduleMutation } from '../../features/sessions/useScheduleMutation';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 
@@ -29,7 +27,7 @@ function EditSessionForm({ session }) {
   const { t } = useTranslation('sessions');
   const account = useAccount();
   const now = useServerNow();
-  const update = useScheduleMutation((changes) => updateSession(session.id, changes));
+  const update = useUpdateSession(session.id);
   const form = useForm({ resolver: yupResolver(sessionSchema), defaultValues: toSessionValues(session) });
   const pendingChanges = getSessionChanges(session, useWatch({ control: form.control }));
   const editedSession = { ...session, ...pendingChanges };

@@ -5,12 +5,10 @@ import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
-import { endSeries } from '../../features/series/api';
 import { listRemainingSessions } from '../../features/series/editEffects';
-import { useSeries, useUpcomingSeriesSessions } from '../../features/series/hooks';
+import { useEndSeries, useSeries, useUpcomingSeriesSessions } from '../../features/series/hooks';
 import { SeriesHero } from '../../features/series/SeriesHero';
 import { getFirstOpenDate } from '../../features/series/seriesValues';
-import { useScheduleMutation } from '../../features/sessions/useScheduleMutation';
 import { useServerNow } from '../../services/serverClock';
 import { formatRelativeDay, getTodayDate } from '../../utils/dates';
 
@@ -31,7 +29,7 @@ function EndSeriesForm({ series }) {
   const now = useServerNow();
   const firstOpenDate = getFirstOpenDate(series, getTodayDate());
   const { data: sessions } = useUpcomingSeriesSessions(series.id);
-  const ending = useScheduleMutation(({ from_date }) => endSeries(series.id, from_date));
+  const ending = useEndSeries(series.id);
   const form = useForm({ defaultValues: { from_date: firstOpenDate } });
   const fromDate = useWatch({ control: form.control, name: 'from_date' });
 

@@ -4,19 +4,18 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../components/toast';
-import { createSession } from '../../features/sessions/api';
 import { EMPTY_ASSIGNMENT_VALUES } from '../../features/sessions/assignmentValues';
+import { useCreateSession } from '../../features/sessions/hooks';
 import { showSessionsFrom } from '../../features/sessions/managementView';
 import { SessionFields } from '../../features/sessions/SessionFields';
 import { sessionSchema, toSessionFields } from '../../features/sessions/sessionValues';
-import { useScheduleMutation } from '../../features/sessions/useScheduleMutation';
 import { useServerNow } from '../../services/serverClock';
 import { getTodayDate, toCalendarDate } from '../../utils/dates';
 
 export function NewSessionScreen({ navigation, route }) {
   const { t } = useTranslation('sessions');
   const now = useServerNow();
-  const creation = useScheduleMutation(createSession);
+  const creation = useCreateSession();
   const form = useForm({
     resolver: yupResolver(sessionSchema),
     defaultValues: {

@@ -8,10 +8,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/toast';
 import { PlayerAvatar } from '../../features/players/PlayerAvatar';
-import { transferPlayer } from '../../features/series/api';
 import { formatSeriesSlot } from '../../features/series/formatters';
+import { useTransferPlayer } from '../../features/series/hooks';
 import { SeriesSelectField } from '../../features/series/SeriesSelectField';
-import { useScheduleMutation } from '../../features/sessions/useScheduleMutation';
 import { formatRelativeDay, getTodayDate } from '../../utils/dates';
 import { formatFullName } from '../../utils/names';
 import { createRequiredSelectionSchema } from '../../utils/validation';
@@ -21,7 +20,7 @@ const schema = object({ target_series: createRequiredSelectionSchema() });
 export function TransferPlayerScreen({ route }) {
   const { t } = useTranslation('series');
   const { series, player } = route.params;
-  const transfer = useScheduleMutation((body) => transferPlayer(series.id, body));
+  const transfer = useTransferPlayer(series.id);
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: { target_series: null, from_date: getTodayDate() },
