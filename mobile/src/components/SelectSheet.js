@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
-import { ListRow } from './ListRow';
 import { NoMatchState } from './NoMatchState';
 import { QueryList } from './QueryList';
 import { SearchField } from './SearchField';
-import { SelectionMark } from './SelectionMark';
+import { SelectionRow } from './SelectionRow';
 import { renderSheetScrollView, Sheet } from './Sheet';
 import { StickyFooter } from './StickyFooter';
 
@@ -56,13 +55,12 @@ export function SelectSheet({
   function renderOption({ item }) {
     const isSelected = selectedIds.has(item.id);
     return (
-      <ListRow
-        role={isMultiple ? 'checkbox' : 'radio'}
-        aria-checked={isSelected}
+      <SelectionRow
+        isCheckbox={isMultiple}
+        isSelected={isSelected}
         title={getLabel(item)}
         subtitle={getDescription?.(item)}
         leading={renderLeading(item)}
-        trailing={<SelectionMark isSelected={isSelected} isCheckbox={isMultiple} />}
         onPress={() => (isMultiple ? toggleItem(item) : selectItem(item))}
       />
     );

@@ -3,9 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
@@ -41,16 +40,15 @@ export function DaySessionsField({ name, label, sessions }) {
       )}
       <ListGroup>
         {sessions.map((session) => (
-          <ListRow
+          <SelectionRow
             key={session.id}
-            role="checkbox"
-            aria-checked={selectedIds.includes(session.id)}
+            isCheckbox
+            isSelected={selectedIds.includes(session.id)}
             leading={<TimeBlock start={formatTime(session.starts_at)} end={formatTime(session.ends_at)} />}
             title={formatSessionTitle(session)}
             subtitle={
               session.coach_id === account.id ? formatCourt(session.court) : formatCourtAndCoach(session)
             }
-            trailing={<SelectionMark isCheckbox isSelected={selectedIds.includes(session.id)} />}
             onPress={() => toggleSession(session)}
           />
         ))}

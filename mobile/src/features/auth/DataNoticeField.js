@@ -2,8 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/form/Field';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { DataNoticeRow } from './DataNoticeRow';
 
 export function DataNoticeField({ name, organisationName }) {
@@ -13,11 +12,10 @@ export function DataNoticeField({ name, organisationName }) {
     <Field label={t('fieldLabel')} errorMessage={fieldState.error?.message}>
       <ListGroup>
         <DataNoticeRow organisationName={organisationName} />
-        <ListRow
-          role="checkbox"
-          aria-checked={field.value}
+        <SelectionRow
+          isCheckbox
+          isSelected={field.value}
           title={t('accept')}
-          trailing={<SelectionMark isCheckbox isSelected={field.value} />}
           onPress={() => field.onChange(!field.value)}
         />
       </ListGroup>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
 import { selectPlayer } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
@@ -22,13 +21,11 @@ export function PlayerSwitcherSheet({ isOpen, players, selectedPlayerId, onClose
     <Sheet isOpen={isOpen} title={t('switcher.title')} onClose={onClose}>
       <ListGroup role="radiogroup" aria-label={t('switcher.title')}>
         {players.map((player) => (
-          <ListRow
+          <SelectionRow
             key={player.id}
-            role="radio"
-            aria-checked={player.id === selectedPlayerId}
+            isSelected={player.id === selectedPlayerId}
             title={formatFullName(player)}
             leading={<PlayerAvatar player={player} size={44} />}
-            trailing={<SelectionMark isSelected={player.id === selectedPlayerId} />}
             onPress={() => handleSelect(player)}
           />
         ))}

@@ -1,6 +1,5 @@
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
 
 /** An open Sheet that chooses one of `options`: `{ value, label, description? }`. */
@@ -14,13 +13,11 @@ export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }
     <Sheet isOpen onClose={onClose} {...sheetProps}>
       <ListGroup role="radiogroup" aria-label={sheetProps.title}>
         {options.map((option) => (
-          <ListRow
+          <SelectionRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             title={option.label}
             subtitle={option.description}
-            trailing={<SelectionMark isSelected={option.value === value} />}
             onPress={() => selectOption(option)}
           />
         ))}

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
 import { setImportOptions } from './draft';
 
@@ -35,13 +34,12 @@ export function WorksheetPicker({ sheets, onClose }) {
     <Sheet isOpen title={t('sheets.title')} subtitle={t('sheets.hint')} onClose={onClose}>
       <ListGroup>
         {sheets.map(({ index, name, row_count }) => (
-          <ListRow
+          <SelectionRow
             key={index}
-            role="checkbox"
-            aria-checked={indexes.includes(index)}
+            isCheckbox
+            isSelected={indexes.includes(index)}
             title={name}
             subtitle={t('sheets.rowCount', { count: row_count })}
-            trailing={<SelectionMark isCheckbox isSelected={indexes.includes(index)} />}
             isDisabled={row_count === 0}
             onPress={() => toggleSheet(index)}
           />

@@ -1,8 +1,7 @@
 import { LOCALES } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { selectLanguage } from './language';
 
 export function LanguageList() {
@@ -10,12 +9,10 @@ export function LanguageList() {
   return (
     <ListGroup role="radiogroup" aria-label={t('language')}>
       {LOCALES.map((locale) => (
-        <ListRow
+        <SelectionRow
           key={locale}
-          role="radio"
-          aria-checked={locale === i18n.language}
+          isSelected={locale === i18n.language}
           title={t('languageName', { lng: locale })}
-          trailing={<SelectionMark isSelected={locale === i18n.language} />}
           onPress={() => selectLanguage(locale)}
         />
       ))}

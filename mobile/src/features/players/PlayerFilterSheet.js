@@ -1,10 +1,9 @@
 import { getWeekStartDate } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
@@ -76,13 +75,11 @@ export function PlayerFilterSheet({ value, onChange, onClose }) {
   function renderOption(filter, title, subtitle) {
     const isSelected = filter?.id === value?.id;
     return (
-      <ListRow
+      <SelectionRow
         key={filter?.id}
-        role="radio"
-        aria-checked={isSelected}
+        isSelected={isSelected}
         title={title}
         subtitle={subtitle}
-        trailing={<SelectionMark isSelected={isSelected} />}
         onPress={() => {
           onChange(filter);
           onClose();

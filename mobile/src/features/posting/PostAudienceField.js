@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/form/Field';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { formatNameList } from '../../utils/names';
 import { usePostAudiences } from './hooks';
 
@@ -41,12 +40,10 @@ export function PostAudienceField({ name, player }) {
     >
       <ListGroup role="radiogroup" aria-label={t('audience.label')}>
         {options.map(({ value, icon, ...rowProps }) => (
-          <ListRow
+          <SelectionRow
             key={value}
-            role="radio"
-            aria-checked={value === field.value}
+            isSelected={value === field.value}
             leading={<IconTile icon={icon} />}
-            trailing={<SelectionMark isSelected={value === field.value} />}
             onPress={() => field.onChange(value)}
             {...rowProps}
           />

@@ -5,8 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../utils/errors';
@@ -28,13 +27,11 @@ export function ConsentSheet({ player, onClose }) {
     <Sheet isOpen title={t('consent.title')} subtitle={t('consent.question', { name })} onClose={onClose}>
       <ListGroup role="radiogroup" aria-label={t('consent.title')}>
         {CONSENT_ANSWERS.map((answer) => (
-          <ListRow
+          <SelectionRow
             key={answer}
-            role="radio"
-            aria-checked={answer === selectedAnswer}
+            isSelected={answer === selectedAnswer}
             title={t(`consent.${answer}.title`)}
             subtitle={t(`consent.${answer}.effect`, { name })}
-            trailing={<SelectionMark isSelected={answer === selectedAnswer} />}
             onPress={() => setSelectedAnswer(answer)}
           />
         ))}

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { CoachField } from '../accounts/CoachField';
@@ -63,12 +63,11 @@ function SourceRow({ source, hasEnded, isChecked, onToggle }) {
 
   return (
     <>
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
+      <SelectionRow
+        isCheckbox
+        isSelected={isChecked}
         title={source.title}
         subtitle={`${formatSeriesSlot(source)}\n${people.filter(Boolean).join(' · ')}`}
-        trailing={<SelectionMark isCheckbox isSelected={isChecked} />}
         onPress={onToggle}
       >
         {hasEnded && (
@@ -77,7 +76,7 @@ function SourceRow({ source, hasEnded, isChecked, onToggle }) {
             style={styles.badge}
           />
         )}
-      </ListRow>
+      </SelectionRow>
       {isChecked && !source.has_eligible_coach && (
         <View style={styles.coach}>
           <CoachField

@@ -7,10 +7,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { Text } from '../../components/Text';
 import { ExportContents } from '../../features/export/ExportContents';
 import { ExportHero } from '../../features/export/ExportHero';
@@ -60,13 +59,12 @@ export function ExportScreen({ route }) {
       <ExportHero sizeBytes={hasVideos ? size_bytes : size_bytes - video_size_bytes} />
       {video_size_bytes > 0 && (
         <ListGroup>
-          <ListRow
-            role="checkbox"
-            aria-checked={hasVideos}
+          <SelectionRow
+            isCheckbox
+            isSelected={hasVideos}
             leading={<IconTile icon={Video} />}
             title={t('videos.title')}
             subtitle={t('videos.detail', { size: formatFileSize(video_size_bytes) })}
-            trailing={<SelectionMark isCheckbox isSelected={hasVideos} />}
             onPress={() => setHasVideos(!hasVideos)}
           />
         </ListGroup>
