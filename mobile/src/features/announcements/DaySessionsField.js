@@ -8,6 +8,7 @@ import { SelectionRow } from '../../components/SelectionRow';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
+import { toggleItem } from '../../utils/arrays';
 import { formatTime } from '../../utils/dates';
 import { formatCourtAndCoach, formatSessionTitle } from '../sessions/formatters';
 import { TimeBlock } from '../sessions/TimeBlock';
@@ -19,12 +20,6 @@ export function DaySessionsField({ name, label, sessions }) {
   const { field, fieldState } = useController({ name });
   const selectedIds = field.value;
   const isAllSelected = selectedIds.length === sessions.length;
-
-  function toggleSession({ id }) {
-    field.onChange(
-      selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id],
-    );
-  }
 
   return (
     <View style={styles.field}>
@@ -49,7 +44,7 @@ export function DaySessionsField({ name, label, sessions }) {
             subtitle={
               session.coach_id === account.id ? formatCourt(session.court) : formatCourtAndCoach(session)
             }
-            onPress={() => toggleSession(session)}
+            onPress={() => field.onChange(toggleItem(selectedIds, session.id))}
           />
         ))}
       </ListGroup>

@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
 import { spacing } from '../../theme';
+import { toggleItem } from '../../utils/arrays';
 
 /** Chooses any number of the account's `players`. The form holds their ids. */
 export function LinkedPlayersField({ name, label, players }) {
   const { field, fieldState } = useController({ name });
   const selectedIds = field.value;
-
-  function togglePlayer(playerId) {
-    const isSelected = selectedIds.includes(playerId);
-    field.onChange(isSelected ? selectedIds.filter((id) => id !== playerId) : [...selectedIds, playerId]);
-  }
 
   return (
     <Field label={label} errorMessage={fieldState.error?.message}>
@@ -24,7 +20,7 @@ export function LinkedPlayersField({ name, label, players }) {
             label={player.first_name}
             isSelected={selectedIds.includes(player.id)}
             style={styles.chip}
-            onPress={() => togglePlayer(player.id)}
+            onPress={() => field.onChange(toggleItem(selectedIds, player.id))}
           />
         ))}
       </View>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { SelectionRow } from '../../components/SelectionRow';
 import { Sheet } from '../../components/Sheet';
+import { toggleItem } from '../../utils/arrays';
 import { setImportOptions } from './draft';
 
 /** Chooses which `sheets` of the workbook to import. */
@@ -12,12 +13,6 @@ export function WorksheetPicker({ sheets, onClose }) {
   const [indexes, setIndexes] = useState(
     sheets.filter((sheet) => sheet.is_selected).map(({ index }) => index),
   );
-
-  function toggleSheet(index) {
-    setIndexes(
-      indexes.includes(index) ? indexes.filter((otherIndex) => otherIndex !== index) : [...indexes, index],
-    );
-  }
 
   function applySelection() {
     onClose();
@@ -41,7 +36,7 @@ export function WorksheetPicker({ sheets, onClose }) {
             title={name}
             subtitle={t('sheets.rowCount', { count: row_count })}
             isDisabled={row_count === 0}
-            onPress={() => toggleSheet(index)}
+            onPress={() => setIndexes(toggleItem(indexes, index))}
           />
         ))}
       </ListGroup>

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionRow } from '../../components/SelectionRow';
 import { spacing } from '../../theme';
+import { toggleItem } from '../../utils/arrays';
 import { formatShortDate } from '../../utils/dates';
 import { CoachField } from '../accounts/CoachField';
 import { formatSeriesSlot } from '../series/formatters';
@@ -18,12 +19,6 @@ export function SourcesField({ title, sources, copyableSources }) {
   const { field } = useController({ name: 'source_ids' });
   const isChecked = ({ id }) => field.value.includes(id);
   const areAllChecked = copyableSources.every(isChecked);
-
-  function toggleSource(source) {
-    field.onChange(
-      isChecked(source) ? field.value.filter((id) => id !== source.id) : [...field.value, source.id],
-    );
-  }
 
   function toggleAllSources() {
     field.onChange(areAllChecked ? [] : sources.map(({ id }) => id));
@@ -44,7 +39,7 @@ export function SourcesField({ title, sources, copyableSources }) {
               source={source}
               hasEnded={hasEndedEarly(source, sources)}
               isChecked={isChecked(source)}
-              onToggle={() => toggleSource(source)}
+              onToggle={() => field.onChange(toggleItem(field.value, source.id))}
             />
           ) : (
             <ListRow key={source.id} title={source.title} subtitle={formatSeriesSlot(source)}>
