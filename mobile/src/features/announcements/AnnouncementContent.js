@@ -1,4 +1,3 @@
-import { formatCourt } from '@tamis/domain';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,10 +13,10 @@ import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
-import { formatMediumDate, formatTime, formatTimeRange } from '../../utils/dates';
+import { formatMediumDate, formatTime } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { CancelledBadge } from '../sessions/CancelledBadge';
-import { formatSessionTitle } from '../sessions/formatters';
+import { formatSessionTitle, formatTimeAndCourt } from '../sessions/formatters';
 import { formatAnnouncementTitle, formatAudience } from './formatters';
 
 function formatDateTime(timestamp) {
@@ -76,7 +75,7 @@ function SessionRow({ session, wasCancelled }) {
       accessible
       leading={<DateBlock date={session.starts_at} />}
       title={formatSessionTitle(session)}
-      subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+      subtitle={formatTimeAndCourt(session)}
       trailing={!isNarrowScreen && badge}
     >
       {isNarrowScreen && badge && <View style={styles.badge}>{badge}</View>}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { COACHING_ROLES, formatCourt, hasSessionEnded } from '@tamis/domain';
+import { COACHING_ROLES, hasSessionEnded } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { getServerNow, useServerNow } from '../../services/serverClock';
-import { formatTimeRange } from '../../utils/dates';
 import { AttendanceBadge } from '../attendance/AttendanceBadge';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { fetchSessionPage } from '../sessions/api';
 import { CancelledBadge } from '../sessions/CancelledBadge';
-import { formatSessionTitle } from '../sessions/formatters';
+import { formatSessionTitle, formatTimeAndCourt } from '../sessions/formatters';
 import { useSessionListSelector } from '../sessions/hooks';
 
 const SESSION_COUNT = 3;
@@ -82,7 +81,7 @@ export function NextSessionRow({ session, playerId }) {
     <ListRow
       leading={<DateBlock date={session.starts_at} />}
       title={formatSessionTitle(session)}
-      subtitle={`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+      subtitle={formatTimeAndCourt(session)}
       trailing={!isNarrowScreen && badge}
       onPress={canOpenRoster ? openRoster : undefined}
     >

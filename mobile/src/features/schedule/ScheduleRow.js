@@ -1,4 +1,3 @@
-import { formatCourt } from '@tamis/domain';
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { DateBlock } from '../../components/DateBlock';
@@ -6,9 +5,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
-import { formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { formatSessionTitle } from '../sessions/formatters';
+import { formatSessionTitle, formatTimeAndCourt } from '../sessions/formatters';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 /** Unlike in a ListRow, the badge shares only one line, so the other lines keep the full width. */
@@ -30,7 +28,7 @@ export function ScheduleRow({ session, playerId, now, onPress }) {
           {!isNarrowScreen && badge}
         </View>
         <Text variant="caption" tone="secondary">
-          {`${formatTimeRange(session.starts_at, session.ends_at)} · ${formatCourt(session.court)}`}
+          {formatTimeAndCourt(session)}
         </Text>
         <View style={styles.line}>
           <Text variant="caption" tone="secondary" style={styles.text}>

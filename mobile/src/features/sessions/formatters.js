@@ -17,6 +17,11 @@ export function formatCourtAndCoach({ court, coach_name }) {
   return [formatCourt(court), coach_name].filter(Boolean).join(' · ');
 }
 
+/** "17:00 – 18:30 · Court 3" */
+export function formatTimeAndCourt({ starts_at, ends_at, court }) {
+  return `${formatTimeRange(starts_at, ends_at)} · ${formatCourt(court)}`;
+}
+
 /** "Wednesday 13 January · 17:00 – 18:30" */
 export function formatSessionSlot({ starts_at, ends_at }) {
   return `${formatDayTitle(starts_at)} · ${formatTimeRange(starts_at, ends_at)}`;

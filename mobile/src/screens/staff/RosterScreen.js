@@ -1,4 +1,3 @@
-import { formatCourt } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
@@ -7,14 +6,14 @@ import { AttachmentsButton } from '../../features/attachments/AttachmentsButton'
 import { RosterList } from '../../features/attendance/RosterList';
 import { RosterSaveBar } from '../../features/attendance/RosterSaveBar';
 import { discardRosterDraft, useRosterDraft } from '../../features/attendance/useRosterDraft';
-import { formatSessionTitle } from '../../features/sessions/formatters';
+import { formatSessionTitle, formatTimeAndCourt } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
 import { SessionActionsButton } from '../../features/sessions/SessionActionsButton';
 import { useServerNow } from '../../services/serverClock';
-import { formatShortDate, formatTimeRange, toCalendarDate } from '../../utils/dates';
+import { formatShortDate, toCalendarDate } from '../../utils/dates';
 
 function formatSubtitle({ starts_at, ends_at, court }, now) {
-  const timeAndCourt = `${formatTimeRange(starts_at, ends_at)} · ${formatCourt(court)}`;
+  const timeAndCourt = formatTimeAndCourt({ starts_at, ends_at, court });
   const isToday = toCalendarDate(starts_at) === toCalendarDate(now);
   return isToday ? timeAndCourt : `${formatShortDate(starts_at)} · ${timeAndCourt}`;
 }
