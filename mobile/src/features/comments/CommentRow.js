@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { COMMENT_WRITE_RULE } from '@tamis/domain';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
@@ -46,7 +43,6 @@ function CommentActionsButton({ comment, authorName }) {
   const navigation = useNavigation();
   const { canEdit, canDelete } = useRecordPermissions(COMMENT_WRITE_RULE);
   const confirmDeletion = useDeleteComment(comment);
-  const [isOpen, setIsOpen] = useState(false);
 
   if (!canDelete(comment)) {
     return null;
@@ -61,22 +57,14 @@ function CommentActionsButton({ comment, authorName }) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon={Ellipsis}
-        label={t('actions', { name: authorName })}
-        variant="plain"
-        style={styles.actionsButton}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t('label')}
-        subtitle={authorName}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      label={t('actions', { name: authorName })}
+      variant="plain"
+      style={styles.actionsButton}
+      title={t('label')}
+      subtitle={authorName}
+      actions={actions}
+    />
   );
 }
 

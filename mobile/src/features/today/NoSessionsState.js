@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { MANAGER_ROLES } from '@tamis/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
+import { CompactEmptyState } from '../../components/CompactEmptyState';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { useAccount } from '../../services/accountStore';
 
 function getMessageKey(scope, role) {
@@ -35,9 +33,5 @@ export function NoSessionsState({ date, todayDate, scope, isCompact }) {
       />
     );
   }
-  return (
-    <ListGroup>
-      <ListRow leading={<IconTile icon={CalendarDays} tone="neutral" />} title={title} subtitle={message} />
-    </ListGroup>
-  );
+  return <CompactEmptyState icon={CalendarDays} title={title} message={message} />;
 }
