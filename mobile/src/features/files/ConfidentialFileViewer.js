@@ -1,19 +1,16 @@
-import { focusManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { DarkScreen } from '../../components/DarkScreen';
 import { ErrorState } from '../../components/ErrorState';
 import { IconLabel } from '../../components/IconLabel';
+import { useIsAppActive } from '../../services/useIsAppActive';
 import { spacing } from '../../theme';
 import { FileContent } from './FileContent';
 import { LoadingIndicator } from './LoadingIndicator';
-
-function isAppActive() {
-  return focusManager.isFocused();
-}
 
 /**
  * A whole screen that shows a photo or a PDF and keeps nothing of it on the phone. `fetchFile()` resolves
@@ -25,7 +22,7 @@ export function ConfidentialFileViewer({ title, fetchFile, ...screenProps }) {
   // Not a query, which would be refetched in the background while the server logs each request.
   const { mutate, data: file, error } = useMutation({ mutationFn: () => fetchFile(), gcTime: 0 });
   // iOS saves a picture of an inactive app for its app switcher.
-  const isVisible = useSyncExternalStore(focusManager.subscribe, isAppActive);
+  const isVisible = useIsAppActive();
 
   useEffect(() => mutate(), [mutate]);
 

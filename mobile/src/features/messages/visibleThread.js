@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { ignoreError } from '../../services/async';
+import { useIsAppActive } from '../../services/useIsAppActive';
 
 const visibleThreadIds = new Set();
 
@@ -13,7 +13,7 @@ export function isThreadVisible(threadId) {
 /** Returns whether the thread's screen is in front of the user. While it is, its pushes are not shown. */
 export function useVisibleThread(threadId) {
   const { pushNotifications } = useAdapters();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isVisible = useIsFocused() && isAppActive;
 
   useEffect(() => {
