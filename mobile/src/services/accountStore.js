@@ -69,3 +69,8 @@ export function writeAccountState({ account, preferredAudience, preferredPlayerI
 export function removeAccountState(accountId) {
   return AsyncStorage.removeItem(getStorageKey(accountId));
 }
+
+/** Tells whether `playerId` is one of the players linked to `account`. */
+export function isLinkedToPlayer(account, playerId) {
+  return account.players.some(({ id }) => id === playerId);
+}

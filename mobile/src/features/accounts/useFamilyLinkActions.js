@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { showToast } from '../../components/toast';
+import { isLinkedToPlayer } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
 import { useCreateFamilyLink, useDeleteFamilyLink } from './hooks';
 import { reportOutcome } from './reportOutcome';
@@ -18,7 +19,7 @@ export function useFamilyLinkActions() {
 
   async function confirmLink(account, player) {
     const names = getNames(account, player);
-    if (account.players.some(({ id }) => id === player.id)) {
+    if (isLinkedToPlayer(account, player.id)) {
       showToast({ message: t('link.alreadyLinked', names) });
       return;
     }

@@ -1,5 +1,5 @@
 import { getGroupPermissions } from '@tamis/domain';
-import { useAccount } from '../../services/accountStore';
+import { isLinkedToPlayer, useAccount } from '../../services/accountStore';
 import { useGroups } from '../groups/hooks';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { useRecordPermissions } from '../players/useRecordPermissions';
@@ -8,7 +8,7 @@ export function useCanAnnotate({ org_id, player_id, group_id }) {
   const account = useAccount();
   const isOrganisationCoach = useRecordPermissions().canCreate && org_id === account.org_id;
   // Seeing a post proves that a coach follows its player and is in its group, except for their own child.
-  const isOwnChild = isOrganisationCoach && account.players.some(({ id }) => id === player_id);
+  const isOwnChild = isOrganisationCoach && isLinkedToPlayer(account, player_id);
   const { isCoach } = usePlayerPermissions(isOwnChild ? player_id : null);
   const { data: groups = [] } = useGroups({ player_id }, { enabled: isOwnChild && Boolean(group_id) });
 

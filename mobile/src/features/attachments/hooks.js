@@ -2,7 +2,7 @@ import { getAttachmentPermissions } from '@tamis/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
-import { useAccount } from '../../services/accountStore';
+import { isLinkedToPlayer, useAccount } from '../../services/accountStore';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
 import { deleteAttachment, fetchAttachmentPage, updateAttachment } from './api';
@@ -21,7 +21,7 @@ export function useAttachments(filters) {
 
 export function useAttachmentPermissions(attachment) {
   const account = useAccount();
-  const isGuardian = account.players.some((player) => player.id === attachment.player_id);
+  const isGuardian = isLinkedToPlayer(account, attachment.player_id);
   return getAttachmentPermissions(account, attachment, isGuardian);
 }
 

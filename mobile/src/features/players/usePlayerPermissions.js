@@ -1,5 +1,5 @@
 import { getRecordPermissions } from '@tamis/domain';
-import { useAccount, useAudience } from '../../services/accountStore';
+import { isLinkedToPlayer, useAccount, useAudience } from '../../services/accountStore';
 import { usePlayer } from './hooks';
 
 // A coach whose child plays acts as a guardian in the family tabs, and as a coach in the staff tabs.
@@ -10,7 +10,7 @@ function useRelations(playerId) {
   if (isStaff) {
     return player?.relations?.filter((relation) => relation !== 'guardian') ?? [];
   }
-  return account.players.some((child) => child.id === playerId) ? ['guardian'] : [];
+  return isLinkedToPlayer(account, playerId) ? ['guardian'] : [];
 }
 
 /**

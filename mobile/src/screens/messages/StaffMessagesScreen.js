@@ -12,7 +12,7 @@ import { BellButton } from '../../features/notifications/BellButton';
 import { PlayersSheet } from '../../features/players/PlayersSheet';
 import { useShowDirectThread } from '../../features/threads/hooks';
 import { ThreadList } from '../../features/threads/ThreadList';
-import { useAccount } from '../../services/accountStore';
+import { isLinkedToPlayer, useAccount } from '../../services/accountStore';
 
 export function StaffMessagesScreen({ navigation }) {
   const { t } = useTranslation('threads');
@@ -24,7 +24,7 @@ export function StaffMessagesScreen({ navigation }) {
   const openSheet = () => setIsSheetOpen(true);
 
   function handleSelectPlayer({ id: playerId }) {
-    const isOwnChild = account.players.some(({ id }) => id === playerId);
+    const isOwnChild = isLinkedToPlayer(account, playerId);
     if (isOwnChild) {
       navigation.navigate('ThreadRecipients', { playerId });
     } else {
