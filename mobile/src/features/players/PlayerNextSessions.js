@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { COACHING_ROLES, hasSessionEnded } from '@tamis/domain';
-import { useQuery } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { DateBlock } from '../../components/DateBlock';
@@ -12,37 +11,24 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
-import { getServerNow, useServerNow } from '../../services/serverClock';
+import { useServerNow } from '../../services/serverClock';
 import { AttendanceBadge } from '../attendance/AttendanceBadge';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
-import { fetchSessionPage } from '../sessions/api';
 import { CancelledBadge } from '../sessions/CancelledBadge';
 import { formatSessionTitle, formatTimeAndCourt } from '../sessions/formatters';
-import { useSessionListSelector } from '../sessions/hooks';
-
-const SESSION_COUNT = 3;
-
-async function fetchNextSessions(playerId) {
-  const from = getServerNow().toISOString();
-  const page = await fetchSessionPage({ player_id: playerId, from, limit: SESSION_COUNT });
-  return page.data;
-}
+import { NEXT_SESSION_COUNT, useNextSessions } from '../sessions/hooks';
 
 export function PlayerNextSessions({ playerId }) {
   const { t } = useTranslation('players');
   const now = useServerNow();
-  const sessionsQuery = useQuery({
-    queryKey: ['sessions', 'next', playerId],
-    queryFn: () => fetchNextSessions(playerId),
-    select: useSessionListSelector(),
-  });
+  const sessionsQuery = useNextSessions(playerId);
   // An offline copy can be days old.
   const sessions = sessionsQuery.data?.filter((session) => !hasSessionEnded(session, now));
 
   return (
     <>
       <SectionHeader title={t('nextSessions')} />
-      <QueryView isCompact query={sessionsQuery} skeleton={<Skeleton rowCount={SESSION_COUNT} />}>
+      <QueryView isCompact query={sessionsQuery} skeleton={<Skeleton rowCount={NEXT_SESSION_COUNT} />}>
         {() => (
           <ListGroup>
             {sessions.map((session) => (

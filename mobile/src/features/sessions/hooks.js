@@ -1,11 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { listRecords } from '../../services/cachedRecords';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
+import { getServerNow } from '../../services/serverClock';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { useSessionOverlay } from '../attendance/hooks';
 import { createSession, fetchSession, fetchSessionPage, updateSession } from './api';
+
+export const NEXT_SESSION_COUNT = 3;
 
 /** Returns the `select` option of a list of sessions: a flat array that shows unsent attendance. */
 export function useSessionListSelector() {
@@ -20,6 +23,23 @@ export function useSessions(filters, options) {
     fetchPage: (page) => fetchSessionPage({ ...filters, ...page }),
     select: useSessionListSelector(),
     ...options,
+  });
+}
+
+export function useNextSessions(playerId) {
+  async function fetchNextSessions() {
+    const page = await fetchSessionPage({
+      player_id: playerId,
+      from: getServerNow().toISOString(),
+      limit: NEXT_SESSION_COUNT,
+    });
+    return page.data;
+  }
+
+  return useQuery({
+    queryKey: ['sessions', 'next', playerId],
+    queryFn: fetchNextSessions,
+    select: useSessionListSelector(),
   });
 }
 
