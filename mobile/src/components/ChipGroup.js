@@ -3,7 +3,7 @@ import { spacing } from '../theme';
 import { Chip } from './Chip';
 
 /** One choice among `options` (`{ value, label, icon? }`). Chips wrap, or scroll in one line if `isScrollable`. */
-export function ChipGroup({ label, options, value, onChange, isScrollable = false, isDisabled }) {
+export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
   const group = (
     <View
       role="radiogroup"
@@ -17,7 +17,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          isDisabled={isDisabled}
+
           style={styles.chip}
           onPress={() => onChange(option.value)}
         />

@@ -3,7 +3,6 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
@@ -14,7 +13,6 @@ import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectSheet } from '../../components/SelectSheet';
 import { Skeleton } from '../../components/Skeleton';
-import { spacing } from '../../theme';
 import { AccountStatusBadge } from './AccountStatusBadge';
 import { formatEmail } from './formatters';
 import { useAccounts } from './hooks';
@@ -87,11 +85,7 @@ function GuardianRow({ guardian, isPending, onUnlink }) {
       }
       onPress={() => navigation.navigate('AccountAdmin', { accountId: guardian.id })}
     >
-      <AccountStatusBadge account={guardian} style={styles.badge} />
+      <AccountStatusBadge account={guardian} />
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginTop: spacing.xs / 2 },
-});

@@ -6,7 +6,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { NextPageStatus } from '../../components/NextPageStatus';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { CommentRow } from './CommentRow';
 import { useComments } from './hooks';
 
@@ -31,7 +30,7 @@ export function CommentList({ postId }) {
       <QueryView
         isCompact
         query={commentsQuery}
-        skeleton={<Skeleton rowCount={1} />}
+
         empty={<CompactEmptyState icon={MessageCircle} title={t('emptyTitle')} message={t('emptyMessage')} />}
       >
         {(comments) => (

@@ -15,7 +15,7 @@ import { useLocalFileCleanup } from './hooks';
 import { PickedFileRow } from './PickedFileRow';
 
 /** A form field that holds one local file of `kinds`, or null. Submit it with `enqueueUpload`. */
-export function FileField({ name, label, placeholder, hint, kinds, isOptional, isConfidential }) {
+export function FileField({ name, label, placeholder, hint, kinds, isConfidential }) {
   const { t } = useTranslation('files');
   const styles = useStyles();
   const { fileSystem } = useAdapters();
@@ -31,7 +31,7 @@ export function FileField({ name, label, placeholder, hint, kinds, isOptional, i
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
+    <Field label={label} hint={hint} errorMessage={errorMessage}>
       {file ? (
         <ListGroup>
           <PickedFileRow file={file} isConfidential={isConfidential} onRemove={removeFile} />

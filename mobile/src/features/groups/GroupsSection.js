@@ -6,7 +6,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { GroupRow } from './GroupRow';
 import { useGroups } from './hooks';
@@ -36,7 +35,7 @@ export function GroupsSection({ player }) {
         actionAriaLabel={t('create.title')}
         onAction={openForm}
       />
-      <QueryView isCompact query={groupsQuery} skeleton={<Skeleton rowCount={1} />}>
+      <QueryView isCompact query={groupsQuery}>
         {(groups) => (
           <ListGroup>
             {groups.map((group) => (

@@ -7,7 +7,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAccount, useAudience } from '../../services/accountStore';
 import { formatPastTime } from '../../utils/dates';
@@ -47,7 +46,7 @@ function LatestPosts({ group, canPost }) {
       <QueryView
         isCompact
         query={postsQuery}
-        skeleton={<Skeleton rowCount={1} />}
+
         empty={
           <CompactEmptyState
             icon={Clapperboard}

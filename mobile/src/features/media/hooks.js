@@ -10,11 +10,10 @@ import { deletePost, fetchFrameTimes, fetchPost, fetchPostPage, updateCaption } 
 const PAGE_SIZE = 12;
 
 /** Queries posts page by page, newest first. `filters` has `player_id`, `group_id` or `is_own`, and `kind?`. */
-export function usePosts(filters, options) {
+export function usePosts(filters) {
   return useCursorList({
     queryKey: ['posts', 'list', filters],
     fetchPage: (page) => fetchPostPage({ ...filters, ...page, limit: PAGE_SIZE }),
-    ...options,
   });
 }
 

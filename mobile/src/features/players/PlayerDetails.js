@@ -58,7 +58,7 @@ export function GuardiansRow({ guardians }) {
   return (
     <ListRow
       leading={<IconTile icon={House} />}
-      title={formatNameList(names, names.length) || t('details.noGuardians')}
+      title={formatNameList(names, Infinity) || t('details.noGuardians')}
       subtitle={t('details.guardians')}
     />
   );

@@ -40,7 +40,7 @@ const seriesSchema = object({
   skipped_ranges: skippedRangesSchema,
 });
 
-export const newSeriesSchema = seriesSchema.shape({ end_date: createEndDateSchema('start_date') });
+export const newSeriesSchema = seriesSchema.shape({ end_date: createEndDateSchema() });
 
 export const seriesEditSchema = seriesSchema.shape({ end_date: createEndDateSchema('from_date') });
 

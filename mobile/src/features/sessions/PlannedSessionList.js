@@ -44,7 +44,7 @@ export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps })
     <>
       <QueryList renderItem={renderSession} {...listProps} />
       {selectedSession && (
-        <SessionActionSheet isOpen session={selectedSession} onClose={() => setSelectedSession(null)} />
+        <SessionActionSheet session={selectedSession} onClose={() => setSelectedSession(null)} />
       )}
     </>
   );

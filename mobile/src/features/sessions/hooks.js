@@ -17,12 +17,11 @@ export function useSessionListSelector() {
 }
 
 /** Queries sessions page by page. `filters` are the parameters of `GET /sessions`, and part of the key. */
-export function useSessions(filters, options) {
+export function useSessions(filters) {
   return useCursorList({
     queryKey: ['sessions', 'list', filters],
     fetchPage: (page) => fetchSessionPage({ ...filters, ...page }),
     select: useSessionListSelector(),
-    ...options,
   });
 }
 
