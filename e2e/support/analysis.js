@@ -30,7 +30,7 @@ export async function dragPointer(page, start, end) {
 }
 
 /** Spreads two fingers around `center`. */
-export async function pinchOpen(page, center) {
+export async function pinchToZoom(page, center) {
   const session = await page.context().newCDPSession(page);
 
   function sendTouches(type, radius) {

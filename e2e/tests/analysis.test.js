@@ -5,7 +5,7 @@ import {
   dragPointer,
   expectDisplayedFrame,
   getPagePoint,
-  pinchOpen,
+  pinchToZoom,
   postIndexedVideo,
 } from '../support/analysis.js';
 import { test } from '../support/fixtures.js';
@@ -123,7 +123,7 @@ for (const orientation of ['landscape', 'portrait']) {
 
     await test.step('drawn after a pinch on a large screen, and shown unzoomed', async () => {
       await pressButton(page, 'Delete the selected drawing');
-      await pinchOpen(page, await getPagePoint(page.locator('video'), 0.55, 0.65));
+      await pinchToZoom(page, await getPagePoint(page.locator('video'), 0.55, 0.65));
       await drawRightAngle(page);
       await expectRightAngle(page);
       await pressButton(page, 'Zoom out');

@@ -21,7 +21,7 @@ async function sendRequest(page, rowTitle) {
   await answerDialog(page, 'Send');
 }
 
-async function carryOutRequest(page, name) {
+async function confirmRequestedErasure(page, name) {
   await pressButton(page, '1 deletion request');
   await pressButton(page, 'Erase…');
   await page.getByRole('textbox', { name: `To confirm, type “${name}”` }).fill(name);
@@ -43,7 +43,7 @@ test('a family downloads its child’s record, then has the record and its accou
   expect([caption, archive[file].length]).toEqual(['First forehand', post.file.size_bytes]);
 
   await sendRequest(familyPage, 'Erase the record');
-  await carryOutRequest(adminPage, 'Léa Martin');
+  await confirmRequestedErasure(adminPage, 'Léa Martin');
   await expect(familyPage.getByText('No longer available')).toBeVisible();
   for (const page of [adminPage, familyPage]) {
     await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Léa');
@@ -51,7 +51,7 @@ test('a family downloads its child’s record, then has the record and its accou
 
   await pressButton(familyPage, 'Back');
   await sendRequest(familyPage, 'Delete my account');
-  await carryOutRequest(adminPage, 'Claire Martin');
+  await confirmRequestedErasure(adminPage, 'Claire Martin');
   await expect(familyPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
 
   await pressButton(adminPage, 'Audit log');

@@ -8,10 +8,10 @@ const RING_SIZE = 112;
 const RING_WIDTH = 10;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-const RING_CENTRE = RING_SIZE / 2;
+const RING_CENTER = RING_SIZE / 2;
 const RING_PROPS = {
-  cx: RING_CENTRE,
-  cy: RING_CENTRE,
+  cx: RING_CENTER,
+  cy: RING_CENTER,
   r: RING_RADIUS,
   fill: 'none',
   strokeWidth: RING_WIDTH,
@@ -31,7 +31,7 @@ export function RateRing({ rate, label }) {
             stroke={colors.accent}
             strokeDasharray={[(RING_LENGTH * rate) / 100, RING_LENGTH]}
             strokeLinecap="round"
-            transform={`rotate(-90 ${RING_CENTRE} ${RING_CENTRE})`}
+            transform={`rotate(-90 ${RING_CENTER} ${RING_CENTER})`}
           />
         )}
       </Svg>

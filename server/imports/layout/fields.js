@@ -31,7 +31,7 @@ function getSubject(column) {
 }
 
 // A header such as "Adhérent" also stands above numbers, answers and categories.
-function holdsNames(column) {
+function containsNames(column) {
   if (column.header.subject !== 'unspecified') {
     return true;
   }
@@ -46,7 +46,7 @@ function omitRespondentNames(headers, columns) {
   const unownedSubjects = new Set(unownedHeaders.map(({ subject }) => subject));
   const isCompleteName = unownedSubjects.has('full_name') || unownedSubjects.size > 1;
   const hasPlayerName = nameHeaders.some(
-    ({ owner, index }) => owner === 'player' && holdsNames(columns[index]),
+    ({ owner, index }) => owner === 'player' && containsNames(columns[index]),
   );
   return isCompleteName && hasPlayerName
     ? headers.filter((header) => !unownedHeaders.includes(header))

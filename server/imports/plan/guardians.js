@@ -33,10 +33,10 @@ function areNamesRelated(first, second) {
 function describeAddress(mentions, account, formatFamilyName) {
   const linkedChildren = (account?.players ?? []).map((player) => ({ player, name: account.display_name }));
   const groups = groupBy([...linkedChildren, ...mentions], ({ player }) => toMatchKey(player.last_name));
-  const fileName = mentions.find(({ name }) => name)?.name;
+  const importedName = mentions.find(({ name }) => name)?.name;
   return {
     account,
-    display_name: account?.display_name ?? fileName ?? formatFamilyName(mentions[0].player.last_name),
+    display_name: account?.display_name ?? importedName ?? formatFamilyName(mentions[0].player.last_name),
     children: [...groups.values()].map((group) => group.find(({ name }) => name) ?? group[0]),
   };
 }

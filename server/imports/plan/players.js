@@ -4,7 +4,7 @@ import { formatPhoneNumber } from '../cells/phoneNumbers.js';
 import { addIssues, isValidRow, mapValidRows } from './rows.js';
 
 // Two spellings with an equal result are not a change.
-const NORMALISERS_BY_FIELD = {
+const NORMALIZERS_BY_FIELD = {
   emergency_name: toMatchKey,
   emergency_phone: formatPhoneNumber,
   ranking: String,
@@ -12,8 +12,8 @@ const NORMALISERS_BY_FIELD = {
 
 /** An empty cell is never a change. */
 function listChanges(row, player) {
-  return Object.entries(NORMALISERS_BY_FIELD)
-    .filter(([field, normalise]) => row[field] && normalise(row[field]) !== normalise(player[field] ?? ''))
+  return Object.entries(NORMALIZERS_BY_FIELD)
+    .filter(([field, normalize]) => row[field] && normalize(row[field]) !== normalize(player[field] ?? ''))
     .map(([field]) => ({ field, value: row[field], previous_value: player[field] }));
 }
 

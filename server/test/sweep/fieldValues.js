@@ -24,11 +24,11 @@ function isDateOrTime(schema) {
 
 function getInvalidStrings({ path, schema }, example) {
   const validText = getValue(example, path) ?? 'a';
-  const isSanitised = example.sanitisedFields?.includes(path[1]);
+  const isSanitized = example.sanitizedFields?.includes(path[1]);
   return {
     'an oversized string': 'x'.repeat((schema.maxLength ?? DEFAULT_MAX_LENGTH) + 1),
-    ...(!isSanitised && { 'a NUL': `${validText}\0` }),
-    ...(!isSanitised && path[0] === 'body' && { 'a lone surrogate': `${validText}\ud800` }),
+    ...(!isSanitized && { 'a NUL': `${validText}\0` }),
+    ...(!isSanitized && path[0] === 'body' && { 'a lone surrogate': `${validText}\ud800` }),
     ...(isDateOrTime(schema) && {
       'an impossible date': '2025-02-30',
       'an impossible timestamp': '2025-02-30T10:00:00Z',

@@ -21,7 +21,7 @@ export function replaceValue(container, [key, ...nestedPath], value) {
   return key === 0 ? [child, ...(container ?? []).slice(1)] : { ...container, [key]: child };
 }
 
-function serialiseBody(body) {
+function serializeBody(body) {
   return JSON.stringify(body)?.replace(
     `"${DEEPLY_NESTED_ARRAY}"`,
     () => '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
@@ -40,7 +40,7 @@ export async function sendRequest(server, route, { caller, params, query, body, 
       ...headers,
     },
   });
-  const [response] = await once(request.end(rawBody ?? serialiseBody(body)), 'response');
+  const [response] = await once(request.end(rawBody ?? serializeBody(body)), 'response');
   const [mediaType] = response.headers['content-type'].split(';');
   return { status: response.statusCode, mediaType, text: await readText(response) };
 }

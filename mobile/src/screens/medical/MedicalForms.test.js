@@ -16,7 +16,7 @@ import { persistCache } from '../../services/cachePersistence';
 
 const OSTEOPATH = buildMedicalReader();
 
-async function nameOsteopath() {
+async function selectOsteopath() {
   mockList('GET /medical/eligible-readers', [OSTEOPATH]);
   await pressText('Add people');
   await pressText('Vincent Aubert');
@@ -64,7 +64,7 @@ describe('adding a document', () => {
   it('sends the file with its date and the named readers', async () => {
     await renderFormWithPhoto();
     await pickValidUntil('2027-08-31');
-    await nameOsteopath();
+    await selectOsteopath();
 
     await pressText('Add the document');
 
@@ -97,7 +97,7 @@ describe('adding a document', () => {
 
   it('leaves out a reader who lost access meanwhile, and says so', async () => {
     await renderFormWithPhoto();
-    await nameOsteopath();
+    await selectOsteopath();
     mockCreation(['vincent']);
 
     await pressText('Add the document');
@@ -131,7 +131,7 @@ describe('adding a document', () => {
 
   it('stores nothing medical while the upload waits for a connection', async () => {
     await renderFormWithPhoto();
-    await nameOsteopath();
+    await selectOsteopath();
     setOnline(false);
 
     await pressText('Add the document');
@@ -176,7 +176,7 @@ describe('editing a document', () => {
   it('keeps the chosen readers when the server refuses one', async () => {
     await renderEditForm(buildMedicalDocument({ otherReaders: [] }));
     mockError('PATCH /medical/first', 409, 'READER_NOT_ELIGIBLE');
-    await nameOsteopath();
+    await selectOsteopath();
 
     await pressText('Save');
 

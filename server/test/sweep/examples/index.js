@@ -16,7 +16,7 @@ import { TOURNAMENT_EXAMPLES } from './tournaments.js';
  * - `params`, `query`, `headers`, and `body` or `rawBody`
  * - `refusedRoles`: the roles that may not send it, if they are not those below the caller's
  * - `refusalStatus`: the status of a public route for a wrong signature, link or credential
- * - `sanitisedFields`: the body fields whose control characters are replaced instead of refused
+ * - `sanitizedFields`: the body fields whose control characters are replaced instead of refused
  */
 export const EXAMPLES = {
   ...ACCOUNT_EXAMPLES,

@@ -36,7 +36,7 @@ export const REVIEW_EXAMPLES = {
   'POST /assessments': ({ coach, player }) => ({
     caller: coach,
     body: { player_id: player.id, quarter: QUARTER, content: { summary: 'Pasted \0 text \ud800' } },
-    sanitisedFields: ['content', 'base_content'],
+    sanitizedFields: ['content', 'base_content'],
   }),
   'POST /assessments/{id}/preview': ({ coach, assessment }) => buildRecordRequest(coach, assessment, {}),
   'POST /assessments/{id}/publish': ({ coach, assessment }) =>
