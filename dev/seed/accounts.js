@@ -2,6 +2,7 @@ import { insertAccount, updateAccountEmail } from '@tamis/server/repos/accounts.
 import { savePasswordHash } from '@tamis/server/repos/passwords.repo.js';
 import { hashPassword } from '@tamis/server/utils/passwords.js';
 import dayjs from 'dayjs';
+import { subtractDays } from './dates.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './logins.js';
 
 // Unless it says otherwise, an account is an active, French-speaking family of the main club.
@@ -55,7 +56,7 @@ function deriveEmail(displayName) {
 
 function getInvitationDates(status, now) {
   if (status === 'invited') {
-    return { invited_at: dayjs(now).subtract(3, 'day').toDate() };
+    return { invited_at: subtractDays(now, 3) };
   }
   const invitedAt = dayjs(now).subtract(1, 'year');
   return { invited_at: invitedAt.toDate(), activated_at: invitedAt.add(1, 'day').toDate() };

@@ -5,6 +5,7 @@ import { announceCancellation } from '@tamis/server/services/cancellations.servi
 import dayjs from 'dayjs';
 import { getClassSession } from './classes.js';
 import { switchAccount } from './context.js';
+import { subtractDays } from './dates.js';
 
 const ANNOUNCEMENTS = [
   {
@@ -73,7 +74,7 @@ async function seedReadings(context, { family, coach }) {
 
 export async function seedAnnouncements(context, demo) {
   for (const { authorKey, ageDays, classKeys, ...fields } of ANNOUNCEMENTS) {
-    const now = dayjs(context.now).subtract(ageDays, 'day').toDate();
+    const now = subtractDays(context.now, ageDays);
     await createAnnouncement(await switchAccount({ ...context, now }, demo.accounts[authorKey]), {
       ...fields,
       id: randomUUID(),

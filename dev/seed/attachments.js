@@ -1,8 +1,8 @@
 import { insertAttachment } from '@tamis/server/repos/attachments.repo.js';
 import { storeFile } from '@tamis/server/services/files.service.js';
-import dayjs from 'dayjs';
 import { getClassSession } from './classes.js';
 import { switchAccount } from './context.js';
+import { subtractDays } from './dates.js';
 import { createDrillDiagram, createHandout } from './handouts.js';
 
 const TODAY_U12 = { classKey: 'u12', dayOffset: 0 };
@@ -66,9 +66,7 @@ export async function seedAttachments(context, demo) {
   for (const [index, { authorKey, audience, slot, ...handout }] of ATTACHMENTS.entries()) {
     const authorContext = await switchAccount(context, demo.accounts[authorKey]);
     const session = await getClassSession(context, demo, slot);
-    const now = dayjs(context.now)
-      .subtract(index + 1, 'day')
-      .toDate();
+    const now = subtractDays(context.now, index + 1);
     await insertAttachment(
       { ...authorContext, now },
       {

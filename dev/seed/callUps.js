@@ -1,10 +1,10 @@
-import { addDays, getReminderTime } from '@tamis/domain';
+import { getReminderTime } from '@tamis/domain';
 import { runQuery } from '@tamis/server/database/query.js';
 import { getCallUps, insertCallUps } from '@tamis/server/repos/callUps.repo.js';
 import { notifyAboutCallUps } from '@tamis/server/services/callUpChanges.service.js';
-import { toInstant } from '@tamis/server/utils/timeZones.js';
 import dayjs from 'dayjs';
 import { switchAccount } from './context.js';
+import { getDemoInstant } from './dates.js';
 
 // `deadlineOffset` counts days from today. `answers` maps each player's key to an answer, or to null.
 const CALL_UPS = [
@@ -71,7 +71,7 @@ function saveAnswer(context, callUp, { status, guardian }) {
 
 async function seedCallUp(context, demo, { tournamentKey, authorKey, deadlineOffset, note = null, answers }) {
   const authorContext = await switchAccount(context, demo.accounts[authorKey]);
-  const deadline = toInstant(addDays(demo.today, deadlineOffset), '18:00', 'Europe/Paris');
+  const deadline = getDemoInstant(demo.today, deadlineOffset, '18:00');
   const rows = await insertCallUps(authorContext, {
     player_ids: Object.keys(answers).map((playerKey) => demo.players[playerKey].id),
     tournament_id: demo.tournaments[tournamentKey].id,

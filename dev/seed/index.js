@@ -9,6 +9,7 @@ import { seedAttendance } from './attendance.js';
 import { seedCallUps } from './callUps.js';
 import { seedClasses } from './classes.js';
 import { seedAuditLog, seedDeletionRequests } from './dataRights.js';
+import { DEMO_TIME_ZONE } from './dates.js';
 import { seedMedicalDocuments } from './medical.js';
 import { seedMessages } from './messages.js';
 import { backdateNotifications, discardDeliveryJobs } from './notifications.js';
@@ -37,7 +38,7 @@ export async function isDatabaseEmpty(server) {
  */
 export function seedDemoData(server, now = new Date()) {
   return runInTransaction({ ...createOwnerContext(server), now }, async (context) => {
-    const demo = { today: toCalendarDate(now, 'Europe/Paris') };
+    const demo = { today: toCalendarDate(now, DEMO_TIME_ZONE) };
     demo.organisations = await seedOrganisations(context);
     demo.accounts = await seedAccounts(context, demo);
     demo.players = await seedPlayers(context, demo);

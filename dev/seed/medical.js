@@ -2,8 +2,8 @@ import { addDays } from '@tamis/domain';
 import { runQuery } from '@tamis/server/database/query.js';
 import { storeFile } from '@tamis/server/services/files.service.js';
 import { createDocument } from '@tamis/server/services/medical.service.js';
-import { toInstant } from '@tamis/server/utils/timeZones.js';
 import { switchAccount } from './context.js';
+import { getDemoInstant } from './dates.js';
 import { renderMedicalPaper } from './medicalPapers.js';
 
 // Days are counted from today. An opening is [account key, day offset, time].
@@ -106,11 +106,10 @@ function listAttestations({ accounts, players }) {
 }
 
 async function backdateDocument(context, documentId, { uploadDayOffset, openings }, { accounts, today }) {
-  const getInstant = (dayOffset, time) => toInstant(addDays(today, dayOffset), time, 'Europe/Paris');
   // Marked as reminded, so that the hourly job sends no push for the demo data.
   await runQuery(context, {
     text: 'UPDATE medical_documents SET created_at = $2, reminded_valid_until = valid_until WHERE id = $1',
-    values: [documentId, getInstant(uploadDayOffset, '20:40')],
+    values: [documentId, getDemoInstant(today, uploadDayOffset, '20:40')],
   });
   for (const [accountKey, dayOffset, time] of openings) {
     await runQuery(context, {
@@ -118,7 +117,7 @@ async function backdateDocument(context, documentId, { uploadDayOffset, openings
         INSERT INTO medical_openings (id, document_id, account_id, opened_at)
         VALUES (gen_random_uuid(), $1, $2, $3)
       `,
-      values: [documentId, accounts[accountKey].id, getInstant(dayOffset, time)],
+      values: [documentId, accounts[accountKey].id, getDemoInstant(today, dayOffset, time)],
     });
   }
 }

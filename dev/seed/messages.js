@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@tamis/domain';
 import { findRow, runQuery } from '@tamis/server/database/query.js';
 import { getThread } from '@tamis/server/repos/threads.repo.js';
 import { storeFile } from '@tamis/server/services/files.service.js';
 import { markMessagesRead, sendMessage } from '@tamis/server/services/messages.service.js';
 import { openThread } from '@tamis/server/services/threads.service.js';
-import { toInstant } from '@tamis/server/utils/timeZones.js';
 import dayjs from 'dayjs';
 import { switchAccount } from './context.js';
 import { CONVERSATIONS, DRAW_FILE_NAME } from './conversations.js';
+import { getDemoInstant } from './dates.js';
 import { readDemoMedia } from './demoMedia.js';
 import { createHandout } from './handouts.js';
 
@@ -23,7 +22,7 @@ function toSendingTime(time, now, today) {
     return dayjs(now).subtract(time, 'minute').toDate();
   }
   const [dayOffset, clockTime] = time;
-  return toInstant(addDays(today, dayOffset), clockTime, 'Europe/Paris');
+  return getDemoInstant(today, dayOffset, clockTime);
 }
 
 async function buildMessageFields(context, content) {

@@ -1,9 +1,8 @@
-import { addDays } from '@tamis/domain';
 import { createComment } from '@tamis/server/services/comments.service.js';
 import { storeFile } from '@tamis/server/services/files.service.js';
 import { createPost } from '@tamis/server/services/posts.service.js';
-import { toInstant } from '@tamis/server/utils/timeZones.js';
 import { switchAccount } from './context.js';
+import { getDemoInstant } from './dates.js';
 import { readDemoMedia, VOICE_NOTE_WAVEFORM } from './demoMedia.js';
 
 // Oldest first. Days are counted from today. A comment is [account key, time on the same day, text].
@@ -102,7 +101,7 @@ async function seedPost(context, { accounts, players, today }, definition) {
   const player = players[playerKey];
 
   function switchAccountAt(accountKey, clockTime) {
-    const now = toInstant(addDays(today, dayOffset), clockTime, 'Europe/Paris');
+    const now = getDemoInstant(today, dayOffset, clockTime);
     return switchAccount({ ...context, now }, accounts[accountKey]);
   }
 

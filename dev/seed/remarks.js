@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { upsertRemarks } from '@tamis/server/repos/remarks.repo.js';
-import dayjs from 'dayjs';
 import { switchAccount } from './context.js';
+import { subtractDays } from './dates.js';
 
 // [age in days, author's account key, player keys, body]
 const REMARKS = [
@@ -47,7 +47,7 @@ const REMARKS = [
 export async function seedRemarks(context, { accounts, players }) {
   for (const [ageDays, authorKey, playerKeys, body] of REMARKS) {
     const authorContext = await switchAccount(context, accounts[authorKey]);
-    const now = dayjs(context.now).subtract(ageDays, 'day').toDate();
+    const now = subtractDays(context.now, ageDays);
     const player_ids = playerKeys.map((playerKey) => players[playerKey].id);
     await upsertRemarks({ ...authorContext, now }, { player_ids, batch_id: randomUUID(), body });
   }

@@ -1,7 +1,7 @@
 import { addDays } from '@tamis/domain';
 import { createProgramme } from '@tamis/server/services/physicalProgrammes.service.js';
-import dayjs from 'dayjs';
 import { switchAccount } from './context.js';
+import { subtractDays } from './dates.js';
 
 // An exercise is [name, sets, reps, unit, times a week, note].
 const PROGRAMMES = [
@@ -125,7 +125,7 @@ function toExercise([name, sets, reps, reps_unit, per_week, note = null]) {
 
 export async function seedTraining(context, { accounts, players, today }) {
   for (const { playerKey, editorKey, ageDays, exercises } of PROGRAMMES) {
-    const now = dayjs(context.now).subtract(ageDays, 'day').toDate();
+    const now = subtractDays(context.now, ageDays);
     await createProgramme(await switchAccount({ ...context, now }, accounts[editorKey]), {
       player_id: players[playerKey].id,
       exercises: exercises.map(toExercise),
@@ -141,7 +141,7 @@ export async function seedTraining(context, { accounts, players, today }) {
       minutes,
       effort,
       note,
-      created_at: dayjs(context.now).subtract(ageDays, 'day').toDate(),
+      created_at: subtractDays(context.now, ageDays),
     })),
   );
   await context.models.TrainingLog.bulkCreate(records, { transaction: context.transaction });
