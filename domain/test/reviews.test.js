@@ -31,7 +31,7 @@ describe('mergeAssessmentContent', () => {
     expect(mergeSummary(stored, base, edited)).toBe(expectedText);
   });
 
-  it('leaves the other fields alone', () => {
+  it('leaves the other fields unchanged', () => {
     const content = mergeAssessmentContent({ summary: 'Good', tactics_level: 2 }, {}, { tactics_level: 3 });
 
     expect(content).toEqual({ summary: 'Good', tactics_level: 3 });

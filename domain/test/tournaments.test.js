@@ -17,7 +17,7 @@ describe('getCallUpStatus', () => {
 });
 
 describe('isCallUpOpen', () => {
-  it('trusts an expiry that the server reported over a slow clock', () => {
+  it('prefers an expiry that the server reported to a slow clock', () => {
     const callUp = { status: 'expired', deadline: DEADLINE, tournament: { is_cancelled: false } };
 
     expect(isCallUpOpen(callUp, new Date(BEFORE_DEADLINE))).toBe(false);

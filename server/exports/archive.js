@@ -24,7 +24,7 @@ function createJsonEntry({ name, records }) {
   return { name: `${name}.json`, content: `${JSON.stringify(value, null, 2)}\n` };
 }
 
-/** Returns null if the bytes are gone: a download can last hours, during which records get deleted. */
+/** Returns null for a missing file: a download can last hours, during which records get deleted. */
 async function openFileStream(context, key) {
   const stream = createReadStream(context.fileStorage.getFilePath(key, 'content'));
   try {

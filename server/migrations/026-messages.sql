@@ -1,5 +1,5 @@
 -- Sending or deleting a message takes the next revision of its thread. A deleted message keeps its row,
--- without content, so that a phone that was offline learns of the deletion.
+-- without content, so that a phone that was offline receives the deletion.
 CREATE TABLE messages (
   -- The client generates id, so a replay is a conflict.
   id uuid PRIMARY KEY,

@@ -33,7 +33,7 @@ async function claimAttachment(context, thread, key) {
 
 export async function sendMessage(context, threadId, { id, body, attachment_key }) {
   const thread = await threadsRepo.lockThread(context, threadId);
-  // First, so that a retry learns that it succeeded even if the thread has closed since.
+  // First, so that a retry returns the saved record even if the thread has closed since.
   if (await messagesRepo.hasSentMessage(context, threadId, id)) {
     return messagesRepo.getMessage(context, threadId, id);
   }

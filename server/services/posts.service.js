@@ -20,7 +20,7 @@ export async function assertCanAddressGroup(context, player, groupId) {
 }
 
 export async function createPost(context, fields) {
-  // First, so that a retry learns that it succeeded even if the consent or the group has changed since.
+  // First, so that a retry returns the saved record even if the consent or the group has changed since.
   await claimFile(context, fields.file_key, [FILE_KINDS_BY_POST_KIND[fields.kind]]);
   const [player] = await getWritablePlayers(context, [fields.player_id], POST_WRITE_RULE);
   if (fields.group_id) {

@@ -8,7 +8,7 @@ import { toStoredFileName } from '../utils/fileNames.js';
 
 const conversionsByUploadId = new Map();
 
-/** Moves the poster's thumbnail to `outputDirectory`. Returns false if it is gone or a record has it. */
+/** Moves the poster's thumbnail to `outputDirectory`. Returns false if it is missing or a record has it. */
 async function movePosterThumbnail(context, posterKey, outputDirectory) {
   const isPosterAvailable = await filesRepo.deleteUnattachedFile(context, posterKey);
   if (isPosterAvailable) {

@@ -60,7 +60,7 @@ export const filePicker = {
     const result = await getDocumentAsync({
       type: kinds.map((kind) => MIME_PATTERNS_BY_KIND[kind]),
       multiple: isMultiple,
-      // iOS already hands over a copy; a second one would leave the first behind.
+      // iOS already returns a copy; a second one would orphan the first.
       copyToCacheDirectory: Platform.OS === 'android',
     });
     return listAssets(result);

@@ -27,7 +27,7 @@ async function requestCameraPermission() {
     : response;
 }
 
-// The system's photo picker hands over only what the user selects, so the app never asks for the whole
+// The system's photo picker returns only what the user selects, so the app never asks for the whole
 // library. iOS can still forbid access, in Settings or Screen Time.
 async function getPhotosPermission() {
   const isDenied = Platform.OS === 'ios' && (await getMediaLibraryPermissionsAsync()).status === 'denied';

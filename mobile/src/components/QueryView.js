@@ -6,7 +6,7 @@ function isEmptyArray(data) {
 }
 
 /**
- * Renders `children(query.data)`, or `empty` when `isEmpty(query.data)`. Cached data wins over an error.
+ * Renders `children(query.data)`, or `empty` when `isEmpty(query.data)`. Cached data overrides an error.
  * `isCompact` suits one section among several.
  */
 export function QueryView({

@@ -40,7 +40,7 @@ describe.each([false, true])('without data, when isCompact is %s', (isCompact) =
   });
 });
 
-it('shows cached data in place of an error', () => {
+it('shows cached data instead of an error', () => {
   renderQuery({ data: ['Léa'], isError: true, error: { code: 'TIMEOUT' } });
 
   expect(screen.getByText('Léa')).toBeOnTheScreen();

@@ -67,7 +67,7 @@ it('loads again when the connection returns', async () => {
   await waitForUrl(file.thumbnail_url);
 });
 
-it('forgets a renewal when its row is recycled for another file', async () => {
+it('discards a renewal when its row is recycled for another file', async () => {
   const otherFile = buildFile({ kind: 'image' });
   renderImage();
   failLoad();

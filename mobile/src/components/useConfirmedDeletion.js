@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { showErrorToast, showToast } from './toast';
 
-/** Returns a function that asks for confirmation, calls `deleteRecord`, and resolves to whether it is gone. */
+/** Returns a function that asks for confirmation, calls `deleteRecord`, and resolves to true on success. */
 export function useConfirmedDeletion({ title, message, successMessage, deleteRecord, onDeleted }) {
   const { t } = useTranslation();
   const { dialogs } = useAdapters();

@@ -7,7 +7,7 @@ import { readJson, writeJson } from './storage';
 const STORAGE_KEY = 'clockOffsetMs';
 const DEFAULT_TICK_INTERVAL_MS = 10_000;
 
-// The Date header is truncated to seconds and delayed by the network: a smaller change is noise.
+// The Date header is truncated to seconds and delayed by the network: a smaller change is jitter.
 const MIN_OFFSET_CHANGE_MS = 2_000;
 
 const useClockStore = create(() => ({ offsetMs: 0 }));

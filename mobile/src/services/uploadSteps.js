@@ -51,7 +51,7 @@ async function createRecord(upload, { handler, signal }) {
       return null;
     }
     if (error.code === 'NOT_FOUND') {
-      // Either the key has expired, or what the record belongs to is gone.
+      // Either the key has expired, or the record's parent was deleted.
       await resetIfExpired(upload, fetchUpload(transfer.id, signal));
     }
     throw error;

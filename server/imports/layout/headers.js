@@ -94,7 +94,7 @@ function identifiesPlayer({ subject, owner }) {
   return [...NAME_SUBJECTS, 'unspecified', 'birth_date'].includes(subject);
 }
 
-/** Tells whether `cells` name two things that identify a player, such as a last name and a birth date. */
+/** Tells whether `cells` name two fields that identify a player, such as a last name and a birth date. */
 export function isHeaderRow(cells) {
   const headers = cells.map(parseHeader).filter((header) => header && identifiesPlayer(header));
   return new Set(headers.map((header) => header.subject)).size >= 2;

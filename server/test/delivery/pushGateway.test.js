@@ -125,7 +125,7 @@ describe('the e-mail fallback', () => {
     expect(await listMails(server, family.email)).toMatchObject([{ subject: 'Session cancelled for Léa' }]);
   });
 
-  it('mails an account whose only token is dead', async () => {
+  it('mails an account whose only token is invalid', async () => {
     const { family, markPlayer } = await createDeliveryFixture(server);
     server.gateway.tokenErrors.set(await registerDevice(family), 'Unregistered');
 

@@ -128,7 +128,7 @@ describe('a request to erase a child', () => {
     expect(await closeRequest(otherGuardian, request)).toMatchObject({ status: 403 });
   });
 
-  it('outlives the account of its author', async () => {
+  it('remains after the erasure of its author', async () => {
     const { admin, family, player } = await createClubFixture(server);
     await requestDeletion(family);
     await requestDeletion(family, player);

@@ -111,7 +111,7 @@ describe('the download of an export', () => {
     expect(openings).toMatchObject([{ display_name: 'Claire Martin' }]);
   });
 
-  it('lists in its index a file whose bytes are gone', async () => {
+  it('lists in its index a file that is missing from storage', async () => {
     const { admin, family, player } = await createClubFixture(server);
     const post = await createPost(admin, player);
     await rm(server.fileStorage.getFilePath(post.file.key, 'content'));

@@ -183,7 +183,7 @@ describe('the request role', () => {
     await expect(queryAs(server, club.family, statement)).rejects.toThrow(MISSING_GRANT);
   });
 
-  it.each(UNNAMED_CALLERS)('learns no reader from the SECURITY DEFINER functions as %s', async (caller) => {
+  it.each(UNNAMED_CALLERS)('gets no reader from the SECURITY DEFINER functions as %s', async (caller) => {
     const { rows } = await queryAs(
       server,
       club[caller],

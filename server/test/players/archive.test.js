@@ -155,7 +155,7 @@ describe('an archived player', () => {
     expect(await getData(admin.client.get('/reviews/worklist', { quarter: '2027-Q1' }))).toEqual([]);
   });
 
-  it('brings the family no announcement', async () => {
+  it('causes no announcement to the family', async () => {
     const { admin, family } = await createArchivedFixture();
 
     await createAnnouncement(admin);
@@ -163,7 +163,7 @@ describe('an archived player', () => {
     expect(await getData(family.client.get('/announcements'))).toEqual([]);
   });
 
-  it('brings no invitation reminder to a family without another child', async () => {
+  it('causes no invitation reminder to a family without another child', async () => {
     const club = await createClubFixture(server);
     const { admin, player } = club;
     const sibling = await createPlayer(admin, { first_name: 'Hugo' });

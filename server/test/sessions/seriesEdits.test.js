@@ -89,7 +89,7 @@ describe('series dates', () => {
     expect(await listSessionValues(admin, 'series_date')).toEqual([getSeriesDate(0), getSeriesDate(3)]);
   });
 
-  it('brings back the sessions of a removed holiday, with their attendance', async () => {
+  it('restores the sessions of a removed holiday, with their attendance', async () => {
     const { family, player, sessions, editSeries } = await createSeriesFixture(server);
     await sendAttendanceUpdate(family, { session: sessions[1], player, status: 'excused' });
     await editSeries({ skipped_ranges: buildSkippedWeeks(1, 2) });

@@ -77,7 +77,7 @@ describe('planSeriesEdit', () => {
     expect(plan.addedEarlierSessions).toMatchObject([{ series_date: '2027-03-24', court: '3' }]);
   });
 
-  it('does not bring back a session that was deleted by hand', () => {
+  it('does not restore a session that was deleted by hand', () => {
     const plan = planEdit({
       sessions: planSessions(SERIES, timeZone).slice(1),
       changes: { end_date: '2027-04-07' },

@@ -99,7 +99,7 @@ describe('editing a session', () => {
     expect(response.body.data).toMatchObject({ player_ids: [], players: [{ status: 'late' }] });
   });
 
-  it('puts a removed player back with the recorded attendance', async () => {
+  it('restores a removed player with the recorded attendance', async () => {
     const club = await createClubFixture(server);
     const session = await createSession(club);
     await sendAttendanceUpdate(club.coach, { session, player: club.player, status: 'late' });

@@ -157,7 +157,7 @@ describe('withdrawing call-ups', () => {
     expect(await listNotificationTypes(family)).toEqual(['call_up_withdrawn']);
   });
 
-  it('is silent for an expired one', async () => {
+  it('sends no notification for an expired one', async () => {
     const { admin, family, callUp } = await createCallUpFixture(server);
     await backdateDeadline(server, callUp);
 

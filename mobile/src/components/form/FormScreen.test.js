@@ -54,7 +54,7 @@ it('submits the values that the schema casts', async () => {
   expect(onSubmit).toHaveBeenCalledWith({ email: 'claire@example.org' });
 });
 
-it('shows a validation error in place of submitting', async () => {
+it('shows a validation error instead of submitting', async () => {
   const onSubmit = jest.fn();
   await renderForm({ email: '', onSubmit });
 

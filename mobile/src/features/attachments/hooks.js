@@ -32,7 +32,7 @@ export function useUpdateAudience(attachmentId) {
   });
 }
 
-/** Returns a function that asks for confirmation, deletes `attachment`, and resolves to whether it is gone. */
+/** Returns a function that asks for confirmation, deletes `attachment`, and resolves to true on success. */
 export function useDeleteAttachment(attachment) {
   const { t } = useTranslation('attachments');
 

@@ -3,7 +3,7 @@ import { apiClient } from '../../services/apiClient';
 // Longer than the server allows for an erasure, which can delete thousands of files.
 const ERASURE_TIMEOUT_MS = 40_000;
 
-/** A record that is already gone counts as erased. */
+/** A record that no longer exists counts as erased. */
 async function eraseRecord(path) {
   try {
     await apiClient.delete(path, { timeout: ERASURE_TIMEOUT_MS, isLongRunning: true });

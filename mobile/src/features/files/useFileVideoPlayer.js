@@ -16,7 +16,7 @@ export function useFileVideoPlayer(file, { isCached = false, configurePlayer, on
   }
   const isBuffering = !hasLoaded || status === 'loading';
 
-  // Expiry is checked too, because a player takes several seconds to give up on a refused request.
+  // Expiry is checked too, because a player takes several seconds to report a refused request.
   const hasFailed = status === 'error' || (isBuffering && hasUrlExpired(file));
   const reportFailure = useEffectEvent(onLoadError);
   useEffect(() => {

@@ -6,7 +6,7 @@ import { setPlaybackMode } from './audioModes';
 const PLAYER_OPTIONS = { updateInterval: 100 };
 
 function seekPlayer(player, positionMs) {
-  // Without the two tolerances, iOS may land anywhere in the file.
+  // Without the two tolerances, iOS may seek to any position in the file.
   return player.seekTo(positionMs / 1000, 0, 0);
 }
 

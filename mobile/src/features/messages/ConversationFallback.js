@@ -13,7 +13,7 @@ const SKELETON_BUBBLES = [
   { width: '60%', height: 42, alignSelf: 'flex-end' },
 ];
 
-/** Takes the place of the messages. As a ScrollView, it also closes the keyboard on a tap. */
+/** Replaces the message list. As a ScrollView, it also closes the keyboard on a tap. */
 export function StateContainer({ children }) {
   const styles = useStyles();
   return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>;

@@ -57,7 +57,7 @@ describe('headings', () => {
 describe('delivery statuses', () => {
   const ownMessage = { sender: mother };
 
-  it('stand under the last read and the last sent message', () => {
+  it('appear under the last read and the last sent message', () => {
     const rows = buildMotherRows(Array(4).fill(ownMessage), { readSequences: { coach: 2 } });
 
     expect(listStatuses(rows).map((status) => status?.name)).toEqual([undefined, 'read', undefined, 'sent']);

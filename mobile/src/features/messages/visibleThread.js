@@ -10,7 +10,7 @@ export function isThreadVisible(threadId) {
   return visibleThreadIds.has(threadId);
 }
 
-/** Returns whether the thread's screen is in front of the user. While it is, its pushes are not shown. */
+/** Returns whether the thread's screen is focused in the active app. While it is, its pushes are not shown. */
 export function useVisibleThread(threadId) {
   const { pushNotifications } = useAdapters();
   const isAppActive = useIsAppActive();

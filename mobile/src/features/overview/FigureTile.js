@@ -8,7 +8,7 @@ import { formatNumber } from '../../utils/numbers';
 
 const MIN_WIDTH = 132;
 
-/** A tile of a wrapping row, with a `count` of things to deal with. */
+/** A tile of a wrapping row, with a `count` of items that need action. */
 export function FigureTile({ icon, count, title, detail, onPress }) {
   const { fontScale } = useWindowDimensions();
 

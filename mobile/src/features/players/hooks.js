@@ -40,7 +40,7 @@ export function usePlayer(playerId, options) {
 }
 
 /**
- * Returns `playerQuery` and the best `player` at hand. A list's record has no `relations`, `classes` or
+ * Returns `playerQuery` and the fullest cached `player`. A list's record has no `relations`, `classes` or
  * `guardians`, but it shows at once and offline.
  */
 export function useKnownPlayer(playerId) {

@@ -15,7 +15,7 @@ import { createClassificationOptions, STANDARD_VALUES } from './classifications'
 
 const schema = object({ to: createEndDateSchema('from').nullable() });
 
-/** Open while mounted. It offers the `classifications` of the catalogue, so that no choice is a dead end. */
+/** Open while mounted. It offers the `classifications` of the catalogue, so that every option has results. */
 export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUES, onApply, onClose }) {
   const { t } = useTranslation('tournaments');
   const form = useForm({ resolver: yupResolver(schema), defaultValues: filters });

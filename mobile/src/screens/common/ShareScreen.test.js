@@ -103,7 +103,7 @@ describe('the family', () => {
     expect(await screen.findByText('Keeps the record. No other organisation sees it.')).toBeOnTheScreen();
   });
 
-  it('learns whom to ask to end a share', async () => {
+  it('is told whom to ask to end a share', async () => {
     await renderProfile([activeShare]);
 
     await pressText('Shared since 8 Oct 2025');

@@ -29,7 +29,7 @@ describe('the export', () => {
     await pressText('Download the record');
   }
 
-  it('hands the URL to the browser', async () => {
+  it('opens the URL in the browser', async () => {
     await renderExport();
 
     await pressText('Download');

@@ -27,7 +27,7 @@ async function renderProfile(fields) {
   return adapters;
 }
 
-it('shows the attendance rate with the sessions behind it', async () => {
+it('shows the attendance rate with the sessions that it counts', async () => {
   await renderProfile({ attendance_rate: 94, attendance_counts: { present: 15, excused: 1 } });
 
   expect(screen.getByText('94% attendance')).toBeOnTheScreen();

@@ -61,7 +61,7 @@ describe('marking', () => {
     expect(screen.getByText('Family: illness')).toBeOnTheScreen();
   });
 
-  it('marks the rest present, leaving other marks and reports alone', async () => {
+  it('marks the rest present, leaving other marks and reports unchanged', async () => {
     await renderRoster({ players: [hugo, lea, buildPlayer({ first_name: 'Zoé', ...FAMILY_REPORT })] });
     pressControl('Late, Hugo Martin');
 
@@ -167,7 +167,7 @@ describe('unsaved marks', () => {
     expect(await screen.findByLabelText('Late, Hugo Martin')).toBeChecked();
   });
 
-  it('are gone once the coach has discarded them', async () => {
+  it('are cleared once the coach has discarded them', async () => {
     await renderRoster();
     pressControl('Late, Hugo Martin');
 

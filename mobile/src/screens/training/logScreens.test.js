@@ -172,7 +172,7 @@ describe('offline', () => {
     expect(screen.getByText('8 · Very hard')).toBeOnTheScreen();
   });
 
-  it('treats the deletion of a log that is already gone as done', async () => {
+  it('treats the deletion of a missing log as a success', async () => {
     mockList('GET /training/logs', [LOG]);
     mockError('DELETE /training/logs/log', 404, 'NOT_FOUND');
     await renderTraining();
