@@ -135,9 +135,14 @@ describe('the author', () => {
     await pressText('Read by 2 of 3');
   }
 
-  it('sees who has not read it, then who has', async () => {
+  it('sees who has not read it', async () => {
     await openSentAnnouncement();
+
     expect(await screen.findByText('Nathalie Petit')).toBeOnTheScreen();
+  });
+
+  it('sees who has read it', async () => {
+    await openSentAnnouncement();
 
     await pressText('Read (2)');
 

@@ -163,7 +163,15 @@ describe('a push', () => {
 
     expect(shouldShowPush(buildMessagePush(server.thread.id))).toBe(false);
     expect(shouldShowPush(buildMessagePush('other-thread'))).toBe(true);
+  });
+
+  it('shows a banner again once its thread is closed', async () => {
+    const server = mockThread();
+    const { pushNotifications } = await renderThread(server);
+    const [shouldShowPush] = pushNotifications.setForegroundFilter.mock.lastCall;
+
     await pressLabel('Back');
+
     expect(shouldShowPush(buildMessagePush(server.thread.id))).toBe(true);
   });
 });

@@ -193,15 +193,25 @@ describe('unsaved marks', () => {
     expect(screen.getByLabelText('Late, Hugo Martin')).toBeChecked();
   });
 
-  it('become pending when saved offline, and no longer hold the coach back', async () => {
-    const { dialogs } = await renderRoster();
+  it('become pending when saved offline', async () => {
+    await renderRoster();
     setOnline(false);
     pressControl('Absent, Léa Martin');
 
     pressControl('Save attendance');
+
     expect(await screen.findByText('Saved on your phone, waiting to be sent')).toBeOnTheScreen();
+  });
+
+  it('need no confirmation to leave once saved offline', async () => {
+    const { dialogs } = await renderRoster();
+    setOnline(false);
+    pressControl('Absent, Léa Martin');
+    pressControl('Save attendance');
+    await screen.findByText('Saved on your phone, waiting to be sent');
 
     pressControl('Back');
+
     expect(dialogs.confirm).not.toHaveBeenCalled();
   });
 });
