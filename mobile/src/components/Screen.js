@@ -14,6 +14,7 @@ import { useRefreshControl } from './useRefreshControl';
 /**
  * The frame of a screen: a large title in a tab, a back button elsewhere. With `isScrollable`, children get
  * the screen margin, gaps and `onRefresh`; without it they fill the screen, as QueryList needs.
+ * `isNetworkRequired` makes the offline banner say that the screen's changes are not queued.
  */
 export function Screen({
   title,
@@ -21,6 +22,7 @@ export function Screen({
   isSubtitleBelow,
   actions,
   footer,
+  isNetworkRequired = false,
   isScrollable = false,
   scrollViewProps,
   onRefresh,
@@ -28,7 +30,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const banners = useContext(ScreenBannersContext);
+  const renderBanners = useContext(ScreenBannersContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -56,7 +58,7 @@ export function Screen({
           actions={actions}
           isLarge={isTab}
         />
-        {banners}
+        {renderBanners?.({ isNetworkRequired })}
       </View>
       <View style={styles.body}>
         {isScrollable ? (

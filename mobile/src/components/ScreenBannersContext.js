@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Holds the element that every Screen renders under its header, such as the offline banner. */
+/** Holds `renderBanners({ isNetworkRequired })`, whose result every Screen shows under its header. */
 export const ScreenBannersContext = createContext(null);

@@ -18,14 +18,16 @@ import { StaffNavigator } from './StaffNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
-const signedInBanners = (
-  <>
-    <ConnectionBanner />
-    <RefusalBanner />
-    <FailedUploadsBanner />
-    <EmailConfirmationBanner />
-  </>
-);
+function renderSignedInBanners({ isNetworkRequired }) {
+  return (
+    <>
+      <ConnectionBanner isNetworkRequired={isNetworkRequired} />
+      <RefusalBanner />
+      <FailedUploadsBanner />
+      <EmailConfirmationBanner />
+    </>
+  );
+}
 
 // One provider per root screen, so that open sheets unmount with their account's navigator.
 function renderScreenLayout({ children }) {
@@ -47,7 +49,7 @@ export function RootNavigator({ apiUrl, onReady }) {
   }
 
   return (
-    <ScreenBannersContext value={audience && signedInBanners}>
+    <ScreenBannersContext value={audience ? renderSignedInBanners : null}>
       <NavigationContainer ref={navigationRef} linking={linking} theme={theme} onReady={handleReady}>
         <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={STACK_SCREEN_OPTIONS}>
           {/* Each sign-in discards the history, including the link screen that led to it. */}

@@ -20,12 +20,14 @@ import { useDiscardGuard } from './useDiscardGuard';
  * `confirmSubmit(values)` cancels the save by resolving to false.
  * `onDiscard()` is called when the user confirms leaving without saving.
  * `footerNote` says under the button what saving will do.
+ * `isQueued` is for an `onSubmit` that writes to the offline or upload queue, and so works offline.
  */
 export function FormScreen({
   form,
   submitLabel,
   submitVariant,
   footerNote,
+  isQueued = false,
   isSubmitDisabled = false,
   fieldNamesByErrorCode = {},
   secondarySubmit,
@@ -93,7 +95,7 @@ export function FormScreen({
 
   return (
     <FormProvider {...form}>
-      <Screen isScrollable footer={footer} {...screenProps}>
+      <Screen isScrollable isNetworkRequired={!isQueued} footer={footer} {...screenProps}>
         <View style={styles.fields}>{children}</View>
       </Screen>
     </FormProvider>

@@ -105,6 +105,7 @@ export function AnalysisEditor({ post, controller }) {
 
   return (
     <DarkScreen
+      isNetworkRequired
       title={t('title', { name })}
       subtitle={<FramePosition controller={controller} />}
       actions={

@@ -38,7 +38,7 @@ export function ImportIntroduction() {
   );
 
   return (
-    <Screen isScrollable title={t('title')} footer={footer}>
+    <Screen isNetworkRequired isScrollable title={t('title')} footer={footer}>
       <HeroCard>
         <Text role="heading" variant="subtitle" tone="onHero">
           {t('introduction.title')}

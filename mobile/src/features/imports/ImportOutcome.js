@@ -40,7 +40,7 @@ export function ImportOutcome({ result: { summary, classes } }) {
   );
 
   return (
-    <Screen isScrollable title={t('title')} footer={footer}>
+    <Screen isNetworkRequired isScrollable title={t('title')} footer={footer}>
       {omissions !== '' && <Banner tone="warning" message={t('outcome.omissions', { omissions })} />}
       <EmptyState
         icon={Check}

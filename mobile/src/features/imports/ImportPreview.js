@@ -58,6 +58,7 @@ export function ImportPreview({ saveMutation }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable={!previewQuery.data}
       title={t('preview.title')}
       subtitle={file.file_name}

@@ -71,6 +71,7 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, save
 
   return (
     <FormScreen
+      isQueued
       form={form}
       title={t(`titles.${files.length > 1 ? 'several' : getPostKind(files[0]?.kind ?? initialKind)}`, {
         count: files.length,

@@ -9,12 +9,14 @@ function retryRequests() {
   invalidateQueries();
 }
 
-export function ConnectionBanner() {
+export function ConnectionBanner({ isNetworkRequired }) {
   const { t } = useTranslation('sync');
   const status = useConnectionStatus();
 
   if (status === 'offline') {
-    return <Banner tone="warning" icon={CloudOff} message={t('offline')} />;
+    return (
+      <Banner tone="warning" icon={CloudOff} message={t(isNetworkRequired ? 'networkRequired' : 'offline')} />
+    );
   }
   if (status === 'degraded') {
     return (

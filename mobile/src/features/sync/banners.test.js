@@ -4,7 +4,7 @@ import { mockAttendanceSave, mockData, mockRoute } from '../../../test/apiMock';
 import { setNetworkState, setOnline } from '../../../test/device';
 import { pressButton } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { enqueueAttendanceChanges } from '../attendance/queueItems';
 
 const LATE_REPORT_MESSAGE =
@@ -32,6 +32,24 @@ it('shows the offline banner without a network', async () => {
   setOnline(false);
 
   expect(screen.getByText('Offline — changes will sync')).toBeOnTheScreen();
+});
+
+it('says that a form whose save is not queued needs a connection', async () => {
+  await renderApp({ account: buildAccount() });
+  navigateTo('ChangePassword');
+
+  setOnline(false);
+
+  expect(screen.getByText(/^Offline/)).toHaveTextContent('Offline — changes here need a connection');
+});
+
+it('promises to sync on a form whose save is queued', async () => {
+  await renderApp({ account: buildAccount() });
+  navigateTo('AbsenceRange');
+
+  setOnline(false);
+
+  expect(screen.getByText(/^Offline/)).toHaveTextContent('Offline — changes will sync');
 });
 
 it('shows the retry banner when the network is up and the server is unreachable', async () => {

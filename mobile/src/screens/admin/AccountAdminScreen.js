@@ -50,6 +50,7 @@ export function AccountAdminScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t('title')}
       actions={editButton}

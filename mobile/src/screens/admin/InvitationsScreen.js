@@ -31,7 +31,7 @@ export function InvitationsScreen() {
     );
   }
   return (
-    <Screen title={t('title')} footer={<SendInvitationsButtons progress={progress} />}>
+    <Screen isNetworkRequired title={t('title')} footer={<SendInvitationsButtons progress={progress} />}>
       <RecipientList progress={progress} />
     </Screen>
   );

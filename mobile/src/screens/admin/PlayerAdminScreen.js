@@ -41,6 +41,7 @@ export function PlayerAdminScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t('players:player')}
       actions={<EditPlayerButton player={player} />}

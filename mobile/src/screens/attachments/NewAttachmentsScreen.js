@@ -53,6 +53,7 @@ export function NewAttachmentsScreen({ route }) {
 
   return (
     <FormScreen
+      isQueued
       form={form}
       title={t('add.title', { count: files.length })}
       subtitle={formatDatedSessionTitle(session)}

@@ -42,6 +42,7 @@ export function CalendarSubscriptionScreen() {
   return (
     // The key scrolls a new address into view.
     <Screen
+      isNetworkRequired
       key={url}
       isScrollable
       title={t('title')}

@@ -48,6 +48,7 @@ export function ShareScreen({ route }) {
   );
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t('title')}
       subtitle={formatFullName(player)}

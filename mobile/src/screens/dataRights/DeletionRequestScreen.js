@@ -42,6 +42,7 @@ export function DeletionRequestScreen({ route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={title}
       subtitle={player ? formatFullName(player) : account.display_name}

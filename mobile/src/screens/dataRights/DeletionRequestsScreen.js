@@ -13,7 +13,7 @@ export function DeletionRequestsScreen() {
   const requestsQuery = useDeletionRequests();
 
   return (
-    <Screen title={t('requests.title')}>
+    <Screen isNetworkRequired title={t('requests.title')}>
       <QueryList
         query={requestsQuery}
         isGrouped={false}

@@ -48,6 +48,7 @@ export function AbsenceRangeScreen({ route }) {
 
   return (
     <FormScreen
+      isQueued
       form={form}
       title={t('range.title')}
       subtitle={players.length === 1 && players[0].first_name}

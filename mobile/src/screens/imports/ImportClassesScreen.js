@@ -53,7 +53,7 @@ export function ImportClassesScreen({ navigation }) {
     );
 
   return (
-    <Screen title={t('classes.title')} footer={footer}>
+    <Screen isNetworkRequired title={t('classes.title')} footer={footer}>
       <QueryList
         query={previewQuery}
         items={[

@@ -50,7 +50,13 @@ export function ImportColumnsScreen({ navigation, route }) {
   );
 
   return (
-    <Screen isScrollable title={t('columns.title')} subtitle={t('columns.hint')} footer={footer}>
+    <Screen
+      isNetworkRequired
+      isScrollable
+      title={t('columns.title')}
+      subtitle={t('columns.hint')}
+      footer={footer}
+    >
       <ListGroup>
         {columns.map((column) => (
           <ListRow

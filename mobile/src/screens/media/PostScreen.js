@@ -54,6 +54,7 @@ export function PostScreen({ navigation, route }) {
   }
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t(`kinds.${post.kind}`)}
       subtitle={formatFullName(post.player)}

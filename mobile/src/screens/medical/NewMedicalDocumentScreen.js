@@ -21,6 +21,7 @@ export function NewMedicalDocumentScreen({ route }) {
   return (
     <MedicalFormScreen
       hasFileField
+      isQueued
       title={t('create.title')}
       submitLabel={t('create.submit')}
       playerId={playerId}

@@ -53,6 +53,7 @@ export function AssessmentPreviewScreen({ route }) {
 
   return (
     <DarkScreen
+      isNetworkRequired
       title={t('preview.title')}
       subtitle={t('preview.subtitle')}
       footer={

@@ -42,6 +42,7 @@ export function UploadReviewScreen({ route }) {
   }
   return (
     <FormScreen
+      isQueued
       form={form}
       title={t('upload.title')}
       submitLabel={t('assessments:publish.action')}

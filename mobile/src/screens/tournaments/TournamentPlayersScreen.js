@@ -53,6 +53,7 @@ export function TournamentPlayersScreen({ route }) {
 
   return (
     <Screen
+      isNetworkRequired
       title={t('tournament')}
       actions={<TournamentActionsButton tournament={tournament} />}
       footer={canPlanTournament(tournament, getTodayDate()) && addButton}

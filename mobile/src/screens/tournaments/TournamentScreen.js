@@ -20,6 +20,7 @@ export function TournamentScreen({ route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t('tournament')}
       subtitle={player && formatFullName(player)}

@@ -35,6 +35,7 @@ export function TournamentsScreen({ route }) {
   }
   return (
     <Screen
+      isNetworkRequired
       title={t('title')}
       subtitle={formatFullName(player)}
       footer={isCoach && !player.archived_at && CoachButton && <CoachButton player={player} />}

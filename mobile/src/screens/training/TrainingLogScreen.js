@@ -48,6 +48,7 @@ export function TrainingLogScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      isQueued
       form={form}
       title={log ? t('logForm.editTitle') : t('logs.add')}
       subtitle={formatFullName(player)}
