@@ -1,6 +1,8 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { usePendingUploads } from '../features/files/hooks';
+import { POST_UPLOAD_TYPE } from '../features/media/uploadHandler';
 import { CaptureScreen } from '../screens/media/CaptureScreen';
 import { EditCaptionScreen } from '../screens/media/EditCaptionScreen';
 import { EditCommentScreen } from '../screens/media/EditCommentScreen';
@@ -10,7 +12,6 @@ import { NewVoiceNoteScreen } from '../screens/media/NewVoiceNoteScreen';
 import { PlayerMediaScreen } from '../screens/media/PlayerMediaScreen';
 import { PostScreen } from '../screens/media/PostScreen';
 import { UnsentPostScreen } from '../screens/media/UnsentPostScreen';
-import { useUploadStore } from '../services/uploadQueue';
 import { createTabOptions, Stack } from './navigators';
 
 // Android films in the display's orientation: locked in portrait, it would record landscape videos sideways.
@@ -39,7 +40,7 @@ export const postingScreens = (
 
 export function useStaffMediaTabOptions() {
   const { t } = useTranslation('media');
-  const draftCount = useUploadStore(({ uploads }) => uploads.filter((upload) => upload.isDraft).length);
+  const draftCount = usePendingUploads(POST_UPLOAD_TYPE).filter((upload) => upload.isDraft).length;
   return {
     ...createTabOptions(t('title'), Clapperboard),
     tabBarAccessibilityLabel: t('tabLabel', { count: draftCount }),

@@ -9,8 +9,8 @@ import { AttachmentActionsButton } from './AttachmentActionsButton';
 import { AttachmentRow } from './AttachmentRow';
 import { useAttachmentPermissions, useAttachments } from './hooks';
 
-/** Every attachment that matches `filters`, under the pending `uploads`. */
-export function AttachmentList({ filters, uploads = [], emptyMessage }) {
+/** Every attachment that matches `filters`, under the pending `uploads`, whose drafts have `onResume(upload)`. */
+export function AttachmentList({ filters, uploads = [], emptyMessage, onResume }) {
   const { t } = useTranslation('attachments');
   const query = useAttachments(filters);
   // A socket event can bring the record before its upload has left the queue.
@@ -20,7 +20,7 @@ export function AttachmentList({ filters, uploads = [], emptyMessage }) {
   const uploadList = (
     <ListGroup>
       {unsentUploads.map((upload) => (
-        <PendingUploadRow key={upload.id} upload={upload} />
+        <PendingUploadRow key={upload.id} upload={upload} onOpenForm={upload.isDraft && onResume ? () => onResume(upload) : undefined} />
       ))}
     </ListGroup>
   );

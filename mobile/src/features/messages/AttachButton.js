@@ -20,9 +20,16 @@ export function AttachButton({ thread, readers }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [pickedFiles, setPickedFiles] = useState([]);
 
-  function sendFiles(files) {
+  async function sendFiles(files) {
     setPickedFiles([]);
-    enqueueFiles(thread, files).then(haptics.playSelection, showErrorToast);
+    try {
+      await enqueueFiles(thread, files);
+      haptics.playSelection();
+    } catch (error) {
+      // A capture cannot be picked again, so the sheet keeps it for another attempt.
+      setPickedFiles(files.filter((file) => file.isOnlyCopy));
+      showErrorToast(error);
+    }
   }
 
   function handlePick(files) {

@@ -7,6 +7,7 @@ import { object } from 'yup';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useConnectionStatus } from '../../services/connectivity';
+import { discardFile } from '../../services/uploadDrafts';
 import { formatFullName } from '../../utils/names';
 import { createRequiredSelectionSchema } from '../../utils/validation';
 import { usePlayer } from '../players/hooks';
@@ -14,7 +15,7 @@ import { CaptionField, captionSchema } from './CaptionField';
 import { ConsentBanner } from './ConsentBanner';
 import { usePostAudiences } from './hooks';
 import { GENERAL_AUDIENCE, PostAudienceField } from './PostAudienceField';
-import { discardPostFile, enqueuePost } from './postQueue';
+import { enqueuePost } from './postQueue';
 
 const schema = object({ caption: captionSchema, audience: createRequiredSelectionSchema() });
 
@@ -58,7 +59,7 @@ export function PostFormScreen({ player: initialPlayer, group, initialKind, save
   }
 
   function discardFiles() {
-    files.forEach((file) => discardPostFile(fileSystem, file));
+    files.forEach((file) => discardFile(fileSystem, file));
   }
 
   function showFeed(groupId) {

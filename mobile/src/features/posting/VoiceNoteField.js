@@ -12,12 +12,13 @@ import { Card } from '../../components/Card';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { KeepAwake } from '../../components/KeepAwake';
 import { Text } from '../../components/Text';
+import { discardFile } from '../../services/uploadDrafts';
 import { spacing, useTheme } from '../../theme';
 import { formatPlaybackTime } from '../../utils/files';
 import { useLocalFileCleanup } from '../files/hooks';
 import { LocalVoiceNote } from '../media/LocalVoiceNote';
 import { getBarCount, Waveform } from '../media/Waveform';
-import { discardPostFile, saveDraftPost } from './postQueue';
+import { saveDraftPost } from './postQueue';
 import { RecordButton } from './RecordButton';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
@@ -58,7 +59,7 @@ export function VoiceNoteField({ name, player, group }) {
     });
     if (isConfirmed) {
       field.onChange([]);
-      await Promise.all([discardPostFile(fileSystem, file), recorder.startRecording()]);
+      await Promise.all([discardFile(fileSystem, file), recorder.startRecording()]);
     }
   }
 

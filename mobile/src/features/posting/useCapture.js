@@ -3,8 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { showErrorToast } from '../../components/toast';
+import { discardFile } from '../../services/uploadDrafts';
 import { prepareCapture } from '../files/fileSources';
-import { discardPostFile, saveDraftPost } from './postQueue';
+import { saveDraftPost } from './postQueue';
 
 /**
  * Drives the Camera of `cameraRef`, stores its output as a draft post for `player` and `group`, and passes the
@@ -38,7 +39,7 @@ export function useCapture(cameraRef, { player, group, onCapture }) {
       if (isMountedRef.current) {
         bypassGuard(() => onCapture(file));
       } else {
-        await discardPostFile(fileSystem, file);
+        await discardFile(fileSystem, file);
       }
     } catch {
       setStatus('idle');

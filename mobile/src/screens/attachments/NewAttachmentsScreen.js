@@ -14,22 +14,25 @@ import { useLocalFileCleanup } from '../../features/files/hooks';
 import { PickedFileRow } from '../../features/files/PickedFileRow';
 import { formatDatedSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
-import { enqueueUpload } from '../../services/uploadQueue';
+import { discardFile, submitFile } from '../../services/uploadDrafts';
 
-/** Chooses the audience of the picked `files` of `session`, then queues them. */
+/**
+ * Chooses the audience of the picked `files` of `session`, then queues them. With `isResumed`, the file is a
+ * draft from the session's list, where it stays if the user leaves.
+ */
 export function NewAttachmentsScreen({ route }) {
   const { t } = useTranslation('attachments');
-  const { dialogs } = useAdapters();
-  const { session: initialSession, files: pickedFiles } = route.params;
+  const { dialogs, fileSystem } = useAdapters();
+  const { session: initialSession, files: pickedFiles, isResumed = false } = route.params;
   const session = useSession(initialSession.id).data ?? initialSession;
   // No audience is preselected: sending a child's picture to other families must be a decision.
-  const form = useForm({ defaultValues: { files: [], audience: '' } });
+  const form = useForm({ defaultValues: { files: isResumed ? pickedFiles : [], audience: '' } });
   const { control, getValues, setValue } = form;
   const [files, audience] = useWatch({ control, name: ['files', 'audience'] });
   const hasPicture = files.some((file) => isPictureKind(file.kind));
   useLocalFileCleanup(pickedFiles);
 
-  // The files count as unsaved changes, since one taken with the camera exists nowhere else.
+  // New files count as unsaved changes, since one taken with the camera exists nowhere else.
   useEffect(() => setValue('files', pickedFiles, { shouldDirty: true }), [setValue, pickedFiles]);
 
   function removeFile({ uri }) {
@@ -42,13 +45,17 @@ export function NewAttachmentsScreen({ route }) {
     const queuedFiles = [];
     try {
       for (const file of files) {
-        await enqueueUpload({ type: ATTACHMENT_UPLOAD_TYPE, file, payload });
+        await submitFile({ type: ATTACHMENT_UPLOAD_TYPE, file, payload });
         queuedFiles.push(file);
       }
     } catch (error) {
       queuedFiles.forEach(removeFile);
       throw error;
     }
+  }
+
+  function discardFiles() {
+    files.forEach((file) => discardFile(fileSystem, file));
   }
 
   return (
@@ -62,6 +69,7 @@ export function NewAttachmentsScreen({ route }) {
       footerNote={audience ? t('add.backgroundNote') : t('add.audienceRequired')}
       confirmSubmit={() => confirmConsent(dialogs, { session, audience, hasPicture })}
       onSubmit={enqueueFiles}
+      onDiscard={isResumed ? undefined : discardFiles}
     >
       <AudienceField
         name="audience"

@@ -11,15 +11,20 @@ import { formatDatedSessionTitle } from '../../features/sessions/formatters';
 import { useSession } from '../../features/sessions/hooks';
 import { useAccount } from '../../services/accountStore';
 import { isAccessLost } from '../../services/ApiError';
+import { getQueuedFile } from '../../services/uploadDrafts';
 
 /** With the route param `playerId`, the screen shows what that player's family sees. */
-export function SessionAttachmentsScreen({ route }) {
+export function SessionAttachmentsScreen({ navigation, route }) {
   const { t } = useTranslation('attachments');
   const { sessionId, playerId } = route.params;
   const account = useAccount();
   const { data: session, error } = useSession(sessionId);
   const uploads = usePendingUploads(ATTACHMENT_UPLOAD_TYPE, { session_id: sessionId });
   const canAttach = !playerId && COACHING_ROLES.includes(account.role) && session?.org_id === account.org_id;
+
+  function resumeDraft(upload) {
+    navigation.navigate('NewAttachments', { session, files: [getQueuedFile(upload)], isResumed: true });
+  }
 
   return (
     <Screen
@@ -38,6 +43,7 @@ export function SessionAttachmentsScreen({ route }) {
           filters={{ session_id: sessionId, player_id: playerId }}
           uploads={playerId ? [] : uploads}
           emptyMessage={canAttach ? t('empty.authorMessage') : t('empty.readerMessage')}
+          onResume={session && resumeDraft}
         />
       )}
     </Screen>

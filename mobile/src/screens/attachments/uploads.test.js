@@ -1,9 +1,10 @@
 import { BYTES_PER_MB } from '@tamis/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { openSessionFiles, pickFiles, sendToAudience } from '../../../test/attachments';
+import { mockRoute } from '../../../test/apiMock';
+import { openSessionFiles, pickFiles, sendToAudience, session } from '../../../test/attachments';
 import { setOnline } from '../../../test/device';
-import { pressText } from '../../../test/press';
+import { pressButton, pressText } from '../../../test/press';
 import { navigateTo, restartApp } from '../../../test/renderApp';
 import { waitForAbort } from '../../../test/uploadMock';
 import { signOut } from '../../features/auth/authLifecycle';
@@ -47,6 +48,64 @@ describe('a pending upload', () => {
     fireEvent.press(screen.getByLabelText('Cancel sending Match routine.pdf'));
 
     await waitFor(() => expect(fileSystem.listUris()).toEqual([]));
+  });
+});
+
+describe('a clip that was filmed and not sent', () => {
+  async function filmClip() {
+    const adapters = await openSessionFiles();
+    adapters.filePicker.selectFiles({ kind: 'video' });
+    await pressText('Add a file');
+    await pressText('Film a video');
+    await screen.findByText('Staff only');
+    return adapters;
+  }
+
+  it('can be sent from Today after a restart', async () => {
+    await restartApp(await filmClip());
+
+    await pressText('Open');
+    await pressText('Continue');
+    await sendToAudience('Families');
+
+    expect(await screen.findByText('240 KB · for families')).toBeOnTheScreen();
+  });
+
+  it('is deleted when its form is discarded', async () => {
+    const { fileSystem } = await filmClip();
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(fileSystem.listUris()).toEqual([]));
+  });
+
+  it('stays a draft when its resumed form is left', async () => {
+    await restartApp(await filmClip());
+    await pressText('Open');
+    await pressText('Continue');
+    await pressText('Families');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Draft · not sent yet')).toBeOnTheScreen();
+  });
+
+  it('is not counted among the drafts of the Media tab', async () => {
+    await restartApp(await filmClip());
+
+    await screen.findByText(/^Video not sent/);
+
+    expect(screen.getByLabelText('Media')).toBeOnTheScreen();
+  });
+
+  it('can be saved to the phone once its session is deleted', async () => {
+    const adapters = await filmClip();
+    mockRoute(`GET /sessions/${session.id}`).reply(404, { code: 'NOT_FOUND' });
+
+    await restartApp(adapters);
+    await pressText('Details');
+
+    expect(await screen.findByText('Save a copy')).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,7 @@ import { LocalVoiceNote } from '../../features/media/LocalVoiceNote';
 import { usePostAudiences } from '../../features/posting/hooks';
 import { GENERAL_AUDIENCE } from '../../features/posting/PostAudienceField';
 import { PostFormScreen } from '../../features/posting/PostFormScreen';
-import { getQueuedFile } from '../../features/posting/postQueue';
+import { getQueuedFile } from '../../services/uploadDrafts';
 import { radii } from '../../theme';
 
 // Without its group, a post has no audience until the user chooses one: the general audience is wider.

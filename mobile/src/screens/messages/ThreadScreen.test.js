@@ -137,6 +137,38 @@ describe('sending', () => {
     ]);
   });
 
+  async function takePhoto({ filePicker }) {
+    filePicker.selectFiles({ kind: 'image' });
+    await pressLabel('Attach a file');
+    await pressText('Take a photo');
+  }
+
+  it('sends a photo that was taken just before a restart', async () => {
+    const server = mockThread();
+    mockUploadRoutes();
+    const adapters = await renderThread(server);
+    setOnline(false);
+    await takePhoto(adapters);
+    await screen.findByText('Waiting for a connection');
+
+    await restartApp(adapters);
+    setOnline(true);
+
+    await expectRequestBodies(`POST ${server.path}/messages`, [{ attachment_key: expect.stringMatching(/^key:Photo/) }]);
+  });
+
+  it('keeps a photo that could not be queued, to be sent again', async () => {
+    const server = mockThread();
+    mockUploadRoutes();
+    const adapters = await renderThread(server);
+    jest.spyOn(adapters.fileSystem, 'moveToUploadDirectory').mockRejectedValueOnce(new Error('ENOSPC'));
+    await takePhoto(adapters);
+
+    await pressText('Send the file');
+
+    await expectRequestBodies(`POST ${server.path}/messages`, [{ attachment_key: expect.stringMatching(/^key:Photo/) }]);
+  });
+
   it('sends the text that follows a file that failed', async () => {
     const server = mockThread();
     mockUploadRoutes().onChunk.mockReturnValue([422, { code: 'FILE_DAMAGED' }]);

@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { CancelSessionsButton } from '../../features/announcements/CancelSessionsButton';
 import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
+import { DraftAttachmentBanners } from '../../features/attachments/DraftAttachmentBanners';
 import { UnsavedRosterBanners } from '../../features/attendance/UnsavedRosterBanners';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
@@ -55,6 +56,7 @@ export function TodayScreen({ navigation }) {
   const header = (
     <>
       <UnsavedRosterBanners />
+      <DraftAttachmentBanners />
       <WeekStrip
         selectedDate={selectedDate}
         todayDate={todayDate}
