@@ -5,9 +5,22 @@ import { OperatorError } from '../utils/errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const REQUEST_STATEMENT_TIMEOUT_MS = 30_000;
+// Without probes, a LISTEN connection would never notice that its host has gone.
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+// Sequelize adds its error listener a microtask after connecting. A termination that is read together with
+// the end of the handshake would be an unhandled `error` event, which ends the process.
+class GuardedClient extends pg.Client {
+  constructor(config) {
+    super(config);
+    // The client's next query rejects, which reports the error.
+    this.on('error', () => {});
+  }
+}
 
 function createSequelize({ DATABASE_URL, DATABASE_POOL_SIZE }) {
   const sequelize = new Sequelize(DATABASE_URL, {
+    dialectModule: { ...pg, Client: GuardedClient },
     logging: false,
     pool: { max: DATABASE_POOL_SIZE, acquire: CONNECTION_TIMEOUT_MS },
     dialectOptions: { connectionTimeoutMillis: CONNECTION_TIMEOUT_MS },
@@ -38,7 +51,12 @@ async function getRequestRole(owner, databaseUrl) {
 
 // graphile-worker and the socket.io adapter take a pg pool, in which each holds a LISTEN connection.
 function createListenerPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
-  const pool = new pg.Pool({ connectionString: DATABASE_URL, max: DATABASE_POOL_SIZE });
+  const pool = new pg.Pool({
+    connectionString: DATABASE_URL,
+    max: DATABASE_POOL_SIZE,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  });
   const logError = (error) => logger.warn({ err: error }, 'PostgreSQL connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));

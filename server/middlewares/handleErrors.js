@@ -1,15 +1,6 @@
 import { constants } from 'node:os';
-import { ConnectionError } from 'sequelize';
+import { isDatabaseUnavailable } from '../database/errors.js';
 import { HttpError } from '../utils/errors.js';
-
-// PostgreSQL's codes for a connection that a shutdown, a crash or an administrator has ended.
-const TERMINATED_CONNECTION_CODES = ['57P01', '57P02'];
-
-function isDatabaseUnavailable(error) {
-  return (
-    error instanceof ConnectionError || TERMINATED_CONNECTION_CODES.includes((error.original ?? error).code)
-  );
-}
 
 function toHttpError(error) {
   if (error instanceof HttpError) {
