@@ -1,10 +1,13 @@
-import { once } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { createOwnerContext } from '../database/context.js';
 import { hasEarlierRunningJob } from '../repos/jobs.repo.js';
+import { startLoop } from '../utils/loops.js';
 
 const EARLIER_JOB_POLL_INTERVAL_MS = 50;
+const FIRST_FETCH_TIMEOUT_MS = 3000;
+const POOL_RESTART_DELAY_MS = 500;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
 // graphile-worker warns of fewer connections than workers, although batching needs only a few.
@@ -16,7 +19,7 @@ function getLogLevel(level, message) {
 // by its correction, nor a voided link by its replacement. Neither job holds a connection meanwhile.
 async function waitForEarlierJobs(dependencies, job) {
   while (await hasEarlierRunningJob(createOwnerContext(dependencies), job)) {
-    await setTimeout(EARLIER_JOB_POLL_INTERVAL_MS);
+    await sleep(EARLIER_JOB_POLL_INTERVAL_MS);
   }
 }
 
@@ -56,15 +59,45 @@ export function createPoolOptions(dependencies, jobs, runningJobs = new Set()) {
   };
 }
 
-/** Runs a pool until `signal` aborts, or until it fails to record a result, which stops it for good. */
-export async function runPool(options, signal) {
-  const abortPromise = once(signal, 'abort');
+// A pool that fails to record a result stops for good. It then miscounts its unrecorded results, so
+// `runner.promise` may never settle; only its events tell that its running jobs have ended.
+function waitForPoolFailure(events) {
+  return Promise.all([
+    once(events, 'pool:fatalError'),
+    Promise.race([
+      once(events, 'pool:gracefulShutdown:complete'),
+      once(events, 'pool:gracefulShutdown:error'),
+    ]),
+  ]);
+}
+
+// A pool whose first query fails caches that failure, and never fetches a job.
+function waitForFirstFetchTimeout(events) {
+  return new Promise((resolve) => {
+    events.once('pool:create', () => {
+      const timer = setTimeout(resolve, FIRST_FETCH_TIMEOUT_MS).unref();
+      events.once('localQueue:getJobs:complete', () => clearTimeout(timer));
+    });
+  });
+}
+
+/** Runs a pool until `signal` aborts or the pool can no longer run jobs, and waits for its running jobs. */
+async function runPool(options, signal) {
+  const events = new EventEmitter();
+  const failurePromise = waitForPoolFailure(events);
+  const stopConditions = [once(signal, 'abort'), failurePromise, waitForFirstFetchTimeout(events)];
   const runner = await run({
     ...options,
+    events,
     // One query fetches the jobs of all the pool's workers.
     preset: { extends: [options.preset], worker: { localQueue: { size: options.concurrency } } },
   });
-  await Promise.race([runner.promise, abortPromise.then(() => runner.stop())]);
-  // `stop` does not wait for a pool that was already stopping.
-  await runner.promise;
+  await Promise.race([runner.promise, ...stopConditions]);
+  // `stop` rejects if the runner has stopped, and does not wait for a pool that was already stopping.
+  await Promise.race([Promise.allSettled([runner.stop(), runner.promise]), failurePromise]);
+}
+
+/** Runs a pool with graphile-worker's `options`, and replaces it when it fails. Returns a stop function. */
+export function startPool(options, onError) {
+  return startLoop((signal) => runPool(options, signal), { delayMs: POOL_RESTART_DELAY_MS, onError });
 }

@@ -7,7 +7,7 @@ import { deleteAbandonedUploads, deleteUnusedBytes } from './files.job.js';
 import { HEARTBEAT_INTERVAL_MS, sendHeartbeat } from './heartbeat.js';
 import { sendMedicalReminders } from './medicalReminders.job.js';
 import { deliverNotification, sendNotificationMail } from './notifications.job.js';
-import { createPoolOptions, runPool } from './pool.js';
+import { createPoolOptions, startPool } from './pool.js';
 import { broadcastTournamentChange, sendCallUpReminders } from './tournaments.job.js';
 
 // A job takes `(context, payload, job)`. If it throws, or its process is killed, it runs again.
@@ -29,7 +29,6 @@ const MAIL_JOBS = { sendActivationMail, sendEmailChangedMail, sendNotificationMa
 const JOB_CONCURRENCY = 100;
 // SMTP servers limit the connections of one client.
 const MAIL_CONCURRENCY = 4;
-const POOL_RESTART_DELAY_MS = 500;
 
 // Times are UTC. rescheduleFailedJobs caps graphile-worker's backoff, which grows to six hours.
 export const CRONTAB = `
@@ -45,13 +44,12 @@ export function startWorker(dependencies) {
   const runningJobs = new Set();
   const onError = (error) => dependencies.logger.error({ err: error }, 'Job worker failed');
 
-  function startPool(jobs, runOptions) {
-    const options = { ...createPoolOptions(dependencies, jobs, runningJobs), ...runOptions };
-    return startLoop((signal) => runPool(options, signal), { delayMs: POOL_RESTART_DELAY_MS, onError });
+  function startJobPool(jobs, runOptions) {
+    return startPool({ ...createPoolOptions(dependencies, jobs, runningJobs), ...runOptions }, onError);
   }
 
-  const stopMainPool = startPool(JOBS, { concurrency: JOB_CONCURRENCY, crontab: CRONTAB });
-  const stopMailPool = startPool(MAIL_JOBS, { concurrency: MAIL_CONCURRENCY, parsedCronItems: [] });
+  const stopMainPool = startJobPool(JOBS, { concurrency: JOB_CONCURRENCY, crontab: CRONTAB });
+  const stopMailPool = startJobPool(MAIL_JOBS, { concurrency: MAIL_CONCURRENCY, parsedCronItems: [] });
   const stopHeartbeat = startLoop(() => sendHeartbeat(dependencies, runningJobs), {
     delayMs: HEARTBEAT_INTERVAL_MS,
     onError,

@@ -18,5 +18,8 @@ export async function waitForShutdownSignal() {
     process.on('SIGINT', resolve);
     process.on('SIGTERM', resolve);
   });
-  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(() => {
+    console.error(`The shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
 }

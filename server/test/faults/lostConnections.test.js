@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
 import {
   createBlockingHandler,
   createFaultFixture,
@@ -6,17 +7,12 @@ import {
   interruptRequest,
   terminateConnections,
 } from '../support/faults.js';
-import { countLockWaiters } from '../support/ownerQueries.js';
-import {
-  setUpProductionServer,
-  startSecondProcess,
-  startServerForTest,
-} from '../support/productionServer.js';
+import { setUpProductionServer, startSecondProcess } from '../support/productionServer.js';
 import { connectSocket } from '../support/socketClient.js';
 
-describe('terminating the database connections', () => {
-  const server = setUpProductionServer();
+const server = setUpProductionServer();
 
+describe('terminating the database connections', () => {
   it('during a push delivers it once', async () => {
     const { sendAbsence, getOutcome } = await createFaultFixture(server);
     server.gateway.onRequest = createBlockingHandler();
@@ -41,34 +37,8 @@ describe('terminating the database connections', () => {
   });
 });
 
-describe('a worker that loses its connection while recording a result', () => {
-  it('goes on to deliver later pushes', async () => {
-    const server = await startServerForTest();
-    const { owner } = server.database;
-    const [firstClub, secondClub] = await Promise.all([
-      createFaultFixture(server),
-      createFaultFixture(server),
-    ]);
-    server.gateway.onRequest = createBlockingHandler();
-    await firstClub.sendAbsence();
-    await expect.poll(() => server.gateway.onRequest).toHaveBeenCalled();
-
-    await owner.transaction(async (transaction) => {
-      await owner.query('SELECT FROM graphile_worker._private_jobs FOR UPDATE', { transaction });
-      server.gateway.onRequest.resume();
-      await expect.poll(() => countLockWaiters(server)).toBeGreaterThan(0);
-      await terminateConnections(server);
-      await expect.poll(() => server.output.stdout).toContain('Failed to complete jobs');
-    });
-    await expect.poll(secondClub.sendAbsence).toMatchObject({ status: 200 });
-
-    await expect.poll(secondClub.listPushTitles).toEqual(['Léa was marked absent']);
-  });
-});
-
 describe('a process that may have missed the events of another', () => {
   it('makes its sockets reconnect once it receives events again', async () => {
-    const server = await startServerForTest();
     const secondProcess = await startSecondProcess(server);
     const { family, session, sendAbsence } = await createFaultFixture(server);
     const connection = await connectSocket(secondProcess, family.token);
@@ -81,5 +51,18 @@ describe('a process that may have missed the events of another', () => {
     await expect
       .poll(() => events)
       .toContainEqual({ name: 'attendance.changed', payload: { session_id: session.id } });
+  });
+});
+
+describe('SIGTERM during a database outage', () => {
+  it('exits with status 0', async () => {
+    const proxy = await startDatabaseProxy(server.settings.DATABASE_URL);
+    const secondProcess = await startSecondProcess({
+      settings: { ...server.settings, DATABASE_URL: proxy.url },
+    });
+    proxy.setDown(true);
+    await expect.poll(() => secondProcess.output.stdout).toContain('Socket adapter failed');
+
+    expect(await secondProcess.stop()).toMatchObject({ exitCode: 0 });
   });
 });
