@@ -26,6 +26,7 @@ async function sendLinkMail(ownerContext, accountId, { purpose, path, isEligible
     return composeAccountMail(account, purpose, `${context.config.PUBLIC_URL}/${path}?token=${token}`);
   });
   if (mail) {
+    // It has no `id`: a retry voids the previous link, so its mail must not be dropped as a duplicate.
     await ownerContext.mailer.send(mail);
   }
 }
@@ -46,7 +47,12 @@ export function sendPasswordResetMail(context, { account_id }) {
   });
 }
 
-export async function sendEmailChangedMail(context, { account_id, previous_email }) {
+export async function sendEmailChangedMail(context, { account_id, previous_email }, job) {
   const account = await accountsRepo.getAccount(context, account_id);
-  await context.mailer.send({ ...composeAccountMail(account, 'email_changed'), to: previous_email });
+  await context.mailer.send({
+    ...composeAccountMail(account, 'email_changed'),
+    to: previous_email,
+    id: `${account_id}.${job.created_at.getTime()}`,
+    date: job.created_at,
+  });
 }

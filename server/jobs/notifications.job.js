@@ -90,5 +90,6 @@ export async function sendNotificationMail(context, { notification_id, account_i
   const { title, body } = formatForAccount(notification, account);
   const t = getTranslator(account.locale);
   const note = t(account.status === 'active' ? 'mail.notification.note' : 'mail.notification.invitedNote');
-  await context.mailer.send(composeMail(account, { subject: title, message: body, note }));
+  const mail = composeMail(account, { subject: title, message: body, note });
+  await context.mailer.send({ ...mail, id: notification.id, date: notification.created_at });
 }

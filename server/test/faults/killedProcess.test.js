@@ -1,3 +1,6 @@
+import { createApiClient } from '@tamis/dev/testing/apiClient.js';
+import { uploadImage } from '@tamis/dev/testing/fileFixtures.js';
+import { listPosts, sendPost } from '@tamis/dev/testing/postFixtures.js';
 import { describe, expect, it } from 'vitest';
 import {
   createBlockingHandler,
@@ -18,6 +21,24 @@ describe('SIGKILL', () => {
 
     expect(lostResponse).toBeNull();
     expect(await getOutcome()).toEqual(DELIVERED_ONCE);
+  });
+
+  it('while an upload is posted keeps its file, so the replay is stored and notified once', async () => {
+    const server = await startServerForTest();
+    const { coach, player, getOutcome } = await createFaultFixture(server);
+    const file_key = await uploadImage(coach);
+
+    await interruptRequest(
+      server,
+      () => sendPost(coach, player, { file_key }).catch(() => null),
+      server.kill,
+    );
+    const { url } = await startSecondProcess(server);
+    const reconnectedCoach = { client: createApiClient(url, coach.token) };
+    await sendPost(reconnectedCoach, player, { file_key });
+
+    expect(await listPosts(reconnectedCoach, player)).toHaveLength(1);
+    expect(await getOutcome()).toMatchObject({ pushTitles: ['New photo of Léa'] });
   });
 
   it('during a push leaves a job that the next process runs after a minute', async () => {
