@@ -1,5 +1,6 @@
 -- The columns of these two tables are defined by rate-limiter-flexible and @socket.io/postgres-adapter.
-CREATE TABLE rate_limits (
+-- Unlogged, so that counting a message waits for no disk write; a crash of PostgreSQL resets the counts.
+CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint
