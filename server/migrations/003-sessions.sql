@@ -49,7 +49,8 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (org_id, starts_at, id);
 CREATE INDEX ON sessions (coach_id, starts_at, id);
 
--- One row per player of a session's roster.
+-- One row per player of a session's roster. Each page keeps room for a marked roster, whose update then
+-- writes to no index.
 CREATE TABLE attendance (
   session_id uuid NOT NULL,
   player_id uuid NOT NULL,
@@ -70,7 +71,7 @@ CREATE TABLE attendance (
   FOREIGN KEY (session_id, org_id, starts_at, coach_id)
     REFERENCES sessions (id, org_id, starts_at, coach_id) ON UPDATE CASCADE ON DELETE CASCADE,
   FOREIGN KEY (player_id, org_id) REFERENCES player_organisations ON DELETE CASCADE
-);
+) WITH (fillfactor = 85);
 CREATE INDEX ON attendance (player_id, starts_at, session_id);
 CREATE INDEX ON attendance (org_id, starts_at);
 
