@@ -3,6 +3,7 @@ import { getTranslator } from '../i18n/index.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import { issueLinkToken } from '../services/linkTokens.service.js';
 import { composeMail } from '../templates/index.js';
+import { waitForEarlierJobs } from './ordering.js';
 
 function composeAccountMail(account, textKey, actionUrl) {
   const t = getTranslator(account.locale);
@@ -15,10 +16,11 @@ function composeAccountMail(account, textKey, actionUrl) {
   });
 }
 
-// The lock stops the token from reaching an address that an admin is replacing at the same time.
-async function sendLinkMail(ownerContext, accountId, { purpose, path, isEligible }) {
+async function sendLinkMail(ownerContext, job, { purpose, path, isEligible }) {
+  await waitForEarlierJobs(ownerContext, job);
   const mail = await runInTransaction(ownerContext, async (context) => {
-    const account = await accountsRepo.lockAccount(context, accountId);
+    // The lock stops the token from reaching an address that an admin is replacing at the same time.
+    const account = await accountsRepo.lockAccount(context, job.payload.account_id);
     if (!isEligible(account)) {
       return null;
     }
@@ -31,16 +33,16 @@ async function sendLinkMail(ownerContext, accountId, { purpose, path, isEligible
   }
 }
 
-export function sendActivationMail(context, { account_id }) {
-  return sendLinkMail(context, account_id, {
+export function sendActivationMail(context, _payload, job) {
+  return sendLinkMail(context, job, {
     purpose: 'activation',
     path: 'activate',
     isEligible: (account) => account.status === 'invited',
   });
 }
 
-export function sendPasswordResetMail(context, { account_id }) {
-  return sendLinkMail(context, account_id, {
+export function sendPasswordResetMail(context, _payload, job) {
+  return sendLinkMail(context, job, {
     purpose: 'password_reset',
     path: 'reset-password',
     isEligible: (account) => account.status === 'active' && account.is_email_confirmed,

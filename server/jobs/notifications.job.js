@@ -9,6 +9,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
 import { composeMail } from '../templates/index.js';
+import { waitForEarlierJobs } from './ordering.js';
 
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
 
@@ -34,7 +35,7 @@ const SUPERSEDING_TYPES = {
 
 const BACKLOG_THRESHOLD_MS = 2000;
 
-async function isSuperseded(context, account, notification) {
+async function isSuperseded(context, notification) {
   const { type, session_id, data } = notification;
   if (!SUPERSEDING_TYPES[type] || data.session_count > 1) {
     return false;
@@ -43,37 +44,40 @@ async function isSuperseded(context, account, notification) {
   if (!session_id) {
     return type === 'session_changed' || type === 'session_restored';
   }
-  return notificationsRepo.hasLaterNotification(context, account.id, notification, SUPERSEDING_TYPES[type]);
+  return notificationsRepo.hasLaterNotification(context, notification, SUPERSEDING_TYPES[type]);
 }
 
 // Reads as the recipient, so that one who has lost access since the job was queued receives nothing.
-async function findDeliverableNotification(context, account, notificationId, job) {
-  const notification = await notificationsRepo.findRecipientNotification(context, account, notificationId);
-  if (!notification || account.status === 'suspended') {
+async function findDueDelivery(context, job) {
+  const delivery = await notificationsRepo.findDelivery(context, job);
+  if (!delivery || delivery.recipient.status === 'suspended') {
     return null;
   }
+  if (delivery.has_earlier_running_job) {
+    await waitForEarlierJobs(context, job);
+    return findDueDelivery(context, job);
+  }
   // After an outage or a backlog, "absent" could otherwise arrive after its own correction.
-  const isDelayed = job.attempts > 1 || context.now - job.created_at > BACKLOG_THRESHOLD_MS;
-  return isDelayed && (await isSuperseded(context, account, notification)) ? null : notification;
+  const isDelayed = job.attempts > 1 || Date.now() - job.created_at > BACKLOG_THRESHOLD_MS;
+  return isDelayed && (await isSuperseded(context, delivery.notification)) ? null : delivery;
 }
 
-function formatForAccount(notification, { locale, organisation }) {
-  const formatters = createDateFormatters(locale, organisation.time_zone);
+function formatDelivery({ notification, recipient: { locale, time_zone } }) {
+  const formatters = createDateFormatters(locale, time_zone);
   return formatNotification(notification, { t: getTranslator(locale), ...formatters });
 }
 
 /** Sends the push. The e-mail fallback is a job of its own, so that SMTP never occupies a push worker. */
 export async function deliverNotification(context, { notification_id, account_id }, job) {
-  const account = await accountsRepo.getAccount(context, account_id);
-  const notification = await findDeliverableNotification(context, account, notification_id, job);
-  if (!notification) {
+  const delivery = await findDueDelivery(context, job);
+  if (!delivery) {
     return;
   }
 
-  const { title, body } = formatForAccount(notification, account);
-  const { type, audience, player_id, session_id, subject_id } = notification;
+  const { title, body } = formatDelivery(delivery);
+  const { type, audience, player_id, session_id, subject_id } = delivery.notification;
   const data = { notification_id, account_id, type, audience, player_id, session_id, subject_id };
-  const isActive = account.status === 'active';
+  const isActive = delivery.recipient.status === 'active';
   const isDelivered = isActive && (await context.pushSender.send(account_id, { title, body, data }));
   if (!isDelivered && MAIL_FALLBACK_TYPES.includes(type)) {
     await jobsRepo.enqueueJobs(context, 'sendNotificationMail', [job.payload], job.priority);
@@ -81,15 +85,19 @@ export async function deliverNotification(context, { notification_id, account_id
 }
 
 export async function sendNotificationMail(context, { notification_id, account_id }, job) {
-  const account = await accountsRepo.getAccount(context, account_id);
-  const notification = await findDeliverableNotification(context, account, notification_id, job);
-  if (!notification) {
+  const delivery = await findDueDelivery(context, job);
+  if (!delivery) {
     return;
   }
 
-  const { title, body } = formatForAccount(notification, account);
+  const { title, body } = formatDelivery(delivery);
+  const account = await accountsRepo.getAccount(context, account_id);
   const t = getTranslator(account.locale);
   const note = t(account.status === 'active' ? 'mail.notification.note' : 'mail.notification.invitedNote');
   const mail = composeMail(account, { subject: title, message: body, note });
-  await context.mailer.send({ ...mail, id: notification.id, date: notification.created_at });
+  await context.mailer.send({
+    ...mail,
+    id: notification_id,
+    date: new Date(delivery.notification.created_at),
+  });
 }

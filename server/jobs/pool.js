@@ -1,11 +1,10 @@
 import { EventEmitter, once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { createOwnerContext } from '../database/context.js';
-import { hasEarlierRunningJob } from '../repos/jobs.repo.js';
 import { startLoop } from '../utils/loops.js';
 
-const EARLIER_JOB_POLL_INTERVAL_MS = 50;
+// Under load, one query fetches or completes all the jobs of this interval. An idle pool fetches at once.
+const BATCH_INTERVAL_MS = 20;
 const FIRST_FETCH_TIMEOUT_MS = 3000;
 const POOL_RESTART_DELAY_MS = 500;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -15,21 +14,10 @@ function getLogLevel(level, message) {
   return message.includes('maxPoolSize') ? 'debug' : PINO_LEVELS[level];
 }
 
-// A task's jobs for one recipient run one at a time across processes, so that a slow push is not overtaken
-// by its correction, nor a voided link by its replacement. Neither job holds a connection meanwhile.
-async function waitForEarlierJobs(dependencies, job) {
-  while (await hasEarlierRunningJob(createOwnerContext(dependencies), job)) {
-    await sleep(EARLIER_JOB_POLL_INTERVAL_MS);
-  }
-}
-
 function createTask(dependencies, runJob, runningJobs) {
   return async (payload, { job }) => {
     runningJobs.add(job);
     try {
-      if (payload.account_id) {
-        await waitForEarlierJobs(dependencies, job);
-      }
       await runJob(createOwnerContext(dependencies), payload, job);
     } catch (error) {
       // A job whose account or record has been deleted has nothing left to do.
@@ -55,7 +43,7 @@ export function createPoolOptions(dependencies, jobs, runningJobs = new Set()) {
     logger: new Logger(() => (level, message) => logger[getLogLevel(level, message)](message)),
     noHandleSignals: true,
     // Only batched results are awaited when the pool stops.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: { worker: { completeJobBatchDelay: BATCH_INTERVAL_MS, failJobBatchDelay: 0 } },
   };
 }
 
@@ -86,11 +74,15 @@ async function runPool(options, signal) {
   const events = new EventEmitter();
   const failurePromise = waitForPoolFailure(events);
   const stopConditions = [once(signal, 'abort'), failurePromise, waitForFirstFetchTimeout(events)];
+  const refetchDelay = { durationMs: BATCH_INTERVAL_MS, threshold: options.concurrency - 1 };
   const runner = await run({
     ...options,
     events,
     // One query fetches the jobs of all the pool's workers.
-    preset: { extends: [options.preset], worker: { localQueue: { size: options.concurrency } } },
+    preset: {
+      extends: [options.preset],
+      worker: { localQueue: { size: options.concurrency, refetchDelay } },
+    },
   });
   await Promise.race([runner.promise, ...stopConditions]);
   // `stop` rejects if the runner has stopped, and does not wait for a pool that was already stopping.

@@ -10,35 +10,48 @@ const NOTIFICATION_COLUMNS = sql`
   id, type, audience, player_id, session_id, subject_id, data, created_at, read_at
 `;
 
+/** Inserts the notifications and, for each, the job that delivers it. */
 export async function insertNotifications(context, notifications) {
+  const payloads = notifications.map(({ id, account_id }) => ({ notification_id: id, account_id }));
   await runQuery(
     context,
     sql`
-      INSERT INTO notifications
-        (org_id, id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data)
-      SELECT ${context.account.org_id},
-        id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data
-      FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
+      WITH inserted AS (
+        INSERT INTO notifications
+          (org_id, id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data)
+        SELECT ${context.account.org_id},
+          id, account_id, type, audience, player_id, session_id, group_id, subject_id, named_account_id, data
+        FROM json_populate_recordset(NULL::notifications, ${JSON.stringify(notifications)})
+      )
+      SELECT enqueue_jobs('deliverNotification', ${JSON.stringify(payloads)})
     `,
   );
 }
 
-/** Returns the notification if the policies let `account` read it. It needs no transaction. */
-export function findRecipientNotification({ database }, { id, org_id, role }, notificationId) {
+/**
+ * Returns `{ notification, recipient: { status, locale, time_zone }, has_earlier_running_job }` for a
+ * delivery `job`, if the policies let its recipient read the notification. It needs no transaction.
+ */
+export function findDelivery({ database }, job) {
+  const { account_id, notification_id } = job.payload;
   return findRow(
     { sequelize: database.request },
-    sql`SELECT ${NOTIFICATION_COLUMNS} FROM read_notification_as(${id}, ${org_id}, ${role}, ${notificationId})`,
+    sql`SELECT *, has_earlier_running_job(${job.id}) FROM read_notification_as(${account_id}, ${notification_id})`,
   );
 }
 
 /** Tells whether the account has a later notification of one of `types` for the same session and player. */
-export async function hasLaterNotification(context, accountId, { session_id, player_id, created_at }, types) {
+export async function hasLaterNotification(
+  context,
+  { account_id, session_id, player_id, created_at },
+  types,
+) {
   const laterNotification = await findRow(
     context,
     sql`
       SELECT id
       FROM notifications
-      WHERE account_id = ${accountId} AND created_at > ${created_at} AND type = ANY (${types})
+      WHERE account_id = ${account_id} AND created_at > ${created_at} AND type = ANY (${types})
         AND session_id = ${session_id} AND player_id IS NOT DISTINCT FROM ${player_id}
       LIMIT 1
     `,

@@ -3,7 +3,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
-import { notifyGuardians, notifyStaff } from './notifications.service.js';
+import { addressToGuardians, notifyAccounts, notifyStaff } from './notifications.service.js';
 
 function createDraft(type, row, data) {
   const { player_id, session_id, first_name, starts_at } = row;
@@ -36,14 +36,10 @@ function createCoachDrafts(changes) {
   });
 }
 
-async function publishAttendanceChanges(context, rows) {
+async function publishAttendanceChanges(context, rows, guardians) {
   const coaches = await accountsRepo.listActiveCoaches(
     context,
     removeDuplicates(rows.map((row) => row.org_id)),
-  );
-  const guardians = await familyLinksRepo.listGuardians(
-    context,
-    rows.map((row) => row.player_id),
   );
   const guardiansByPlayerId = groupBy(guardians, (guardian) => guardian.player_id);
 
@@ -60,10 +56,10 @@ async function publishAttendanceChanges(context, rows) {
 
 /** Each of `changes` is `{ previous, current }`, two states of an attendance row; they are in date order. */
 export async function broadcastAttendanceChanges(context, changes) {
-  await notifyGuardians(context, createFamilyDrafts(changes));
+  const rows = changes.map((change) => change.current);
+  const playerIds = removeDuplicates(rows.map((row) => row.player_id));
+  const guardians = await familyLinksRepo.listReachableGuardians(context, playerIds);
+  await notifyAccounts(context, addressToGuardians(createFamilyDrafts(changes), guardians));
   await notifyStaff(context, createCoachDrafts(changes));
-  await publishAttendanceChanges(
-    context,
-    changes.map((change) => change.current),
-  );
+  await publishAttendanceChanges(context, rows, guardians);
 }

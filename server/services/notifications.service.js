@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { SCHEDULE_NOTIFICATION_TYPES } from '@tamis/domain';
 import { setTransactionAccount } from '../database/context.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
-import * as jobsRepo from '../repos/jobs.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
 import { groupBy, removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
@@ -21,15 +20,20 @@ export async function notifyAccounts(context, drafts) {
     return;
   }
   await notificationsRepo.insertNotifications(context, notifications);
-  await jobsRepo.enqueueJobs(
-    context,
-    'deliverNotification',
-    notifications.map(({ id, account_id }) => ({ notification_id: id, account_id })),
-  );
   publishEvent(
     context,
     removeDuplicates(notifications.map(({ account_id }) => account_id)),
     'notification.new',
+  );
+}
+
+/** Copies each draft for its player's `guardians`, a result of `listReachableGuardians`. */
+export function addressToGuardians(drafts, guardians) {
+  const draftsByPlayerId = groupBy(drafts, (draft) => draft.player_id);
+  return guardians.flatMap(({ player_id, account_id, is_active }) =>
+    (draftsByPlayerId.get(player_id) ?? [])
+      .filter((draft) => is_active || SCHEDULE_NOTIFICATION_TYPES.includes(draft.type))
+      .map((draft) => ({ ...draft, account_id, audience: 'family' })),
   );
 }
 
@@ -38,15 +42,9 @@ export async function notifyGuardians(context, drafts) {
   if (drafts.length === 0) {
     return;
   }
-  const draftsByPlayerId = groupBy(drafts, (draft) => draft.player_id);
-  const guardians = await familyLinksRepo.listReachableGuardians(context, [...draftsByPlayerId.keys()]);
-  const addressedDrafts = guardians.flatMap(({ player_id, account_id, is_active }) =>
-    draftsByPlayerId
-      .get(player_id)
-      .filter((draft) => is_active || SCHEDULE_NOTIFICATION_TYPES.includes(draft.type))
-      .map((draft) => ({ ...draft, account_id, audience: 'family' })),
-  );
-  await notifyAccounts(context, addressedDrafts);
+  const playerIds = removeDuplicates(drafts.map((draft) => draft.player_id));
+  const guardians = await familyLinksRepo.listReachableGuardians(context, playerIds);
+  await notifyAccounts(context, addressToGuardians(drafts, guardians));
 }
 
 /** Does the same for a job, which has no caller: each draft is sent in the name of its `org_id`. */
