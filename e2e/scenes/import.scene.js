@@ -92,7 +92,7 @@ scene('import preview', async ({ launchApp, captureScreen, server, t }) => {
   await pressButton(page, 'Anne-Charlotte de la Tour');
   await captureScreen(page, 'invitations-account');
   await pressButton(page, t('common:back'));
-  await pressButton(page, t('invitations:send.all', { count: 6 }));
+  await pressButton(page, t('invitations:send.alsoAgain', { count: 2 }));
   await captureScreen(page, 'invitations-confirmation');
   await answerDialog(page, t('common:send'));
   await expect(page.getByText(t('invitations:invitedCount', { count: 6 }))).toBeVisible();
@@ -167,7 +167,7 @@ scene('import of a whole club', async ({ launchApp, captureScreen, server, t }) 
   await pressButton(page, t('setup:steps.invitations.title'));
   await captureScreen(page, 'invitations-first');
   await server.database.owner.query("UPDATE accounts SET status = 'suspended' WHERE invited_at IS NULL");
-  await pressButton(page, t('invitations:send.all', { count: 400 }));
+  await pressButton(page, t('invitations:send.first', { count: 400 }));
   await answerDialog(page, t('common:send'));
   await expect(page.getByText(t('invitations:emptyTitle'))).toBeVisible();
   await captureScreen(page, 'invitations-empty');

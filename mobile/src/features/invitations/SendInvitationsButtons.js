@@ -26,23 +26,34 @@ export function SendInvitationsButtons({ progress: { not_invited_count, invited_
     if (isConfirmed) mutate(recipients, { onSuccess: reportSuccess });
   }
 
+  const sendFirstInvitations = () => confirmSending('not_invited', 0);
+  const sendAllInvitations = () => confirmSending('not_activated', invited_count);
+
   return (
     <>
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        icon={Send}
-        label={t(not_invited_count > 0 ? 'send.all' : 'send.again', {
-          count: not_invited_count + invited_count,
-        })}
-        isLoading={isPending}
-        onPress={() => confirmSending('not_activated', invited_count)}
-      />
+      {/* Resending voids a link, so it is the main action only when everybody has had one. */}
+      {not_invited_count > 0 ? (
+        <Button
+          icon={Send}
+          label={t('send.first', { count: not_invited_count })}
+          isLoading={isPending}
+          onPress={sendFirstInvitations}
+        />
+      ) : (
+        <Button
+          icon={Send}
+          label={t('send.again', { count: invited_count })}
+          isLoading={isPending}
+          onPress={sendAllInvitations}
+        />
+      )}
       {not_invited_count > 0 && invited_count > 0 && (
         <Button
           variant="link"
-          label={t('send.newOnly', { count: not_invited_count })}
+          label={t('send.alsoAgain', { count: invited_count })}
           isDisabled={isPending}
-          onPress={() => confirmSending('not_invited', 0)}
+          onPress={sendAllInvitations}
         />
       )}
     </>
