@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,10 +18,9 @@ import { PlayerAdminRow } from './PlayerAdminRow';
 const PARAMS_BY_FILTER = { all: {}, unlinked: { has_family: false }, archived: { status: 'archived' } };
 
 /** The players that an admin manages: the organisation's own, not those shared with it. */
-export function PlayerAdminList({ header, search, onSearch }) {
+export function PlayerAdminList({ header, search, filter, onSearch, onFilterChange }) {
   const { t } = useTranslation('playerAdmin');
   const { org_id } = useAccount();
-  const [filter, setFilter] = useState('all');
   const playersQuery = usePlayers({ search, org_id, ...PARAMS_BY_FILTER[filter] });
   const { data: setupProgress } = useSetupProgress();
   const unlinkedCount = setupProgress?.unlinked_player_count ?? 0;
@@ -46,7 +44,12 @@ export function PlayerAdminList({ header, search, onSearch }) {
       {(!hasNoPlayers || search !== '') && <SearchField label={t('list.search')} onSearch={onSearch} />}
       {search === '' && <ImportPlayersRow />}
       {filterOptions.length > 1 && (
-        <ChipGroup label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+        <ChipGroup
+          label={t('list.filter')}
+          options={filterOptions}
+          value={filter}
+          onChange={onFilterChange}
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
-import { COACHING_ROLES } from '@tamis/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -42,6 +43,7 @@ function createClubFilter(club) {
  */
 export function PlayerList({ header, onSelect }) {
   const { t } = useTranslation('players');
+  const navigation = useNavigation();
   const account = useAccount();
   const canFilterByClub = useCanFilterByClub();
   const [search, setSearch] = useState('');
@@ -63,6 +65,16 @@ export function PlayerList({ header, onSelect }) {
     }
     const message = t(filter ? 'empty.filterMessage' : getEmptyMessageKey(account));
     return { icon: UsersRound, title: t('empty.title'), message };
+  }
+
+  function getEmptyAction() {
+    if (filter) {
+      return { actionLabel: t('filter.remove'), onAction: clearFilter };
+    }
+    if (!search && ADMIN_ROLES.includes(account.role)) {
+      return { actionLabel: t('empty.adminAction'), onAction: () => navigation.navigate('PlayerImport') };
+    }
+    return {};
   }
 
   const filterButton = COACHING_ROLES.includes(account.role) && (
@@ -97,14 +109,8 @@ export function PlayerList({ header, onSelect }) {
         // New criteria start at the top of the list.
         key={`${search}/${filter?.id}`}
         query={playersQuery}
-        header={search || filter ? undefined : header}
-        empty={
-          <EmptyState
-            {...getEmptyContent()}
-            actionLabel={t('filter.remove')}
-            onAction={filter && clearFilter}
-          />
-        }
+        header={search || filter || playersQuery.data?.length === 0 ? undefined : header}
+        empty={<EmptyState {...getEmptyContent()} {...getEmptyAction()} />}
         renderItem={({ item: player }) => (
           <ListRow
             leading={<PlayerAvatar player={player} />}

@@ -16,7 +16,7 @@ import { useSetupProgress } from './hooks';
 import { listSetupSteps } from './steps';
 
 /** The remaining set-up steps. Renders nothing once all are done. */
-export function SetupChecklist() {
+export function SetupChecklist({ onShowUnlinkedPlayers }) {
   const { t } = useTranslation('setup');
   const navigation = useNavigation();
   const { organisation } = useAccount();
@@ -32,7 +32,11 @@ export function SetupChecklist() {
     players: { icon: UsersRound, onPress: () => navigation.navigate('PlayerImport') },
     sharedPlayers: { icon: UsersRound, onPress: () => navigation.navigate('NewPlayer') },
     sessions: { icon: CalendarPlus, onPress: () => navigation.navigate('NewSeries') },
-    families: { icon: Mail, onPress: () => navigation.navigate('NewAccount', { role: 'family' }) },
+    families: {
+      icon: Mail,
+      onPress:
+        progress.unlinked_player_count > 0 ? onShowUnlinkedPlayers : () => navigation.navigate('NewAccount'),
+    },
     invitations: { icon: Mail, onPress: () => navigation.navigate('Invitations') },
     activations: { icon: Mail, onPress: () => navigation.navigate('Invitations') },
   };

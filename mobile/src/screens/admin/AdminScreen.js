@@ -24,6 +24,7 @@ export function AdminScreen({ navigation }) {
   const [segment, setSegment] = useState('accounts');
   const [search, setSearch] = useState('');
   const [accountFilters, setAccountFilters] = useState({});
+  const [playerFilter, setPlayerFilter] = useState('all');
   // The checklist would push the search field and its results under the keyboard.
   const isSearching = useKeyboardState((keyboard) => keyboard.isVisible) || search !== '';
 
@@ -31,6 +32,11 @@ export function AdminScreen({ navigation }) {
     if (nextSegment === segment) return;
     setSegment(nextSegment);
     setSearch('');
+  }
+
+  function showUnlinkedPlayers() {
+    selectSegment('players');
+    setPlayerFilter('unlinked');
   }
 
   const actions = (
@@ -57,7 +63,7 @@ export function AdminScreen({ navigation }) {
       {!isSearching && (
         <>
           <PendingRequestsRow />
-          <SetupChecklist />
+          <SetupChecklist onShowUnlinkedPlayers={showUnlinkedPlayers} />
           <ShortcutGrid>
             <OverviewShortcut />
             <ShortcutTile
@@ -88,7 +94,15 @@ export function AdminScreen({ navigation }) {
           onFiltersChange={setAccountFilters}
         />
       )}
-      {segment === 'players' && <PlayerAdminList header={header} search={search} onSearch={setSearch} />}
+      {segment === 'players' && (
+        <PlayerAdminList
+          header={header}
+          search={search}
+          filter={playerFilter}
+          onSearch={setSearch}
+          onFilterChange={setPlayerFilter}
+        />
+      )}
       {segment === 'sessions' && <SessionManagement header={header} search={search} onSearch={setSearch} />}
       {segment === 'catalogue' && <Catalogue header={header} search={search} onSearch={setSearch} />}
     </Screen>

@@ -79,6 +79,14 @@ describe('the set-up checklist', () => {
     expect(screen.getByLabelText('Coach')).toBeChecked();
   });
 
+  it('lists the players who have no family', async () => {
+    await renderAdminTab({ setupProgress: { unlinked_player_count: 2 } });
+
+    await pressText('2 players have no family linked');
+
+    await waitFor(() => expect(listRequests('GET /players').at(-1).params.has_family).toBe(false));
+  });
+
   it.each([
     ['Import your players', 'Choose a file'],
     ['Plan the sessions', 'Court'],
@@ -95,8 +103,8 @@ describe('the set-up checklist', () => {
 
 describe('invitations', () => {
   it.each([
-    ['Send 14 invitations', 'not_activated'],
-    ['Only to the 12 not invited yet', 'not_invited'],
+    ['Send 12 invitations', 'not_invited'],
+    ['Include the 2 already invited', 'not_activated'],
   ])('are sent by "%s"', async (buttonLabel, recipients) => {
     mockData('POST /invitations', { sent_count: 12, resent_count: 0 });
     await renderAdminTab({ setupProgress: { not_invited_count: 12, invited_count: 2 } });

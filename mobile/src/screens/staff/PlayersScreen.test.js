@@ -38,6 +38,15 @@ function getLastParams() {
 }
 
 describe('the list', () => {
+  it('leads the admin of an empty club to the import', async () => {
+    await renderApp({ account: buildAccount({ role: 'admin' }) });
+    navigateTo('Players');
+
+    await pressText('Add players');
+
+    expect(await screen.findByText('Add one player by hand')).toBeOnTheScreen();
+  });
+
   it('searches on the server', async () => {
     await renderPlayers();
     mockList('GET /players', [buildPlayer({ first_name: 'Zoé' })]);
