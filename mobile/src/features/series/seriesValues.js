@@ -16,7 +16,7 @@ import {
 } from '../../utils/validation';
 import { ASSIGNMENT_SCHEMAS, toAssignmentFields, toAssignmentValues } from '../sessions/assignmentValues';
 
-// In July and August, a club plans the season that starts in September.
+// In July and August, a club has no weekly classes and plans the season that starts in September.
 const SUMMER_DAY_COUNT = 62;
 const SLOT_FIELD_NAMES = ['weekday_index', 'start_time', 'end_time'];
 
@@ -49,13 +49,14 @@ export function getFirstOpenDate(period, today) {
   return period.start_date > today ? period.start_date : today;
 }
 
-/** Returns the dates of a new series: the rest of the season, as the median of `otherSeries` has it. */
+/** Returns the dates of a new series: the rest of the median of `otherSeries`, or else of the school year. */
 export function getDefaultPeriod(today, otherSeries) {
   const season = getSeasonRange(addDays(today, SUMMER_DAY_COUNT));
   const seasonSeries = otherSeries
     .filter((series) => isDateInRange(series.end_date, season))
     .sort((first, second) => first.end_date.localeCompare(second.end_date));
-  const period = seasonSeries[Math.floor(seasonSeries.length / 2)] ?? season;
+  const schoolYear = { ...season, end_date: addDays(season.end_date, -SUMMER_DAY_COUNT) };
+  const period = seasonSeries[Math.floor(seasonSeries.length / 2)] ?? schoolYear;
   return { start_date: getFirstOpenDate(period, today), end_date: period.end_date };
 }
 

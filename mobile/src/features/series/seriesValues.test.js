@@ -3,9 +3,9 @@ import { getDefaultPeriod, getSeriesChanges, toSeriesValues } from './seriesValu
 
 describe('getDefaultPeriod', () => {
   it.each([
-    ['2027-06-30', { start_date: '2027-06-30', end_date: '2027-08-31' }],
-    ['2027-07-01', { start_date: '2027-09-01', end_date: '2028-08-31' }],
-    ['2027-09-15', { start_date: '2027-09-15', end_date: '2028-08-31' }],
+    ['2027-06-30', { start_date: '2027-06-30', end_date: '2027-06-30' }],
+    ['2027-07-01', { start_date: '2027-09-01', end_date: '2028-06-30' }],
+    ['2027-09-15', { start_date: '2027-09-15', end_date: '2028-06-30' }],
   ])('on %s is %j', (today, expectedPeriod) => {
     expect(getDefaultPeriod(today, [])).toEqual(expectedPeriod);
   });

@@ -48,12 +48,12 @@ describe('class list', () => {
     expect(screen.getByText('École de tennis')).toBeOnTheScreen();
   });
 
-  it('leads from its empty state to a class that runs to the end of the season', async () => {
+  it('leads from its empty state to a class that runs to the end of the school year', async () => {
     await renderPlanningScreen('Sessions');
 
     await pressButton('New weekly class');
 
-    expect(await screen.findByRole('button', { name: 'End date' })).toHaveTextContent('31 Aug 2027');
+    expect(await screen.findByRole('button', { name: 'End date' })).toHaveTextContent('30 Jun 2027');
   });
 });
 
