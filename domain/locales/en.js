@@ -47,6 +47,18 @@ export const notificationTexts = {
     body_one: 'Now {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Every week from {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  session_assigned: {
+    title_one: 'A session has been assigned to you',
+    title_other: 'Sessions have been assigned to you',
+    body_one: 'On {{date}}, {{time}} – {{end_time}} · {{court}}',
+    body_other: '{{count}} sessions, starting {{date}}.',
+  },
+  session_unassigned: {
+    title_one: 'Another coach is taking your session',
+    title_other: 'Another coach is taking your sessions',
+    body_one: 'Session on {{date}} at {{time}}.',
+    body_other: '{{count}} sessions, starting {{date}}.',
+  },
   cancellation_announced: {
     title_family_one: 'Session cancelled for {{player_names}}',
     title_family_other: 'Sessions cancelled for {{player_names}}',

@@ -47,6 +47,18 @@ export const notificationTexts = {
     body_one: 'Désormais le {{date}}, {{time}} – {{end_time}} · {{court}}',
     body_other: 'Chaque semaine à partir du {{date}}, {{time}} – {{end_time}} · {{court}}',
   },
+  session_assigned: {
+    title_one: 'Une séance vous est confiée',
+    title_other: 'Des séances vous sont confiées',
+    body_one: 'Le {{date}}, {{time}} – {{end_time}} · {{court}}',
+    body_other: '{{count}} séances, à partir du {{date}}.',
+  },
+  session_unassigned: {
+    title_one: 'Un autre entraîneur assure votre séance',
+    title_other: 'Un autre entraîneur assure vos séances',
+    body_one: 'Séance du {{date}} à {{time}}.',
+    body_other: '{{count}} séances, à partir du {{date}}.',
+  },
   cancellation_announced: {
     title_family_one: 'Séance annulée pour {{player_names}}',
     title_family_other: 'Séances annulées pour {{player_names}}',

@@ -5,12 +5,14 @@ import * as devicesRepo from '../repos/devices.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { publishEvent } from './events.service.js';
+import { publishEvent, publishMemberChange } from './events.service.js';
 import { linkGuardian } from './familyLinks.service.js';
 import { inviteAccounts } from './invitations.service.js';
 
-function recordAccountAction(context, action, accountId) {
-  return auditRepo.insertAuditEntries(context, action, [{ account_id: accountId }]);
+/** Audits `action`, and tells the staff's apps. */
+async function recordAccountAction(context, action, accountId) {
+  await auditRepo.insertAuditEntries(context, action, [{ account_id: accountId }]);
+  await publishMemberChange(context);
 }
 
 export async function assertNotLastAdmin(context, accountId) {

@@ -9,6 +9,13 @@ export function publishEvent(context, accountIds, eventName, payload = {}) {
   context.afterCommit(() => context.realtime.emitToAccounts(accountIds, eventName, payload));
 }
 
+/** Tells an organisation's staff that one of its accounts, or the family links of one, changed. */
+export async function publishMemberChange(context, orgId = context.account.org_id) {
+  const staff = await accountsRepo.listActiveStaff(context, [orgId]);
+  const accountIds = staff.map((account) => account.id);
+  publishEvent(context, accountIds, 'member.changed');
+}
+
 /**
  * Sends `eventName`, with the `player_id`, to the readers of a `record` that has `player_id` and `org_id`.
  * Unless `isShared`, the staff of other organisations are not among them.

@@ -4,7 +4,7 @@ import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import { removeDuplicates } from '../utils/collections.js';
 import { requireRecord } from '../utils/errors.js';
-import { publishEvent } from './events.service.js';
+import { publishEvent, publishMemberChange } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { assertOwnPlayer } from './players.service.js';
 
@@ -36,6 +36,7 @@ export async function linkGuardian(context, accountId, playerIds) {
     context,
     newPlayers.map((player) => ({ guardian, player })),
   );
+  await publishMemberChange(context);
 }
 
 export async function unlinkGuardian(context, accountId, playerId) {
@@ -44,4 +45,5 @@ export async function unlinkGuardian(context, accountId, playerId) {
   requireRecord(wasLinked, `Link between account ${accountId} and player ${playerId}`);
   await auditRepo.insertAuditEntries(context, 'guardian_unlinked', [link]);
   publishEvent(context, [accountId], 'account.changed');
+  await publishMemberChange(context);
 }

@@ -1,9 +1,10 @@
-import { getGroupPermissions, MAX_GROUP_MEMBER_COUNT, STAFF_ROLES } from '@tamis/domain';
+import { COACHING_ROLES, getGroupPermissions, MAX_GROUP_MEMBER_COUNT, STAFF_ROLES } from '@tamis/domain';
 import { getTranslator } from '../i18n/index.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
+import { removeDuplicates } from '../utils/collections.js';
 import { HttpError, requireRecord } from '../utils/errors.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
@@ -31,7 +32,11 @@ function findMember(group, accountId) {
 async function publishGroupChange(context, group) {
   const guardianIds = await familyLinksRepo.listGuardianIds(context, [group.player_id]);
   const memberIds = group.members.map((member) => member.account_id);
-  publishEvent(context, [...memberIds, ...guardianIds], 'group.changed', { group_id: group.id });
+  const coachIds = (await accountsRepo.listStaffReaders(context, group))
+    .filter(({ org_id, role }) => org_id === group.org_id && COACHING_ROLES.includes(role))
+    .map(({ id }) => id);
+  const accountIds = removeDuplicates([...memberIds, ...coachIds, ...guardianIds]);
+  publishEvent(context, accountIds, 'group.changed', { group_id: group.id });
 }
 
 /** Audits an `action` that gives `accountIds` access to the group's player or ends it, and tells their apps. */

@@ -3,6 +3,7 @@ import * as auditRepo from '../repos/audit.repo.js';
 import * as jobsRepo from '../repos/jobs.repo.js';
 import * as linkTokensRepo from '../repos/linkTokens.repo.js';
 import { HttpError } from '../utils/errors.js';
+import { publishMemberChange } from './events.service.js';
 
 // The job creates the new token, so that no token is ever stored in a job payload.
 export async function inviteAccounts(context, accountIds) {
@@ -22,6 +23,7 @@ async function sendAuditedInvitations(context, accounts) {
   );
   await auditRepo.insertAuditEntries(context, 'activation_sent', firstSubjects);
   await auditRepo.insertAuditEntries(context, 'activation_resent', resentSubjects);
+  await publishMemberChange(context);
   return { sent_count: firstSubjects.length, resent_count: resentSubjects.length };
 }
 

@@ -9,6 +9,7 @@ import * as passwordsRepo from '../repos/passwords.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { issueAccessToken } from './accessTokens.service.js';
+import { publishMemberChange } from './events.service.js';
 import { consumeLinkToken } from './linkTokens.service.js';
 import { countPasswordAttempt, countResetRequest, refundPasswordAttempt } from './rateLimits.service.js';
 
@@ -33,6 +34,7 @@ export function activateAccount(ownerContext, { token, password }) {
     await accountsRepo.updateAccount(context, id, { status: 'active', activated_at: context.now });
     await accountsRepo.updateAccountEmail(context, id, { is_email_confirmed: true });
     await recordOwnAction(context, 'account_activated', { id, org_id });
+    await publishMemberChange(context, org_id);
     return issueAccessToken(context, id);
   });
 }

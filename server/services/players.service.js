@@ -3,6 +3,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
+import { removeDuplicates } from '../utils/collections.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { publishEvent } from './events.service.js';
@@ -52,13 +53,19 @@ export function listPlayers(context, filters) {
 export async function createPlayer(context, fields) {
   await assertEligibleCoach(context, fields.club_coach_id);
   const playerId = await playersRepo.insertPlayer(context, fields);
-  return playersRepo.getPlayer(context, playerId);
+  const player = await playersRepo.getPlayer(context, playerId);
+  await publishPlayerChange(context, player);
+  return player;
 }
 
 export async function publishPlayerChange(context, player) {
   const coaches = await accountsRepo.listActiveCoaches(context, [player.org_id]);
-  const accountIds = [...player.guardians, ...coaches].map((account) => account.id);
-  publishEvent(context, accountIds, 'player.changed', { player_id: player.id });
+  const readers = await accountsRepo.listStaffReaders(context, {
+    player_id: player.id,
+    org_id: player.org_id,
+  });
+  const accountIds = [...player.guardians, ...coaches, ...readers].map((account) => account.id);
+  publishEvent(context, removeDuplicates(accountIds), 'player.changed', { player_id: player.id });
 }
 
 // The club coach reads and writes the player's full record, so a change is broadcast like a new group member.

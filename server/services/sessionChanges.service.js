@@ -1,6 +1,8 @@
-import { hasSessionEnded } from '@tamis/domain';
-import { groupBy } from '../utils/collections.js';
-import { publishToCoachesAndGuardians } from './events.service.js';
+import { hasSessionEnded, STAFF_ROLES } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
+import { groupBy, removeDuplicates } from '../utils/collections.js';
+import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
 function describeSessions(sessions) {
@@ -42,6 +44,21 @@ export async function notifySessionChange(context, type, sessions) {
   await notifyStaff(context, createCoachDrafts(type, upcomingSessions));
 }
 
+/** Tells the previous and the new coach about those of `sessions`, in date order, whose coach has changed. */
+export async function notifyCoachChange(context, previousSessions, sessions) {
+  const previousSessionsById = new Map(previousSessions.map((session) => [session.id, session]));
+  const assignedSessions = sessions.filter((session) => {
+    const previous = previousSessionsById.get(session.id);
+    const isUpcoming = !session.cancelled_at && !hasSessionEnded(session, context.now);
+    return isUpcoming && previous && previous.coach_id !== session.coach_id;
+  });
+  const unassignedSessions = assignedSessions.map(({ id }) => previousSessionsById.get(id));
+  await notifyStaff(context, [
+    ...createCoachDrafts('session_assigned', assignedSessions),
+    ...createCoachDrafts('session_unassigned', unassignedSessions),
+  ]);
+}
+
 /** Tells one player's guardians that `sessions`, which are in date order, are now that player's. */
 export async function notifyPlayerTransfer(context, playerId, sessions) {
   const playerSessions = sessions
@@ -50,8 +67,9 @@ export async function notifyPlayerTransfer(context, playerId, sessions) {
   await notifyGuardians(context, createFamilyDrafts('session_changed', playerSessions));
 }
 
-/** Makes the coaching staff and the families of `playerIds` fetch their sessions again. */
-export function publishSessionChange(context, playerIds) {
-  const recipients = { orgIds: [context.account.org_id], playerIds };
-  return publishToCoachesAndGuardians(context, recipients, 'session.changed');
+/** Makes the staff and the families of `playerIds` fetch their sessions again. */
+export async function publishSessionChange(context, playerIds) {
+  const staffIds = await accountsRepo.listActiveMemberIds(context, STAFF_ROLES);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, removeDuplicates(playerIds));
+  publishEvent(context, [...staffIds, ...guardianIds], 'session.changed');
 }

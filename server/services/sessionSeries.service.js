@@ -17,7 +17,12 @@ import { assertEligibleCoach } from './coaches.service.js';
 import { getTimeZone } from './organisations.service.js';
 import { assertEligiblePlayers } from './players.service.js';
 import { planSeriesEdit, planSessions } from './seriesPlan.service.js';
-import { notifyPlayerTransfer, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
+import {
+  notifyCoachChange,
+  notifyPlayerTransfer,
+  notifySessionChange,
+  publishSessionChange,
+} from './sessionChanges.service.js';
 
 export function assertValidDates(series) {
   const period = `${series.start_date} to ${series.end_date}`;
@@ -104,6 +109,7 @@ async function notifySeriesEdit(context, previousSeries, previousSessions) {
   });
   await notifySessionChange(context, 'session_changed', changedSessions);
   await notifySessionChange(context, 'session_restored', restoredSessions);
+  await notifyCoachChange(context, previousSessions, sessions);
 }
 
 export async function createSeries(context, { player_ids, ...fields }) {

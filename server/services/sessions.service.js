@@ -10,7 +10,7 @@ import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { assertEligiblePlayers } from './players.service.js';
-import { notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
+import { notifyCoachChange, notifySessionChange, publishSessionChange } from './sessionChanges.service.js';
 
 const COACH_EDITABLE_FIELDS = ['starts_at', 'ends_at', 'court'];
 
@@ -87,6 +87,7 @@ export async function updateSession(context, sessionId, changes) {
   if (isNotableChange(session, savedSession)) {
     await notifySessionChange(context, 'session_changed', [savedSession]);
   }
+  await notifyCoachChange(context, [session], [savedSession]);
   await publishSessionChange(context, [...session.player_ids, ...savedSession.player_ids]);
   return savedSession;
 }

@@ -214,14 +214,15 @@ describe('removing a member', () => {
 
   it.each([
     ['account.changed', ['osteopath']],
-    ['group.changed', ['coach', 'osteopath', 'family']],
+    ['group.changed', ['admin', 'coach', 'osteopath', 'family']],
   ])('sends %s to %j', async (eventName, expectedRecipients) => {
-    const { coach, osteopath, specialist, family, otherFamily, group } = await createGroupFixture(server);
+    const { admin, coach, osteopath, specialist, family, otherFamily, group } =
+      await createGroupFixture(server);
 
     const events = await collectEvents(
       server,
       eventName,
-      { coach, osteopath, specialist, family, otherFamily },
+      { admin, coach, osteopath, specialist, family, otherFamily },
       () => deleteMember(coach, group, osteopath),
     );
 

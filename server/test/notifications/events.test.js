@@ -1,6 +1,8 @@
+import { createApiClient } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
+import { inviteAccount, NEW_PASSWORD, postAccount } from '../support/accounts.js';
 import { createSessionFixture } from '../support/attendance.js';
 import { collectEvents } from '../support/events.js';
 import { createRolesFixture } from '../support/roles.js';
@@ -68,6 +70,16 @@ describe('session.changed', () => {
     await expect.poll(() => events).toEqual({ coach: [{}], family: [{}] });
   });
 
+  it('reaches a specialist', async () => {
+    const club = await createRolesFixture(server);
+
+    const events = await collectEvents(server, 'session.changed', { specialist: club.specialist }, () =>
+      createSession(club),
+    );
+
+    await expect.poll(() => events).toEqual({ specialist: [{}] });
+  });
+
   it('is sent when a cancelled session is deleted', async () => {
     const { admin, family, session } = await createSessionFixture(server);
     await admin.client.post(`/sessions/${session.id}/cancel`);
@@ -112,5 +124,68 @@ describe('account.changed', () => {
     );
 
     await expect.poll(() => events).toEqual({ family: [{}] });
+  });
+});
+
+describe('member.changed', () => {
+  it.each([
+    ['is added', ({ admin }) => postAccount(admin)],
+    [
+      'is renamed',
+      ({ admin, family }) => admin.client.patch(`/accounts/${family.id}`, { display_name: 'Claire Roy' }),
+    ],
+    ['is suspended', ({ admin, family }) => admin.client.post(`/accounts/${family.id}/suspend`)],
+    [
+      'is linked',
+      ({ admin, player }) =>
+        admin.client.post(`/players/${player.id}/family-links`, { account_id: admin.id }),
+    ],
+    [
+      'is unlinked',
+      ({ admin, family, player }) => admin.client.delete(`/players/${player.id}/family-links/${family.id}`),
+    ],
+  ])('reaches the staff when an account %s', async (_description, sendRequest) => {
+    const club = await createClubFixture(server);
+
+    const events = await collectEvents(server, 'member.changed', { coach: club.coach }, () =>
+      sendRequest(club),
+    );
+
+    await expect.poll(() => events).toEqual({ coach: [{}] });
+  });
+
+  it('reaches the admin, and no family, when an account is activated', async () => {
+    const { admin, family } = await createClubFixture(server);
+    const { linkToken } = await inviteAccount(server, admin);
+
+    const events = await collectEvents(server, 'member.changed', { admin, family }, () =>
+      createApiClient(server.url).post('/auth/activate', {
+        token: linkToken,
+        password: NEW_PASSWORD,
+        accepts_data_notice: true,
+      }),
+    );
+
+    await expect.poll(() => events).toEqual({ admin: [{}], family: [] });
+  });
+});
+
+describe('player.changed', () => {
+  it('reaches the coaching staff when a player is added', async () => {
+    const { admin, coach } = await createClubFixture(server);
+
+    const events = await collectEvents(server, 'player.changed', { coach }, () => createPlayer(admin));
+
+    await expect.poll(() => events.coach).toHaveLength(1);
+  });
+
+  it('reaches only the specialists who follow the player', async () => {
+    const { admin, specialist, otherSpecialist, player } = await createRolesFixture(server);
+
+    const events = await collectEvents(server, 'player.changed', { specialist, otherSpecialist }, () =>
+      admin.client.patch(`/players/${player.id}`, { first_name: 'Léna' }),
+    );
+
+    await expect.poll(() => events).toEqual({ specialist: [{ player_id: player.id }], otherSpecialist: [] });
   });
 });

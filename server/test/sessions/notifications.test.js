@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
@@ -31,6 +31,21 @@ describe('session notifications', () => {
       admin: [],
       coach: ['session_changed'],
       family: ['session_changed'],
+    });
+  });
+
+  it('notifies both coaches of a substitution', async () => {
+    const club = await createClubFixture(server);
+    const substitute = await createActiveAccount(server, club.organisation, { role: 'coach' });
+    const session = await createSession(club);
+
+    await getData(club.admin.client.patch(`/sessions/${session.id}`, { coach_id: substitute.id }));
+
+    expect(await listNotificationTypes(substitute)).toEqual(['session_assigned']);
+    expect(await listTypesByRecipient(club)).toEqual({
+      admin: [],
+      coach: ['session_unassigned'],
+      family: [],
     });
   });
 
@@ -102,6 +117,17 @@ describe('series notifications', () => {
 
     expect(await listNotifications(club[recipient])).toMatchObject([
       { type: 'session_changed', session_id: club.sessions[1].id, data: { session_count: 3, court: '5' } },
+    ]);
+  });
+
+  it('notifies a new coach once', async () => {
+    const club = await createSeriesFixture(server);
+    const newCoach = await createActiveAccount(server, club.organisation, { role: 'coach' });
+
+    await club.editSeries({ from_date: getSeriesDate(1), coach_id: newCoach.id });
+
+    expect(await listNotifications(newCoach)).toMatchObject([
+      { type: 'session_assigned', session_id: club.sessions[1].id, data: { session_count: 3 } },
     ]);
   });
 

@@ -45,6 +45,8 @@ export const APPEARANCES_BY_TYPE = {
   session_cancelled: { icon: Ban, tone: 'danger' },
   session_restored: { icon: CalendarCheck, tone: 'success' },
   session_changed: { icon: CalendarClock, tone: 'warning' },
+  session_assigned: { icon: CalendarCheck, tone: 'info' },
+  session_unassigned: { icon: UserRound, tone: 'neutral' },
   annotation_added: { icon: PencilLine, tone: 'info' },
   cancellation_announced: { icon: Ban, tone: 'danger' },
   announcement_added: { icon: Megaphone, tone: 'info' },

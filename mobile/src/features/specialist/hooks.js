@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hasSessionEnded } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import dayjs from 'dayjs';
@@ -15,6 +16,8 @@ function fetchUpcomingSessions() {
 
 /** Returns `{ query, sessions }`: the next two weeks of the specialist's players, undefined until loaded. */
 export function useUpcomingSessions(now) {
-  const query = useQuery({ queryKey: ['sessions', 'followed'], queryFn: fetchUpcomingSessions });
+  // Refetched on return to the screen: a specialist gets no event about attendance or another organisation's sessions.
+  const subscribed = useIsFocused();
+  const query = useQuery({ queryKey: ['sessions', 'followed'], queryFn: fetchUpcomingSessions, subscribed });
   return { query, sessions: query.data?.filter((session) => !hasSessionEnded(session, now)) };
 }
