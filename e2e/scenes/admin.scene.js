@@ -36,6 +36,19 @@ scene('admin account list', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'admin-new-account-email-taken');
 });
 
+scene('admin handover', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.admin);
+  await selectTab(page, t('tabs:admin'));
+  await page.getByRole('searchbox').fill('Roche');
+  await pressButton(page, 'Julien Roche');
+  await expect(page.getByText(t('handover:action'))).toBeVisible();
+  await captureScreen(page, 'admin-coach');
+  await pressButton(page, t('handover:action'));
+  await pressButton(page, t('handover:coach'));
+  await page.getByRole('radio', { name: 'Karim Haddad' }).click();
+  await captureScreen(page, 'admin-handover');
+});
+
 scene('admin account statuses', async ({ launchApp, captureScreen, server, t }) => {
   await server.database.owner.query(
     "UPDATE accounts SET invited_at = now() - interval '20 days' WHERE display_name = 'Delphine Mercier'",

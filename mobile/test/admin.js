@@ -11,6 +11,7 @@ export function buildAdmin() {
 export async function renderAdminTab({
   admin = buildAdmin(),
   accounts = [],
+  assignmentCounts = { series_count: 0, session_count: 0, player_count: 0 },
   coaches = [],
   players = [],
   setupProgress,
@@ -19,7 +20,10 @@ export async function renderAdminTab({
   mockList('GET /coaches', coaches);
   mockList('GET /players', players);
   mockData('GET /organisation/setup', buildSetupProgress(setupProgress));
-  accounts.forEach((account) => mockData(`GET /accounts/${account.id}`, account));
+  for (const account of accounts) {
+    mockData(`GET /accounts/${account.id}`, account);
+    mockData(`GET /accounts/${account.id}/assignments`, assignmentCounts);
+  }
   players.forEach((player) => mockData(`GET /players/${player.id}`, player));
   const adapters = await renderApp({ account: admin });
   fireEvent.press(screen.getByLabelText('Admin'));

@@ -1,6 +1,7 @@
 import { COACHING_ROLES, STAFF_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as accountsService from '../services/accounts.service.js';
+import * as handoversService from '../services/handovers.service.js';
 import * as invitationsService from '../services/invitations.service.js';
 
 export function listAccounts(context, { query }) {
@@ -41,4 +42,12 @@ export async function suspendAccount(context, { params }) {
 
 export async function reactivateAccount(context, { params }) {
   return { data: await accountsService.reactivateAccount(context, params.id) };
+}
+
+export async function countAssignments(context, { params }) {
+  return { data: await handoversService.countAssignments(context, params.id) };
+}
+
+export async function handOverAssignments(context, { params, body }) {
+  return { data: await handoversService.handOverAssignments(context, params.id, body.coach_id) };
 }

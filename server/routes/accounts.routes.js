@@ -58,6 +58,20 @@ accountsRouter.post(
   respondAsAccount(controller.reactivateAccount),
 );
 
+accountsRouter.get(
+  '/accounts/:id/assignments',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams }),
+  respondAsAccount(controller.countAssignments),
+);
+
+accountsRouter.post(
+  '/accounts/:id/handover',
+  allowRoles(ADMIN_ROLES),
+  parseInput({ params: idParams, body: schemas.handoverBody }),
+  respondAsAccount(controller.handOverAssignments),
+);
+
 accountsRouter.post(
   '/invitations',
   allowRoles(ADMIN_ROLES),

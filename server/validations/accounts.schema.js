@@ -27,6 +27,8 @@ export const createAccountBody = Joi.object({
 
 export const updateAccountBody = Joi.object({ email, display_name: displayName, role, locale }).min(1);
 
+export const handoverBody = Joi.object({ coach_id: uuid.required() });
+
 export const sendInvitationsBody = Joi.object({
   recipients: Joi.string().valid('not_activated', 'not_invited').required(),
 });

@@ -2,6 +2,7 @@ import { AccountAdminScreen } from '../screens/admin/AccountAdminScreen';
 import { CorrectEmailScreen } from '../screens/admin/CorrectEmailScreen';
 import { EditAccountScreen } from '../screens/admin/EditAccountScreen';
 import { EditPlayerScreen } from '../screens/admin/EditPlayerScreen';
+import { HandoverScreen } from '../screens/admin/HandoverScreen';
 import { InvitationsScreen } from '../screens/admin/InvitationsScreen';
 import { NewAccountScreen } from '../screens/admin/NewAccountScreen';
 import { NewPlayerScreen } from '../screens/admin/NewPlayerScreen';
@@ -20,6 +21,7 @@ export const adminScreens = (
     <Stack.Screen name="CorrectEmail" component={CorrectEmailScreen} />
     <Stack.Screen name="EditAccount" component={EditAccountScreen} />
     <Stack.Screen name="EditPlayer" component={EditPlayerScreen} />
+    <Stack.Screen name="Handover" component={HandoverScreen} />
     <Stack.Screen name="ImportClasses" component={ImportClassesScreen} />
     <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
     <Stack.Screen name="Invitations" component={InvitationsScreen} />

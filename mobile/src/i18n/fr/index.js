@@ -19,6 +19,7 @@ import errors from './errors.json';
 import family from './family.json';
 import files from './files.json';
 import groups from './groups.json';
+import handover from './handover.json';
 import importIssues from './importIssues.json';
 import imports from './imports.json';
 import invitations from './invitations.json';
@@ -79,6 +80,7 @@ export const fr = {
   family,
   files,
   groups,
+  handover,
   importIssues,
   imports,
   invitations,

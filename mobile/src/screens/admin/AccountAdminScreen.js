@@ -18,6 +18,7 @@ import { AccountStatusBanner } from '../../features/accounts/AccountStatusBanner
 import { ChildrenSection } from '../../features/accounts/ChildrenSection';
 import { useManagedAccount } from '../../features/accounts/hooks';
 import { ErasureRow } from '../../features/erasure/ErasureRow';
+import { HandoverRow } from '../../features/handover/HandoverRow';
 import { useAccount } from '../../services/accountStore';
 import { formatDate } from '../../utils/dates';
 
@@ -67,6 +68,7 @@ export function AccountAdminScreen({ navigation, route }) {
       </PersonHeader>
       <AccountStatusBanner account={account} />
       <AccountDetails account={account} isOwnAccount={isOwnAccount} />
+      <HandoverRow account={account} />
       <ChildrenSection account={account} />
       {account.status !== 'suspended' && !isOwnAccount && <SuspendButton account={account} />}
       <ListGroup>

@@ -7,6 +7,7 @@ import { useManagedAccount } from '../../features/accounts/hooks';
 import { eraseAccount } from '../../features/erasure/api';
 import { AccountErasureEffects } from '../../features/erasure/ErasureEffects';
 import { ErasureFormScreen } from '../../features/erasure/ErasureFormScreen';
+import { HandoverRow } from '../../features/handover/HandoverRow';
 
 export function EraseAccountScreen({ route }) {
   const { t } = useTranslation('erasure');
@@ -27,6 +28,7 @@ export function EraseAccountScreen({ route }) {
           >
             <Badge label={t(`common:roles.${account.role}`)} />
           </PersonHeader>
+          <HandoverRow account={account} />
           <AccountErasureEffects account={account} />
         </ErasureFormScreen>
       )}

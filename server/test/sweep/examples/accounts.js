@@ -74,6 +74,9 @@ export const ACCOUNT_EXAMPLES = {
     const { id } = await createFamilyAccount(party);
     return buildRecordRequest(party.admin, await getData(party.admin.client.post(`/accounts/${id}/suspend`)));
   },
+  'GET /accounts/{id}/assignments': ({ admin, coach }) => buildRecordRequest(admin, coach),
+  'POST /accounts/{id}/handover': ({ admin, coach, specialist }) =>
+    buildRecordRequest(admin, specialist, { coach_id: coach.id }),
   'POST /invitations': ({ admin }) => ({ caller: admin, body: { recipients: 'not_activated' } }),
   'GET /coaches': ({ family }) => ({ caller: family }),
   'GET /staff': ({ specialist }) => ({ caller: specialist }),
