@@ -30,3 +30,8 @@ export class ApiError extends Error {
 export function isAccessLost(error) {
   return ['NOT_FOUND', 'FORBIDDEN'].includes(error?.code);
 }
+
+/** The rejection handler of a deletion, for which a missing record is a success. */
+export function ignoreNotFoundError(error) {
+  if (error.code !== 'NOT_FOUND') throw error;
+}

@@ -2,6 +2,7 @@ import { isAnnotationEmpty } from '@tamis/domain';
 import { hashKey, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '../../services/accountStore';
+import { ignoreNotFoundError } from '../../services/ApiError';
 import { deleteAnnotation, saveAnnotation } from './api';
 import { cacheAnnotation, evictAnnotation, useAnnotations } from './hooks';
 import { listStoredDrafts, storeDrafts } from './storedDrafts';
@@ -46,7 +47,7 @@ export function useAnnotationDrafts(postId) {
   async function saveDraft({ frame_ms, shapes, note }) {
     if (isAnnotationEmpty({ shapes, note })) {
       const annotation = findOwnAnnotation(frame_ms);
-      await deleteAnnotation(annotation.id);
+      await deleteAnnotation(annotation.id).catch(ignoreNotFoundError);
       evictAnnotation(annotation);
     } else {
       cacheAnnotation(await saveAnnotation(postId, { frame_ms, shapes, note }));

@@ -1,15 +1,14 @@
 import { apiClient } from '../../services/apiClient';
+import { ignoreNotFoundError } from '../../services/ApiError';
 
 // Longer than the server allows for an erasure, which can delete thousands of files.
 const ERASURE_TIMEOUT_MS = 40_000;
 
 /** A record that no longer exists counts as erased. */
 async function eraseRecord(path) {
-  try {
-    await apiClient.delete(path, { timeout: ERASURE_TIMEOUT_MS, isLongRunning: true });
-  } catch (error) {
-    if (error.code !== 'NOT_FOUND') throw error;
-  }
+  await apiClient
+    .delete(path, { timeout: ERASURE_TIMEOUT_MS, isLongRunning: true })
+    .catch(ignoreNotFoundError);
 }
 
 export function erasePlayer(playerId) {

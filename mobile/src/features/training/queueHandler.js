@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { ignoreNotFoundError } from '../../services/ApiError';
 import { invalidateQueries, queryClient } from '../../services/queryClient';
 import { formatDay, formatMinuteCount } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
@@ -6,11 +7,7 @@ import { createLog, deleteLog, updateLog } from './api';
 import { getLogsQueryKey } from './hooks';
 
 async function deleteLogIfExists(logId) {
-  try {
-    await deleteLog(logId);
-  } catch (error) {
-    if (error.code !== 'NOT_FOUND') throw error;
-  }
+  await deleteLog(logId).catch(ignoreNotFoundError);
   return null;
 }
 

@@ -155,6 +155,16 @@ describe('saving', () => {
     expect(listRequests(route)).toHaveLength(1);
   });
 
+  it('saves an emptied annotation that a manager has deleted meanwhile', async () => {
+    const { annotations } = await renderAnalysis('coach', [{ note: null }]);
+    mockError(`DELETE /media/annotations/${annotations[0].id}`, 404, 'NOT_FOUND');
+    await pressLabel('Delete the drawings on this frame');
+
+    await pressLabel('Save');
+
+    expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+  });
+
   it('asks before leaving a drawing on another frame', async () => {
     const { adapters } = await renderAnalysis('coach');
     adapters.dialogs.confirm.mockResolvedValue(false);
