@@ -6,11 +6,15 @@ import { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'rea
 import { Chart } from '../../components/Chart';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useTheme } from '../../theme';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatShortDate, formatShortMonth } from '../../utils/dates';
 import { formatPoints, formatRankingLabel } from './formatters';
 
 const MAX_DOT_COUNT = 13;
-const DATE_TEMPLATES_BY_UNIT = { day: 'D MMM', month: 'MMM', year: 'YYYY' };
+const DATE_FORMATTERS_BY_UNIT = {
+  day: formatShortDate,
+  month: formatShortMonth,
+  year: (date) => dayjs(date).format('YYYY'),
+};
 
 function formatSummary(t, points) {
   const highestY = Math.max(...points.map((point) => point.y));
@@ -43,7 +47,7 @@ export function RankingChart({ entries }) {
       points={points}
       xTicks={dateTicks.map(({ x, date, unit }) => ({
         x,
-        label: dayjs(date).format(DATE_TEMPLATES_BY_UNIT[unit]),
+        label: DATE_FORMATTERS_BY_UNIT[unit](date),
       }))}
       yTicks={rankingTicks.map(({ y, ranking }) => ({ y, label: formatRankingLabel(ranking) }))}
       getTooltip={getTooltip}

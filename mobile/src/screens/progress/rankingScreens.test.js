@@ -8,6 +8,7 @@ import { mockRecords, OWN_RECORD_FIELDS, PLAYER, renderProgress } from '../../..
 import { buildAccount, buildRankingEntry } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 import { waitForBody } from '../../../test/requests';
+import { i18n } from '../../i18n';
 
 const LATEST_ENTRY = buildRankingEntry({
   ...OWN_RECORD_FIELDS,
@@ -66,6 +67,19 @@ describe('the ranking card', () => {
 
     expect(screen.getByText('30 · 240 points')).toBeOnTheScreen();
     expect(screen.getByText('4 August 2026')).toBeOnTheScreen();
+  });
+
+  it('labels the first of a month with an ordinal in French', async () => {
+    mockRecords('/rankings', [
+      buildRankingEntry({ date: '2027-01-01' }),
+      buildRankingEntry({ date: '2026-12-08' }),
+    ]);
+    await renderProgress();
+    fireEvent(await screen.findByTestId('chart-plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+    await act(() => i18n.changeLanguage('fr'));
+
+    expect(screen.getByText('1er janv.')).toBeOnTheScreen();
   });
 
   it('follows a change made on another phone', async () => {
