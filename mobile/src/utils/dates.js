@@ -183,11 +183,11 @@ export function formatMinuteCount(minuteCount) {
 }
 
 /** "in 7 hours" or "5 minutes ago" */
-export function formatRelativeTime(value, now = new Date()) {
+export function formatRelativeTime(value, now = getServerNow()) {
   return dayjs(value).from(now);
 }
 
 /** "11 years" */
-export function formatAge(birthDate, now = new Date()) {
+export function formatAge(birthDate, now = getServerNow()) {
   return i18n.t('dates.age', { count: dayjs(now).diff(birthDate, 'year') });
 }

@@ -1,4 +1,5 @@
 import { runInThisContext } from 'node:vm';
+import { setServerTime } from '../../test/clock';
 import { setLanguage } from '../i18n';
 import {
   formatAge,
@@ -72,6 +73,12 @@ it.each([
   ['2027-01-01', '12 years'],
 ])('counts completed years on %s', (now, expectedText) => {
   expect(formatAge('2015-01-01', now)).toBe(expectedText);
+});
+
+it("counts an age by the server's clock", () => {
+  setServerTime('2040-06-01T10:00');
+
+  expect(formatAge('2030-01-01')).toMatch(/^10\syears$/);
 });
 
 it('formats a relative time', () => {
