@@ -4,7 +4,8 @@ import { useAccount } from '../../services/accountStore';
 
 /**
  * Names the organisation of `record` (`org_id`, `organisation_name`), unless all the `records` of its list
- * belong to the account's own. Renders nothing for a record without `organisation_name`.
+ * belong to the account's own. `organisation_name` is null if the account may not read that organisation, as
+ * when a league opens a committee's tournament from a shared player's programme.
  */
 export function OrganisationLabel({ record, records = [record], tone }) {
   const account = useAccount();
