@@ -43,3 +43,8 @@ export function getSeasonRange(date) {
   const startYear = month >= SEASON_START_MONTH ? year : year - 1;
   return { start_date: `${startYear}-09-01`, end_date: `${startYear + 1}-08-31` };
 }
+
+/** `season` is the year in which the season starts. */
+export function getSeasonDates(season) {
+  return getSeasonRange(`${season}-12-31`);
+}

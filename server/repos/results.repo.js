@@ -1,4 +1,4 @@
-import { getSeasonRange } from '@tamis/domain';
+import { getSeasonDates } from '@tamis/domain';
 import { UniqueConstraintError } from 'sequelize';
 import sql, { empty } from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
@@ -23,7 +23,7 @@ function matchSeason(season) {
   if (!season) {
     return empty;
   }
-  const { start_date, end_date } = getSeasonRange(`${season}-12-31`);
+  const { start_date, end_date } = getSeasonDates(season);
   return sql`AND date BETWEEN ${start_date} AND ${end_date}`;
 }
 

@@ -1,10 +1,11 @@
+import { getSeasonDates } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '../../services/pagination';
 import { getTodayDate } from '../../utils/dates';
 import { fetchSeriesPage } from '../series/api';
 import { useScheduleMutation } from '../sessions/hooks';
 import { copySeries } from './api';
-import { getSeason, getSeasonDates } from './sources';
+import { getSeason } from './sources';
 
 /** Queries every series from the previous season on, ended or not. */
 export function useRecentSeries() {

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getSeasonRange, hasSuccessor } from '@tamis/domain';
+import { addDays, countDaysBetween, getSeasonDates, getSeasonRange, hasSuccessor } from '@tamis/domain';
 
 // A season is named by the year in which it starts. A source is a series that can be copied to the next one.
 
@@ -8,10 +8,6 @@ const END_TOLERANCE_DAYS = 28;
 
 export function getSeason(date) {
   return Number(getSeasonRange(date).start_date.slice(0, 4));
-}
-
-export function getSeasonDates(season) {
-  return getSeasonRange(`${season}-12-31`);
 }
 
 // By its middle date, because a series can start in late August or end in early September.
