@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
+import { goBackIfFocused } from '../../utils/navigation';
 import { deleteAnnouncement } from './api';
 import { formatAnnouncementTitle, isActiveCancellation } from './formatters';
 import { invalidateAnnouncements } from './hooks';
@@ -17,7 +18,7 @@ export function AnnouncementActionsButton({ announcement, canEdit }) {
     successMessage: t('delete.done'),
     deleteRecord: () => deleteAnnouncement(announcement.id),
     onDeleted() {
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
       invalidateAnnouncements();
     },
   });

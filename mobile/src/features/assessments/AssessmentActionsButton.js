@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { invalidateResources } from '../../services/queryClient';
+import { goBackIfFocused } from '../../utils/navigation';
 import { formatQuarterName } from '../quarters/formatters';
 import { deleteAssessment } from './api';
 
@@ -21,7 +22,7 @@ export function AssessmentActionsButton({ playerId, quarter, assessment, canDele
       deleteAssessment(assessment).finally(
         () => void invalidateResources(['assessments', 'review-worklist']),
       ),
-    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+    onDeleted: () => goBackIfFocused(navigation),
   });
 
   const actions = [

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
+import { goBackIfFocused } from '../../utils/navigation';
 import { useCloseGroup } from './hooks';
 import { RemoveMemberButton } from './RemoveMemberButton';
 
@@ -52,7 +53,7 @@ function CloseGroupButton({ group }) {
     if (!isConfirmed) return;
     try {
       const archivedGroup = await closeGroup.mutateAsync();
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
       showToast({ message: archivedGroup ? t('archive.success') : t('delete.success') });
     } catch (error) {
       showErrorToast(error);

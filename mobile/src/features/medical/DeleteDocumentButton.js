@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
+import { goBackIfFocused } from '../../utils/navigation';
 import { useDeleteDocument } from './hooks';
 
 /** Asks, deletes `document`, then leaves its screen. */
@@ -20,7 +21,7 @@ export function DeleteDocumentButton({ document }) {
     message: t('delete.message'),
     successMessage: t('delete.success'),
     deleteRecord: deleteDocument.mutateAsync,
-    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+    onDeleted: () => goBackIfFocused(navigation),
   });
 
   return (

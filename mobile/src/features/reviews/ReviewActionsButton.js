@@ -5,6 +5,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
+import { goBackIfFocused } from '../../utils/navigation';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { formatQuarterName } from '../quarters/formatters';
 import { deleteReview } from './api';
@@ -22,7 +23,7 @@ export function ReviewActionsButton({ review }) {
     deleteRecord: () => deleteReview(review.id),
     onDeleted: () => {
       invalidateReviews();
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
     },
   });
 

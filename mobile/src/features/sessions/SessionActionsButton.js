@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useAccount } from '../../services/accountStore';
+import { goBackIfFocused } from '../../utils/navigation';
 import { SessionActionSheet } from './SessionActionSheet';
 
 /** For the header of the session's own screen. Renders nothing for an account that cannot change it. */
@@ -21,7 +22,7 @@ export function SessionActionsButton({ session }) {
       {isOpen && (
         <SessionActionSheet
           session={session}
-          onDeleted={() => navigation.isFocused() && navigation.goBack()}
+          onDeleted={() => goBackIfFocused(navigation)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { MenuButton } from '../../components/MenuButton';
 import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { useAccount } from '../../services/accountStore';
 import { getTodayDate } from '../../utils/dates';
+import { goBackIfFocused } from '../../utils/navigation';
 import { useCanManageCatalogue, useDeleteTournament } from './hooks';
 
 /** Renders nothing unless the account manages the catalogue that `tournament` belongs to. */
@@ -23,7 +24,7 @@ export function TournamentActionsButton({ tournament }) {
     ),
     successMessage: t('delete.success'),
     deleteRecord: deleteTournament.mutateAsync,
-    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+    onDeleted: () => goBackIfFocused(navigation),
   });
 
   if (!canManageCatalogue || tournament.org_id !== account.org_id || !tournament.is_in_catalogue) return null;

@@ -13,6 +13,7 @@ import { PostSkeleton } from '../../features/media/PostSkeleton';
 import { selectPlayer, useAudience } from '../../services/accountStore';
 import { invalidateResources } from '../../services/queryClient';
 import { formatFullName } from '../../utils/names';
+import { goBackIfFocused } from '../../utils/navigation';
 
 /** A post and its comments. With `isScrolledToEnd`, it opens on the latest comment. */
 export function PostScreen({ navigation, route }) {
@@ -67,7 +68,7 @@ export function PostScreen({ navigation, route }) {
       }}
       onRefresh={() => invalidateResources(['comments', 'posts'])}
     >
-      <PostCard post={post} onDeleted={() => navigation.isFocused() && navigation.goBack()} />
+      <PostCard post={post} onDeleted={() => goBackIfFocused(navigation)} />
       <CommentList postId={postId} />
     </Screen>
   );

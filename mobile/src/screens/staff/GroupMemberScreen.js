@@ -14,6 +14,7 @@ import { RoleLabelField, roleLabelSchema } from '../../features/groups/GroupFiel
 import { useGroup, useUpdateMember } from '../../features/groups/hooks';
 import { RemoveMemberButton } from '../../features/groups/RemoveMemberButton';
 import { useAccount } from '../../services/accountStore';
+import { goBackIfFocused } from '../../utils/navigation';
 
 const schema = object({ role_label: roleLabelSchema });
 
@@ -48,7 +49,7 @@ function MemberForm({ group, member }) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { role_label: member.role_label } });
 
   function handleRemoved() {
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused(navigation);
   }
 
   return (
