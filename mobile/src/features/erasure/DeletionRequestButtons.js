@@ -2,14 +2,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
-import { createDeletionRequest, declineDeletionRequest, withdrawDeletionRequest } from './api';
-import { useDeletionRequestMutation } from './hooks';
+import { useCreateDeletionRequest, useDeclineDeletionRequest, useWithdrawDeletionRequest } from './hooks';
 
 /** Without `player`, the request is for the signed-in account. */
 export function SendRequestButton({ player }) {
   const { t } = useTranslation('erasure');
   const { dialogs } = useAdapters();
-  const creation = useDeletionRequestMutation(createDeletionRequest, t('request.sent'));
+  const creation = useCreateDeletionRequest();
   const kind = player ? 'player' : 'account';
 
   async function handlePress() {
@@ -29,7 +28,7 @@ export function SendRequestButton({ player }) {
 
 export function WithdrawRequestButton({ request }) {
   const { t } = useTranslation('erasure');
-  const withdrawal = useDeletionRequestMutation(withdrawDeletionRequest, t('request.withdrawn'));
+  const withdrawal = useWithdrawDeletionRequest();
 
   return (
     <Button
@@ -45,7 +44,7 @@ export function WithdrawRequestButton({ request }) {
 export function DeclineRequestButton({ request }) {
   const { t } = useTranslation('erasure');
   const { dialogs } = useAdapters();
-  const refusal = useDeletionRequestMutation(declineDeletionRequest, t('decline.success'));
+  const refusal = useDeclineDeletionRequest();
 
   async function handlePress() {
     const isConfirmed = await dialogs.confirm({

@@ -1,9 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
 import { fetchAllPages } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
-import { fetchDeletionRequestPage } from './api';
+import {
+  createDeletionRequest,
+  declineDeletionRequest,
+  fetchDeletionRequestPage,
+  withdrawDeletionRequest,
+} from './api';
 
 /** Queries the pending requests, oldest first: an admin's are the organisation's. */
 export function useDeletionRequests() {
@@ -23,10 +29,12 @@ export function useDeletionRequest(playerId) {
 }
 
 /** A mutation that creates, withdraws or declines a request, and reports its outcome in a toast. */
-export function useDeletionRequestMutation(mutationFn, successMessage) {
+function useDeletionRequestMutation(mutationFn, successMessageKey) {
+  const { t } = useTranslation('erasure');
+
   async function handleSuccess() {
     await invalidateResources(['deletion-requests']);
-    showToast({ message: successMessage });
+    showToast({ message: t(successMessageKey) });
   }
 
   function handleError(error) {
@@ -36,4 +44,16 @@ export function useDeletionRequestMutation(mutationFn, successMessage) {
   }
 
   return useMutation({ mutationFn, onSuccess: handleSuccess, onError: handleError });
+}
+
+export function useCreateDeletionRequest() {
+  return useDeletionRequestMutation(createDeletionRequest, 'request.sent');
+}
+
+export function useWithdrawDeletionRequest() {
+  return useDeletionRequestMutation(withdrawDeletionRequest, 'request.withdrawn');
+}
+
+export function useDeclineDeletionRequest() {
+  return useDeletionRequestMutation(declineDeletionRequest, 'decline.success');
 }
