@@ -1,13 +1,13 @@
 import { ListRow } from './ListRow';
 import { SelectionMark } from './SelectionMark';
 
-/** A ListRow that is a radio button, or a checkbox if `isCheckbox`. */
-export function SelectionRow({ isSelected, isCheckbox = false, ...rowProps }) {
+/** A ListRow that is a radio button, or a checkbox if `isCheckbox`. `trailing` replaces its mark. */
+export function SelectionRow({ isSelected, isCheckbox = false, trailing, ...rowProps }) {
   return (
     <ListRow
       role={isCheckbox ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
-      trailing={<SelectionMark isSelected={isSelected} isCheckbox={isCheckbox} />}
+      trailing={trailing ?? <SelectionMark isSelected={isSelected} isCheckbox={isCheckbox} />}
       {...rowProps}
     />
   );

@@ -9,8 +9,7 @@ import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { SelectionMark } from '../../components/SelectionMark';
+import { SelectionRow } from '../../components/SelectionRow';
 import { useAccount } from '../../services/accountStore';
 import { spacing, useTheme } from '../../theme';
 import { formatNameList } from '../../utils/names';
@@ -73,22 +72,15 @@ export function AudienceField({ name, label, session, hasPicture }) {
       <ListGroup role="radiogroup" aria-label={label}>
         {options.map(({ value, icon, title, subtitle, isDisabled }) => (
           <View key={value}>
-            <ListRow
-              role="radio"
-              aria-checked={value === field.value}
+            <SelectionRow
+              isSelected={value === field.value}
               // Not dimmed, because the subtitle gives the reason.
               disabled={isDisabled}
               title={title}
               titleTone={isDisabled ? 'secondary' : 'default'}
               subtitle={subtitle}
               leading={<IconTile icon={icon} tone={isDisabled ? 'neutral' : 'info'} />}
-              trailing={
-                isDisabled ? (
-                  <CameraOff size={22} color={colors.textSecondary} />
-                ) : (
-                  <SelectionMark isSelected={value === field.value} />
-                )
-              }
+              trailing={isDisabled ? <CameraOff size={22} color={colors.textSecondary} /> : undefined}
               onPress={() => field.onChange(value)}
             />
             {value === 'families' && Boolean(consentWarning) && (

@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { copyText } from '../../components/clipboard';
@@ -59,7 +59,7 @@ export function MessageActionSheet({ thread, message, onClose }) {
         ...listLinkActions(message.body ?? ''),
         canDeleteMessage(account, thread, message) && {
           label: t('delete.action'),
-          icon: Trash2,
+          icon: Trash,
           isDestructive: true,
           onPress: confirmDeletion,
         },

@@ -12,10 +12,10 @@ import { SessionActionsButton } from '../../features/sessions/SessionActionsButt
 import { useServerNow } from '../../services/serverClock';
 import { formatShortDate, toCalendarDate } from '../../utils/dates';
 
-function formatSubtitle({ starts_at, ends_at, court }, now) {
-  const timeAndCourt = formatTimeAndCourt({ starts_at, ends_at, court });
-  const isToday = toCalendarDate(starts_at) === toCalendarDate(now);
-  return isToday ? timeAndCourt : `${formatShortDate(starts_at)} · ${timeAndCourt}`;
+function formatSubtitle(session, now) {
+  const timeAndCourt = formatTimeAndCourt(session);
+  const isToday = toCalendarDate(session.starts_at) === toCalendarDate(now);
+  return isToday ? timeAndCourt : `${formatShortDate(session.starts_at)} · ${timeAndCourt}`;
 }
 
 export function RosterScreen({ route }) {
