@@ -16,7 +16,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { getErrorMessage } from '../../utils/errors';
-import { useImportDraft } from './draft';
+import { useImportDraftStore } from './draft';
 import { useFileChoice, useImportPreview } from './hooks';
 import { ImportFooter } from './ImportFooter';
 import { ImportRefusal } from './ImportRefusal';
@@ -36,7 +36,7 @@ const ICONS_BY_LIST = {
 /** `saveMutation` is the result of `useSaveImport`. */
 export function ImportPreview({ saveMutation }) {
   const { t } = useTranslation('imports');
-  const { file, options } = useImportDraft();
+  const { file, options } = useImportDraftStore();
   const { chooseFile, isChoosing, error: choiceError, clearError } = useFileChoice();
   const previewQuery = useImportPreview();
   useDiscardGuard(Object.values(options).some(Boolean));

@@ -4,19 +4,22 @@ import { create } from 'zustand';
  * The import in progress, which its screens share: the `file` (`{ id, file_name, bytes }`) and the route's
  * `options`. A new `revision` makes the preview load again.
  */
-export const useImportDraft = create(() => ({ file: null, options: {}, revision: 0 }));
+export const useImportDraftStore = create(() => ({ file: null, options: {}, revision: 0 }));
 
 /** Columns, sheets and orders describe one file, so only the class choices carry over to the next. */
 export function setImportFile(file) {
-  useImportDraft.setState(({ options }) => ({ file, options: { class_choices: options.class_choices } }));
+  useImportDraftStore.setState(({ options }) => ({
+    file,
+    options: { class_choices: options.class_choices },
+  }));
 }
 
 export function setImportOptions(changes) {
-  useImportDraft.setState(({ options }) => ({ options: { ...options, ...changes } }));
+  useImportDraftStore.setState(({ options }) => ({ options: { ...options, ...changes } }));
 }
 
 function listOtherClassChoices(title) {
-  const choices = useImportDraft.getState().options.class_choices ?? [];
+  const choices = useImportDraftStore.getState().options.class_choices ?? [];
   return choices.filter((choice) => choice.title !== title);
 }
 
@@ -36,9 +39,9 @@ export function assignCreatedSeries(title, series) {
 }
 
 export function refreshImportPreview() {
-  useImportDraft.setState(({ revision }) => ({ revision: revision + 1 }));
+  useImportDraftStore.setState(({ revision }) => ({ revision: revision + 1 }));
 }
 
 export function clearImportDraft() {
-  useImportDraft.setState(useImportDraft.getInitialState());
+  useImportDraftStore.setState(useImportDraftStore.getInitialState());
 }

@@ -7,7 +7,7 @@ import { DeviceError } from '../../services/DeviceError';
 import { deleteLocalFiles } from '../../services/localFiles';
 import { invalidateQueries } from '../../services/queryClient';
 import { postImport } from './api';
-import { refreshImportPreview, setImportFile, useImportDraft } from './draft';
+import { refreshImportPreview, setImportFile, useImportDraftStore } from './draft';
 
 async function readSpreadsheet(fileSystem, { uri, kind, file_name, size_bytes }) {
   // Only a photo, a recording or a PDF has a kind.
@@ -45,7 +45,7 @@ export function useFileChoice() {
 
 /** Queries the dry run of the draft. */
 export function useImportPreview() {
-  const { file, options, revision } = useImportDraft();
+  const { file, options, revision } = useImportDraftStore();
   return useQuery({
     queryKey: ['import-preview', file?.id, options, revision],
     queryFn: ({ signal }) => postImport(file.bytes, { ...options, dry_run: true }, signal),
@@ -65,7 +65,7 @@ export function useImportPreview() {
 
 /** Saves the draft, provided that the result is still the preview with the given checksum. */
 export function useSaveImport() {
-  const { file, options } = useImportDraft();
+  const { file, options } = useImportDraftStore();
   return useMutation({
     mutationFn: (checksum) => postImport(file.bytes, { ...options, checksum, dry_run: false }),
     gcTime: 0,

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { clearImportDraft, useImportDraft } from '../../features/imports/draft';
+import { clearImportDraft, useImportDraftStore } from '../../features/imports/draft';
 import { useSaveImport } from '../../features/imports/hooks';
 import { ImportIntroduction } from '../../features/imports/ImportIntroduction';
 import { ImportOutcome } from '../../features/imports/ImportOutcome';
 import { ImportPreview } from '../../features/imports/ImportPreview';
 
 export function PlayerImportScreen() {
-  const hasFile = useImportDraft((draft) => draft.file !== null);
+  const hasFile = useImportDraftStore((draft) => draft.file !== null);
   const saveMutation = useSaveImport();
   useEffect(() => clearImportDraft, []);
 
