@@ -13,7 +13,7 @@ import { formatFullName } from '../../utils/names';
 import { useGroups } from '../groups/hooks';
 import { useSeriesList } from '../series/hooks';
 import { formatSessionTitle } from '../sessions/formatters';
-import { useWeekSessions } from '../today/weekSessions';
+import { useWeekSessions } from '../today/hooks';
 
 function createSessionFilter(session) {
   return {

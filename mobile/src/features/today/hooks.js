@@ -1,8 +1,12 @@
 import { addDays, getWeekStartDate, hasSessionEnded, hasSessionStarted, MANAGER_ROLES } from '@tamis/domain';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../../services/accountStore';
-import { toCalendarDate } from '../../utils/dates';
-import { useWeekSessions } from './weekSessions';
+import { PINNED_QUERY_META } from '../../services/cachePersistence';
+import { fetchAllPages } from '../../services/pagination';
+import { toCalendarDate, toTimestamp } from '../../utils/dates';
+import { fetchSessionPage } from '../sessions/api';
+import { useSessionListSelector } from '../sessions/hooks';
 
 /** Returns `[selectedDate, selectDate]`. The selection goes back to `todayDate` when that date changes. */
 export function useSelectedDate(todayDate) {
@@ -37,4 +41,27 @@ export function useCurrentOrNextSession(now, coachId) {
   const openSessions = (isWeekOver ? nextWeekSessions : currentWeekSessions)?.filter(isOpen) ?? [];
   const isOwnInProgress = (session) => session.coach_id === account.id && hasSessionStarted(session, now);
   return openSessions.find(isOwnInProgress) ?? openSessions[0];
+}
+
+/** The sessions of `coachId` in the week of Monday `weekStartDate`; without `coachId`, the organisation's. */
+export function getWeekQueryOptions(weekStartDate, coachId) {
+  function fetchPage(page) {
+    const from = toTimestamp(weekStartDate, '00:00');
+    const to = toTimestamp(addDays(weekStartDate, 7), '00:00');
+    return fetchSessionPage({ from, to, coach_id: coachId, ...page });
+  }
+
+  return queryOptions({
+    queryKey: ['sessions', 'week', { weekStartDate, coachId }],
+    queryFn: () => fetchAllPages(fetchPage),
+    meta: coachId ? PINNED_QUERY_META : undefined,
+  });
+}
+
+export function useWeekSessions(weekStartDate, coachId, options) {
+  return useQuery({
+    ...getWeekQueryOptions(weekStartDate, coachId),
+    select: useSessionListSelector(),
+    ...options,
+  });
 }

@@ -5,7 +5,7 @@ import { addResumeListener } from '../../services/connectivity';
 import { queryClient } from '../../services/queryClient';
 import { prefetchThumbnails } from '../../services/thumbnails';
 import { getTodayDate } from '../../utils/dates';
-import { getWeekQueryOptions } from './weekSessions';
+import { getWeekQueryOptions } from './hooks';
 
 // The current week and the next two hold at least the next 14 days, whatever the weekday.
 const WEEK_OFFSETS_DAYS = [0, 7, 14];

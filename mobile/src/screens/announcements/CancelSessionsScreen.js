@@ -20,7 +20,7 @@ import { describeAudiencePreview } from '../../features/announcements/formatters
 import { useAudiencePreview, useCreateCancellation } from '../../features/announcements/hooks';
 import { bodySchema, targetsSchema } from '../../features/announcements/schemas';
 import { UnreachableBanner } from '../../features/announcements/UnreachableBanner';
-import { useWeekSessions } from '../../features/today/weekSessions';
+import { useWeekSessions } from '../../features/today/hooks';
 import { useAccount } from '../../services/accountStore';
 import { getServerNow } from '../../services/serverClock';
 import { formatDayTitle, toCalendarDate } from '../../utils/dates';

@@ -10,12 +10,16 @@ import { DraftAttachmentBanners } from '../../features/attachments/DraftAttachme
 import { UnsavedRosterBanners } from '../../features/attendance/UnsavedRosterBanners';
 import { AccountButton } from '../../features/me/AccountButton';
 import { BellButton } from '../../features/notifications/BellButton';
-import { useCurrentOrNextSession, useSelectedDate, useSessionScope } from '../../features/today/hooks';
+import {
+  useCurrentOrNextSession,
+  useSelectedDate,
+  useSessionScope,
+  useWeekSessions,
+} from '../../features/today/hooks';
 import { NoSessionsState } from '../../features/today/NoSessionsState';
 import { TodayHero } from '../../features/today/TodayHero';
 import { TodaySessionRow } from '../../features/today/TodaySessionRow';
 import { TodayShortcuts } from '../../features/today/TodayShortcuts';
-import { useWeekSessions } from '../../features/today/weekSessions';
 import { WeekStrip } from '../../features/today/WeekStrip';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
