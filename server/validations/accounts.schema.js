@@ -1,10 +1,9 @@
-import { ACCOUNT_STATUSES, LOCALES, MAX_NAME_LENGTH, ROLES } from '@tamis/domain';
+import { ACCOUNT_STATUSES, MAX_NAME_LENGTH, ROLES } from '@tamis/domain';
 import Joi from 'joi';
-import { createLineSchema, email, pageByText, playerIds, search, uuid } from './common.schema.js';
+import { createLineSchema, email, locale, pageByText, playerIds, search, uuid } from './common.schema.js';
 
 const displayName = createLineSchema(MAX_NAME_LENGTH);
 const role = Joi.string().valid(...ROLES);
-const locale = Joi.string().valid(...LOCALES);
 
 export const listAccountsQuery = pageByText.keys({
   search,

@@ -3,11 +3,10 @@ import {
   ASSESSMENT_LEVELS,
   ASSESSMENT_SECTIONS,
   getLevelFieldName,
-  LOCALES,
   MAX_STORED_SECTION_LENGTH,
 } from '@tamis/domain';
 import Joi from 'joi';
-import { pageByQuarter, quarter, recordVersion, uuid } from './common.schema.js';
+import { locale, pageByQuarter, quarter, recordVersion, uuid } from './common.schema.js';
 
 // The app saves in the background, mid-sentence. Trimming would change the text under the cursor, and
 // refusing a pasted control character would lose the whole save.
@@ -22,8 +21,6 @@ const content = Joi.object({
   ...Object.fromEntries(ASSESSMENT_SECTIONS.map((section) => [section, sectionText])),
   ...Object.fromEntries(ASSESSMENT_AREAS.map((area) => [getLevelFieldName(area), level])),
 });
-
-const locale = Joi.string().valid(...LOCALES);
 
 export const listAssessmentsQuery = pageByQuarter.keys({ player_id: uuid.required() });
 

@@ -1,6 +1,7 @@
-import { CALENDAR_AUDIENCES, LOCALES } from '@tamis/domain';
+import { CALENDAR_AUDIENCES } from '@tamis/domain';
 import Joi from 'joi';
 import { token } from './auth.schema.js';
+import { locale } from './common.schema.js';
 
 export const audienceInput = Joi.object({
   audience: Joi.string()
@@ -11,7 +12,5 @@ export const audienceInput = Joi.object({
 // Some clients append a parameter of their own to bypass caches.
 export const feedQuery = Joi.object({
   token: token.required(),
-  locale: Joi.string()
-    .valid(...LOCALES)
-    .default('fr'),
+  locale: locale.default('fr'),
 }).unknown();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   isCalendarDate,
+  LOCALES,
   MAX_EMAIL_LENGTH,
   MAX_PAGE_SIZE,
   MAX_ROSTER_SIZE,
@@ -72,6 +73,8 @@ export const calendarDate = Joi.string()
 
 /** A date that has begun in some time zone, so the caller's today always passes. */
 export const pastDate = calendarDate.custom(requirePastDate);
+
+export const locale = Joi.string().valid(...LOCALES);
 
 export const quarter = Joi.string().pattern(QUARTER_PATTERN, 'YYYY-Qn');
 

@@ -1,6 +1,6 @@
-import { LOCALES, MAX_NAME_LENGTH, ORGANISATION_TYPES } from '@tamis/domain';
+import { MAX_NAME_LENGTH, ORGANISATION_TYPES } from '@tamis/domain';
 import Joi from 'joi';
-import { createLineSchema, email, pageByText, search, uuid } from './common.schema.js';
+import { createLineSchema, email, locale, pageByText, search, uuid } from './common.schema.js';
 
 function canonicalizeTimeZone(timeZone) {
   return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
@@ -15,9 +15,7 @@ export const createOrganisationOptions = Joi.object({
     .required(),
   'admin-email': email.required(),
   'admin-name': createLineSchema(MAX_NAME_LENGTH).required(),
-  'admin-locale': Joi.string()
-    .valid(...LOCALES)
-    .default('fr'),
+  'admin-locale': locale.default('fr'),
   'parent-id': uuid,
   'time-zone': Joi.string()
     .pattern(/^[A-Z]/i, 'IANA time zone name')
