@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '@tamis/domain';
-import { useQuery } from '@tanstack/react-query';
+import { noop, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { invalidateQueries, invalidateResources, queryClient } from '../../services/queryClient';
 import { fetchMessagePage } from './api';
@@ -55,7 +55,7 @@ export function useHistoryPrefetch({ id, last_revision, unread_count }) {
   useEffect(() => {
     const history = getCachedHistory(id);
     const isOutdated = history ? history.revision < last_revision : isUnread;
-    if (isOutdated) queryClient.prefetchQuery(getQueryOptions(id));
+    if (isOutdated) queryClient.query(getQueryOptions(id)).catch(noop);
   }, [id, isUnread, last_revision]);
 }
 
