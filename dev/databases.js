@@ -41,6 +41,13 @@ export async function createDatabase(databaseUrl, templateUrl) {
   }
 }
 
+/** Lets commits return before their flush to disk. Only a crash of PostgreSQL itself can lose one. */
+export async function disableSynchronousCommit(databaseUrl) {
+  await runMaintenanceQuery(
+    `ALTER DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} SET synchronous_commit = off`,
+  );
+}
+
 export async function dropDatabase(databaseUrl) {
   await runMaintenanceQuery(
     `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,

@@ -61,7 +61,7 @@ describe('demo data seeded on a Sunday of the Christmas holidays', () => {
 });
 
 describe('a seed that fails halfway', () => {
-  const server = setUpServer();
+  const server = setUpServer({ isDedicated: true });
 
   it('leaves the database empty', async () => {
     await server.database.owner.query('ALTER TABLE players ADD CONSTRAINT reject_all CHECK (false)');

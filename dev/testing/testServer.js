@@ -2,7 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { cp, mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createDatabase, dropDatabase, getDatabaseName, getDatabaseUrl } from '../databases.js';
+import {
+  createDatabase,
+  disableSynchronousCommit,
+  dropDatabase,
+  getDatabaseName,
+  getDatabaseUrl,
+} from '../databases.js';
 import { startDevServer } from '../server.js';
 import { TEST_POOL_SIZE } from './concurrency.js';
 
@@ -52,6 +58,7 @@ export async function createTemplateDatabase(seedData) {
 /** Starts a server on a free port, with a database of its own that `stop` drops. */
 export async function startTestServer({ templateUrl, settings, ...adapters } = {}) {
   const databaseUrl = await createTestDatabase(templateUrl);
+  await disableSynchronousCommit(databaseUrl);
   const server = await startDevServer({
     ...adapters,
     settings: { ...createTestSettings(databaseUrl), ...settings },
