@@ -1,12 +1,21 @@
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+// node:http rather than fetch, whose overhead adds up over the tests' thousands of requests.
+function getResponse(url, options, body) {
+  return new Promise((resolve, reject) => request(url, options, resolve).on('error', reject).end(body));
+}
+
 /** An HTTP client whose methods resolve to `{ status, headers, body }` for every status. */
 export function createApiClient(baseUrl, token) {
   async function sendRequest(method, path, body, headers) {
-    const response = await fetch(`${baseUrl}${path}`, {
-      method,
-      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-      body,
-    });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    const options = { method, headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) } };
+    const response = await getResponse(`${baseUrl}${path}`, options, body);
+    return {
+      status: response.statusCode,
+      headers: new Headers(response.headers),
+      body: await json(response),
+    };
   }
 
   function sendJson(method, path, body) {
