@@ -1,41 +1,30 @@
-import { once } from 'node:events';
-import { io } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
+import { waitForJobs } from '@tamis/dev/testing/jobs.js';
+import { vi } from 'vitest';
 
-const END_EVENT_NAME = 'test.end';
-
-async function openSocket(server, account) {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { token: account.token },
-    forceNew: true,
-  });
-  onTestFinished(() => socket.close());
-  await once(socket, 'connect');
-  return socket;
+/** Returns the arguments of each `emitToAccounts` call that `action`, or a job that it queues, makes. */
+async function recordEmissions(server, action) {
+  await waitForJobs(server);
+  const spy = vi.spyOn(server.realtime, 'emitToAccounts');
+  try {
+    await action();
+    await waitForJobs(server);
+    return [...spy.mock.calls];
+  } finally {
+    spy.mockRestore();
+  }
 }
 
-/** Runs `action`, and returns the payloads of `eventName` that each of `accountsByName` receives. */
+/**
+ * Runs `action`, and returns the payloads of `eventName` that are emitted to each of `accountsByName`. A request
+ * emits before it answers, so the result is complete. realtime/sockets.test.js covers the delivery to sockets.
+ */
 export async function collectEvents(server, eventName, accountsByName, action) {
-  // The adapter emits an event only after its NOTIFY, so one from the test's set-up could reach the sockets
-  // opened below. This query queues behind those NOTIFYs, on the test pool's only connection that does not LISTEN.
-  await server.database.listenerPool.query('SELECT 1');
-  const payloadsByName = {};
-  const endEvents = [];
-  for (const [name, account] of Object.entries(accountsByName)) {
-    const socket = await openSocket(server, account);
-    payloadsByName[name] = [];
-    socket.on(eventName, (payload) => payloadsByName[name].push(payload));
-    endEvents.push(once(socket, END_EVENT_NAME));
-  }
-  await action();
-  // The round trip of one more event gives an unexpected event the time to arrive. It can overtake an
-  // expected one in the adapter's connection pool, so poll the result.
-  server.realtime.emitToAccounts(
-    Object.values(accountsByName).map((account) => account.id),
-    END_EVENT_NAME,
-    {},
+  const emissions = await recordEmissions(server, action);
+  const listPayloads = (account) =>
+    emissions
+      .filter(([accountIds, name]) => name === eventName && accountIds.includes(account.id))
+      .map(([, , payload]) => payload);
+  return Object.fromEntries(
+    Object.entries(accountsByName).map(([name, account]) => [name, listPayloads(account)]),
   );
-  await Promise.all(endEvents);
-  return payloadsByName;
 }
