@@ -10,8 +10,8 @@ import { replaceValue, sendRequest } from './requests.js';
 import { listSuccessMediaTypes, ROUTES } from './routes.js';
 import { listVariants } from './variants.js';
 
-// A refused request still counts towards a rate limit, and the socket adapter prunes its table on a timer.
-const VOLATILE_TABLES = ['rate_limits', 'socket_io_attachments'];
+// A refused request still counts towards a rate limit, and timers prune the other tables.
+const VOLATILE_TABLES = ['rate_limits', 'socket_io_attachments', 'worker_heartbeats'];
 
 const server = setUpServer({
   settings: { IOS_TEAM_ID: 'A1B2C3D4E5', ANDROID_CERTIFICATE_SHA256: Array(32).fill('4F').join(':') },
