@@ -1,19 +1,11 @@
-import { createAnnouncement } from '@tamis/dev/testing/announcementFixtures.js';
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import {
-  archivePlayer,
-  createActiveAccount,
-  createClubFixture,
-  createPlayer,
-} from '@tamis/dev/testing/clubFixtures.js';
+import { archivePlayer, createActiveAccount, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { downloadExport } from '@tamis/dev/testing/dataRightsFixtures.js';
-import { saveImport } from '@tamis/dev/testing/importFixtures.js';
-import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
+import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import {
   createLeagueFixture,
   createSharedPlayerFixture,
   formGroup,
-  postShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
 import {
@@ -23,7 +15,7 @@ import {
 } from '@tamis/dev/testing/tournamentFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
-import { buildCsv, listCodes } from '../support/imports.js';
+import { createArchivedFixture } from '../support/archive.js';
 import { listAuditEntries } from '../support/ownerQueries.js';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
 import { listNotificationTypes, listPlayerNames, listSessions } from '../support/records.js';
@@ -34,12 +26,6 @@ const server = setUpServer();
 
 function restorePlayer({ admin, player }) {
   return getData(admin.client.post(`/players/${player.id}/restore`));
-}
-
-async function createArchivedFixture() {
-  const club = await createClubFixture(server);
-  await archivePlayer(club);
-  return club;
 }
 
 async function getPlayerStatusCode(account, player) {
@@ -109,130 +95,9 @@ describe('archiving', () => {
   });
 });
 
-describe('an archived player', () => {
-  it('is listed by status, and by default only for the family', async () => {
-    const { admin, family } = await createArchivedFixture();
-    await createPlayer(admin, { first_name: 'Hugo' });
-
-    expect(await listPlayerNames(admin)).toEqual(['Hugo']);
-    expect(await listPlayerNames(admin, { status: 'archived' })).toEqual(['Léa']);
-    expect(await listPlayerNames(admin, { status: 'all' })).toEqual(['Hugo', 'Léa']);
-    expect(await listPlayerNames(family)).toEqual(['Léa']);
-  });
-
-  it('cannot have a withdrawn programme entry reinstated', async () => {
-    const club = await createClubFixture(server);
-    const { admin, player } = club;
-    const entry = await createProgrammeEntry(admin, { player, tournament: await createTournament(admin) });
-    await archivePlayer(club);
-
-    const response = await admin.client.patch(`/programme/${entry.id}`, { status: 'planned' });
-
-    expect(response.body.code).toBe('PLAYER_ARCHIVED');
-  });
-
-  it("comes after the family's other children", async () => {
-    const { admin, family } = await createArchivedFixture();
-    await createPlayer(admin, { first_name: 'Zoé', guardians: [family] });
-
-    const { players } = await getData(family.client.get('/me'));
-
-    expect(players.map((player) => player.first_name)).toEqual(['Zoé', 'Léa']);
-  });
-
-  it('is counted apart in the set-up progress', async () => {
-    const { admin } = await createArchivedFixture();
-
-    expect(await getData(admin.client.get('/organisation/setup'))).toMatchObject({
-      player_count: 0,
-      archived_player_count: 1,
-    });
-  });
-
-  it('has no review due', async () => {
-    const { admin } = await createArchivedFixture();
-
-    expect(await getData(admin.client.get('/reviews/worklist', { quarter: '2027-Q1' }))).toEqual([]);
-  });
-
-  it('causes no announcement to the family', async () => {
-    const { admin, family } = await createArchivedFixture();
-
-    await createAnnouncement(admin);
-
-    expect(await getData(family.client.get('/announcements'))).toEqual([]);
-  });
-
-  it('causes no invitation reminder to a family without another child', async () => {
-    const club = await createClubFixture(server);
-    const { admin, player } = club;
-    const sibling = await createPlayer(admin, { first_name: 'Hugo' });
-    const guardian = { display_name: 'Paul Martin', role: 'family', locale: 'fr' };
-    await admin.client.post('/accounts', { ...guardian, email: 'a@example.org', player_ids: [player.id] });
-    await admin.client.post('/accounts', {
-      ...guardian,
-      email: 'b@example.org',
-      player_ids: [player.id, sibling.id],
-    });
-    await archivePlayer(club);
-
-    const result = await getData(admin.client.post('/invitations', { recipients: 'not_activated' }));
-
-    expect(result.resent_count).toBe(1);
-    expect(
-      await getData(admin.client.get('/accounts', { status: 'invited', is_former_family: false })),
-    ).toMatchObject([{ email: 'b@example.org' }]);
-  });
-
-  it('is named by an import, which changes nothing', async () => {
-    const { admin, player } = await createArchivedFixture();
-
-    const { row_errors } = await saveImport(admin, buildCsv({ Classement: '30/1' }));
-
-    expect(listCodes(row_errors)).toEqual(['PLAYER_ARCHIVED']);
-    expect(await getData(admin.client.get('/players', { status: 'all' }))).toMatchObject([
-      { id: player.id, ranking: null },
-    ]);
-  });
-
-  it.each([
-    ['a session', (club) => createSession(club)],
-    ['a class', (club) => createSeries(club)],
-    ['a sharing group', ({ admin, player }) => formGroup(admin, player)],
-    ['a call-up', ({ admin, player, tournament }) => createCallUp(admin, { player, tournament })],
-    ['a tournament', ({ admin, player, tournament }) => createProgrammeEntry(admin, { player, tournament })],
-  ])('is refused for %s', async (_description, createRecord) => {
-    const club = await createArchivedFixture();
-    const tournament = await createTournament(club.admin);
-
-    await expect(createRecord({ ...club, tournament })).rejects.toThrow('are archived');
-  });
-
-  it('cannot be shared', async () => {
-    const { club, committee } = await createLeagueFixture(server);
-    await archivePlayer(club);
-
-    const response = await postShare(club.admin, club.player, committee.organisation);
-
-    expect(response.body.code).toBe('PLAYER_ARCHIVED');
-  });
-
-  it('stays in a past session whose roster is corrected', async () => {
-    const club = await createClubFixture(server);
-    const session = await createSession(club, { starts_at: dayjs().subtract(1, 'day') });
-    const guest = await createPlayer(club.admin, { first_name: 'Zoé' });
-    await archivePlayer(club);
-    const player_ids = [club.player.id, guest.id];
-
-    const { players } = await getData(club.admin.client.patch(`/sessions/${session.id}`, { player_ids }));
-
-    expect(players.map((player) => player.first_name)).toEqual(['Léa', 'Zoé']);
-  });
-});
-
 describe('restoring', () => {
   it('lists the player again', async () => {
-    const club = await createArchivedFixture();
+    const club = await createArchivedFixture(server);
 
     await restorePlayer(club);
 
@@ -270,7 +135,7 @@ describe('restoring', () => {
   });
 
   it('is audited once, like the archiving', async () => {
-    const club = await createArchivedFixture();
+    const club = await createArchivedFixture(server);
 
     await Promise.all([restorePlayer(club), restorePlayer(club)]);
 

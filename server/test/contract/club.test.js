@@ -1,72 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
-import {
-  createClubFixture,
-  createOrganisation,
-  createPlayer,
-  setClubCoach,
-} from '@tamis/dev/testing/clubFixtures.js';
-import {
-  downloadFile,
-  postUpload,
-  putChunk,
-  uploadFile,
-  uploadPdf,
-} from '@tamis/dev/testing/fileFixtures.js';
+import { createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { previewImport, saveImport } from '@tamis/dev/testing/importFixtures.js';
-import { readSample } from '@tamis/dev/testing/sampleFiles.js';
 import { buildAttendanceUpdate, createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createCallUp, createTournament } from '@tamis/dev/testing/tournamentFixtures.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { activateAccount, generateEmail, getMailToken, listMails, signIn } from '../support/accounts.js';
-import { createRandomPdf } from '../support/chunks.js';
+import { createContractFixture, expectFields, fetchData, postData } from '../support/contract.js';
 import { listPages, listPlayerNames } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
-
-// Operators' scripts and outside clients rely on these routes, inputs and field names. Each request holds
-// only the fields of the contract, so that a new required field fails here. Responses may gain fields.
-
-const FIELDS = {
-  account: 'id org_id auth_subject email display_name role status locale invited_at activated_at',
-  attendance: 'session_id player_id status reported_by reason updated_at client_version',
-  callUp: 'id player_id tournament_id deadline status',
-  group: 'id player_id name',
-  groupMember: 'group_id account_id role_label',
-  medicalDocument: 'id player_id kind file_key valid_until reader_ids is_restricted',
-  message: 'id thread_id sender_id body attachment_key sent_at read_by',
-  player:
-    'id org_id first_name last_name birth_date photo_key club_coach_id typical_week emergency_name emergency_phone',
-  post: 'id player_id author_id kind file_key duration_s caption group_id created_at url',
-  result: 'id player_id tournament_id date round opponent_ranking score won',
-  session: 'id org_id starts_at ends_at court coach_id player_ids',
-  thread: 'id org_id player_id group_id participant_ids',
-  tournament: 'id org_id name start_date end_date category level location',
-};
 
 const server = setUpServer();
 let club, admin, coach, family, player;
 
 beforeEach(async () => {
-  const committee = await createOrganisation(server, { type: 'committee' });
-  club = await createClubFixture(server, { parent_id: committee.id });
-  await setClubCoach(club, club.coach);
+  club = await createContractFixture(server);
   ({ admin, coach, family, player } = club);
 });
-
-function expectFields(recordName, records) {
-  const missingFields = FIELDS[recordName]
-    .split(' ')
-    .filter((field) => records.some((record) => !(field in record)));
-  expect.soft(missingFields, `Missing fields of ${recordName}`).toEqual([]);
-}
-
-function postData(account, path, body) {
-  return getData(account.client.post(path, body));
-}
-
-function fetchData(account, path, query) {
-  return getData(account.client.get(path, query));
-}
 
 describe('conventions', () => {
   it('pages a list with limit, cursor and meta.next_cursor', async () => {
@@ -212,104 +161,4 @@ describe('sessions', () => {
     expect(entries).toHaveLength(6);
     expectFields('attendance', [...entries, row]);
   });
-});
-
-describe('files', () => {
-  it('uploads in chunks', async () => {
-    const pdf = createRandomPdf(100);
-    const { id } = await getData(postUpload(coach, pdf));
-    const completeUpload = { received_bytes: 100, file_key: expect.any(String) };
-
-    expect(await getData(putChunk(coach, id, pdf.content, 0, 60))).toMatchObject({ received_bytes: 60 });
-    expect(await getData(putChunk(coach, id, pdf.content, 60))).toMatchObject(completeUpload);
-    expect(await fetchData(coach, `/media/uploads/${id}`)).toMatchObject(completeUpload);
-  });
-
-  it('posts a video and lists its frame times', async () => {
-    const file_key = await uploadFile(coach, readSample('landscape.mp4'));
-
-    const post = await postData(coach, '/media/posts', { player_id: player.id, kind: 'video', file_key });
-    const [listedPost] = await fetchData(family, '/media/posts', { player_id: player.id });
-    const frameTimes = await fetchData(family, `/media/posts/${post.id}/frames`);
-
-    expectFields('post', [post, listedPost]);
-    expect(await downloadFile(listedPost.url)).toMatchObject({ status: 200 });
-    expect([frameTimes[0], frameTimes[3], frameTimes[36]]).toEqual([0, 100, 1200]);
-  });
-
-  it('stores a medical document for its readers', async () => {
-    const body = {
-      player_id: player.id,
-      kind: 'certificate',
-      file_key: await uploadPdf(family),
-      reader_ids: [coach.id],
-    };
-
-    const document = await postData(family, '/medical', body);
-    const [listedDocument] = await fetchData(coach, '/medical', { player_id: player.id });
-    const { url } = await fetchData(coach, `/medical/${document.id}/url`);
-
-    expectFields('medicalDocument', [document, listedDocument]);
-    expect(await downloadFile(url)).toMatchObject({ status: 200 });
-  });
-});
-
-describe('results', () => {
-  function recordResult(fields) {
-    return postData(coach, '/results', {
-      player_id: player.id,
-      date: '2025-10-12',
-      score: '6/4 6/3',
-      won: true,
-      ...fields,
-    });
-  }
-
-  it('has a null win_rate before the first result', async () => {
-    expect(await fetchData(family, '/results/statistics', { player_id: player.id })).toMatchObject({
-      wins: 0,
-      losses: 0,
-      win_rate: null,
-    });
-  });
-
-  it('counts the results of every season', async () => {
-    expectFields('result', [await recordResult()]);
-    await recordResult({ date: '2022-05-01', round: 'final', opponent_ranking: '30/1' });
-    await recordResult({ won: false, tournament_id: (await createTournament(admin)).id });
-
-    expect(await fetchData(family, '/results/statistics', { player_id: player.id })).toMatchObject({
-      wins: 2,
-      losses: 1,
-      win_rate: 67,
-    });
-  });
-
-  it('reads a round whatever its case and separator', async () => {
-    expect(await recordResult({ round: 'Quarter-final' })).toMatchObject({ round: 'quarter_final' });
-  });
-});
-
-it('opens a thread and sends a message', async () => {
-  const thread = await postData(family, '/threads', { player_id: player.id, participant_ids: [coach.id] });
-
-  const message = await postData(family, `/threads/${thread.id}/messages`, {
-    id: randomUUID(),
-    body: 'Hello',
-  });
-  const [listedMessage] = await fetchData(coach, `/threads/${thread.id}/messages`);
-
-  expectFields('thread', [thread]);
-  expectFields('message', [message, listedMessage]);
-});
-
-it('calls a player up for a tournament, and takes the answer', async () => {
-  const tournament = await createTournament(admin);
-
-  const callUp = await createCallUp(admin, { player, tournament });
-  const [listedCallUp] = await fetchData(family, '/callups', { player_id: player.id });
-  const answeredCallUp = await postData(family, `/callups/${callUp.id}/answer`, { status: 'accepted' });
-
-  expectFields('tournament', [tournament]);
-  expectFields('callUp', [callUp, listedCallUp, answeredCallUp]);
 });
