@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { getData } from './apiClient.js';
+import { getDateInDays } from './dates.js';
 
 /** Creates a one-hour session of the club fixture's coach and player, by default in two hours. */
 export function createSession(
@@ -28,8 +29,8 @@ export function createSeries({ admin, coach, player }, fields) {
       weekday_index: 3,
       start_time: '17:00',
       end_time: '18:30',
-      start_date: dayjs().add(2, 'day').format('YYYY-MM-DD'),
-      end_date: dayjs().add(29, 'day').format('YYYY-MM-DD'),
+      start_date: getDateInDays(2),
+      end_date: getDateInDays(29),
       court: '3',
       coach_id: coach.id,
       player_ids: [player.id],

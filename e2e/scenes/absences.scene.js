@@ -1,15 +1,12 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { pickDateTime } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { scene } from '../support/scenes.js';
-
-function getDateInDays(dayCount) {
-  return dayjs().add(dayCount, 'day').format('YYYY-MM-DD');
-}
 
 scene('absence report', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.family);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
-import { addDays } from '@tamis/domain';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { pickDateTime, pressButton } from '../support/actions.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
@@ -135,11 +135,7 @@ scene('class sessions', async ({ launchApp, captureScreen, t }) => {
 
   await pressButton(page, t('series:end.title'));
   await page.getByRole('radio', { name: t('sessions:views.dates') }).click();
-  await pickDateTime(
-    page,
-    t('sessions:byDate.fromToday'),
-    addDays(new Date().toISOString().slice(0, 10), -7),
-  );
+  await pickDateTime(page, t('sessions:byDate.fromToday'), getDateInDays(-7));
   await pressButton(page, 'U12 Compétition');
   await chooseAction(page, t('sessions:actions.openSeries'));
   await page.getByRole('tab', { name: t('series:detail.segments.upcoming') }).click();

@@ -5,6 +5,7 @@ import {
   createClubFixture,
   createOrganisation,
 } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { addDays, getWeekStartDate } from '@tamis/domain';
 import { pickDateTime } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
@@ -62,7 +63,7 @@ test('a class skips its holiday, and a "this and following" edit notifies the fa
 }) => {
   const { organisation, family } = await createClubFixture(server);
   const sectionHead = await createActiveAccount(server, organisation, { role: 'section_head' });
-  const monday = getWeekStartDate(addDays(new Date().toISOString().slice(0, 10), 14));
+  const monday = getWeekStartDate(getDateInDays(14));
   const page = await launchApp(sectionHead);
 
   await page.getByRole('button', { name: 'Manage sessions' }).click();

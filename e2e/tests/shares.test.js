@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { createActiveAccount } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import {
   createLeagueFixture,
   createSharedPlayerFixture,
   revokeShare,
 } from '@tamis/dev/testing/sharingFixtures.js';
 import { createTournament } from '@tamis/dev/testing/tournamentFixtures.js';
-import { addDays } from '@tamis/domain';
 import { openPlayer, pickDateTime, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
@@ -26,7 +26,7 @@ async function planSession(page) {
   await pressButton(page, /^Plan sessions$/);
   await pressButton(page, 'One-off session');
   await page.getByRole('textbox', { name: 'Name' }).fill('County squad');
-  await pickDateTime(page, 'Date', addDays(new Date().toISOString().slice(0, 10), 3));
+  await pickDateTime(page, 'Date', getDateInDays(3));
   await pickDateTime(page, 'Start time', '17:00');
   await page.getByRole('textbox', { name: 'Court' }).fill('3');
   await selectOption(page, 'Coach', 'Nadia Perrin');

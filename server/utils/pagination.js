@@ -2,7 +2,7 @@ export function decodeCursor(cursor) {
   return JSON.parse(Buffer.from(cursor, 'base64url').toString());
 }
 
-function encodeCursor(sortKey) {
+export function encodeCursor(sortKey) {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 

@@ -6,6 +6,7 @@ import {
   fetchCalendarText,
 } from '@tamis/dev/testing/calendarFixtures.js';
 import { createClubFixture, createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import {
@@ -23,7 +24,7 @@ import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
 
-const DATE = dayjs().add(10, 'day').format('YYYY-MM-DD');
+const DATE = getDateInDays(10);
 const TOURNAMENT_DATES = { start_date: DATE, end_date: addDays(DATE, 1) };
 
 async function listEvents(account, audience) {

@@ -1,5 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
@@ -10,8 +11,8 @@ import { setUpServer } from '../support/server.js';
 const server = setUpServer();
 
 const CURRENT_PERIOD = {
-  from: dayjs().subtract(3, 'day').format('YYYY-MM-DD'),
-  to: dayjs().add(3, 'day').format('YYYY-MM-DD'),
+  from: getDateInDays(-3),
+  to: getDateInDays(3),
 };
 
 async function createMarkedSession(club, status, starts_at) {

@@ -5,13 +5,12 @@ import {
   createOrganisation,
   createPlayer,
 } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { downloadFile } from '@tamis/dev/testing/fileFixtures.js';
 import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { postAssessment, postReview } from '@tamis/dev/testing/reviewFixtures.js';
 import { createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
-import { addDays } from '@tamis/domain';
 import { describe, expect, it } from 'vitest';
-import { toCalendarDate } from '../../utils/timeZones.js';
 import {
   createMarkedClass,
   getOverview,
@@ -43,7 +42,7 @@ const EMPTY_OVERVIEW = {
 const STATUSES = ['absent', 'absent', 'absent', 'expected'];
 
 function createCertificate({ family, player }, dayOffset) {
-  const valid_until = addDays(toCalendarDate(new Date(), 'Europe/Paris'), dayOffset);
+  const valid_until = getDateInDays(dayOffset);
   return createMedicalDocument(family, player, { valid_until });
 }
 

@@ -1,13 +1,13 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createSeries } from '@tamis/dev/testing/sessionFixtures.js';
 import { addDays, getDateInSameWeek } from '@tamis/domain';
-import dayjs from 'dayjs';
 import { listSessions } from './records.js';
 
 const WEDNESDAY_INDEX = 3;
 
-const firstWeekDate = dayjs().add(2, 'week').format('YYYY-MM-DD');
+const firstWeekDate = getDateInDays(14);
 
 /** Week 0 is two weeks from now, so none of its days has started. */
 export function getSeriesDate(weekIndex, weekdayIndex = WEDNESDAY_INDEX) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { encodeCursor } from '../../utils/pagination.js';
 import { DEEPLY_NESTED_ARRAY, getValue } from './requests.js';
 
 // Invalid values are keyed by their description.
@@ -8,10 +9,6 @@ const DEFAULT_MAX_ITEM_COUNT = 1000;
 
 function getType(schema) {
   return [schema.type].flat()[0];
-}
-
-function encodeCursor(sortKey) {
-  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
 function matchesPattern({ pattern }, text) {

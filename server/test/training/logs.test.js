@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createTrainingLog, postTrainingLog } from '@tamis/dev/testing/trainingFixtures.js';
-import dayjs from 'dayjs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
@@ -117,7 +117,7 @@ describe('an invalid log', () => {
     ['minutes', 0],
     ['minutes', 601],
     ['date', '2025-02-30'],
-    ['date', dayjs().add(3, 'day').format('YYYY-MM-DD')],
+    ['date', getDateInDays(3)],
     ['note', 'a'.repeat(501)],
   ])('is refused, naming %s', async (field, value) => {
     const response = await postTrainingLog(club.family, club.player, { [field]: value });

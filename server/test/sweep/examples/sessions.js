@@ -1,12 +1,9 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createCalendarUrl } from '@tamis/dev/testing/calendarFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { buildAttendanceUpdate, createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { buildRecordRequest } from './builders.js';
-
-function getDateInDays(dayCount) {
-  return dayjs().add(dayCount, 'day').format('YYYY-MM-DD');
-}
 
 function buildPeriodRequest({ sectionHead }) {
   return { caller: sectionHead, query: { from: getDateInDays(-7), to: getDateInDays(7) } };
