@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listAuditEntries } from '../support/ownerQueries.js';
 import { MISSING_GRANT, POLICY_VIOLATION, queryAs } from '../support/policies.js';
@@ -15,7 +15,9 @@ function postConsent(account, player, media_consent) {
 
 describe('consent to photos and videos', () => {
   it('starts unanswered', async () => {
-    const { player } = await createClubFixture(server);
+    const { admin } = await createClubFixture(server);
+
+    const player = await createPlayer(admin);
 
     expect(player).toMatchObject({ media_consent: 'unanswered', consent_answered_at: null });
   });
