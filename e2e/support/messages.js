@@ -17,7 +17,7 @@ export async function writeMessage(page, text) {
 
 /** Locates the bubbles of the open thread whose label has `content`. */
 export function getBubble(page, content) {
-  return page.getByTestId('message-list').getByRole('button', { name: content });
+  return page.getByTestId('message-list').getByLabel(content);
 }
 
 export function longPressBubble(page, content) {

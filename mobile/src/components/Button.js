@@ -35,7 +35,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator color={colors[colorName]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[colorName]} />}
       {!isLoading && Icon && <Icon size={isLink ? 18 : 20} color={colors[colorName]} />}
       <Text variant={isLink ? 'label' : 'button'} tone={colorName} isCentered style={styles.label}>
         {label}

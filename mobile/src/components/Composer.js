@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { createThemedStyles, sizes, spacing, typography, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 
@@ -39,10 +39,11 @@ export function Composer({
         {...inputProps}
       />
       <IconButton
-        icon={isSending ? ActivityIndicator : ArrowUp}
+        icon={ArrowUp}
         label={t('send')}
         variant="primary"
-        isDisabled={isSending || isSendDisabled || !value.trim()}
+        isLoading={isSending}
+        isDisabled={isSendDisabled || !value.trim()}
         onPress={onSend}
       />
     </View>

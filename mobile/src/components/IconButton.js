@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
 import { formatBadgeCount } from '../utils/numbers';
 import { Text } from './Text';
@@ -19,15 +19,24 @@ export function IconButton({
   variant = 'outline',
   badgeCount = 0,
   badgeColorName = 'dangerFill',
+  isLoading = false,
+  isDisabled = false,
   style,
   ...touchableProps
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const color = colors[ICON_COLOR_NAMES[variant]];
 
   return (
-    <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...touchableProps}>
-      <Icon size={20} color={colors[ICON_COLOR_NAMES[variant]]} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[styles.button, styles[variant], style]}
+      {...touchableProps}
+    >
+      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : <Icon size={20} color={color} />}
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors[badgeColorName] }]}>
           <Text variant="micro" tone="onPrimary" isTabular isCentered>

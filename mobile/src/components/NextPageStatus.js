@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { spacing, useTheme } from '../theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
 import { Banner } from './Banner';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 /** The end of an infinite list while its next page is loading, paused or failed. */
 export function NextPageStatus({ query }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('loading')} color={colors.link} style={styles.status} />;
+    return <Spinner style={styles.status} />;
   }
   if (query.hasNextPage && query.isPaused) {
     return (

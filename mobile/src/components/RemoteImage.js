@@ -41,6 +41,7 @@ export function RemoteImage({ file, label, placeholder, contentFit = 'cover', st
       {placeholder ?? (error && <ImageOff size={20} color={colors.textSecondary} />)}
       {Boolean(signedFile.thumbnail_url) && !error && (
         <Image
+          accessibilityLabel=""
           key={attemptCount}
           testID="remote-image"
           source={toThumbnailSource(signedFile)}

@@ -26,20 +26,22 @@ export function PickerField({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasClearButton = Boolean(isClearable && onClear && valueText) && !isDisabled;
+  const displayedText = valueText || (placeholder ?? t('form.choose'));
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
       <InputFrame isInvalid={Boolean(errorMessage)}>
         <Touchable
           aria-label={label}
-          aria-valuetext={valueText || undefined}
+          // VoiceOver and TalkBack read the value of a button, on which ARIA forbids `aria-valuetext`.
+          accessibilityValue={{ text: displayedText }}
           accessibilityHint={errorMessage ?? hint}
           isDisabled={isDisabled}
           style={styles.button}
           onPress={onPress}
         >
           <Text tone={valueText ? 'default' : 'secondary'} style={styles.value}>
-            {valueText || (placeholder ?? t('form.choose'))}
+            {displayedText}
           </Text>
           {!hasClearButton && <Icon size={18} color={colors.textSecondary} />}
         </Touchable>

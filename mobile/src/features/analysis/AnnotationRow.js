@@ -19,7 +19,13 @@ export function AnnotationRow({ annotation, isCurrent, onPress, onDeleted, onLay
 
   return (
     <View style={[styles.row, isCurrent && styles.current]} onLayout={onLayout}>
-      <Touchable aria-selected={isCurrent} disabled={!onPress} style={styles.content} onPress={onPress}>
+      <Touchable
+        // VoiceOver and TalkBack announce a selected button, on which ARIA forbids `aria-selected`.
+        accessibilityState={{ selected: isCurrent }}
+        disabled={!onPress}
+        style={styles.content}
+        onPress={onPress}
+      >
         <View style={styles.heading}>
           <Badge label={formatFrameTime(annotation.frame_ms)} tone={isCurrent ? 'accent' : 'neutral'} />
           <Text variant="caption" tone="secondary">

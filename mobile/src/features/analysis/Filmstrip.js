@@ -54,6 +54,7 @@ function ThumbnailRow({ store, durationMs }) {
         <View key={index} style={styles.cell}>
           {Boolean(uri) && (
             <Image
+              accessibilityLabel=""
               testID="filmstrip-thumbnail"
               source={{ uri }}
               cachePolicy="none"

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
@@ -13,10 +13,11 @@ export function SaveButton({ isSaving, isDisabled, onPress }) {
   if (useIsNarrowScreen()) {
     return (
       <IconButton
-        icon={isSaving ? ActivityIndicator : Check}
+        icon={Check}
         label={t('save')}
         variant="primary"
-        isDisabled={isDisabled || isSaving}
+        isLoading={isSaving}
+        isDisabled={isDisabled}
         onPress={onPress}
       />
     );

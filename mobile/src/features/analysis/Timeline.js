@@ -90,6 +90,9 @@ function Slider({ controller, onLayout, children }) {
       accessibilityRole="adjustable"
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       aria-label={t('transport.timeline')}
+      aria-valuemin={0}
+      aria-valuemax={frameTimes.length - 1}
+      aria-valuenow={frameIndex}
       aria-valuetext={formatFramePosition(frameTimes, frameIndex)}
       style={styles.track}
       onAccessibilityAction={adjustFrame}

@@ -120,7 +120,8 @@ function SourceList({ sources, selection, openSource }) {
           subtitle={
             source === activeSource ? t('picker.preparing') : t(`sources.${source}.subtitle`, VIDEO_LIMITS)
           }
-          trailing={source === activeSource && <ActivityIndicator color={colors.link} />}
+          trailing={source === activeSource && <ActivityIndicator aria-hidden color={colors.link} />}
+          aria-busy={source === activeSource}
           disabled={activeSource !== null}
           onPress={() => openSource(source)}
         />

@@ -33,7 +33,7 @@ export function FileThumbnail({ file, isConfidential = false }) {
   return (
     <View aria-hidden style={styles.container}>
       {localUri ? (
-        <Image source={{ uri: localUri }} cachePolicy="none" style={styles.image} />
+        <Image accessibilityLabel="" source={{ uri: localUri }} cachePolicy="none" style={styles.image} />
       ) : (
         <RemoteImage file={file} placeholder={iconTile} style={styles.image} />
       )}

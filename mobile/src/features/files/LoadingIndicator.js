@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useTheme } from '../../theme';
+import { Spinner } from '../../components/Spinner';
 
 /** Covers a viewer with a spinner, or with a bar once `progressRatio` is above 0. */
 export function LoadingIndicator({ progressRatio = 0 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   return (
     <View style={styles.overlay}>
@@ -15,7 +14,7 @@ export function LoadingIndicator({ progressRatio = 0 }) {
           <ProgressBar label={t('loading')} value={Math.round(progressRatio * 100)} max={100} />
         </View>
       ) : (
-        <ActivityIndicator aria-label={t('loading')} size="large" color={colors.text} />
+        <Spinner size="large" colorName="text" />
       )}
     </View>
   );

@@ -77,7 +77,8 @@ function TemplateRow() {
       title={t('template.title')}
       titleTone="link"
       subtitle={t('template.detail')}
-      trailing={isDownloading && <ActivityIndicator color={colors.link} />}
+      trailing={isDownloading && <ActivityIndicator aria-hidden color={colors.link} />}
+      aria-busy={isDownloading}
       isDisabled={isDownloading}
       onPress={shareTemplate}
     />

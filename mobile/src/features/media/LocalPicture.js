@@ -32,6 +32,7 @@ export function LocalPicture({ file, aspectRatio, contentFit = 'cover', style })
     >
       {imageUri && contentFit === 'contain' && (
         <Image
+          accessibilityLabel=""
           source={{ uri: imageUri }}
           cachePolicy="none"
           blurRadius={BACKDROP_BLUR_RADIUS}
@@ -40,6 +41,7 @@ export function LocalPicture({ file, aspectRatio, contentFit = 'cover', style })
       )}
       {imageUri && (
         <Image
+          accessibilityLabel=""
           source={{ uri: imageUri }}
           cachePolicy="none"
           contentFit={contentFit}

@@ -51,6 +51,9 @@ export function WaveformSlider({ waveform, positionMs, durationMs, onSeek }) {
         // On iOS, role="slider" does not make the view adjustable.
         accessibilityRole="adjustable"
         aria-label={t('voice.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationMs / 1000)}
+        aria-valuenow={Math.round(positionMs / 1000)}
         aria-valuetext={formatPlaybackTime(positionMs)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         style={styles.track}

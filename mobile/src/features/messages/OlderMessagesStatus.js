@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
-import { sizes, useTheme } from '../../theme';
+import { sizes } from '../../theme';
 import { hasOlderMessages } from './history';
 import { loadOlderMessages } from './historyQuery';
 
@@ -32,11 +33,10 @@ export function useOlderMessages(threadId, historyQuery) {
 /** The top of a conversation. Its height does not depend on `status`, so the messages below never shift. */
 export function OlderMessagesStatus({ status, retry }) {
   const { t } = useTranslation('messages');
-  const { colors } = useTheme();
 
   return (
     <View style={styles.container}>
-      {status === 'loading' && <ActivityIndicator aria-label={t('common:loading')} color={colors.link} />}
+      {status === 'loading' && <Spinner />}
       {status === 'failed' && (
         <Button variant="link" icon={RotateCw} label={t('older.retry')} onPress={retry} />
       )}

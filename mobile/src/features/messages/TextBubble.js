@@ -13,6 +13,8 @@ export function TextBubble({ message, isOwn, onLongPress }) {
 
   return (
     <Bubble
+      // Not a button: a tap does nothing, and the text may hold links.
+      role="article"
       isOwn={isOwn}
       aria-label={t('bubbleLabel', { name: formatSenderName(message, isOwn), time, content: message.body })}
       style={[styles.bubble, isOwn && styles.ownBubble]}

@@ -23,7 +23,7 @@ export function RecordButton({ label, shape, icon: Icon, isBusy, onPress }) {
       onPress={handlePress}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors.text} />
+        <ActivityIndicator aria-hidden color={colors.text} />
       ) : (
         <View style={[styles.record, styles[shape]]}>
           {Icon && shape !== 'stop' && <Icon size={26} color={colors.onPrimary} />}

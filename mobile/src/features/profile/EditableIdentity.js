@@ -90,7 +90,14 @@ function PhotoButton({ player, unsentUri, onPress }) {
   return (
     <Touchable aria-label={player.photo_key ? t('photo.change') : t('photo.add')} onPress={onPress}>
       <PlayerAvatar player={player} size={PERSON_HEADER_AVATAR_SIZE} />
-      {unsentUri && <Image source={{ uri: unsentUri }} cachePolicy="none" style={styles.unsentPhoto} />}
+      {unsentUri && (
+        <Image
+          accessibilityLabel=""
+          source={{ uri: unsentUri }}
+          cachePolicy="none"
+          style={styles.unsentPhoto}
+        />
+      )}
       <View style={styles.cameraMark}>
         <Camera size={14} color={colors.onPrimary} />
       </View>
