@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { formatFrenchPossessive } from '@tamis/domain';
 import { createInstance } from 'i18next';
+import { findSeriousViolations } from './accessibility.js';
 import { test } from './fixtures.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
@@ -33,12 +35,13 @@ export const scene = test.extend({
     await provide(t);
   },
 
-  /** Writes `screenshots/PROJECT/NAME.png`. */
+  /** Writes `screenshots/PROJECT/NAME.png`. A serious WCAG violation fails the scene without stopping it. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
   captureScreen: async ({}, provide, { project }) => {
     await provide(async (page, name) => {
       await page.waitForTimeout(LAYOUT_SETTLE_DELAY_MS);
       await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`) });
+      expect.soft(await findSeriousViolations(page), `WCAG violations in ${name}`).toEqual([]);
     });
   },
 });
