@@ -1,4 +1,8 @@
 const { availableParallelism } = require('node:os');
+const { listPlatformTestPaths, PLATFORM_DIRECTORIES } = require('./test/platformModules');
+
+// The workers inherit this, so no test depends on the time zone of the machine.
+process.env.TZ = 'Europe/Paris';
 
 // Name prefixes of the packages that ship ES modules, JSX or Flow.
 const UNTRANSPILED_PACKAGES = [
@@ -8,19 +12,18 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'expo',
-  'lucide-react-native',
   'react-native',
   'standard-navigation',
 ];
 
-// Tests that neither render a view nor depend on the platform run under the iOS preset only.
+// Large files of those packages that are already plain CommonJS.
+const PREBUILT_FILE_PATTERNS = ['/expo/virtual/streams', '/react-native/Libraries/Renderer/implementations/'];
+
 const TEST_PATTERNS_BY_PLATFORM = {
-  ios: ['<rootDir>/**/*.test.js'],
+  ios: ['**/*.test.js'],
   android: [
-    '<rootDir>/src/{adapters,components,navigation,screens}/**/*.test.js',
-    '<rootDir>/src/features/{auth,files,notifications,sync}/*.test.js',
-    '<rootDir>/src/features/analysis/*Controller.test.js',
-    '<rootDir>/src/features/*/[A-Z]*.test.js',
+    ...PLATFORM_DIRECTORIES.map((directory) => `${directory}/**/*.test.js`),
+    ...listPlatformTestPaths(),
   ],
 };
 
@@ -29,23 +32,41 @@ const MAX_WORKER_COUNT = 4;
 
 function createProject(platform) {
   const babelOptions = {
-    presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'jest', platform },
+    configFile: require.resolve('./test/babel.config.js'),
+    babelrc: false,
+    browserslistConfigFile: false,
+    inputSourceMap: false,
+    // Metro's values. Without `engine`, Expo's preset would also compile classes and async functions.
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: TEST_PATTERNS_BY_PLATFORM[platform],
+    testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map((pattern) => `<rootDir>/${pattern}`),
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      ...PREBUILT_FILE_PATTERNS,
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockLibraries.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/failOnConsole.js', '<rootDir>/test/resetTimers.js'],
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/mocks/lucideIcon.js' },
+    // Reading a global is slow in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     clearMocks: true,
+    // waitFor() advances these timers, so neither the date nor a busy machine changes a result.
+    fakeTimers: {
+      enableGlobally: true,
+      now: Date.parse('2027-01-13T10:00:00+01:00'),
+      // React's scheduler and promises use these.
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-  // The first test of a file also compiles React Native's lazily loaded modules.
+  // With an empty cache, the first test of a worker also compiles the modules that it loads.
   testTimeout: 180_000,
 };

@@ -37,6 +37,14 @@ jest.mock('expo-keep-awake', () => ({
 
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 
+// Each export is a getter that calls require(), which Jest resolves anew at every render.
+jest.mock('react-native', () => {
+  const exportsByName = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (reactNative, name) => (exportsByName[name] ??= reactNative[name]),
+  });
+});
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 jest.mock('react-native-reanimated', () => ({

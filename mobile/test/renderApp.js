@@ -51,8 +51,7 @@ export function mockBackgroundRoutes(account) {
 async function launchApp(adapters, url = null) {
   Linking.getInitialURL.mockResolvedValue(url);
   render(<App adapters={adapters} apiUrl="https://tamis.test" />);
-  // With an empty Jest cache, the first launch compiles most of React Native.
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 5, timeout: 170_000 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
 /**

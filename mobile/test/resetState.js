@@ -12,15 +12,12 @@ import { queryClient } from '../src/services/queryClient';
 import { restoreClockOffset } from '../src/services/serverClock';
 import { unloadUploads } from '../src/services/uploadQueue';
 
-// The default of one second is too short for a whole app on a busy machine.
+// In fake time. Longer than the app's debounce, autosave and refetch delays.
 configure({ asyncUtilTimeout: 5_000 });
 
-// Retries and garbage collection would leave timers running after a test.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, retry: false },
-  mutations: { ...mutations, gcTime: Infinity },
-});
+// A failed query shows its error at once.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, retry: false } });
 
 /** Discards what the app holds in memory, as when its process ends. Storage is kept. */
 export async function resetMemoryState() {

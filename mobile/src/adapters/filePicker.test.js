@@ -145,7 +145,7 @@ describe('preparing a video', () => {
   ])('reads a missing duration from the player event %s', async (event, payload, expectedDurationMs) => {
     const player = createVideoPlayer();
     createVideoPlayer.mockImplementationOnce(() => {
-      setTimeout(() => player.emit(event, payload));
+      queueMicrotask(() => player.emit(event, payload));
       return player;
     });
 

@@ -1,6 +1,7 @@
 import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import { pressButton } from '../../test/press';
+import '../i18n';
 import { ListRow } from './ListRow';
 import { QueryList } from './QueryList';
 
@@ -25,8 +26,6 @@ function renderList(props) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
   render(<PlayerList queryClient={queryClient} {...props} />);
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 it('loads the next page at the end of the list', async () => {
   renderList({ fetchPage: jest.fn().mockResolvedValueOnce(FIRST_PAGE).mockResolvedValueOnce(LAST_PAGE) });

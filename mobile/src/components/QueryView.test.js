@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import '../i18n';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import '../i18n';
 import { SelectSheet } from './SelectSheet';
 
 const ADAM = { id: '1', name: 'Adam Diallo' };
@@ -18,8 +19,6 @@ function renderSheet(props) {
   );
   return handlers;
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 it('closes with the record of a single selection', () => {
   const { onChange, onClose } = renderSheet({ value: null });

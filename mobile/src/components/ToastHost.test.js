@@ -3,7 +3,6 @@ import { hideToast, showToast } from './toast';
 import { ToastHost } from './ToastHost';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   hideToast();
   render(<ToastHost />);
 });

@@ -13,8 +13,6 @@ beforeEach(() => {
   setAuthFailureHandler(handleAuthFailure);
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the signed-in account’s token', async () => {
   mockData('GET /me');
 
@@ -94,7 +92,6 @@ it('discards late data for the previous account', async () => {
 });
 
 it('reports a degraded connection after 5 seconds without a response', () => {
-  jest.useFakeTimers();
   mockRoute('GET /me').reply(() => new Promise(() => {}));
   const { result } = renderHook(useConnectionStatus);
 

@@ -22,7 +22,6 @@ async function enqueueAndReplay(payloads, type = 'note') {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   handler = { maxBatchSize: 3, sendItems: jest.fn(async (items) => items), updateCache: jest.fn() };
   await loadQueue('first');
   stopFunctions = [
@@ -33,7 +32,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   stopFunctions.forEach((stop) => stop());
-  jest.useRealTimers();
 });
 
 it('sends nothing while offline', async () => {

@@ -2,8 +2,7 @@ import '../../test/resetState';
 import { act, renderHook } from '@testing-library/react-native';
 import { getServerNow, restoreClockOffset, updateClockOffset, useServerNow } from './serverClock';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-13T10:10:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-13T10:10:00Z')));
 
 it('restores the stored offset of a device that is ten minutes fast', async () => {
   updateClockOffset('Wed, 13 Jan 2027 10:00:00 GMT');

@@ -19,7 +19,6 @@ function fetchSlowly() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   RESOURCES.forEach((resource) => queryClient.setQueryData([resource], []));
   realtime = createFakeRealtime();
   stopSocket = startSocket(realtime, 'token');
@@ -27,7 +26,6 @@ beforeEach(() => {
 
 afterEach(() => {
   stopSocket();
-  jest.useRealTimers();
 });
 
 it.each([

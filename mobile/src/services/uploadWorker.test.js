@@ -15,9 +15,6 @@ function loseResponse() {
   throw new TypeError('fetch failed');
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('sending', () => {
   it('creates the record from the file key and the payload', async () => {
     const { enqueueFile, handler } = await startTestUploadQueue();

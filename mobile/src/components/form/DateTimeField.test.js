@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { AdaptersContext } from '../../adapters/AdaptersContext';
+import '../../i18n';
 import { Text } from '../Text';
 import { DateField } from './DateField';
 import { TimeField } from './TimeField';

@@ -5,6 +5,7 @@ import { fireEventAsync, renderAsync, screen } from '@testing-library/react-nati
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { AdaptersContext } from '../../adapters/AdaptersContext';
+import '../../i18n';
 import { createEmailSchema } from '../../utils/validation';
 import { Text } from '../Text';
 import { EmailField } from './EmailField';

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { createTestAdapters } from '../../../test/adapters';
 import { AdaptersContext } from '../../adapters/AdaptersContext';
+import '../../i18n';
 import { TimeRangeFields } from './TimeRangeFields';
 
 function TestForm({ defaultValues }) {

@@ -1,8 +1,6 @@
 import { createVideoPlayer } from 'expo-video';
 import { advancePlayback, createLoadedVideo, getDisplayedIndex } from '../../../test/frames';
 
-jest.useFakeTimers();
-
 it('seeks to its initial frame once the player has loaded', () => {
   const { player } = createLoadedVideo({ initialFrameMs: 1167 });
 

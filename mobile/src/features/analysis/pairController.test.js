@@ -1,8 +1,6 @@
 import { advancePlayback, createLoadedVideo, getDisplayedIndex } from '../../../test/frames';
 import { createPairController } from './pairController';
 
-jest.useFakeTimers();
-
 /** Links frame 60 of a 60 fps `leader` with the frame at `followerSyncMs` of a 30 fps `follower`. */
 function createPair(followerSyncMs = 1200) {
   const follower = createLoadedVideo({ initialFrameMs: followerSyncMs });

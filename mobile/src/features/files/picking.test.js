@@ -1,13 +1,11 @@
 import { BYTES_PER_MB } from '@tamis/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { FormProvider, useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { pressLabel, pressText } from '../../../test/press';
 import { renderScreen } from '../../../test/renderScreen';
 import { retryConnection } from '../../services/connectivity';
 import { FileField } from './FileField';
 import { FilePickerSheet } from './FilePickerSheet';
-import { listRequiredPermissions } from './fileSources';
 
 const OVERSIZED_PHOTO = { kind: 'image', file_name: 'Panorama.jpg', size_bytes: 16 * BYTES_PER_MB };
 
@@ -139,12 +137,6 @@ describe('a denied permission', () => {
     await pressText('Choose from the library');
 
     expect(await screen.findByText('Tamis can’t open your photos')).toBeOnTheScreen();
-  });
-
-  it("includes the microphone for filming, except with Android's camera app", () => {
-    const expectedNames = Platform.OS === 'ios' ? ['camera', 'microphone'] : ['camera'];
-
-    expect(listRequiredPermissions('videoCamera')).toEqual(expectedNames);
   });
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { buildAdmin, renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockRoute } from '../../../test/apiMock';
@@ -205,6 +205,6 @@ describe('a family link', () => {
     fireEvent.press(screen.getByLabelText('Unlink Léa Martin'));
 
     await screen.findByText('Claire Martin no longer follows Léa Martin');
-    expect(screen.queryByText('Léa Martin')).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Léa Martin')).not.toBeOnTheScreen());
   });
 });

@@ -154,7 +154,9 @@ describe('sending', () => {
     await restartApp(adapters);
     setOnline(true);
 
-    await expectRequestBodies(`POST ${server.path}/messages`, [{ attachment_key: expect.stringMatching(/^key:Photo/) }]);
+    await expectRequestBodies(`POST ${server.path}/messages`, [
+      { attachment_key: expect.stringMatching(/^key:Photo/) },
+    ]);
   });
 
   it('keeps a photo that could not be queued, to be sent again', async () => {
@@ -166,7 +168,9 @@ describe('sending', () => {
 
     await pressText('Send the file');
 
-    await expectRequestBodies(`POST ${server.path}/messages`, [{ attachment_key: expect.stringMatching(/^key:Photo/) }]);
+    await expectRequestBodies(`POST ${server.path}/messages`, [
+      { attachment_key: expect.stringMatching(/^key:Photo/) },
+    ]);
   });
 
   it('sends the text that follows a file that failed', async () => {
@@ -234,8 +238,8 @@ describe('a message', () => {
     await longPressText('Wrong thread');
     await pressText('Delete the message');
 
-    await waitFor(() => expect(message.body).toBeNull());
-    expect(screen.queryByText('Wrong thread')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Wrong thread')).not.toBeOnTheScreen());
+    expect(message.body).toBeNull();
   });
 
   it('that is deleted while queued is never sent', async () => {

@@ -23,11 +23,9 @@ import { mockUploadRoutes } from '../../../test/uploadMock';
 describe('the assessment editor', () => {
   it('saves after a pause in typing', async () => {
     const { server } = await renderAssessmentEditor();
-    jest.useFakeTimers();
 
     fireEvent.changeText(screen.getByLabelText(SUMMARY_LABEL), 'Good quarter');
     jest.advanceTimersByTime(1000);
-    jest.useRealTimers();
 
     await screen.findByText('Draft saved, hidden from the family');
     expect(server.assessment.content.summary).toBe('Good quarter');
