@@ -50,6 +50,10 @@ export function useUpdateSeries(seriesId) {
   return useScheduleMutation((body) => updateSeries(seriesId, body));
 }
 
+export function useEnrolPlayer(playerId) {
+  return useScheduleMutation((seriesId) => updateSeries(seriesId, { added_player_ids: [playerId] }));
+}
+
 export function useTransferPlayer(seriesId) {
   return useScheduleMutation((body) => transferPlayer(seriesId, body));
 }

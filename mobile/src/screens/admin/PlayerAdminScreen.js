@@ -1,17 +1,19 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GuardiansSection } from '../../features/accounts/GuardiansSection';
 import { ErasureRow } from '../../features/erasure/ErasureRow';
 import { ArchivePlayerRow, RestorePlayerButton } from '../../features/players/ArchiveActions';
-import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { usePlayer } from '../../features/players/hooks';
 import { PlayerAdminDetails } from '../../features/players/PlayerAdminDetails';
+import { PlayerClasses } from '../../features/players/PlayerClasses';
 import { PlayerIdentity } from '../../features/players/PlayerIdentity';
 import { SharesSection } from '../../features/shares/SharesSection';
 import { findCachedRecord, invalidateResources } from '../../services/queryClient';
@@ -31,6 +33,13 @@ export function PlayerAdminScreen({ navigation, route }) {
     );
   }
 
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('edit.title')}
+      onPress={() => navigation.navigate('EditPlayer', { playerId })}
+    />
+  );
   const inviteButton = (
     <Button
       icon={UserRoundPlus}
@@ -44,7 +53,7 @@ export function PlayerAdminScreen({ navigation, route }) {
       isNetworkRequired
       isScrollable
       title={t('players:player')}
-      actions={<EditPlayerButton player={player} />}
+      actions={editButton}
       footer={player.archived_at ? <RestorePlayerButton player={player} /> : inviteButton}
       onRefresh={() => invalidateResources(['accounts', 'players', 'shares'])}
     >
@@ -54,6 +63,7 @@ export function PlayerAdminScreen({ navigation, route }) {
       )}
       <PlayerAdminDetails player={player} />
       <GuardiansSection player={player} />
+      <PlayerClasses player={player} />
       <SharesSection player={player} />
       <ListGroup>
         {!player.archived_at && <ArchivePlayerRow player={player} />}

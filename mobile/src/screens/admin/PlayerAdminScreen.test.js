@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { pressLabel, pressText } from '../../../test/press';
-import { buildAccount, buildPlayer } from '../../../test/records';
+import { buildAccount, buildPlayer, buildSeries } from '../../../test/records';
 import { navigateTo } from '../../../test/renderApp';
 
 const coach = { id: 'julien', display_name: 'Julien Roche', role: 'coach', status: 'active' };
@@ -114,6 +114,7 @@ describe('an edit', () => {
     await renderAdminTab({ players: [lea] });
     navigateTo('Player', { playerId: 'lea' });
 
+    await pressLabel('Manage player');
     await pressLabel('Edit player');
 
     expect(screen.getByLabelText('First name')).toHaveDisplayValue('Léa');
@@ -125,7 +126,7 @@ describe('an edit', () => {
 
     await screen.findByText('Léa Martin');
 
-    expect(screen.queryByLabelText('Edit player')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Manage player')).not.toBeOnTheScreen();
   });
 });
 
@@ -187,4 +188,17 @@ describe('a duplicate in the player form', () => {
     await screen.findByText('Léa Martin added');
     expect(dialogs.confirm).not.toHaveBeenCalled();
   });
+});
+
+it('adds the player to a class', async () => {
+  const series = buildSeries({ id: 'u12', title: 'U12 Club', players: [], player_ids: [] });
+  mockList('GET /session-series', [series]);
+  mockData('PATCH /session-series/u12', series);
+  await renderPlayerScreen();
+
+  await pressText('Add to a class');
+  await pressText('U12 Club');
+
+  await screen.findByText('Léa joins U12 Club');
+  expect(listRequests('PATCH /session-series/u12')).toMatchObject([{ body: { added_player_ids: ['lea'] } }]);
 });

@@ -4,9 +4,9 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GroupsSection } from '../../features/groups/GroupsSection';
 import { MedicalSection } from '../../features/medical/MedicalSection';
-import { EditPlayerButton } from '../../features/players/EditPlayerButton';
 import { EmergencyContactRow } from '../../features/players/EmergencyContactRow';
 import { useKnownPlayer } from '../../features/players/hooks';
+import { ManagePlayerButton } from '../../features/players/ManagePlayerButton';
 import { PlayerClasses } from '../../features/players/PlayerClasses';
 import { PlayerDetails } from '../../features/players/PlayerDetails';
 import { PlayerFooter } from '../../features/players/PlayerFooter';
@@ -31,7 +31,7 @@ export function PlayerScreen({ route }) {
     <Screen
       isScrollable
       title={t('player')}
-      actions={player && <EditPlayerButton player={player} />}
+      actions={player && <ManagePlayerButton player={player} />}
       footer={canPost && <PlayerFooter player={player} />}
       onRefresh={() => invalidateResources(['groups', 'medical', 'players', 'sessions', 'shares'])}
     >
@@ -47,7 +47,7 @@ export function PlayerScreen({ route }) {
           {player.has_full_record && <MedicalSection player={player} />}
           <PlayerDetails player={player} />
           <TypicalWeekSection player={player} />
-          <PlayerClasses classes={player.classes} />
+          <PlayerClasses player={player} />
           <PlayerNextSessions playerId={playerId} />
           <AttendanceSection player={player} />
           {player.has_full_record && <GroupsSection player={player} />}

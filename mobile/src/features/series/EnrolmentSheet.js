@@ -1,0 +1,42 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { SelectSheet } from '../../components/SelectSheet';
+import { showErrorToast, showToast } from '../../components/toast';
+import { formatSeriesSlot } from './formatters';
+import { useEnrolPlayer, useSeriesList } from './hooks';
+
+/** Adds `player` to the chosen series, from its next session on. Mount it only while it is open. */
+export function EnrolmentSheet({ player, onClose }) {
+  const { t } = useTranslation('series');
+  const [search, setSearch] = useState('');
+  const seriesQuery = useSeriesList(search);
+  const enrolPlayer = useEnrolPlayer(player.id);
+  const otherSeries = seriesQuery.data?.filter(({ player_ids }) => !player_ids.includes(player.id));
+
+  async function saveEnrolment({ id, title }) {
+    try {
+      await enrolPlayer.mutateAsync(id);
+      showToast({ message: t('enrolment.done', { name: player.first_name, title }) });
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <SelectSheet
+      isOpen
+      title={t('enrolment.title')}
+      query={{ ...seriesQuery, data: otherSeries }}
+      getLabel={(series) => series.title}
+      getDescription={formatSeriesSlot}
+      renderLeading={() => <IconTile icon={Repeat} />}
+      empty={<EmptyState icon={Repeat} title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />}
+      onSearch={setSearch}
+      onChange={saveEnrolment}
+      onClose={onClose}
+    />
+  );
+}
