@@ -18,11 +18,15 @@ const MARKUP_PATTERN = /^\s*<(!doctype|\?xml|html|meta|table)/i;
 // Zero-width spaces and direction marks. Joiners belong to emoji and some scripts, so only those stay.
 const INVISIBLE_PATTERN = /(?<=^|[ -~])\p{Cf}+|(?!\p{Join_Control})\p{Cf}/gu;
 
+// NFKC on a whole cell would also rewrite characters such as µ and ².
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
+
 function cleanCell(text) {
   return (
     text
       .toWellFormed()
       .normalize()
+      .replace(FULL_WIDTH_PATTERN, (characters) => characters.normalize('NFKC'))
       .replace(INVISIBLE_PATTERN, '')
       .replace(/[\s\p{Cc}]+/gu, (space) => (/[\r\n]/.test(space) ? '\n' : ' '))
       .trim()

@@ -12,6 +12,9 @@ const NOT_A_NAME_PATTERN = /\S@\S|^#|^idem$|^[\d\s.,/?:_"”–—-]+$/i;
 
 const SEVERAL_NAMES_PATTERN = /\s(et|and|[&+/])\s|\p{L}[&+/]\p{L}/iu;
 
+// After one or two letters, a full stop marks an abbreviation: "J.", "Jr.".
+const TRAILING_FULL_STOP_PATTERN = /(?<=\p{L}{3})\.$/u;
+
 function isUpperCase(word) {
   return /\p{Lu}.*\p{Lu}/u.test(word) && word === word.toUpperCase();
 }
@@ -41,6 +44,7 @@ export function parseName(text) {
   assertName(text);
   const isLowerCase = /^[\p{Ll}\s'’.-]+$/u.test(text);
   return text
+    .replace(TRAILING_FULL_STOP_PATTERN, '')
     .split(/\s/)
     .map((word) => (isLowerCase || isUpperCase(word) ? capitalizeWord(word) : word))
     .join(' ');
