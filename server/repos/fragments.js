@@ -5,13 +5,16 @@ import sql, { empty, join } from 'sql-template-tag';
 /** Sorts the series of a week Monday first; `weekday_index` 0 is Sunday. */
 export const WEEKDAY_ORDER = sql`(weekday_index + 6) % 7`;
 
-/** Whether the row aliased `account` is a family account whose children are all archived. */
+/** Whether the row aliased `account` is a family account whose children are all archived, erased or unlinked. */
 export const IS_FORMER_FAMILY = sql`(
-  account.role = 'family' AND (
-    SELECT every((SELECT archived_at IS NOT NULL FROM players WHERE id = player_id))
-    FROM family_links
-    WHERE family_links.account_id = account.id
-  ) IS TRUE
+  account.role = 'family' AND coalesce(
+    (
+      SELECT every((SELECT archived_at IS NOT NULL FROM players WHERE id = player_id))
+      FROM family_links
+      WHERE family_links.account_id = account.id
+    ),
+    EXISTS (SELECT FROM audit_entries WHERE account_id = account.id AND action = 'guardian_linked')
+  )
 )`;
 
 /** Whether the player in `playerIdColumn` is a child of the caller. */

@@ -6,6 +6,7 @@ import { erasePlayer } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { postAccount } from '../support/accounts.js';
 import { collectEvents } from '../support/events.js';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
 import { listNotifications } from '../support/records.js';
@@ -55,6 +56,16 @@ describe('erasing a player', () => {
     expect(await committee.admin.client.delete(`/players/${committee.player.id}`)).toMatchObject({
       status: 403,
     });
+  });
+
+  it('leaves their family out of later invitations', async () => {
+    const { admin, player } = await createClubFixture(server);
+    await getData(postAccount(admin, { player_ids: [player.id] }));
+    await erasePlayer(admin, player);
+
+    const counts = await getData(admin.client.post('/invitations', { recipients: 'not_activated' }));
+
+    expect(counts).toEqual({ sent_count: 0, resent_count: 0 });
   });
 
   it('answers 404 the second time', async () => {
