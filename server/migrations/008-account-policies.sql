@@ -72,6 +72,11 @@ CREATE POLICY insert_about_visible_player ON notifications FOR INSERT WITH CHECK
 );
 CREATE POLICY update_own ON notifications FOR UPDATE USING (account_id = (SELECT get_account_id()));
 
+-- A coach who becomes a specialist loses these notifications with the rosters and call-ups that they open.
+CREATE POLICY exclude_former_coaches ON notifications AS RESTRICTIVE FOR SELECT USING (
+  (SELECT get_role()) <> 'specialist' OR audience = 'family' OR type !~ '^(absence|call_up|session)_'
+);
+
 ALTER TABLE audit_entries ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT ON audit_entries TO :request_role;
 CREATE POLICY select_as_admin ON audit_entries FOR SELECT

@@ -86,10 +86,10 @@ describe('inbox', () => {
     expect(response.status).toBe(404);
   });
 
-  it('hides staff notifications from an account that is no longer staff', async () => {
+  it.each(['family', 'specialist'])('hides a coach’s notifications once their role is %s', async (role) => {
     const { admin, coach } = await createInboxFixture();
 
-    await admin.client.patch(`/accounts/${coach.id}`, { role: 'family' });
+    await admin.client.patch(`/accounts/${coach.id}`, { role });
 
     expect(await listNotifications(coach)).toEqual([]);
   });
