@@ -35,6 +35,8 @@ const DRAFTS_BY_PLAYER = {
 const UPLOADS = [
   ['lea', 'committeeHead', 1, 'Intégration réussie dans le groupe départemental.'],
   ['lea', 'coach', 2, 'Des bases solides et une belle envie de jouer.'],
+  ['clement', 'committeeCoach', 0, 'Un jeu offensif, à canaliser dans les moments importants.'],
+  ['maxime', 'committeeCoach', 0, 'Très appliqué lors des rassemblements.'],
   ['mael', 'coach', 0, 'Reprise sérieuse et progressive.'],
   ['chloe', 'coach', 0, 'De nets progrès en coup droit.'],
 ];
