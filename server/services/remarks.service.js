@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { COACHING_ROLES } from '@tamis/domain';
+import * as accountsRepo from '../repos/accounts.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as remarksRepo from '../repos/remarks.repo.js';
+import { removeDuplicates } from '../utils/collections.js';
 import { publishEvent } from './events.service.js';
 import { notifyAboutRecords } from './recordNotifications.service.js';
 import {
@@ -13,7 +16,12 @@ import {
 async function publishRemarkChange(context, remarks) {
   const playerIds = remarks.map((remark) => remark.player_id);
   const guardianIds = await familyLinksRepo.listGuardianIds(context, playerIds);
-  publishEvent(context, [context.account.id, ...guardianIds], 'remark.changed');
+  const staff = [];
+  for (const remark of remarks) {
+    staff.push(...(await accountsRepo.listStaffReaders(context, remark)));
+  }
+  const coachIds = staff.filter(({ role }) => COACHING_ROLES.includes(role)).map(({ id }) => id);
+  publishEvent(context, removeDuplicates([...coachIds, ...guardianIds]), 'remark.changed');
 }
 
 export async function createRemarks(context, { player_ids, body, batch_id = randomUUID() }) {

@@ -3,6 +3,8 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createActiveAccount, createCoachedClub, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { postRemark } from '@tamis/dev/testing/reviewFixtures.js';
 import { describe, expect, it } from 'vitest';
+import { collectEvents } from '../support/events.js';
+import { createGroupFixture } from '../support/groups.js';
 import { listPages } from '../support/records.js';
 import { listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
@@ -152,5 +154,26 @@ describe('a remark for several players', () => {
 
     expect(response.status).toBe(403);
     expect(await listBodies(coach, player)).toEqual([]);
+  });
+});
+
+describe('the remark.changed event', () => {
+  it('reaches every reader of a remark that is written, corrected and deleted', async () => {
+    const { admin, coach, substitute, osteopath, family, player } = await createGroupFixture(server);
+
+    const payloads = await collectEvents(
+      server,
+      'remark.changed',
+      { admin, substitute, osteopath, family },
+      async () => {
+        const remark = await getData(postRemark(coach, player));
+        await getData(coach.client.patch(`/remarks/${remark.id}`, { body: 'Corrected.' }));
+        await getData(coach.client.delete(`/remarks/${remark.id}`));
+      },
+    );
+
+    await expect
+      .poll(() => payloads)
+      .toEqual({ admin: [{}, {}, {}], substitute: [], osteopath: [], family: [{}, {}, {}] });
   });
 });
