@@ -83,7 +83,10 @@ BEGIN
   RETURN QUERY
     UPDATE notifications
     SET type = 'posts_added', read_at = NULL,
-      data = data || jsonb_build_object('record_count', coalesce((data ->> 'record_count')::int, 1) + 1)
+      data = data || jsonb_build_object(
+        'record_count', coalesce((data ->> 'record_count')::int, 1) + 1,
+        'post_ids', coalesce(data -> 'post_ids', jsonb_build_array(subject_id)) || to_jsonb(post.id)
+      )
     FROM media_posts AS post
     JOIN media_posts AS earlier_post USING (player_id, author_id)
     WHERE post.id = post_id AND post.author_id = get_account_id()
@@ -91,3 +94,27 @@ BEGIN
       AND subject_id = earlier_post.id AND type IN ('post_added', 'posts_added')
     RETURNING account_id;
 END $$;
+
+-- Takes a deleted post out of the notifications that count it, which then have a remaining post as their subject.
+CREATE FUNCTION unmerge_post_notifications() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  WITH merged AS (
+    SELECT id, (data -> 'post_ids') - OLD.id::text AS post_ids
+    FROM notifications
+    WHERE player_id = OLD.player_id AND data -> 'post_ids' @> to_jsonb(OLD.id)
+  )
+  UPDATE notifications
+  SET subject_id = post.id,
+    type = CASE WHEN jsonb_array_length(post_ids) > 1 THEN 'posts_added' ELSE 'post_added' END,
+    data = data || jsonb_build_object(
+      'record_count', jsonb_array_length(post_ids), 'post_ids', post_ids, 'status', post.kind
+    )
+  FROM merged
+  JOIN media_posts AS post ON post.id = (post_ids ->> 0)::uuid
+  WHERE notifications.id = merged.id;
+  RETURN OLD;
+END $$;
+-- Not in a cascade from a player or a group, which deletes every post that a notification counts.
+CREATE TRIGGER unmerge_notifications BEFORE DELETE ON media_posts
+  FOR EACH ROW WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION unmerge_post_notifications();

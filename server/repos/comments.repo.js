@@ -28,6 +28,14 @@ export async function listComments(context, postId, page) {
   return createPage(rows, page.limit, (comment) => [comment.created_at, comment.id]);
 }
 
+export async function listAuthorIds(context, postId) {
+  const rows = await runQuery(
+    context,
+    sql`SELECT DISTINCT author_id FROM media_comments WHERE media_id = ${postId}`,
+  );
+  return rows.map((row) => row.author_id);
+}
+
 export async function insertComment({ account, models, now, transaction }, fields) {
   const comment = await models.MediaComment.create(
     { ...fields, org_id: account.org_id, author_id: account.id, created_at: now },

@@ -1,6 +1,7 @@
 import { COACHING_ROLES } from '@tamis/domain';
 import dayjs from 'dayjs';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as commentsRepo from '../repos/comments.repo.js';
 import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
@@ -85,9 +86,10 @@ export async function notifyAboutAnnotation(context, post, annotation, earlierAn
 export async function broadcastNewComment(context, post, comment) {
   const audience = await getPostAudience(context, post);
   publishPostChange(context, post, audience);
+  const participantIds = [post.author_id, ...(await commentsRepo.listAuthorIds(context, post.id))];
   await notifyAboutPost(context, post, {
     type: 'comment_added',
     data: { author_name: comment.author_name },
-    staffIds: audience.staffIds.filter((id) => id === post.author_id),
+    staffIds: audience.staffIds.filter((id) => participantIds.includes(id)),
   });
 }

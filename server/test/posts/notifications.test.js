@@ -85,6 +85,39 @@ describe('posts that follow each other', () => {
     ]);
   });
 
+  it('are recounted when one is deleted', async () => {
+    await createPost(club.coach, club.player);
+    const secondPost = await createPost(club.coach, club.player);
+    await createPost(club.coach, club.player);
+
+    await getData(club.coach.client.delete(`/media/posts/${secondPost.id}`));
+
+    expect(await listInboxEntries(club.family)).toMatchObject([
+      { type: 'posts_added', data: { record_count: 2 } },
+    ]);
+  });
+
+  it('leave an inbox entry for the second post when the first is deleted', async () => {
+    const firstPost = await createPost(club.coach, club.player);
+    const secondPost = await createPost(club.coach, club.player);
+
+    await getData(club.coach.client.delete(`/media/posts/${firstPost.id}`));
+
+    expect(await listInboxEntries(club.family)).toMatchObject([
+      { type: 'post_added', subject_id: secondPost.id, read_at: null },
+    ]);
+  });
+
+  it('leave no inbox entry once all are deleted', async () => {
+    const firstPost = await createPost(club.coach, club.player);
+    const secondPost = await createPost(club.coach, club.player);
+
+    await getData(club.coach.client.delete(`/media/posts/${firstPost.id}`));
+    await getData(club.coach.client.delete(`/media/posts/${secondPost.id}`));
+
+    expect(await listInboxEntries(club.family)).toEqual([]);
+  });
+
   it('send another push 10 minutes after the first post, however recent the last one is', async () => {
     const firstPost = await createPost(club.coach, club.player);
     await createPost(club.coach, club.player);
@@ -124,6 +157,15 @@ describe('a comment', () => {
     expect(await listPushes(club.coach)).toMatchObject([
       { title: 'Claire Martin left a comment', body: 'On a photo of Léa.' },
     ]);
+  });
+
+  it('notifies the staff who have commented before', async () => {
+    const post = await createPost(club.coach, club.player);
+    await createComment(club.admin, post);
+
+    await createComment(club.family, post);
+
+    expect(await listPushes(club.admin)).toMatchObject([{ title: 'Claire Martin left a comment' }]);
   });
 
   it('notifies the other guardians, and not its own author', async () => {
