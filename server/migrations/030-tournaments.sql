@@ -76,7 +76,18 @@ CREATE INDEX ON match_results (tournament_id, player_id) WHERE tournament_id IS 
 
 CALL delete_notifications_with('tournaments');
 CALL delete_notifications_with('programme_entries');
-CALL delete_notifications_with('call_ups');
+
+-- A call-up's notifications open its tournament, which is therefore their subject.
+CREATE FUNCTION delete_call_up_notifications() RETURNS trigger
+  LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM notifications
+  WHERE subject_id = OLD.tournament_id AND player_id = OLD.player_id AND org_id = OLD.org_id
+    AND type IN ('call_up_issued', 'call_up_reminder', 'call_up_changed');
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_notifications AFTER DELETE ON call_ups
+  FOR EACH ROW EXECUTE FUNCTION delete_call_up_notifications();
 
 -- Triggers, because the family that answers cannot write the programme.
 CREATE FUNCTION add_call_up_entry() RETURNS trigger

@@ -3,12 +3,12 @@ import { publishToCoachesAndGuardians } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
 /** Returns the draft of a notification about `callUp`. The note stays out of it, and so off lock screens. */
-export function createCallUpDraft(type, { id, org_id, player, tournament, deadline }) {
+export function createCallUpDraft(type, { org_id, player, tournament, deadline }) {
   return {
     type,
     org_id,
     player_id: player.id,
-    subject_id: id,
+    subject_id: tournament.id,
     data: { player_name: player.first_name, tournament_name: tournament.name, deadline },
   };
 }
@@ -41,12 +41,11 @@ export function notifyAboutWithdrawals(context, callUps) {
   );
 }
 
-/** Tells the issuer and the other guardians. The notification opens the tournament. */
+/** Tells the issuer and the other guardians. */
 export async function notifyAboutAnswer(context, callUp) {
   const { data, ...fields } = createCallUpDraft('call_up_answered', callUp);
   const draft = {
     ...fields,
-    subject_id: callUp.tournament_id,
     data: { ...data, status: callUp.status, guardian_name: callUp.guardian_name },
   };
   await notifyGuardians(context, [draft]);

@@ -36,13 +36,13 @@ function getTarget(notification) {
     case 'physical_programme_added':
     case 'physical_programme_changed':
       return { screen: 'Training', params: { playerId: notification.player_id, segment: 'programmes' } };
-    case 'call_up_issued':
-    case 'call_up_reminder':
-    case 'call_up_changed':
     case 'call_up_withdrawn':
       return { screen: 'Tournaments', params: { playerId: notification.player_id, segment: 'callUps' } };
     case 'programme_entry_changed':
       return { screen: 'Tournaments', params: { playerId: notification.player_id, segment: 'programme' } };
+    case 'call_up_issued':
+    case 'call_up_reminder':
+    case 'call_up_changed':
     case 'call_up_answered':
     case 'tournament_changed':
     case 'tournament_cancelled':

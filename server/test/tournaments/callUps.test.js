@@ -74,6 +74,14 @@ describe('issuing call-ups', () => {
     ]);
   });
 
+  it('has its tournament as the subject of its notification', async () => {
+    const { family, callUp } = await createCallUpFixture(server);
+
+    expect(await listNotifications(family)).toMatchObject([
+      { type: 'call_up_issued', subject_id: callUp.tournament_id },
+    ]);
+  });
+
   it('pushes the deadline, without the note', async () => {
     const { family } = await createCallUpFixture(server, { deadline: DEADLINE, note: 'Bring lunch.' });
 

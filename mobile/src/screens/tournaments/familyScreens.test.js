@@ -12,6 +12,7 @@ import {
   buildTournament,
   COMMITTEE_FIELDS,
   renderTournaments,
+  TOURNAMENT,
 } from '../../../test/tournaments';
 import { openNotification } from '../../features/notifications/openNotification';
 
@@ -122,14 +123,21 @@ describe('a call-up', () => {
     expect(screen.queryByText(/^Decline/)).toBeNull();
   });
 
-  it('is opened by its notification', async () => {
+  it('is opened alone, with its tournament, by its notification', async () => {
     await renderTournaments('family', null, { callUps: [buildCallUp()] });
 
     act(() =>
-      openNotification({ id: 'first', type: 'call_up_reminder', audience: 'family', player_id: 'lea' }),
+      openNotification({
+        id: 'first',
+        type: 'call_up_reminder',
+        audience: 'family',
+        player_id: 'lea',
+        subject_id: TOURNAMENT.id,
+      }),
     );
 
     expect(await screen.findByText('Accept')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tournament' })).toBeOnTheScreen();
   });
 
   it('appears on callup.changed', async () => {
