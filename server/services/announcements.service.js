@@ -102,6 +102,9 @@ export async function markAnnouncementRead(context, announcementId, { edited_at 
   }
   await recipientsRepo.markRead(context, announcementId);
   await notificationsRepo.markSubjectNotificationsRead(context, announcementId);
+  if (announcement.is_recipient && !announcement.read_at && announcement.author_id) {
+    publishEvent(context, [announcement.author_id], 'announcement.read');
+  }
   return announcementsRepo.getAnnouncement(context, announcementId);
 }
 

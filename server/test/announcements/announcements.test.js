@@ -206,6 +206,17 @@ describe('deleting an announcement', () => {
 
     await expect.poll(() => payloads).toEqual({ family: [{}], coach: [{}] });
   });
+
+  it('sends its author an event at the first reading by a recipient', async () => {
+    const { admin, family, coach, path } = await createAnnouncementFixture();
+
+    const payloads = await collectEvents(server, 'announcement.read', { admin, coach }, async () => {
+      await getData(family.client.post(`${path}/read`));
+      await getData(family.client.post(`${path}/read`));
+    });
+
+    await expect.poll(() => payloads).toEqual({ admin: [{}], coach: [] });
+  });
 });
 
 describe('an invalid announcement', () => {

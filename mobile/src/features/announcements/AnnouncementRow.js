@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -11,7 +12,9 @@ import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../services/accountStore';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
+import { formatNameList } from '../../utils/names';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
+import { formatSessionTitle } from '../sessions/formatters';
 import { formatAnnouncementTitle, formatAudience, isActiveCancellation } from './formatters';
 import { useIsUnread } from './readReceipts';
 
@@ -26,6 +29,10 @@ export function AnnouncementRow({ announcement, now, onPress }) {
     is_recipient &&
     announcement.player_ids.length > 0 &&
     announcement.player_ids.length < account.players.length;
+  // Otherwise the title would seem to cancel a sibling's session that is back on.
+  const restoredSessions = isActiveCancellation(announcement)
+    ? announcement.sessions.filter((session) => !session.cancelled_at)
+    : [];
 
   return (
     <Touchable style={styles.row} onPress={onPress}>
@@ -49,6 +56,16 @@ export function AnnouncementRow({ announcement, now, onPress }) {
         </Text>
         {isAboutSomeChildren && (
           <IconLabel icon={UsersRound} tone="link" label={formatAudience(announcement, account)} />
+        )}
+        {restoredSessions.length > 0 && (
+          <IconLabel
+            icon={CalendarCheck}
+            tone="success"
+            label={t('cancellation.restoredSessions', {
+              count: restoredSessions.length,
+              names: formatNameList(restoredSessions.map(formatSessionTitle)),
+            })}
+          />
         )}
         <OrganisationLabel record={announcement} />
         {recipient_count > 0 && (

@@ -32,8 +32,6 @@ export function useSentAnnouncements(options) {
   return useCursorList({
     queryKey: ['announcements', 'sent'],
     fetchPage: (page) => fetchSentPage({ ...page, limit: PAGE_SIZE }),
-    // No event reports a reading.
-    staleTime: 0,
     ...options,
   });
 }

@@ -43,6 +43,18 @@ describe('a recipient', () => {
     mockData(`POST ${PATH}/read`);
   }
 
+  it('sees on the home tab which of the cancelled sessions is back on', async () => {
+    const sessions = [
+      buildSessionAt('17:00', { cancelled_at: '2027-01-13T08:00:00.000Z' }),
+      buildSessionAt('18:00', { title: 'Fitness' }),
+    ];
+    mockReceived({ is_cancellation: true, sessions });
+
+    await renderAs('family');
+
+    expect(await screen.findByText('Fitness is back on')).toBeOnTheScreen();
+  });
+
   it.each(['family', 'coach', 'specialist'])('who is a %s reads it from the home tab', async (role) => {
     mockReceived({ is_staff_recipient: role !== 'family' });
     await renderAs(role);
