@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAccount } from '../../services/accountStore';
+import { listAudiences, useAccount } from '../../services/accountStore';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
 
-/** Shows the selected `player`. With several linked children, it is a button that opens the choice. */
+/** Shows the selected `player`. With several children or staff tabs, it is a button that opens the choice. */
 export function PlayerSwitcher({ player, isNameVisible }) {
   const { t } = useTranslation('family');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { players } = useAccount();
+  const account = useAccount();
+  const { players } = account;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const avatar = <PlayerAvatar player={player} size={32} />;
@@ -24,7 +25,7 @@ export function PlayerSwitcher({ player, isNameVisible }) {
     </Text>
   );
 
-  if (players.length === 1) {
+  if (players.length === 1 && listAudiences(account).length === 1) {
     return (
       <View style={styles.pill}>
         {avatar}
@@ -35,7 +36,9 @@ export function PlayerSwitcher({ player, isNameVisible }) {
   return (
     <>
       <Touchable
-        aria-label={t('switcher.label', { name: player.first_name })}
+        aria-label={t(players.length > 1 ? 'switcher.label' : 'switcher.audienceLabel', {
+          name: player.first_name,
+        })}
         style={styles.pill}
         onPress={() => setIsSheetOpen(true)}
       >
@@ -47,7 +50,7 @@ export function PlayerSwitcher({ player, isNameVisible }) {
       </Touchable>
       <PlayerSwitcherSheet
         isOpen={isSheetOpen}
-        players={players}
+        account={account}
         selectedPlayerId={player.id}
         onClose={() => setIsSheetOpen(false)}
       />

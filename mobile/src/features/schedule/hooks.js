@@ -38,6 +38,12 @@ export function useSchedule(playerId, now) {
   };
 }
 
+/** Returns the player's session in progress or next one, if one is planned and loaded. */
+export function useNextSession(playerId, now) {
+  const { data = [] } = useCursorList(getPeriodOptions(playerId, 'upcoming'));
+  return listUpcomingSessions(data, playerId, now).find((session) => !session.cancelled_at);
+}
+
 /** Caches the upcoming sessions of every linked child, so that the player switcher works offline. */
 export function useSchedulePrefetch() {
   const { players } = useAccount();

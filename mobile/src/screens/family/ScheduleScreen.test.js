@@ -3,7 +3,7 @@ import { mockError } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
 import { setOnline } from '../../../test/device';
 import { waitForElementCount } from '../../../test/elements';
-import { pressText } from '../../../test/press';
+import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount } from '../../../test/records';
 import { restartApp } from '../../../test/renderApp';
 import {
@@ -185,6 +185,26 @@ describe('the player switcher', () => {
 
     await screen.findByText('U10 Green');
     expect(screen.queryByText('U12 Competition')).not.toBeOnTheScreen();
+  });
+
+  it('gives the next session of the other child', async () => {
+    mockSchedule([training, siblingSession]);
+    await renderSchedule();
+
+    await pressLabel('Léa, switch child');
+
+    expect(await screen.findByText('Next session · Tomorrow, 17:00')).toBeOnTheScreen();
+  });
+
+  it('takes a coach with one child back to the staff tabs', async () => {
+    await renderSchedule({ account: buildAccount({ role: 'coach', players: [lea] }) });
+    await pressLabel('My account');
+    await pressText('Switch to family view');
+
+    await pressLabel('Léa, switch view');
+    await pressText('Switch to staff view');
+
+    expect(await screen.findByText('My sessions')).toBeOnTheScreen();
   });
 
   it('offers no choice with one child', async () => {
