@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,7 @@ export function RecipientList({ initialPlayerId, onSelect }) {
 
 function PlayerRecipients({ player, header, onSelect }) {
   const { t } = useTranslation('threads');
+  const navigation = useNavigation();
   const recipientsQuery = useThreadRecipients(player.id);
   const name = player.first_name;
 
@@ -59,6 +61,10 @@ function PlayerRecipients({ player, header, onSelect }) {
           icon={UserRoundSearch}
           title={t('new.emptyTitle')}
           message={t('new.emptyMessage', { name })}
+          actionLabel={t('new.chooseCoach')}
+          onAction={
+            player.archived_at ? undefined : () => navigation.navigate('Contacts', { playerId: player.id })
+          }
         />
       }
       getSectionTitle={(recipient) => recipient.organisation_name}

@@ -100,6 +100,17 @@ describe('a family messages the coach', () => {
     await expectCoachThreadOpened();
   });
 
+  it('after choosing a club coach, if there is nobody to write to', async () => {
+    mockData('GET /threads/recipients', []);
+    mockData(`GET /players/${player.id}`, player);
+    await renderSchedule({ account: family });
+    await pressText('Message the coach');
+
+    await pressText('Choose the club coach');
+
+    expect(await screen.findByLabelText('Club coach')).toBeOnTheScreen();
+  });
+
   it('or someone else, if the coach of a session cannot be reached', async () => {
     await renderSession('2027-01-13T17:00');
     mockError('POST /threads', 409, 'PARTICIPANT_NOT_ELIGIBLE');
