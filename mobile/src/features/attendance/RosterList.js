@@ -86,7 +86,7 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
       {openedPlayer && (
         <RosterPlayerSheet
           player={openedPlayer}
-          canAddRemark={canAddRemark}
+          canWriteRecord={canAddRemark}
           onClose={() => setOpenedPlayer(null)}
         />
       )}
