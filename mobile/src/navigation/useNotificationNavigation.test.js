@@ -1,6 +1,8 @@
 import { NOTIFICATION_TYPES } from '@tamis/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAnnouncement } from '../../test/announcements';
 import { listRequests, mockData, mockList } from '../../test/apiMock';
+import { typeText } from '../../test/fields';
 import { pressLabel, pressText } from '../../test/press';
 import { buildAccount, buildNotification, buildPushData } from '../../test/records';
 import { navigateTo } from '../../test/renderApp';
@@ -107,6 +109,39 @@ it('switches back to the staff tabs and opens the roster above them', async () =
 
   expect(await screen.findByText('Mark the rest present')).toBeOnTheScreen();
   expect(navigationRef.canGoBack()).toBe(true);
+});
+
+it('opens an announcement to a coach’s family in the staff tabs', async () => {
+  mockData('GET /announcements/announcement', buildAnnouncement({ read_at: '2027-01-12T12:00:00.000Z' }));
+  const { pushNotifications } = await renderSchedule({ account: coach });
+  const notification = buildNotification({ type: 'announcement_added', subject_id: 'announcement' });
+
+  pushNotifications.tapPush(buildPushData(coach, notification));
+
+  await screen.findByText('Bring a cake.');
+  expect(navigationRef.getRootState().routes[0].name).toBe('Staff');
+});
+
+describe('a push for the other tabs, over an unsent remark', () => {
+  async function tapPushOverRemark(isDiscardConfirmed) {
+    const { dialogs, pushNotifications } = await renderSchedule({ account: coach });
+    navigateTo('NewRemark', { players: [lea] });
+    await typeText('Remark', 'Good footwork');
+    dialogs.confirm.mockResolvedValueOnce(isDiscardConfirmed);
+    await act(async () => pushNotifications.tapPush(buildPushData(coach, familyNotification)));
+  }
+
+  it('keeps the text if the coach continues editing', async () => {
+    await tapPushOverRemark(false);
+
+    expect(screen.getByDisplayValue('Good footwork')).toBeOnTheScreen();
+  });
+
+  it('opens if the coach discards the text', async () => {
+    await tapPushOverRemark(true);
+
+    expect(await findSessionSheet()).toBeOnTheScreen();
+  });
 });
 
 it('ignores a tap on another account’s push', async () => {

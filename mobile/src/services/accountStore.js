@@ -36,14 +36,16 @@ export function useAccount() {
 }
 
 /** Returns `staff` or `family`, or null while signed out. */
+export function getAudience({ account, preferredAudience } = useAccountStore.getState()) {
+  if (!account) {
+    return null;
+  }
+  const audiences = listAudiences(account);
+  return audiences.includes(preferredAudience) ? preferredAudience : audiences[0];
+}
+
 export function useAudience() {
-  return useAccountStore(({ account, preferredAudience }) => {
-    if (!account) {
-      return null;
-    }
-    const audiences = listAudiences(account);
-    return audiences.includes(preferredAudience) ? preferredAudience : audiences[0];
-  });
+  return useAccountStore(getAudience);
 }
 
 /** Returns the linked child that the family tabs show, or null when the account has none. */

@@ -2,12 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { useAccountStore } from '../../services/accountStore';
+import { confirmDiscard, hasActiveDiscardGuard } from '../../components/form/useDiscardGuard';
+import { getAudience, useAccountStore } from '../../services/accountStore';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
 import { isThreadVisible } from '../messages/visibleThread';
 import { fetchNotificationPage, fetchUnreadCount, markAllNotificationsRead } from './api';
-import { openNotification } from './openNotification';
+import { getTargetAudience, openNotification } from './openNotification';
 
 export function useNotifications() {
   return useCursorList({ queryKey: ['notifications', 'list'], fetchPage: fetchNotificationPage });
@@ -34,9 +35,16 @@ function shouldShowPush(pushData) {
   return isForSignedInAccount(pushData) && !isThreadVisible(pushData.subject_id);
 }
 
+async function openPush(dialogs, pushData) {
+  const isDiscardingChanges = getTargetAudience(pushData) !== getAudience() && hasActiveDiscardGuard();
+  if (!isDiscardingChanges || (await confirmDiscard(dialogs))) {
+    openNotification({ ...pushData, id: pushData.notification_id });
+  }
+}
+
 /** Presents and opens the signed-in account's pushes, and ignores those of any other account. */
 export function usePushHandlers() {
-  const { pushNotifications } = useAdapters();
+  const { dialogs, pushNotifications } = useAdapters();
   const { t } = useTranslation('notifications');
   const channelName = t('channelName');
 
@@ -48,8 +56,8 @@ export function usePushHandlers() {
     pushNotifications.setForegroundFilter(shouldShowPush);
     return pushNotifications.addTapListener((pushData) => {
       if (isForSignedInAccount(pushData)) {
-        openNotification({ ...pushData, id: pushData.notification_id });
+        openPush(dialogs, pushData);
       }
     });
-  }, [pushNotifications]);
+  }, [dialogs, pushNotifications]);
 }
