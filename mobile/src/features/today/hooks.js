@@ -8,6 +8,8 @@ import { toCalendarDate, toTimestamp } from '../../utils/dates';
 import { fetchSessionPage } from '../sessions/api';
 import { useSessionListSelector } from '../sessions/hooks';
 
+const LATER_SESSION_COUNT = 10;
+
 /** Returns `[selectedDate, selectDate]`. The selection goes back to `todayDate` when that date changes. */
 export function useSelectedDate(todayDate) {
   const [selection, setSelection] = useState(null);
@@ -27,10 +29,23 @@ export function useSessionScope(todayDate) {
   return [selectedScope ?? (isManagingOnly ? 'organisation' : 'own'), selectScope];
 }
 
-/**
- * Returns a session in progress at `now`, preferably the account's own, or else the next one of this week or
- * the following week.
- */
+/** The first sessions from `startDate` on, however far off: after the holidays, or before the season. */
+function useLaterSessions(startDate, coachId, options) {
+  async function fetchSessions() {
+    const from = toTimestamp(startDate, '00:00');
+    const page = await fetchSessionPage({ from, coach_id: coachId, limit: LATER_SESSION_COUNT });
+    return page.data;
+  }
+
+  return useQuery({
+    queryKey: ['sessions', 'later', { startDate, coachId }],
+    queryFn: fetchSessions,
+    select: useSessionListSelector(),
+    ...options,
+  });
+}
+
+/** Returns a session in progress at `now`, preferably the account's own, or else the next one. */
 export function useCurrentOrNextSession(now, coachId) {
   const account = useAccount();
   const isOpen = (session) => !session.cancelled_at && !hasSessionEnded(session, now);
@@ -38,7 +53,12 @@ export function useCurrentOrNextSession(now, coachId) {
   const currentWeekSessions = useWeekSessions(weekStartDate, coachId).data;
   const isWeekOver = currentWeekSessions !== undefined && !currentWeekSessions.some(isOpen);
   const nextWeekSessions = useWeekSessions(addDays(weekStartDate, 7), coachId, { enabled: isWeekOver }).data;
-  const openSessions = (isWeekOver ? nextWeekSessions : currentWeekSessions)?.filter(isOpen) ?? [];
+  const nearSessions = (isWeekOver ? nextWeekSessions : currentWeekSessions)?.filter(isOpen);
+  const hasNoNearSessions = nearSessions?.length === 0;
+  const laterSessions = useLaterSessions(addDays(weekStartDate, 14), coachId, {
+    enabled: hasNoNearSessions,
+  }).data;
+  const openSessions = (hasNoNearSessions ? laterSessions?.filter(isOpen) : nearSessions) ?? [];
   const isOwnInProgress = (session) => session.coach_id === account.id && hasSessionStarted(session, now);
   return openSessions.find(isOwnInProgress) ?? openSessions[0];
 }

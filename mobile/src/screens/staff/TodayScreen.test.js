@@ -60,6 +60,12 @@ describe('the hero card', () => {
     expect(await screen.findByText('Next session · Monday 18 January')).toBeOnTheScreen();
     expect(screen.getByText('No sessions today')).toBeOnTheScreen();
   });
+
+  it('shows the first session after two weeks without any', async () => {
+    await renderToday([buildOwnSession('2027-02-01T17:00')]);
+
+    expect(await screen.findByText('Next session · Monday 1 February')).toBeOnTheScreen();
+  });
 });
 
 describe('the list', () => {
