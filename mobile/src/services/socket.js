@@ -12,13 +12,14 @@ const REOPEN_DELAY_MS = 15_000;
 const MAX_REFETCH_DEFERRAL_MS = 2_000;
 const EVENT_BATCH_DELAY_MS = 50;
 
-/** The resources that each server event makes stale. */
+/** The resources that each server event makes stale. Deleting a record deletes or changes its notifications. */
 const RESOURCES_BY_EVENT = {
   'announcement.changed': ['announcements', 'notifications'],
+  'announcement.read': ['announcement-recipients', 'announcements'],
   'attachment.changed': ['attachments', 'notifications'],
   'callup.changed': ['callups', 'notifications'],
   'deletion-request.changed': ['deletion-requests', 'notifications'],
-  'group.changed': ['attachments', 'groups', 'threads'],
+  'group.changed': ['attachments', 'groups', 'notifications', 'posts', 'threads'],
   'medical.changed': ['medical', 'overview'],
   // Groups, players, sessions, classes and threads carry the names of accounts.
   'member.changed': [
@@ -52,7 +53,7 @@ const RESOURCES_BY_EVENT = {
     'setup',
     'threads',
   ],
-  'post.changed': ['annotations', 'comments', 'posts'],
+  'post.changed': ['annotations', 'comments', 'notifications', 'posts'],
   'ranking.changed': ['players', 'rankings', 'results'],
   'remark.changed': ['notifications', 'remarks'],
   'result.changed': ['results'],
@@ -63,6 +64,7 @@ const RESOURCES_BY_EVENT = {
     'announcements',
     'access',
     'assignments',
+    'notifications',
     'overview',
     'players',
     'recipients',
@@ -72,7 +74,7 @@ const RESOURCES_BY_EVENT = {
     'threads',
   ],
   'training-log.changed': ['training-logs'],
-  'tournament.changed': ['callups', 'programme', 'results', 'tournaments'],
+  'tournament.changed': ['callups', 'notifications', 'programme', 'results', 'tournaments'],
   'notification.new': ['notifications'],
 };
 
@@ -111,6 +113,8 @@ export function startSocket(realtime, token) {
       predicate: (query) => hasChangedSession(query) || isFirstFetchRunning(query),
     });
     invalidateResources(['overview']);
+    // A player's profile counts the season's attendance.
+    invalidateQueries({ queryKey: ['players', 'detail'] });
     changedSessionIds.clear();
     batchTimer = null;
   }

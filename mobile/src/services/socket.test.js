@@ -4,7 +4,7 @@ import { createFakeRealtime } from '../../../dev/fakeRealtime';
 import { queryClient } from './queryClient';
 import { startSocket } from './socket';
 
-const RESOURCES = ['me', 'notifications', 'players', 'sessions'];
+const RESOURCES = ['announcement-recipients', 'me', 'notifications', 'players', 'sessions'];
 const FETCH_DURATION_MS = 200;
 
 let realtime;
@@ -29,7 +29,11 @@ afterEach(() => {
 });
 
 it.each([
-  ['session.changed', ['players', 'sessions']],
+  ['session.changed', ['notifications', 'players', 'sessions']],
+  ['group.changed', ['notifications']],
+  ['post.changed', ['notifications']],
+  ['tournament.changed', ['notifications']],
+  ['announcement.read', ['announcement-recipients']],
   ['notification.new', ['notifications']],
   ['account.changed', RESOURCES],
 ])('on %s, invalidates %j', (event, expectedResources) => {
@@ -47,6 +51,15 @@ it('on attendance.changed, invalidates only the queries that hold the session', 
 
   expect(queryClient.getQueryState(['sessions', 'first week']).isInvalidated).toBe(true);
   expect(queryClient.getQueryState(['sessions', 'second week']).isInvalidated).toBe(false);
+});
+
+it('on attendance.changed, invalidates the profiles that count attendance', () => {
+  queryClient.setQueryData(['players', 'detail', 'lea'], { id: 'lea' });
+
+  realtime.emitEvent('attendance.changed', { session_id: 'monday' });
+  jest.advanceTimersByTime(50);
+
+  expect(queryClient.getQueryState(['players', 'detail', 'lea']).isInvalidated).toBe(true);
 });
 
 it('refetches once for a burst of attendance.changed events', () => {
