@@ -241,3 +241,23 @@ describe('a session without attendance to take', () => {
     expect(await screen.findByText('This session was deleted')).toBeOnTheScreen();
   });
 });
+
+describe('a player’s sheet', () => {
+  it('opens the camera for the session’s coach', async () => {
+    await renderRoster({ coach_id: coach.id });
+    await pressText('Hugo Martin');
+
+    await pressText('Film');
+
+    expect(await screen.findByLabelText('Start filming')).toBeOnTheScreen();
+  });
+
+  it('does not offer the camera to a substitute', async () => {
+    await renderRoster();
+
+    await pressText('Hugo Martin');
+
+    await screen.findByText('View profile');
+    expect(screen.queryByText('Film')).not.toBeOnTheScreen();
+  });
+});
