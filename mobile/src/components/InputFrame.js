@@ -10,7 +10,7 @@ export function InputFrame({ isFocused, isInvalid, children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -22,6 +22,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  focused: { padding: 0, borderWidth: 2, borderColor: isDark ? colors.link : colors.primary },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.indicator },
   invalid: { borderColor: colors.danger },
 }));

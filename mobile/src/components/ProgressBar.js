@@ -22,7 +22,7 @@ export function ProgressBar({ label, value, max }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: isDark ? colors.link : colors.primary },
+  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.indicator },
 }));

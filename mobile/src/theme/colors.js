@@ -32,6 +32,8 @@ const LIGHT_PALETTE = {
   inverse: '#111827',
   onInverse: '#FFFFFF',
   link: '#1D4ED8',
+  // Bars and focus rings, for which `primary` lacks contrast on a dark surface.
+  indicator: '#2563EB',
   tint: '#E8EFFE',
   success: '#166534',
   successBackground: '#DCFCE7',
@@ -63,6 +65,7 @@ const DARK_PALETTE = {
   inverse: '#34425F',
   onInverse: '#FFFFFF',
   link: '#93B4FD',
+  indicator: '#93B4FD',
   tint: '#1A2C55',
   success: '#86EFAC',
   successBackground: '#12351F',

@@ -32,9 +32,9 @@ export function LevelPicker({ label, value, onChange }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xs },
   level: { flex: 1, gap: 6, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   bar: { height: 10, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
-  filledBar: { backgroundColor: isDark ? colors.link : colors.primary },
+  filledBar: { backgroundColor: colors.indicator },
 }));

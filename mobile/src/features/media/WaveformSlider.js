@@ -16,7 +16,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A waveform that shows `positionMs`, and calls `onSeek(positionMs)` after a tap or a drag. */
 export function WaveformSlider({ waveform, positionMs, durationMs, onSeek }) {
   const { t } = useTranslation('media');
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const [dragX, setDragX] = useState(null);
   const barCount = getBarCount(width);
@@ -63,7 +63,7 @@ export function WaveformSlider({ waveform, positionMs, durationMs, onSeek }) {
         <Waveform
           levels={resampleLevels(waveform, barCount)}
           activeBarCount={Math.round(playedRatio * barCount)}
-          color={isDark ? colors.link : colors.primary}
+          color={colors.indicator}
           height={WAVEFORM_HEIGHT}
         />
       </View>

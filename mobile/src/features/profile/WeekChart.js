@@ -52,7 +52,7 @@ export function WeekChart({ slots }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   // Overhangs the tracks by half a label at each end, so that each label is centred on its hour.
   axis: {
@@ -74,6 +74,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     left: 0,
     right: 0,
     borderRadius: 6,
-    backgroundColor: isDark ? colors.link : colors.primary,
+    backgroundColor: colors.indicator,
   },
 }));
