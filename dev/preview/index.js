@@ -16,12 +16,18 @@ import { screenCapture } from './adapters/screenCapture';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
 import { videoThumbnails } from './adapters/videoThumbnails';
+import { emulateNativeText } from './nativeText';
+
+emulateNativeText();
 
 // The bottom sheet calls this React Native function, which react-native-web has under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
-// On a phone, a multi-line input grows with its text.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+// On a phone, a multi-line input grows with its text, and an icon never shrinks.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>textarea { field-sizing: content; } svg { flex-shrink: 0; }</style>',
+);
 
 const adapters = {
   Camera,

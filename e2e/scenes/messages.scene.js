@@ -37,6 +37,7 @@ scene('messages of a family', async ({ launchApp, captureScreen, t }) => {
   await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = 200));
   await captureScreen(page, 'thread-scrolled');
   await pressButton(page, t('messages:showLatest', { count: 0 }));
+  await expect(getBubble(page, 'pique-nique')).toBeInViewport();
   await longPressBubble(page, 'nous y serons');
   await captureScreen(page, 'thread-message-actions');
   await pressButton(page, t('messages:delete.action'));
