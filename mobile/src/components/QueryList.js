@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { ListCell } from './ListCell';
 import { ListGroupItem } from './ListGroupItem';
 import { NextPageStatus } from './NextPageStatus';
 import { QueryFallback } from './QueryFallback';
@@ -33,6 +35,7 @@ export function QueryList({
   ...listProps
 }) {
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef(null);
 
   function isSameSection(item, adjacentItem) {
     return adjacentItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(adjacentItem);
@@ -70,11 +73,18 @@ export function QueryList({
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
+  // Under a tall header, the error and its Retry button would be off the screen.
+  function scrollToError() {
+    if (header && query.isError && query.data === undefined) listRef.current.scrollToEnd();
+  }
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getItemId}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
         query.data === undefined ? (
@@ -95,6 +105,7 @@ export function QueryList({
       // By default FlashList anchors the visible row, which hides rows that a new search adds above it.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      onContentSizeChange={scrollToError}
       onEndReached={loadNextPage}
       {...listProps}
     />

@@ -7,6 +7,7 @@ import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboar
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { spacing } from '../../theme';
 import { HeadingRow } from './HeadingRow';
 import { MessageRow } from './MessageRow';
@@ -72,6 +73,7 @@ export function MessageList({ thread, historyQuery, rows, isVisible, onSelectMes
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         renderScrollComponent={renderChatScrollView}
         ListHeaderComponent={<OlderMessagesStatus {...olderMessages} />}
