@@ -112,7 +112,7 @@ scene('reviews, objectives', async ({ launchApp, captureScreen, server, t }) => 
   `,
   );
   await pressButton(page, t('common:save'));
-  await expect(page.getByText(t('errors:EDIT_CONFLICT'))).toBeVisible();
+  await expect(page.getByText(t('objectives:form.merged', { name: 'Anne Perrin' }))).toBeVisible();
   await captureScreen(page, 'objectives-conflict');
 });
 

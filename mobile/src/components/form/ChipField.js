@@ -6,7 +6,7 @@ export function ChipField({ name, label, hint, options }) {
   const { field, fieldState } = useController({ name });
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );

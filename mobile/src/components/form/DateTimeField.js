@@ -32,6 +32,7 @@ export function DateTimeField({
   return (
     <>
       <PickerField
+        field={field}
         label={label}
         valueText={field.value && formatValue(field.value)}
         errorMessage={fieldState.error?.message}

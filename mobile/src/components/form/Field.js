@@ -1,11 +1,17 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { LiveRegion } from '../LiveRegion';
 import { Text } from '../Text';
+import { ScrollToFieldContext } from './useFormScroll';
 
-/** Puts `label` above a control, and `errorMessage` or `hint` below it. */
+/**
+ * Puts `label` above a control, and `errorMessage` or `hint` below it. A control without a text input passes
+ * the `field` of its `useController`, so that the form scrolls to it when it has the first error.
+ */
 export function Field({
+  field,
   label,
   hint,
   hintTone = 'secondary',
@@ -15,10 +21,16 @@ export function Field({
   children,
 }) {
   const { t } = useTranslation();
+  const scrollToField = useContext(ScrollToFieldContext);
+  const viewRef = useRef(null);
   const note = errorMessage ?? hint;
 
+  useImperativeHandle(field?.ref, () => ({
+    focus: () => viewRef.current && scrollToField?.(viewRef.current),
+  }));
+
   return (
-    <View style={style}>
+    <View ref={viewRef} style={style}>
       <View style={styles.labelRow}>
         <Text variant="label" style={styles.label}>
           {label}

@@ -11,6 +11,7 @@ import { LiveRegion } from '../LiveRegion';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { useDiscardGuard } from './useDiscardGuard';
+import { ScrollToFieldContext, useFormScroll } from './useFormScroll';
 
 /**
  * A screen for `form`, the result of `useForm`. `onSubmit(values)` saves, and rejects on failure; the error
@@ -20,6 +21,7 @@ import { useDiscardGuard } from './useDiscardGuard';
  * `confirmSubmit(values)` cancels the save by resolving to false.
  * `onDiscard()` is called when the user confirms leaving without saving.
  * `footerNote` says under the button what saving will do.
+ * `conflictMessage` replaces the general EDIT_CONFLICT error, in a form that merges the other edit.
  * `isQueued` is for an `onSubmit` that writes to the offline or upload queue, and so works offline.
  */
 export function FormScreen({
@@ -27,6 +29,7 @@ export function FormScreen({
   submitLabel,
   submitVariant,
   footerNote,
+  conflictMessage,
   isQueued = false,
   isSubmitDisabled = false,
   fieldNamesByErrorCode = {},
@@ -43,7 +46,9 @@ export function FormScreen({
   const navigation = useNavigation();
   const { errors, isDirty, isSubmitted, isSubmitting } = useFormState({ control: form.control });
   const bypassGuard = useDiscardGuard(isDirty, onDiscard);
-  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
+  const { scrollViewProps, fieldsRef, scrollToField, scrollToOffset } = useFormScroll();
+  const isConflictExplained = Boolean(conflictMessage) && errors.root?.type === 'EDIT_CONFLICT';
+  const hasErrors = isSubmitted && Object.keys(errors).length > 0 && !isConflictExplained;
 
   async function saveValues(values, handleSuccess) {
     if (confirmSubmit && !(await confirmSubmit(values))) return;
@@ -52,7 +57,8 @@ export function FormScreen({
       result = await onSubmit(values);
     } catch (error) {
       const fieldName = fieldNamesByErrorCode[error.code] ?? 'root';
-      form.setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
+      form.setError(fieldName, { type: error.code, message: getErrorMessage(error) }, { shouldFocus: true });
+      if (error.code === 'EDIT_CONFLICT') scrollToOffset(0);
       return;
     }
     haptics.playSuccess();
@@ -95,8 +101,17 @@ export function FormScreen({
 
   return (
     <FormProvider {...form}>
-      <Screen isScrollable isNetworkRequired={!isQueued} footer={footer} {...screenProps}>
-        <View style={styles.fields}>{children}</View>
+      <Screen
+        isScrollable
+        isNetworkRequired={!isQueued}
+        footer={footer}
+        scrollViewProps={scrollViewProps}
+        {...screenProps}
+      >
+        <View ref={fieldsRef} style={styles.fields}>
+          {Boolean(conflictMessage) && <Banner tone="warning" message={conflictMessage} />}
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </Screen>
     </FormProvider>
   );

@@ -23,6 +23,7 @@ export function SelectField({
   return (
     <>
       <PickerField
+        field={field}
         label={label}
         valueText={formatNameList(selectedItems.map((item) => getLabel(item)))}
         placeholder={placeholder}

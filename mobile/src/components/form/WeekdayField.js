@@ -16,7 +16,7 @@ export function WeekdayField({ name, label }) {
   const { field, fieldState } = useController({ name });
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={label} errorMessage={fieldState.error?.message}>
       <InputFrame isInvalid={fieldState.invalid}>
         <View role="radiogroup" aria-label={label} style={styles.group}>
           {WEEKDAY_INDEXES.map((weekdayIndex) => {

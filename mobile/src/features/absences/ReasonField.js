@@ -8,7 +8,7 @@ export function ReasonField({ name }) {
   const { field, fieldState } = useController({ name });
 
   return (
-    <Field label={t('reason')} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={t('reason')} errorMessage={fieldState.error?.message}>
       <ReasonChips isRadioGroup value={field.value} onSelect={field.onChange} />
     </Field>
   );

@@ -9,7 +9,7 @@ export function DataNoticeField({ name, organisationName }) {
   const { t } = useTranslation('dataNotice');
   const { field, fieldState } = useController({ name });
   return (
-    <Field label={t('fieldLabel')} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={t('fieldLabel')} errorMessage={fieldState.error?.message}>
       <ListGroup>
         <DataNoticeRow organisationName={organisationName} />
         <SelectionRow

@@ -11,7 +11,7 @@ export function LinkedPlayersField({ name, label, players }) {
   const selectedIds = field.value;
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={label} errorMessage={fieldState.error?.message}>
       <View role="group" aria-label={label} style={styles.chips}>
         {players.map((player) => (
           <Chip

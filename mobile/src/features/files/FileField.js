@@ -31,7 +31,7 @@ export function FileField({ name, label, placeholder, hint, kinds, isConfidentia
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field field={field} label={label} hint={hint} errorMessage={errorMessage}>
       {file ? (
         <ListGroup>
           <PickedFileRow file={file} isConfidential={isConfidential} onRemove={removeFile} />

@@ -39,7 +39,12 @@ export function ReadersField({ name, playerId }) {
   }
 
   return (
-    <Field label={t('readers.title')} hint={t('readers.hint')} errorMessage={fieldState.error?.message}>
+    <Field
+      field={field}
+      label={t('readers.title')}
+      hint={t('readers.hint')}
+      errorMessage={fieldState.error?.message}
+    >
       <ListGroup>
         <ReaderRow reader={{ ...account, is_uploader: true }} />
         {field.value.map((reader) => (

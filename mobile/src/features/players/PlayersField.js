@@ -27,6 +27,7 @@ export function PlayersField({ name, label, filters, ...fieldProps }) {
   return (
     <View style={styles.field}>
       <PickerField
+        field={field}
         label={label}
         icon={UserPlus}
         placeholder={t('placeholder')}

@@ -34,6 +34,7 @@ export function PostAudienceField({ name, player }) {
 
   return (
     <Field
+      field={field}
       label={t('audience.label')}
       hint={areGroupsUnavailable ? t('attachments:audiences.group.unavailable') : undefined}
       errorMessage={fieldState.error?.message}

@@ -12,6 +12,7 @@ export function RankingField({ name, label, hint, isOptional }) {
   return (
     <>
       <PickerField
+        field={field}
         label={label}
         valueText={field.value && formatRankingLabel(field.value)}
         hint={hint}

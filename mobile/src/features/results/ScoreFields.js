@@ -90,7 +90,12 @@ export function ScoreFields({ playerName, autoFocus }) {
           />
         )}
       </View>
-      <Field label={t('form.outcome')} hint={getOutcomeHint()} errorMessage={fieldState.error?.message}>
+      <Field
+        field={wonField}
+        label={t('form.outcome')}
+        hint={getOutcomeHint()}
+        errorMessage={fieldState.error?.message}
+      >
         <ChipGroup
           label={t('form.outcome')}
           options={[

@@ -82,6 +82,7 @@ export function HolidaysField({ startDate, suggestedRanges = [] }) {
 
   return (
     <Field
+      field={field}
       isOptional
       label={t('holidays.label')}
       hint={hasSuggestions ? t('seasons:holidaysHint') : t('holidays.hint')}

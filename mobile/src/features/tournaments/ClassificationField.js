@@ -30,7 +30,7 @@ export function ClassificationField({ name, kind, label }) {
   }
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={label} errorMessage={fieldState.error?.message}>
       <View style={styles.controls}>
         <ChipGroup
           label={label}

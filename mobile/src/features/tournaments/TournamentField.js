@@ -19,6 +19,7 @@ export function TournamentField({ name, onChange }) {
   return (
     <>
       <PickerField
+        field={field}
         label={t('tournament')}
         valueText={field.value?.name}
         placeholder={t('picker.open')}

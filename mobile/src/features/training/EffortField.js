@@ -24,7 +24,7 @@ export function EffortField({ name, label }) {
   }
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field field={field} label={label} errorMessage={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {EFFORTS.map((effort) => (
           <EffortOption

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { useOwnObjectives } from '../../features/objectives/hooks';
@@ -30,14 +29,12 @@ function ObjectivesForm({ title, objectives, playerId, quarter, initialItems = [
       title={title}
       subtitle={formatQuarterName(quarter)}
       footerNote={!objective && t('form.note')}
+      conflictMessage={
+        mergedObjective &&
+        t('form.merged', { name: mergedObjective.editor_name ?? t('remarks:formerAuthor') })
+      }
       onSubmit={saveRows}
     >
-      {mergedObjective && (
-        <Banner
-          tone="warning"
-          message={t('form.merged', { name: mergedObjective.editor_name ?? t('remarks:formerAuthor') })}
-        />
-      )}
       <ObjectiveRowFields rowArray={rowArray} />
       {previousObjective && <UnfinishedItems previousObjective={previousObjective} rowArray={rowArray} />}
     </FormScreen>

@@ -1,6 +1,5 @@
 import { canNotifyAgain } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
@@ -45,10 +44,10 @@ function ProgrammeForm({ navigation, player, programmes }) {
       title={t('editor.title')}
       subtitle={formatFullName(player)}
       footerNote={(!baseProgramme || canNotifyAgain(baseProgramme, now)) && t('editor.notified')}
+      conflictMessage={conflict && describeConflict(conflict)}
       onSubmit={saveDraft}
       onSuccess={handleSuccess}
     >
-      {conflict && <Banner tone="warning" message={describeConflict(conflict)} />}
       {/* A merge moves the exercises, so the key collapses the expanded one. */}
       <ExercisesField key={baseProgramme?.version} fieldArray={fieldArray} />
     </FormScreen>

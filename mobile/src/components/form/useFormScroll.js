@@ -1,0 +1,49 @@
+import { createContext, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { spacing } from '../../theme';
+
+// react-hook-form focuses a field before its error and the footer's banner have been laid out.
+const LAYOUT_DELAY_MS = 100;
+
+/** Holds the `scrollToField` of the enclosing FormScreen. */
+export const ScrollToFieldContext = createContext(null);
+
+/** Returns the offset that shows a field from its label, or up to its error if it is too tall for both. */
+export function getFieldScrollOffset({ top, height, viewportHeight }) {
+  return Math.max(top - spacing.sm, top + height + spacing.lg - viewportHeight, 0);
+}
+
+/** Scrolls the ScrollView that takes `scrollViewProps`, whose fields are in the View of `fieldsRef`. */
+export function useFormScroll() {
+  const scrollViewRef = useRef(null);
+  const fieldsRef = useRef(null);
+  const viewportHeightRef = useRef(0);
+  const timeoutRef = useRef(null);
+
+  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+
+  function scrollToOffset(y) {
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y });
+  }
+
+  function scrollToField(fieldView) {
+    clearTimeout(timeoutRef.current);
+    timeoutRef.current = setTimeout(() => {
+      fieldView.measureLayout(fieldsRef.current, (_left, top, _width, height) =>
+        scrollToOffset(getFieldScrollOffset({ top, height, viewportHeight: viewportHeightRef.current })),
+      );
+    }, LAYOUT_DELAY_MS);
+  }
+
+  function handleLayout(event) {
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+  }
+
+  return {
+    scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout },
+    fieldsRef,
+    scrollToField,
+    scrollToOffset,
+  };
+}
