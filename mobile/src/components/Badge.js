@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
 
 const styles = StyleSheet.create({
   // Keeps the badge at its content width in a column without overriding the alignment of a row.
-  container: { flexDirection: 'row' },
+  container: { flexDirection: 'row', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

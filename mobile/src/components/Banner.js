@@ -8,6 +8,7 @@ import { radii, sizes, spacing, useTheme } from '../theme';
 import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 import { useVoiceOverMessage } from './useVoiceOverMessage';
 
 const DEFAULT_ICONS = {
@@ -18,7 +19,7 @@ const DEFAULT_ICONS = {
   danger: TriangleAlert,
 };
 
-/** `isActionBelow` puts a long `actionLabel` under the message. */
+/** `isActionBelow` puts a long `actionLabel` under the message, as large text does with any label. */
 export function Banner({
   message,
   tone = 'info',
@@ -31,13 +32,14 @@ export function Banner({
 }) {
   const { t } = useTranslation();
   const { foreground, background } = useTheme().colors.tones[tone];
+  const isStacked = useIsLargeText() || isActionBelow;
   useVoiceOverMessage(message);
 
   const action = onAction && (
-    <Touchable style={[styles.control, isActionBelow && styles.actionBelow]} onPress={onAction}>
+    <Touchable style={[styles.control, isStacked && styles.actionBelow]} onPress={onAction}>
       <Text
         variant="captionStrong"
-        isCentered={!isActionBelow}
+        isCentered={!isStacked}
         style={[styles.actionLabel, { color: foreground }]}
       >
         {actionLabel}
@@ -51,9 +53,9 @@ export function Banner({
         <Text role="alert" variant="captionStrong" style={[styles.message, { color: foreground }]}>
           {message}
         </Text>
-        {isActionBelow && action}
+        {isStacked && action}
       </View>
-      {!isActionBelow && action}
+      {!isStacked && action}
       {onDismiss && (
         <Touchable aria-label={t('dismiss')} style={[styles.control, styles.dismiss]} onPress={onDismiss}>
           <X size={18} color={foreground} />
@@ -80,7 +82,12 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     minHeight: sizes.touchTarget,
   },
-  actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -spacing.lg },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    maxWidth: '100%',
+    marginTop: -spacing.lg,
+  },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

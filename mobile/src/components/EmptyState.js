@@ -3,11 +3,14 @@ import { spacing } from '../theme';
 import { Button } from './Button';
 import { CourtIllustration } from './CourtIllustration';
 import { Text } from './Text';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** `message` says what comes next. `children` holds any secondary action. */
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isNarrowScreen && styles.narrowContainer]}>
       <CourtIllustration icon={icon} tone={tone} />
       <Text role="heading" variant="heading" isCentered style={styles.title}>
         {title}
@@ -32,6 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl + spacing.lg,
   },
+  narrowContainer: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xl },
   title: { marginTop: spacing.md },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },

@@ -3,22 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /**
  * A row of a ListGroup or a ListGroupItem. A pressable row without `trailing` shows a chevron.
  * `trailing` is part of the row; `action` is a separate control, which screen readers reach on its own.
+ * A `badge` trails too, but goes under the texts on a narrow screen; a short `figure` does with large text.
  */
 export function ListRow({
   title,
   titleTone,
   subtitle,
   leading,
+  badge,
+  figure,
   trailing,
   action,
   children,
   ...containerProps
 }) {
   const { colors } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const status = badge || figure;
+  const isStatusBelow = badge ? isNarrowScreen : isLargeText;
+  const trailingContent = trailing || (!isStatusBelow && status);
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
@@ -36,9 +46,12 @@ export function ListRow({
             </Text>
           )}
           {children}
+          {isStatusBelow && status && <View style={styles.statusBelow}>{status}</View>}
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-        {isPressable && !trailing && !action && <ChevronRight size={18} color={colors.textSecondary} />}
+        {trailingContent && <View style={styles.trailing}>{trailingContent}</View>}
+        {isPressable && !trailingContent && !action && (
+          <ChevronRight size={18} color={colors.textSecondary} />
+        )}
       </Container>
       {action}
     </View>
@@ -56,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 1 },
+  statusBelow: { alignItems: 'flex-start', marginTop: spacing.xs },
   trailing: { maxWidth: '42%' },
 });

@@ -4,10 +4,11 @@ import { useCallback, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from '../theme';
 import { ScreenBannersContext } from './ScreenBannersContext';
 import { ScreenHeader } from './ScreenHeader';
 import { StickyFooter } from './StickyFooter';
+import { MaxFontScaleContext } from './Text';
 import { setToastBottomOffset } from './toast';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -51,14 +52,16 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       <View style={styles.header}>
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          isSubtitleBelow={isSubtitleBelow}
-          actions={actions}
-          isLarge={isTab}
-        />
-        {renderBanners?.({ isNetworkRequired })}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <ScreenHeader
+            title={title}
+            subtitle={subtitle}
+            isSubtitleBelow={isSubtitleBelow}
+            actions={actions}
+            isLarge={isTab}
+          />
+          {renderBanners?.({ isNetworkRequired })}
+        </MaxFontScaleContext>
       </View>
       <View style={styles.body}>
         {isScrollable ? (

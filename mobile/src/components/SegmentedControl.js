@@ -1,16 +1,25 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const THUMB_INSET = 3;
+const AVERAGE_CHARACTER_WIDTH = 7;
+const LABEL_MARGIN = 2 * THUMB_INSET + spacing.xs;
 
-/** Switches between views. `options` is `[{ value, label }]`. */
+function estimateTrackWidth(options, fontScale) {
+  const characterCount = options.map((option) => option.label).join('').length;
+  return characterCount * AVERAGE_CHARACTER_WIDTH * fontScale + options.length * LABEL_MARGIN;
+}
+
+/** Switches between views. `options` is `[{ value, label }]`. Large text puts them on two rows. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoRows = options.length > 2 && estimateTrackWidth(options, fontScale) > width - 2 * spacing.lg;
 
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, hasTwoRows && styles.wrapping]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -18,7 +27,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[styles.segment, options.length === 2 && styles.half, hasTwoRows && styles.inTwoRows]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
@@ -46,9 +55,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.muted,
   },
+  wrapping: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
   // More than two segments share the width by their labels' lengths, which French needs on a small phone.
   half: { flexBasis: 0 },
+  inTwoRows: { flexBasis: '40%' },
   thumb: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from '../theme';
+import { MaxFontScaleContext } from './Text';
 
 /** A bar at the bottom edge that rises with the keyboard. `bottomInset` is the safe area that it covers. */
 export function StickyFooter({ bottomInset, children, onLayout }) {
@@ -11,7 +12,7 @@ export function StickyFooter({ bottomInset, children, onLayout }) {
       style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
       onLayout={onLayout}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
     </KeyboardStickyView>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography, useTheme } from '../theme';
 
@@ -6,6 +7,9 @@ const COLOR_NAMES = { default: 'text', secondary: 'textSecondary' };
 // As in the platforms' own type scales, large styles grow less with the system text size.
 const MAX_FONT_SCALES = { display: 1.2, title: 1.3, subtitle: 1.4, heading: 1.6, badge: 1.5, micro: 1.4 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Limits the font scale of every Text in an area that cannot scroll. */
+export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
 
 // A phone scales the font but not lineHeight: a frame rounded just under it would get the minimum font size.
 function omitLineHeight({ lineHeight, ...fontStyle }) {
@@ -18,11 +22,12 @@ function omitLineHeight({ lineHeight, ...fontStyle }) {
  */
 export function Text({ variant = 'body', tone = 'default', isTabular, isCentered, style, ...textProps }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const color = colors[COLOR_NAMES[tone] ?? tone];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? maxFontScale, maxFontScale)}
       style={[
         textProps.adjustsFontSizeToFit ? omitLineHeight(typography[variant]) : typography[variant],
         { color },

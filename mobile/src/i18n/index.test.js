@@ -51,6 +51,19 @@ it.each([
   expect(listTexts([fr, NOTIFICATION_TEXTS.fr]).filter((text) => pattern.test(text))).toEqual([]);
 });
 
+it('formats every count and limit as a number', () => {
+  const unformattedCountPattern = /{{(count|\w+Count|\w+_count|total|max)}}/;
+
+  expect(listTexts([en, fr]).filter((text) => unformattedCountPattern.test(text))).toEqual([]);
+});
+
+it.each([
+  ['en', '5,000'],
+  ['fr', '5\u202f000'],
+])('separates thousands in %s', (lng, expectedNumber) => {
+  expect(i18n.t('validation:maxLength', { max: 5000, lng })).toContain(expectedNumber);
+});
+
 it('uses the singular for a count of 0 in French', () => {
   expect(i18n.t('dates.age', { count: 0, lng: 'fr' })).toBe('0 an');
 });

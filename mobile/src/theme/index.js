@@ -11,6 +11,9 @@ export const radii = { hero: 22, card: 18, control: 14, tile: 12, pill: 999 };
 
 export const sizes = { touchTarget: 44, control: 50 };
 
+/** Headers and footers do not scroll, so larger text in them would leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 const LIGHT_THEME = { colors: LIGHT_COLORS, isDark: false };
 const DARK_THEME = { colors: DARK_COLORS, isDark: true };
 

@@ -12,7 +12,7 @@ export function AccountRow({ account }) {
       leading={<Avatar name={account.display_name} />}
       title={account.display_name}
       subtitle={formatRoleAndChildren(account)}
-      trailing={<AccountStatusBadge account={account} />}
+      badge={<AccountStatusBadge account={account} />}
       onPress={() => navigation.navigate('AccountAdmin', { accountId: account.id })}
     />
   );

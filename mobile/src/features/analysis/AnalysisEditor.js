@@ -1,13 +1,13 @@
 import { MAX_ANNOTATION_NOTE_LENGTH } from '@tamis/domain';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Banner } from '../../components/Banner';
 import { DarkScreen } from '../../components/DarkScreen';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Input } from '../../components/Input';
 import { showToast } from '../../components/toast';
-import { sizes, spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { AnnotationsButton } from './AnnotationsButton';
 import { CompareButton } from './CompareButton';
@@ -23,10 +23,16 @@ import { useAnnotationDrafts } from './useAnnotationDrafts';
 import { useShapeEditor } from './useShapeEditor';
 import { VideoStage } from './VideoStage';
 
+/** Exactly two lines, so that the video keeps its size from frame to frame. */
+function getNoteHeight(fontScale) {
+  return sizes.touchTarget * Math.min(Math.max(fontScale, 1), MAX_BAR_FONT_SCALE);
+}
+
 /** The analysis screen of a coach who may annotate `post`. */
 export function AnalysisEditor({ post, controller }) {
   const { t } = useTranslation('analysis');
   const { haptics } = useAdapters();
+  const { fontScale } = useWindowDimensions();
   const frameMs = usePausedFrameMs(controller);
   const { annotations, unsavedDrafts, findOwnAnnotation, getDraft, setDraft, discardDraft, saveMutation } =
     useAnnotationDrafts(post.id);
@@ -89,7 +95,8 @@ export function AnalysisEditor({ post, controller }) {
             keyboardAppearance="dark"
             enterKeyHint="done"
             submitBehavior="blurAndSubmit"
-            style={styles.noteInput}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={[styles.noteInput, { height: getNoteHeight(fontScale) }]}
             onChangeText={(note) => setDraft({ ...draft, note })}
           />
         </View>
@@ -143,6 +150,5 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingVertical: spacing.md },
   noteRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noteField: { flex: 1 },
-  // Exactly two lines, so that the video keeps its size from frame to frame.
-  noteInput: { minHeight: 0, height: sizes.touchTarget, marginVertical: 6, paddingTop: 1, paddingBottom: 1 },
+  noteInput: { minHeight: 0, marginVertical: 6, paddingTop: 1, paddingBottom: 1 },
 });

@@ -10,7 +10,6 @@ import { LinkedText } from '../../components/LinkedText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
 import { formatMediumDate, formatTime } from '../../utils/dates';
@@ -66,7 +65,6 @@ export function AnnouncementContent({ announcement }) {
 
 function SessionRow({ session, wasCancelled }) {
   const { t } = useTranslation('announcements');
-  const isNarrowScreen = useIsNarrowScreen();
   const restoredBadge = wasCancelled && <Badge tone="success" label={t('cancellation.restored')} />;
   const badge = session.cancelled_at ? <CancelledBadge /> : restoredBadge;
 
@@ -76,10 +74,8 @@ function SessionRow({ session, wasCancelled }) {
       leading={<DateBlock date={session.starts_at} />}
       title={formatSessionTitle(session)}
       subtitle={formatTimeAndCourt(session)}
-      trailing={!isNarrowScreen && badge}
-    >
-      {isNarrowScreen && badge && <View style={styles.badge}>{badge}</View>}
-    </ListRow>
+      badge={badge}
+    />
   );
 }
 
@@ -87,5 +83,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   authorTexts: { flex: 1 },
-  badge: { marginTop: spacing.xs },
 });

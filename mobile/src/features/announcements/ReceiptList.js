@@ -80,7 +80,7 @@ function ReceiptRow({ recipient: { display_name, role, player_names, read_at } }
       leading={display_name ? <Avatar name={display_name} /> : <IconTile icon={UserRound} tone="neutral" />}
       title={display_name ?? t('receipts.formerRecipient')}
       subtitle={formatNameList(player_names) || (role && t(`common:roles.${role}`))}
-      trailing={
+      figure={
         read_at && (
           <Text variant="caption" tone="secondary" isTabular>
             {formatPastTime(read_at)}

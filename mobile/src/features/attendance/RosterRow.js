@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { spacing, useTheme } from '../../theme';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from '../players/PlayerAvatar';
@@ -20,8 +21,10 @@ function formatFamilyReport(t, { reason }) {
 function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
   const { t } = useTranslation('attendance');
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const name = formatFullName(player);
   const isPending = player.is_pending && status === player.status;
+  const badge = isReadOnly && status !== 'expected' && <AttendanceBadge status={status} />;
 
   return (
     <View style={!isReadOnly && styles.editableRow}>
@@ -45,13 +48,14 @@ function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
               {formatFamilyReport(t, player)}
             </Text>
           )}
+          {isLargeText && badge}
         </View>
         {isPending && (
           <View role="img" aria-label={t('roster.pending')}>
             <CloudUpload size={18} color={colors.warning} />
           </View>
         )}
-        {isReadOnly && status !== 'expected' && <AttendanceBadge status={status} />}
+        {!isLargeText && badge}
         <Phone size={16} color={colors.textSecondary} />
       </Touchable>
       {!isReadOnly && (

@@ -79,7 +79,7 @@ export function InvalidRow({ row }) {
     <View accessible>
       <ListRow
         title={row.player_name ?? t('row.unnamed')}
-        trailing={<Badge tone="danger" label={formatRowPosition(row)} />}
+        figure={<Badge tone="danger" label={formatRowPosition(row)} />}
       />
       <View style={styles.lines}>
         {row.errors.map((error, index) => (

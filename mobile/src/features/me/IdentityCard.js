@@ -5,6 +5,7 @@ import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
+import { formatEmail } from '../accounts/formatters';
 
 export function IdentityCard({ account }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function IdentityCard({ account }) {
         {account.organisation.name}
       </Text>
       <Text variant="caption" tone="onHeroSecondary">
-        {account.email}
+        {formatEmail(account.email)}
       </Text>
     </HeroCard>
   );

@@ -75,7 +75,12 @@ export function PlayerStrip() {
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  item: { alignItems: 'center', gap: spacing.xs, width: AVATAR_SIZE + spacing.sm },
+  item: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: AVATAR_SIZE + spacing.sm,
+    maxWidth: AVATAR_SIZE + spacing.xxl,
+  },
   searchIcon: {
     alignItems: 'center',
     justifyContent: 'center',

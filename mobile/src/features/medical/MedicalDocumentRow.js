@@ -3,13 +3,10 @@ import FileHeart from 'lucide-react-native/icons/file-heart';
 import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
-import { spacing } from '../../theme';
 import { formatNonBreakingDate } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatValidity, getDocumentStatus, isRenewalDue, TONES_BY_STATUS } from './validity';
@@ -19,7 +16,6 @@ const ICONS_BY_KIND = { certificate: FileHeart, other: Stethoscope };
 export function MedicalDocumentRow({ document, now }) {
   const { t } = useTranslation('medical');
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
   const { is_restricted, kind } = document;
   const status = getDocumentStatus(document, now);
   const tile = is_restricted ? { icon: Lock, tone: 'neutral' } : { icon: ICONS_BY_KIND[kind] };
@@ -37,18 +33,13 @@ export function MedicalDocumentRow({ document, now }) {
     <ListRow
       leading={<IconTile {...tile} />}
       title={t(`kinds.${kind}`)}
-      trailing={badge && !isNarrow && <Badge {...badge} />}
+      badge={badge && <Badge {...badge} />}
       onPress={() => navigation.navigate('MedicalDocument', { documentId: document.id })}
     >
       <Text variant="caption" tone={isRenewalDue(document, now) ? TONES_BY_STATUS[status] : 'secondary'}>
         {formatDetails()}
       </Text>
       <OrganisationLabel record={document} />
-      {badge && isNarrow && <Badge {...badge} style={styles.badge} />}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginTop: spacing.xs },
-});

@@ -29,6 +29,7 @@ import { View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDay, formatTime } from '../../utils/dates';
 import { STATUS_APPEARANCES } from '../attendance/AttendanceBadge';
@@ -93,6 +94,7 @@ export const APPEARANCES_BY_TYPE = {
 export function NotificationRow({ notification }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, body } = formatNotification(notification, { t, formatDate: formatDay, formatTime });
 
   return (
@@ -100,8 +102,8 @@ export function NotificationRow({ notification }) {
       leading={<IconTile {...(APPEARANCES_BY_TYPE[notification.type] ?? DEFAULT_APPEARANCE)} />}
       title={title}
       subtitle={body}
-      trailing={
-        <View style={styles.status}>
+      figure={
+        <View style={[styles.status, isLargeText && styles.statusLine]}>
           <Text variant="caption" tone="secondary" isTabular>
             {formatTime(notification.created_at)}
           </Text>
@@ -117,5 +119,6 @@ export function NotificationRow({ notification }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   status: { alignItems: 'flex-end', gap: spacing.xs },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.link },
 }));

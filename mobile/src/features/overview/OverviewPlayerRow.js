@@ -5,7 +5,7 @@ import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 
 /** Opens the player's screen, which has the medical documents and a way to message the family. */
-export function OverviewPlayerRow({ player, subtitle, trailing }) {
+export function OverviewPlayerRow({ player, subtitle, figure }) {
   const navigation = useNavigation();
 
   return (
@@ -13,7 +13,7 @@ export function OverviewPlayerRow({ player, subtitle, trailing }) {
       leading={<PlayerAvatar player={player} />}
       title={formatFullName(player)}
       subtitle={subtitle}
-      trailing={trailing}
+      figure={figure}
       onPress={() => navigation.navigate('Player', { playerId: player.id })}
     >
       <OrganisationLabel record={player} />

@@ -18,7 +18,7 @@ export function PlayerAttendanceRow({ player }) {
     <OverviewPlayerRow
       player={player}
       subtitle={details.filter(Boolean).join(', ')}
-      trailing={<Text variant="bodyStrong">{formatRate(player.attendance_rate)}</Text>}
+      figure={<Text variant="bodyStrong">{formatRate(player.attendance_rate)}</Text>}
     />
   );
 }

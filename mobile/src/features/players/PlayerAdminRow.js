@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
 import { formatPlayerSubtitle } from './formatters';
@@ -12,7 +11,6 @@ export function PlayerAdminRow({ player }) {
   const { t } = useTranslation('playerAdmin');
   const navigation = useNavigation();
   const account = useAccount();
-  const isNarrowScreen = useIsNarrowScreen();
   const badge = player.has_family === false && <Badge tone="warning" label={t('noFamily')} />;
 
   return (
@@ -20,10 +18,8 @@ export function PlayerAdminRow({ player }) {
       leading={<PlayerAvatar player={player} />}
       title={formatFullName(player)}
       subtitle={formatPlayerSubtitle(player, account)}
-      trailing={!isNarrowScreen && badge}
+      badge={badge}
       onPress={() => navigation.navigate('PlayerAdmin', { playerId: player.id })}
-    >
-      {isNarrowScreen && badge}
-    </ListRow>
+    />
   );
 }

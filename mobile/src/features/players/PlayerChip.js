@@ -1,25 +1,24 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from './PlayerAvatar';
-
-const MIN_WIDTH = 136;
 
 /** Takes half a row, or its own row when large text needs the room. */
 export function PlayerChip({ player, onRemove }) {
   const { t } = useTranslation('playerPicker');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
       aria-label={t('remove', { name: formatFullName(player) })}
-      style={[styles.chip, { minWidth: MIN_WIDTH * Math.min(fontScale, 2) }]}
+      style={[styles.chip, isLargeText && styles.fullWidth]}
       onPress={onRemove}
     >
       <PlayerAvatar player={player} size={30} />
@@ -49,5 +48,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  fullWidth: { width: '100%' },
   names: { flex: 1, marginLeft: spacing.sm },
 }));

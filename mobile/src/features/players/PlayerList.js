@@ -116,7 +116,7 @@ export function PlayerList({ header, onSelect }) {
             leading={<PlayerAvatar player={player} />}
             title={formatFullName(player)}
             subtitle={formatPlayerSubtitle(player, account)}
-            trailing={player.ranking && <RankingBadge ranking={player.ranking} />}
+            figure={player.ranking && <RankingBadge ranking={player.ranking} />}
             onPress={() => onSelect(player)}
           />
         )}

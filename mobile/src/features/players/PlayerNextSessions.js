@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
 import { AttendanceBadge } from '../attendance/AttendanceBadge';
@@ -58,7 +57,6 @@ function renderBadge(session, playerId) {
 export function NextSessionRow({ session, playerId }) {
   const navigation = useNavigation();
   const account = useAccount();
-  const isNarrowScreen = useIsNarrowScreen();
   const badge = renderBadge(session, playerId);
   const canOpenRoster = COACHING_ROLES.includes(account.role) && session.org_id === account.org_id;
   const openRoster = () => navigation.navigate('Roster', { sessionId: session.id }, { pop: true });
@@ -68,11 +66,10 @@ export function NextSessionRow({ session, playerId }) {
       leading={<DateBlock date={session.starts_at} />}
       title={formatSessionTitle(session)}
       subtitle={formatTimeAndCourt(session)}
-      trailing={!isNarrowScreen && badge}
+      badge={badge}
       onPress={canOpenRoster ? openRoster : undefined}
     >
       <OrganisationLabel record={session} />
-      {isNarrowScreen && badge}
     </ListRow>
   );
 }

@@ -46,7 +46,7 @@ export function RankingHistory({ playerId }) {
         accessible
         title={formatRankingLabel(entry.ranking)}
         subtitle={[formatShortDate(entry.date), formatPoints(entry)].filter(Boolean).join(' · ')}
-        trailing={stepCount !== 0 && <TrendBadge stepCount={stepCount} />}
+        figure={stepCount !== 0 && <TrendBadge stepCount={stepCount} />}
         action={actionsButton}
       >
         <OrganisationLabel record={entry} />

@@ -63,6 +63,7 @@ function SeriesGrid({ seriesName, value, onSelect }) {
                 tone={ranking === value ? 'onPrimary' : 'default'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
               >
                 {formatRankingLabel(ranking)}
               </Text>

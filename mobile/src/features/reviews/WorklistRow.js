@@ -38,7 +38,7 @@ export function WorklistRow({ player, quarter }) {
       leading={<PlayerAvatar player={player} />}
       title={formatFullName(player)}
       subtitle={player.has_unpublished_changes && t('unpublishedChanges')}
-      trailing={<ReviewStatusBadge status={status} />}
+      badge={<ReviewStatusBadge status={status} />}
       onPress={openEntry}
     >
       <OrganisationLabel record={player} />

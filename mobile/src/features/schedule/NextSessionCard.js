@@ -33,7 +33,7 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
         {formatTimeRange(session.starts_at, session.ends_at)}
       </Text>
       <View style={styles.titleRow}>
-        <Text variant="bodyStrong" tone="onHero" style={styles.title}>
+        <Text variant="bodyStrong" tone="onHero">
           {title}
         </Text>
         <SessionStatusBadge session={session} playerId={playerId} now={now} />
@@ -51,6 +51,11 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
 
 const styles = StyleSheet.create({
   timing: { marginBottom: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

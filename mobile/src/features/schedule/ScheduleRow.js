@@ -30,8 +30,8 @@ export function ScheduleRow({ session, playerId, now, onPress }) {
         <Text variant="caption" tone="secondary">
           {formatTimeAndCourt(session)}
         </Text>
-        <View style={styles.line}>
-          <Text variant="caption" tone="secondary" style={styles.text}>
+        <View style={[styles.line, styles.coachLine]}>
+          <Text variant="caption" tone="secondary">
             {session.coach_name}
           </Text>
           {isNarrowScreen && badge}
@@ -46,6 +46,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The badge takes a line of its own rather than squeeze the coach's name.
+  coachLine: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

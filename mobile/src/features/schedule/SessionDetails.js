@@ -23,7 +23,7 @@ export function SessionDetails({ session, player, now, onMessageCoach }) {
         title={formatFullName(player)}
         subtitle={player.is_pending ? t('pending') : reason}
         leading={<PlayerAvatar player={player} />}
-        trailing={
+        badge={
           !session.cancelled_at && <SessionStatusBadge session={session} playerId={player.id} now={now} />
         }
       />

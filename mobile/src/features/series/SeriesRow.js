@@ -29,7 +29,7 @@ export function SeriesRow({ series }) {
       leading={
         <TimeBlock start={formatClockTime(series.start_time)} end={formatClockTime(series.end_time)} />
       }
-      trailing={<Badge icon={Users} label={playerCount} tone={playerCount > 0 ? 'info' : 'warning'} />}
+      figure={<Badge icon={Users} label={playerCount} tone={playerCount > 0 ? 'info' : 'warning'} />}
       onPress={() => navigation.navigate('Series', { seriesId: series.id })}
     >
       {laterStart && (

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { canRescheduleSession } from '@tamis/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useAccount } from '../../services/accountStore';
 import { useServerNow } from '../../services/serverClock';
-import { spacing } from '../../theme';
 import { formatCourtAndCoach } from './formatters';
 import { SessionActionSheet } from './SessionActionSheet';
 import { renderSessionBadge } from './sessionBadge';
@@ -17,7 +14,6 @@ export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps })
   const navigation = useNavigation();
   const account = useAccount();
   const now = useServerNow();
-  const isNarrowScreen = useIsNarrowScreen();
   const [selectedSession, setSelectedSession] = useState(null);
 
   function openSession(session) {
@@ -32,11 +28,9 @@ export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps })
         title={getRowTitle(session)}
         subtitle={formatCourtAndCoach(session)}
         leading={renderLeading(session)}
-        trailing={isNarrowScreen ? null : badge}
+        badge={badge}
         onPress={() => openSession(session)}
-      >
-        {badge && isNarrowScreen && <View style={styles.badge}>{badge}</View>}
-      </ListRow>
+      />
     );
   }
 
@@ -49,7 +43,3 @@ export function PlannedSessionList({ getRowTitle, renderLeading, ...listProps })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginTop: spacing.xs },
-});

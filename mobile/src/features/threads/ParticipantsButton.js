@@ -31,7 +31,7 @@ export function ParticipantsButton({ thread }) {
               leading={<Avatar name={display_name} />}
               title={display_name}
               subtitle={role_label ?? t(`common:roles.${audience === 'family' ? 'family' : role}`)}
-              trailing={id === account.id && <Badge label={t('you')} />}
+              figure={id === account.id && <Badge label={t('you')} />}
             >
               {audience === 'staff' && <OrganisationLabel record={thread} />}
             </ListRow>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAccount } from '../../services/accountStore';
 import { useDraftStore } from '../../services/drafts';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -19,6 +20,7 @@ export function ThreadRow({ thread, now }) {
   const { t } = useTranslation('threads');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id: threadId, unread_count } = thread;
   const isUnread = unread_count > 0;
   useHistoryPrefetch(thread);
@@ -27,8 +29,8 @@ export function ThreadRow({ thread, now }) {
     <Touchable style={styles.row} onPress={() => navigation.navigate('Thread', { threadId }, { pop: true })}>
       <ThreadAvatar thread={thread} />
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.fill}>
             {formatThreadTitle(thread)}
           </Text>
           {thread.last_message && (
@@ -54,7 +56,7 @@ export function ThreadRow({ thread, now }) {
               aria-label={t('unreadCount', { count: unread_count })}
               style={styles.badge}
             >
-              <Text isTabular isCentered variant="badge" tone="onPrimary">
+              <Text isTabular isCentered variant="badge" tone="onPrimary" maxFontSizeMultiplier={1.2}>
                 {formatBadgeCount(unread_count)}
               </Text>
             </View>
@@ -104,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   previewLine: { marginTop: 2 },
   fill: { flex: 1 },
   badge: {

@@ -2,12 +2,10 @@ import { formatCourt } from '@tamis/domain';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconLabel } from '../../components/IconLabel';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
-import { spacing } from '../../theme';
 import { formatTime } from '../../utils/dates';
 import { summarizeAttendance } from '../attendance/summary';
 import { formatSessionTitle } from '../sessions/formatters';
@@ -16,7 +14,6 @@ import { formatShortPlayerNames } from './formatters';
 
 export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
   const { t } = useTranslation('today');
-  const isNarrowScreen = useIsNarrowScreen();
   const { reportCount } = summarizeAttendance(session.players);
 
   const badge = renderSessionBadge(session, now);
@@ -30,19 +27,17 @@ export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
       }
       title={formatSessionTitle(session)}
       subtitle={`${formatCourt(session.court)} · ${formatShortPlayerNames(session.players)}`}
-      trailing={isNarrowScreen ? null : badge}
+      badge={badge}
       onPress={onOpen}
     >
       {isCoachShown && session.coach_name && <IconLabel icon={UserRound} label={session.coach_name} />}
       {!badge && reportCount > 0 && (
         <IconLabel icon={CalendarX} tone="link" label={t('reportCount', { count: reportCount })} />
       )}
-      {badge && isNarrowScreen && <View style={styles.badge}>{badge}</View>}
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
   time: { minWidth: 44 },
-  badge: { marginTop: spacing.xs },
 });

@@ -7,13 +7,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { DateBlock } from '../../components/DateBlock';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { MaxFontScaleContext, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDayTitle, formatMonth, toCalendarDate } from '../../utils/dates';
 
 const MIN_SWIPE_DISTANCE = 24;
+// Seven days share the screen's width.
+const MAX_FONT_SCALE = 1.2;
 
 /** The week of `selectedDate`. A dot marks each day on which one of `sessions` takes place. */
 export function WeekStrip({ selectedDate, todayDate, sessions, onSelect }) {
@@ -37,51 +39,53 @@ export function WeekStrip({ selectedDate, todayDate, sessions, onSelect }) {
     });
 
   return (
-    <View>
-      <View style={styles.toolbar}>
-        <Text variant="bodyStrong" tone="secondary" style={styles.month}>
-          {formatMonth(selectedDate)}
-        </Text>
-        {selectedDate !== todayDate && (
-          <Button
-            variant="link"
-            label={t('common:dates.today')}
-            aria-label={t('week.backToToday')}
-            onPress={() => onSelect(todayDate)}
-          />
-        )}
-        <IconButton
-          icon={ChevronLeft}
-          variant="plain"
-          label={t('week.previous')}
-          onPress={() => moveByWeeks(-1)}
-        />
-        <IconButton
-          icon={ChevronRight}
-          variant="plain"
-          label={t('week.next')}
-          onPress={() => moveByWeeks(1)}
-        />
-      </View>
-      <GestureDetector gesture={swipeGesture}>
-        <View
-          role="radiogroup"
-          aria-label={t('week.label')}
-          style={[styles.days, isNarrowScreen && styles.narrowDays]}
-        >
-          {dates.map((date) => (
-            <DayButton
-              key={date}
-              date={date}
-              isSelected={date === selectedDate}
-              isToday={date === todayDate}
-              sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
-              onPress={() => onSelect(date)}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View>
+        <View style={styles.toolbar}>
+          <Text variant="bodyStrong" tone="secondary" style={styles.month}>
+            {formatMonth(selectedDate)}
+          </Text>
+          {selectedDate !== todayDate && (
+            <Button
+              variant="link"
+              label={t('common:dates.today')}
+              aria-label={t('week.backToToday')}
+              onPress={() => onSelect(todayDate)}
             />
-          ))}
+          )}
+          <IconButton
+            icon={ChevronLeft}
+            variant="plain"
+            label={t('week.previous')}
+            onPress={() => moveByWeeks(-1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            variant="plain"
+            label={t('week.next')}
+            onPress={() => moveByWeeks(1)}
+          />
         </View>
-      </GestureDetector>
-    </View>
+        <GestureDetector gesture={swipeGesture}>
+          <View
+            role="radiogroup"
+            aria-label={t('week.label')}
+            style={[styles.days, isNarrowScreen && styles.narrowDays]}
+          >
+            {dates.map((date) => (
+              <DayButton
+                key={date}
+                date={date}
+                isSelected={date === selectedDate}
+                isToday={date === todayDate}
+                sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
+                onPress={() => onSelect(date)}
+              />
+            ))}
+          </View>
+        </GestureDetector>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

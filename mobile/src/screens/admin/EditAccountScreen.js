@@ -7,6 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { NameField } from '../../components/form/NameField';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { showToast } from '../../components/toast';
+import { formatEmail } from '../../features/accounts/formatters';
 import { useManagedAccount, useUpdateAccount } from '../../features/accounts/hooks';
 import { LocaleField } from '../../features/accounts/LocaleField';
 import { RoleField } from '../../features/accounts/RoleField';
@@ -56,7 +57,7 @@ function EditAccountForm({ account }) {
     <FormScreen
       form={form}
       title={t('edit.title')}
-      subtitle={account.email}
+      subtitle={formatEmail(account.email)}
       fieldNamesByErrorCode={{ LAST_ADMIN: 'role' }}
       confirmSubmit={confirmOwnDemotion}
       onSubmit={saveAccount}

@@ -10,6 +10,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { formatEmail } from '../../features/accounts/formatters';
 import { activateAccount } from '../../features/auth/api';
 import { CloseLinkButton } from '../../features/auth/CloseLinkButton';
 import { DataNoticeField } from '../../features/auth/DataNoticeField';
@@ -66,7 +67,7 @@ export function ActivationScreen({ route }) {
         <Text tone="onHeroSecondary">
           {t('activation.invitation', {
             organisationName: invitation.organisation_name,
-            email: invitation.email,
+            email: formatEmail(invitation.email),
           })}
         </Text>
       </HeroCard>

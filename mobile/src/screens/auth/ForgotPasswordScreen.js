@@ -10,6 +10,7 @@ import { EmailField } from '../../components/form/EmailField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { formatEmail } from '../../features/accounts/formatters';
 import { requestPasswordReset } from '../../features/auth/api';
 import { createEmailSchema } from '../../utils/validation';
 
@@ -26,7 +27,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
         <EmptyState
           icon={MailCheck}
           title={t('forgotPassword.sentTitle')}
-          message={t('forgotPassword.sentMessage', { email: recipient })}
+          message={t('forgotPassword.sentMessage', { email: formatEmail(recipient) })}
           actionLabel={t('backToSignIn')}
           onAction={() => navigation.goBack()}
         >

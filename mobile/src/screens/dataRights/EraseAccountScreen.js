@@ -3,6 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
+import { formatEmail } from '../../features/accounts/formatters';
 import { useManagedAccount } from '../../features/accounts/hooks';
 import { eraseAccount } from '../../features/erasure/api';
 import { AccountErasureEffects } from '../../features/erasure/ErasureEffects';
@@ -24,7 +25,7 @@ export function EraseAccountScreen({ route }) {
           <PersonHeader
             avatar={<Avatar name={account.display_name} size={PERSON_HEADER_AVATAR_SIZE} />}
             name={account.display_name}
-            subtitle={account.email}
+            subtitle={formatEmail(account.email)}
           >
             <Badge label={t(`common:roles.${account.role}`)} />
           </PersonHeader>
