@@ -11,6 +11,7 @@ import { Field } from './Field';
 
 /** A button in the shape of a field. When `isClearable` and filled in, it offers `onClear`. */
 export function PickerField({
+  field,
   label,
   valueText,
   placeholder,
@@ -29,7 +30,7 @@ export function PickerField({
   const displayedText = valueText || (placeholder ?? t('form.choose'));
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
+    <Field field={field} label={label} hint={hint} errorMessage={errorMessage} isOptional={isOptional}>
       <InputFrame isInvalid={Boolean(errorMessage)}>
         <Touchable
           aria-label={label}
