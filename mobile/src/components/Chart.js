@@ -34,6 +34,11 @@ export function Chart({ summary, height = 124, xTicks, yTicks, points, getToolti
     return distances.lastIndexOf(Math.min(...distances));
   }
 
+  // Above a point of the upper half, the tooltip would leave the plot and cover what precedes the chart.
+  function getTooltipBottomY({ y }) {
+    return y > 0.5 ? toY(0) : toY(y) - spacing.md;
+  }
+
   function selectIndex(index) {
     if (index === selectedIndex) return;
     haptics.playSelection();
@@ -90,7 +95,7 @@ export function Chart({ summary, height = 124, xTicks, yTicks, points, getToolti
               <Tooltip
                 {...getTooltip(selectedPoint)}
                 x={selectedPoint.x}
-                bottom={height + LABEL_HEIGHT - toY(selectedPoint.y) + spacing.md}
+                bottom={height + LABEL_HEIGHT - getTooltipBottomY(selectedPoint)}
               />
             )}
           </View>
@@ -113,7 +118,7 @@ function AxisLabel({ label }) {
 function Tooltip({ title, subtitle, x, bottom }) {
   const styles = useStyles();
   return (
-    <View style={[styles.tooltipTrack, { bottom }]}>
+    <View testID="chart-tooltip" style={[styles.tooltipTrack, { bottom }]}>
       <View style={{ flexGrow: x }} />
       <View style={styles.tooltip}>
         <Text variant="captionStrong" tone="onInverse" isCentered>
