@@ -16,7 +16,7 @@ test('a rain cancellation reaches a family with twins once', async ({ launchApp,
   await createSession(club, { player_ids, title: 'Match play', starts_at: dayjs().add(4, 'hour') });
   const coachPage = await launchApp(club.coach, { timezoneId: getMiddayTimeZone() });
 
-  await pressButton(coachPage, 'Bad weather');
+  await pressButton(coachPage, 'Cancel for bad weather');
   await pressButton(coachPage, 'Select all');
   await coachPage.getByRole('radio', { name: 'Rain' }).click();
   await pressButton(coachPage, 'Cancel 2 sessions');

@@ -15,7 +15,7 @@ test('a family’s calendar address serves its sessions until it is revoked', as
   const url = await page.getByText('/calendar.ics').textContent();
   expect(await fetchCalendarSummaries(url)).toEqual(Array(4).fill('Léa · U12 Competition'));
 
-  await pressButton(page, 'Turn off the subscription');
+  await pressButton(page, 'Turn off subscription');
   await answerDialog(page, 'Turn off');
   await expect(page.getByText('Subscription turned off')).toBeVisible();
   expect(await fetchCalendarSummaries(url)).toEqual(['Tamis: this calendar is no longer updated']);

@@ -64,7 +64,7 @@ test('the issuer sees a family accept, and the tournament joins its schedule', a
   await selectOption(adminPage, 'Tournament', 'Regional Championship');
   await pressButton(adminPage, /^Players$/);
   await checkPlayers(adminPage, ['Léa Martin']);
-  await pressButton(adminPage, 'Send the call-up');
+  await pressButton(adminPage, 'Send call-up');
   await pressButton(adminPage, '1 no answer');
 
   await pressButton(familyPage, '1 call-up to answer');

@@ -19,18 +19,18 @@ test('a specialist sees a player only while in the sharing group', async ({ laun
   await coachPage.getByRole('tab', { name: 'Players' }).click();
   await pressButton('Léa Martin');
   await pressButton('New sharing group');
-  await pressButton('Create the group');
+  await pressButton('Create group');
   await pressButton('Add a member');
   await selectOption(coachPage, 'Person', 'Vincent Aubert');
   await coachPage.getByRole('radio', { name: 'Osteopath' }).click();
-  await pressButton('Add to the group');
+  await pressButton('Add to group');
 
   await specialistPage.getByRole('button', { name: 'Léa Martin' }).click();
   await expect(specialistPage.getByText('12 April 2015')).toBeVisible();
   await expect.poll(readStorage).toContain('2015-04-12');
 
   await pressButton('Vincent Aubert');
-  await pressButton('Remove from the group');
+  await pressButton('Remove from group');
   await pressButton(/^Remove$/);
 
   await expect(specialistPage.getByText('you no longer have access')).toBeVisible();

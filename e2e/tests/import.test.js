@@ -39,7 +39,7 @@ test('an empty club imports its list, and an invited family sees its schedule', 
   await adminPage.getByRole('textbox', { name: 'Court' }).fill('3');
   await selectOption(adminPage, 'Coach', admin.display_name);
   await pressButton(adminPage, 'Create class');
-  await pressButton(adminPage, 'Show the preview');
+  await pressButton(adminPage, 'Show preview');
   await pressButton(adminPage, 'Import 2 players');
   await expect(adminPage.getByText('2 players imported')).toBeVisible();
   await pressButton(adminPage, 'Invite the families');

@@ -24,7 +24,7 @@ test('acceptance 5: a certificate naming only the osteopath is restricted for th
     await familyPage.getByText('Add people').click();
     await familyPage.getByRole('checkbox', { name: 'Vincent Aubert' }).click();
     await familyPage.getByRole('button', { name: 'Done' }).click();
-    await familyPage.getByRole('button', { name: 'Add the document' }).click();
+    await familyPage.getByRole('button', { name: 'Add document' }).click();
     await expect(familyPage.getByText('Document added')).toBeVisible();
   });
 
@@ -34,14 +34,14 @@ test('acceptance 5: a certificate naming only the osteopath is restricted for th
     await page.getByRole('button', { name: 'Léa Martin' }).click();
     await page.getByRole('button', { name: /^Medical certificate.*Restricted$/ }).click();
     await expect(page.getByRole('heading', { name: 'Named readers only' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Open the document' })).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Open document' })).toBeHidden();
   });
 
   await test.step('the osteopath opens it', async () => {
     const page = await launchApp(osteopath);
     await page.getByRole('button', { name: 'Léa Martin' }).click();
     await page.getByRole('button', { name: /^Medical certificate/ }).click();
-    await page.getByRole('button', { name: 'Open the document' }).click();
+    await page.getByRole('button', { name: 'Open document' }).click();
     await expect(page.getByRole('document', { name: 'Apte au tennis' })).toBeVisible();
   });
 

@@ -43,7 +43,7 @@ test('a family and a coach converse live, and what was queued offline arrives in
   await pressButton(familyPage, 'Attach a file');
   const form = toChosenFile(await createPdfSample('Entry form'), 'Form.pdf');
   await chooseFiles(familyPage.getByRole('button', { name: 'Browse files' }), form);
-  await pressButton(familyPage, 'Send the file');
+  await pressButton(familyPage, 'Send file');
   await writeMessage(familyPage, 'Thank you!');
   await expect(familyPage.getByText('Waiting for the file above')).toBeVisible();
   await familyPage.context().setOffline(false);

@@ -34,7 +34,7 @@ test('an assessment is previewed, published, and opened by the family', async ({
   await openWorklist(coachPage);
   await pressButton(coachPage, 'Léa Martin');
   await coachPage.getByRole('textbox', { name: 'Overall assessment' }).fill('A very good quarter.');
-  await pressButton(coachPage, 'Preview the PDF');
+  await pressButton(coachPage, 'Preview PDF');
   await expect(coachPage.getByRole('document', { name: 'A very good quarter.' })).toBeVisible();
   const familyPage = await launchApp(club.family);
   await selectTab(familyPage, 'Progress');
@@ -44,6 +44,6 @@ test('an assessment is previewed, published, and opened by the family', async ({
   await pressButton(coachPage, 'Publish review');
 
   await expect(coachPage.getByRole('button', { name: 'Léa Martin Published' })).toBeVisible();
-  await pressButton(familyPage, 'Read the review');
+  await pressButton(familyPage, 'Read review');
   await expect(familyPage.getByRole('document', { name: 'A very good quarter.' })).toBeVisible();
 });

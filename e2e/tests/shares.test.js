@@ -17,7 +17,7 @@ async function issueCallUp(page) {
   await selectOption(page, 'Tournament', 'Regional Championship');
   await pressButton(page, /^Players$/);
   await checkPlayers(page, ['Léa Martin']);
-  await pressButton(page, 'Send the call-up');
+  await pressButton(page, 'Send call-up');
   await expect(page.getByText('1 no answer')).toBeVisible();
 }
 

@@ -4,6 +4,8 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { getDisplayStatus } from './displayStatus';
 import { useReactivateAccount, useResendActivation, useSuspendAccount } from './hooks';
 import { reportOutcome } from './reportOutcome';
@@ -29,7 +31,7 @@ export function ResendActivationButton({ account }) {
   );
 }
 
-export function SuspendButton({ account }) {
+export function SuspendAccountRow({ account }) {
   const { t } = useTranslation('accounts');
   const { dialogs } = useAdapters();
   const suspendAccount = useSuspendAccount();
@@ -46,11 +48,10 @@ export function SuspendButton({ account }) {
   }
 
   return (
-    <Button
-      variant="danger"
-      icon={Ban}
-      label={t('suspend.action')}
-      isLoading={suspendAccount.isPending}
+    <ListRow
+      leading={<IconTile icon={Ban} tone="warning" />}
+      title={t('suspend.action')}
+      isDisabled={suspendAccount.isPending}
       onPress={handlePress}
     />
   );

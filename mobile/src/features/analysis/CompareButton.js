@@ -54,7 +54,7 @@ function OtherVideoList({ post, onSelect }) {
   function renderVideo({ item }) {
     return (
       <ListRow
-        leading={<FileThumbnail file={item.file} />}
+        leading={<FileThumbnail file={item.file} size={72} />}
         title={`${formatMediumDate(item.created_at)} · ${formatTime(item.created_at)}`}
         onPress={() => onSelect(item)}
       >

@@ -83,7 +83,8 @@ export function SignInForm({ onForgotPassword }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.lg, padding: spacing.xl },
+  // Shares a tall phone's spare height with the hero above.
+  form: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
   passwordGroup: { gap: spacing.xs },
   forgotPassword: { alignSelf: 'flex-end' },
   note: { marginTop: spacing.lg },

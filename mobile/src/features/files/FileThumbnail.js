@@ -18,24 +18,25 @@ const APPEARANCES_BY_KIND = {
 };
 
 /** The tile that leads the row of a local file or of the API's file. A confidential file shows no picture. */
-export function FileThumbnail({ file, isConfidential = false }) {
+export function FileThumbnail({ file, size = 40, isConfidential = false }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const localUri = file.kind === 'image' ? file.uri : file.poster?.uri;
+  const imageStyle = { width: size, height: size, borderRadius: radii.tile };
 
   if (isConfidential) {
-    return <IconTile icon={Lock} tone="neutral" />;
+    return <IconTile icon={Lock} tone="neutral" size={size} />;
   }
-  const iconTile = <IconTile {...APPEARANCES_BY_KIND[file.kind]} />;
+  const iconTile = <IconTile {...APPEARANCES_BY_KIND[file.kind]} size={size} />;
   if (!localUri && !file.thumbnail_url) {
     return iconTile;
   }
   return (
     <View aria-hidden style={styles.container}>
       {localUri ? (
-        <Image accessibilityLabel="" source={{ uri: localUri }} cachePolicy="none" style={styles.image} />
+        <Image accessibilityLabel="" source={{ uri: localUri }} cachePolicy="none" style={imageStyle} />
       ) : (
-        <RemoteImage file={file} placeholder={iconTile} style={styles.image} />
+        <RemoteImage file={file} placeholder={iconTile} style={imageStyle} />
       )}
       {file.kind === 'video' && (
         <View style={styles.playBadge}>
@@ -48,6 +49,5 @@ export function FileThumbnail({ file, isConfidential = false }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignItems: 'center', justifyContent: 'center' },
-  image: { width: 40, height: 40, borderRadius: radii.tile },
   playBadge: { position: 'absolute', padding: 6, borderRadius: radii.pill, backgroundColor: colors.scrim },
 }));

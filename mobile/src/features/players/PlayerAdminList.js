@@ -45,6 +45,7 @@ export function PlayerAdminList({ header, search, filter, onSearch, onFilterChan
       {search === '' && <ImportPlayersRow />}
       {filterOptions.length > 1 && (
         <ChipGroup
+          isScrollable
           label={t('list.filter')}
           options={filterOptions}
           value={filter}

@@ -29,6 +29,7 @@ export function ContactsSection({ player }) {
           <ListRow
             leading={<IconTile icon={Siren} tone="warning" />}
             title={t('contacts.addEmergency')}
+            titleTone="link"
             subtitle={t('contacts.emergencyPurpose')}
             onPress={openEditor}
           />

@@ -5,11 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { spacing } from '../../theme';
 import { formatWeekday } from '../../utils/dates';
 import { SlotSheet } from './SlotSheet';
 import { formatSlotTimes } from './typicalWeek';
@@ -79,6 +81,7 @@ function SlotRow({ slot, onPress, onRemove }) {
           icon={Trash}
           variant="plain"
           label={t('week.removeSlot', { day, times })}
+          style={styles.remove}
           onPress={onRemove}
         />
       }
@@ -86,3 +89,7 @@ function SlotRow({ slot, onPress, onRemove }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  remove: { marginRight: -spacing.md },
+});

@@ -36,6 +36,7 @@ export function TypicalWeekSection({ player }) {
           <ListRow
             leading={<IconTile icon={CalendarRange} tone={isGuardian ? 'info' : 'neutral'} />}
             title={isGuardian ? t('week.fillIn') : t('week.empty')}
+            titleTone={isGuardian ? 'link' : 'default'}
             subtitle={t(isGuardian ? 'week.purpose' : 'week.emptyMessage', { name: player.first_name })}
             onPress={openEditor}
           />

@@ -21,7 +21,7 @@ export function WorklistHeader({ filters: { quarter, is_assigned, status }, onCh
   const progress = counts && t('worklist.progress', { count: counts.published, total: counts.total });
   const statusOptions = REVIEW_STATUSES.map((value) => {
     const label = t(`worklist.filters.${value}`);
-    return { value, label: counts ? `${label} · ${counts[value]}` : label };
+    return { value, label: counts ? `${label} (${counts[value]})` : label };
   });
 
   return (

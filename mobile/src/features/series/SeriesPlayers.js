@@ -3,12 +3,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../theme';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { SeriesPlayerSheet } from './SeriesPlayerSheet';
@@ -36,6 +38,7 @@ export function SeriesPlayers({ query, header, isEditable }) {
               icon={Ellipsis}
               label={t('roster.playerActions', { name })}
               variant="plain"
+              style={styles.actionsButton}
               onPress={() => setSelectedPlayer(player)}
             />
           )
@@ -77,3 +80,7 @@ export function SeriesPlayers({ query, header, isEditable }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actionsButton: { marginRight: -spacing.md },
+});

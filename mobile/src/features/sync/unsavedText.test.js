@@ -27,7 +27,7 @@ describe('a refused assessment', () => {
   it('can be copied', async () => {
     await renderRefusedEdit();
 
-    await pressText('Copy the text');
+    await pressText('Copy text');
 
     await screen.findByText('Text copied');
     expect(setStringAsync).toHaveBeenLastCalledWith('Overall assessment\nGood quarter');
@@ -68,7 +68,7 @@ describe('a message to a thread that the account has lost', () => {
     await typeText('Message', 'See you on Wednesday');
     await pressLabel('Send');
 
-    await pressText('Copy the text');
+    await pressText('Copy text');
 
     await screen.findByText('Text copied');
     expect(setStringAsync).toHaveBeenLastCalledWith('See you on Wednesday');

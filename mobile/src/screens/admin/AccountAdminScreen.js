@@ -7,10 +7,11 @@ import { ListGroup } from '../../components/ListGroup';
 import { PERSON_HEADER_AVATAR_SIZE, PersonHeader } from '../../components/PersonHeader';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import {
   ReactivateButton,
   ResendActivationButton,
-  SuspendButton,
+  SuspendAccountRow,
 } from '../../features/accounts/AccountActionButtons';
 import { AccountDetails } from '../../features/accounts/AccountDetails';
 import { AccountStatusBadge } from '../../features/accounts/AccountStatusBadge';
@@ -70,8 +71,9 @@ export function AccountAdminScreen({ navigation, route }) {
       <AccountDetails account={account} isOwnAccount={isOwnAccount} />
       <HandoverRow account={account} />
       <ChildrenSection account={account} />
-      {account.status !== 'suspended' && !isOwnAccount && <SuspendButton account={account} />}
+      <SectionHeader title={t('common:management')} />
       <ListGroup>
+        {account.status !== 'suspended' && !isOwnAccount && <SuspendAccountRow account={account} />}
         <ErasureRow kind="account" onPress={() => navigation.navigate('EraseAccount', { accountId })} />
       </ListGroup>
     </Screen>

@@ -104,7 +104,7 @@ describe('a suspension', () => {
 describe('an address correction', () => {
   it.each([
     ['invited', invitedAccount, 'The previous link stops working'],
-    ['active', activeAccount, 'The old address is told'],
+    ['active', activeAccount, 'The old address is notified'],
     ['suspended before activation', { ...invitedAccount, status: 'suspended' }, 'Nothing is sent yet'],
   ])('explains its effect on an account that is %s', async (_state, account, expectedText) => {
     await renderAccountScreen(account);

@@ -109,7 +109,7 @@ describe('invitations', () => {
     mockData('POST /invitations', { sent_count: 12, resent_count: 0 });
     await renderAdminTab({ setupProgress: { not_invited_count: 12, invited_count: 2 } });
 
-    await pressText('12 people are not invited yet');
+    await pressText('12 people haven’t been invited yet');
     await pressText(buttonLabel);
 
     await screen.findByText('12 invitations are on their way');

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { GuardiansSection } from '../../features/accounts/GuardiansSection';
 import { ErasureRow } from '../../features/erasure/ErasureRow';
 import { ArchivePlayerRow, RestorePlayerButton } from '../../features/players/ArchiveActions';
@@ -65,6 +66,7 @@ export function PlayerAdminScreen({ navigation, route }) {
       <GuardiansSection player={player} />
       <PlayerClasses player={player} />
       <SharesSection player={player} />
+      <SectionHeader title={t('common:management')} />
       <ListGroup>
         {!player.archived_at && <ArchivePlayerRow player={player} />}
         <ErasureRow kind="player" onPress={() => navigation.navigate('ErasePlayer', { playerId })} />

@@ -166,7 +166,7 @@ describe('the author', () => {
     await openSentAnnouncement();
 
     await pressLabel('Announcement actions');
-    await pressText('Correct');
+    await pressText('Edit');
     await typeText('Message', 'Bring two cakes.');
     await pressLabel('No, it’s minor');
     await pressLabel('Save');
@@ -275,7 +275,7 @@ describe('sending', () => {
 
   async function submitRainForm() {
     mockData('POST /announcements/cancellations', SENT_ANNOUNCEMENT);
-    await pressLabel('Bad weather');
+    await pressLabel('Cancel for bad weather');
     await pressLabel('Select all');
     await pressLabel('Rain');
     await pressLabel(/^Cancel \d sessions$/);

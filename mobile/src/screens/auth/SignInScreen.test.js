@@ -84,7 +84,7 @@ it('requests a reset link for the address already typed', async () => {
   fireEvent.changeText(screen.getByLabelText('E-mail address'), 'claire@example.org ');
 
   fireEvent.press(screen.getByRole('button', { name: 'Forgot your password?' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Send the link' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Send link' }));
 
   expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
   expect(listRequests('POST /auth/forgot-password')[0].body).toEqual({ email: 'claire@example.org' });

@@ -130,7 +130,7 @@ describe('a subscription', () => {
   it('is revoked', async () => {
     await renderCalendar([SUBSCRIPTION]);
 
-    await pressText('Turn off the subscription');
+    await pressText('Turn off subscription');
 
     expect(await screen.findByText('Create my private address')).toBeOnTheScreen();
     expect(listRequests('DELETE /me/calendars/family')).toHaveLength(1);

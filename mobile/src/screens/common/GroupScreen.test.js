@@ -43,16 +43,16 @@ async function renderGroup(account, fields) {
 }
 
 describe('a group', () => {
-  const ACTIONS = ['Add a member', 'Leave the group', 'Delete the group', 'Archive the group'];
+  const ACTIONS = ['Add a member', 'Leave group', 'Delete group', 'Archive group'];
 
   it.each([
-    ['a coach in it', coach, {}, ['Add a member', 'Leave the group', 'Delete the group']],
-    ['a specialist in it', specialist, {}, ['Add a member', 'Leave the group']],
+    ['a coach in it', coach, {}, ['Add a member', 'Leave group', 'Delete group']],
+    ['a specialist in it', specialist, {}, ['Add a member', 'Leave group']],
     [
       'a section head, when it has content',
       buildAccount({ role: 'section_head' }),
       { has_content: true },
-      ['Archive the group'],
+      ['Archive group'],
     ],
     ['a coach, once it is archived', coach, { archived_at: '2027-01-13T12:00:00Z' }, []],
     ['the family', family, {}, []],
@@ -68,7 +68,7 @@ describe('a group', () => {
     navigateTo('Player', { playerId: 'lea' });
 
     await pressLabel('New sharing group');
-    await pressText('Create the group');
+    await pressText('Create group');
 
     expect(await waitForBody('POST /groups')).toEqual({
       player_id: 'lea',
@@ -79,7 +79,7 @@ describe('a group', () => {
 
   it('shows its new name after a rename', async () => {
     await renderGroup(coach);
-    fireEvent.press(screen.getByLabelText('Rename the group'));
+    fireEvent.press(screen.getByLabelText('Rename group'));
     await typeText('Group name', 'Recovery');
     mockData('PATCH /groups/team', mockGroup({ name: 'Recovery' }));
 
@@ -92,7 +92,7 @@ describe('a group', () => {
     await renderGroup(coach);
     mockData('DELETE /groups/team', buildGroup({ id: 'team', archived_at: '2027-01-13T12:00:00Z' }));
 
-    await pressText('Delete the group');
+    await pressText('Delete group');
 
     expect(await screen.findByText('Group archived')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('its members', () => {
 
     await pressText('Vincent Aubert');
     await pressText('Osteopath');
-    await pressText('Add to the group');
+    await pressText('Add to group');
 
     expect(await waitForBody('POST /groups/team/members')).toEqual({
       account_id: 'vincent',
@@ -171,7 +171,7 @@ describe('its members', () => {
     await renderGroup(coach);
     await pressText('Sofia Benali');
 
-    await pressText('Remove from the group');
+    await pressText('Remove from group');
 
     expect(await screen.findByText('Sofia Benali is no longer in the group')).toBeOnTheScreen();
   });
@@ -180,7 +180,7 @@ describe('its members', () => {
     mockError('DELETE /groups/team/members/sofia', 409, 'GROUP_ARCHIVED');
     await renderGroup(specialist);
 
-    await pressText('Leave the group');
+    await pressText('Leave group');
 
     expect(await screen.findByText(/^This group has been archived/)).toBeOnTheScreen();
   });

@@ -40,7 +40,7 @@ describe('the export', () => {
   it('leaves out the videos on request', async () => {
     await renderExport({ size_bytes: 2048 * BYTES_PER_MB, video_size_bytes: 2000 * BYTES_PER_MB });
 
-    await pressText('Include the videos');
+    await pressText('Include videos');
     await pressText('Download');
 
     await screen.findByText('Look for the file in your browser’s downloads.');
@@ -51,7 +51,7 @@ describe('the export', () => {
   it('says that it lacks the medical files of other readers', async () => {
     await renderExport({ restricted_document_count: 2 });
 
-    expect(await screen.findByText(/^The files of 2 medical documents are left out/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^2 medical files are left out/)).toBeOnTheScreen();
   });
 
   it('explains a refused URL', async () => {

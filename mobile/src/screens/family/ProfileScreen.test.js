@@ -62,7 +62,7 @@ describe('the photo', () => {
     await renderProfile({ photo_key: 'portrait' });
     await pressLabel('Change the photo');
 
-    await pressText('Remove the photo');
+    await pressText('Remove photo');
 
     expect(await screen.findByLabelText('Add a photo')).toBeOnTheScreen();
   });

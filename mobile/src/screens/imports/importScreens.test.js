@@ -129,9 +129,9 @@ describe('the preview', () => {
     mockImportError(422, 'IMPORT_SHEET_REQUIRED', { sheets });
     await renderImport();
 
-    await pressText('Choose the sheets');
+    await pressText('Choose sheets');
     await pressText('2026');
-    await pressText('Show the preview');
+    await pressText('Show preview');
 
     await waitForImportParams({ sheet_indexes: '[1]' });
   });
@@ -143,10 +143,10 @@ describe('the preview', () => {
     });
     await renderImport();
 
-    await pressText('Match the columns');
+    await pressText('Match columns');
 
     expect(screen.getByText('Still needed: Date of birth')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Show the preview')).toBeDisabled();
+    expect(screen.getByLabelText('Show preview')).toBeDisabled();
   });
 
   it('moves a field to the corrected column', async () => {
@@ -158,7 +158,7 @@ describe('the preview', () => {
     await pressText('2 columns read');
     await pressText('Date');
     fireEvent.press(screen.getByRole('radio', { name: 'Date of birth' }));
-    await pressText('Show the preview');
+    await pressText('Show preview');
 
     await waitForImportParams({ column_fields: '["full_name",null,"birth_date"]' });
   });
@@ -225,7 +225,7 @@ describe('saving', () => {
 
     await pressText('Import 1 player');
 
-    expect(dialogs.confirm.mock.lastCall).toMatchObject([{ message: '1 row to fix is left out.' }]);
+    expect(dialogs.confirm.mock.lastCall).toMatchObject([{ message: '1 row with errors will be left out.' }]);
     expect(getLastImportParams().dry_run).toBe('true');
   });
 

@@ -2,7 +2,6 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { AccountButton } from '../../features/me/AccountButton';
 import { PlayerStrip } from '../../features/media/PlayerStrip';
 import { PostList } from '../../features/media/PostList';
@@ -17,12 +16,6 @@ export function StaffMediaScreen({ navigation }) {
       <AccountButton />
     </>
   );
-  const header = (
-    <>
-      <PlayerStrip />
-      <SectionHeader title={t('own.title')} />
-    </>
-  );
   const empty = (
     <EmptyState
       icon={Clapperboard}
@@ -35,7 +28,12 @@ export function StaffMediaScreen({ navigation }) {
 
   return (
     <Screen title={t('title')} actions={actions}>
-      <PostList filters={{ is_own: true }} header={header} empty={empty} />
+      <PostList
+        filters={{ is_own: true }}
+        header={<PlayerStrip />}
+        getSectionTitle={() => t('own.title')}
+        empty={empty}
+      />
     </Screen>
   );
 }

@@ -59,7 +59,7 @@ describe('the feed', () => {
     await pressLabel('Post actions');
     mockPosts([]);
 
-    await pressText('Delete the photo');
+    await pressText('Delete photo');
 
     expect(await screen.findByText('Nothing posted yet')).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('the feed', () => {
     mockData(`PATCH /media/posts/${photo.id}`, photo);
     await renderMediaTab(coach);
     await pressLabel('Post actions');
-    await pressText('Edit the caption');
+    await pressText('Edit caption');
 
     await typeText('Caption', 'Backhand');
     await pressText('Save');
@@ -261,7 +261,7 @@ describe('a post', () => {
     mockData(`PATCH /media/comments/${ownComment.id}`, ownComment);
     await openFromPush();
     await pressLabel('Actions for Claire Martin’s comment');
-    await pressText('Edit the comment');
+    await pressText('Edit comment');
 
     fireEvent.changeText(await screen.findByDisplayValue('Thank you'), 'Thanks');
     await pressText('Save');
@@ -275,7 +275,7 @@ describe('a post', () => {
     await pressLabel('Actions for Claire Martin’s comment');
     mockList(`GET ${commentsPath}`, []);
 
-    await pressText('Delete the comment');
+    await pressText('Delete comment');
 
     expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
     expect(listRequests(`DELETE /media/comments/${ownComment.id}`)).toHaveLength(1);

@@ -64,7 +64,7 @@ describe('a restricted document', () => {
     await renderDocument(buildRestrictedDocument(), 'coach');
 
     expect(await screen.findByText('Named readers only')).toBeOnTheScreen();
-    expect(screen.queryByText('Open the document')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Open document')).not.toBeOnTheScreen();
   });
 
   it('can be deleted once its uploader has left', async () => {
@@ -98,8 +98,8 @@ describe('a readable document', () => {
 
     await screen.findByText('Who can open it');
 
-    expect(screen.queryByText(/^(Change|Who opened it|Delete the document)$/)).not.toBeOnTheScreen();
-    expect(screen.queryByLabelText('Edit the document')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^(Change|Who opened it|Delete document)$/)).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Edit document')).not.toBeOnTheScreen();
   });
 
   it('warns another reader that the uploader sees each opening', async () => {
@@ -115,7 +115,7 @@ describe('a readable document', () => {
     mockData('DELETE /medical/first');
     mockMedicalDocuments();
 
-    await pressText('Delete the document');
+    await pressText('Delete document');
 
     expect(await screen.findByText('Add the medical certificate')).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe('a readable document', () => {
     const { dialogs } = await renderDocument(buildMedicalDocument());
     dialogs.confirm.mockResolvedValue(false);
 
-    await pressText('Delete the document');
+    await pressText('Delete document');
 
     await waitFor(() => expect(dialogs.confirm).toHaveBeenCalled());
     expect(listRequests('DELETE /medical/first')).toEqual([]);
@@ -166,7 +166,7 @@ describe('the phone', () => {
       buildMedicalDocument({ file: { kind: 'image', file_name: 'a.jpg', size_bytes: 1 } }),
     );
 
-    await pressText('Open the document');
+    await pressText('Open document');
 
     expect(await screen.findByLabelText('Medical certificate')).toHaveProp('cachePolicy', 'none');
   });

@@ -66,7 +66,7 @@ describe('adding a document', () => {
     await pickValidUntil('2027-08-31');
     await selectOsteopath();
 
-    await pressText('Add the document');
+    await pressText('Add document');
 
     await screen.findByText('Document added');
     expect(listRequestBodies('POST /medical')).toEqual([
@@ -90,7 +90,7 @@ describe('adding a document', () => {
   it('requires a file', async () => {
     await renderForm();
 
-    await pressText('Add the document');
+    await pressText('Add document');
 
     expect(await screen.findByText('Add the PDF, or a photo of the paper.')).toBeOnTheScreen();
   });
@@ -100,7 +100,7 @@ describe('adding a document', () => {
     await selectOsteopath();
     mockCreation(['vincent']);
 
-    await pressText('Add the document');
+    await pressText('Add document');
 
     expect(await screen.findByText(/without the people who no longer follow/)).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('adding a document', () => {
   it('deletes the local copies once the file is sent', async () => {
     const { fileSystem } = await renderFormWithPhoto();
 
-    await pressText('Add the document');
+    await pressText('Add document');
 
     await screen.findByText('Valid until 31 Aug 2027');
     await waitFor(() => expect(fileSystem.listUris()).toEqual([]));
@@ -134,7 +134,7 @@ describe('adding a document', () => {
     await selectOsteopath();
     setOnline(false);
 
-    await pressText('Add the document');
+    await pressText('Add document');
 
     await screen.findByText('Waiting for a connection');
     await act(persistCache);
@@ -148,7 +148,7 @@ describe('editing a document', () => {
     mockMedicalDocuments(document);
     await renderMedicalSection();
     await pressText('Medical certificate');
-    await pressLabel('Edit the document');
+    await pressLabel('Edit document');
   }
 
   it('sends only the corrected date, and shows it', async () => {

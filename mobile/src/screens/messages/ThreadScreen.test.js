@@ -117,7 +117,7 @@ describe('sending', () => {
     adapters.filePicker.selectFiles({ kind: 'pdf', file_name: 'Form.pdf' });
     await pressLabel('Attach a file');
     await pressText('Browse files');
-    await pressText('Send the file');
+    await pressText('Send file');
     sendText('After');
     await screen.findByText('Waiting for the file above');
     return adapters;
@@ -166,7 +166,7 @@ describe('sending', () => {
     jest.spyOn(adapters.fileSystem, 'moveToUploadDirectory').mockRejectedValueOnce(new Error('ENOSPC'));
     await takePhoto(adapters);
 
-    await pressText('Send the file');
+    await pressText('Send file');
 
     await expectRequestBodies(`POST ${server.path}/messages`, [
       { attachment_key: expect.stringMatching(/^key:Photo/) },
@@ -225,8 +225,8 @@ describe('a message', () => {
 
     await longPressText('Court 5');
 
-    expect(screen.queryByText('Delete the message')).toBeNull();
-    await pressText('Copy the text');
+    expect(screen.queryByText('Delete message')).toBeNull();
+    await pressText('Copy text');
     expect(setStringAsync).toHaveBeenCalledWith('Court 5');
   });
 
@@ -236,7 +236,7 @@ describe('a message', () => {
     await renderThread(server);
 
     await longPressText('Wrong thread');
-    await pressText('Delete the message');
+    await pressText('Delete message');
 
     await waitFor(() => expect(screen.queryByText('Wrong thread')).not.toBeOnTheScreen());
     expect(message.body).toBeNull();
@@ -248,7 +248,7 @@ describe('a message', () => {
     setOnline(false);
     sendText('Wrong thread');
     await longPressText('Wrong thread');
-    await pressText('Delete the message');
+    await pressText('Delete message');
     await screen.findByText('Message deleted');
 
     setOnline(true);

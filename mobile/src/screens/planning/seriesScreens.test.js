@@ -160,7 +160,7 @@ describe('class roster', () => {
     mockData(`PATCH ${SERIES_PATH}`);
 
     await pressButton('Actions for Léa Martin');
-    await pressButton('Remove from the class');
+    await pressButton('Remove from class');
 
     expect(await waitForBody(`PATCH ${SERIES_PATH}`)).toEqual({ removed_player_ids: [LEA.id] });
   });

@@ -56,14 +56,27 @@ describe('the ranking card', () => {
     );
   });
 
-  it('shows the value nearest to a touch', async () => {
-    mockRecords('/rankings', ENTRIES);
-    await renderProgress();
+  async function tapChart(x) {
     fireEvent(await screen.findByTestId('chart-plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
     // GestureDetector takes the callbacks of a new render asynchronously.
     await act(() => new Promise(setImmediate));
+    act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x }]));
+  }
 
-    act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 170 }]));
+  it('rests the tooltip of the highest point on the baseline', async () => {
+    mockRecords('/rankings', ENTRIES);
+    await renderProgress();
+
+    await tapChart(170);
+
+    expect(screen.getByTestId('chart-tooltip')).toHaveStyle({ bottom: 29 });
+  });
+
+  it('shows the value nearest to a touch', async () => {
+    mockRecords('/rankings', ENTRIES);
+    await renderProgress();
+
+    await tapChart(170);
 
     expect(screen.getByText('30 · 240 points')).toBeOnTheScreen();
     expect(screen.getByText('4 August 2026')).toBeOnTheScreen();
@@ -162,7 +175,7 @@ describe('the ranking history', () => {
   it('corrects an entry', async () => {
     const [actionsButton] = await openHistory();
     fireEvent.press(actionsButton);
-    await pressButton('Correct the ranking');
+    await pressButton('Edit ranking');
     await pickRanking('15/4');
     mockData('PATCH /rankings/latest');
     mockList('GET /rankings', [{ ...LATEST_ENTRY, ranking: '15/4' }, ENTRIES[1]]);

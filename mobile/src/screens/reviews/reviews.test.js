@@ -95,7 +95,7 @@ describe('the assessment editor', () => {
   it('asks for the overall assessment before a preview', async () => {
     await renderAssessmentEditor();
 
-    await pressText('Preview the PDF');
+    await pressText('Preview PDF');
 
     expect(await screen.findByText('Write the overall assessment first.')).toBeVisible();
   });
@@ -121,7 +121,7 @@ describe('the preview', () => {
   it('publishes the version and the language that it shows', async () => {
     mockData(publishRoute, buildReview());
     await renderAssessmentEditor(assessment);
-    await pressText('Preview the PDF');
+    await pressText('Preview PDF');
 
     await pressText('Publish review');
 
@@ -130,7 +130,7 @@ describe('the preview', () => {
 
   it('is rendered again in the other language of a bilingual family', async () => {
     await renderAssessmentEditor(assessment);
-    await pressText('Preview the PDF');
+    await pressText('Preview PDF');
 
     await pressText('In English');
 
@@ -141,7 +141,7 @@ describe('the preview', () => {
     await renderAssessmentEditor(assessment);
     setOnline(false);
     await typeText(SUMMARY_LABEL, 'Very good');
-    await pressText('Preview the PDF');
+    await pressText('Preview PDF');
     await screen.findByText(/Your text is saved/);
 
     setOnline(true);
@@ -170,7 +170,7 @@ describe('published reviews', () => {
     mockList('GET /reviews', [review]);
     await renderReviewRoute('Progress', { segment: 'reviews' }, { account: FAMILY });
 
-    await pressText('Read the review');
+    await pressText('Read review');
 
     await screen.findByTestId('pdf-view');
     expect(screen.queryByLabelText('Review actions')).toBeNull();
@@ -224,7 +224,7 @@ describe('the worklist', () => {
     mockList('GET /reviews/worklist', []);
     await renderReviewRoute('ReviewWorklist');
 
-    await pressText('Drafts · 0');
+    await pressText('Drafts (0)');
 
     await waitFor(() =>
       expect(listRequests('GET /reviews/worklist').at(-1).params).toMatchObject({

@@ -70,7 +70,7 @@ describe('the list', () => {
     mockList('GET /players', []);
     fireEvent.press(await findFilterOption('U12 Club'));
 
-    await pressText('Remove the filter');
+    await pressText('Clear filter');
 
     expect(await screen.findByText('Éloïse Roy')).toBeOnTheScreen();
   });

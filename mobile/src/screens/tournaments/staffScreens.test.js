@@ -96,7 +96,7 @@ describe('call-ups', () => {
 
     await choosePlayers(['Adam Diallo', 'Léa Martin']);
     await screen.findByText(/^Léa already has a call-up/);
-    await pressText('Send the call-up');
+    await pressText('Send call-up');
 
     expect(await waitForSave('POST /callups', 'Call-up sent')).toMatchObject({ player_ids: ['adam'] });
   });
@@ -106,7 +106,7 @@ describe('call-ups', () => {
     await renderTournaments('coach', 'Tournament');
 
     await pressText('Call up Léa');
-    await pressText('Send the call-up');
+    await pressText('Send call-up');
 
     await screen.findByText('Some fields need correcting.');
     expect(screen.getByLabelText('Answer by').props.accessibilityHint).toBe(
@@ -172,7 +172,7 @@ describe('programmes', () => {
 
     await choosePlayers(['Adam Diallo', 'Léa Martin']);
     await pressText('Entered');
-    await pressText('Add to the programme');
+    await pressText('Add to programme');
 
     expect(
       await waitForSave('POST /programme', 'Added. It overlaps with another tournament for Léa.'),
@@ -207,7 +207,7 @@ describe('programmes', () => {
     await pressText('Léa Martin');
     mockList('GET /programme', []);
 
-    await pressText('Delete from the programme');
+    await pressText('Remove from programme');
 
     expect(await screen.findByText('No players yet')).toBeOnTheScreen();
   });
@@ -242,7 +242,7 @@ describe('the catalogue', () => {
     fireEvent.press(screen.getAllByText('Other')[0]);
     fireEvent.changeText(screen.getByLabelText('Name of the category'), '11/12 ans');
     await pressText('Departmental');
-    await pressText('Add to the catalogue');
+    await pressText('Add to catalogue');
 
     expect(await waitForSave('POST /tournaments', 'No call-ups yet')).toEqual({
       name: 'Winter Open',
