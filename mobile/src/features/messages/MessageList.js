@@ -10,8 +10,9 @@ import { IconButton } from '../../components/IconButton';
 import { ListCell } from '../../components/ListCell';
 import { spacing } from '../../theme';
 import { HeadingRow } from './HeadingRow';
+import { useOlderMessages } from './hooks';
 import { MessageRow } from './MessageRow';
-import { OlderMessagesStatus, useOlderMessages } from './OlderMessagesStatus';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { useReadReceipt } from './useReadReceipt';
 
 // Within this share of its height from the end, the list follows new messages.

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,29 +5,6 @@ import { Button } from '../../components/Button';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { sizes } from '../../theme';
-import { hasOlderMessages } from './history';
-import { loadOlderMessages } from './historyQuery';
-
-function getStatus({ isPaused, isError }) {
-  if (isPaused) return 'offline';
-  return isError ? 'failed' : 'loading';
-}
-
-/** Returns `loadPage`, which extends the history upwards, `retry`, and the `status` of what lies above it. */
-export function useOlderMessages(threadId, historyQuery) {
-  const pageRequest = useMutation({ mutationFn: () => loadOlderMessages(threadId), networkMode: 'online' });
-  const history = historyQuery.data;
-
-  // Unsent messages show even before the first page.
-  if (!history) {
-    return { status: getStatus(historyQuery), retry: () => historyQuery.refetch() };
-  }
-  if (!hasOlderMessages(history)) {
-    return { status: 'complete' };
-  }
-  const loadPage = () => pageRequest.isPending || pageRequest.mutate();
-  return { status: getStatus(pageRequest), loadPage, retry: loadPage };
-}
 
 /** The top of a conversation. Its height does not depend on `status`, so the messages below never shift. */
 export function OlderMessagesStatus({ status, retry }) {

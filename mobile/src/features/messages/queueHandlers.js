@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import { invalidateResources } from '../../services/queryClient';
 import { getErrorMessage } from '../../utils/errors';
 import { deleteMessage, saveReadPosition, sendMessage } from './api';
-import { cacheMessage } from './historyQuery';
+import { cacheMessage } from './hooks';
 import { hasThreadAccess, isBehindUnsentMessage } from './outbox';
 
 async function sendQueuedMessage(fields) {

@@ -9,7 +9,7 @@ import { useDraftStore } from '../../services/drafts';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatPastTime } from '../../utils/dates';
 import { formatBadgeCount } from '../../utils/numbers';
-import { useHistoryPrefetch } from '../messages/historyQuery';
+import { useHistoryPrefetch } from '../messages/hooks';
 import { useUnsentMessages } from '../messages/unsentMessages';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
 import { formatContent, formatLastMessage, formatThreadSubtitle, formatThreadTitle } from './formatters';

@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { Conversation } from '../../features/messages/Conversation';
 import { ConversationFallback } from '../../features/messages/ConversationFallback';
-import { useMessageHistory } from '../../features/messages/historyQuery';
+import { useMessageHistory } from '../../features/messages/hooks';
 import { MessageComposer } from '../../features/messages/MessageComposer';
 import { useVisibleThread } from '../../features/messages/visibleThread';
 import { OrganisationLabel } from '../../features/organisations/OrganisationLabel';

@@ -1,9 +1,16 @@
 import { MAX_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '@tamis/domain';
-import { noop, useQuery } from '@tanstack/react-query';
+import { noop, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { invalidateQueries, invalidateResources, queryClient } from '../../services/queryClient';
 import { fetchMessagePage } from './api';
-import { addOlderPage, applyChanges, createHistory, keepLatestMessages, mergeMessages } from './history';
+import {
+  addOlderPage,
+  applyChanges,
+  createHistory,
+  hasOlderMessages,
+  keepLatestMessages,
+  mergeMessages,
+} from './history';
 
 const MAX_STORED_MESSAGE_COUNT = 100;
 
@@ -59,7 +66,7 @@ export function useHistoryPrefetch({ id, last_revision, unread_count }) {
   }, [id, isUnread, last_revision]);
 }
 
-export async function loadOlderMessages(threadId) {
+async function loadOlderMessages(threadId) {
   const { firstSequence } = getCachedHistory(threadId);
   const page = await fetchMessagePage(threadId, { before_sequence: firstSequence, limit: MESSAGE_PAGE_SIZE });
   // If the history has started again meanwhile, the page would leave a gap.
@@ -77,4 +84,25 @@ export async function cacheMessage(message) {
   if (!history) {
     await refetchPromise;
   }
+}
+
+function getLoadStatus({ isPaused, isError }) {
+  if (isPaused) return 'offline';
+  return isError ? 'failed' : 'loading';
+}
+
+/** Returns `loadPage`, which extends the history upwards, `retry`, and the `status` of what lies above it. */
+export function useOlderMessages(threadId, historyQuery) {
+  const pageRequest = useMutation({ mutationFn: () => loadOlderMessages(threadId), networkMode: 'online' });
+  const history = historyQuery.data;
+
+  // Unsent messages show even before the first page.
+  if (!history) {
+    return { status: getLoadStatus(historyQuery), retry: () => historyQuery.refetch() };
+  }
+  if (!hasOlderMessages(history)) {
+    return { status: 'complete' };
+  }
+  const loadPage = () => pageRequest.isPending || pageRequest.mutate();
+  return { status: getLoadStatus(pageRequest), loadPage, retry: loadPage };
 }
