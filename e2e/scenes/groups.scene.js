@@ -13,7 +13,7 @@ scene('forming a group', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'players-filter-groups');
   await page.getByRole('radio', { name: t('players:filter.anyGroup') }).click();
   await captureScreen(page, 'players-with-groups');
-  await pressButton(page, t('players:filter.clear'));
+  await pressButton(page, t('players:filter.anyGroup'));
 
   await page.getByRole('searchbox').fill('eloise');
   await pressButton(page, 'Éloïse Świątek');

@@ -17,7 +17,7 @@ async function downloadArchive(page) {
 
 async function sendRequest(page, rowTitle) {
   await pressButton(page, rowTitle);
-  await pressButton(page, 'Send the request');
+  await pressButton(page, 'Send request');
   await answerDialog(page, 'Send');
 }
 

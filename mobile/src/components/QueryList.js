@@ -113,7 +113,8 @@ export function QueryList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  // With flexGrow, an empty or error state is centred in the free height.
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   firstSection: { marginBottom: spacing.xs },

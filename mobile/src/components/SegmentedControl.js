@@ -16,7 +16,13 @@ function estimateTrackWidth(options, fontScale) {
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasTwoRows = options.length > 2 && estimateTrackWidth(options, fontScale) > width - 2 * spacing.lg;
+  const trackWidth = width - 2 * spacing.lg;
+  const hasTwoRows = options.length > 2 && estimateTrackWidth(options, fontScale) > trackWidth;
+  const hasEqualWidths =
+    options.length === 2 ||
+    options.every(
+      (option) => estimateTrackWidth([option], fontScale) + spacing.sm <= trackWidth / options.length,
+    );
 
   return (
     <View role="tablist" aria-label={label} style={[styles.track, hasTwoRows && styles.wrapping]}>
@@ -27,7 +33,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            style={[styles.segment, options.length === 2 && styles.half, hasTwoRows && styles.inTwoRows]}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth, hasTwoRows && styles.inTwoRows]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
@@ -57,8 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   wrapping: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: THUMB_INSET },
-  // More than two segments share the width by their labels' lengths, which French needs on a small phone.
-  half: { flexBasis: 0 },
+  // Otherwise segments share the width by their labels' lengths, which French needs on a small phone.
+  equalWidth: { flexBasis: 0 },
   inTwoRows: { flexBasis: '40%' },
   thumb: {
     alignItems: 'center',

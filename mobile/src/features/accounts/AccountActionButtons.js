@@ -51,6 +51,7 @@ export function SuspendAccountRow({ account }) {
     <ListRow
       leading={<IconTile icon={Ban} tone="warning" />}
       title={t('suspend.action')}
+      subtitle={t('suspend.description')}
       isDisabled={suspendAccount.isPending}
       onPress={handlePress}
     />

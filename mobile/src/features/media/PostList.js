@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { QueryList } from '../../components/QueryList';
 import { usePendingUploads } from '../files/hooks';
 import { usePosts } from './hooks';
@@ -60,13 +59,8 @@ export function PostList({ filters, ...listProps }) {
       getItemType={getItemType}
       renderItem={renderItem}
       skeleton={<PostSkeleton />}
-      contentContainerStyle={styles.content}
       onViewableItemsChanged={stopHiddenItems}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -6,8 +6,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/QueryList';
@@ -97,11 +97,8 @@ export function PlayerList({ header, onSelect }) {
           />
         )}
         {filter && !filter.club && (
-          <Banner
-            icon={SlidersHorizontal}
-            message={`${filter.label} · ${filter.description}`}
-            actionLabel={t('filter.clear')}
-            onAction={clearFilter}
+          <FilterChips
+            filters={[{ label: `${filter.label} · ${filter.description}`, onRemove: clearFilter }]}
           />
         )}
       </View>

@@ -9,6 +9,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatRelativeDay, formatRelativeTime, formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
@@ -25,10 +26,15 @@ function describeTiming(session, now, t) {
 
 export function NextSessionCard({ session, playerId, title = formatSessionTitle(session), now, onPress }) {
   const { t } = useTranslation('schedule');
+  const isNarrowScreen = useIsNarrowScreen();
+  const statusBadge = <SessionStatusBadge session={session} playerId={playerId} now={now} />;
 
   return (
     <HeroCard onPress={onPress}>
-      <Badge tone="accent" label={describeTiming(session, now, t)} style={styles.timing} />
+      <View style={styles.badges}>
+        <Badge tone="accent" label={describeTiming(session, now, t)} style={styles.timing} />
+        {!isNarrowScreen && statusBadge}
+      </View>
       <Text variant="display" tone="onHero" isTabular>
         {formatTimeRange(session.starts_at, session.ends_at)}
       </Text>
@@ -36,7 +42,7 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
         <Text variant="bodyStrong" tone="onHero">
           {title}
         </Text>
-        <SessionStatusBadge session={session} playerId={playerId} now={now} />
+        {isNarrowScreen && statusBadge}
       </View>
       <HeroFacts>
         <IconLabel icon={MapPin} label={formatCourt(session.court)} tone="onHeroSecondary" />
@@ -50,7 +56,8 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
 }
 
 const styles = StyleSheet.create({
-  timing: { marginBottom: spacing.xs },
+  badges: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, marginBottom: spacing.xs },
+  timing: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { QueryList } from '../../components/QueryList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
@@ -87,7 +86,6 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
         getSectionTitle={(item) => formatWeekTitle(item.date, now)}
         firstSectionProps={period === 'upcoming' && calendarAction}
         renderItem={renderItem}
-        contentContainerStyle={styles.content}
         onRefresh={() =>
           invalidateResources(['announcements', 'callups', 'programme', 'sessions', 'training-logs'])
         }
@@ -103,8 +101,3 @@ export function PlayerSchedule({ player, openSessionId, onOpenSession, onCloseSe
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Centres the empty and error states.
-  content: { flexGrow: 1 },
-});

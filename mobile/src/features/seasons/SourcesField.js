@@ -42,9 +42,12 @@ export function SourcesField({ title, sources, copyableSources }) {
               onToggle={() => field.onChange(toggleItem(field.value, source.id))}
             />
           ) : (
-            <ListRow key={source.id} title={source.title} subtitle={formatSeriesSlot(source)}>
-              <Badge tone="success" label={t('seasons:classes.alreadyPlanned')} style={styles.badge} />
-            </ListRow>
+            <ListRow
+              key={source.id}
+              title={source.title}
+              subtitle={formatSeriesSlot(source)}
+              badge={<Badge tone="success" label={t('seasons:classes.alreadyPlanned')} />}
+            />
           ),
         )}
       </ListGroup>

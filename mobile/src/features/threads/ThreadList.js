@@ -47,7 +47,6 @@ export function ThreadList({ audience, empty }) {
         items={threads}
         empty={search ? noMatchState : empty}
         renderItem={({ item }) => <ThreadRow thread={item} now={now} />}
-        contentContainerStyle={styles.content}
       />
     </>
   );
@@ -55,6 +54,4 @@ export function ThreadList({ audience, empty }) {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  // Centres the empty and error states.
-  content: { flexGrow: 1 },
 });

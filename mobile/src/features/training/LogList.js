@@ -2,7 +2,6 @@ import { TRAINING_LOG_WRITE_RULE } from '@tamis/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { CompactQueryFallback } from '../../components/CompactQueryFallback';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
@@ -56,7 +55,6 @@ export function LogList({ player }) {
         }
         getSectionTitle={(log) => formatWeekTitle(log.date, now)}
         renderItem={({ item }) => <LogRow log={item} onPress={getPressHandler(item)} />}
-        contentContainerStyle={styles.content}
       />
       {openLog && (
         <LogActionSheet
@@ -69,8 +67,3 @@ export function LogList({ player }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Centres the empty and error states.
-  content: { flexGrow: 1 },
-});

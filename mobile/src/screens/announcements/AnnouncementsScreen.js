@@ -2,7 +2,6 @@ import { COACHING_ROLES } from '@tamis/domain';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
@@ -50,13 +49,7 @@ export function AnnouncementsScreen({ navigation, route }) {
             onPress={() => navigation.navigate('Announcement', { announcementId: item.id })}
           />
         )}
-        contentContainerStyle={styles.content}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Centres the empty and error states.
-  content: { flexGrow: 1 },
-});

@@ -75,7 +75,7 @@ describe('a deletion request', () => {
     await renderProfileTab();
 
     await pressText(rowTitle);
-    await pressText('Send the request');
+    await pressText('Send request');
 
     await screen.findByText('Request sent');
     expect(listRequests('POST /deletion-requests')[0].body).toEqual(expectedBody);
@@ -87,7 +87,7 @@ describe('a deletion request', () => {
     navigateTo('Account');
 
     await pressText('Delete my account');
-    await pressText('Send the request');
+    await pressText('Send request');
 
     await waitFor(() => expect(dialogs.confirm).toHaveBeenCalled());
     expect(listRequests('POST /deletion-requests')).toEqual([]);
@@ -107,9 +107,9 @@ describe('a deletion request', () => {
     mockData('DELETE /deletion-requests/request');
     mockList('GET /deletion-requests', []);
 
-    await pressText('Withdraw the request');
+    await pressText('Withdraw request');
 
-    expect(await screen.findByText('Send the request')).toBeOnTheScreen();
+    expect(await screen.findByText('Send request')).toBeOnTheScreen();
   });
 
   it('cannot be withdrawn by the other guardian', async () => {
@@ -118,7 +118,7 @@ describe('a deletion request', () => {
     await pressText('Deletion requested');
 
     await screen.findByText(/^Only the person who asked can withdraw/);
-    expect(screen.queryByText('Withdraw the request')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Withdraw request')).not.toBeOnTheScreen();
   });
 
   it('says so when the child is erased while it is open', async () => {

@@ -21,7 +21,7 @@ async function openEditor() {
   mockData(LIST_ROUTE, [PROGRAMME]);
   mockData(UPDATE_ROUTE, PROGRAMME);
   await renderTraining('specialist', 'programmes');
-  await pressLabel('Edit the programme');
+  await pressLabel('Edit programme');
 }
 
 /** Presses Save, and resolves to the body that it sends to `route`. */
@@ -58,7 +58,7 @@ describe('the programmes', () => {
     mockData('DELETE /training/programmes/programme');
     await renderTraining('coach', 'programmes');
 
-    await pressLabel('Delete the programme');
+    await pressLabel('Delete programme');
 
     await screen.findByText('Programme deleted');
     expect(listRequests('DELETE /training/programmes/programme')).toMatchObject([{ params: { version: 1 } }]);
