@@ -9,6 +9,8 @@ import { selectTab, signIn } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 
+// Shorter than the time for which the app defers its refetches.
+const CONNECTION_DELAY_MS = 1000;
 const IDLE_TIME_MS = 700;
 const OUTAGE_DURATION_MS = 60_000;
 
@@ -64,28 +66,66 @@ function holdRequests(page, server) {
 }
 
 /** A phone moves an app to the background before it ends it. */
-async function restartApp(page) {
+async function closeApp(page) {
   await page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
-  await page.goto('/');
+  await page.goto('about:blank');
 }
 
-/** Returns the API paths that the app requests from the start of `action` until it is idle. */
-async function recordRequests(page, server, action) {
+/** Holds each socket that the app opens. Returns a function that connects the latest one and returns its route. */
+async function holdSockets(page) {
+  const socketRoutes = [];
+  await page.routeWebSocket(/socket\.io/, (socketRoute) => socketRoutes.push(socketRoute));
+  return async () => {
+    await expect.poll(() => socketRoutes.length).toBeGreaterThan(0);
+    const socketRoute = socketRoutes.splice(0).at(-1);
+    socketRoute.connectToServer();
+    return socketRoute;
+  };
+}
+
+/** Records the `paths` of the API requests from now on. */
+function recordRequests(page) {
   const paths = [];
+  const pendingRequests = new Set();
   page.on('request', (request) => {
-    if (request.resourceType() === 'xhr') paths.push(request.url().replace(server.url, ''));
+    if (request.resourceType() === 'xhr') {
+      const { pathname, search } = new URL(request.url());
+      paths.push(pathname + search);
+      pendingRequests.add(request);
+    }
   });
-  await action();
-  await expect.poll(() => paths).toContain('/me');
-  let requestCount;
-  while (requestCount !== paths.length) {
-    requestCount = paths.length;
-    await page.waitForTimeout(IDLE_TIME_MS);
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  async function waitUntilIdle() {
+    let requestCount;
+    while (requestCount !== paths.length) {
+      await expect.poll(() => pendingRequests.size).toBe(0);
+      requestCount = paths.length;
+      await page.waitForTimeout(IDLE_TIME_MS);
+    }
   }
-  return [...paths];
+
+  return { paths, waitUntilIdle };
+}
+
+/**
+ * Ends an outage with `resumeApp`, and returns the new `socket` and the API `paths` requested until the app is
+ * idle. The app's clock is paused meanwhile, so the socket takes CONNECTION_DELAY_MS on a machine of any speed.
+ */
+async function recordRecovery(page, connectSocket, resumeApp) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + OUTAGE_DURATION_MS);
+  const { paths, waitUntilIdle } = recordRequests(page);
+  await resumeApp();
+  await page.clock.runFor(CONNECTION_DELAY_MS);
+  const socket = await connectSocket();
+  await expect.poll(() => paths).toContain('/me');
+  await page.clock.resume();
+  await waitUntilIdle();
+  return { socket, paths: [...paths] };
 }
 
 function listDuplicates(paths) {
@@ -101,7 +141,8 @@ for (const [role, tabs] of Object.entries(TABS_BY_ROLE)) {
     await holdRequests(page, server);
     await expectTabContents(page, tabs);
 
-    await restartApp(page);
+    await closeApp(page);
+    await page.goto('/');
     // The profile's medical documents are never stored on the phone.
     await expectTabContents(page, tabs, { Profile: 1 });
   });
@@ -110,24 +151,31 @@ for (const [role, tabs] of Object.entries(TABS_BY_ROLE)) {
 for (const role of ['family', 'coach']) {
   test(`${role}: a launch and a reconnection send each request once`, async ({ launchApp, server }) => {
     const account = await createAccountWithContent(server, role);
-    const page = await launchApp();
+    const page = await launchApp(null, { timezoneId: getMiddayTimeZone() });
+    const sessionTitle = page.getByText('U12 Competition').first();
     // Fills the cache.
-    await recordRequests(page, server, () => signIn(page, account));
-    let socket;
-    await page.routeWebSocket(/socket\.io/, (socketRoute) => {
-      socket = socketRoute;
-      socket.connectToServer();
-    });
+    const { waitUntilIdle } = recordRequests(page);
+    await signIn(page, account);
+    await expect(sessionTitle).toBeVisible();
+    await waitUntilIdle();
+    await closeApp(page);
+    await page.clock.install();
+    const connectSocket = await holdSockets(page);
 
-    const launchPaths = await recordRequests(page, server, () => restartApp(page));
-    const reconnectionPaths = await recordRequests(page, server, async () => {
-      await page.context().setOffline(true);
-      await page.clock.setSystemTime(Date.now() + OUTAGE_DURATION_MS);
-      await socket.close();
+    const launch = await recordRecovery(page, connectSocket, async () => {
+      await page.goto('/');
+      await expect(sessionTitle).toBeVisible();
+    });
+    await page.context().setOffline(true);
+    await launch.socket.close();
+    const offlineBanner = page.getByText('Offline — changes will sync');
+    await expect(offlineBanner).toBeVisible();
+    const reconnection = await recordRecovery(page, connectSocket, async () => {
       await page.context().setOffline(false);
+      await expect(offlineBanner).toBeHidden();
     });
 
-    expect(listDuplicates(launchPaths)).toEqual([]);
-    expect(listDuplicates(reconnectionPaths)).toEqual([]);
+    expect(listDuplicates(launch.paths)).toEqual([]);
+    expect(listDuplicates(reconnection.paths)).toEqual([]);
   });
 }
