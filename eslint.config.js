@@ -29,7 +29,15 @@ function createLayerZones(rootDirectory, layers) {
 }
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'mobile/android', 'mobile/ios', 'screenshots']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/test-results',
+    'dev/preview/public',
+    'mobile/android',
+    'mobile/ios',
+    'screenshots',
+  ]),
   js.configs.recommended,
   {
     plugins: { 'import-x': importX },

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { OperatorError } from '@tamis/server/utils/errors.js';
 import { LAN_ADDRESS, LAN_API_URL, LOCAL_API_URL, METRO_PORT, PREVIEW_PORT } from './addresses.js';
+import { copyPdfLibrary } from './pdfLibrary.js';
 
 // Expo then needs neither the internet nor a display.
 const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -43,6 +44,7 @@ export function startPhoneMetro() {
 }
 
 export function startPreviewMetro() {
+  copyPdfLibrary();
   return startMetro({
     projectUrl: new URL('preview/', import.meta.url),
     options: ['--web', '--port', PREVIEW_PORT],

@@ -2,11 +2,31 @@ import { defineConfig } from '@playwright/test';
 import { TEST_WORKER_COUNT } from '@tamis/dev/testing/concurrency.js';
 import which from 'which';
 
-// The headless shell comes first because it opens a page in half the time.
+// The headless shell comes first because it opens a page faster.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 // Voice notes record Chromium's test tone, without a permission prompt.
 const FAKE_MICROPHONE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
+// The first three start renderers that no test uses, for each new context. The switch replaces Playwright's
+// own, so the rest of the list repeats what Playwright disables.
+const DISABLED_FEATURES = [
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
 
 function findChromium() {
   const executablePath =
@@ -28,7 +48,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE_ARGS },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [...FAKE_MICROPHONE_ARGS, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

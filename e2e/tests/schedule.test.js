@@ -9,6 +9,7 @@ import { pickDateTime } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { test } from '../support/fixtures.js';
 import { launchFromPush } from '../support/pushes.js';
+import { getMiddayTimeZone } from '../support/timeZones.js';
 
 /** Creates a session of Léa and her twin Zoé, who comes second in the player switcher. */
 async function createTwinsFixture(server) {
@@ -40,7 +41,7 @@ test('acceptance 2: two taps excuse a child, preset on the roster', async ({ lau
 test('acceptance 3: a started session cannot be reported, and says why', async ({ launchApp, server }) => {
   const club = await createClubFixture(server);
   await createSession(club, { starts_at: dayjs().subtract(10, 'minute') });
-  const page = await launchApp(club.family);
+  const page = await launchApp(club.family, { timezoneId: getMiddayTimeZone() });
 
   await page.getByRole('button', { name: 'U12 Competition' }).click();
 

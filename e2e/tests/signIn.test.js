@@ -16,7 +16,8 @@ test('acceptance 1: the sign-in screen offers no sign-up', async ({ launchApp })
 
 test('the app launches signed in without a network', async ({ launchApp, server }) => {
   const { coach } = await createClubFixture(server);
-  const page = await launchApp(coach);
+  const page = await launchApp();
+  await signIn(page, coach);
 
   await page.context().setOffline(true);
   await page.goto('/');
@@ -33,7 +34,9 @@ test('after a sign-out, the next account on the phone gets nothing of the previo
   await createPlayer(club.admin, { first_name: 'Tom', last_name: 'Durand', guardians: [nextFamily] });
   await createSession(club);
   const { DeviceToken } = server.database.owner.models;
-  const listDeviceOwnerIds = async () => (await DeviceToken.findAll()).map((device) => device.account_id);
+  const where = { org_id: club.organisation.id };
+  const listDeviceOwnerIds = async () =>
+    (await DeviceToken.findAll({ where })).map((device) => device.account_id);
   const page = await launchApp(club.family);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('U12 Competition');

@@ -5,10 +5,10 @@ import { getBlob } from './fileSystem';
 const RENDER_WIDTH_PX = 1000;
 
 async function loadDocument(uri, password) {
-  // pdf.js runs on the main thread once its worker module is loaded there.
+  // `copyPdfLibrary` provides these files. pdf.js runs on the main thread once its worker module is loaded there.
   const [{ getDocument }] = await Promise.all([
-    import('pdfjs-dist/legacy/build/pdf.mjs'),
-    import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
+    import(/* @metro-ignore */ '/pdf.min.mjs'),
+    import(/* @metro-ignore */ '/pdf.worker.min.mjs'),
   ]);
   return getDocument({ data: await getBlob(uri).arrayBuffer(), password }).promise;
 }
