@@ -123,7 +123,7 @@ describe('a denied permission', () => {
     await waitFor(() => expect(filePicker.openCamera).toHaveBeenCalledTimes(1));
   });
 
-  it('offers the library in place of the camera', async () => {
+  it('offers the library instead of the camera', async () => {
     const { filePicker } = await openDeniedCamera();
 
     await pressText('Choose from the library');

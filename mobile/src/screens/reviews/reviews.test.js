@@ -53,7 +53,7 @@ describe('the assessment editor', () => {
     expect(await screen.findByDisplayValue('Typed on court')).toBeVisible();
   });
 
-  it('combines the edits that wait behind the first', async () => {
+  it('merges the edits queued after the first', async () => {
     await renderAssessmentEditor();
     setOnline(false);
     for (const text of ['A', 'AB', 'ABC', 'ABCD']) {
