@@ -202,3 +202,13 @@ it('adds the player to a class', async () => {
   await screen.findByText('Léa joins U12 Club');
   expect(listRequests('PATCH /session-series/u12')).toMatchObject([{ body: { added_player_ids: ['lea'] } }]);
 });
+
+it('leads to the class form when there is no class to join', async () => {
+  mockList('GET /session-series', []);
+  await renderPlayerScreen();
+
+  await pressText('Add to a class');
+  await pressText('New weekly class');
+
+  expect(await screen.findByLabelText('Class name')).toBeOnTheScreen();
+});
