@@ -10,6 +10,9 @@ import { runMain, waitForShutdownSignal } from './utils/process.js';
 await runMain(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  // graphile-worker does not await the query that returns a stopping pool's jobs, so a lost connection would
+  // end the process. The heartbeat unlocks those jobs.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
   const database = await connectDatabase(config, logger);
   const runtime = await startRuntime({
     config,

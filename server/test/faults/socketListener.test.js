@@ -1,15 +1,15 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createRealtime } from '../../realtime/index.js';
-import { CONNECTION_FAULTS, connectThroughProxy } from '../support/databaseProxy.js';
+import { connectThroughProxy } from '../support/databaseProxy.js';
 import { setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
 const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
 
-/** Starts a socket server that loses its connections, then its next two LISTENs, and waits for its recovery. */
+/** Starts a socket server that loses its connections, then its next LISTEN, and waits for its recovery. */
 async function startRecoveredSocketServer(account) {
   const { proxy, database } = await connectThroughProxy(server);
   const realtime = createRealtime({ ...server, database });
@@ -20,9 +20,11 @@ async function startRecoveredSocketServer(account) {
   const url = `http://127.0.0.1:${httpServer.address().port}`;
   const connection = await connectSocket({ url }, account.token);
 
+  // Without jitter, a duplicate reconnection would complete together with the first.
+  const randomSpy = vi.spyOn(Math, 'random').mockReturnValue(0);
+  onTestFinished(() => randomSpy.mockRestore());
   proxy.closeConnections();
-  await proxy.interruptQuery('LISTEN', CONNECTION_FAULTS.terminated);
-  await proxy.interruptQuery('LISTEN', CONNECTION_FAULTS.reset);
+  await proxy.interruptQuery('LISTEN');
   await expect.poll(() => connection.disconnectReason).toBe('transport close');
   return { url, realtime, database };
 }
