@@ -1,8 +1,11 @@
 import '../../test/resetState';
 import { setAppState, setOnline } from '../../test/device';
+import { useAccountStore } from './accountStore';
 import { ApiError } from './ApiError';
+import { restoreCache } from './cachePersistence';
 import { startConnectivity } from './connectivity';
 import { enqueueItems, loadQueue, useQueueStore } from './offlineQueue';
+import { queryClient } from './queryClient';
 import { startQueueReplay } from './queueReplay';
 
 let handler;
@@ -70,6 +73,18 @@ it.each([
   expect(useQueueStore.getState()).toMatchObject({ items: [{ payload: 'a' }], refusals: [] });
 });
 
+it.each([
+  [403, 'FORBIDDEN'],
+  [404, 'NOT_FOUND'],
+  [409, 'THREAD_CLOSED'],
+])('refuses the item after %s %s', async (status, code) => {
+  handler.sendItems.mockRejectedValue(new ApiError({ status, code }));
+
+  await enqueueAndReplay(['a']);
+
+  expect(useQueueStore.getState()).toMatchObject({ items: [], refusals: [{ payload: 'a', code }] });
+});
+
 it('doubles the retry delay up to 30 seconds', async () => {
   const startTime = Date.now();
   const attemptSeconds = [];
@@ -128,6 +143,17 @@ it('keeps an accepted item pending until the cache is updated', async () => {
 
   expect(handler.updateCache).toHaveBeenCalledTimes(1);
   expect(listPayloads(useQueueStore.getState().items)).toEqual(['a']);
+});
+
+it('has stored the result of an item that has left the queue', async () => {
+  useAccountStore.setState({ account: { id: 'first' } });
+  handler.updateCache = (results) => queryClient.setQueryData(['notes'], listPayloads(results));
+  await enqueueAndReplay(['a']);
+
+  queryClient.clear();
+  await restoreCache('first');
+
+  expect(queryClient.getQueryData(['notes'])).toEqual(['a']);
 });
 
 it('sends the items that follow a blocked item', async () => {

@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { uploadImage, uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
-import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
+import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { createSharedPlayerFixture, formGroup, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
@@ -190,6 +190,17 @@ describe('losing access', () => {
     await createAttachment(coach, session);
 
     await getData(admin.client.patch(`/sessions/${session.id}`, { player_ids: [player.id] }));
+
+    expect(await listAttachments(teammateFamily, session)).toEqual([]);
+  });
+
+  it('hides an attachment from a family once the mark of its unrostered child is withdrawn', async () => {
+    const { admin, coach, player, teammate, teammateFamily, session } = await createAttachmentFixture(server);
+    await createAttachment(coach, session);
+    await sendAttendanceUpdate(coach, { session, player: teammate, status: 'absent' });
+    await getData(admin.client.patch(`/sessions/${session.id}`, { player_ids: [player.id] }));
+
+    await sendAttendanceUpdate(coach, { session, player: teammate, status: 'expected' });
 
     expect(await listAttachments(teammateFamily, session)).toEqual([]);
   });

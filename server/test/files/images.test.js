@@ -7,15 +7,15 @@ import { setUpFileServer, uploadAndDownload } from '../support/files.js';
 const server = setUpFileServer();
 
 /** A phone's portrait photo: stored on its side with a location. Upright, its top half is white. */
-async function createSidewaysPhoto() {
+async function createSidewaysPhoto(format = 'jpeg') {
   const leftHalf = sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } });
   const content = await leftHalf
     .extend({ right: 60, background: 'black' })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 50/1 49/1' } })
-    .jpeg()
+    .toFormat(format)
     .toBuffer();
-  return { file_name: 'IMG_0042.JPG', mime: 'image/jpeg', content };
+  return { file_name: `IMG_0042.${format}`, mime: `image/${format}`, content };
 }
 
 async function createTransparentImage(format) {
@@ -44,6 +44,7 @@ describe.each(['url', 'thumbnail_url'])("the image at a photo's %s", (field) => 
 
   it.each([
     ['JPEG', createSidewaysPhoto],
+    ['PNG', () => createSidewaysPhoto('png')],
     ['HEIC', () => readSample('photo-gps.heic')],
   ])('has none of the EXIF data of a %s file', async (_format, createSample) => {
     const sample = await createSample();

@@ -92,6 +92,15 @@ describe('a voice note', () => {
 });
 
 describe('the location', () => {
+  it("is removed from an MP4 file with QuickTime's location box, as Android writes it", async () => {
+    const sample = readSample('portrait-gps.mov');
+    sample.content.write('ftypisom', sample.content.indexOf('ftypqt  '));
+
+    const file = await uploadAndDownload(server, sample);
+
+    expect(file.content.includes('+48.8471')).toBe(false);
+  });
+
   it.each([
     ['portrait-gps.mov', '+48.8471+002.2492'],
     ['voice-gps.m4a', 'loci'],

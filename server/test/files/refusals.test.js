@@ -48,15 +48,22 @@ describe('limits', () => {
     });
   });
 
-  it('follow the content when an image is declared as a video', async () => {
-    const image = await createImageSample();
-    const content = Buffer.concat([image.content], 15_728_641);
+  it.each([
+    ['image', 15, createImageSample],
+    ['pdf', 20, createPdfSample],
+    ['audio', 20, () => readSample('voice-gps.m4a')],
+  ])(
+    'follow the content when a file of kind %s is declared as a video',
+    async (kind, max_size_mb, createSample) => {
+      const sample = await createSample();
+      const content = Buffer.concat([sample.content], max_size_mb * 1024 * 1024 + 1);
 
-    expect(await sendSample({ file_name: 'clip.mp4', mime: 'video/mp4', content })).toMatchObject({
-      status: 413,
-      details: { kind: 'image', max_size_mb: 15 },
-    });
-  });
+      expect(await sendSample({ file_name: 'clip.mp4', mime: 'video/mp4', content })).toMatchObject({
+        status: 413,
+        details: { kind, max_size_mb },
+      });
+    },
+  );
 
   it.each([
     ['too-long.mp4', 'The file lasts 601 s; the limit for kind video is 600 s'],

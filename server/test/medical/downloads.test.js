@@ -77,6 +77,16 @@ describe('a download', () => {
     expect(await downloadFile(url)).toMatchObject({ status: 404 });
   });
 
+  it('refuses a URL from before a suspension, even after the reactivation', async () => {
+    const { admin, osteopath, document } = await createDocumentFixture();
+    const url = await getMedicalUrl(osteopath, document);
+
+    await getData(admin.client.post(`/accounts/${osteopath.id}/suspend`));
+    await getData(admin.client.post(`/accounts/${osteopath.id}/reactivate`));
+
+    expect(await downloadFile(url)).toMatchObject({ status: 404 });
+  });
+
   it("leaves neither the file's name nor the signature in the log", async () => {
     const logSpy = vi.spyOn(server.logger, 'info');
     onTestFinished(() => logSpy.mockRestore());

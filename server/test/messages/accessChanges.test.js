@@ -174,6 +174,19 @@ it('keeps a former teacher who shares a group with the player', async () => {
   expect(await getThread(club.coach, club.thread)).toMatchObject({ is_closed: false });
 });
 
+it("drops a former teacher once the player's group is archived", async () => {
+  const club = await createThreadFixture(server);
+  const group = await formGroup(club.coach, club.player);
+  // A group without content is deleted, not archived.
+  await sendText(club.coach, await getGroupThread(club.coach, group));
+  await setClubCoach(club, null);
+
+  await getData(club.coach.client.delete(`/groups/${group.id}`));
+
+  expect((await club.coach.client.get(`/threads/${club.thread.id}/messages`)).status).toBe(404);
+  expect(await getThread(club.family, club.thread)).toMatchObject({ is_closed: true });
+});
+
 it('gives the history back to a coach who teaches the player again', async () => {
   const club = await createThreadFixture(server);
   await sendText(club.family, club.thread, 'Before');

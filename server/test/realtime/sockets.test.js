@@ -31,13 +31,16 @@ describe('socket authentication', () => {
     });
   });
 
-  it('closes the socket at a suspension', async () => {
+  it('closes the socket of every device at a suspension', async () => {
     const { admin, family } = await createClubFixture(server);
-    const connection = await connectSocket(server, family.token);
+    const devices = [family, await signInOnOtherDevice(server, family)];
+    const connections = await Promise.all(devices.map(({ token }) => connectSocket(server, token)));
 
     await admin.client.post(`/accounts/${family.id}/suspend`);
 
-    await expect.poll(() => connection.disconnectReason).toBe('io server disconnect');
+    await expect
+      .poll(() => connections)
+      .toMatchObject(Array(2).fill({ disconnectReason: 'io server disconnect' }));
   });
 
   it('closes the socket at a password reset', async () => {

@@ -17,6 +17,10 @@ it.each(['=1+1', '+1', '-2/6', '@SUM(A1)'])('keeps %s as text', (text) => {
   expect(writeCsv([[text]])).toBe(`\uFEFF'${text}\r\n`);
 });
 
+it('keeps a formula as text for English Excel too', () => {
+  expect(writeCsv([['=1+1']], 'en')).toBe("\uFEFF'=1+1\r\n");
+});
+
 it.each(['a,=1+1', 'a;=1+1', 'a\n=1+1'])('quotes %j, so that no formula starts a cell', (text) => {
   expect(writeCsv([[text]])).toBe(`\uFEFF"${text}"\r\n`);
 });
