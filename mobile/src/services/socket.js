@@ -42,10 +42,13 @@ const RESOURCES_BY_EVENT = {
   'player.changed': [
     'accounts',
     'assignments',
+    'callups',
     'groups',
     'me',
     'overview',
     'players',
+    'posts',
+    'programme',
     'recipients',
     'review-worklist',
     'session-series',

@@ -42,6 +42,17 @@ it.each([
   expect(listInvalidatedResources()).toEqual(expectedResources);
 });
 
+it.each(['callups', 'posts', 'programme'])(
+  'on player.changed, invalidates the names and photos in %s',
+  (resource) => {
+    queryClient.setQueryData([resource], []);
+
+    realtime.emitEvent('player.changed');
+
+    expect(queryClient.getQueryState([resource]).isInvalidated).toBe(true);
+  },
+);
+
 it('on attendance.changed, invalidates only the queries that hold the session', () => {
   queryClient.setQueryData(['sessions', 'first week'], [{ id: 'monday' }]);
   queryClient.setQueryData(['sessions', 'second week'], [{ id: 'next monday' }]);
