@@ -39,6 +39,7 @@ export function GroupScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={name ?? t('title')}
       subtitle={name && t('title')}

@@ -28,6 +28,7 @@ export function ProfileScreen() {
 
   return (
     <FamilyTabScreen
+      isNetworkRequired
       isScrollable
       title={t('profile')}
       empty={

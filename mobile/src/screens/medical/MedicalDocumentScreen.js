@@ -63,6 +63,7 @@ export function MedicalDocumentScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t(`kinds.${document.kind}`)}
       subtitle={playerName}

@@ -18,6 +18,7 @@ export function PlayerProgressScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable={!player}
       title={t('progress')}
       subtitle={player && formatFullName(player)}
