@@ -51,6 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -3,13 +3,18 @@ import { useTheme } from '../theme';
 import { Text } from './Text';
 
 /** A short fact after its icon, such as a court or a coach. `tone` names a theme colour. */
-export function IconLabel({ icon: Icon, label, tone = 'textSecondary', isLarge = false }) {
+export function IconLabel({ icon: Icon, label, tone = 'textSecondary', isLarge = false, numberOfLines }) {
   const { colors } = useTheme();
 
   return (
     <View style={[styles.row, isLarge && styles.largeRow]}>
       <Icon size={isLarge ? 18 : 15} color={colors[tone]} style={styles.icon} />
-      <Text variant={isLarge ? 'body' : 'caption'} tone={tone} style={styles.label}>
+      <Text
+        variant={isLarge ? 'body' : 'caption'}
+        tone={tone}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -6,10 +6,13 @@ import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
+const MAX_SHORT_TITLE_LENGTH = 40;
+
 /**
  * A row of a ListGroup or a ListGroupItem. A pressable row without `trailing` shows a chevron.
  * `trailing` is part of the row; `action` is a separate control, which screen readers reach on its own.
- * A `badge` trails too, but goes under the texts on a narrow screen; a short `figure` does with large text.
+ * A `badge` trails too, but goes under the texts on a narrow screen; a short `figure` does only with large
+ * text or a long title.
  */
 export function ListRow({
   title,
@@ -27,7 +30,7 @@ export function ListRow({
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const status = badge || figure;
-  const isStatusBelow = badge ? isNarrowScreen : isLargeText;
+  const isStatusBelow = badge ? isNarrowScreen : isLargeText || title?.length > MAX_SHORT_TITLE_LENGTH;
   const trailingContent = trailing || (!isStatusBelow && status);
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;

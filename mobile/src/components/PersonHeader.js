@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { RecordTitle } from './RecordTitle';
 import { Text } from './Text';
 
 export const PERSON_HEADER_AVATAR_SIZE = 72;
@@ -10,9 +11,7 @@ export function PersonHeader({ avatar, name, subtitle, children }) {
     <View style={styles.header}>
       {avatar}
       <View style={styles.texts}>
-        <Text role="heading" variant="subtitle">
-          {name}
-        </Text>
+        <RecordTitle role="heading">{name}</RecordTitle>
         {Boolean(subtitle) && (
           <Text variant="caption" tone="secondary">
             {subtitle}

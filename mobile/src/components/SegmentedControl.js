@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
@@ -16,7 +17,7 @@ function estimateTrackWidth(options, fontScale) {
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const trackWidth = width - 2 * spacing.lg;
+  const [trackWidth, setTrackWidth] = useState(width - 2 * spacing.lg);
   const hasTwoRows = options.length > 2 && estimateTrackWidth(options, fontScale) > trackWidth;
   const hasEqualWidths =
     options.length === 2 ||
@@ -24,8 +25,18 @@ export function SegmentedControl({ label, options, value, onChange }) {
       (option) => estimateTrackWidth([option], fontScale) + spacing.sm <= trackWidth / options.length,
     );
 
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A hidden screen has a width of 0.
+    if (layout.width > 0) setTrackWidth(layout.width);
+  }
+
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, hasTwoRows && styles.wrapping]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, hasTwoRows && styles.wrapping]}
+      onLayout={handleLayout}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { RecordTitle } from './RecordTitle';
 import { Text } from './Text';
 
 export function SheetHeader({ title, subtitle, accessory, onClose }) {
@@ -11,9 +12,9 @@ export function SheetHeader({ title, subtitle, accessory, onClose }) {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="subtitle" style={styles.title}>
+        <RecordTitle role="heading" style={styles.title}>
           {title}
-        </Text>
+        </RecordTitle>
         <IconButton
           icon={X}
           label={t('close')}

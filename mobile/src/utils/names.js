@@ -1,7 +1,14 @@
 import { i18n } from '../i18n';
 
+const MAX_SHORT_NAME_LENGTH = 20;
+
 export function formatFullName({ first_name, last_name }) {
   return `${first_name} ${last_name}`;
+}
+
+/** Returns `name`, or its first word if it would crowd out the text that follows it. */
+export function shortenName(name) {
+  return name.length > MAX_SHORT_NAME_LENGTH ? name.split(' ')[0] : name;
 }
 
 export function compareFullNames(first, second) {

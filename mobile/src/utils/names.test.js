@@ -1,4 +1,4 @@
-import { formatNameList, getInitials } from './names';
+import { formatNameList, getInitials, shortenName } from './names';
 
 it.each([
   ['Léa Martin', 'LM'],
@@ -17,4 +17,11 @@ it.each([
   [['Adam', 'Chloé', 'Hugo', 'Inès', 'Noé'], 'Adam, Chloé and 3 more'],
 ])('lists %j as "%s"', (names, expectedText) => {
   expect(formatNameList(names)).toBe(expectedText);
+});
+
+it.each([
+  ['Vincent Aubert', 'Vincent Aubert'],
+  ['Marie-Charlotte de La Rochefoucauld', 'Marie-Charlotte'],
+])('shortens %s to %s', (name, expectedName) => {
+  expect(shortenName(name)).toBe(expectedName);
 });

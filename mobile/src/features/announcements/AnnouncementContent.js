@@ -9,6 +9,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { LinkedText } from '../../components/LinkedText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../services/accountStore';
 import { spacing } from '../../theme';
@@ -41,9 +42,7 @@ export function AnnouncementContent({ announcement }) {
             <OrganisationLabel record={announcement} />
           </View>
         </View>
-        <Text role="heading" variant="subtitle">
-          {formatAnnouncementTitle(announcement)}
-        </Text>
+        <RecordTitle role="heading">{formatAnnouncementTitle(announcement)}</RecordTitle>
         <LinkedText selectable>{body}</LinkedText>
         {edited_at && (
           <Text variant="caption" tone="secondary">

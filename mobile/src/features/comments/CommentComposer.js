@@ -39,7 +39,11 @@ export function CommentComposer({ post: { id, group }, onSent }) {
           message={t('files:upload.failed', { cause: getErrorMessage(createComment.error) })}
         />
       )}
-      <IconLabel icon={Eye} label={group ? t('readers.group', { name: group.name }) : t('readers.general')} />
+      <IconLabel
+        icon={Eye}
+        label={group ? t('readers.group', { name: group.name }) : t('readers.general')}
+        numberOfLines={2}
+      />
       <Composer
         label={t('add')}
         value={text}

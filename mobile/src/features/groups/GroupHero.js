@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Text } from '../../components/Text';
 import { useAudience } from '../../services/accountStore';
 import { spacing, useTheme } from '../../theme';
@@ -25,9 +26,7 @@ export function GroupHero({ group }) {
       <View style={styles.identity}>
         <PlayerAvatar player={group.player} size={56} />
         <View style={styles.names}>
-          <Text variant="subtitle" tone="onHero">
-            {formatFullName(group.player)}
-          </Text>
+          <RecordTitle tone="onHero">{formatFullName(group.player)}</RecordTitle>
           <Badge tone="accent" label={t('memberCount', { count: group.members.length })} />
         </View>
         {isStaff && <ChevronRight size={20} color={colors.onHero} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { formatEmail } from '../accounts/formatters';
@@ -14,9 +15,7 @@ export function IdentityCard({ account }) {
       <View style={styles.identity}>
         <Avatar name={account.display_name} size={56} />
         <View style={styles.names}>
-          <Text variant="subtitle" tone="onHero">
-            {account.display_name}
-          </Text>
+          <RecordTitle tone="onHero">{account.display_name}</RecordTitle>
           <Badge tone="accent" label={t(`roles.${account.role}`)} />
         </View>
       </View>

@@ -41,7 +41,7 @@ export function MessageComposer({ thread }) {
           {t('tooLong', { count: excessLength })}
         </Text>
       ) : (
-        <IconLabel icon={Eye} label={readers} />
+        <IconLabel icon={Eye} label={readers} numberOfLines={2} />
       )}
       <Composer
         label={t('label')}

@@ -15,5 +15,12 @@ export function OrganisationLabel({ record, records = [record], tone }) {
     return null;
   }
   const defaultTone = isOwn(record) ? 'textSecondary' : 'link';
-  return <IconLabel icon={Landmark} label={record.organisation_name} tone={tone ?? defaultTone} />;
+  return (
+    <IconLabel
+      icon={Landmark}
+      label={record.organisation_name}
+      tone={tone ?? defaultTone}
+      numberOfLines={2}
+    />
+  );
 }

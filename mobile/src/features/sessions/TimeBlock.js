@@ -5,10 +5,10 @@ import { Text } from '../../components/Text';
 export function TimeBlock({ start, end }) {
   return (
     <View style={styles.block}>
-      <Text variant="bodyStrong" isTabular>
+      <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.3}>
         {start}
       </Text>
-      <Text variant="caption" tone="secondary" isTabular>
+      <Text variant="caption" tone="secondary" isTabular maxFontSizeMultiplier={1.3}>
         {end}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Text } from '../../components/Text';
 import { formatShareStatus } from './formatters';
 
@@ -11,9 +12,7 @@ export function ShareHero({ share, player }) {
   return (
     <HeroCard>
       <Badge tone={share.status === 'active' ? 'accent' : 'neutral'} label={formatShareStatus(share)} />
-      <Text variant="subtitle" tone="onHero">
-        {share.organisation_name}
-      </Text>
+      <RecordTitle tone="onHero">{share.organisation_name}</RecordTitle>
       <Text variant="caption" tone="onHeroSecondary">
         {t(`summaries.${share.status}`, { name: player.first_name })}
       </Text>

@@ -1,6 +1,6 @@
 import { findParticipant } from '@tamis/domain';
 import { i18n } from '../../i18n';
-import { formatFullName, formatNameList } from '../../utils/names';
+import { formatFullName, formatNameList, shortenName } from '../../utils/names';
 
 function formatNames(accounts) {
   return formatNameList(accounts.map(({ display_name }) => display_name));
@@ -50,5 +50,7 @@ export function formatLastMessage(thread, account) {
   const text = formatContent(thread.last_message);
   const name =
     sender_id === account.id ? i18n.t('threads:you') : findParticipant(thread, sender_id)?.display_name;
-  return name && name !== formatThreadTitle(thread) ? i18n.t('threads:preview', { name, text }) : text;
+  return name && name !== formatThreadTitle(thread)
+    ? i18n.t('threads:preview', { name: shortenName(name), text })
+    : text;
 }

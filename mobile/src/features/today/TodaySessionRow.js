@@ -21,7 +21,7 @@ export function TodaySessionRow({ session, now, isCoachShown, onOpen }) {
   return (
     <ListRow
       leading={
-        <Text variant="bodyStrong" isTabular style={styles.time}>
+        <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.3} style={styles.time}>
           {formatTime(session.starts_at)}
         </Text>
       }

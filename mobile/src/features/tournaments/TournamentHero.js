@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
 import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { formatCompactDateRange, getTodayDate } from '../../utils/dates';
@@ -33,9 +34,9 @@ export function TournamentHero({ tournament }) {
   return (
     <HeroCard>
       <TimingBadge tournament={tournament} />
-      <Text role="heading" variant="subtitle" tone="onHero" style={styles.name}>
+      <RecordTitle role="heading" tone="onHero" style={styles.name}>
         {tournament.name}
-      </Text>
+      </RecordTitle>
       <Text variant="bodyStrong" tone="onHero">
         {formatCompactDateRange(tournament)}
       </Text>

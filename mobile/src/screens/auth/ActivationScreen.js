@@ -7,6 +7,7 @@ import { PasswordField } from '../../components/form/PasswordField';
 import { HeroCard } from '../../components/HeroCard';
 import { Logo } from '../../components/Logo';
 import { QueryFallback } from '../../components/QueryFallback';
+import { RecordTitle } from '../../components/RecordTitle';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -61,9 +62,7 @@ export function ActivationScreen({ route }) {
     >
       <HeroCard>
         <Logo size={44} />
-        <Text variant="subtitle" tone="onHero">
-          {t('activation.greeting', { name: invitation.display_name })}
-        </Text>
+        <RecordTitle tone="onHero">{t('activation.greeting', { name: invitation.display_name })}</RecordTitle>
         <Text tone="onHeroSecondary">
           {t('activation.invitation', {
             organisationName: invitation.organisation_name,

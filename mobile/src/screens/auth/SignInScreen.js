@@ -31,7 +31,9 @@ export function SignInScreen({ navigation }) {
         <Text role="heading" variant="display" tone="onHero">
           {t('signIn.appName')}
         </Text>
-        <Text tone="onHeroSecondary">{t('signIn.tagline')}</Text>
+        <Text tone="onHeroSecondary" maxFontSizeMultiplier={1.2}>
+          {t('signIn.tagline')}
+        </Text>
       </HeroCard>
       <SignInForm onForgotPassword={(email) => navigation.navigate('ForgotPassword', { email })} />
     </KeyboardAwareScrollView>
