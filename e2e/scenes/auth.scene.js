@@ -27,6 +27,16 @@ scene('sign-in', async ({ launchApp, captureScreen, server, t }) => {
   await captureScreen(page, 'sign-in-organisations');
 });
 
+scene('suspended account', async ({ launchApp, captureScreen, server, t }) => {
+  const { admin, coach } = await createClubFixture(server);
+  const page = await launchApp(coach);
+  await getData(admin.client.post(`/accounts/${coach.id}/suspend`));
+  await page.reload();
+  await submitSignInForm(page, coach);
+  await expect(page.getByText(t('auth:signIn.suspendedNote'))).toBeVisible();
+  await captureScreen(page, 'sign-in-suspended');
+});
+
 scene('password reset', async ({ launchApp, captureScreen, server, t }) => {
   const { email } = TEST_LOGINS.family;
   const page = await launchApp();
@@ -58,7 +68,7 @@ scene('activation', async ({ launchApp, captureScreen, server, t }) => {
   await captureScreen(page, 'activation-invalid');
 
   await page.getByText(t('dataNotice:summary')).click();
-  await captureScreen(page, 'data-notice');
+  await captureScreen(page, 'activation-data-notice');
 
   await page.goto('/activate?token=expired');
   await expect(page.getByText(t('auth:link.expiredTitle'))).toBeVisible();
