@@ -71,7 +71,7 @@ export function PlayerList({ header, onSelect }) {
     if (filter) {
       return { actionLabel: t('filter.remove'), onAction: clearFilter };
     }
-    if (!search && ADMIN_ROLES.includes(account.role)) {
+    if (!search && ADMIN_ROLES.includes(account.role) && account.organisation.type === 'club') {
       return { actionLabel: t('empty.adminAction'), onAction: () => navigation.navigate('PlayerImport') };
     }
     return {};
