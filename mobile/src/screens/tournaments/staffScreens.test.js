@@ -48,6 +48,16 @@ describe('call-ups', () => {
     expect(await screen.findByText('3 no answer')).toBeOnTheScreen();
   });
 
+  it('lead a manager from an empty catalogue to the tournament form', async () => {
+    await renderTournaments('section_head', 'NewCallUps');
+    mockList('GET /tournaments', []);
+
+    await pressLabel('Tournament');
+    await pressText('New tournament');
+
+    expect(await screen.findByText('The whole club will see it.')).toBeOnTheScreen();
+  });
+
   it('of a tournament list the players without an answer first', async () => {
     await renderTournaments('coach', 'TournamentPlayers', { callUps: CALL_UPS });
 
