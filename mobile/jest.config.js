@@ -27,16 +27,17 @@ const TEST_PATTERNS_BY_PLATFORM = {
   ],
 };
 
-// A worker that renders the app takes over 1 GB of memory.
+// A worker that renders the app takes up to 1 GB of memory.
 const MAX_WORKER_COUNT = 4;
 
 function createProject(platform) {
   const babelOptions = {
     configFile: require.resolve('./test/babel.config.js'),
+    // Babel would otherwise look for these files once per module.
     babelrc: false,
     browserslistConfigFile: false,
     inputSourceMap: false,
-    // Metro's values. Without `engine`, Expo's preset would also compile classes and async functions.
+    // With Metro's `engine`, Expo's preset keeps classes and async functions, as it does for the phone.
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   };
   return {
@@ -67,6 +68,8 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Jest gives a worker 500 ms to exit, and a larger heap can take longer to free.
+  workerIdleMemoryLimit: '600MB',
   // With an empty cache, the first test of a worker also compiles the modules that it loads.
   testTimeout: 180_000,
 };
