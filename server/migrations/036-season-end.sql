@@ -9,8 +9,9 @@ BEGIN
   DELETE FROM series_players WHERE player_id = target_player_id AND org_id = target_org_id;
   UPDATE attendance SET is_rostered = false
   WHERE player_id = target_player_id AND org_id = target_org_id AND starts_at > now();
-  UPDATE call_ups SET deadline = now(), remind_at = NULL
-  WHERE player_id = target_player_id AND org_id = target_org_id AND deadline > now();
+  -- With a chosen_deadline, the next change of the tournament's dates would reopen the call-up.
+  UPDATE call_ups SET deadline = least(deadline, now()), remind_at = NULL, chosen_deadline = NULL, chosen_start_date = NULL
+  WHERE player_id = target_player_id AND org_id = target_org_id AND coalesce(chosen_deadline, deadline) > now();
   UPDATE programme_entries SET status = 'withdrawn'
   WHERE player_id = target_player_id AND org_id = target_org_id AND start_date > current_date;
   UPDATE sharing_groups SET archived_at = now()

@@ -1,4 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
+import { archivePlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createResult, postResult } from '@tamis/dev/testing/resultFixtures.js';
 import { createLeagueFixture, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import {
@@ -169,6 +170,18 @@ describe('correcting a tournament’s mistyped date back to 31 January', () => {
 
     expect(await listCallUps(family, player)).toMatchObject([{ deadline }]);
   });
+
+  it.each(['2099-01-13', '2019-01-31'])(
+    'from %s does not reopen the call-up of a player who was archived in between',
+    async (mistypedDate) => {
+      const { admin, organiser, tournament, family, player } = await createMistypedDateFixture(mistypedDate);
+      await archivePlayer({ admin, player });
+
+      await updateTournament(organiser, tournament, CORRECT_DATES);
+
+      expect(await listCallUps(family, player)).toMatchObject([{ status: 'expired' }]);
+    },
+  );
 
   it('restores a reminder that lapsed in between', async () => {
     const { organiser, tournament, family } = await createMistypedDateFixture('2019-01-31');
