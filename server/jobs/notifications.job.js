@@ -12,6 +12,7 @@ import { composeMail } from '../templates/index.js';
 import { waitForEarlierJobs } from './ordering.js';
 
 const ABSENCE_REPORT_TYPES = ['absence_reported', 'absence_withdrawn'];
+const COACH_CHANGE_TYPES = ['session_assigned', 'session_unassigned'];
 
 /** Types that go by e-mail to an account that cannot receive a push. */
 const MAIL_FALLBACK_TYPES = [
@@ -29,6 +30,8 @@ const SUPERSEDING_TYPES = {
   cancellation_announced: CANCELLATION_NOTIFICATION_TYPES,
   session_restored: CANCELLATION_NOTIFICATION_TYPES,
   session_changed: ['session_changed', 'session_cancelled', 'cancellation_announced'],
+  session_assigned: COACH_CHANGE_TYPES,
+  session_unassigned: COACH_CHANGE_TYPES,
   absence_reported: ABSENCE_REPORT_TYPES,
   absence_withdrawn: ABSENCE_REPORT_TYPES,
 };

@@ -81,6 +81,17 @@ describe('with the push gateway down', () => {
     expect(listPushTitles(token)).toEqual(['Session cancelled for Léa']);
   });
 
+  it('drops a change of coach that was reverted meanwhile', async () => {
+    const { admin, coach, session } = await createOutageFixture();
+    const token = await registerDevice(coach);
+    await getData(admin.client.patch(`/sessions/${session.id}`, { coach_id: admin.id }));
+    await getData(admin.client.patch(`/sessions/${session.id}`, { coach_id: coach.id }));
+
+    await endOutage();
+
+    expect(listPushTitles(token)).toEqual(['A session has been assigned to you']);
+  });
+
   it('sends nothing to a guardian who was unlinked meanwhile', async () => {
     const { admin, family, player, markPlayer, token } = await createOutageFixture();
     await markPlayer('absent');
