@@ -1,35 +1,14 @@
 import * as accountsRepo from '../repos/accounts.repo.js';
-import * as auditRepo from '../repos/audit.repo.js';
 import * as handoversRepo from '../repos/handovers.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { assertEligibleCoach } from './coaches.service.js';
-import { notifyGuardians } from './notifications.service.js';
+import { assertEligibleCoach, broadcastClubCoachChange } from './coaches.service.js';
 import { getTodayDate } from './organisations.service.js';
 import { notifyCoachChange, publishSessionChange } from './sessionChanges.service.js';
 
 export async function countAssignments(context, accountId) {
   await accountsRepo.getOrganisationMember(context, accountId);
   return handoversRepo.countAssignments(context, accountId, await getTodayDate(context));
-}
-
-/** Audits the new club `coach` of `players`, and notifies their guardians. */
-async function recordClubCoachChange(context, players, coach) {
-  const author = await accountsRepo.getOrganisationMember(context, context.account.id);
-  const subjects = players.map(({ id }) => ({ player_id: id, account_id: coach.id }));
-  const drafts = players.map(({ id, first_name }) => ({
-    type: 'club_coach_changed',
-    player_id: id,
-    named_account_id: coach.id,
-    data: {
-      player_name: first_name,
-      coach_name: coach.display_name,
-      author_name: author.display_name,
-      status: 'chosen',
-    },
-  }));
-  await auditRepo.insertAuditEntries(context, 'club_coach_chosen', subjects);
-  await notifyGuardians(context, drafts);
 }
 
 /** Gives all the assignments of `previousCoachId` to `coachId`, and returns their counts. */
@@ -51,7 +30,7 @@ export async function handOverAssignments(context, previousCoachId, coachId) {
 
   const previousSessions = sessions.map((session) => ({ ...session, coach_id: previousCoachId }));
   await notifyCoachChange(context, previousSessions, sessions);
-  await recordClubCoachChange(context, players, await accountsRepo.getOrganisationMember(context, coachId));
+  await broadcastClubCoachChange(context, players, handover);
   await publishSessionChange(context, [
     ...players.map(({ id }) => id),
     ...sessions.flatMap(({ player_ids }) => player_ids),

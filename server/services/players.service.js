@@ -1,14 +1,13 @@
 import { ADMIN_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
-import * as auditRepo from '../repos/audit.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { removeDuplicates } from '../utils/collections.js';
 import { HttpError } from '../utils/errors.js';
-import { assertEligibleCoach } from './coaches.service.js';
+import { assertEligibleCoach, broadcastClubCoachChange } from './coaches.service.js';
 import { publishEvent } from './events.service.js';
 import { claimFile } from './files.service.js';
-import { notifyGuardians, notifyStaff } from './notifications.service.js';
+import { notifyStaff } from './notifications.service.js';
 import { getWritablePlayers } from './recordPermissions.service.js';
 
 /** An organisation that only receives a share cannot change the player or the family's links. */
@@ -68,26 +67,12 @@ export async function publishPlayerChange(context, player) {
   publishEvent(context, removeDuplicates(accountIds), 'player.changed', { player_id: player.id });
 }
 
-// The club coach reads and writes the player's full record, so a change is broadcast like a new group member.
-async function broadcastClubCoachChange(context, player, previousCoachId) {
-  const { id: player_id, club_coach_id: coachId } = player;
-  const status = coachId ? 'chosen' : 'removed';
-  const author = await accountsRepo.getOrganisationMember(context, context.account.id);
-  const data = {
-    player_name: player.first_name,
-    coach_name: player.club_coach_name,
-    author_name: author.display_name,
-  };
-  const notification = { type: 'club_coach_changed', player_id, named_account_id: coachId, data };
-
-  await auditRepo.insertAuditEntries(context, `club_coach_${status}`, [
-    { player_id, account_id: coachId ?? previousCoachId },
-  ]);
-  await notifyGuardians(context, [{ ...notification, data: { ...data, status } }]);
+async function recordClubCoachChange(context, player, previousCoachId) {
+  const coachId = player.club_coach_id;
+  const [draft] = await broadcastClubCoachChange(context, [player], { previousCoachId, coachId });
   if (coachId) {
-    await notifyStaff(context, [{ ...notification, account_id: coachId }]);
+    await notifyStaff(context, [{ ...draft, account_id: coachId }]);
   }
-  publishEvent(context, [previousCoachId, coachId].filter(Boolean), 'account.changed');
 }
 
 export async function updatePlayer(context, playerId, changes) {
@@ -101,7 +86,7 @@ export async function updatePlayer(context, playerId, changes) {
 
   const player = await playersRepo.getPlayer(context, playerId);
   if (player.club_coach_id !== previousPlayer.club_coach_id) {
-    await broadcastClubCoachChange(context, player, previousPlayer.club_coach_id);
+    await recordClubCoachChange(context, player, previousPlayer.club_coach_id);
   }
   await publishPlayerChange(context, player);
   return player;

@@ -3,6 +3,7 @@ import { archivePlayer, createActiveAccount, setClubCoach } from '@tamis/dev/tes
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
+import { collectEvents } from '../support/events.js';
 import { listNotifications, listSessions } from '../support/records.js';
 import { createSeriesFixture } from '../support/series.js';
 import { setUpServer } from '../support/server.js';
@@ -79,6 +80,17 @@ describe('a handover', () => {
 
     const [notification] = await listNotifications(club.family);
     expect(notification).toMatchObject({ type: 'club_coach_changed', data: { coach_name: 'Karim Haddad' } });
+  });
+
+  it('sends account.changed to both coaches', async () => {
+    const club = await createHandoverFixture();
+    const { coach, successor } = club;
+
+    const payloads = await collectEvents(server, 'account.changed', { coach, successor }, () =>
+      getData(postHandover(club)),
+    );
+
+    expect(payloads).toEqual({ coach: [{}], successor: [{}] });
   });
 
   it.each(['family', 'coach'])(
