@@ -1,5 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import {
+  archivePlayer,
   createActiveAccount,
   createClubFixture,
   createOrganisation,
@@ -87,6 +88,15 @@ describe('the overview', () => {
     await createMarkedClass(committee, STATUSES);
 
     await revokeShare(club, committee.organisation);
+
+    expect(await getOverview(committee)).toEqual(EMPTY_OVERVIEW);
+  });
+
+  it('of a committee loses a shared player whom the club archives', async () => {
+    const { club, committee } = await createSharedPlayerFixture(server);
+    await createMarkedClass(committee, STATUSES);
+
+    await archivePlayer(club);
 
     expect(await getOverview(committee)).toEqual(EMPTY_OVERVIEW);
   });
