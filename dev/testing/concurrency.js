@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 
-// A server has three pools, and a test worker runs at most two servers: 4 × 2 × 3 × 4 = 96 connections, within
-// PostgreSQL's default of 100.
+// A server has three pools, and a test worker keeps at most two servers busy: 4 × 2 × 3 × 4 = 96 connections,
+// within PostgreSQL's default of 100.
 const MAX_WORKER_COUNT = 4;
 export const TEST_POOL_SIZE = 4;
 

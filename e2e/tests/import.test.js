@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createActiveAccount, createOrganisation } from '@tamis/dev/testing/clubFixtures.js';
+import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { createWorkbook } from '@tamis/dev/testing/sampleWorkbooks.js';
-import { answerDialog, pressButton } from '../support/actions.js';
+import { answerDialog, pickDateTime, pressButton } from '../support/actions.js';
 import { chooseFiles } from '../support/files.js';
 import { test } from '../support/fixtures.js';
 import { openMailLink, waitForMailLink } from '../support/mail.js';
@@ -38,6 +39,9 @@ test('an empty club imports its list, and an invited family sees its schedule', 
   await pressButton(adminPage, 'Create this class');
   await adminPage.getByRole('textbox', { name: 'Court' }).fill('3');
   await selectOption(adminPage, 'Coach', admin.display_name);
+  // The default dates hold no Wednesday in the last days of the school year.
+  await pickDateTime(adminPage, 'Start date', getDateInDays(1));
+  await pickDateTime(adminPage, 'End date', getDateInDays(28));
   await pressButton(adminPage, 'Create class');
   await pressButton(adminPage, 'Show preview');
   await pressButton(adminPage, 'Import 2 players');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
 import { deleteExpiredData } from '../../jobs/cleanUp.job.js';
 import { CRONTAB } from '../../jobs/worker.js';
@@ -43,6 +43,8 @@ describe('the clean-up of expired data', () => {
     const taskName = `failed${attemptCount}`;
     await enqueueJobs(createOwnerContext(server), taskName, [{}]);
     const [job] = await listJobs(taskName);
+    // No worker runs this task, so `waitForJobs` would wait for ever once the crontab has rescheduled it.
+    onTestFinished(() => queryAsOwner(server, 'SELECT graphile_worker.complete_jobs($1)', [[job.id]]));
     await queryAsOwner(
       server,
       "SELECT graphile_worker.reschedule_jobs($1, attempts => $2, run_at => now() + interval '6 hours')",

@@ -27,6 +27,11 @@ async function deleteAllRows(server) {
 }
 
 async function resetServer(server) {
+  // Discards the waiting jobs, and lets the running ones finish.
+  await queryAsOwner(
+    server,
+    'SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
+  );
   await waitForJobs(server);
   await deleteAllRows(server);
   await rm(server.config.STORAGE_DIRECTORY, { recursive: true });
