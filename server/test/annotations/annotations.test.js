@@ -204,6 +204,6 @@ describe('announcements', () => {
       await getData(coach.client.delete(`/media/annotations/${id}`));
     });
 
-    await expect.poll(() => payloads).toEqual({ family: [payload, payload], substitute: [] });
+    expect(payloads).toEqual({ family: [payload, payload], substitute: [] });
   });
 });

@@ -204,7 +204,7 @@ describe('deleting an announcement', () => {
       admin.client.delete(path),
     );
 
-    await expect.poll(() => payloads).toEqual({ family: [{}], coach: [{}] });
+    expect(payloads).toEqual({ family: [{}], coach: [{}] });
   });
 
   it('sends its author an event at the first reading by a recipient', async () => {
@@ -215,7 +215,7 @@ describe('deleting an announcement', () => {
       await getData(family.client.post(`${path}/read`));
     });
 
-    await expect.poll(() => payloads).toEqual({ admin: [{}], coach: [] });
+    expect(payloads).toEqual({ admin: [{}], coach: [] });
   });
 });
 

@@ -252,13 +252,11 @@ describe('notifications and events', () => {
       () => createAttachment(club.coach, session, { group_id: club.group.id }),
     );
 
-    await expect
-      .poll(() => payloads)
-      .toEqual({
-        osteopath: [{ session_id: session.id }],
-        family: [{ session_id: session.id }],
-        substitute: [],
-        teammateFamily: [],
-      });
+    expect(payloads).toEqual({
+      osteopath: [{ session_id: session.id }],
+      family: [{ session_id: session.id }],
+      substitute: [],
+      teammateFamily: [],
+    });
   });
 });

@@ -107,7 +107,7 @@ describe('erasing a player', () => {
       erasePlayer(club.admin, club.player),
     );
 
-    await expect.poll(() => events).toEqual({ family: [{}], club: [{}], committee: [{}], league: [] });
+    expect(events).toEqual({ family: [{}], club: [{}], committee: [{}], league: [] });
   });
 
   it('shows in GET /me/access, for a phone that was offline', async () => {

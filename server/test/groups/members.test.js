@@ -226,8 +226,6 @@ describe('removing a member', () => {
       () => deleteMember(coach, group, osteopath),
     );
 
-    await expect
-      .poll(() => Object.keys(events).filter((name) => events[name].length > 0))
-      .toEqual(expectedRecipients);
+    expect(Object.keys(events).filter((name) => events[name].length > 0)).toEqual(expectedRecipients);
   });
 });

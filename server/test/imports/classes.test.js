@@ -35,7 +35,7 @@ it('makes the family and the staff refetch', async () => {
     saveImport(admin, buildCsv({ Groupe: 'U12' })),
   );
 
-  await expect.poll(() => events).toEqual({ coach: [{}], family: [{}] });
+  expect(events).toEqual({ coach: [{}], family: [{}] });
 });
 
 it('adds nobody to a past session', async () => {

@@ -135,7 +135,7 @@ describe('editing', () => {
       family.client.patch(`/medical/${document.id}`, { reader_ids: [] }),
     );
 
-    await expect.poll(() => events).toEqual({ osteopath: [{}] });
+    expect(events).toEqual({ osteopath: [{}] });
   });
 });
 

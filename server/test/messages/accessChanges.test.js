@@ -137,7 +137,7 @@ it.each(OPEN_THREAD_SCENARIOS)('sends %s no further event or push', async (_desc
     await sendText(family, thread);
   });
 
-  await expect.poll(() => events).toEqual({ family: [expect.anything()], participant: [] });
+  expect(events).toEqual({ family: [expect.anything()], participant: [] });
   expect(await listMessagePushes(server, participant)).toEqual([]);
 });
 

@@ -24,7 +24,7 @@ describe('socket events', () => {
     });
 
     const payload = { thread_id: thread.id, message_id: message.id };
-    await expect.poll(() => events).toEqual({ admin: [], coach: [payload], family: [payload] });
+    expect(events).toEqual({ admin: [], coach: [payload], family: [payload] });
   });
 
   it('sends message.read once for one position', async () => {
@@ -36,7 +36,7 @@ describe('socket events', () => {
       await markRead(coach, message);
     });
 
-    await expect.poll(() => events.family).toEqual([{ thread_id: thread.id, account_id: coach.id }]);
+    expect(events.family).toEqual([{ thread_id: thread.id, account_id: coach.id }]);
   });
 
   it('sends message.deleted', async () => {
@@ -47,7 +47,7 @@ describe('socket events', () => {
       deleteMessage(family, message),
     );
 
-    await expect.poll(() => events.coach).toEqual([{ thread_id: thread.id, message_id: message.id }]);
+    expect(events.coach).toEqual([{ thread_id: thread.id, message_id: message.id }]);
   });
 });
 

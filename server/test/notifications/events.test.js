@@ -25,16 +25,14 @@ describe('attendance.changed', () => {
     );
 
     const payloads = [{ session_id: session.id }];
-    await expect
-      .poll(() => events)
-      .toEqual({
-        admin: payloads,
-        substitute: payloads,
-        family: payloads,
-        otherFamily: [],
-        otherSpecialist: [],
-        otherClubAdmin: [],
-      });
+    expect(events).toEqual({
+      admin: payloads,
+      substitute: payloads,
+      family: payloads,
+      otherFamily: [],
+      otherSpecialist: [],
+      otherClubAdmin: [],
+    });
   });
 
   it("reaches the coach after a family's report", async () => {
@@ -44,7 +42,7 @@ describe('attendance.changed', () => {
       sendAttendanceUpdate(family, { session, player, status: 'excused' }),
     );
 
-    await expect.poll(() => events).toEqual({ coach: [{ session_id: session.id }] });
+    expect(events).toEqual({ coach: [{ session_id: session.id }] });
   });
 
   it('is not sent for a replay', async () => {
@@ -55,7 +53,7 @@ describe('attendance.changed', () => {
       sendAttendanceUpdate(coach, { id, session, player, status: 'absent' }),
     );
 
-    await expect.poll(() => events).toEqual({ family: [] });
+    expect(events).toEqual({ family: [] });
   });
 });
 
@@ -67,7 +65,7 @@ describe('session.changed', () => {
       admin.client.patch(`/sessions/${session.id}`, { player_ids: [] }),
     );
 
-    await expect.poll(() => events).toEqual({ coach: [{}], family: [{}] });
+    expect(events).toEqual({ coach: [{}], family: [{}] });
   });
 
   it('reaches a specialist', async () => {
@@ -77,7 +75,7 @@ describe('session.changed', () => {
       createSession(club),
     );
 
-    await expect.poll(() => events).toEqual({ specialist: [{}] });
+    expect(events).toEqual({ specialist: [{}] });
   });
 
   it('is sent when a cancelled session is deleted', async () => {
@@ -88,7 +86,7 @@ describe('session.changed', () => {
       admin.client.delete(`/sessions/${session.id}`),
     );
 
-    await expect.poll(() => events).toEqual({ family: [{}] });
+    expect(events).toEqual({ family: [{}] });
   });
 
   it('is not sent for a refused deletion', async () => {
@@ -99,7 +97,7 @@ describe('session.changed', () => {
       admin.client.delete(`/sessions/${session.id}`),
     );
 
-    await expect.poll(() => events).toEqual({ family: [] });
+    expect(events).toEqual({ family: [] });
   });
 });
 
@@ -111,7 +109,7 @@ describe('notification.new', () => {
       sendAttendanceUpdate(coach, { session, player, status: 'absent' }),
     );
 
-    await expect.poll(() => events).toEqual({ admin: [], coach: [], family: [{}] });
+    expect(events).toEqual({ admin: [], coach: [], family: [{}] });
   });
 });
 
@@ -123,7 +121,7 @@ describe('account.changed', () => {
       admin.client.delete(`/players/${player.id}/family-links/${family.id}`),
     );
 
-    await expect.poll(() => events).toEqual({ family: [{}] });
+    expect(events).toEqual({ family: [{}] });
   });
 });
 
@@ -151,7 +149,7 @@ describe('member.changed', () => {
       sendRequest(club),
     );
 
-    await expect.poll(() => events).toEqual({ coach: [{}] });
+    expect(events).toEqual({ coach: [{}] });
   });
 
   it('reaches the admin, and no family, when an account is activated', async () => {
@@ -166,7 +164,7 @@ describe('member.changed', () => {
       }),
     );
 
-    await expect.poll(() => events).toEqual({ admin: [{}], family: [] });
+    expect(events).toEqual({ admin: [{}], family: [] });
   });
 });
 
@@ -176,7 +174,7 @@ describe('player.changed', () => {
 
     const events = await collectEvents(server, 'player.changed', { coach }, () => createPlayer(admin));
 
-    await expect.poll(() => events.coach).toHaveLength(1);
+    expect(events.coach).toHaveLength(1);
   });
 
   it('reaches only the specialists who follow the player', async () => {
@@ -186,6 +184,6 @@ describe('player.changed', () => {
       admin.client.patch(`/players/${player.id}`, { first_name: 'Léna' }),
     );
 
-    await expect.poll(() => events).toEqual({ specialist: [{ player_id: player.id }], otherSpecialist: [] });
+    expect(events).toEqual({ specialist: [{ player_id: player.id }], otherSpecialist: [] });
   });
 });

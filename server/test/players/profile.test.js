@@ -101,7 +101,7 @@ describe('editing a profile', () => {
     );
 
     const payloads = [{ player_id: player.id }];
-    await expect.poll(() => events).toEqual({ family: payloads, substitute: payloads, otherFamily: [] });
+    expect(events).toEqual({ family: payloads, substitute: payloads, otherFamily: [] });
   });
 });
 

@@ -211,9 +211,7 @@ describe('the post.changed event', () => {
       createPost(coach, club.player, { group_id: audience === 'group' ? club.group.id : null }),
     );
 
-    await expect
-      .poll(() => Object.keys(payloads).filter((name) => payloads[name].length > 0))
-      .toEqual(expectedNames);
+    expect(Object.keys(payloads).filter((name) => payloads[name].length > 0)).toEqual(expectedNames);
   });
 
   it('follows each change to a post or its comments', async () => {
@@ -228,8 +226,6 @@ describe('the post.changed event', () => {
       await coach.client.delete(`/media/posts/${post.id}`);
     });
 
-    await expect
-      .poll(() => payloads.family.slice(-5))
-      .toEqual(Array(5).fill({ post_id: post.id, player_id: player.id }));
+    expect(payloads.family.slice(-5)).toEqual(Array(5).fill({ post_id: post.id, player_id: player.id }));
   });
 });

@@ -93,7 +93,7 @@ describe.each([
       getData(postRecord(club.coach, club.player, { date: '2025-01-01' })),
     );
 
-    await expect.poll(() => CALLERS.filter((caller) => payloads[caller].length > 0)).toEqual(readers);
+    expect(CALLERS.filter((caller) => payloads[caller].length > 0)).toEqual(readers);
   });
 
   it('are created by their writers', async () => {

@@ -172,8 +172,6 @@ describe('the remark.changed event', () => {
       },
     );
 
-    await expect
-      .poll(() => payloads)
-      .toEqual({ admin: [{}, {}, {}], substitute: [], osteopath: [], family: [{}, {}, {}] });
+    expect(payloads).toEqual({ admin: [{}, {}, {}], substitute: [], osteopath: [], family: [{}, {}, {}] });
   });
 });

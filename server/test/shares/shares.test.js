@@ -159,7 +159,7 @@ describe('revoking a share', () => {
       revokeShare(club, committee.organisation),
     );
 
-    await expect.poll(() => events).toEqual({ family: [{}], clubCoach: [{}], specialist: [{}], league: [] });
+    expect(events).toEqual({ family: [{}], clubCoach: [{}], specialist: [{}], league: [] });
   });
 
   it('is audited, like the share', async () => {

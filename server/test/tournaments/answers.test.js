@@ -85,9 +85,7 @@ describe('an answer', () => {
     );
 
     const payload = { tournament_id: callUp.tournament_id };
-    await expect
-      .poll(() => payloads)
-      .toEqual({ issuer: [payload], family: [payload], admin: [], otherFamily: [] });
+    expect(payloads).toEqual({ issuer: [payload], family: [payload], admin: [], otherFamily: [] });
   });
 
   it.each(['pending', 'expired'])('cannot be %s', async (status) => {

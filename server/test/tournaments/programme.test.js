@@ -128,7 +128,7 @@ describe('the family', () => {
       createProgrammeEntry(admin, subject),
     );
 
-    await expect.poll(() => payloads).toEqual({ family: [{}] });
+    expect(payloads).toEqual({ family: [{}] });
   });
 });
 

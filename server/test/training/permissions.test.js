@@ -157,6 +157,6 @@ describe('for a player shared with a committee and a league', () => {
     );
 
     const event = { player_id: player.id };
-    await expect.poll(() => payloads).toEqual({ family: [event], club: [event], committee: [], league: [] });
+    expect(payloads).toEqual({ family: [event], club: [event], committee: [], league: [] });
   });
 });
