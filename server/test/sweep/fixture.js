@@ -21,6 +21,10 @@ export function listIdentifiers(text) {
   return text.match(IDENTIFIER_PATTERN) ?? [];
 }
 
+export function removeIdentifiers(text) {
+  return text.replaceAll(IDENTIFIER_PATTERN, '');
+}
+
 async function createClub(server, name) {
   const committee = await createOrganisation(server, { name: `Comité ${name}`, type: 'committee' });
   const club = await createCompleteOrganisation(server, { name: `TC ${name}`, parent_id: committee.id });
@@ -76,6 +80,11 @@ export async function createSweepFixture(server) {
       createParty(server, await createClub(server, OTHER_CLUB_NAME), OTHER_CLUB_NAME),
     ),
   };
+}
+
+/** Returns one account of each role, the least privileged first. */
+export function listCallers({ ownParty: { family, specialist, coach, sectionHead, admin } }) {
+  return [family, specialist, coach, sectionHead, admin];
 }
 
 /** Returns the parties of which `caller` must learn nothing. The club's staff work with both of its families. */

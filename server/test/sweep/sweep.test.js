@@ -5,10 +5,10 @@ import { setUpServer } from '../support/server.js';
 import { getTableChecksums } from '../support/snapshots.js';
 import { createExample, EXAMPLES } from './examples/index.js';
 import { listBoundaryValues } from './fieldValues.js';
-import { createSweepFixture, listForeignParties, listIdentifiers } from './fixture.js';
+import { createSweepFixture, listForeignParties, listIdentifiers, removeIdentifiers } from './fixture.js';
 import { replaceValue, sendRequest } from './requests.js';
 import { listSuccessMediaTypes, ROUTES } from './routes.js';
-import { listVariants } from './variants.js';
+import { createUnknownIdRequest, listOtherRoleRequests, listVariants } from './variants.js';
 
 // A refused request still counts towards a rate limit, and timers prune the other tables.
 const VOLATILE_TABLES = ['rate_limits', 'socket_io_attachments', 'worker_heartbeats'];
@@ -30,22 +30,23 @@ async function getChecksumsAfterJobs() {
   return getTableChecksums(server, tableNames);
 }
 
+async function sendVariant(route, variant) {
+  return { ...variant, response: await sendRequest(server, route, variant.request) };
+}
+
 /** Sends every variant and then the example, whose success shows that each variant had no other fault. */
 async function sweepRoute(route) {
   const example = await createExample(route, fixture.ownParty);
-  const sendVariant = async (variant) => ({
-    ...variant,
-    response: await sendRequest(server, route, variant.request),
-  });
+  const variants = listVariants(fixture, route, example);
 
   const checksumsBefore = await getChecksumsAfterJobs();
-  const variantResults = await Promise.all(listVariants(fixture, route, example).map(sendVariant));
+  const variantResults = await Promise.all(variants.map((variant) => sendVariant(route, variant)));
   const checksumsAfter = await getChecksumsAfterJobs();
   return {
     variantResults,
     checksumsBefore,
     checksumsAfter,
-    exampleResult: await sendVariant({ description: 'the example', request: example }),
+    exampleResult: await sendVariant(route, { description: 'the example', request: example }),
   };
 }
 
@@ -64,8 +65,18 @@ function hasLeak({ request: { caller, params, query, body }, response }) {
     .some((identifier) => !JSON.stringify([params, query, body]).includes(identifier));
 }
 
+/** A body's `id` is no reference: it names the new record, which an unknown id would create. */
+function isAcceptedForeignReference({ foreignPaths, response }) {
+  const isReference = (path) => path[0] !== 'body' || path.at(-1) !== 'id';
+  return response.status === 200 && foreignPaths?.every(isReference);
+}
+
 function formatResult({ description, response }) {
   return `${description}: ${response.status} ${response.text.slice(0, 200)}`;
+}
+
+function formatWithoutIdentifiers({ description, response }) {
+  return `${description}: ${response.status} ${removeIdentifiers(response.text)}`;
 }
 
 it('has one example for each route of the OpenAPI document', () => {
@@ -102,6 +113,35 @@ describe.each(ROUTES.map((route) => [route.name, route]))('%s', (_name, route) =
 
     expect(results.filter(hasLeak).map(formatResult)).toEqual([]);
   });
+
+  // A count or a statistic can leak without holding an id or a name.
+  it('answers a foreign id that it accepts as it answers an unknown id', async () => {
+    const results = sweep.variantResults.filter(isAcceptedForeignReference);
+
+    const unknownIdResults = await Promise.all(
+      results.map((result) => sendVariant(route, { ...result, request: createUnknownIdRequest(result) })),
+    );
+
+    expect(results.map(formatWithoutIdentifiers)).toEqual(unknownIdResults.map(formatWithoutIdentifiers));
+  });
+});
+
+describe('as each other role', () => {
+  const routes = ROUTES.filter(({ method, operation }) => method === 'GET' && operation.security.length > 0);
+
+  it.each(routes.map((route) => [route.name, route]))(
+    '%s has no leak or server error',
+    async (_name, route) => {
+      const requests = listOtherRoleRequests(fixture, await createExample(route, fixture.ownParty));
+
+      const results = await Promise.all(
+        requests.map((request) => sendVariant(route, { description: request.caller.role, request })),
+      );
+
+      const faultyResults = results.filter((result) => hasLeak(result) || result.response.status >= 500);
+      expect(faultyResults.map(formatResult)).toEqual([]);
+    },
+  );
 });
 
 // Last, because the server stores many of these values in the records that the examples share.

@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { getInvalidValues } from './fieldValues.js';
-import { listForeignParties } from './fixture.js';
+import { listCallers, listForeignParties } from './fixture.js';
 import { getPartyId, listIdFields } from './foreignIds.js';
 import { getValue, replaceValue } from './requests.js';
 
-// A variant is `{ description, request, expectedStatuses, invalidField? }`: an example with one fault.
-
-const ROLES_BY_PRIVILEGE = ['family', 'specialist', 'coach', 'section_head', 'admin'];
+// A variant is `{ description, request, expectedStatuses, invalidField?, foreignPaths? }`: an example with one
+// fault.
 
 // A filter on a foreign id gives an empty list, and an attendance batch reports a refusal in its entry.
 const FOREIGN_FIELD_STATUSES = [200, 403, 404, 409, 422];
@@ -16,16 +16,14 @@ const MALFORMED_BODIES = [
   ['an oversized body', JSON.stringify({ id: 'x'.repeat(256 * 1024) }), 413],
 ];
 
-function listCallerVariants({ ownParty }, example) {
+function listCallerVariants(fixture, example) {
   if (!example.caller) {
     return [];
   }
-  const { family, specialist, coach, sectionHead, admin } = ownParty;
-  const lowerRoles = ROLES_BY_PRIVILEGE.slice(0, ROLES_BY_PRIVILEGE.indexOf(example.caller.role));
-  const wrongRoles = example.refusedRoles ?? lowerRoles;
-  const wrongCallers = [family, specialist, coach, sectionHead, admin].filter(({ role }) =>
-    wrongRoles.includes(role),
-  );
+  const callers = listCallers(fixture);
+  const roles = callers.map(({ role }) => role);
+  const wrongRoles = example.refusedRoles ?? roles.slice(0, roles.indexOf(example.caller.role));
+  const wrongCallers = callers.filter(({ role }) => wrongRoles.includes(role));
   return [
     { description: 'no token', request: { ...example, caller: null }, expectedStatuses: [401] },
     ...wrongCallers.map((caller) => ({
@@ -42,6 +40,7 @@ function createForeignIdVariant(example, replacements) {
     description: `a foreign id in ${replacements.map(({ path }) => path.join('.')).join(' and ')}`,
     request: replacements.reduce((request, { path, id }) => replaceValue(request, path, id), example),
     expectedStatuses: isPathOnly ? [404] : FOREIGN_FIELD_STATUSES,
+    foreignPaths: replacements.map(({ path }) => path),
   };
 }
 
@@ -55,6 +54,29 @@ function listForeignIdVariants(party, route, example) {
     ...replacements.map((replacement) => createForeignIdVariant(example, [replacement])),
     ...(exampleReplacements.length > 1 ? [createForeignIdVariant(example, exampleReplacements)] : []),
   ];
+}
+
+/** Returns `example` as each role other than its caller's, because each role has policies of its own. */
+export function listOtherRoleRequests(fixture, example) {
+  return listCallers(fixture)
+    .filter(({ role }) => example.caller && role !== example.caller.role)
+    .map((caller) => ({ ...example, caller }));
+}
+
+/** Such a role may also be refused as a role, with 403. */
+function listOtherRoleForeignIdVariants(fixture, route, example) {
+  return listOtherRoleRequests(fixture, example)
+    .flatMap((request) => listForeignIdVariants(fixture.otherClub, route, request))
+    .map((variant) => ({
+      ...variant,
+      description: `${variant.description}, as ${variant.request.caller.role}`,
+      expectedStatuses: [403, ...variant.expectedStatuses],
+    }));
+}
+
+/** Returns the request of a foreign id variant, with ids that no record has. */
+export function createUnknownIdRequest({ request, foreignPaths }) {
+  return foreignPaths.reduce((result, path) => replaceValue(result, path, randomUUID()), request);
 }
 
 function listInvalidFieldVariants(field, example) {
@@ -81,6 +103,7 @@ export function listVariants(fixture, route, example) {
   return [
     ...listCallerVariants(fixture, example),
     ...foreignParties.flatMap((party) => listForeignIdVariants(party, route, example)),
+    ...listOtherRoleForeignIdVariants(fixture, route, example),
     ...route.fields.flatMap((field) => listInvalidFieldVariants(field, example)),
     ...(route.hasJsonBody ? listMalformedBodyVariants(example) : []),
   ];
