@@ -3,16 +3,15 @@ import { createGatewayPushSender } from './adapters/gatewayPushSender.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { loadConfig } from './config/index.js';
 import { connectDatabase } from './database/connection.js';
+import { isJobReturnError } from './jobs/pool.js';
 import { startRuntime } from './runtime.js';
 import { createLogger } from './utils/logger.js';
-import { runMain, waitForShutdownSignal } from './utils/process.js';
+import { exitOnUnhandledRejection, runMain, waitForShutdownSignal } from './utils/process.js';
 
 await runMain(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  // graphile-worker does not await the query that returns a stopping pool's jobs, so a lost connection would
-  // end the process. The heartbeat unlocks those jobs.
-  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
+  exitOnUnhandledRejection(logger, { isRecoverable: isJobReturnError });
   const database = await connectDatabase(config, logger);
   const runtime = await startRuntime({
     config,

@@ -93,3 +93,11 @@ async function runPool(options, signal) {
 export function startPool(options, onError) {
   return startLoop((signal) => runPool(options, signal), { delayMs: POOL_RESTART_DELAY_MS, onError });
 }
+
+/**
+ * Tells whether `error` is the rejection that graphile-worker leaves unhandled when a stopping pool fails to
+ * unlock the jobs that it has not started. The heartbeat unlocks them.
+ */
+export function isJobReturnError(error) {
+  return /^Error occurred whilst returning jobs/.test(error.message);
+}

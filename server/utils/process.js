@@ -12,6 +12,16 @@ export async function runMain(main) {
   }
 }
 
+/** Logs each unhandled rejection, and exits with status 1 unless `isRecoverable(error)`. */
+export function exitOnUnhandledRejection(logger, { isRecoverable }) {
+  process.on('unhandledRejection', (error) => {
+    logger.error({ err: error }, 'Unhandled rejection');
+    if (!isRecoverable(error)) {
+      process.exit(1);
+    }
+  });
+}
+
 /** Resolves at the first SIGINT or SIGTERM, and ends the process if it outlives the shutdown timeout. */
 export async function waitForShutdownSignal() {
   await new Promise((resolve) => {

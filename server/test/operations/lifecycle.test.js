@@ -8,7 +8,7 @@ import { lockAccount } from '../../repos/accounts.repo.js';
 import { registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { countLockWaiters, queryAsOwner } from '../support/ownerQueries.js';
-import { listQueuedJobs, startServerForTest } from '../support/productionServer.js';
+import { listQueuedJobs, startSecondProcess, startServerForTest } from '../support/productionServer.js';
 import { setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
@@ -52,6 +52,18 @@ describe('SIGTERM', () => {
 
     expect(server.gateway.listPushesTo(token)).toHaveLength(1);
     expect(await listQueuedJobs(server)).toEqual([]);
+  });
+});
+
+describe('an unhandled rejection', () => {
+  it('is logged, and ends the process with status 1', async () => {
+    const { settings } = await startServerForTest();
+    const NODE_OPTIONS = '--import=./server/test/support/rejectOnSigterm.js';
+    const faultyProcess = await startSecondProcess({ settings: { ...settings, NODE_OPTIONS } });
+
+    const result = await faultyProcess.stop();
+
+    expect(result).toMatchObject({ exitCode: 1, stdout: expect.stringContaining('Simulated fault') });
   });
 });
 
