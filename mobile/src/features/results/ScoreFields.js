@@ -9,7 +9,7 @@ import {
 } from '@tamis/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -32,9 +32,10 @@ function proposeOutcome(score) {
 export function ScoreFields({ playerName, autoFocus }) {
   const { t, i18n } = useTranslation('results');
   const { clearErrors, setValue, trigger } = useFormContext();
+  // A form focuses its first error in registration order, so `score` must register before `won`.
+  const text = useController({ name: 'score' }).field.value;
   const { field: wonField, fieldState, formState } = useController({ name: 'won' });
   const [isOutcomeChosen, setIsOutcomeChosen] = useState(false);
-  const text = useWatch({ name: 'score' });
   const score = parseScore(text);
   const isUndecided = score !== null && proposeOutcome(score) === null;
   const isUnusual = score !== null && !isUsualScore(score);
