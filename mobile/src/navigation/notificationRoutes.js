@@ -93,8 +93,10 @@ function getTarget(notification) {
     case 'document_expiring':
     case 'guardian_linked':
     case 'player_deletion_declined':
-    case 'player_erased':
       return { tab: 'Profile' };
+    case 'player_erased':
+      // Every family tab would show a sibling's record.
+      return { screen: 'Inbox' };
     default:
       return getSessionTarget(notification);
   }

@@ -53,7 +53,6 @@ it('lacks a staff screen only for types that go to families alone', async () => 
     'review_corrected',
     'consent_changed',
     'player_deletion_declined',
-    'player_erased',
     'document_expiring',
     'guardian_linked',
   ]);
@@ -85,6 +84,20 @@ it('opens the same session again after its sheet was closed', async () => {
   pushNotifications.tapPush(buildPushData(family, familyNotification));
 
   expect(await findSessionSheet()).toBeOnTheScreen();
+});
+
+it('opens the inbox, not a sibling’s profile, for an erased child', async () => {
+  const notification = buildNotification({
+    type: 'player_erased',
+    player_id: null,
+    data: { organisation_name: 'TC des Tilleuls' },
+  });
+  mockList('GET /notifications', [notification]);
+  const { pushNotifications } = await renderSchedule();
+
+  pushNotifications.tapPush(buildPushData(family, notification));
+
+  expect(await screen.findByText('Your child’s record has been erased')).toBeOnTheScreen();
 });
 
 it('marks an opened notification read', async () => {

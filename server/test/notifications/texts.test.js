@@ -48,7 +48,7 @@ describe('notification texts', () => {
       'staff',
       { session_count: 3 },
       'Absence reported for Léa',
-      '3 sessions, starting Wednesday 31 March.',
+      '3 sessions, starting Wednesday 31 March at 17:00.',
     ],
     [
       'session_changed',
@@ -62,7 +62,7 @@ describe('notification texts', () => {
       'family',
       { session_count: 2 },
       'Sessions added for Léa',
-      '2 sessions will take place after all, starting Wednesday 31 March.',
+      '2 sessions will take place after all, starting Wednesday 31 March at 17:00.',
     ],
     [
       'club_coach_changed',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MANAGER_ROLES } from '@tamis/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,12 +37,22 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
     if (isReadOnly) {
       return null;
     }
+    const hasOtherCoach = Boolean(session.coach_name) && session.coach_id !== account.id;
     return (
-      <RosterProgress
-        markedCount={draft.markedCount}
-        playerCount={session.players.length}
-        onMarkRestPresent={draft.markRestPresent}
-      />
+      <>
+        {hasOtherCoach && (
+          <Banner
+            tone="neutral"
+            icon={UserRound}
+            message={t('roster.otherCoach', { name: session.coach_name })}
+          />
+        )}
+        <RosterProgress
+          markedCount={draft.markedCount}
+          playerCount={session.players.length}
+          onMarkRestPresent={draft.markRestPresent}
+        />
+      </>
     );
   }
 
