@@ -9,7 +9,6 @@ import { HeroCard } from '../../components/HeroCard';
 import { HeroFacts } from '../../components/HeroFacts';
 import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { formatRelativeDay, formatRelativeTime, formatTimeRange } from '../../utils/dates';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
@@ -26,15 +25,10 @@ function describeTiming(session, now, t) {
 
 export function NextSessionCard({ session, playerId, title = formatSessionTitle(session), now, onPress }) {
   const { t } = useTranslation('schedule');
-  const isNarrowScreen = useIsNarrowScreen();
-  const statusBadge = <SessionStatusBadge session={session} playerId={playerId} now={now} />;
 
   return (
     <HeroCard onPress={onPress}>
-      <View style={styles.badges}>
-        <Badge tone="accent" label={describeTiming(session, now, t)} style={styles.timing} />
-        {!isNarrowScreen && statusBadge}
-      </View>
+      <Badge tone="accent" label={describeTiming(session, now, t)} style={styles.timing} />
       <Text variant="display" tone="onHero" isTabular>
         {formatTimeRange(session.starts_at, session.ends_at)}
       </Text>
@@ -42,7 +36,7 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
         <Text variant="bodyStrong" tone="onHero">
           {title}
         </Text>
-        {isNarrowScreen && statusBadge}
+        <SessionStatusBadge session={session} playerId={playerId} now={now} />
       </View>
       <HeroFacts>
         <IconLabel icon={MapPin} label={formatCourt(session.court)} tone="onHeroSecondary" />
@@ -56,13 +50,6 @@ export function NextSessionCard({ session, playerId, title = formatSessionTitle(
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, marginBottom: spacing.xs },
-  timing: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  timing: { marginBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -42,9 +42,9 @@ describe('the hero card', () => {
     expect(await findSession('U12 Competition')).toHaveTextContent(
       [
         'Next session · in 7 hours',
-        'Expected',
         '17:00 – 18:30',
         'U12 Competition',
+        'Expected',
         'Court 3',
         'Julien Roche',
       ].join(''),
