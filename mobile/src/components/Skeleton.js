@@ -32,6 +32,16 @@ export function SkeletonFrame({ children }) {
   );
 }
 
+export function HeroSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <SkeletonFrame>
+      <View style={styles.hero} />
+    </SkeletonFrame>
+  );
+}
+
 /** The first-load placeholder: a list of `rowCount` rows, under a hero card if `hasHero`. */
 export function Skeleton({ hasHero = false, rowCount = 4 }) {
   const styles = useStyles();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton } from '../../components/Skeleton';
+import { HeroSkeleton, Skeleton } from '../../components/Skeleton';
 import { CancelSessionsButton } from '../../features/announcements/CancelSessionsButton';
 import { CurrentAnnouncements } from '../../features/announcements/CurrentAnnouncements';
 import { DraftAttachmentBanners } from '../../features/attachments/DraftAttachmentBanners';
@@ -77,6 +77,7 @@ export function TodayScreen({ navigation }) {
         onChange={selectScope}
       />
       {heroSession && <TodayHero {...getCardProps(heroSession)} />}
+      {isToday && !heroSession && weekQuery.isLoading && <HeroSkeleton />}
       <TodayShortcuts />
       <CurrentAnnouncements now={now} />
     </>
@@ -89,7 +90,7 @@ export function TodayScreen({ navigation }) {
         items={listedSessions}
         header={header}
         footer={canCancel && <CancelSessionsButton date={selectedDate} />}
-        skeleton={<Skeleton hasHero={isToday} rowCount={3} />}
+        skeleton={<Skeleton rowCount={3} />}
         empty={
           hasSessions ? null : (
             <NoSessionsState
