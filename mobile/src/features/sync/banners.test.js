@@ -43,6 +43,18 @@ it('says that a form whose save is not queued needs a connection', async () => {
   expect(screen.getByText(/^Offline/)).toHaveTextContent('Offline — changes here need a connection');
 });
 
+it.each(['Account', 'Announcements', 'CalendarSubscription', 'Sessions', 'TournamentsOverview'])(
+  'says that the changes of %s need a connection',
+  async (screenName) => {
+    await renderApp({ account: buildAccount({ role: 'admin' }) });
+    setOnline(false);
+
+    navigateTo(screenName);
+
+    expect(await screen.findByText('Offline — changes here need a connection')).toBeOnTheScreen();
+  },
+);
+
 it('promises to sync on a form whose save is queued', async () => {
   await renderApp({ account: buildAccount() });
   navigateTo('AbsenceRange');

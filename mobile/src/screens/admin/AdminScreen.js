@@ -84,7 +84,7 @@ export function AdminScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('tabs:admin')} actions={actions}>
+    <Screen isNetworkRequired title={t('tabs:admin')} actions={actions}>
       {segment === 'accounts' && (
         <AccountList
           header={header}

@@ -16,7 +16,7 @@ export function AnnouncementScreen({ route }) {
 
   if (query.data) return <LoadedAnnouncement announcement={query.data} onRefresh={query.refetch} />;
   return (
-    <Screen isScrollable title={t('announcement')}>
+    <Screen isNetworkRequired isScrollable title={t('announcement')}>
       <QueryFallback
         query={query}
         unavailableProps={{ icon: MegaphoneOff, title: t('removed.title'), message: t('removed.message') }}
@@ -34,6 +34,7 @@ function LoadedAnnouncement({ announcement, onRefresh }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable={!hasReceipts}
       title={t('announcement')}
       actions={canDelete && <AnnouncementActionsButton announcement={announcement} canEdit={isAuthor} />}

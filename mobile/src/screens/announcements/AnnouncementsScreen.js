@@ -37,7 +37,7 @@ export function AnnouncementsScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={t('title')} footer={canAnnounce && newButton}>
+    <Screen isNetworkRequired title={t('title')} footer={canAnnounce && newButton}>
       <QueryList
         query={segment === 'sent' ? sentQuery : receivedQuery}
         header={canAnnounce ? segments : null}

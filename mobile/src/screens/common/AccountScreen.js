@@ -5,7 +5,7 @@ import { AccountSettings } from '../../features/me/AccountSettings';
 export function AccountScreen() {
   const { t } = useTranslation('me');
   return (
-    <Screen isScrollable title={t('title')}>
+    <Screen isNetworkRequired isScrollable title={t('title')}>
       <AccountSettings />
     </Screen>
   );

@@ -28,7 +28,7 @@ export function CalendarSubscriptionScreen() {
 
   if (!query.data) {
     return (
-      <Screen isScrollable title={t('title')}>
+      <Screen isNetworkRequired isScrollable title={t('title')}>
         <QueryFallback query={query} skeleton={<Skeleton hasHero />} />
       </Screen>
     );

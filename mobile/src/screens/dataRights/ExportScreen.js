@@ -27,7 +27,7 @@ export function ExportScreen({ route }) {
 
   if (!summaryQuery.data) {
     return (
-      <Screen isScrollable title={t('title')} subtitle={playerName}>
+      <Screen isNetworkRequired isScrollable title={t('title')} subtitle={playerName}>
         <QueryFallback query={summaryQuery} />
       </Screen>
     );
@@ -50,6 +50,7 @@ export function ExportScreen({ route }) {
 
   return (
     <Screen
+      isNetworkRequired
       isScrollable
       title={t('title')}
       subtitle={playerName}

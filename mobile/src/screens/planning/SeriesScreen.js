@@ -28,7 +28,7 @@ export function SeriesScreen({ navigation, route }) {
 
   if (!series) {
     return (
-      <Screen isScrollable title={t('detail.title')}>
+      <Screen isNetworkRequired isScrollable title={t('detail.title')}>
         <QueryFallback query={seriesQuery} skeleton={<Skeleton hasHero />} />
       </Screen>
     );
@@ -59,6 +59,7 @@ export function SeriesScreen({ navigation, route }) {
 
   return (
     <Screen
+      isNetworkRequired
       title={series.title}
       subtitle={hasEnded ? t('detail.ended') : t('detail.title')}
       actions={isEditable && <SeriesActionsButton series={series} />}

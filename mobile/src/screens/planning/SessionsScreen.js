@@ -9,7 +9,7 @@ export function SessionsScreen() {
   const [search, setSearch] = useState('');
 
   return (
-    <Screen title={t('title')} actions={<PlanButton />}>
+    <Screen isNetworkRequired title={t('title')} actions={<PlanButton />}>
       <SessionManagement search={search} onSearch={setSearch} />
     </Screen>
   );

@@ -22,6 +22,7 @@ export function TournamentsOverviewScreen({ route }) {
 
   return (
     <Screen
+      isNetworkRequired
       title={t('title')}
       subtitle={organisation.name}
       footer={segment === 'callUps' ? <CallUpButton /> : canManageCatalogue && <AddTournamentButton />}
