@@ -7,7 +7,7 @@ import { answerDialog, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 
 async function downloadArchive(page) {
-  await pressButton(page, 'Download the record');
+  await pressButton(page, 'Download record');
   const downloadPromise = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   const download = await downloadPromise;
@@ -42,7 +42,7 @@ test('a family downloads its child’s record, then has the record and its accou
   const [{ caption, file }] = JSON.parse(archive['media.json']);
   expect([caption, archive[file].length]).toEqual(['First forehand', post.file.size_bytes]);
 
-  await sendRequest(familyPage, 'Erase the record');
+  await sendRequest(familyPage, 'Erase record');
   await confirmRequestedErasure(adminPage, 'Léa Martin');
   await expect(familyPage.getByText('No longer available')).toBeVisible();
   for (const page of [adminPage, familyPage]) {

@@ -18,9 +18,9 @@ test('a coach sees the profile that a family filled in', async ({ launchApp, ser
     mimeType: 'image/jpeg',
     buffer: content,
   });
-  await expect(familyPage.getByRole('button', { name: 'Change the photo' })).toBeVisible();
+  await expect(familyPage.getByRole('button', { name: 'Change photo' })).toBeVisible();
 
-  await pressButton('Edit the contacts');
+  await pressButton('Edit contacts');
   await familyPage.getByRole('textbox', { name: 'Person to call' }).fill('Josette Martin');
   await familyPage.getByRole('textbox', { name: 'Phone number' }).fill('06 39 98 12 34');
   await selectOption(familyPage, 'Club coach', 'Julien Roche');

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
-import { formatShortDate } from '../../utils/dates';
+import { formatNonBreakingShortDate } from '../../utils/dates';
 import { FileRow } from '../files/FileRow';
 
 /** "Julien Roche · 16 Jan", or the date alone once the author's account is erased. */
 export function formatByline({ author_name, created_at }) {
-  return [author_name, formatShortDate(created_at)].filter(Boolean).join(' · ');
+  return [author_name, formatNonBreakingShortDate(created_at)].filter(Boolean).join(' · ');
 }
 
 export function AttachmentRow({ attachment, hasByline = false, ...rowProps }) {

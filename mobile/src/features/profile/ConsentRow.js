@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { formatMediumDate } from '../../utils/dates';
+import { formatNonBreakingDate } from '../../utils/dates';
 import { usePlayerPermissions } from '../players/usePlayerPermissions';
 import { ConsentSheet } from './ConsentSheet';
 
@@ -25,7 +25,7 @@ export function ConsentRow({ player }) {
     if (media_consent === 'unanswered') {
       return isGuardian ? t('consent.answerNeeded') : t('consent.notAnswered');
     }
-    const date = consent_answered_at && formatMediumDate(consent_answered_at);
+    const date = consent_answered_at && formatNonBreakingDate(consent_answered_at);
     return [consent_guardian_name ?? t('consent.familyAnswer'), date].filter(Boolean).join(' · ');
   }
 

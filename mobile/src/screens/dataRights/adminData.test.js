@@ -24,7 +24,7 @@ describe('erasing a player', () => {
   async function renderErasure() {
     await renderAdminTab({ players: [player] });
     navigateTo('PlayerAdmin', { playerId: 'lea' });
-    await pressText('Erase this player');
+    await pressText('Erase player');
   }
 
   it.each(['', 'Hugo Martin'])('is refused when the typed name is "%s"', async (typedName) => {
@@ -67,7 +67,7 @@ describe('erasing an account', () => {
     await renderAdminTab({ accounts: [buildAccount({ role: 'coach', display_name: 'Julien Roche' })] });
 
     await pressText('Julien Roche');
-    await pressText('Erase this account');
+    await pressText('Erase account');
 
     expect(await screen.findByText('They stay planned, and need another coach')).toBeOnTheScreen();
   });

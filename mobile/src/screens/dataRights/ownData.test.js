@@ -26,7 +26,7 @@ describe('the export', () => {
     mockData('GET /players/lea/export/url', { url: EXPORT_URL });
     Linking.openURL.mockResolvedValue();
     await renderProfileTab();
-    await pressText('Download the record');
+    await pressText('Download record');
   }
 
   it('opens the URL in the browser', async () => {
@@ -68,7 +68,7 @@ describe('a deletion request', () => {
   const request = buildDeletionRequest({ id: 'request', requester: family, player });
 
   it.each([
-    ['Erase the record', { player_id: 'lea' }],
+    ['Erase record', { player_id: 'lea' }],
     ['Delete my account', {}],
   ])('is sent from "%s"', async (rowTitle, expectedBody) => {
     mockData('POST /deletion-requests');

@@ -60,7 +60,7 @@ describe('the photo', () => {
 
   it('is removed after a confirmation', async () => {
     await renderProfile({ photo_key: 'portrait' });
-    await pressLabel('Change the photo');
+    await pressLabel('Change photo');
 
     await pressText('Remove photo');
 
@@ -117,7 +117,7 @@ describe('the consent', () => {
 
 describe('the contacts', () => {
   async function chooseCoach() {
-    await pressLabel('Edit the contacts');
+    await pressLabel('Edit contacts');
     await pressLabel('Club coach');
     await pressText('Anne Perrin');
     await pressText('Save');
@@ -155,7 +155,7 @@ describe('the contacts', () => {
 describe('the typical week', () => {
   async function renderEditor() {
     await renderProfile({ typical_week: [TUESDAY_SLOT] });
-    await pressLabel('Edit the typical week');
+    await pressLabel('Edit typical week');
   }
 
   async function addSlot(weekday) {

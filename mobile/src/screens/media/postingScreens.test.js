@@ -213,7 +213,7 @@ describe('the library', () => {
     const { filePicker } = await renderPlayerFeed();
     filePicker.selectFiles(...assets);
     await pressLabel('Choose from the library');
-    await screen.findAllByLabelText('Open the photo');
+    await screen.findAllByLabelText('Open photo');
   }
 
   it('posts each file that was not removed', async () => {

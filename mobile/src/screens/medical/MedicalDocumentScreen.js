@@ -51,7 +51,9 @@ export function MedicalDocumentScreen({ navigation, route }) {
 
   function renderContent() {
     if (document.is_restricted) {
-      return <EmptyState icon={Lock} title={t('restricted.title')} message={t('restricted.message')} />;
+      // A restricted document can be deleted only when its uploader has lost access, so nobody can be asked.
+      const message = t(document.can_delete ? 'restricted.orphanMessage' : 'restricted.message');
+      return <EmptyState icon={Lock} title={t('restricted.title')} message={message} />;
     }
     if (documentQuery.isPlaceholderData) {
       return (

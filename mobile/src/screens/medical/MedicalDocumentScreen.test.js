@@ -67,6 +67,13 @@ describe('a restricted document', () => {
     expect(screen.queryByText('Open document')).not.toBeOnTheScreen();
   });
 
+  it('does not suggest asking an uploader who has left', async () => {
+    await renderDocument(buildRestrictedDocument({ can_delete: true }));
+
+    await screen.findByText('Named readers only');
+    expect(screen.queryByText(/ask them/)).not.toBeOnTheScreen();
+  });
+
   it('can be deleted once its uploader has left', async () => {
     await renderDocument(buildRestrictedDocument({ can_delete: true }));
 
@@ -107,7 +114,7 @@ describe('a readable document', () => {
 
     await screen.findByText('Who can open it');
 
-    expect(screen.getByText('Claire Martin can see when you open it')).toBeOnTheScreen();
+    expect(screen.getByText('Claire Martin can see when you open it.')).toBeOnTheScreen();
   });
 
   it('leaves the list once deleted', async () => {
