@@ -24,6 +24,8 @@ scene('overview', async ({ launchApp, captureScreen, t }) => {
   await page.getByRole('tab', { name: t('overview:shortPeriods.last90Days') }).click();
   await scrollToHeading(page, t('overview:weeks.section'));
   await captureScreen(page, 'overview-weeks');
+  await page.getByTestId('chart-plot').click();
+  await captureScreen(page, 'overview-weeks-touch');
   await pressButton(page, t('overview:classes.seeAll'));
   await captureScreen(page, 'overview-classes');
   await pressButton(page, 'U12 Compétition');

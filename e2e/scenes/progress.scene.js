@@ -22,6 +22,9 @@ scene('progress, family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'progress');
   await page.getByTestId('chart-plot').click();
   await captureScreen(page, 'progress-chart-touch');
+  const { width } = await page.getByTestId('chart-plot').boundingBox();
+  await page.getByTestId('chart-plot').click({ position: { x: width - 10, y: 10 } });
+  await captureScreen(page, 'progress-chart-touch-highest');
   await scrollToHeading(page, t('results:latest'));
   await captureScreen(page, 'progress-latest-results');
 
