@@ -1,13 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { listAudiences, useAccount } from '../../services/accountStore';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
+
+const MIN_NAME_WIDTH = 72;
+// The title, the bell, the margins and the rest of the pill.
+const OTHER_HEADER_WIDTH = 320;
 
 /** Shows the selected `player`. With several children or staff tabs, it is a button that opens the choice. */
 export function PlayerSwitcher({ player, isNameVisible }) {
@@ -16,11 +20,12 @@ export function PlayerSwitcher({ player, isNameVisible }) {
   const { colors } = useTheme();
   const account = useAccount();
   const { players } = account;
+  const maxWidth = Math.max(useWindowDimensions().width - OTHER_HEADER_WIDTH, MIN_NAME_WIDTH);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const avatar = <PlayerAvatar player={player} size={32} />;
   const name = isNameVisible && (
-    <Text variant="label" numberOfLines={1} style={styles.name}>
+    <Text variant="label" numberOfLines={1} style={[styles.name, { maxWidth }]}>
       {player.first_name}
     </Text>
   );
@@ -70,6 +75,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  name: { maxWidth: 72, marginLeft: 6, marginRight: spacing.sm },
+  name: { marginLeft: 6, marginRight: spacing.sm },
   chevron: { marginLeft: -2, marginRight: spacing.xs },
 }));

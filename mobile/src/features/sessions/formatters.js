@@ -1,6 +1,6 @@
 import { formatCourt, hasSessionEnded } from '@tamis/domain';
 import { i18n } from '../../i18n';
-import { formatDayTitle, formatShortDate, formatTimeRange } from '../../utils/dates';
+import { formatDayTitle, formatNonBreakingShortDate, formatTimeRange } from '../../utils/dates';
 
 /** A session's `title` is optional. */
 export function formatSessionTitle(session) {
@@ -9,7 +9,7 @@ export function formatSessionTitle(session) {
 
 /** "U12 Competition · 16 Jan" */
 export function formatDatedSessionTitle(session) {
-  return `${formatSessionTitle(session)} · ${formatShortDate(session.starts_at)}`;
+  return `${formatSessionTitle(session)} · ${formatNonBreakingShortDate(session.starts_at)}`;
 }
 
 /** "Court 3 · Julien Roche", for a session or a series. */
