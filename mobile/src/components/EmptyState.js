@@ -6,11 +6,11 @@ import { Text } from './Text';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 /** `message` says what comes next. `children` holds any secondary action. */
-export function EmptyState({ icon, tone, title, message, actionLabel, onAction, children }) {
+export function EmptyState({ icon, tone, title, message, actionLabel, onAction, style, children }) {
   const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <View style={[styles.container, isNarrowScreen && styles.narrowContainer]}>
+    <View style={[styles.container, isNarrowScreen && styles.narrowContainer, style]}>
       <CourtIllustration icon={icon} tone={tone} />
       <Text role="heading" variant="heading" isCentered style={styles.title}>
         {title}

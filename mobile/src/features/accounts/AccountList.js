@@ -1,6 +1,5 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { invalidateResources } from '../../services/queryClient';
@@ -28,9 +27,7 @@ export function AccountList({ header, search, filters, onSearch, onFiltersChange
   );
   // The unfiltered list is never empty: it holds the admin's own account.
   const noMatchState = (
-    <EmptyState
-      icon={SearchX}
-      title={t('common:search.emptyTitle')}
+    <NoMatchState
       message={hasFilters ? t('filters.emptyMessage') : t('common:search.emptyMessage')}
       actionLabel={t('common:filters.clear')}
       onAction={hasFilters ? () => onFiltersChange({}) : undefined}

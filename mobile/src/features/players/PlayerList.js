@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { ADMIN_ROLES, COACHING_ROLES } from '@tamis/domain';
-import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../services/accountStore';
@@ -53,13 +53,6 @@ export function PlayerList({ header, onSelect }) {
   const clearFilter = () => setFilter(null);
 
   function getEmptyContent() {
-    if (search) {
-      return {
-        icon: SearchX,
-        title: t('common:search.emptyTitle'),
-        message: t('common:search.emptyMessage'),
-      };
-    }
     if (filter?.club) {
       return { icon: UsersRound, title: t('clubs.emptyTitle'), message: t('clubs.emptyMessage') };
     }
@@ -107,7 +100,13 @@ export function PlayerList({ header, onSelect }) {
         key={`${search}/${filter?.id}`}
         query={playersQuery}
         header={search || filter || playersQuery.data?.length === 0 ? undefined : header}
-        empty={<EmptyState {...getEmptyContent()} {...getEmptyAction()} />}
+        empty={
+          search ? (
+            <NoMatchState {...getEmptyAction()} />
+          ) : (
+            <EmptyState {...getEmptyContent()} {...getEmptyAction()} />
+          )
+        }
         renderItem={({ item: player }) => (
           <ListRow
             leading={<PlayerAvatar player={player} />}

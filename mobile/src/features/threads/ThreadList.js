@@ -1,9 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { EmptyState } from '../../components/EmptyState';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { useDraftStore } from '../../services/drafts';
@@ -30,9 +29,7 @@ export function ThreadList({ audience, empty }) {
     ({ id, group_id, last_message }) =>
       group_id || last_message || draftThreadIds.includes(id) || unsentThreadIds.includes(id),
   );
-  const noMatchState = (
-    <EmptyState icon={SearchX} title={t('common:search.emptyTitle')} message={t('noMatch')} />
-  );
+  const noMatchState = <NoMatchState message={t('noMatch')} />;
 
   return (
     <>

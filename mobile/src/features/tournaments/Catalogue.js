@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { IconButton } from '../../components/IconButton';
+import { NoMatchState } from '../../components/NoMatchState';
 import { QueryList } from '../../components/QueryList';
 import { SearchField } from '../../components/SearchField';
 import { formatMediumDate } from '../../utils/dates';
@@ -105,9 +105,7 @@ function CatalogueEmptyState({ search, filters, onClear }) {
 
   if (search || hasFilters) {
     return (
-      <EmptyState
-        icon={SearchX}
-        title={t('common:search.emptyTitle')}
+      <NoMatchState
         message={t(hasFilters ? 'filters.emptyMessage' : 'catalogue.noMatchMessage')}
         actionLabel={t('common:filters.clear')}
         onAction={hasFilters ? onClear : undefined}
