@@ -13,6 +13,18 @@ export function showErrorToast(error) {
   showToast({ message: getErrorMessage(error) });
 }
 
+/** Shows `successMessage` when `requestPromise` resolves, or else its error. Resolves to true on success. */
+export async function reportOutcome(requestPromise, successMessage) {
+  try {
+    await requestPromise;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+  showToast({ message: successMessage });
+  return true;
+}
+
 export function hideToast() {
   useToastStore.setState({ toast: null });
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../adapters/AdaptersContext';
-import { showErrorToast, showToast } from './toast';
+import { ignoreNotFoundError } from '../services/ApiError';
+import { reportOutcome } from './toast';
 
 /** Returns a function that asks for confirmation, calls `deleteRecord`, and resolves to true on success. */
 export function useConfirmedDeletion({ title, message, successMessage, deleteRecord, onDeleted }) {
@@ -11,17 +12,8 @@ export function useConfirmedDeletion({ title, message, successMessage, deleteRec
     if (!(await dialogs.confirm({ title, message, confirmLabel: t('delete'), isDestructive: true }))) {
       return false;
     }
-    try {
-      await deleteRecord();
-    } catch (error) {
-      // NOT_FOUND means that someone else deleted it first.
-      if (error.code !== 'NOT_FOUND') {
-        showErrorToast(error);
-        return false;
-      }
-    }
-    onDeleted?.();
-    showToast({ message: successMessage });
-    return true;
+    const isDeleted = await reportOutcome(deleteRecord().catch(ignoreNotFoundError), successMessage);
+    if (isDeleted) onDeleted?.();
+    return isDeleted;
   };
 }

@@ -6,9 +6,9 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { reportOutcome } from '../../components/toast';
 import { getDisplayStatus } from './displayStatus';
 import { useReactivateAccount, useResendActivation, useSuspendAccount } from './hooks';
-import { reportOutcome } from './reportOutcome';
 
 export function ResendActivationButton({ account }) {
   const { t } = useTranslation('accounts');

@@ -56,6 +56,11 @@ function handleFamilyLinkSaved() {
   return invalidateResources(['accounts', 'players', 'setup']);
 }
 
+// A refusal means that the cached account is stale, for example activated in the meantime.
+function handleRefusal(error) {
+  if (!error.isTransient) invalidateResources(['accounts']);
+}
+
 export function useCreateAccount() {
   return useMutation({ mutationFn: createAccount, onSuccess: handleAccountSaved });
 }
@@ -68,21 +73,33 @@ export function useUpdateAccount(accountId) {
 }
 
 export function useResendActivation() {
-  return useMutation({ mutationFn: resendActivation, onSuccess: handleAccountSaved });
+  return useMutation({ mutationFn: resendActivation, onSuccess: handleAccountSaved, onError: handleRefusal });
 }
 
 export function useSuspendAccount() {
-  return useMutation({ mutationFn: suspendAccount, onSuccess: handleAccountSaved });
+  return useMutation({ mutationFn: suspendAccount, onSuccess: handleAccountSaved, onError: handleRefusal });
 }
 
 export function useReactivateAccount() {
-  return useMutation({ mutationFn: reactivateAccount, onSuccess: handleAccountSaved });
+  return useMutation({
+    mutationFn: reactivateAccount,
+    onSuccess: handleAccountSaved,
+    onError: handleRefusal,
+  });
 }
 
 export function useCreateFamilyLink() {
-  return useMutation({ mutationFn: createFamilyLink, onSuccess: handleFamilyLinkSaved });
+  return useMutation({
+    mutationFn: createFamilyLink,
+    onSuccess: handleFamilyLinkSaved,
+    onError: handleRefusal,
+  });
 }
 
 export function useDeleteFamilyLink() {
-  return useMutation({ mutationFn: deleteFamilyLink, onSuccess: handleFamilyLinkSaved });
+  return useMutation({
+    mutationFn: deleteFamilyLink,
+    onSuccess: handleFamilyLinkSaved,
+    onError: handleRefusal,
+  });
 }

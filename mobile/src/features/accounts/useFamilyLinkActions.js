@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { showToast } from '../../components/toast';
+import { reportOutcome, showToast } from '../../components/toast';
 import { isLinkedToPlayer } from '../../services/accountStore';
 import { formatFullName } from '../../utils/names';
 import { useCreateFamilyLink, useDeleteFamilyLink } from './hooks';
-import { reportOutcome } from './reportOutcome';
 
 function getNames(account, player) {
   return { guardianName: account.display_name, playerName: formatFullName(player) };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { useAnswerCallUp } from './hooks';
 
 /** Answers an open call-up, or changes its answer. */
@@ -12,14 +12,8 @@ export function AnswerButtons({ callUp }) {
   const answerCallUp = useAnswerCallUp(callUp.id);
 
   async function sendAnswer(status) {
-    try {
-      await answerCallUp.mutateAsync(status);
-    } catch (error) {
-      showErrorToast(error);
-      return;
-    }
-    haptics.playSuccess();
-    showToast({ message: t(`answerConfirmations.${status}`) });
+    const isSaved = await reportOutcome(answerCallUp.mutateAsync(status), t(`answerConfirmations.${status}`));
+    if (isSaved) haptics.playSuccess();
   }
 
   function getButtonProps(status) {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { createThemedStyles, spacing } from '../../theme';
 import { getTodayDate } from '../../utils/dates';
 import { formatNameList } from '../../utils/names';
@@ -36,13 +36,8 @@ export function IssuerButtons({ callUps }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await withdrawCallUps.mutateAsync(removableCallUps.map((callUp) => callUp.id));
-    } catch (error) {
-      showErrorToast(error);
-      return;
-    }
-    showToast({ message: t('withdraw.success', { count }) });
+    const callUpIds = removableCallUps.map((callUp) => callUp.id);
+    await reportOutcome(withdrawCallUps.mutateAsync(callUpIds), t('withdraw.success', { count }));
   }
 
   if (removableCallUps.length === 0) return null;

@@ -3,7 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { useAccount } from '../../services/accountStore';
 import { useRemoveMember } from './hooks';
 
@@ -24,14 +24,11 @@ export function RemoveMemberButton({ group, member, onRemoved }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await removeMember.mutateAsync(member.account_id);
-    } catch (error) {
-      showErrorToast(error);
-      return;
-    }
-    onRemoved();
-    showToast({ message: t(`${action}.success`, names) });
+    const isRemoved = await reportOutcome(
+      removeMember.mutateAsync(member.account_id),
+      t(`${action}.success`, names),
+    );
+    if (isRemoved) onRemoved();
   }
 
   return (

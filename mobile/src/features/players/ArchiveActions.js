@@ -5,7 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { formatFullName } from '../../utils/names';
 import { useSetPlayerArchived } from './hooks';
 
@@ -24,12 +24,7 @@ function useArchiveAction(player, action) {
       isDestructive: action === 'archive',
     });
     if (!isConfirmed) return;
-    try {
-      await mutation.mutateAsync(action === 'archive');
-      showToast({ message: t('success', names) });
-    } catch (error) {
-      showErrorToast(error);
-    }
+    await reportOutcome(mutation.mutateAsync(action === 'archive'), t('success', names));
   }
 
   return { confirmAction, isPending: mutation.isPending };

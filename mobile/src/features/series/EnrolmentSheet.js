@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { SelectSheet } from '../../components/SelectSheet';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { formatSeriesSlot } from './formatters';
 import { useEnrolPlayer, useSeriesList } from './hooks';
 
@@ -24,12 +24,7 @@ export function EnrolmentSheet({ player, onClose }) {
   }
 
   async function saveEnrolment({ id, title }) {
-    try {
-      await enrolPlayer.mutateAsync(id);
-      showToast({ message: t('enrolment.done', { name: player.first_name, title }) });
-    } catch (error) {
-      showErrorToast(error);
-    }
+    await reportOutcome(enrolPlayer.mutateAsync(id), t('enrolment.done', { name: player.first_name, title }));
   }
 
   return (

@@ -4,7 +4,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { ActionSheet } from '../../components/ActionSheet';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { formatFullName } from '../../utils/names';
 import { useUpdateSeries } from './hooks';
 
@@ -24,12 +24,10 @@ export function SeriesPlayerSheet({ series, player, onClose }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await removal.mutateAsync({ removed_player_ids: [player.id] });
-      showToast({ message: t('roster.removeDone', { name }) });
-    } catch (error) {
-      showErrorToast(error);
-    }
+    await reportOutcome(
+      removal.mutateAsync({ removed_player_ids: [player.id] }),
+      t('roster.removeDone', { name }),
+    );
   }
 
   const actions = [

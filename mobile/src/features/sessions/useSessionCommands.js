@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { useServerNow } from '../../services/serverClock';
 import { cancelSession, deleteSession, restoreSession } from './api';
 import { describeNotification } from './formatters';
@@ -18,14 +18,8 @@ export function useSessionCommands(session, onDeleted) {
   const notificationNote = describeNotification(session, useServerNow());
 
   async function sendCommand(sendRequest, successMessage, onSuccess) {
-    try {
-      await mutation.mutateAsync(sendRequest);
-    } catch (error) {
-      showErrorToast(error);
-      return;
-    }
-    showToast({ message: successMessage });
-    onSuccess?.();
+    const isSaved = await reportOutcome(mutation.mutateAsync(sendRequest), successMessage);
+    if (isSaved) onSuccess?.();
   }
 
   async function confirmCancellation(message = notificationNote) {

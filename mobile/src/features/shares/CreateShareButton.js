@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { useCreateShare } from './hooks';
 
 export function CreateShareButton({ share }) {
@@ -12,13 +12,8 @@ export function CreateShareButton({ share }) {
   const createShare = useCreateShare();
 
   async function handlePress() {
-    try {
-      await createShare.mutateAsync(share);
-      haptics.playSuccess();
-      showToast({ message: t('create.success') });
-    } catch (error) {
-      showErrorToast(error);
-    }
+    const isShared = await reportOutcome(createShare.mutateAsync(share), t('create.success'));
+    if (isShared) haptics.playSuccess();
   }
 
   return (

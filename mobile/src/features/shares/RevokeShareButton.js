@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
-import { showErrorToast, showToast } from '../../components/toast';
+import { reportOutcome } from '../../components/toast';
 import { useRevokeShare } from './hooks';
 
 export function RevokeShareButton({ share, player }) {
@@ -18,12 +18,7 @@ export function RevokeShareButton({ share, player }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await revokeShare.mutateAsync(share);
-      showToast({ message: t('revoke.success') });
-    } catch (error) {
-      showErrorToast(error);
-    }
+    await reportOutcome(revokeShare.mutateAsync(share), t('revoke.success'));
   }
 
   return (
