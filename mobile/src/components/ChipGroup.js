@@ -17,7 +17,6 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-
           style={styles.chip}
           onPress={() => onChange(option.value)}
         />

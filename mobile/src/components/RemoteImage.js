@@ -23,21 +23,15 @@ function useThumbnailSource(file) {
 
 /**
  * The thumbnail of the API's `file`, of which only `key` is required. `style` gives the size.
- * `placeholder` shows until the image loads, and if it cannot. Without a `label` the image is decorative.
+ * `placeholder` shows until the image loads, and if it cannot. The image is decorative.
  */
-export function RemoteImage({ file, label, placeholder, contentFit = 'cover', style }) {
+export function RemoteImage({ file, placeholder, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { signedFile, attemptCount, error, handleLoadError } = useSignedFile(useThumbnailSource(file));
 
   return (
-    <View
-      accessible={Boolean(label)}
-      role="img"
-      aria-label={label}
-      aria-hidden={!label}
-      style={[styles.frame, style]}
-    >
+    <View aria-hidden style={[styles.frame, style]}>
       {placeholder ?? (error && <ImageOff size={20} color={colors.textSecondary} />)}
       {Boolean(signedFile.thumbnail_url) && !error && (
         <Image
@@ -47,7 +41,7 @@ export function RemoteImage({ file, label, placeholder, contentFit = 'cover', st
           source={toThumbnailSource(signedFile)}
           recyclingKey={file.key}
           cachePolicy="memory-disk"
-          contentFit={contentFit}
+          contentFit="cover"
           transition={FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}
           onError={handleLoadError}

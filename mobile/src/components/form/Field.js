@@ -17,7 +17,6 @@ export function Field({
   hintTone = 'secondary',
   errorMessage,
   isOptional = false,
-  style,
   children,
 }) {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function Field({
   }));
 
   return (
-    <View ref={viewRef} style={style}>
+    <View ref={viewRef}>
       <View style={styles.labelRow}>
         <Text variant="label" style={styles.label}>
           {label}

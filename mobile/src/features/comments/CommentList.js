@@ -30,7 +30,6 @@ export function CommentList({ postId }) {
       <QueryView
         isCompact
         query={commentsQuery}
-
         empty={<CompactEmptyState icon={MessageCircle} title={t('emptyTitle')} message={t('emptyMessage')} />}
       >
         {(comments) => (

@@ -46,7 +46,6 @@ function LatestPosts({ group, canPost }) {
       <QueryView
         isCompact
         query={postsQuery}
-
         empty={
           <CompactEmptyState
             icon={Clapperboard}
