@@ -9,10 +9,10 @@ const ARCHIVED_PLAYERS = [
   { first_name: 'Capucine', last_name: 'Lambert', age: 15, guardianKey: 'lambert' },
 ];
 
-export async function seedArchivedPlayers(context, { accounts, today }) {
+export async function seedArchivedPlayers(context, { accounts, todayDate }) {
   const adminContext = await switchAccount(context, accounts.admin);
   for (const { age, guardianKey, ...names } of ARCHIVED_PLAYERS) {
-    const player = await createPlayer(adminContext, { ...names, birth_date: addDays(today, -age * 370) });
+    const player = await createPlayer(adminContext, { ...names, birth_date: addDays(todayDate, -age * 370) });
     await insertFamilyLinks(adminContext, [{ account_id: accounts[guardianKey].id, player_id: player.id }]);
     await archivePlayer(adminContext, player.id);
   }

@@ -71,7 +71,7 @@ function saveAnswer(context, callUp, { status, guardian }) {
 
 async function seedCallUp(context, demo, { tournamentKey, authorKey, deadlineOffset, note = null, answers }) {
   const authorContext = await switchAccount(context, demo.accounts[authorKey]);
-  const deadline = getDemoInstant(demo.today, deadlineOffset, '18:00');
+  const deadline = getDemoInstant(demo.todayDate, deadlineOffset, '18:00');
   const rows = await insertCallUps(authorContext, {
     player_ids: Object.keys(answers).map((playerKey) => demo.players[playerKey].id),
     tournament_id: demo.tournaments[tournamentKey].id,
@@ -101,6 +101,6 @@ export async function seedCallUps(context, demo) {
   }
   await runQuery(context, {
     text: "UPDATE programme_entries SET status = 'entered' WHERE is_from_call_up AND end_date < $1",
-    values: [demo.today],
+    values: [demo.todayDate],
   });
 }

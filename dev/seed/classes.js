@@ -34,14 +34,14 @@ const CLASSES = {
   prospects: ['Détection U12', 0, '14:00', '15:30', 'Centre du comité', 'committeeCoach', PROSPECTS],
 };
 
-export async function seedClasses(context, { accounts, players, today }) {
+export async function seedClasses(context, { accounts, players, todayDate }) {
   const classes = {};
   for (const [key, definition] of Object.entries(CLASSES)) {
     const [title, dayOffset, start_time, end_time, court, coachKey, playerKeys] = definition;
     classes[key] = await createSeries(await switchAccount(context, accounts[coachKey]), {
-      ...getClassDates(today),
+      ...getClassDates(todayDate),
       title,
-      weekday_index: getWeekdayIndex(addDays(today, dayOffset)),
+      weekday_index: getWeekdayIndex(addDays(todayDate, dayOffset)),
       start_time,
       end_time,
       court,
@@ -53,7 +53,7 @@ export async function seedClasses(context, { accounts, players, today }) {
 }
 
 /** Returns the session of the class `classKey` that is `dayOffset` (-7 to 7) days from today. */
-export async function getClassSession(context, { classes, today }, { classKey, dayOffset }) {
+export async function getClassSession(context, { classes, todayDate }, { classKey, dayOffset }) {
   const sessions = await listSeriesSessions(context, classes[classKey].id);
-  return sessions.find((session) => session.series_date === addDays(today, dayOffset));
+  return sessions.find((session) => session.series_date === addDays(todayDate, dayOffset));
 }

@@ -4,9 +4,9 @@ import dayjs from 'dayjs';
 
 export const DEMO_TIME_ZONE = 'Europe/Paris';
 
-/** Returns the instant of `clockTime` on the day that is `dayOffset` days from `today`. */
-export function getDemoInstant(today, dayOffset, clockTime) {
-  return toInstant(addDays(today, dayOffset), clockTime, DEMO_TIME_ZONE);
+/** Returns the instant of `clockTime` on the day that is `dayOffset` days from `todayDate`. */
+export function getDemoInstant(todayDate, dayOffset, clockTime) {
+  return toInstant(addDays(todayDate, dayOffset), clockTime, DEMO_TIME_ZONE);
 }
 
 export function subtractDays(instant, dayCount) {

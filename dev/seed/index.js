@@ -33,12 +33,12 @@ export async function isDatabaseEmpty(server) {
 }
 
 /**
- * Fills the empty database of `server` with a season around `now`, in one transaction. Returns `today`
+ * Fills the empty database of `server` with a season around `now`, in one transaction. Returns `todayDate`
  * and the `organisations`, `accounts`, `players` and `classes`, each by the keys of its file.
  */
 export function seedDemoData(server, now = new Date()) {
   return runInTransaction({ ...createOwnerContext(server), now }, async (context) => {
-    const demo = { today: toCalendarDate(now, DEMO_TIME_ZONE) };
+    const demo = { todayDate: toCalendarDate(now, DEMO_TIME_ZONE) };
     demo.organisations = await seedOrganisations(context);
     demo.accounts = await seedAccounts(context, demo);
     demo.players = await seedPlayers(context, demo);

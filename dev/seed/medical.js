@@ -105,11 +105,11 @@ function listAttestations({ accounts, players }) {
     .map((entry) => buildAttestation(entry, accounts));
 }
 
-async function backdateDocument(context, documentId, { uploadDayOffset, openings }, { accounts, today }) {
+async function backdateDocument(context, documentId, { uploadDayOffset, openings }, { accounts, todayDate }) {
   // Marked as reminded, so that the hourly job sends no push for the demo data.
   await runQuery(context, {
     text: 'UPDATE medical_documents SET created_at = $2, reminded_valid_until = valid_until WHERE id = $1',
-    values: [documentId, getDemoInstant(today, uploadDayOffset, '20:40')],
+    values: [documentId, getDemoInstant(todayDate, uploadDayOffset, '20:40')],
   });
   for (const [accountKey, dayOffset, time] of openings) {
     await runQuery(context, {
@@ -117,23 +117,23 @@ async function backdateDocument(context, documentId, { uploadDayOffset, openings
         INSERT INTO medical_openings (id, document_id, account_id, opened_at)
         VALUES (gen_random_uuid(), $1, $2, $3)
       `,
-      values: [documentId, accounts[accountKey].id, getDemoInstant(today, dayOffset, time)],
+      values: [documentId, accounts[accountKey].id, getDemoInstant(todayDate, dayOffset, time)],
     });
   }
 }
 
 export async function seedMedicalDocuments(context, demo) {
-  const { accounts, players, today } = demo;
+  const { accounts, players, todayDate } = demo;
   for (const definition of [...DOCUMENTS, ...listAttestations(demo)]) {
     const { kind, paper, readerKeys, uploadDayOffset, expiryDayOffset } = definition;
     const uploaderContext = await switchAccount(context, accounts[definition.uploaderKey]);
-    const content = await renderMedicalPaper({ ...paper, date: addDays(today, uploadDayOffset) });
+    const content = await renderMedicalPaper({ ...paper, date: addDays(todayDate, uploadDayOffset) });
     const { id } = await createDocument(uploaderContext, {
       player_id: players[definition.playerKey].id,
       kind,
       file_key: await storeFile(uploaderContext, { file_name: definition.fileName, content }),
       reader_ids: readerKeys.map((key) => accounts[key].id),
-      valid_until: expiryDayOffset && addDays(today, expiryDayOffset),
+      valid_until: expiryDayOffset && addDays(todayDate, expiryDayOffset),
     });
     await backdateDocument(context, id, definition, demo);
   }

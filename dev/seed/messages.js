@@ -17,12 +17,12 @@ const DRAW_PAGES = {
   'Premier tour': ['9 h 30, court 1 : Léa Martin', '9 h 30, court 2 : qualifiée', '11 h : demi-finales'],
 };
 
-function toSendingTime(time, now, today) {
+function toSendingTime(time, now, todayDate) {
   if (typeof time === 'number') {
     return dayjs(now).subtract(time, 'minute').toDate();
   }
   const [dayOffset, clockTime] = time;
-  return getDemoInstant(today, dayOffset, clockTime);
+  return getDemoInstant(todayDate, dayOffset, clockTime);
 }
 
 async function buildMessageFields(context, content) {
@@ -49,9 +49,9 @@ async function openDemoThread(context, player, staff) {
 }
 
 async function seedConversation(context, demo, { playerKey, staffKey, unreadCounts = {}, messages }) {
-  const { accounts, players, today } = demo;
+  const { accounts, players, todayDate } = demo;
   const thread = await openDemoThread(context, players[playerKey], accounts[staffKey]);
-  const sendingTimes = messages.map(([, time]) => toSendingTime(time, context.now, today));
+  const sendingTimes = messages.map(([, time]) => toSendingTime(time, context.now, todayDate));
 
   for (const [senderKey, , content] of messages) {
     const senderContext = await switchAccount(context, accounts[senderKey]);

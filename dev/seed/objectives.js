@@ -32,12 +32,12 @@ const OBJECTIVES = [
   ['noe', 'coach', 0, ['Tenir dix échanges'], ['Servir par le haut']],
 ];
 
-export async function seedObjectives(context, { accounts, players, today }) {
+export async function seedObjectives(context, { accounts, players, todayDate }) {
   for (const [playerKey, authorKey, quarterOffset, achieved_items, unfinishedItems] of OBJECTIVES) {
     await insertOrLockObjective(await switchAccount(context, accounts[authorKey]), {
       id: randomUUID(),
       player_id: players[playerKey].id,
-      quarter: addQuarters(getQuarter(today), quarterOffset),
+      quarter: addQuarters(getQuarter(todayDate), quarterOffset),
       items: [...achieved_items, ...unfinishedItems],
       achieved_items,
     });

@@ -56,13 +56,13 @@ const PLAYERS_BY_COACH = {
 };
 
 // Derived from the guardian and the age, so that siblings share a phone number and twins a birth date.
-function buildPlayerFields([first_name, last_name, age, [guardianKey]], { accounts, today }) {
+function buildPlayerFields([first_name, last_name, age, [guardianKey]], { accounts, todayDate }) {
   const guardianIndex = Object.keys(accounts).indexOf(guardianKey);
   const daysSinceBirthday = (guardianIndex * 31 + age * 47) % 350;
   return {
     first_name,
     last_name,
-    birth_date: addDays(today, -(age * 366 + daysSinceBirthday)),
+    birth_date: addDays(todayDate, -(age * 366 + daysSinceBirthday)),
     emergency_name: accounts[guardianKey].display_name,
     // The 06 39 98 range is reserved for fiction.
     emergency_phone: `06 39 98 ${10 + guardianIndex} ${99 - guardianIndex}`,

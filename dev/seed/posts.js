@@ -96,12 +96,12 @@ async function findGroupId({ models, transaction }, player) {
   return group.id;
 }
 
-async function seedPost(context, { accounts, players, today }, definition) {
+async function seedPost(context, { accounts, players, todayDate }, definition) {
   const { playerKey, authorKey, isForGroup, dayOffset, time, fileName, fields, comments = [] } = definition;
   const player = players[playerKey];
 
   function switchAccountAt(accountKey, clockTime) {
-    const now = getDemoInstant(today, dayOffset, clockTime);
+    const now = getDemoInstant(todayDate, dayOffset, clockTime);
     return switchAccount({ ...context, now }, accounts[accountKey]);
   }
 

@@ -36,8 +36,8 @@ function derivePoints(ranking, entryIndex) {
   return stepCount > 0 ? stepCount * 30 + entryIndex * 5 : null;
 }
 
-export async function seedRankings({ models, transaction }, { players, today }) {
-  const lastDate = dayjs(today).subtract(DAYS_SINCE_PUBLICATION, 'day');
+export async function seedRankings({ models, transaction }, { players, todayDate }) {
+  const lastDate = dayjs(todayDate).subtract(DAYS_SINCE_PUBLICATION, 'day');
   const entries = Object.entries(HISTORIES).flatMap(([playerKey, [intervalMonths, history]]) => {
     const { id, org_id, club_coach_id } = players[playerKey];
     const rankings = history.split(' ');

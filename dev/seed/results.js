@@ -51,13 +51,13 @@ const MATCHES = {
   clement: [[31, 'Coupe du comité', 'semi_final', '30', '4-6 4-6', false]],
 };
 
-export async function seedResults({ models, transaction }, { accounts, players, tournaments, today }) {
+export async function seedResults({ models, transaction }, { accounts, players, tournaments, todayDate }) {
   const tournamentIdsByName = new Map(Object.values(tournaments).map(({ id, name }) => [name, id]));
   const results = Object.entries(MATCHES).flatMap(([playerKey, matches]) => {
     const player = players[playerKey];
     return matches.map(([ageDays, event_name, round, opponent_ranking, score, won, authorKey]) => {
       const author = accounts[authorKey] ?? { id: player.club_coach_id, org_id: player.org_id };
-      const fields = { date: addDays(today, -ageDays), event_name, round, opponent_ranking, score, won };
+      const fields = { date: addDays(todayDate, -ageDays), event_name, round, opponent_ranking, score, won };
       const tournament_id = tournamentIdsByName.get(event_name) ?? null;
       return { ...fields, tournament_id, player_id: player.id, org_id: author.org_id, author_id: author.id };
     });

@@ -62,10 +62,14 @@ function listRoutineUploads({ accounts, players }) {
   );
 }
 
-async function seedUpload(context, { accounts, players, today }, [playerKey, authorKey, quarterCount, text]) {
+async function seedUpload(
+  context,
+  { accounts, players, todayDate },
+  [playerKey, authorKey, quarterCount, text],
+) {
   const authorContext = await switchAccount(context, accounts[authorKey]);
-  const quarter = addQuarters(getReviewQuarter(today), -quarterCount);
-  const [publicationDate] = [getQuarterRange(quarter).end_date, today].sort();
+  const quarter = addQuarters(getReviewQuarter(todayDate), -quarterCount);
+  const [publicationDate] = [getQuarterRange(quarter).end_date, todayDate].sort();
   const { id: player_id, first_name } = players[playerKey];
   const content = await createHandout('Bilan trimestriel', { [first_name]: [text] });
   const pdf_key = await storeFile(authorContext, { file_name: `Bilan ${first_name}.pdf`, content });
@@ -77,9 +81,9 @@ export async function seedReviews(context, demo) {
     await seedUpload(context, demo, upload);
   }
 
-  const { accounts, players, today } = demo;
+  const { accounts, players, todayDate } = demo;
   const coachContext = await switchAccount(context, accounts.coach);
-  const quarter = getReviewQuarter(today);
+  const quarter = getReviewQuarter(todayDate);
   for (const [playerKey, content] of Object.entries(DRAFTS_BY_PLAYER)) {
     await saveAssessment(coachContext, { player_id: players[playerKey].id, quarter, content });
   }

@@ -15,17 +15,17 @@ function listSchoolHolidays(seasonStartDate) {
 
 /**
  * Returns the dates of the classes: September to June without the school holidays, adjusted so that
- * classes always run in the week before and the week after `today`.
+ * classes always run in the week before and the week after `todayDate`.
  */
-export function getClassDates(today) {
-  const season = getSeasonRange(today);
-  const startDates = [addDays(season.start_date, 7), addDays(today, -MIN_MARGIN_DAYS)];
-  const endDates = [season.end_date.replace('08-31', '06-30'), addDays(today, MIN_MARGIN_DAYS)];
+export function getClassDates(todayDate) {
+  const season = getSeasonRange(todayDate);
+  const startDates = [addDays(season.start_date, 7), addDays(todayDate, -MIN_MARGIN_DAYS)];
+  const endDates = [season.end_date.replace('08-31', '06-30'), addDays(todayDate, MIN_MARGIN_DAYS)];
   return {
     start_date: startDates.sort().at(0),
     end_date: endDates.sort().at(-1),
     skipped_ranges: listSchoolHolidays(season.start_date).filter(
-      (holiday) => holiday.end_date < addDays(today, -7) || holiday.start_date > addDays(today, 7),
+      (holiday) => holiday.end_date < addDays(todayDate, -7) || holiday.start_date > addDays(todayDate, 7),
     ),
   };
 }

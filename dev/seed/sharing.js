@@ -34,8 +34,8 @@ const GROUPS = [
 ];
 
 /** Shares the players on the day when the classes began, too long ago for a notification to remain. */
-export async function seedShares(context, { accounts, organisations, players, today }) {
-  const now = new Date(`${getClassDates(today).start_date}T08:00Z`);
+export async function seedShares(context, { accounts, organisations, players, todayDate }) {
+  const now = new Date(`${getClassDates(todayDate).start_date}T08:00Z`);
   for (const { playerKey, organisationKey, managerKey = 'sectionHead' } of SHARES) {
     const managerContext = await switchAccount({ ...context, now }, accounts[managerKey]);
     await sharePlayer(managerContext, players[playerKey].id, organisations[organisationKey].id);

@@ -36,11 +36,11 @@ const UPCOMING_TOURNAMENTS = {
   ],
 };
 
-export async function seedTournaments({ models, transaction }, { organisations, today }) {
+export async function seedTournaments({ models, transaction }, { organisations, todayDate }) {
   const tournaments = {};
   for (const [definitions, baseDate] of [
-    [PAST_TOURNAMENTS, today],
-    [UPCOMING_TOURNAMENTS, getDateInSameWeek(today, SATURDAY_INDEX)],
+    [PAST_TOURNAMENTS, todayDate],
+    [UPCOMING_TOURNAMENTS, getDateInSameWeek(todayDate, SATURDAY_INDEX)],
   ]) {
     for (const [key, definition] of Object.entries(definitions)) {
       const [organisationKey, name, category, level, location, startOffset, endOffset] = definition;

@@ -123,7 +123,7 @@ function toExercise([name, sets, reps, reps_unit, per_week, note = null]) {
   return { name, sets, reps, reps_unit, per_week, note };
 }
 
-export async function seedTraining(context, { accounts, players, today }) {
+export async function seedTraining(context, { accounts, players, todayDate }) {
   for (const { playerKey, editorKey, ageDays, exercises } of PROGRAMMES) {
     const now = subtractDays(context.now, ageDays);
     await createProgramme(await switchAccount({ ...context, now }, accounts[editorKey]), {
@@ -137,7 +137,7 @@ export async function seedTraining(context, { accounts, players, today }) {
       player_id: players[playerKey].id,
       org_id: players[playerKey].org_id,
       author_id: accounts[authorKey].id,
-      date: addDays(today, -ageDays),
+      date: addDays(todayDate, -ageDays),
       minutes,
       effort,
       note,

@@ -17,9 +17,9 @@ describe('summarizeTrainingLogs', () => {
 });
 
 describe('summarizeTrainingWeeks', () => {
-  function listWeeklyMinutes(dates, today, weekCount) {
+  function listWeeklyMinutes(dates, todayDate, weekCount) {
     const logs = dates.map((date) => ({ date, minutes: 30, effort: 5 }));
-    return summarizeTrainingWeeks(logs, today, weekCount).map((week) => [week.start_date, week.minutes]);
+    return summarizeTrainingWeeks(logs, todayDate, weekCount).map((week) => [week.start_date, week.minutes]);
   }
 
   it('ends a week on Sunday, across a new year', () => {

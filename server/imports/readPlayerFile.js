@@ -82,7 +82,7 @@ function assertRequiredColumns(sheets, columns) {
 
 /**
  * Reads a file of players, without the database. Returns its `layout`, which says how it was read, and one
- * result of `readRow` per row. `options` are `today` and the route's query.
+ * result of `readRow` per row. `options` are `todayDate` and the route's query.
  */
 export async function readPlayerFile(bytes, options) {
   const sourceSheets = await readSpreadsheet(bytes, isHeaderRow);
@@ -106,7 +106,7 @@ export async function readPlayerFile(bytes, options) {
     ambiguous_name: fullNames?.values.find(needsNameOrder) ?? null,
   };
   const settings = {
-    today: options.today,
+    todayDate: options.todayDate,
     dateOrder: layout.date_order,
     nameOrder: layout.name_order,
     hasSwappedDates: dates.hasSwappedDates,

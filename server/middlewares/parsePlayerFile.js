@@ -31,7 +31,7 @@ async function readBytes(request, response) {
 /** Adds the body, read as `playerFile`, to the input of `parseInput`. It holds no database connection. */
 export const parsePlayerFile = documentHandler(PLAYER_FILE_OPERATION, async (request, response, next) => {
   const bytes = await readBytes(request, response);
-  const options = { ...request.input.query, today: toCalendarDate(new Date(), 'UTC') };
+  const options = { ...request.input.query, todayDate: toCalendarDate(new Date(), 'UTC') };
   request.input.playerFile = await readPlayerFileInWorker(bytes, options);
   next();
 });

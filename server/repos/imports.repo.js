@@ -71,14 +71,14 @@ export function listRemovedLinks(context) {
   );
 }
 
-export function listCurrentSeries(context, today) {
+export function listCurrentSeries(context, todayDate) {
   return runQuery(
     context,
     sql`
       SELECT id, title, weekday_index,
         ARRAY(SELECT player_id FROM series_players WHERE series_id = series.id) AS player_ids
       FROM session_series AS series
-      WHERE org_id = ${context.account.org_id} AND end_date >= ${today}
+      WHERE org_id = ${context.account.org_id} AND end_date >= ${todayDate}
       ORDER BY id
     `,
   );

@@ -6,10 +6,10 @@ function indexById(records) {
 }
 
 /** Loads the organisation's `erasures`, and its `players`, `accounts` and current `seriesList`, which refer to each other. */
-export async function loadImportRecords(context, today) {
+export async function loadImportRecords(context, todayDate) {
   const storedPlayers = await importsRepo.listPlayers(context);
   const storedAccounts = await importsRepo.listAccounts(context);
-  const seriesList = await importsRepo.listCurrentSeries(context, today);
+  const seriesList = await importsRepo.listCurrentSeries(context, todayDate);
   const players = storedPlayers.map((player) => ({
     ...player,
     guardians: [],

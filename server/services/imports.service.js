@@ -22,7 +22,7 @@ function getWrittenFields({ status, changes, emergency_name, emergency_phone, ra
   return Object.fromEntries(changes.map(({ field, value }) => [field, value]));
 }
 
-async function savePlayers(context, rows, today) {
+async function savePlayers(context, rows, todayDate) {
   const players = rows.map((row) => {
     const { player_id, status, first_name, last_name, birth_date } = row;
     return {
@@ -42,7 +42,7 @@ async function savePlayers(context, rows, today) {
 
   await importsRepo.insertPlayers(context, newPlayers);
   await importsRepo.updateEmergencyContacts(context, contacts);
-  await importsRepo.saveRankingEntries(context, rankingEntries, today);
+  await importsRepo.saveRankingEntries(context, rankingEntries, todayDate);
 }
 
 async function saveGuardians(context, rows, locale) {
@@ -65,14 +65,14 @@ async function saveGuardians(context, rows, locale) {
   await addFamilyLinks(context, links);
 }
 
-async function saveRows(context, rowResults, { today, locale }) {
+async function saveRows(context, rowResults, { todayDate, locale }) {
   const rows = rowResults
     .filter((row) => row.status !== 'unchanged')
     .map((row) => ({ ...row, player_id: row.player_id ?? randomUUID() }));
   const enrolments = rows.flatMap(({ player_id, classes }) =>
     classes.filter(({ is_new }) => is_new).map(({ series_id }) => ({ series_id, player_id })),
   );
-  await savePlayers(context, rows, today);
+  await savePlayers(context, rows, todayDate);
   await saveGuardians(context, rows, locale);
   await seriesRepo.insertEnrolments(context, enrolments);
 }
@@ -95,9 +95,9 @@ export async function importPlayers(context, playerFile, { dry_run, checksum, cl
   }
   await importsRepo.discardPlans(context);
   const { locale, organisation } = await accountsRepo.getAccount(context, context.account.id);
-  const today = toCalendarDate(context.now, organisation.time_zone);
+  const todayDate = toCalendarDate(context.now, organisation.time_zone);
   const t = getTranslator(locale);
-  const records = await loadImportRecords(context, today);
+  const records = await loadImportRecords(context, todayDate);
   const preview = planImport(playerFile, records, {
     classChoices: class_choices ?? [],
     formatFamilyName: (last_name) =>
@@ -110,7 +110,7 @@ export async function importPlayers(context, playerFile, { dry_run, checksum, cl
   if (checksum && checksum !== preview.checksum) {
     throw new HttpError(409, 'IMPORT_OUTDATED', `The row_results no longer have the checksum ${checksum}`);
   }
-  await saveRows(context, preview.row_results, { today, locale });
+  await saveRows(context, preview.row_results, { todayDate, locale });
   publishEvent(context, listAffectedAccountIds(records.accounts, preview.row_results), 'import.saved');
   return preview;
 }

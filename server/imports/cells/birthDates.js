@@ -93,7 +93,7 @@ function expandYear(year, currentYear) {
 }
 
 /** Returns the birth date that `text` spells, as YYYY-MM-DD. */
-export function parseBirthDate(text, { today, dateOrder, hasSwappedDates, hasCompactDates }) {
+export function parseBirthDate(text, { todayDate, dateOrder, hasSwappedDates, hasCompactDates }) {
   const parts = parseDateParts(text);
   if (/^(19|20)\d\d([.,]0+)?$/.test(text) || parts?.year === YEAR_AS_SERIAL_NUMBER) {
     throw new CellError('DATE_YEAR_ONLY');
@@ -105,14 +105,14 @@ export function parseBirthDate(text, { today, dateOrder, hasSwappedDates, hasCom
     throw new CellError('DATE_POSSIBLY_SWAPPED');
   }
 
-  const currentYear = Number(today.slice(0, 4));
+  const currentYear = Number(todayDate.slice(0, 4));
   const { month, day } = applyOrder(parts, dateOrder);
   const year = expandYear(parts.year, currentYear);
   const date = [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
   if (!isCalendarDate(date)) {
     throw new CellError('DATE_INVALID');
   }
-  if (date < MIN_BIRTH_DATE || date > `${currentYear - MIN_AGE_YEARS}${today.slice(4)}`) {
+  if (date < MIN_BIRTH_DATE || date > `${currentYear - MIN_AGE_YEARS}${todayDate.slice(4)}`) {
     throw new CellError('DATE_OUT_OF_RANGE');
   }
   return date;

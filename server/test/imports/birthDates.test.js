@@ -60,7 +60,7 @@ describe('one birth date', () => {
         const date = addDays('1999-01-01', dayCount);
         const text = DateTime.fromISO(date, { locale }).toFormat(format);
 
-        expect(parseBirthDate(text, { today: '2026-09-01', dateOrder: 'day_first' })).toBe(date);
+        expect(parseBirthDate(text, { todayDate: '2026-09-01', dateOrder: 'day_first' })).toBe(date);
       },
     );
 

@@ -13,7 +13,7 @@ export function buildCsv(...overrides) {
 
 /** Reads `content`, text or bytes, in this thread and on a fixed date. */
 export function readFile(content, options) {
-  return readPlayerFile(Buffer.from(content), { today: '2026-09-01', ...options });
+  return readPlayerFile(Buffer.from(content), { todayDate: '2026-09-01', ...options });
 }
 
 export async function readRows(content, options) {

@@ -27,11 +27,11 @@ export function CopySeriesForm({ seriesList, season, header }) {
   const { t } = useTranslation('seasons');
   const { dialogs } = useAdapters();
   const mutation = useCopySeries();
-  const today = getTodayDate();
+  const todayDate = getTodayDate();
   const sources = listSources(seriesList, season);
   const form = useForm({
     resolver: yupResolver(createCopySchema(seriesList)),
-    defaultValues: getInitialCopyValues(sources, season, today),
+    defaultValues: getInitialCopyValues(sources, season, todayDate),
   });
   const values = useWatch({ control: form.control });
   const copyableSources = sources.filter((source) => !hasSuccessor(source, seriesList, values));
@@ -76,7 +76,7 @@ export function CopySeriesForm({ seriesList, season, header }) {
       onSubmit={saveCopies}
     >
       {header}
-      <SeriesDatesFields minDate={today} suggestedRanges={listSuggestedHolidays(sources)} />
+      <SeriesDatesFields minDate={todayDate} suggestedRanges={listSuggestedHolidays(sources)} />
       <ChipField
         name="include_players"
         label={t('players.label')}

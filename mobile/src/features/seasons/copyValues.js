@@ -5,9 +5,9 @@ import { skippedRangesSchema } from '../series/seriesValues';
 import { getDefaultCopyDates, hasEndedEarly } from './sources';
 
 /** `coaches` holds, by source id, the replacement for a coach who is no longer eligible. */
-export function getInitialCopyValues(sources, season, today) {
+export function getInitialCopyValues(sources, season, todayDate) {
   return {
-    ...getDefaultCopyDates(sources, season, today),
+    ...getDefaultCopyDates(sources, season, todayDate),
     skipped_ranges: [],
     include_players: true,
     source_ids: sources.filter((source) => !hasEndedEarly(source, sources)).map(({ id }) => id),

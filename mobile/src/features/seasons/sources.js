@@ -25,14 +25,14 @@ export function listSources(seriesList, season) {
 }
 
 /** Lists those of the previous and the current season that have sources, oldest first. */
-export function listSourceSeasons(seriesList, today) {
-  const currentSeason = getSeason(today);
+export function listSourceSeasons(seriesList, todayDate) {
+  const currentSeason = getSeason(todayDate);
   return [currentSeason - 1, currentSeason].filter((season) => listSources(seriesList, season).length > 0);
 }
 
 /** Until December a club is still setting the current season up; from January it prepares the next. */
-export function getDefaultSourceSeason(seasons, today) {
-  const previousYear = Number(today.slice(0, 4)) - 1;
+export function getDefaultSourceSeason(seasons, todayDate) {
+  const previousYear = Number(todayDate.slice(0, 4)) - 1;
   return seasons.includes(previousYear) ? previousYear : seasons.at(-1);
 }
 
@@ -53,14 +53,14 @@ function shiftToNextSeason({ start_date, end_date }) {
   };
 }
 
-/** Returns the usual dates of the `sources` of `season`, a year later and not before `today`. */
-export function getDefaultCopyDates(sources, season, today) {
+/** Returns the usual dates of the `sources` of `season`, a year later and not before `todayDate`. */
+export function getDefaultCopyDates(sources, season, todayDate) {
   const nextSeason = getSeasonDates(season + 1);
   const usualDates = shiftToNextSeason({
     start_date: getMedianDate(sources.map((source) => source.start_date)),
     end_date: getMedianDate(sources.map((source) => source.end_date)),
   });
-  const start_date = [usualDates.start_date, nextSeason.start_date, today].sort().at(-1);
+  const start_date = [usualDates.start_date, nextSeason.start_date, todayDate].sort().at(-1);
   return {
     start_date,
     end_date: usualDates.end_date > start_date ? usualDates.end_date : nextSeason.end_date,

@@ -18,16 +18,16 @@ it.each([
   ['2026-09-10', [2025, 2026], 2025],
   ['2027-06-10', [2025, 2026], 2026],
   ['2027-01-10', [2025], 2025],
-])('on %s, chooses among %j the season %i', (today, seasons, expectedSeason) => {
-  expect(getDefaultSourceSeason(seasons, today)).toBe(expectedSeason);
+])('on %s, chooses among %j the season %i', (todayDate, seasons, expectedSeason) => {
+  expect(getDefaultSourceSeason(seasons, todayDate)).toBe(expectedSeason);
 });
 
 it.each([
   ['2027-06-10', '2027-09-01', '2028-06-25'],
   ['2027-09-20', '2027-09-20', '2028-06-25'],
   ['2028-07-03', '2028-07-03', '2028-08-31'],
-])('on %s, proposes copies from %s to %s', (today, start_date, end_date) => {
+])('on %s, proposes copies from %s to %s', (todayDate, start_date, end_date) => {
   const source = buildSeries({ start_date: '2026-09-01', end_date: '2027-06-27' });
 
-  expect(getDefaultCopyDates([source], 2026, today)).toEqual({ start_date, end_date });
+  expect(getDefaultCopyDates([source], 2026, todayDate)).toEqual({ start_date, end_date });
 });

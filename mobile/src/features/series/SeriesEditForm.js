@@ -20,8 +20,8 @@ import {
 export function SeriesEditForm({ series, fromDate, title, children }) {
   const { t } = useTranslation('series');
   const now = useServerNow();
-  const today = getTodayDate();
-  const firstOpenDate = getFirstOpenDate(series, today);
+  const todayDate = getTodayDate();
+  const firstOpenDate = getFirstOpenDate(series, todayDate);
   const { data: sessions } = useUpcomingSeriesSessions(series.id);
   const update = useUpdateSeries(series.id);
   const form = useForm({
@@ -45,7 +45,7 @@ export function SeriesEditForm({ series, fromDate, title, children }) {
       sessions,
       changes,
       fromDate: values.from_date,
-      today,
+      todayDate,
       now,
     });
     return [

@@ -13,8 +13,8 @@ export function listRemainingSessions(sessions, now, fromDate = '') {
   );
 }
 
-/** Predicts what `changes` from `fromDate` do to `series`, whose sessions from `today` on are `sessions`. */
-export function getEditEffects({ series, sessions, changes, fromDate, today, now }) {
+/** Predicts what `changes` from `fromDate` do to `series`, whose sessions from `todayDate` on are `sessions`. */
+export function getEditEffects({ series, sessions, changes, fromDate, todayDate, now }) {
   const { end_date, skipped_ranges, ...sessionChanges } = changes;
   const editedSeries = { ...series, ...changes };
 
@@ -30,7 +30,7 @@ export function getEditEffects({ series, sessions, changes, fromDate, today, now
   ];
   const knownWeeks = new Set(knownDates.map(getWeekStartDate));
   const addedCount = listSeriesDates(editedSeries).filter(
-    (date) => date >= today && !knownWeeks.has(getWeekStartDate(date)),
+    (date) => date >= todayDate && !knownWeeks.has(getWeekStartDate(date)),
   ).length;
   const cancelledCount = listRemainingSessions(sessions, now).filter(isDropped).length;
   const keptSessions = listRemainingSessions(sessions, now, fromDate).filter(

@@ -9,7 +9,7 @@ const EDIT = {
   series: SERIES,
   sessions: SESSIONS,
   fromDate: '2027-01-20',
-  today: '2027-01-11',
+  todayDate: '2027-01-11',
   now: new Date('2027-01-11T10:00:00Z'),
 };
 const NO_EFFECTS = { changedCount: 0, cancelledCount: 0, addedCount: 0, isNotable: false };

@@ -45,19 +45,19 @@ export const newSeriesSchema = seriesSchema.shape({ end_date: createEndDateSchem
 export const seriesEditSchema = seriesSchema.shape({ end_date: createEndDateSchema('from_date') });
 
 /** Returns the first date of `period` that is not in the past. */
-export function getFirstOpenDate(period, today) {
-  return period.start_date > today ? period.start_date : today;
+export function getFirstOpenDate(period, todayDate) {
+  return period.start_date > todayDate ? period.start_date : todayDate;
 }
 
 /** Returns the dates of a new series: the rest of the median of `otherSeries`, or else of the school year. */
-export function getDefaultPeriod(today, otherSeries) {
-  const season = getSeasonRange(addDays(today, SUMMER_DAY_COUNT));
+export function getDefaultPeriod(todayDate, otherSeries) {
+  const season = getSeasonRange(addDays(todayDate, SUMMER_DAY_COUNT));
   const seasonSeries = otherSeries
     .filter((series) => isDateInRange(series.end_date, season))
     .sort((first, second) => first.end_date.localeCompare(second.end_date));
   const schoolYear = { ...season, end_date: addDays(season.end_date, -SUMMER_DAY_COUNT) };
   const period = seasonSeries[Math.floor(seasonSeries.length / 2)] ?? schoolYear;
-  return { start_date: getFirstOpenDate(period, today), end_date: period.end_date };
+  return { start_date: getFirstOpenDate(period, todayDate), end_date: period.end_date };
 }
 
 export function toSeriesValues(series) {

@@ -6,8 +6,8 @@ describe('getDefaultPeriod', () => {
     ['2027-06-30', { start_date: '2027-06-30', end_date: '2027-06-30' }],
     ['2027-07-01', { start_date: '2027-09-01', end_date: '2028-06-30' }],
     ['2027-09-15', { start_date: '2027-09-15', end_date: '2028-06-30' }],
-  ])('on %s is %j', (today, expectedPeriod) => {
-    expect(getDefaultPeriod(today, [])).toEqual(expectedPeriod);
+  ])('on %s is %j', (todayDate, expectedPeriod) => {
+    expect(getDefaultPeriod(todayDate, [])).toEqual(expectedPeriod);
   });
 
   it('follows most of the other series, not a short one', () => {

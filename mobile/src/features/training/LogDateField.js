@@ -14,10 +14,10 @@ export function LogDateField({ name, label }) {
   const { t } = useTranslation('training');
   const { field } = useController({ name });
   const [isPickerRequested, setIsPickerRequested] = useState(false);
-  const today = getTodayDate();
+  const todayDate = getTodayDate();
   const recentOptions = [
-    { value: today, label: t('common:dates.today') },
-    { value: addDays(today, -1), label: t('common:dates.yesterday') },
+    { value: todayDate, label: t('common:dates.today') },
+    { value: addDays(todayDate, -1), label: t('common:dates.yesterday') },
   ];
   const hasPicker = isPickerRequested || !recentOptions.some((option) => option.value === field.value);
 
@@ -36,7 +36,7 @@ export function LogDateField({ name, label }) {
           onChange={selectOption}
         />
       </Field>
-      {hasPicker && <DateField name={name} label={t('logForm.date')} maxDate={today} />}
+      {hasPicker && <DateField name={name} label={t('logForm.date')} maxDate={todayDate} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function LogList({ player }) {
 
   // Without the query's data, `logs` holds only unsent ones, whose totals would be wrong.
   const summary = query.data ? (
-    <WeeklySummary logs={logs} today={toCalendarDate(now)} />
+    <WeeklySummary logs={logs} todayDate={toCalendarDate(now)} />
   ) : (
     <CompactQueryFallback query={query} offlineMessage={t('logs.offline')} />
   );

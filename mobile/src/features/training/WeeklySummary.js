@@ -9,11 +9,11 @@ import { formatMinuteCount } from '../../utils/dates';
 import { CHART_WEEK_COUNT } from './hooks';
 import { WeeklyChart } from './WeeklyChart';
 
-/** The total of the week that contains the date `today`, above the chart of the last weeks. */
-export function WeeklySummary({ logs, today }) {
+/** The total of the week that contains the date `todayDate`, above the chart of the last weeks. */
+export function WeeklySummary({ logs, todayDate }) {
   const { t } = useTranslation('training');
   const styles = useStyles();
-  const weeks = summarizeTrainingWeeks(logs, today, CHART_WEEK_COUNT);
+  const weeks = summarizeTrainingWeeks(logs, todayDate, CHART_WEEK_COUNT);
   const { minutes, log_count } = weeks.at(-1);
 
   return (

@@ -28,12 +28,12 @@ export function AbsenceRangeScreen({ route }) {
   const selectedPlayer = useSelectedPlayer();
   const { reportAbsences } = useAbsenceActions();
   const now = useServerNow();
-  const today = toCalendarDate(now);
+  const todayDate = toCalendarDate(now);
   const form = useForm({
     resolver: yupResolver(schema),
     defaultValues: {
       player_ids: selectedPlayer ? [selectedPlayer.id] : [],
-      start_date: route.params?.startDate ?? today,
+      start_date: route.params?.startDate ?? todayDate,
       end_date: null,
       reason: null,
     },
@@ -63,7 +63,7 @@ export function AbsenceRangeScreen({ route }) {
         <DateField
           name="start_date"
           label={t('range.startDate')}
-          minDate={today}
+          minDate={todayDate}
           formatValue={formatShortDate}
           onChange={clearEarlierEndDate}
         />

@@ -18,9 +18,11 @@ export function CopySeriesScreen({ navigation }) {
   const [selectedSeason, setSelectedSeason] = useState(null);
   // Not the loader's frozen copy: after a refusal, the form must show which coach is no longer eligible.
   const seriesList = seriesQuery.data ?? [];
-  const today = getTodayDate();
-  const seasons = listSourceSeasons(seriesList, today);
-  const season = seasons.includes(selectedSeason) ? selectedSeason : getDefaultSourceSeason(seasons, today);
+  const todayDate = getTodayDate();
+  const seasons = listSourceSeasons(seriesList, todayDate);
+  const season = seasons.includes(selectedSeason)
+    ? selectedSeason
+    : getDefaultSourceSeason(seasons, todayDate);
 
   const seasonField = seasons.length > 1 && (
     <Field label={t('sourceSeason')}>
