@@ -1,5 +1,5 @@
 import { createContext, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 
 // react-hook-form focuses a field before its error and the footer's banner have been laid out.
@@ -22,8 +22,9 @@ export function useFormScroll() {
 
   useEffect(() => () => clearTimeout(timeoutRef.current), []);
 
-  function scrollToOffset(y) {
-    Keyboard.dismiss();
+  async function scrollToOffset(y) {
+    // While the keyboard closes, KeyboardAwareScrollView sets the offset at each frame.
+    await KeyboardController.dismiss();
     scrollViewRef.current?.scrollTo({ y });
   }
 
