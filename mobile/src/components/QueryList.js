@@ -75,7 +75,10 @@ export function QueryList({
 
   // Under a tall header, the error and its Retry button would be off the screen.
   function scrollToError() {
-    if (header && query.isError && query.data === undefined) listRef.current.scrollToEnd();
+    if (header && query.isError && query.data === undefined) {
+      // FlashList's own scrollToEnd() runs in a timeout, which throws if the list has unmounted.
+      listRef.current?.getNativeScrollRef().scrollToEnd();
+    }
   }
 
   return (

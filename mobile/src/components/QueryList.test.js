@@ -1,5 +1,5 @@
 import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { pressButton } from '../../test/press';
 import '../i18n';
 import { ListRow } from './ListRow';
@@ -53,4 +53,16 @@ it('starts a section wherever the section title changes', async () => {
   const headings = await screen.findAllByRole('heading');
 
   expect(headings.map((heading) => heading.props.children)).toEqual(['A', 'H']);
+});
+
+it('can unmount right after it scrolls to its error', async () => {
+  renderList({
+    fetchPage: jest.fn().mockRejectedValue({ code: 'TIMEOUT' }),
+    header: <ListRow title="Import" />,
+  });
+  fireEvent(await screen.findByText('Retry'), 'contentSizeChange', 320, 900);
+
+  screen.unmount();
+
+  expect(() => jest.runOnlyPendingTimers()).not.toThrow();
 });
