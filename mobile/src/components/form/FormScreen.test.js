@@ -10,31 +10,39 @@ import { createEmailSchema } from '../../utils/validation';
 import { Text } from '../Text';
 import { EmailField } from './EmailField';
 import { FormScreen } from './FormScreen';
+import { confirmNavigatorChange } from './useDiscardGuard';
 
 const Stack = createNativeStackNavigator();
 const schema = object({ email: createEmailSchema() });
 
-function AccountForm({ onSubmit }) {
+function AccountForm(formProps) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '' } });
   return (
     <FormScreen
       title="New account"
       form={form}
       fieldNamesByErrorCode={{ EMAIL_TAKEN: 'email' }}
-      onSubmit={onSubmit}
+      {...formProps}
     >
       <EmailField name="email" label="E-mail" />
     </FormScreen>
   );
 }
 
-async function renderForm({ email = 'claire@example.org', onSubmit = jest.fn(), confirm = jest.fn() }) {
+async function renderForm({
+  email = 'claire@example.org',
+  onSubmit = jest.fn(),
+  confirm = jest.fn(),
+  onDiscard,
+}) {
   await renderAsync(
     <AdaptersContext value={{ dialogs: { confirm }, haptics: { playSuccess: jest.fn() } }}>
       <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="List">{() => <Text>Accounts</Text>}</Stack.Screen>
-          <Stack.Screen name="Form">{() => <AccountForm onSubmit={onSubmit} />}</Stack.Screen>
+          <Stack.Screen name="Form">
+            {() => <AccountForm onSubmit={onSubmit} onDiscard={onDiscard} />}
+          </Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </AdaptersContext>,
@@ -127,4 +135,13 @@ it('goes back when the user discards changes', async () => {
   await pressButtonAsync('Back');
 
   expect(screen.queryByText('New account')).toBeNull();
+});
+
+it('discards its changes when the user confirms a change of navigator', async () => {
+  const onDiscard = jest.fn();
+  await renderForm({ onDiscard });
+
+  await confirmNavigatorChange({ confirm: async () => true });
+
+  expect(onDiscard).toHaveBeenCalledTimes(1);
 });

@@ -1,16 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { i18n } from '../../i18n';
 
-let activeGuardCount = 0;
+const discardHandlers = new Set();
 
-/** A navigator that unmounts asks none of its screens, so whatever replaces one must check this first. */
-export function hasActiveDiscardGuard() {
-  return activeGuardCount > 0;
-}
-
-export function confirmDiscard(dialogs) {
+function confirmDiscard(dialogs) {
   return dialogs.confirm({
     title: i18n.t('form.discardTitle'),
     message: i18n.t('form.discardMessage'),
@@ -21,21 +16,33 @@ export function confirmDiscard(dialogs) {
 }
 
 /**
+ * A navigator that unmounts asks none of its screens, so call this before replacing one. Resolves to true
+ * if no change would be lost, or once the user has discarded the changes.
+ */
+export async function confirmNavigatorChange(dialogs) {
+  if (discardHandlers.size === 0) return true;
+  const isConfirmed = await confirmDiscard(dialogs);
+  if (isConfirmed) discardHandlers.forEach((handleDiscard) => handleDiscard());
+  return isConfirmed;
+}
+
+/**
  * Asks for confirmation before the screen is removed while `hasUnsavedChanges`, then calls `onDiscard`.
+ * `isDraftStored` means that the changes outlive the screen, so `confirmNavigatorChange` ignores them.
  * Returns `bypassGuard(navigate)`, for leaving right after a save.
  */
-export function useDiscardGuard(hasUnsavedChanges, onDiscard) {
+export function useDiscardGuard(hasUnsavedChanges, onDiscard, { isDraftStored = false } = {}) {
   const { dialogs } = useAdapters();
   const navigation = useNavigation();
   const isBypassedRef = useRef(false);
+  const discardChanges = useEffectEvent(() => onDiscard?.());
 
   useEffect(() => {
-    if (!hasUnsavedChanges) return undefined;
-    activeGuardCount += 1;
-    return () => {
-      activeGuardCount -= 1;
-    };
-  }, [hasUnsavedChanges]);
+    if (!hasUnsavedChanges || isDraftStored) return undefined;
+    const handleDiscard = () => discardChanges();
+    discardHandlers.add(handleDiscard);
+    return () => void discardHandlers.delete(handleDiscard);
+  }, [hasUnsavedChanges, isDraftStored]);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isBypassedRef.current) {

@@ -39,7 +39,7 @@ export function AnalysisEditor({ post, controller }) {
   const draft = getDraft(frameMs);
   const editor = useShapeEditor(draft, setDraft);
   const hasUnsavedDrafts = unsavedDrafts.length > 0;
-  useDiscardGuard(hasUnsavedDrafts, () => storeDrafts(post.id, []));
+  useDiscardGuard(hasUnsavedDrafts, () => storeDrafts(post.id, []), { isDraftStored: true });
 
   const name = post.player.first_name;
   const isPaused = frameMs !== null;

@@ -28,7 +28,9 @@ export function RosterScreen({ route }) {
   const players = session?.players ?? [];
   const draft = useRosterDraft(sessionId, players);
   const canMark = players.length > 0 && !session.cancelled_at;
-  useDiscardGuard(canMark && draft.changes.length > 0, () => discardRosterDraft(sessionId));
+  useDiscardGuard(canMark && draft.changes.length > 0, () => discardRosterDraft(sessionId), {
+    isDraftStored: true,
+  });
 
   return (
     <Screen

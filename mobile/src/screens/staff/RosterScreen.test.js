@@ -168,6 +168,19 @@ describe('unsaved marks', () => {
     expect(await screen.findByLabelText('Late, Hugo Martin')).toBeChecked();
   });
 
+  it('need no confirmation when a push takes a coach to the family tabs', async () => {
+    const parentCoach = buildAccount({ role: 'coach', players: [buildPlayer()] });
+    const { dialogs, pushNotifications } = await renderRoster({}, parentCoach);
+    pressControl('Late, Hugo Martin');
+
+    pushNotifications.tapPush(
+      buildPushData(parentCoach, buildNotification({ audience: 'family', session_id: null })),
+    );
+
+    await waitFor(() => expect(screen.queryByLabelText('Late, Hugo Martin')).not.toBeOnTheScreen());
+    expect(dialogs.confirm).not.toHaveBeenCalled();
+  });
+
   it('are cleared once the coach has discarded them', async () => {
     await renderRoster();
     pressControl('Late, Hugo Martin');
