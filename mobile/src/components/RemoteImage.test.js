@@ -10,15 +10,17 @@ const file = buildFile({ key: 'photo', kind: 'image' });
 const renewedFile = buildFile({ key: 'photo', kind: 'image', signature: 'second' });
 
 function renderImage(imageFile = file) {
-  render(<RemoteImage file={imageFile} label="Backhand" />, { wrapper: QueryProvider });
+  render(<RemoteImage file={imageFile} />, { wrapper: QueryProvider });
 }
 
 function failLoad() {
-  fireEvent(screen.getByTestId('remote-image'), 'error');
+  fireEvent(screen.getByTestId('remote-image', { hidden: true }), 'error');
 }
 
 function waitForUrl(expectedUrl) {
-  return waitFor(() => expect(screen.queryByTestId('remote-image')?.props.source.uri).toBe(expectedUrl));
+  return waitFor(() =>
+    expect(screen.queryByTestId('remote-image', { hidden: true })?.props.source.uri).toBe(expectedUrl),
+  );
 }
 
 beforeEach(() => mockData('GET /files/photo', renewedFile));
@@ -26,9 +28,9 @@ beforeEach(() => mockData('GET /files/photo', renewedFile));
 it('keeps its cache key when the URL is signed again', () => {
   renderImage();
 
-  screen.rerender(<RemoteImage file={renewedFile} label="Backhand" />);
+  screen.rerender(<RemoteImage file={renewedFile} />);
 
-  expect(screen.getByTestId('remote-image').props.source.cacheKey).toBe('photo/thumbnail');
+  expect(screen.getByTestId('remote-image', { hidden: true }).props.source.cacheKey).toBe('photo/thumbnail');
 });
 
 it('fetches the URL of a file that has only a key', async () => {
@@ -73,7 +75,7 @@ it('discards a renewal when its row is recycled for another file', async () => {
   failLoad();
   await waitForUrl(renewedFile.thumbnail_url);
 
-  screen.rerender(<RemoteImage file={otherFile} label="Volley" />);
+  screen.rerender(<RemoteImage file={otherFile} />);
 
   await waitForUrl(otherFile.thumbnail_url);
 });
