@@ -81,13 +81,21 @@ describe('in a club', () => {
   });
 });
 
-it('notifies a coach whose child plays once, and lists the announcement in both capacities', async () => {
+it('notifies a coach whose child plays once', async () => {
   const club = await createClubFixture(server);
   const parentCoach = await createGuardian(server, club, { role: 'coach' });
 
   await createAnnouncement(club.admin);
 
   expect(await listNotifications(parentCoach)).toHaveLength(1);
+});
+
+it('lists an announcement in both capacities for a coach whose child plays', async () => {
+  const club = await createClubFixture(server);
+  const parentCoach = await createGuardian(server, club, { role: 'coach' });
+
+  await createAnnouncement(club.admin);
+
   expect(await listAnnouncements(parentCoach)).toMatchObject([
     { is_staff_recipient: true, player_ids: [club.player.id] },
   ]);

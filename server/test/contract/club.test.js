@@ -115,13 +115,17 @@ describe('players', () => {
     expectFields('groupMember', [members[1]]);
   });
 
-  it('previews an import, then saves it', async () => {
+  it('previews an import without saving it', async () => {
     const file = 'Nom;Prénom;Date de naissance\nPetit;Noé;25/03/2014';
 
     expect(await previewImport(admin, file)).toMatchObject({ row_results: [{}], row_errors: [] });
     expect(await listPlayerNames(admin, { search: 'Petit' })).toEqual([]);
-    await saveImport(admin, file);
-    expect(await listPlayerNames(admin, { search: 'Petit' })).toEqual(['Noé']);
+  });
+
+  it('saves an import', async () => {
+    await saveImport(admin, 'Nom;Prénom;Date de naissance\nGarnier;Zoé;25/03/2014');
+
+    expect(await listPlayerNames(admin, { search: 'Garnier' })).toEqual(['Zoé']);
   });
 });
 
@@ -136,12 +140,16 @@ describe('sessions', () => {
     ]);
   });
 
-  it('creates a session without a title, and lists it without a filter', async () => {
-    const session = await createSession(club, { title: undefined });
+  it('creates a session without a title', async () => {
+    expectFields('session', [await createSession(club, { title: undefined })]);
+  });
+
+  it('lists sessions without a filter', async () => {
+    await createSession(club);
 
     const [listedSession] = await fetchData(family, '/sessions');
 
-    expectFields('session', [session, listedSession]);
+    expectFields('session', [listedSession]);
   });
 
   it('answers each attendance update with the attendance or an error', async () => {

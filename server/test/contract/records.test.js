@@ -110,13 +110,21 @@ it('opens a thread and sends a message', async () => {
   expectFields('message', [message, listedMessage]);
 });
 
-it('calls a player up for a tournament, and takes the answer', async () => {
+it('calls a player up for a tournament', async () => {
   const tournament = await createTournament(admin);
 
   const callUp = await createCallUp(admin, { player, tournament });
   const [listedCallUp] = await fetchData(family, '/callups', { player_id: player.id });
-  const answeredCallUp = await postData(family, `/callups/${callUp.id}/answer`, { status: 'accepted' });
 
   expectFields('tournament', [tournament]);
-  expectFields('callUp', [callUp, listedCallUp, answeredCallUp]);
+  expectFields('callUp', [callUp, listedCallUp]);
+});
+
+it('answers a call-up', async () => {
+  const tournament = await createTournament(admin, { name: 'Open de Quimper' });
+  const callUp = await createCallUp(admin, { player, tournament });
+
+  const answeredCallUp = await postData(family, `/callups/${callUp.id}/answer`, { status: 'accepted' });
+
+  expectFields('callUp', [answeredCallUp]);
 });

@@ -82,10 +82,16 @@ describe('an assessment', () => {
     return { ...club, assessment: await getData(postAssessment(club.coach, club.player, fields)) };
   }
 
-  it('keeps trailing spaces, and replaces control characters', async () => {
-    const { assessment } = await createDraftFixture({ content: { summary: 'Pasted\u0000text,\n\nand ' } });
+  it('keeps trailing spaces', async () => {
+    const { assessment } = await createDraftFixture({ content: { summary: 'Good serve,\n\nand ' } });
 
-    expect(assessment.content.summary).toBe('Pasted text,\n\nand ');
+    expect(assessment.content.summary).toBe('Good serve,\n\nand ');
+  });
+
+  it('replaces control characters', async () => {
+    const { assessment } = await createDraftFixture({ content: { summary: 'Pasted\u0000text' } });
+
+    expect(assessment.content.summary).toBe('Pasted text');
   });
 
   it('keeps the texts of two coaches who save the same section at once', async () => {

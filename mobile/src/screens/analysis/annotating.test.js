@@ -76,12 +76,18 @@ describe('drawing', () => {
     expect(screen.getByText('A frame can have up to 20 drawings.')).toBeOnTheScreen();
   });
 
-  it("shows another author's annotation, but cannot select it", async () => {
+  it("shows another author's annotation", async () => {
     await renderAnalysis('coach', [{ author_id: 'other', author_name: 'Anne Perrin' }]);
+
+    expect(await screen.findByText('Anne Perrin · Bend more.')).toBeOnTheScreen();
+  });
+
+  it("cannot select another author's annotation", async () => {
+    await renderAnalysis('coach', [{ author_id: 'other', author_name: 'Anne Perrin' }]);
+    await screen.findByText('Anne Perrin · Bend more.');
 
     await fireTap('stage-tap', { x: 125, y: 90 });
 
-    expect(screen.getByText('Anne Perrin · Bend more.')).toBeOnTheScreen();
     expect(screen.queryByTestId('shape-handle')).not.toBeOnTheScreen();
   });
 });

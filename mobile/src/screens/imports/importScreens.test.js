@@ -208,14 +208,22 @@ describe('an unknown class', () => {
 });
 
 describe('saving', () => {
-  it("sends the preview's checksum, then offers the invitations", async () => {
+  it("sends the preview's checksum", async () => {
+    mockImportPreview();
+    await renderImport();
+
+    await pressText('Import 1 player');
+
+    await waitFor(() => expect(getLastImportParams()).toEqual({ checksum: 'abc123', dry_run: 'false' }));
+  });
+
+  it('offers to invite the new families', async () => {
     mockImportPreview({ summary: { new_account_count: 1 } });
     await renderImport();
 
     await pressText('Import 1 player');
 
     expect(await screen.findByText('Invite the families')).toBeOnTheScreen();
-    expect(getLastImportParams()).toEqual({ checksum: 'abc123', dry_run: 'false' });
   });
 
   it('asks first when rows are left out', async () => {

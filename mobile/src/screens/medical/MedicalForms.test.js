@@ -151,7 +151,7 @@ describe('editing a document', () => {
     await pressLabel('Edit document');
   }
 
-  it('sends only the corrected date, and shows it', async () => {
+  it('shows the corrected date', async () => {
     await renderEditForm();
     mockData('PATCH /medical/first', buildMedicalDocument({ valid_until: '2027-09-30' }));
     await pickValidUntil('2027-09-30');
@@ -159,6 +159,16 @@ describe('editing a document', () => {
     await pressText('Save');
 
     expect(await screen.findByText('Valid until 30 Sep 2027')).toBeOnTheScreen();
+  });
+
+  it('sends only the corrected date', async () => {
+    await renderEditForm();
+    mockData('PATCH /medical/first', buildMedicalDocument({ valid_until: '2027-09-30' }));
+    await pickValidUntil('2027-09-30');
+
+    await pressText('Save');
+
+    await screen.findByText('Valid until 30 Sep 2027');
     expect(listRequestBodies('PATCH /medical/first')).toEqual([{ valid_until: '2027-09-30' }]);
   });
 

@@ -129,7 +129,7 @@ describe('the read position', () => {
     await expectRequestBodies(route, [{ sequence: 1 }, { sequence: 2 }]);
   });
 
-  it('clears the tab’s count offline, and is sent on reconnection', async () => {
+  async function readThreadOffline() {
     const server = mockThread(['Court 5'], buildCoachThread({ unread_count: 1 }));
     mockData('GET /threads/unread-count', { family: 3, staff: 0 });
     await renderApp({ account: family });
@@ -140,9 +140,20 @@ describe('the read position', () => {
     await pressText('Court 5');
     await screen.findByText('New messages');
     await pressLabel('Back');
+    return server;
+  }
+
+  it('clears the tab’s count offline', async () => {
+    await readThreadOffline();
 
     expect(await screen.findByLabelText('Messages, 2 unread')).toBeOnTheScreen();
+  });
+
+  it('is sent on reconnection', async () => {
+    const server = await readThreadOffline();
+
     setOnline(true);
+
     await expectRequestBodies(`POST ${server.path}/read`, [{ sequence: 1 }]);
   });
 });

@@ -126,18 +126,26 @@ describe('the editor', () => {
 });
 
 describe('when another editor acted first', () => {
-  it('merges both edits for review, and saves them over the new version', async () => {
+  async function saveConflictingEdit() {
     await openEditor();
     await pressLabel('Plank');
     mockData(LIST_ROUTE, [{ ...PROGRAMME, version: 2, exercises: [{ ...SPRINTS, sets: 5 }] }]);
     mockError(UPDATE_ROUTE, 409, 'EDIT_CONFLICT');
-
     await saveProgramme();
-
-    expect(await screen.findByText(/^Sofia Benali saved first.* Removed: Wall sit\.$/)).toBeOnTheScreen();
+    await screen.findByText(/^Sofia Benali saved first/);
     await screen.findByRole('button', { name: 'Save', busy: false });
-    expect(screen.getAllByRole('alert')).toHaveLength(1);
+  }
+
+  it('explains the merge in a single alert', async () => {
+    await saveConflictingEdit();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Sofia Benali saved first.* Removed: Wall sit\.$/);
+  });
+
+  it('saves both edits over the new version', async () => {
+    await saveConflictingEdit();
     mockData(UPDATE_ROUTE, PROGRAMME);
+
     expect(await saveProgramme()).toEqual({
       version: 2,
       exercises: [{ ...SPRINTS, sets: 5 }, expect.objectContaining({ name: 'Plank' })],
