@@ -15,12 +15,13 @@ function confirmDiscard(dialogs) {
   });
 }
 
-/**
- * A navigator that unmounts asks none of its screens, so call this before replacing one. Resolves to true
- * if no change would be lost, or once the user has discarded the changes.
- */
+/** A navigator that unmounts asks none of its screens, so whatever replaces one must check this first. */
+export function hasActiveDiscardGuard() {
+  return discardHandlers.size > 0;
+}
+
+/** Resolves to true once the user has discarded the changes of every screen. */
 export async function confirmNavigatorChange(dialogs) {
-  if (discardHandlers.size === 0) return true;
   const isConfirmed = await confirmDiscard(dialogs);
   if (isConfirmed) discardHandlers.forEach((handleDiscard) => handleDiscard());
   return isConfirmed;

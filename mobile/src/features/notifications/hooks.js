@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { confirmNavigatorChange } from '../../components/form/useDiscardGuard';
+import { confirmNavigatorChange, hasActiveDiscardGuard } from '../../components/form/useDiscardGuard';
 import { getAudience, useAccountStore } from '../../services/accountStore';
 import { useCursorList } from '../../services/pagination';
 import { invalidateResources } from '../../services/queryClient';
@@ -36,7 +36,8 @@ function shouldShowPush(pushData) {
 }
 
 async function openPush(dialogs, pushData) {
-  if (getTargetAudience(pushData) === getAudience() || (await confirmNavigatorChange(dialogs))) {
+  const isDiscardingChanges = getTargetAudience(pushData) !== getAudience() && hasActiveDiscardGuard();
+  if (!isDiscardingChanges || (await confirmNavigatorChange(dialogs))) {
     openNotification({ ...pushData, id: pushData.notification_id });
   }
 }
