@@ -10,7 +10,7 @@ export const SAMPLE_LINE = {
 };
 
 /** Saves a line at 1200 ms unless `fields` say otherwise. Resolves to the response. */
-export function sendAnnotation(account, post, fields) {
+export function postAnnotation(account, post, fields) {
   return account.client.post(`/media/posts/${post.id}/annotations`, {
     frame_ms: 1200,
     shapes: [SAMPLE_LINE],
@@ -19,7 +19,7 @@ export function sendAnnotation(account, post, fields) {
 }
 
 export function createAnnotation(account, post, fields) {
-  return getData(sendAnnotation(account, post, fields));
+  return getData(postAnnotation(account, post, fields));
 }
 
 export function listAnnotations(account, post) {

@@ -12,7 +12,7 @@ import { createComment, createPost } from './postFixtures.js';
 import { createRankingEntry, createResult } from './resultFixtures.js';
 import { postAssessment, postObjective, postRemark, postReview } from './reviewFixtures.js';
 import { createSeries, createSession, sendAttendanceUpdate } from './sessionFixtures.js';
-import { formGroup } from './sharingFixtures.js';
+import { createGroup } from './sharingFixtures.js';
 import { answerCallUp, createCallUp, createProgrammeEntry, createTournament } from './tournamentFixtures.js';
 import { createPhysicalProgramme, createTrainingLog } from './trainingFixtures.js';
 
@@ -30,7 +30,7 @@ async function createScheduleRecords(fixture) {
 }
 
 async function createGroupRecords({ coach, specialist, player }, session) {
-  const group = await formGroup(coach, player, { members: [specialist] });
+  const group = await createGroup(coach, player, { members: [specialist] });
   await sendText(specialist, await getGroupThread(specialist, group));
   return {
     group,

@@ -4,7 +4,7 @@ import { uploadAudio, uploadImage, uploadVideo } from './fileFixtures.js';
 const UPLOADERS_BY_KIND = { photo: uploadImage, video: uploadVideo, voice: uploadAudio };
 
 /** Posts `file_key`, by default a new sample of `kind`, to the player's feed. Resolves to the response. */
-export async function sendPost(account, player, { kind = 'photo', file_key, ...fields } = {}) {
+export async function postMediaPost(account, player, { kind = 'photo', file_key, ...fields } = {}) {
   return account.client.post('/media/posts', {
     player_id: player.id,
     kind,
@@ -14,19 +14,19 @@ export async function sendPost(account, player, { kind = 'photo', file_key, ...f
 }
 
 export function createPost(account, player, fields) {
-  return getData(sendPost(account, player, fields));
+  return getData(postMediaPost(account, player, fields));
 }
 
 export function listPosts(account, player, filters) {
   return getData(account.client.get('/media/posts', { player_id: player.id, ...filters }));
 }
 
-export function sendComment(account, post, body = 'Well played!') {
+export function postComment(account, post, body = 'Well played!') {
   return account.client.post(`/media/posts/${post.id}/comments`, { body });
 }
 
 export function createComment(account, post, body) {
-  return getData(sendComment(account, post, body));
+  return getData(postComment(account, post, body));
 }
 
 export function listComments(account, post) {

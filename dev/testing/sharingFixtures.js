@@ -19,8 +19,8 @@ export function revokeShare({ admin, player }, organisation) {
   return getData(deleteShare(admin, player, organisation));
 }
 
-/** Creates a sharing group around `player`, in the organisation of its only member. Returns its id. */
-export async function createSharingGroup(server, player, member) {
+/** Inserts a sharing group around `player`, in the organisation of its only member. Returns its id. */
+export async function insertGroup(server, player, member) {
   const { group_id } = await server.database.owner.query(
     `
       WITH sharing_group AS (
@@ -36,7 +36,7 @@ export async function createSharingGroup(server, player, member) {
 }
 
 /** Creates a sharing group through the API, as `coach`, and adds each account of `members`. */
-export async function formGroup(coach, player, { members = [], ...fields } = {}) {
+export async function createGroup(coach, player, { members = [], ...fields } = {}) {
   let group = await getData(
     coach.client.post('/groups', { player_id: player.id, name: 'Team Léa', ...fields }),
   );

@@ -5,7 +5,7 @@ import { createAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { readSample } from '@tamis/dev/testing/sampleFiles.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { openRoster, openSessionFiles, pickSessionFiles } from '../support/attachments.js';
 import { switchPlayer } from '../support/family.js';
 import { toChosenFile } from '../support/files.js';
@@ -51,7 +51,7 @@ scene('attachments of a group', async ({ launchApp, captureScreen }) => {
 scene('many attachments of a group', async ({ launchApp, server, captureScreen, t }) => {
   const club = await createClubFixture(server);
   const specialist = await createActiveAccount(server, club.organisation, { role: 'specialist' });
-  const group = await formGroup(club.admin, club.player, { members: [specialist] });
+  const group = await createGroup(club.admin, club.player, { members: [specialist] });
   const session = await createSession(club);
   await Promise.all(
     Array.from({ length: 4 }, () => createAttachment(club.admin, session, { group_id: group.id })),
@@ -75,7 +75,7 @@ scene('attaching pictures', async ({ launchApp, server, captureScreen, t }) => {
   const club = await createClubFixture(server);
   const teammate = await createPlayer(club.admin, { first_name: 'Éloïse', last_name: 'Świątek-N’Diaye' });
   const session = await createSession(club, { player_ids: [club.player.id, teammate.id] });
-  await formGroup(club.admin, club.player, { members: [club.coach] });
+  await createGroup(club.admin, club.player, { members: [club.coach] });
   await club.family.client.post(`/players/${club.player.id}/consent`, { media_consent: 'refused' });
   const page = await launchApp(club.coach, { timezoneId: getMiddayTimeZone() });
   await openSessionFiles(page, session.title);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
@@ -8,7 +8,7 @@ import { openPlayerTraining } from '../support/training.js';
 
 test('a training log added offline reaches the coach', async ({ launchApp, server }) => {
   const { coach, family, player } = await createClubFixture(server);
-  await createSharingGroup(server, player, coach);
+  await insertGroup(server, player, coach);
   const timezoneId = getMiddayTimeZone();
   const coachPage = await launchApp(coach, { timezoneId });
   await openPlayerTraining(coachPage, 'Léa Martin');

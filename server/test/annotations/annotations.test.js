@@ -1,8 +1,8 @@
 import {
   createAnnotation,
   listAnnotations,
+  postAnnotation,
   SAMPLE_LINE,
-  sendAnnotation,
 } from '@tamis/dev/testing/annotationFixtures.js';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createPost } from '@tamis/dev/testing/postFixtures.js';
@@ -27,7 +27,7 @@ async function createVideoPost() {
 }
 
 function annotateFrames(frameTimes) {
-  return Promise.all(frameTimes.map((frame_ms) => sendAnnotation(club.coach, post, { frame_ms })));
+  return Promise.all(frameTimes.map((frame_ms) => postAnnotation(club.coach, post, { frame_ms })));
 }
 
 describe('saving', () => {
@@ -44,7 +44,7 @@ describe('saving', () => {
   });
 
   it('accepts a note without shapes', async () => {
-    const response = await sendAnnotation(club.coach, post, { shapes: [], note: 'Good toss.' });
+    const response = await postAnnotation(club.coach, post, { shapes: [], note: 'Good toss.' });
 
     expect(response.status).toBe(201);
   });
@@ -52,7 +52,7 @@ describe('saving', () => {
   it("replaces the author's annotation of the same frame", async () => {
     const { id } = await createAnnotation(club.coach, post, { note: 'First' });
 
-    const response = await sendAnnotation(club.coach, post, { shapes: [], note: 'Second' });
+    const response = await postAnnotation(club.coach, post, { shapes: [], note: 'Second' });
 
     expect(response.status).toBe(200);
     expect(await listAnnotations(club.coach, post)).toMatchObject([{ id, shapes: [], note: 'Second' }]);
@@ -109,7 +109,7 @@ describe('validation', () => {
     ['a note of 501 characters', { note: 'a'.repeat(501) }],
     ['a NUL in the note', { note: 'a\0b' }],
   ])('rejects %s', async (_description, fields) => {
-    expect((await sendAnnotation(club.coach, post, fields)).status).toBe(422);
+    expect((await postAnnotation(club.coach, post, fields)).status).toBe(422);
   });
 
   it.each([
@@ -122,7 +122,7 @@ describe('validation', () => {
     ['a negative coordinate', { points: [POINT, { x: 0, y: -0.01 }] }],
     ['a null coordinate', { points: [POINT, { x: 0, y: null }] }],
   ])('rejects a shape with %s', async (_description, fields) => {
-    const response = await sendAnnotation(club.coach, post, { shapes: [{ ...SAMPLE_LINE, ...fields }] });
+    const response = await postAnnotation(club.coach, post, { shapes: [{ ...SAMPLE_LINE, ...fields }] });
 
     expect(response.status).toBe(422);
   });
@@ -130,7 +130,7 @@ describe('validation', () => {
   it('rejects a photo', async () => {
     const photo = await createPost(club.coach, club.player);
 
-    expect((await sendAnnotation(club.coach, photo, { frame_ms: 0 })).status).toBe(422);
+    expect((await postAnnotation(club.coach, photo, { frame_ms: 0 })).status).toBe(422);
   });
 });
 
@@ -152,7 +152,7 @@ describe('after 52 concurrent saves', () => {
   it('still accepts an edit', async () => {
     const [{ frame_ms }] = await listAnnotations(club.coach, post);
 
-    expect((await sendAnnotation(club.coach, post, { frame_ms, note: 'Edited' })).status).toBe(200);
+    expect((await postAnnotation(club.coach, post, { frame_ms, note: 'Edited' })).status).toBe(200);
   });
 });
 

@@ -1,4 +1,4 @@
-import { createAnnotation, listAnnotations, sendAnnotation } from '@tamis/dev/testing/annotationFixtures.js';
+import { createAnnotation, listAnnotations, postAnnotation } from '@tamis/dev/testing/annotationFixtures.js';
 import { createPost } from '@tamis/dev/testing/postFixtures.js';
 import { createSharedPlayerFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -90,7 +90,7 @@ describe('in one club', () => {
       const writers = await filterAccountNames(
         club,
         CALLERS,
-        async (account) => (await sendAnnotation(account, post, { frame_ms: 33 })).status === 201,
+        async (account) => (await postAnnotation(account, post, { frame_ms: 33 })).status === 201,
       );
 
       expect(writers).toEqual(expectedWriters);
@@ -170,7 +170,7 @@ describe('for a player shared with a committee and a league', () => {
   });
 
   it("refuses the committee's annotation of the club's video", async () => {
-    expect((await sendAnnotation(committee.admin, clubPost)).status).toBe(403);
+    expect((await postAnnotation(committee.admin, clubPost)).status).toBe(403);
   });
 
   it('refuses it in SQL', async () => {

@@ -3,7 +3,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { downloadFile, uploadAudio, uploadImage, uploadVideo } from '@tamis/dev/testing/fileFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
 import { collectEvents } from '../support/events.js';
@@ -83,7 +83,7 @@ describe('attaching', () => {
   });
 
   it('refuses an archived group', async () => {
-    const group = await formGroup(club.coach, club.player);
+    const group = await createGroup(club.coach, club.player);
     await createAttachment(club.coach, session, { group_id: group.id });
     await getData(club.coach.client.delete(`/groups/${group.id}`));
 
@@ -140,7 +140,7 @@ describe('listing', () => {
   });
 
   it("lists a group's attachments across sessions", async () => {
-    const group = await formGroup(club.coach, club.player, { members: [club.osteopath] });
+    const group = await createGroup(club.coach, club.player, { members: [club.osteopath] });
     await createAttachment(club.coach, session, { group_id: group.id });
     await createAttachment(club.coach, club.session, { group_id: group.id });
 

@@ -2,7 +2,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
 import { uploadImage, uploadPdf } from '@tamis/dev/testing/fileFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createSharedPlayerFixture, formGroup, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createAttachmentFixture, listAttachments } from '../support/attachments.js';
 import { deleteMember } from '../support/groups.js';
@@ -238,7 +238,7 @@ describe('across a share', () => {
 
   it('hides a group attachment from its author once the share is revoked', async () => {
     const { club, committee, session } = await createCommitteeSession();
-    const group = await formGroup(committee.admin, committee.player);
+    const group = await createGroup(committee.admin, committee.player);
     await createAttachment(committee.admin, session, { group_id: group.id });
 
     await revokeShare(club, committee.organisation);

@@ -5,7 +5,7 @@ import {
   createSession,
   sendAttendanceUpdate,
 } from '@tamis/dev/testing/sessionFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { createSessionFixture } from '../support/attendance.js';
 import { listRoster, sendAttendanceUpdates } from '../support/records.js';
@@ -69,7 +69,7 @@ describe('staff marks', () => {
   it("ignores a specialist of the player's group", async () => {
     const { organisation, session, player } = await createSessionFixture(server);
     const specialist = await createActiveAccount(server, organisation, { role: 'specialist' });
-    await createSharingGroup(server, player, specialist);
+    await insertGroup(server, player, specialist);
 
     await sendAttendanceUpdate(specialist, { session, player, status: 'excused' });
 

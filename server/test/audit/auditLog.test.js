@@ -7,8 +7,8 @@ import {
 } from '@tamis/dev/testing/clubFixtures.js';
 import { readAuditLog } from '@tamis/dev/testing/dataRightsFixtures.js';
 import {
+  createGroup,
   createLeagueFixture,
-  formGroup,
   revokeShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
@@ -81,7 +81,7 @@ describe('the audit log records', () => {
 
     await setClubCoach(club, coach);
     await setClubCoach(club, null);
-    const group = await formGroup(admin, player, { members: [coach] });
+    const group = await createGroup(admin, player, { members: [coach] });
     await admin.client.delete(`/groups/${group.id}/members/${coach.id}`);
     await sharePlayer(club, committee.organisation);
     await revokeShare(club, committee.organisation);

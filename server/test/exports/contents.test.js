@@ -7,7 +7,7 @@ import { downloadExport } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { downloadFile } from '@tamis/dev/testing/fileFixtures.js';
 import { postAssessment, postRemark } from '@tamis/dev/testing/reviewFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { formGroup, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, revokeShare, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { EXPORT_QUERIES } from '../../repos/exports.repo.js';
 import { createGuardian } from '../support/roles.js';
@@ -38,7 +38,7 @@ function listFilePaths(entries) {
 async function createSiblingSession() {
   const { coach, player } = club;
   const session = await createSession(club, { player_ids: [player.id, sibling.id] });
-  const group = await formGroup(coach, sibling, { name: 'Team Gwendal' });
+  const group = await createGroup(coach, sibling, { name: 'Team Gwendal' });
   await createAttachment(coach, session, { audience: 'families' });
   await createAttachment(coach, session, { audience: 'staff' });
   await createAttachment(coach, session, { group_id: group.id });

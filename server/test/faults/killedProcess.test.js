@@ -1,6 +1,6 @@
 import { createApiClient } from '@tamis/dev/testing/apiClient.js';
 import { uploadImage } from '@tamis/dev/testing/fileFixtures.js';
-import { listPosts, sendPost } from '@tamis/dev/testing/postFixtures.js';
+import { listPosts, postMediaPost } from '@tamis/dev/testing/postFixtures.js';
 import { describe, expect, it } from 'vitest';
 import {
   createBlockingHandler,
@@ -30,12 +30,12 @@ describe('SIGKILL', () => {
 
     await interruptRequest(
       server,
-      () => sendPost(coach, player, { file_key }).catch(() => null),
+      () => postMediaPost(coach, player, { file_key }).catch(() => null),
       server.kill,
     );
     const { url } = await startSecondProcess(server);
     const reconnectedCoach = { client: createApiClient(url, coach.token) };
-    await sendPost(reconnectedCoach, player, { file_key });
+    await postMediaPost(reconnectedCoach, player, { file_key });
 
     expect(await listPosts(reconnectedCoach, player)).toHaveLength(1);
     expect(await getOutcome()).toMatchObject({ pushTitles: ['New photo of Léa'] });

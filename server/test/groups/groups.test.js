@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
@@ -39,13 +39,13 @@ describe('creating a group', () => {
     const { organisation, player } = await createClubFixture(server);
     const creator = await createActiveAccount(server, organisation, { role: 'section_head', locale: 'fr' });
 
-    expect(await formGroup(creator, player)).toMatchObject({ members: [{ role_label: 'Entraîneur' }] });
+    expect(await createGroup(creator, player)).toMatchObject({ members: [{ role_label: 'Entraîneur' }] });
   });
 
   it('notifies the guardians', async () => {
     const { admin, family, player } = await createClubFixture(server);
 
-    const group = await formGroup(admin, player);
+    const group = await createGroup(admin, player);
 
     expect(await listNotifications(family)).toMatchObject([
       { type: 'group_created', subject_id: group.id, data: { member_name: 'Marc Girard' } },
@@ -68,7 +68,7 @@ describe('listing groups', () => {
   beforeAll(async () => {
     club = await createGroupFixture(server);
     hugo = await createPlayer(club.admin, { first_name: 'Hugo' });
-    await formGroup(club.admin, hugo, { name: 'Équipe Hugo' });
+    await createGroup(club.admin, hugo, { name: 'Équipe Hugo' });
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createSharedPlayerFixture, formGroup, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, createSharedPlayerFixture, revokeShare } from '@tamis/dev/testing/sharingFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
 import { canWriteAs } from '../support/policies.js';
@@ -86,7 +86,7 @@ describe('roles that write groups through the API', () => {
     const club = await createGroupFixture(server);
 
     const statuses = await collectStatuses(club, CALLERS, async ({ client }) => {
-      const group = await formGroup(club.coach, club.player, { members: [club.osteopath] });
+      const group = await createGroup(club.coach, club.player, { members: [club.osteopath] });
       return client.delete(`/groups/${group.id}`);
     });
 
@@ -135,7 +135,7 @@ describe('accounts that the policies let write groups', () => {
 describe("a committee's group around a shared player", () => {
   async function createCommitteeFixture() {
     const { club, committee } = await createSharedPlayerFixture(server);
-    const group = await formGroup(committee.admin, club.player, { members: [committee.coach] });
+    const group = await createGroup(committee.admin, club.player, { members: [committee.coach] });
     return { club, committee, group };
   }
 

@@ -9,7 +9,7 @@ import {
 import {
   createLeagueFixture,
   createSharedPlayerFixture,
-  createSharingGroup,
+  insertGroup,
   revokeShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
@@ -93,7 +93,7 @@ describe('eligible readers', () => {
     const { club, committee, league } = await createSharedPlayerFixture(server);
     await sharePlayer(club, league.organisation);
     const doctor = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
-    await createSharingGroup(server, club.player, doctor);
+    await insertGroup(server, club.player, doctor);
 
     const readers = await listEligibleReaders(doctor, club.player);
 

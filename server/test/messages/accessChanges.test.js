@@ -13,8 +13,8 @@ import {
   sendText,
 } from '@tamis/dev/testing/messageFixtures.js';
 import {
+  createGroup,
   createLeagueFixture,
-  formGroup,
   revokeShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
@@ -44,14 +44,14 @@ async function createUnlinkScenario() {
 async function createRemovalScenario() {
   const { organisation, coach, family, player } = await createThreadFixture(server);
   const participant = await createActiveAccount(server, organisation, { role: 'section_head' });
-  const group = await formGroup(coach, player, { members: [participant] });
+  const group = await createGroup(coach, player, { members: [participant] });
   const thread = await getGroupThread(coach, group);
   return { family, participant, thread, endAccess: () => getData(deleteMember(coach, group, participant)) };
 }
 
 async function createArchiveScenario() {
   const { coach, family, player } = await createThreadFixture(server);
-  const group = await formGroup(coach, player);
+  const group = await createGroup(coach, player);
   const thread = await getGroupThread(coach, group);
   return {
     family,
@@ -167,7 +167,7 @@ it('closes the thread of a suspended coach, and still names the coach', async ()
 
 it('keeps a former teacher who shares a group with the player', async () => {
   const club = await createThreadFixture(server);
-  await formGroup(club.coach, club.player);
+  await createGroup(club.coach, club.player);
 
   await setClubCoach(club, null);
 
@@ -176,7 +176,7 @@ it('keeps a former teacher who shares a group with the player', async () => {
 
 it("drops a former teacher once the player's group is archived", async () => {
   const club = await createThreadFixture(server);
-  const group = await formGroup(club.coach, club.player);
+  const group = await createGroup(club.coach, club.player);
   // A group without content is deleted, not archived.
   await sendText(club.coach, await getGroupThread(club.coach, group));
   await setClubCoach(club, null);

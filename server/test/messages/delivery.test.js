@@ -5,7 +5,7 @@ import {
   markRead,
   sendText,
 } from '@tamis/dev/testing/messageFixtures.js';
-import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { listMessageNotifications, listMessagePushes } from '../support/messages.js';
@@ -88,7 +88,7 @@ describe('pushes', () => {
   it('reaches a group member who is also the guardian once, as family', async () => {
     const club = await createThreadFixture(server);
     const father = await createGuardian(server, club, { role: 'coach' });
-    const group = await formGroup(club.coach, club.player, { members: [father] });
+    const group = await createGroup(club.coach, club.player, { members: [father] });
 
     await sendText(club.coach, await getGroupThread(club.coach, group));
 

@@ -9,7 +9,7 @@ import {
   sendText,
 } from '@tamis/dev/testing/messageFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, createLeagueFixture, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture } from '../support/groups.js';
@@ -166,14 +166,14 @@ describe('the thread of a sharing group', () => {
 
   it('does not keep a group from being deleted while it is empty', async () => {
     const { coach, player } = await createThreadFixture(server);
-    const group = await formGroup(coach, player);
+    const group = await createGroup(coach, player);
 
     expect(await getData(coach.client.delete(`/groups/${group.id}`))).toBeNull();
   });
 
   it('is content of its group once it has a message', async () => {
     const { coach, player } = await createThreadFixture(server);
-    const group = await formGroup(coach, player);
+    const group = await createGroup(coach, player);
 
     await sendText(coach, await getGroupThread(coach, group));
 
@@ -191,7 +191,7 @@ describe('the thread list of a coach who is also a parent', () => {
     const daughter = await createPlayer(admin, { first_name: 'Zoé', last_name: 'Roche', guardians: [coach] });
     threads = {
       pupil: club.thread,
-      group: await getGroupThread(coach, await formGroup(coach, club.player, { name: 'Care team' })),
+      group: await getGroupThread(coach, await createGroup(coach, club.player, { name: 'Care team' })),
       daughter: await openThread(admin, daughter),
     };
     await sendText(admin, threads.daughter);

@@ -3,9 +3,9 @@ import { archivePlayer, createActiveAccount, createClubFixture } from '@tamis/de
 import { downloadExport } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import {
+  createGroup,
   createLeagueFixture,
   createSharedPlayerFixture,
-  formGroup,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
 import {
@@ -126,7 +126,7 @@ describe('restoring', () => {
   it("gives no access back to a sharing group's members", async () => {
     const club = await createClubFixture(server);
     const specialist = await createActiveAccount(server, club.organisation, { role: 'specialist' });
-    await formGroup(club.admin, club.player, { members: [specialist] });
+    await createGroup(club.admin, club.player, { members: [specialist] });
     await archivePlayer(club);
 
     await restorePlayer(club);

@@ -3,7 +3,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { archivePlayer, createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { saveImport } from '@tamis/dev/testing/importFixtures.js';
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createLeagueFixture, formGroup, postShare } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, createLeagueFixture, postShare } from '@tamis/dev/testing/sharingFixtures.js';
 import {
   createCallUp,
   createProgrammeEntry,
@@ -107,7 +107,7 @@ describe('an archived player', () => {
   it.each([
     ['a session', (club) => createSession(club)],
     ['a class', (club) => createSeries(club)],
-    ['a sharing group', ({ admin, player }) => formGroup(admin, player)],
+    ['a sharing group', ({ admin, player }) => createGroup(admin, player)],
     ['a call-up', ({ admin, player, tournament }) => createCallUp(admin, { player, tournament })],
     ['a tournament', ({ admin, player, tournament }) => createProgrammeEntry(admin, { player, tournament })],
   ])('is refused for %s', async (_description, createRecord) => {

@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createActiveAccount, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { countVisibleRows } from '../support/policies.js';
@@ -20,7 +20,7 @@ beforeAll(async () => {
   club = await createRolesFixture(server);
   club.coachParent = await createGuardian(server, club, { role: 'coach', display_name: 'Paul Martin' });
   club.groupCoach = await createActiveAccount(server, club.organisation, { role: 'coach' });
-  await createSharingGroup(server, club.player, club.groupCoach);
+  await insertGroup(server, club.player, club.groupCoach);
   hugo = await createPlayer(club.admin, {
     first_name: 'Hugo',
     last_name: 'Bernard',

@@ -4,7 +4,7 @@ import {
   createOrganisation,
 } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { MISSING_GRANT, queryAs } from '../support/policies.js';
 import { setUpServer } from '../support/server.js';
@@ -68,7 +68,7 @@ describe('request connection', () => {
   it('sees no row outside a request transaction, after serving requests', async () => {
     const club = await createClubFixture(server);
     await createSeries(club);
-    await createSharingGroup(server, club.player, club.coach);
+    await insertGroup(server, club.player, club.coach);
     await sendAttendanceUpdate(club.coach, {
       session: await createSession(club),
       player: club.player,

@@ -7,7 +7,7 @@ import {
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import {
   createLeagueFixture,
-  createSharingGroup,
+  insertGroup,
   revokeShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
@@ -99,14 +99,14 @@ describe('a shared player', () => {
   it("shows the club's schedule to a specialist in a committee group", async () => {
     const { committee, player } = await createShareFixture();
     const specialist = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
-    await createSharingGroup(server, player, specialist);
+    await insertGroup(server, player, specialist);
 
     expect(await listOrganisers(specialist, player)).toEqual(['TC des Tilleuls', 'Comité du Finistère']);
   });
 
   it("keeps the club's sharing groups from the committee", async () => {
     const { club, committee, player } = await createShareFixture();
-    await createSharingGroup(server, player, club.coach);
+    await insertGroup(server, player, club.coach);
 
     expect(await countVisibleRows(server, committee.admin, ['sharing_groups', 'group_members'])).toEqual({
       sharing_groups: 0,
@@ -229,7 +229,7 @@ describe('revoking a share', () => {
   it("removes the recipient's access, to its own records too", async () => {
     const { club, committee, player, committeeSession } = await createShareFixture();
     await sendAttendanceUpdate(committee.coach, { session: committeeSession, player, status: 'present' });
-    await createSharingGroup(server, player, committee.admin);
+    await insertGroup(server, player, committee.admin);
 
     await revokeShare(club, committee.organisation);
 

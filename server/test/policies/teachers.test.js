@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { countVisibleRows } from '../support/policies.js';
@@ -59,7 +59,7 @@ describe('access to the full record', () => {
 
   it('ends when the sharing group is archived', async () => {
     const { coach, player } = await createClubFixture(server);
-    const groupId = await createSharingGroup(server, player, coach);
+    const groupId = await insertGroup(server, player, coach);
 
     await server.database.owner.query('UPDATE sharing_groups SET archived_at = now() WHERE id = $1', {
       bind: [groupId],
@@ -71,7 +71,7 @@ describe('access to the full record', () => {
   it('ends when the coach is given the family role', async () => {
     const club = await createClubFixture(server);
     await createSession(club, { starts_at: dayjs() });
-    await createSharingGroup(server, club.player, club.coach);
+    await insertGroup(server, club.player, club.coach);
 
     await club.admin.client.patch(`/accounts/${club.coach.id}`, { role: 'family' });
 

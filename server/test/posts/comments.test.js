@@ -1,5 +1,5 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createComment, createPost, sendComment } from '@tamis/dev/testing/postFixtures.js';
+import { createComment, createPost, postComment } from '@tamis/dev/testing/postFixtures.js';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createGroupFixture } from '../support/groups.js';
 import { canWriteAs } from '../support/policies.js';
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 describe('commenting', () => {
   it('returns the comment with its author', async () => {
-    const response = await sendComment(club.family, post, ' Bravo <Léa> 🎾\nMerci ');
+    const response = await postComment(club.family, post, ' Bravo <Léa> 🎾\nMerci ');
 
     expect(response.status).toBe(201);
     expect(response.body.data).toMatchObject({
@@ -37,7 +37,7 @@ describe('commenting', () => {
     ['a blank body', ' \n'],
     ['a body of 1,001 characters', 'a'.repeat(1001)],
   ])('refuses %s', async (_description, body) => {
-    expect((await sendComment(club.family, post, body)).status).toBe(422);
+    expect((await postComment(club.family, post, body)).status).toBe(422);
   });
 
   it("counts the post's comments", async () => {

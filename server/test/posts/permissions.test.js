@@ -4,8 +4,8 @@ import {
   createComment,
   createPost,
   listPosts,
-  sendComment,
-  sendPost,
+  postComment,
+  postMediaPost,
 } from '@tamis/dev/testing/postFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
@@ -111,7 +111,8 @@ describe('in one club', () => {
       const writers = await filterAccountNames(
         club,
         CALLERS,
-        async (account) => (await sendPost(account, club.player, { group_id: group?.id })).status === 201,
+        async (account) =>
+          (await postMediaPost(account, club.player, { group_id: group?.id })).status === 201,
       );
 
       expect(writers).toEqual(expectedWriters);
@@ -129,7 +130,7 @@ describe('in one club', () => {
       const writers = await filterAccountNames(
         club,
         CALLERS,
-        async (account) => (await sendComment(account, post)).status === 201,
+        async (account) => (await postComment(account, post)).status === 201,
       );
 
       expect(writers).toEqual(expectedReaders);
@@ -248,13 +249,13 @@ describe('after a change of access', () => {
     });
 
     it('refuses a post', async () => {
-      const response = await sendPost(club.coach, club.player, { group_id: club.group.id });
+      const response = await postMediaPost(club.coach, club.player, { group_id: club.group.id });
 
       expect(response.body.code).toBe('GROUP_ARCHIVED');
     });
 
     it('refuses a comment', async () => {
-      const response = await sendComment(club.family, club.post);
+      const response = await postComment(club.family, club.post);
 
       expect(response.body.code).toBe('GROUP_ARCHIVED');
     });

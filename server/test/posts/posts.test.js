@@ -1,7 +1,7 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { downloadFile, uploadAudio, uploadImage } from '@tamis/dev/testing/fileFixtures.js';
-import { createPost, listPosts, sendPost } from '@tamis/dev/testing/postFixtures.js';
+import { createPost, listPosts, postMediaPost } from '@tamis/dev/testing/postFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGroupFixture } from '../support/groups.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
@@ -32,7 +32,7 @@ function refuseConsent(player) {
 
 describe('creating a post', () => {
   it('returns the post with its author, player and file', async () => {
-    const response = await sendPost(club.coach, club.player, {
+    const response = await postMediaPost(club.coach, club.player, {
       kind: 'video',
       caption: ' Serve\nKnee bend ',
     });
@@ -68,7 +68,7 @@ describe('creating a post', () => {
   });
 
   it('refuses a file of another kind', async () => {
-    const response = await sendPost(club.coach, club.player, {
+    const response = await postMediaPost(club.coach, club.player, {
       kind: 'voice',
       file_key: await uploadImage(club.coach),
     });
@@ -85,22 +85,22 @@ describe('creating a post', () => {
   ])('refuses %s', async (_description, fields) => {
     const file_key = crypto.randomUUID();
 
-    const response = await sendPost(club.coach, club.player, { kind: 'voice', file_key, ...fields });
+    const response = await postMediaPost(club.coach, club.player, { kind: 'voice', file_key, ...fields });
 
     expect(response.body.code).toBe('VALIDATION_FAILED');
   });
 
   it("refuses another player's group", async () => {
-    const response = await sendPost(club.coach, await createTaughtPlayer(), { group_id: club.group.id });
+    const response = await postMediaPost(club.coach, await createTaughtPlayer(), { group_id: club.group.id });
 
     expect(response.status).toBe(404);
   });
 
   it('keeps the file of a refused post for another attempt', async () => {
     const fields = { kind: 'voice', file_key: await uploadAudio(club.osteopath) };
-    await sendPost(club.osteopath, club.player, fields);
+    await postMediaPost(club.osteopath, club.player, fields);
 
-    const response = await sendPost(club.osteopath, club.player, { ...fields, group_id: club.group.id });
+    const response = await postMediaPost(club.osteopath, club.player, { ...fields, group_id: club.group.id });
 
     expect(response.status).toBe(201);
   });
@@ -108,14 +108,14 @@ describe('creating a post', () => {
 
 describe('a refused consent', () => {
   it.each(['photo', 'video'])('blocks a %s', async (kind) => {
-    const response = await sendPost(club.coach, await createPlayerWithoutConsent(), { kind });
+    const response = await postMediaPost(club.coach, await createPlayerWithoutConsent(), { kind });
 
     expect(response.status).toBe(409);
     expect(response.body.code).toBe('MEDIA_CONSENT_REFUSED');
   });
 
   it('allows a voice note', async () => {
-    const response = await sendPost(club.coach, await createPlayerWithoutConsent(), { kind: 'voice' });
+    const response = await postMediaPost(club.coach, await createPlayerWithoutConsent(), { kind: 'voice' });
 
     expect(response.status).toBe(201);
   });
@@ -125,7 +125,7 @@ describe('a refused consent', () => {
     const { file_key } = await createPost(club.coach, player);
     await refuseConsent(player);
 
-    const response = await sendPost(club.coach, player, { file_key });
+    const response = await postMediaPost(club.coach, player, { file_key });
 
     expect(response.body.code).toBe('FILE_ALREADY_ATTACHED');
   });

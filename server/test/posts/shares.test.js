@@ -4,11 +4,11 @@ import {
   createPost,
   listComments,
   listPosts,
-  sendPost,
+  postMediaPost,
 } from '@tamis/dev/testing/postFixtures.js';
 import {
+  createGroup,
   createLeagueFixture,
-  formGroup,
   revokeShare,
   sharePlayer,
 } from '@tamis/dev/testing/sharingFixtures.js';
@@ -30,7 +30,7 @@ async function createSharedFeed() {
     posts[name] = await createPost(admin, player, { caption: name });
     await createComment(admin, posts.club, name);
   }
-  const group = await formGroup(club.admin, player);
+  const group = await createGroup(club.admin, player);
   await createPost(club.admin, player, { caption: 'group', group_id: group.id });
   return { ...admins, committeeCoach: committee.coach, family, player, posts };
 }
@@ -108,6 +108,6 @@ describe('a revoked share', () => {
   });
 
   it('refuses a post from the committee', async () => {
-    expect((await sendPost(feed.committee, feed.player)).status).toBe(404);
+    expect((await postMediaPost(feed.committee, feed.player)).status).toBe(404);
   });
 });

@@ -4,10 +4,10 @@ import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createResult } from '@tamis/dev/testing/resultFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import {
+  createGroup,
   createLeagueFixture,
   createSharedPlayerFixture,
   deleteShare,
-  formGroup,
   postShare,
   revokeShare,
   sharePlayer,
@@ -187,7 +187,7 @@ describe('sharing again after a revocation', () => {
   beforeAll(async () => {
     ({ club, committee } = await createSharedPlayerFixture(server));
     specialist = await createActiveAccount(server, committee.organisation, { role: 'specialist' });
-    await formGroup(committee.admin, club.player, { members: [specialist] });
+    await createGroup(committee.admin, club.player, { members: [specialist] });
     await createResult(committee.admin, club.player);
     await createSession(committee);
     await revokeShare(club, committee.organisation);

@@ -1,5 +1,5 @@
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
-import { formGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { createRolesFixture } from './roles.js';
 
@@ -10,7 +10,7 @@ import { createRolesFixture } from './roles.js';
 export async function createGroupFixture(server) {
   const { otherSpecialist: osteopath, ...club } = await createRolesFixture(server);
   await createSession(club, { starts_at: dayjs() });
-  const group = await formGroup(club.coach, club.player, { members: [osteopath] });
+  const group = await createGroup(club.coach, club.player, { members: [osteopath] });
   return { ...club, osteopath, group };
 }
 

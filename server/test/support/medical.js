@@ -1,6 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createActiveAccount, createClubFixture, setClubCoach } from '@tamis/dev/testing/clubFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { createGuardian } from './roles.js';
 
 /** A club fixture whose `coach` is the club coach, with an `otherGuardian` and an `osteopath` in a group. */
@@ -11,7 +11,7 @@ export async function createCareFixture(server, organisationFields) {
     createActiveAccount(server, club.organisation, { role: 'specialist', display_name: 'Vincent Aubert' }),
     setClubCoach(club, club.coach),
   ]);
-  const groupId = await createSharingGroup(server, club.player, osteopath);
+  const groupId = await insertGroup(server, club.player, osteopath);
   return { ...club, otherGuardian, osteopath, groupId };
 }
 

@@ -4,7 +4,7 @@ import {
   createClubFixture,
   createOrganisation,
 } from '@tamis/dev/testing/clubFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 
 /** Creates an account that is linked to the club fixture's player. */
 export async function createGuardian(server, { organisation, admin, player }, fields) {
@@ -26,7 +26,7 @@ export async function createRolesFixture(server) {
       createMember('family'),
       createActiveAccount(server, await createOrganisation(server), { role: 'admin' }),
     ]);
-  await createSharingGroup(server, club.player, specialist);
+  await insertGroup(server, club.player, specialist);
   return { ...club, sectionHead, substitute, specialist, otherSpecialist, otherFamily, otherClubAdmin };
 }
 

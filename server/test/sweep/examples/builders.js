@@ -1,5 +1,5 @@
 import { createActiveAccount, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
-import { createSharingGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 
 /** Returns a request whose path holds the id of `record`. */
 export function buildRecordRequest(caller, record, body) {
@@ -25,6 +25,6 @@ export function createFamilyAccount({ server, organisation }) {
 /** Creates a player without records, to whom the party's coach and specialist are assigned. */
 export async function createAssignedPlayer({ server, admin, coach, specialist }, fields) {
   const player = await createPlayer(admin, { club_coach_id: coach.id, ...fields });
-  await createSharingGroup(server, player, specialist);
+  await insertGroup(server, player, specialist);
   return player;
 }

@@ -1,12 +1,12 @@
 import { archivePlayer, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { getExportUrl } from '@tamis/dev/testing/dataRightsFixtures.js';
 import { generatePlayerFile } from '@tamis/dev/testing/importFixtures.js';
-import { formGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
+import { createGroup, sharePlayer } from '@tamis/dev/testing/sharingFixtures.js';
 import { STAFF_ROLES } from '@tamis/domain';
 import { buildRecordRequest, buildSignedRequest } from './builders.js';
 
 async function createMemberRequest({ coach, specialist, player }) {
-  const group = await formGroup(coach, player, { members: [specialist] });
+  const group = await createGroup(coach, player, { members: [specialist] });
   return { caller: specialist, params: { id: group.id, account_id: coach.id } };
 }
 
@@ -71,7 +71,7 @@ export const PLAYER_EXAMPLES = {
   'PATCH /groups/{id}': ({ specialist, group }) =>
     buildRecordRequest(specialist, group, { name: 'Care team' }),
   'DELETE /groups/{id}': async ({ coach, player }) =>
-    buildRecordRequest(coach, await formGroup(coach, player)),
+    buildRecordRequest(coach, await createGroup(coach, player)),
   'POST /groups/{id}/members': ({ specialist, sectionHead, group }) =>
     buildRecordRequest(specialist, group, { account_id: sectionHead.id, role_label: 'Mentor' }),
   'PATCH /groups/{id}/members/{account_id}': async (party) => ({
