@@ -20,7 +20,11 @@ export function AttachmentList({ filters, uploads = [], emptyMessage, onResume }
   const uploadList = (
     <ListGroup>
       {unsentUploads.map((upload) => (
-        <PendingUploadRow key={upload.id} upload={upload} onOpenForm={upload.isDraft && onResume ? () => onResume(upload) : undefined} />
+        <PendingUploadRow
+          key={upload.id}
+          upload={upload}
+          onOpenForm={upload.isDraft && onResume ? () => onResume(upload) : undefined}
+        />
       ))}
     </ListGroup>
   );
