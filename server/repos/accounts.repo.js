@@ -142,17 +142,23 @@ export function listActiveStaff({ models, transaction }, orgIds) {
   });
 }
 
-/** Returns `{ id, org_id, role }` for each active staff account that reads what `org_id` recorded about a player. */
-export function listStaffReaders(context, { player_id, org_id }) {
+/** Returns `{ id, org_id, role }` for each active staff account that reads what `orgId` recorded about any of the players. */
+export function listStaffReadersOfPlayers(context, playerIds, orgId) {
   return runQuery(
     context,
     sql`
       SELECT id, org_id, role
       FROM accounts
-      WHERE org_id = ANY (ARRAY(SELECT org_id FROM player_organisations WHERE player_id = ${player_id}))
-        AND role <> 'family' AND can_account_read(id, ${player_id}, ${org_id})
+      WHERE org_id = ANY (ARRAY(SELECT org_id FROM player_organisations WHERE player_id = ANY (${playerIds})))
+        AND role <> 'family'
+        AND EXISTS (SELECT FROM unnest(${playerIds}::uuid[]) AS player_id WHERE can_account_read(id, player_id, ${orgId}))
     `,
   );
+}
+
+/** Does the same for one record. */
+export function listStaffReaders(context, { player_id, org_id }) {
+  return listStaffReadersOfPlayers(context, [player_id], org_id);
 }
 
 /** Returns the ids of the active admins after locking them, so that two cannot remove each other. */

@@ -16,10 +16,7 @@ import {
 async function publishRemarkChange(context, remarks) {
   const playerIds = remarks.map((remark) => remark.player_id);
   const guardianIds = await familyLinksRepo.listGuardianIds(context, playerIds);
-  const staff = [];
-  for (const remark of remarks) {
-    staff.push(...(await accountsRepo.listStaffReaders(context, remark)));
-  }
+  const staff = await accountsRepo.listStaffReadersOfPlayers(context, playerIds, context.account.org_id);
   const coachIds = staff.filter(({ role }) => COACHING_ROLES.includes(role)).map(({ id }) => id);
   publishEvent(context, removeDuplicates([...coachIds, ...guardianIds]), 'remark.changed');
 }
