@@ -29,7 +29,7 @@ scene('players', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'players-no-match');
 
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: t('players:filter.remove') }).click();
+  await page.getByRole('button', { name: t('players:filter.remove'), exact: true }).click();
   await expect(page.getByText('Zoé Petit')).toBeVisible();
   await captureScreen(page, 'players-offline');
   await page.getByRole('button', { name: 'Zoé Petit' }).click();
