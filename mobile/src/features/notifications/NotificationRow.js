@@ -96,22 +96,23 @@ export function NotificationRow({ notification }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { title, body } = formatNotification(notification, { t, formatDate: formatDay, formatTime });
+  const status = (
+    <View style={[styles.status, isLargeText && styles.statusLine]}>
+      <Text variant="caption" tone="secondary" isTabular>
+        {formatTime(notification.created_at)}
+      </Text>
+      {!notification.read_at && <View accessible role="img" aria-label={t('unread')} style={styles.dot} />}
+    </View>
+  );
 
   return (
     <ListRow
       leading={<IconTile {...(APPEARANCES_BY_TYPE[notification.type] ?? DEFAULT_APPEARANCE)} />}
       title={title}
       subtitle={body}
-      figure={
-        <View style={[styles.status, isLargeText && styles.statusLine]}>
-          <Text variant="caption" tone="secondary" isTabular>
-            {formatTime(notification.created_at)}
-          </Text>
-          {!notification.read_at && (
-            <View accessible role="img" aria-label={t('unread')} style={styles.dot} />
-          )}
-        </View>
-      }
+      // A `figure` would also move under a long title, out of the column of unread dots.
+      figure={isLargeText && status}
+      trailing={!isLargeText && status}
       onPress={() => openNotification(notification)}
     />
   );
