@@ -12,9 +12,8 @@ import { SessionActionsButton } from '../../features/sessions/SessionActionsButt
 import { useServerNow } from '../../services/serverClock';
 import { formatShortDate, toCalendarDate } from '../../utils/dates';
 
-function formatSubtitle(session, now) {
+function formatSubtitle(session, isToday) {
   const timeAndCourt = formatTimeAndCourt(session);
-  const isToday = toCalendarDate(session.starts_at) === toCalendarDate(now);
   return isToday ? timeAndCourt : `${formatShortDate(session.starts_at)} · ${timeAndCourt}`;
 }
 
@@ -25,6 +24,7 @@ export function RosterScreen({ route }) {
   const { sessionId } = route.params;
   const sessionQuery = useSession(sessionId);
   const session = sessionQuery.data;
+  const isToday = Boolean(session) && toCalendarDate(session.starts_at) === toCalendarDate(now);
   const players = session?.players ?? [];
   const draft = useRosterDraft(sessionId, players);
   const canMark = players.length > 0 && !session.cancelled_at;
@@ -35,8 +35,8 @@ export function RosterScreen({ route }) {
   return (
     <Screen
       title={session ? formatSessionTitle(session) : t('roster.title')}
-      subtitle={session && formatSubtitle(session, now)}
-      isSubtitleBelow={isNarrowScreen}
+      subtitle={session && formatSubtitle(session, isToday)}
+      isSubtitleBelow={isNarrowScreen || !isToday}
       actions={
         session && (
           <>

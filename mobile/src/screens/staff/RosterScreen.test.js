@@ -274,3 +274,16 @@ describe('a player’s sheet', () => {
     expect(screen.queryByText('Film')).not.toBeOnTheScreen();
   });
 });
+
+it('names the coach of someone else’s session', async () => {
+  await renderRoster({ coach_id: 'karim', coach_name: 'Karim Haddad' });
+
+  expect(await screen.findByText('Karim Haddad is this session’s coach.')).toBeOnTheScreen();
+});
+
+it('does not name the coach of one’s own session', async () => {
+  await renderRoster({ coach_id: coach.id });
+
+  await screen.findByText('Mark the rest present');
+  expect(screen.queryByText(/this session’s coach/)).not.toBeOnTheScreen();
+});
