@@ -83,7 +83,7 @@ describe('adding a document', () => {
   it('preselects the uploader alone, who cannot be removed', async () => {
     await renderForm();
 
-    expect(await screen.findByText('Only you can open it')).toBeOnTheScreen();
+    expect(await screen.findByText('Only you can open it.')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Remove/)).not.toBeOnTheScreen();
   });
 
@@ -191,6 +191,6 @@ describe('editing a document', () => {
     await pressText('Save');
 
     expect(await screen.findByText(/no longer follows this player/)).toBeOnTheScreen();
-    expect(screen.getByText('Only you and Vincent Aubert can open it')).toBeOnTheScreen();
+    expect(screen.getByText('Only you and Vincent Aubert can open it.')).toBeOnTheScreen();
   });
 });
