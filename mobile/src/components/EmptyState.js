@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl + spacing.lg,
   },
-  narrowContainer: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xl },
+  narrowContainer: { paddingVertical: spacing.xl },
   title: { marginTop: spacing.md },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
