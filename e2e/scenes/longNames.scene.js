@@ -31,6 +31,8 @@ scene.beforeEach(({ server }) =>
       WHERE tournament_id IS NULL;
     UPDATE files SET file_name =
       replace(file_name, '.', '_version_définitive_corrigée_après_la_réunion_des_entraîneurs (copie 2).');
+    UPDATE attachments SET file = describe_file(files) FROM files WHERE key = file_key;
+    UPDATE messages SET file = describe_file(files) FROM files WHERE key = attachment_key;
   `),
 );
 

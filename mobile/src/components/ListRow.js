@@ -17,6 +17,7 @@ const MAX_SHORT_TITLE_LENGTH = 40;
 export function ListRow({
   title,
   titleTone,
+  maxTitleLineCount,
   subtitle,
   leading,
   badge,
@@ -40,7 +41,7 @@ export function ListRow({
       <Container style={styles.content} {...containerProps}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="bodyStrong" tone={titleTone}>
+          <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxTitleLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (

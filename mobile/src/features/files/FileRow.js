@@ -8,6 +8,7 @@ export function FileRow({ file, note, isConfidential, ...rowProps }) {
     <ListRow
       leading={<FileThumbnail file={file} isConfidential={isConfidential} />}
       title={file.file_name}
+      maxTitleLineCount={3}
       subtitle={[formatFileDetails(file), note].filter(Boolean).join(' · ')}
       {...rowProps}
     />
