@@ -3,8 +3,8 @@ import { Logger, run } from 'graphile-worker';
 import { createOwnerContext } from '../database/context.js';
 import { startLoop } from '../utils/loops.js';
 
-// Under load, one query fetches or completes all the jobs of this interval. An idle pool fetches at once.
-const BATCH_INTERVAL_MS = 20;
+// One query deletes all the jobs that complete within this interval.
+const COMPLETION_BATCH_INTERVAL_MS = 10;
 const FIRST_FETCH_TIMEOUT_MS = 3000;
 const POOL_RESTART_DELAY_MS = 500;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -43,7 +43,7 @@ export function createPoolOptions(dependencies, jobs, runningJobs = new Set()) {
     logger: new Logger(() => (level, message) => logger[getLogLevel(level, message)](message)),
     noHandleSignals: true,
     // Only batched results are awaited when the pool stops.
-    preset: { worker: { completeJobBatchDelay: BATCH_INTERVAL_MS, failJobBatchDelay: 0 } },
+    preset: { worker: { completeJobBatchDelay: COMPLETION_BATCH_INTERVAL_MS, failJobBatchDelay: 0 } },
   };
 }
 
@@ -74,14 +74,14 @@ async function runPool(options, signal) {
   const events = new EventEmitter();
   const failurePromise = waitForPoolFailure(events);
   const stopConditions = [once(signal, 'abort'), failurePromise, waitForFirstFetchTimeout(events)];
-  const refetchDelay = { durationMs: BATCH_INTERVAL_MS, threshold: options.concurrency - 1 };
   const runner = await run({
     ...options,
     events,
-    // One query fetches the jobs of all the pool's workers.
+    // One query fetches the jobs of all the pool's workers. With a refetchDelay, a job that is added during
+    // a fetch would wait for the next poll, 2 s later.
     preset: {
       extends: [options.preset],
-      worker: { localQueue: { size: options.concurrency, refetchDelay } },
+      worker: { localQueue: { size: options.concurrency } },
     },
   });
   await Promise.race([runner.promise, ...stopConditions]);
