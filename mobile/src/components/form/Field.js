@@ -1,10 +1,9 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { LiveRegion } from '../LiveRegion';
 import { Text } from '../Text';
-import { ScrollToFieldContext } from './useFormScroll';
+import { useFieldViewRef } from './useFormScroll';
 
 /**
  * Puts `label` above a control, and `errorMessage` or `hint` below it. A control without a text input passes
@@ -20,13 +19,8 @@ export function Field({
   children,
 }) {
   const { t } = useTranslation();
-  const scrollToField = useContext(ScrollToFieldContext);
-  const viewRef = useRef(null);
+  const viewRef = useFieldViewRef(field);
   const note = errorMessage ?? hint;
-
-  useImperativeHandle(field?.ref, () => ({
-    focus: () => viewRef.current && scrollToField?.(viewRef.current),
-  }));
 
   return (
     <View ref={viewRef}>

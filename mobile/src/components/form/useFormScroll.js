@@ -1,4 +1,4 @@
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 
@@ -7,6 +7,16 @@ const LAYOUT_DELAY_MS = 100;
 
 /** Holds the `scrollToField` of the enclosing FormScreen. */
 export const ScrollToFieldContext = createContext(null);
+
+/** Returns a ref for the View that the form scrolls to when `field`, from `useController`, has the first error. */
+export function useFieldViewRef(field) {
+  const scrollToField = useContext(ScrollToFieldContext);
+  const viewRef = useRef(null);
+  useImperativeHandle(field?.ref, () => ({
+    focus: () => viewRef.current && scrollToField?.(viewRef.current),
+  }));
+  return viewRef;
+}
 
 /** Returns the offset that shows a field from its label, or up to its error if it is too tall for both. */
 export function getFieldScrollOffset({ top, height, viewportHeight }) {

@@ -2,6 +2,7 @@ import { formatCourt } from '@tamis/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFieldViewRef } from '../../components/form/useFormScroll';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SelectionRow } from '../../components/SelectionRow';
@@ -18,11 +19,12 @@ export function DaySessionsField({ name, label, sessions }) {
   const { t } = useTranslation();
   const account = useAccount();
   const { field, fieldState } = useController({ name });
+  const viewRef = useFieldViewRef(field);
   const selectedIds = field.value;
   const isAllSelected = selectedIds.length === sessions.length;
 
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <SectionHeader
         title={label}
         actionLabel={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
