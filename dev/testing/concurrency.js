@@ -5,4 +5,5 @@ import { availableParallelism } from 'node:os';
 const MAX_WORKER_COUNT = 4;
 export const TEST_POOL_SIZE = 4;
 
-export const TEST_WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
+// The extra worker uses the time that the others spend waiting for a timer or the disk.
+export const TEST_WORKER_COUNT = Math.min(availableParallelism() + 1, MAX_WORKER_COUNT);
