@@ -39,6 +39,7 @@ scene('messages of a family', async ({ launchApp, captureScreen, t }) => {
   await pressButton(page, t('messages:delete.action'));
   await answerDialog(page, t('common:delete'));
   await expect(getBubble(page, 'nous y serons')).toBeHidden();
+  await captureScreen(page, 'thread-deleted-message');
   await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = 200));
   await captureScreen(page, 'thread-scrolled');
   await pressButton(page, t('messages:showLatest', { count: 0 }));
