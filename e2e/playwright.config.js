@@ -8,6 +8,9 @@ const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser
 // Voice notes record Chromium's test tone, without a permission prompt.
 const FAKE_MICROPHONE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
+// A page lives a few seconds, too briefly to repay an emulated GPU or V8's optimising compilers.
+const SHORT_LIVED_PAGE_ARGS = ['--disable-gpu', '--js-flags=--max-optimized-bytecode-size=0,--no-maglev'];
+
 // The first three start renderers that no test uses, for each new context. The switch replaces Playwright's
 // own, so the rest of the list repeats what Playwright disables.
 const DISABLED_FEATURES = [
@@ -50,7 +53,11 @@ export default defineConfig({
   use: {
     launchOptions: {
       executablePath: findChromium(),
-      args: [...FAKE_MICROPHONE_ARGS, `--disable-features=${DISABLED_FEATURES.join(',')}`],
+      args: [
+        ...FAKE_MICROPHONE_ARGS,
+        ...SHORT_LIVED_PAGE_ARGS,
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ],
     },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
