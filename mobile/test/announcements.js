@@ -1,4 +1,6 @@
-import { buildAccount } from './records';
+import { setServerTime } from './clock';
+import { buildAccount, buildPlayer, buildSession } from './records';
+import { renderApp } from './renderApp';
 
 /** By default, an unread announcement to the family of the player `lea`, sent on 12 January 2027. */
 export function buildAnnouncement(overrides) {
@@ -25,4 +27,27 @@ export function buildAnnouncement(overrides) {
     read_count: null,
     ...overrides,
   };
+}
+
+export const LEA = buildPlayer({ id: 'lea' });
+export const SENT_ANNOUNCEMENT = buildAnnouncement({
+  author_id: 'me',
+  is_recipient: false,
+  player_ids: [],
+  recipient_count: 3,
+  read_count: 2,
+});
+
+export function renderAs(role) {
+  setServerTime('2027-01-13T10:00');
+  return renderApp({ account: buildAccount({ id: 'me', role, players: role === 'family' ? [LEA] : [] }) });
+}
+
+export function buildSessionAt(time, overrides) {
+  return buildSession({
+    starts_at: new Date(`2027-01-13T${time}`).toISOString(),
+    coach_id: 'me',
+    players: [LEA],
+    ...overrides,
+  });
 }

@@ -1,9 +1,11 @@
+import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import { mockData, mockList } from './apiMock';
 import { setServerTime } from './clock';
 import { buildAccount, buildPlayer } from './records';
 import { navigateTo, renderApp } from './renderApp';
+import { waitForBody } from './requests';
 
 const ACCOUNT_ID = 'me';
 
@@ -87,4 +89,11 @@ export async function renderTournaments(
     navigateTo(routeName, { playerId: LEA.id, tournamentId: tournament.id, segment });
   }
   return adapters;
+}
+
+/** Resolves to the body of the request to `route`, once the screen shows `finalText`. */
+export async function waitForSave(route, finalText) {
+  const body = await waitForBody(route);
+  await screen.findByText(finalText);
+  return body;
 }
