@@ -73,12 +73,19 @@ it('shows a validation error instead of submitting', async () => {
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
-it('shows a failed save and keeps the input', async () => {
+it('shows a failed save', async () => {
   await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'FORBIDDEN' }) });
 
   await pressButtonAsync('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Your account isn’t allowed to do this.');
+});
+
+it('keeps the input after a failed save', async () => {
+  await renderForm({ onSubmit: jest.fn().mockRejectedValue({ code: 'FORBIDDEN' }) });
+
+  await pressButtonAsync('Save');
+
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('claire@example.org');
 });
 

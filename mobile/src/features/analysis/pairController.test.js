@@ -8,7 +8,7 @@ function createPair(followerSyncMs = 1200) {
   return { leader, follower, pair: createPairController([follower.controller, leader.controller]) };
 }
 
-it('steps by the frames of the faster video, and keeps the other at the same moment', () => {
+it('steps both videos by the frame duration of the faster one', () => {
   const { leader, follower, pair } = createPair();
 
   const indexPairs = [61, 62, 63, 64].map((frameIndex) => {

@@ -42,7 +42,7 @@ describe('listCurrentAnnouncements', () => {
     ).map(({ id }) => id);
   }
 
-  it('puts an unread cancellation first, and read ones last', () => {
+  it('sorts from unread cancellations to read announcements', () => {
     const announcements = [
       { id: 'read', ...READ },
       { id: 'unread' },

@@ -30,14 +30,16 @@ it('keeps its revision when it receives the account’s own message, so the catc
   expect(history.revision).toBe(1);
 });
 
-it('orders a message that it receives twice, and late, by sequence and once', () => {
+it('lists once a message that it receives twice', () => {
+  const history = mergeMessages(createHistory(buildPage([1])), [buildText(2)]);
+
+  expect(listBodies(applyChanges(history, [buildText(2)]))).toEqual(['Text 1', 'Text 2']);
+});
+
+it('orders a late message by its sequence', () => {
   const history = mergeMessages(createHistory(buildPage([1])), [buildText(3)]);
 
-  expect(listBodies(applyChanges(history, [buildText(2), buildText(3)]))).toEqual([
-    'Text 1',
-    'Text 2',
-    'Text 3',
-  ]);
+  expect(listBodies(applyChanges(history, [buildText(2)]))).toEqual(['Text 1', 'Text 2', 'Text 3']);
 });
 
 it('does not show the deletion of a message that is not loaded', () => {

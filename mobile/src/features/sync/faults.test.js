@@ -49,7 +49,7 @@ describe('a full queue', () => {
     expect(listSentIds()).toEqual([...queuedIds.slice(0, 500), ...queuedIds]);
   });
 
-  it('refuses what Android could not read back, and keeps the rest', async () => {
+  it('stays unchanged by a write that Android could not read back', async () => {
     const { adapters, queuedIds } = await renderOfflineWithQueue(4000);
 
     await expect(queueReports(3000)).rejects.toMatchObject({ code: 'QUEUE_FULL' });
@@ -60,7 +60,7 @@ describe('a full queue', () => {
 });
 
 describe('with AsyncStorage full', () => {
-  it('the app starts and sends its stored queue once', async () => {
+  it('the restarted app sends its stored queue once', async () => {
     const { adapters, queuedIds } = await renderOfflineWithQueue(3);
     mockAttendanceSave();
 

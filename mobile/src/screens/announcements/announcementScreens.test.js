@@ -162,7 +162,7 @@ describe('the author', () => {
     });
   });
 
-  it('deletes it, and returns to the updated list', async () => {
+  it('returns to the updated list after deleting it', async () => {
     mockData(`DELETE ${PATH}`);
     await openSentAnnouncement();
     mockList('GET /announcements/sent', []);

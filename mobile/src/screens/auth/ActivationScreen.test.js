@@ -26,7 +26,7 @@ async function submitForm({ password = 'ten-letters', acceptsNotice = true } = {
   fireEvent.press(screen.getByRole('button', { name: 'Activate my account' }));
 }
 
-it('activates the account and opens the home tabs', async () => {
+it('signs in by activating the account', async () => {
   mockBackgroundRoutes(mockInvitation());
   await renderApp({ url });
 

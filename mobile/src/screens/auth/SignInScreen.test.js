@@ -27,7 +27,7 @@ it('opens the home tabs after signing in', async () => {
   expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
 });
 
-it('asks for the push permission and registers the device after signing in', async () => {
+it('registers the device after a sign-in that prompts for the push permission', async () => {
   mockSuccessfulLogin();
   await renderApp({ pushPermission: 'undetermined' });
 

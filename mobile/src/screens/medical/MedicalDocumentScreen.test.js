@@ -188,7 +188,7 @@ describe('the phone', () => {
     expect(storedText).not.toMatch(/medical|certificate|asthma|Vincent|\/signed/i);
   });
 
-  it('has no document to list after an offline restart, and says why', async () => {
+  it('explains why it lists no document after an offline restart', async () => {
     const adapters = await renderDocument(buildMedicalDocument());
     await screen.findByText('asthma.pdf');
     setOnline(false);

@@ -95,7 +95,7 @@ describe('adding a document', () => {
     expect(await screen.findByText('Add the PDF, or a photo of the paper.')).toBeOnTheScreen();
   });
 
-  it('leaves out a reader who lost access meanwhile, and says so', async () => {
+  it('reports that a reader who lost access meanwhile was left out', async () => {
     await renderFormWithPhoto();
     await selectOsteopath();
     mockCreation(['vincent']);

@@ -82,7 +82,7 @@ describe('the composer', () => {
     expect(await readStorage()).not.toContain('See you');
   });
 
-  it('keeps a text that is too long, and says by how much', async () => {
+  it('refuses a text that is too long, with its excess length', async () => {
     await renderThread(mockThread());
 
     typeMessage('a'.repeat(4003));
@@ -220,13 +220,21 @@ describe('a message', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/draw');
   });
 
-  it('from someone else can be copied, but not deleted', async () => {
+  it('from someone else cannot be deleted', async () => {
     await renderThread(mockThread(['Court 5']));
 
     await longPressText('Court 5');
 
+    await screen.findByText('Copy text');
     expect(screen.queryByText('Delete message')).toBeNull();
+  });
+
+  it('can be copied', async () => {
+    await renderThread(mockThread(['Court 5']));
+
+    await longPressText('Court 5');
     await pressText('Copy text');
+
     expect(setStringAsync).toHaveBeenCalledWith('Court 5');
   });
 

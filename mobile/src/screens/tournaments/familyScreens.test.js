@@ -46,7 +46,7 @@ describe('the Schedule tab', () => {
     expect(await screen.findByText('1 call-up to answer')).toBeOnTheScreen();
   });
 
-  it('lists a planned tournament in its week, and no withdrawn one', async () => {
+  it('lists, in their week, only the tournaments that are not withdrawn', async () => {
     const withdrawnEntry = buildEntry({
       status: 'withdrawn',
       tournament: buildTournament({ name: 'County Cup' }),

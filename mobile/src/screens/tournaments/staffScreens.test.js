@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { mockData, mockError, mockList } from '../../../test/apiMock';
-import { pickDateTime, typeText } from '../../../test/fields';
+import { pickDateTime } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import {
   ADAM,
@@ -163,25 +163,29 @@ describe('call-ups', () => {
 });
 
 describe('programmes', () => {
-  it('take a tournament for several players, and report an overlap', async () => {
-    mockData('POST /programme', [
-      buildEntry({ player: ADAM }),
-      buildEntry({ overlapping_tournaments: [TOURNAMENT] }),
-    ]);
+  async function addPlayers(savedEntries) {
+    mockData('POST /programme', savedEntries);
     await renderTournaments('coach', 'TournamentPlayers', { segment: 'programme' });
     await pressText('Add players');
-
     await choosePlayers(['Adam Diallo', 'Léa Martin']);
     await pressText('Entered');
     await pressText('Add to programme');
+  }
 
-    expect(
-      await waitForSave('POST /programme', 'Added. It overlaps with another tournament for Léa.'),
-    ).toEqual({
+  it('take a tournament for several players', async () => {
+    await addPlayers([buildEntry({ player: ADAM }), buildEntry()]);
+
+    expect(await waitForSave('POST /programme', 'Add players')).toEqual({
       tournament_id: 'regional',
       player_ids: ['adam', 'lea'],
       status: 'entered',
     });
+  });
+
+  it('report an overlap with the added tournament', async () => {
+    await addPlayers([buildEntry({ player: ADAM }), buildEntry({ overlapping_tournaments: [TOURNAMENT] })]);
+
+    expect(await screen.findByText('Added. It overlaps with another tournament for Léa.')).toBeOnTheScreen();
   });
 
   it('show a new status', async () => {
