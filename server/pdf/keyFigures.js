@@ -35,7 +35,7 @@ function describeAttendance({ t }, { attendance_counts }) {
   if (rate === null) {
     return null;
   }
-  const { present = 0, late = 0, absent = 0, excused = 0 } = attendance_counts;
+  const { present, late, absent, excused } = attendance_counts;
   return {
     value: t('reviewPdf.percentage', { rate }),
     note: t('reviewPdf.attendance.note', { count: present + late, total: present + late + absent + excused }),

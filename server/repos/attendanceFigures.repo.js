@@ -61,6 +61,19 @@ function selectMarks(context, period, classId) {
   return sql`SELECT * FROM (${selectEntries(context, period, classId)}) AS entry WHERE status <> 'expected'`;
 }
 
+/** `STATUS_COUNTS` as JSON, for the attendance rows that match `condition` and whose session is not cancelled. */
+export function selectAttendanceCounts(condition) {
+  return sql`(
+    SELECT to_json(counts)
+    FROM (
+      SELECT ${STATUS_COUNTS}
+      FROM attendance
+      JOIN sessions ON sessions.id = session_id AND cancelled_at IS NULL
+      WHERE ${condition}
+    ) AS counts
+  )`;
+}
+
 /** Replaces the columns of `STATUS_COUNTS` with `attendance_counts` and `attendance_rate`. */
 export function addAttendanceRate({ present, late, absent, excused, ...row }) {
   const attendance_counts = { present, late, absent, excused };

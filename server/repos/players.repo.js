@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
+import { selectAttendanceCounts } from './attendanceFigures.repo.js';
 import { matchAssignedPlayer, matchSearch, paginateBy, WEEKDAY_ORDER } from './fragments.js';
 import { selectCurrentRanking } from './rankings.repo.js';
 
@@ -18,18 +19,10 @@ const PLAYER_COLUMNS = sql`
 const HAS_FAMILY = sql`EXISTS (SELECT FROM family_links WHERE family_links.player_id = player.id)`;
 
 // Only the sessions of the player's own organisation, so that every reader gets the same figures.
-const SEASON_ATTENDANCE_COUNTS = sql`(
-  SELECT coalesce(json_object_agg(status, session_count), '{}')
-  FROM (
-    SELECT status, count(*) AS session_count
-    FROM attendance
-    JOIN sessions ON sessions.id = session_id AND cancelled_at IS NULL
-    WHERE attendance.player_id = player.id AND attendance.org_id = player.org_id AND status <> 'expected'
-      AND attendance.starts_at >= (SELECT get_season_start(time_zone) FROM organisations WHERE id = player.org_id)
-      AND attendance.starts_at <= now()
-    GROUP BY status
-  ) AS status_count
-)`;
+const SEASON_ATTENDANCE_COUNTS = selectAttendanceCounts(sql`
+  attendance.player_id = player.id AND attendance.org_id = player.org_id AND attendance.starts_at <= now()
+  AND attendance.starts_at >= (SELECT get_season_start(time_zone) FROM organisations WHERE id = player.org_id)
+`);
 
 /** The name, photo and club of the player whose id is in `idColumn`, as JSON. */
 export function selectPlayerSummary(idColumn) {

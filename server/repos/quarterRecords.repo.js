@@ -1,6 +1,7 @@
 import { getQuarterRange } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow } from '../database/query.js';
+import { selectAttendanceCounts } from './attendanceFigures.repo.js';
 
 // A committee and a league both read a club's review, but never each other's records. A PDF therefore holds
 // only the records of its own organisation and of the player's club.
@@ -9,6 +10,10 @@ const IS_PRINTABLE = sql`player_id = player.id AND org_id IN (organisation.id, p
 /** Returns what the caller's organisation prints about a player's quarter, beside the assessment. */
 export function getQuarterRecords(context, { player_id, quarter }) {
   const { start_date, end_date } = getQuarterRange(quarter);
+  const isQuarterAttendance = sql`
+    attendance.player_id = player.id AND attendance.org_id = organisation.id AND attendance.starts_at <= ${context.now}
+    AND (attendance.starts_at AT TIME ZONE time_zone)::date BETWEEN ${start_date} AND ${end_date}
+  `;
   return findRow(
     context,
     sql`
@@ -26,18 +31,7 @@ export function getQuarterRecords(context, { player_id, quarter }) {
           FROM objectives
           WHERE player_id = player.id AND quarter = ${quarter} AND org_id = organisation.id
         ) AS objective,
-        (
-          SELECT coalesce(json_object_agg(status, session_count), '{}')
-          FROM (
-            SELECT attendance.status, count(*) AS session_count
-            FROM attendance
-            JOIN sessions ON sessions.id = session_id AND cancelled_at IS NULL
-            WHERE player_id = player.id AND attendance.org_id = organisation.id AND attendance.status <> 'expected'
-              AND (attendance.starts_at AT TIME ZONE time_zone)::date BETWEEN ${start_date} AND ${end_date}
-              AND attendance.starts_at <= ${context.now}
-            GROUP BY attendance.status
-          ) AS status_count
-        ) AS attendance_counts,
+        ${selectAttendanceCounts(isQuarterAttendance)} AS attendance_counts,
         (
           SELECT coalesce(json_agg(entry), '[]')
           FROM (

@@ -29,7 +29,7 @@ describe('attendance rate', () => {
 
     expect(await getPlayer(club)).toMatchObject({
       attendance_rate: 75,
-      attendance_counts: { present: 2, late: 1, excused: 1 },
+      attendance_counts: { present: 2, late: 1, absent: 0, excused: 1 },
     });
   });
 

@@ -13,7 +13,7 @@ const REVIEW = {
   date: '2026-01-08',
   content: { ...EMPTY_ASSESSMENT_CONTENT, summary: 'Good.' },
   objective: null,
-  attendance_counts: {},
+  attendance_counts: { present: 0, late: 0, absent: 0, excused: 0 },
   ranking_entries: [],
   results: [],
 };
