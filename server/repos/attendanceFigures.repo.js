@@ -23,12 +23,15 @@ const STATUS_SUMS = sql`
   coalesce(sum(absent), 0)::int AS absent, coalesce(sum(excused), 0)::int AS excused
 `;
 
-const MISSED_COUNT = sql`count(*) FILTER (WHERE status IN ('absent', 'excused'))`;
-
+// These three read the columns of `STATUS_COUNTS`.
+const MARK_COUNT = sql`(present + late + absent + excused)`;
+const MISSED_COUNT = sql`(absent + excused)`;
 const HAS_REPEATED_ABSENCES = sql`(
   ${MISSED_COUNT} >= ${REPEATED_ABSENCE_MIN_COUNT}
-  AND 100 * ${MISSED_COUNT} >= ${REPEATED_ABSENCE_MIN_PERCENTAGE} * count(*)
+  AND 100 * ${MISSED_COUNT} >= ${REPEATED_ABSENCE_MIN_PERCENTAGE} * ${MARK_COUNT}
 )`;
+
+const IS_EXPECTED = sql`is_rostered AND status = 'expected'`;
 
 /** Matches the rows of sessions or attendance that are the caller's organisation's and started in `period`. */
 function matchPeriod({ account, now }, { starts_at, ends_at }) {
@@ -57,8 +60,20 @@ function selectEntries(context, period, classId) {
   `;
 }
 
-function selectMarks(context, period, classId) {
-  return sql`SELECT * FROM (${selectEntries(context, period, classId)}) AS entry WHERE status <> 'expected'`;
+/**
+ * The ended sessions without a staff mark; a family's report is not a roll call. `sessionIdQuery` selects the
+ * sessions in which a player is still expected, since a roster that is all excused needs none.
+ */
+function selectUnmarkedSessions({ now }, sessionIdQuery) {
+  return sql`
+    SELECT * FROM sessions AS session
+    WHERE id = ANY (ARRAY(${sessionIdQuery})) AND ends_at <= ${now}
+      AND NOT EXISTS (
+        SELECT FROM attendance
+        JOIN attendance_updates ON attendance_updates.id = update_id
+        WHERE attendance.session_id = session.id AND source = 'staff'
+      )
+  `;
 }
 
 /** `STATUS_COUNTS` as JSON, for the attendance rows that match `condition` and whose session is not cancelled. */
@@ -81,18 +96,28 @@ export function addAttendanceRate({ present, late, absent, excused, ...row }) {
 }
 
 /**
- * Returns the attendance of `period` in all, by week, and by class with the lowest rate first, and
- * `repeatedly_absent_count`.
+ * Returns the attendance of `period` in all, by week, and by class with the lowest rate first, with
+ * `repeatedly_absent_count` and `unmarked_session_count`.
  */
 export async function getAttendanceFigures(context, period) {
+  const unmarkedSessions = selectUnmarkedSessions(
+    context,
+    sql`SELECT session_id FROM total WHERE has_expected_player`,
+  );
   const { weeks, classes, ...totals } = await findRow(
     context,
     sql`
-      WITH mark AS (${selectMarks(context, period)}),
+      -- One row per session, with a null player_id, and one per player, with a null session_id.
+      WITH total AS (
+        SELECT session_id, player_id, ${STATUS_COUNTS}, bool_or(${IS_EXPECTED}) AS has_expected_player
+        FROM (${selectEntries(context, period)}) AS entry
+        GROUP BY GROUPING SETS (session_id, player_id)
+      ),
       session_total AS (
         SELECT series_id, starts_at, present, late, absent, excused
-        FROM (SELECT session_id, ${STATUS_COUNTS} FROM mark GROUP BY session_id) AS total
+        FROM total
         JOIN sessions ON id = session_id
+        WHERE ${MARK_COUNT} > 0
       ),
       week AS (
         SELECT date_trunc('week', starts_at AT TIME ZONE ${period.time_zone})::date AS start_date, ${STATUS_SUMS}
@@ -102,14 +127,15 @@ export async function getAttendanceFigures(context, period) {
       class AS (
         SELECT ${CLASS_ID} AS id, title, weekday_index, to_char(start_time, 'HH24:MI') AS start_time,
           to_char(end_time, 'HH24:MI') AS end_time, present, late, absent, excused
-        FROM (SELECT series_id, ${STATUS_SUMS} FROM session_total GROUP BY series_id) AS total
+        FROM (SELECT series_id, ${STATUS_SUMS} FROM session_total GROUP BY series_id) AS class_total
         LEFT JOIN session_series AS series ON series.id = series_id
       ),
-      absent_player AS (SELECT FROM mark GROUP BY player_id HAVING ${HAS_REPEATED_ABSENCES})
+      absent_player AS (SELECT FROM total WHERE player_id IS NOT NULL AND ${HAS_REPEATED_ABSENCES})
       SELECT count(*)::int AS session_count, ${STATUS_SUMS},
         (SELECT coalesce(json_agg(week ORDER BY start_date), '[]') FROM week) AS weeks,
         (SELECT coalesce(json_agg(class ORDER BY title, id), '[]') FROM class) AS classes,
-        (SELECT count(*)::int FROM absent_player) AS repeatedly_absent_count
+        (SELECT count(*)::int FROM absent_player) AS repeatedly_absent_count,
+        (SELECT count(*)::int FROM (${unmarkedSessions}) AS session) AS unmarked_session_count
       FROM session_total
     `,
   );
@@ -127,57 +153,35 @@ export async function listPlayerAttendance(context, period, { class_id, has_repe
   const rows = await runQuery(
     context,
     sql`
-      SELECT id, org_id, first_name, last_name, search_name, photo_key, present, late, absent, excused, missed_count,
-        (SELECT name FROM organisations WHERE id = players.org_id) AS organisation_name
+      SELECT id, org_id, first_name, last_name, search_name, photo_key, present, late, absent, excused,
+        ${MISSED_COUNT} AS missed_count, (SELECT name FROM organisations WHERE id = players.org_id) AS organisation_name
       FROM (
-        SELECT player_id, ${STATUS_COUNTS}, ${MISSED_COUNT}::int AS missed_count
-        FROM (${selectMarks(context, period, class_id)}) AS mark
+        SELECT player_id, ${STATUS_COUNTS}
+        FROM (${selectEntries(context, period, class_id)}) AS entry
+        WHERE status <> 'expected'
         GROUP BY player_id
-        ${includeIf(has_repeated_absences !== undefined, sql`HAVING ${HAS_REPEATED_ABSENCES} = ${has_repeated_absences}`)}
       ) AS total
       JOIN players ON id = player_id
       WHERE true
-      ${paginateByColumns([sql`-missed_count::bigint`, sql`search_name`, sql`id`], page)}
+      ${includeIf(has_repeated_absences !== undefined, sql`AND ${HAS_REPEATED_ABSENCES} = ${has_repeated_absences}`)}
+      ${paginateByColumns([sql`-${MISSED_COUNT}::bigint`, sql`search_name`, sql`id`], page)}
     `,
   );
   const players = rows.map(addAttendanceRate);
   return createPage(players, page.limit, (player) => [-player.missed_count, player.search_name, player.id]);
 }
 
-// A family's report is not a roll call, and a roster that is all excused needs none.
-function selectUnmarkedSessions(context, period) {
-  return sql`
-    SELECT * FROM sessions AS session
-    WHERE id = ANY (ARRAY(
-        SELECT session_id FROM (${selectEntries(context, period)}) AS entry WHERE is_rostered AND status = 'expected'
-      ))
-      AND ends_at <= ${context.now}
-      AND NOT EXISTS (
-        SELECT FROM attendance
-        JOIN attendance_updates ON attendance_updates.id = update_id
-        WHERE attendance.session_id = session.id AND source = 'staff'
-      )
-  `;
-}
-
 export async function listUnmarkedSessions(context, period, page) {
+  const sessionIdQuery = sql`SELECT session_id FROM (${selectEntries(context, period)}) AS entry WHERE ${IS_EXPECTED}`;
   const rows = await runQuery(
     context,
     sql`
       SELECT id, title, starts_at, ends_at, court,
         (SELECT display_name FROM accounts WHERE id = session.coach_id) AS coach_name
-      FROM (${selectUnmarkedSessions(context, period)}) AS session
+      FROM (${selectUnmarkedSessions(context, sessionIdQuery)}) AS session
       WHERE true
       ${paginateBy(sql`starts_at`, sql`id`, { ...page, order: 'desc' })}
     `,
   );
   return createPage(rows, page.limit, (session) => [session.starts_at, session.id]);
-}
-
-export async function countUnmarkedSessions(context, period) {
-  const { count } = await findRow(
-    context,
-    sql`SELECT count(*)::int FROM (${selectUnmarkedSessions(context, period)}) AS session`,
-  );
-  return count;
 }

@@ -20,7 +20,6 @@ export async function getOverview(context, { from, to }) {
     to,
     player_count,
     ...(await attendanceFiguresRepo.getAttendanceFigures(context, period)),
-    unmarked_session_count: await attendanceFiguresRepo.countUnmarkedSessions(context, period),
     certificate_counts,
     review_quarter: quarter,
     due_review_count: to_write + draft,

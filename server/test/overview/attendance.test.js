@@ -149,6 +149,21 @@ describe('repeated absences', () => {
     expect(await getOverview(club)).toMatchObject({ repeatedly_absent_count: expectedCount });
     expect(await getData(club.admin.client.get('/overview/players', query))).toHaveLength(expectedCount);
   });
+
+  it('count nobody after three players miss the same session', async () => {
+    const club = await createClubFixture(server);
+    const players = [club.player, await createPlayer(club.admin), await createPlayer(club.admin)];
+    const player_ids = players.map(({ id }) => id);
+    const session = await createSession(club, { starts_at: '2025-03-01T10:00Z', player_ids });
+    for (const player of players) {
+      await sendAttendanceUpdate(club.coach, { session, player, status: 'absent' });
+    }
+
+    expect(await getOverview(club)).toMatchObject({
+      attendance_counts: { absent: 3 },
+      repeatedly_absent_count: 0,
+    });
+  });
 });
 
 describe('unmarked sessions', () => {
@@ -173,6 +188,14 @@ describe('unmarked sessions', () => {
   it('leave out a session whose whole roster is excused', async () => {
     const club = await createClubFixture(server);
     await createReportedSession(club, [club.player.id]);
+
+    expect(await getOverview(club)).toMatchObject({ unmarked_session_count: 0 });
+  });
+
+  it('leave out a session whose roll call is incomplete', async () => {
+    const club = await createClubFixture(server);
+    const otherPlayer = await createPlayer(club.admin, { first_name: 'Adam' });
+    await createMarkedClass(club, ['present'], { player_ids: [club.player.id, otherPlayer.id] });
 
     expect(await getOverview(club)).toMatchObject({ unmarked_session_count: 0 });
   });
