@@ -49,6 +49,7 @@ export function sendPasswordResetMail(context, _payload, job) {
   });
 }
 
+/** It waits for no earlier job: consecutive changes write to different addresses, and each names the current one. */
 export async function sendEmailChangedMail(context, { account_id, previous_email }, job) {
   const account = await accountsRepo.getAccount(context, account_id);
   await context.mailer.send({

@@ -1,6 +1,9 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { describe, expect, it } from 'vitest';
+import { createOwnerContext } from '../../database/context.js';
+import { sendEmailChangedMail } from '../../jobs/accountMail.job.js';
 import {
   activateAccount,
   generateEmail,
@@ -62,6 +65,19 @@ describe('correcting the address of an active account', () => {
     expect(await listMails(server, family.email)).toMatchObject([
       { subject: 'Your Tamis sign-in address has changed', text: expect.stringContaining(email) },
     ]);
+  });
+
+  it('names the latest address in a mail that is retried after a second correction', async () => {
+    const { admin, family } = await createClubFixture(server);
+    await correctEmail(admin, family);
+    const latestEmail = await correctEmail(admin, family);
+    await waitForJobs(server);
+    const payload = { account_id: family.id, previous_email: family.email };
+
+    await sendEmailChangedMail(createOwnerContext(server), payload, { created_at: new Date() });
+
+    const [, retriedMail] = await listMails(server, family.email);
+    expect(retriedMail.text).toContain(latestEmail);
   });
 
   it('disables password reset', async () => {
