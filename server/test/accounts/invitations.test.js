@@ -115,7 +115,7 @@ describe('sending invitations', () => {
     expect(await sendInvitations(admin, 'not_invited')).toEqual({ sent_count: 1, resent_count: 0 });
   });
 
-  it("leaves out active and suspended accounts, and other clubs'", async () => {
+  it("writes only to the club's own unactivated accounts", async () => {
     await createImportedFamily();
     const { admin, family } = await createImportedFamily();
     await admin.client.post(`/accounts/${family.id}/suspend`);

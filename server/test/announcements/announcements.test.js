@@ -175,7 +175,7 @@ describe('correcting an announcement', () => {
     expect(await listNotificationTypes(family)).toEqual(['announcement_corrected', 'announcement_added']);
   });
 
-  it('keeps the readings and notifies nobody without is_resent', async () => {
+  it('keeps the readings without is_resent', async () => {
     const { admin, family, path } = await createAnnouncementFixture();
     await family.client.post(`${path}/read`);
 
@@ -183,6 +183,13 @@ describe('correcting an announcement', () => {
       body,
       read_count: 1,
     });
+  });
+
+  it('notifies nobody without is_resent', async () => {
+    const { admin, family, path } = await createAnnouncementFixture();
+
+    await getData(admin.client.patch(path, { body, is_resent: false }));
+
     expect(await listNotificationTypes(family)).toEqual(['announcement_added']);
   });
 });

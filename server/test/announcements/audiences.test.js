@@ -107,13 +107,18 @@ describe('a committee’s announcement', () => {
     return { club, committee, announcement: await createAnnouncement(committee.admin) };
   }
 
-  it('reaches the family of a shared player, and not the club’s staff', async () => {
+  it('reaches the family of a shared player', async () => {
     const { club } = await createCommitteeFixture();
 
     expect(await listAnnouncements(club.family)).toMatchObject([
       { organisation_name: 'Comité du Finistère' },
     ]);
     expect(await listNotificationTypes(club.family)).toContain('announcement_added');
+  });
+
+  it('does not reach the club’s staff', async () => {
+    const { club } = await createCommitteeFixture();
+
     expect(await listAnnouncements(club.admin)).toEqual([]);
   });
 

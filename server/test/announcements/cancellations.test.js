@@ -51,7 +51,7 @@ describe('cancelling several sessions', () => {
     ]);
   });
 
-  it('notifies a family with twins and two sessions once, and their coach once', async () => {
+  it('notifies each account once, even with twins in two sessions', async () => {
     const { admin, coach, family, sessions } = await createRainFixture();
 
     await postCancellation(admin, sessions);
@@ -126,7 +126,7 @@ describe('cancelling several sessions', () => {
     expect(await listCancelledFlags(club.family)).toEqual([false, false, false]);
   });
 
-  it('leaves out a session that has ended, and cancels one in progress', async () => {
+  it('cancels only the sessions that have not ended', async () => {
     const club = await createClubFixture(server);
     const sessions = [
       await createSession(club, { starts_at: dayjs().subtract(2, 'hour') }),

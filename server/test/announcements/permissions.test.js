@@ -48,10 +48,15 @@ describe('a coach’s announcement to two sessions of one family each', () => {
     expect(await filterCallers((client) => client.get(path))).toEqual(READERS);
   });
 
-  it('shows a family only its own child and session, and no count', async () => {
+  it('shows a family only its own child and session', async () => {
     expect(await getData(club.family.client.get(path))).toMatchObject({
       player_ids: [club.player.id],
       sessions: [{ title: 'U12 Competition' }],
+    });
+  });
+
+  it('shows a family no count', async () => {
+    expect(await getData(club.family.client.get(path))).toMatchObject({
       recipient_count: null,
       read_count: null,
     });

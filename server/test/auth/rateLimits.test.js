@@ -55,7 +55,7 @@ describe('rate limits behind a proxy', () => {
     expect(statusCounts).toEqual({ 200: 50 });
   });
 
-  it('checks 10 concurrent wrong passwords for an account and refuses the rest', async () => {
+  it('checks only 10 concurrent wrong passwords for an account', async () => {
     const { family } = await createClubFixture(server);
 
     expect(await countStatuses(13, () => failSignIn('192.0.2.2', family.email))).toEqual({ 401: 10, 429: 3 });

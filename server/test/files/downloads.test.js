@@ -41,7 +41,7 @@ describe('a download', () => {
     });
   });
 
-  it('can be loaded by another origin, but not sniffed or cached', async () => {
+  it('has the headers of a private cross-origin resource', async () => {
     const { url } = await uploadAndDownload(server, await createPdfSample());
 
     const { headers } = await downloadFile(url);

@@ -155,7 +155,7 @@ describe('the quota of unattached uploads', () => {
     });
   });
 
-  it('accepts 5,000 MB of simultaneous declarations, and no more', async () => {
+  it('limits simultaneous declarations to 5,000 MB', async () => {
     const account = await createUploader(server);
 
     const responses = await Promise.all(Array.from({ length: 12 }, () => postUpload(account, LARGEST_VIDEO)));

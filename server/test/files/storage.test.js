@@ -179,7 +179,7 @@ describe('the clean-up of abandoned uploads', () => {
     expect(await listStoredEntries(server, poster_key)).toEqual(['content', 'thumbnail']);
   });
 
-  it('deletes the output of a crashed conversion, and not of a running one', async () => {
+  it('deletes the output of a conversion only if it crashed', async () => {
     const workDirectory = path.join(server.config.STORAGE_DIRECTORY, 'work');
     const crashTime = dayjs().subtract(2, 'hour').toDate();
     await mkdir(path.join(workDirectory, 'running'));

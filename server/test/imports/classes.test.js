@@ -59,7 +59,7 @@ it('changes nothing in a second run', async () => {
   expect((await saveImport(admin, buildCsv({ Groupe: 'U12' }))).summary.unchanged_count).toBe(1);
 });
 
-it('names an unknown title, and imports its players without it', async () => {
+it('names an unknown title', async () => {
   const { admin } = await createClubWithSeries();
 
   const { classes } = await saveImport(
@@ -68,7 +68,17 @@ it('names an unknown title, and imports its players without it', async () => {
   );
 
   expect(classes).toEqual([{ title: 'U10', status: 'unknown', series_ids: [], player_count: 2 }]);
-  expect(await getData(admin.client.get('/players'))).toHaveLength(3);
+});
+
+it('imports a player whose class is unknown', async () => {
+  const { admin } = await createClubWithSeries();
+
+  await saveImport(admin, buildCsv({ Prénom: 'Tom', Groupe: 'U10' }));
+
+  expect(await getData(admin.client.get('/players'))).toMatchObject([
+    { first_name: 'Léa' },
+    { first_name: 'Tom' },
+  ]);
 });
 
 it('does not match a series that has ended', async () => {

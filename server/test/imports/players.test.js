@@ -39,7 +39,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('leaves out the whole of a wrong row, and saves the others', async () => {
+  it('reports the error of an invalid row', async () => {
     const admin = await createEmptyClubAdmin(server);
 
     const { row_errors } = await saveImport(admin, buildCsv({}, { Prénom: 'Tom', Classement: '15/6' }));
@@ -51,6 +51,13 @@ describe('saving', () => {
         message: 'Row 3, column "Classement": "15/6" is not a ranking',
       },
     ]);
+  });
+
+  it('saves only the valid rows', async () => {
+    const admin = await createEmptyClubAdmin(server);
+
+    await saveImport(admin, buildCsv({}, { Prénom: 'Tom', Classement: '15/6' }));
+
     expect(await listPlayers(admin)).toMatchObject([{ first_name: 'Léa' }]);
   });
 
@@ -103,7 +110,7 @@ describe('saving', () => {
 });
 
 describe('a stored player', () => {
-  it('is matched despite accents and case, and keeps its spelling', async () => {
+  it('is unchanged by a row that differs only in accents and case', async () => {
     const { admin, player } = await createClubFixture(server);
 
     const { row_results } = await previewImport(admin, buildCsv({ Nom: 'MARTIN', Prénom: 'lea' }));

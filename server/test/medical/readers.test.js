@@ -65,20 +65,26 @@ describe('eligible readers', () => {
     ]);
   });
 
-  it('are found by name, and described without an address', async () => {
+  it('are found by name', async () => {
+    const { family, player } = await createCareFixture(server);
+
+    expect(listNames(await listEligibleReaders(family, player, { search: 'aubert' }))).toEqual([
+      'Vincent Aubert',
+    ]);
+  });
+
+  it('are described without an address', async () => {
     const { family, osteopath, player } = await createCareFixture(server);
 
-    expect(await listEligibleReaders(family, player, { search: 'aubert' })).toEqual([
-      {
-        id: osteopath.id,
-        display_name: 'Vincent Aubert',
-        role: 'specialist',
-        role_label: 'Osteopath',
-        is_guardian: false,
-        org_id: osteopath.org_id,
-        organisation_name: 'TC des Tilleuls',
-      },
-    ]);
+    expect(await listEligibleReaders(family, player)).toContainEqual({
+      id: osteopath.id,
+      display_name: 'Vincent Aubert',
+      role: 'specialist',
+      role_label: 'Osteopath',
+      is_guardian: false,
+      org_id: osteopath.org_id,
+      organisation_name: 'TC des Tilleuls',
+    });
   });
 
   it('are listed only to those who may upload', async () => {

@@ -154,15 +154,20 @@ it.each(CLOSED_THREAD_SCENARIOS)(
   },
 );
 
-it('closes the thread of a suspended coach, and still names the coach', async () => {
+it('closes the thread of a suspended coach', async () => {
   const { admin, coach, family, thread } = await createThreadFixture(server);
 
   await admin.client.post(`/accounts/${coach.id}/suspend`);
 
-  expect(await getThread(family, thread)).toMatchObject({
-    is_closed: true,
-    staff: [{ display_name: 'Julien Roche' }],
-  });
+  expect(await getThread(family, thread)).toMatchObject({ is_closed: true });
+});
+
+it('still names a suspended coach in the thread', async () => {
+  const { admin, coach, family, thread } = await createThreadFixture(server);
+
+  await admin.client.post(`/accounts/${coach.id}/suspend`);
+
+  expect(await getThread(family, thread)).toMatchObject({ staff: [{ display_name: 'Julien Roche' }] });
 });
 
 it('keeps a former teacher who shares a group with the player', async () => {

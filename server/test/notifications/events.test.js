@@ -152,7 +152,7 @@ describe('member.changed', () => {
     expect(events).toEqual({ coach: [{}] });
   });
 
-  it('reaches the admin, and no family, when an account is activated', async () => {
+  it('reaches only the staff when an account is activated', async () => {
     const { admin, family } = await createClubFixture(server);
     const { linkToken } = await inviteAccount(server, admin);
 

@@ -19,14 +19,19 @@ import { setUpServer } from '../support/server.js';
 const server = setUpServer();
 
 describe('an archived player', () => {
-  it('is listed by status, and by default only for the family', async () => {
+  it('is listed by default only for the family', async () => {
     const { admin, family } = await createArchivedFixture(server);
+
+    expect(await listPlayerNames(admin)).toEqual([]);
+    expect(await listPlayerNames(family)).toEqual(['Léa']);
+  });
+
+  it('is listed by status', async () => {
+    const { admin } = await createArchivedFixture(server);
     await createPlayer(admin, { first_name: 'Hugo' });
 
-    expect(await listPlayerNames(admin)).toEqual(['Hugo']);
     expect(await listPlayerNames(admin, { status: 'archived' })).toEqual(['Léa']);
     expect(await listPlayerNames(admin, { status: 'all' })).toEqual(['Hugo', 'Léa']);
-    expect(await listPlayerNames(family)).toEqual(['Léa']);
   });
 
   it('cannot have a withdrawn programme entry reinstated', async () => {

@@ -84,7 +84,7 @@ describe('unlinking a guardian', () => {
     expect(await listSessions(club.family)).toEqual([]);
   });
 
-  it("hides that child's notifications and keeps a sibling's", async () => {
+  it("hides only that child's notifications", async () => {
     const club = await createClubFixture(server);
     const sibling = await createPlayer(club.admin, { first_name: 'Tom', guardians: [club.family] });
     const session = await createSession(club, { player_ids: [club.player.id, sibling.id] });

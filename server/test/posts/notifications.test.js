@@ -168,7 +168,7 @@ describe('a comment', () => {
     expect(await listPushes(club.admin)).toMatchObject([{ title: 'Claire Martin left a comment' }]);
   });
 
-  it('notifies the other guardians, and not its own author', async () => {
+  it('notifies the guardians other than its author', async () => {
     const post = await createPost(club.coach, club.player);
     const commenter = await createGuardian(server, club);
 

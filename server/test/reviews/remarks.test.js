@@ -112,12 +112,19 @@ describe('a remark for several players', () => {
     ]);
   });
 
-  it('keeps the last text of a retried request, and notifies once', async () => {
+  it('keeps the last text of a retried request', async () => {
     const { coach, family, player, fields } = await createBatchFixture();
 
     await getData(coach.client.post('/remarks', { ...fields, body: 'Very good session.' }));
 
     expect(await listBodies(family, player)).toEqual(['Very good session.']);
+  });
+
+  it('notifies once for a retried request', async () => {
+    const { coach, family, fields } = await createBatchFixture();
+
+    await getData(coach.client.post('/remarks', { ...fields, body: 'Very good session.' }));
+
     expect(await listNotificationsOfType(family, 'remark')).toHaveLength(1);
   });
 

@@ -166,7 +166,7 @@ describe('cancelling and deleting a session', () => {
     expect(await listSessions(club.admin)).toEqual([]);
   });
 
-  it('refuses to delete a session with attendance, and announces nothing', async () => {
+  it('refuses to delete a session with attendance', async () => {
     const club = await createClubFixture(server);
     const session = await createSession(club);
     await sendAttendanceUpdate(club.family, { session, player: club.player, status: 'excused' });
@@ -174,6 +174,15 @@ describe('cancelling and deleting a session', () => {
     const response = await club.admin.client.delete(`/sessions/${session.id}`);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'SESSION_HAS_ATTENDANCE' } });
+  });
+
+  it('announces nothing about a refused deletion', async () => {
+    const club = await createClubFixture(server);
+    const session = await createSession(club);
+    await sendAttendanceUpdate(club.family, { session, player: club.player, status: 'excused' });
+
+    await club.admin.client.delete(`/sessions/${session.id}`);
+
     expect(await listNotifications(club.family)).toEqual([]);
   });
 });

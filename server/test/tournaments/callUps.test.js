@@ -105,13 +105,21 @@ describe('issuing call-ups', () => {
     expect([status, body.code]).toEqual([expectedStatus, expectedCode]);
   });
 
-  it('names the players who are already called up, and saves nothing', async () => {
+  it('names the players who are already called up', async () => {
     const { admin, player, subject } = await createCallUpFixture(server);
     const hugo = await createPlayer(admin);
 
     const response = await postCallUp(admin, { ...subject, player_ids: [hugo.id, player.id] });
 
     expect(response.body).toMatchObject({ code: 'CALL_UP_EXISTS', details: { player_ids: [player.id] } });
+  });
+
+  it('saves nothing if one player is already called up', async () => {
+    const { admin, player, subject } = await createCallUpFixture(server);
+    const hugo = await createPlayer(admin);
+
+    await postCallUp(admin, { ...subject, player_ids: [hugo.id, player.id] });
+
     expect(await listCallUps(admin, hugo)).toEqual([]);
   });
 });
