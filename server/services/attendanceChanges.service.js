@@ -49,6 +49,7 @@ async function publishAttendanceChanges(context, rows, guardians) {
       .map((coach) => coach.id);
     const guardianIds = sessionRows
       .flatMap((row) => guardiansByPlayerId.get(row.player_id) ?? [])
+      .filter((guardian) => guardian.is_active)
       .map((guardian) => guardian.account_id);
     publishEvent(context, [...coachIds, ...guardianIds], 'attendance.changed', { session_id: sessionId });
   }

@@ -4,7 +4,10 @@ import { removeDuplicates } from '../utils/collections.js';
 
 // In the services, `publish…` sends socket events, `notify…` creates notifications, and `broadcast…` does both.
 
-/** Sends a socket event to the accounts once the transaction commits. `payload` holds ids only. */
+/**
+ * Sends a socket event to the accounts once the transaction commits. `payload` holds ids only. An account that
+ * is not active has no socket, and receives nothing.
+ */
 export function publishEvent(context, accountIds, eventName, payload = {}) {
   context.afterCommit(() => context.realtime.emitToAccounts(accountIds, eventName, payload));
 }

@@ -82,6 +82,7 @@ function listAffectedAccountIds(accounts, rowResults) {
     rowResults.filter((row) => row.status === 'changed').map((row) => row.player_id),
   );
   return accounts
+    .filter(({ status }) => status === 'active')
     .filter(({ role, players }) => role !== 'family' || players.some(({ id }) => changedIds.has(id)))
     .map(({ id }) => id);
 }

@@ -1,5 +1,6 @@
 import { ADMIN_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { removeDuplicates } from '../utils/collections.js';
@@ -63,8 +64,10 @@ export async function publishPlayerChange(context, player) {
     player_id: player.id,
     org_id: player.org_id,
   });
-  const accountIds = [...player.guardians, ...coaches, ...readers].map((account) => account.id);
-  publishEvent(context, removeDuplicates(accountIds), 'player.changed', { player_id: player.id });
+  const staffIds = [...coaches, ...readers].map(({ id }) => id);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player.id]);
+  const accountIds = removeDuplicates([...staffIds, ...guardianIds]);
+  publishEvent(context, accountIds, 'player.changed', { player_id: player.id });
 }
 
 async function recordClubCoachChange(context, player, previousCoachId) {
