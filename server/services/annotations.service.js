@@ -3,7 +3,7 @@ import * as annotationsRepo from '../repos/annotations.repo.js';
 import * as filesRepo from '../repos/files.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { getPostAudience, notifyAboutAnnotation, publishPostChange } from './postChanges.service.js';
+import { notifyAboutAnnotation, publishPostChange } from './postChanges.service.js';
 import { assertCanAddressGroup } from './posts.service.js';
 import { assertCanDeleteRecord, getWritablePlayers } from './recordPermissions.service.js';
 
@@ -58,7 +58,7 @@ export async function saveAnnotation(context, postId, { frame_ms, shapes, note }
     shapes,
     note: note || null,
   });
-  publishPostChange(context, post, await getPostAudience(context, post));
+  await publishPostChange(context, post);
   if (isNew) {
     await notifyAboutAnnotation(context, post, annotation, ownAnnotations);
   }
@@ -70,5 +70,5 @@ export async function deleteAnnotation(context, annotationId) {
   await assertCanDeleteRecord(context, annotation);
   await annotationsRepo.deleteAnnotation(context, annotationId);
   const post = await postsRepo.getPost(context, annotation.media_id);
-  publishPostChange(context, post, await getPostAudience(context, post));
+  await publishPostChange(context, post);
 }

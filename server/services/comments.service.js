@@ -1,13 +1,13 @@
 import { COMMENT_WRITE_RULE } from '@tamis/domain';
 import * as commentsRepo from '../repos/comments.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
-import { broadcastNewComment, getPostAudience, publishPostChange } from './postChanges.service.js';
+import { broadcastNewComment, publishPostChange } from './postChanges.service.js';
 import { assertCanDeleteRecord, assertCanEditRecord } from './recordPermissions.service.js';
 import { createArchivedGroupError } from './sharingRules.service.js';
 
 async function publishCommentChange(context, comment) {
   const post = await postsRepo.getPost(context, comment.media_id);
-  publishPostChange(context, post, await getPostAudience(context, post));
+  await publishPostChange(context, post);
 }
 
 /** Answers 404 for a post that the caller does not see, so that the app drops its cached comments. */

@@ -28,15 +28,14 @@ async function listStaffReaders(context, post) {
   return staff.filter(({ id }) => members.some((member) => member.account_id === id));
 }
 
-/** Returns the `guardianIds` who see `post`, and the `staffIds` of its other readers. */
-export async function getPostAudience(context, post) {
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [post.player_id]);
+/** Tells the readers of `post`, and returns the ids of those who read it as staff and not as guardians. */
+export async function publishPostChange(context, post) {
+  const { id: post_id, player_id } = post;
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player_id]);
   const staff = await listStaffReaders(context, post);
-  return { guardianIds, staffIds: staff.map(({ id }) => id).filter((id) => !guardianIds.includes(id)) };
-}
-
-export function publishPostChange(context, { id, player_id }, { guardianIds, staffIds }) {
-  publishEvent(context, [...guardianIds, ...staffIds], 'post.changed', { post_id: id, player_id });
+  const staffIds = staff.map(({ id }) => id).filter((id) => !guardianIds.includes(id));
+  publishEvent(context, [...guardianIds, ...staffIds], 'post.changed', { post_id, player_id });
+  return staffIds;
 }
 
 /** Notifies the player's guardians and the accounts of `staffIds` about `post`. */
@@ -56,8 +55,7 @@ async function notifyAboutPost(context, post, { type, data, staffIds }) {
 }
 
 export async function broadcastNewPost(context, post) {
-  const audience = await getPostAudience(context, post);
-  publishPostChange(context, post, audience);
+  const staffIds = await publishPostChange(context, post);
 
   const notifiedIds = await postsRepo.mergeNotifications(context, post.id, getIntervalStart(context));
   if (notifiedIds.length > 0) {
@@ -67,7 +65,7 @@ export async function broadcastNewPost(context, post) {
   await notifyAboutPost(context, post, {
     type: 'post_added',
     data: { author_name: post.author_name },
-    staffIds: post.group ? audience.staffIds : [],
+    staffIds: post.group ? staffIds : [],
   });
 }
 
@@ -84,12 +82,11 @@ export async function notifyAboutAnnotation(context, post, annotation, earlierAn
 }
 
 export async function broadcastNewComment(context, post, comment) {
-  const audience = await getPostAudience(context, post);
-  publishPostChange(context, post, audience);
+  const staffIds = await publishPostChange(context, post);
   const participantIds = [post.author_id, ...(await commentsRepo.listAuthorIds(context, post.id))];
   await notifyAboutPost(context, post, {
     type: 'comment_added',
     data: { author_name: comment.author_name },
-    staffIds: audience.staffIds.filter((id) => participantIds.includes(id)),
+    staffIds: staffIds.filter((id) => participantIds.includes(id)),
   });
 }

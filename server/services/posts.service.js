@@ -1,9 +1,10 @@
 import { FILE_KINDS_BY_POST_KIND, isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
+import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { claimFile } from './files.service.js';
-import { broadcastNewPost, getPostAudience, publishPostChange } from './postChanges.service.js';
+import { broadcastNewPost, publishPostChange } from './postChanges.service.js';
 import {
   assertCanDeleteRecord,
   assertCanEditRecord,
@@ -41,17 +42,17 @@ export async function updatePost(context, postId, { caption }) {
   const post = await postsRepo.getPost(context, postId);
   await assertCanEditRecord(context, post, POST_WRITE_RULE);
   await postsRepo.updatePost(context, postId, { caption: caption || null });
-  publishPostChange(context, post, await getPostAudience(context, post));
+  await publishPostChange(context, post);
   return postsRepo.getPost(context, postId);
 }
 
 export async function deletePost(context, postId) {
   const post = await postsRepo.getPost(context, postId);
-  const audience = await getPostAudience(context, post);
-  const isPictureOfOwnChild = isPicturePost(post) && audience.guardianIds.includes(context.account.id);
+  const guardianIds = await familyLinksRepo.listGuardianIds(context, [post.player_id]);
+  const isPictureOfOwnChild = isPicturePost(post) && guardianIds.includes(context.account.id);
   if (!isPictureOfOwnChild) {
     await assertCanDeleteRecord(context, post, POST_WRITE_RULE);
   }
+  await publishPostChange(context, post);
   await postsRepo.deletePost(context, postId);
-  publishPostChange(context, post, audience);
 }
