@@ -111,35 +111,29 @@ export async function listStaff(context, roles, { search, ...page }) {
   return createAccountPage(rows, page.limit);
 }
 
-/** Returns the ids of the active accounts of the caller's organisation that have one of `roles`. */
-export async function listActiveMemberIds({ account, models, transaction }, roles) {
-  const members = await models.Account.findAll({
-    attributes: ['id'],
-    where: { org_id: account.org_id, role: roles, status: 'active' },
-    raw: true,
-    transaction,
-  });
-  return members.map((member) => member.id);
-}
-
-export function listActiveCoaches(context, orgIds) {
+function listActiveAccounts(context, orgIds, roles) {
   return runQuery(
     context,
     sql`
-      SELECT id, org_id
+      SELECT id, org_id, role
       FROM accounts
-      WHERE org_id = ANY (${orgIds}) AND role = ANY (${COACHING_ROLES}) AND status = 'active'
+      WHERE org_id = ANY (${orgIds}) AND role = ANY (${roles}) AND status = 'active'
     `,
   );
 }
 
-export function listActiveStaff({ models, transaction }, orgIds) {
-  return models.Account.findAll({
-    attributes: ['id', 'org_id', 'role'],
-    where: { org_id: orgIds, role: STAFF_ROLES, status: 'active' },
-    raw: true,
-    transaction,
-  });
+/** Returns the ids of the active accounts of the caller's organisation that have one of `roles`. */
+export async function listActiveMemberIds(context, roles) {
+  const members = await listActiveAccounts(context, [context.account.org_id], roles);
+  return members.map((member) => member.id);
+}
+
+export function listActiveCoaches(context, orgIds) {
+  return listActiveAccounts(context, orgIds, COACHING_ROLES);
+}
+
+export function listActiveStaff(context, orgIds) {
+  return listActiveAccounts(context, orgIds, STAFF_ROLES);
 }
 
 /** Returns `{ id, org_id, role }` for each active staff account that reads what `orgId` recorded about any of the players. */

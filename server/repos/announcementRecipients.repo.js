@@ -53,7 +53,7 @@ export async function listRecipients(context, announcementId, { is_read, ...page
   return { data: data.map(({ search_name, ...recipient }) => recipient), meta };
 }
 
-export async function markRead(context, announcementId) {
+export async function saveReadReceipt(context, announcementId) {
   await runQuery(
     context,
     sql`
@@ -63,7 +63,7 @@ export async function markRead(context, announcementId) {
   );
 }
 
-export async function markUnreadForAll(context, announcementId) {
+export async function clearReadReceipts(context, announcementId) {
   await runQuery(
     context,
     sql`

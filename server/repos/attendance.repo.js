@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { runQuery } from '../database/query.js';
 import { createPage } from '../utils/pagination.js';
-import { paginateBy } from './fragments.js';
+import { matchLinkedPlayer, paginateBy } from './fragments.js';
 
 // The distinct (session_id, player_id) pairs of `rows`, as a table to join.
 function selectKeys(rows) {
@@ -36,7 +36,7 @@ export function lockAttendanceRows(context, updates) {
     sql`
       SELECT session_id, player_id, attendance.org_id, is_rostered, attendance.starts_at,
         attendance.coach_id, cancelled_at, first_name,
-        player_id = ANY ((SELECT get_linked_player_ids())::uuid[]) AS is_own_child
+        ${matchLinkedPlayer(sql`player_id`)} AS is_own_child
       FROM ${selectKeys(updates)} AS target
       JOIN attendance USING (session_id, player_id)
       JOIN sessions ON sessions.id = session_id

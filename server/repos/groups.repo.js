@@ -24,15 +24,12 @@ const GROUP_COLUMNS = sql`
   ) AS members
 `;
 
-function findGroup(context, groupId) {
-  return findRow(
+export async function getGroup(context, groupId) {
+  const group = await findRow(
     context,
     sql`SELECT ${GROUP_COLUMNS}, has_group_content(id) AS has_content FROM sharing_groups WHERE id = ${groupId}`,
   );
-}
-
-export async function getGroup(context, groupId) {
-  return requireRecord(await findGroup(context, groupId), `Group ${groupId}`);
+  return requireRecord(group, `Group ${groupId}`);
 }
 
 /** Returns the group after locking it, so that its members and content hold until the commit. */

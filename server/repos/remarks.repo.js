@@ -62,7 +62,7 @@ export function updateRemarks(context, remarkId, { body, include_batch }) {
     sql`
       UPDATE remarks SET body = ${body}, edited_at = ${context.now}
       WHERE ${matchRemarks(remarkId, include_batch)} AND body <> ${body}
-      RETURNING player_id, org_id
+      RETURNING player_id
     `,
   );
 }
@@ -71,6 +71,6 @@ export function updateRemarks(context, remarkId, { body, include_batch }) {
 export function deleteRemarks(context, remarkId, { include_batch }) {
   return runQuery(
     context,
-    sql`DELETE FROM remarks WHERE ${matchRemarks(remarkId, include_batch)} RETURNING player_id, org_id`,
+    sql`DELETE FROM remarks WHERE ${matchRemarks(remarkId, include_batch)} RETURNING player_id`,
   );
 }

@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
 import { createPage } from '../utils/pagination.js';
-import { matchSearch, paginateBy } from './fragments.js';
+import { matchLinkedPlayer, matchSearch, paginateBy } from './fragments.js';
 
-const IS_ABOUT_OWN_CHILD = sql`(thread.player_id = ANY ((SELECT get_linked_player_ids())::uuid[]))`;
+const IS_ABOUT_OWN_CHILD = sql`(${matchLinkedPlayer(sql`thread.player_id`)})`;
 
 const SEARCH_TEXT = sql`concat_ws(
   ' ',

@@ -80,7 +80,7 @@ export async function updateAnnouncement(context, announcementId, { is_resent, .
 
   await announcementsRepo.updateAnnouncement(context, { ...announcement, ...changes });
   if (is_resent) {
-    await recipientsRepo.markUnreadForAll(context, announcementId);
+    await recipientsRepo.clearReadReceipts(context, announcementId);
     await notifyAddressees(context, 'announcement_corrected', announcement);
   }
   publishAnnouncementChange(context, await recipientsRepo.listRecipientIds(context, announcementId));
@@ -100,7 +100,7 @@ export async function markAnnouncementRead(context, announcementId, { edited_at 
   if (edited_at !== undefined && !isDeepStrictEqual(edited_at, announcement.edited_at)) {
     return announcement;
   }
-  await recipientsRepo.markRead(context, announcementId);
+  await recipientsRepo.saveReadReceipt(context, announcementId);
   await notificationsRepo.markSubjectNotificationsRead(context, announcementId);
   if (announcement.is_recipient && !announcement.read_at && announcement.author_id) {
     publishEvent(context, [announcement.author_id], 'announcement.read');
