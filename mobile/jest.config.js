@@ -1,5 +1,6 @@
 const { availableParallelism } = require('node:os');
 const { listPlatformTestPaths, PLATFORM_DIRECTORIES } = require('./test/platformModules');
+const { createTransform } = require('./test/transform');
 
 // The workers inherit this, so no test depends on the time zone of the machine.
 process.env.TZ = 'Europe/Paris';
@@ -31,20 +32,11 @@ const TEST_PATTERNS_BY_PLATFORM = {
 const MAX_WORKER_COUNT = 4;
 
 function createProject(platform) {
-  const babelOptions = {
-    configFile: require.resolve('./test/babel.config.js'),
-    // Babel would otherwise look for these files once per module.
-    babelrc: false,
-    browserslistConfigFile: false,
-    inputSourceMap: false,
-    // With Metro's `engine`, Expo's preset keeps classes and async functions, as it does for the phone.
-    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-  };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: TEST_PATTERNS_BY_PLATFORM[platform].map((pattern) => `<rootDir>/${pattern}`),
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
+    transform: createTransform(platform),
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       ...PREBUILT_FILE_PATTERNS,
@@ -70,6 +62,6 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // Jest gives a worker 500 ms to exit, and a larger heap can take longer to free.
   workerIdleMemoryLimit: '600MB',
-  // With an empty cache, the first test of a worker also compiles the modules that it loads.
-  testTimeout: 180_000,
+  // The first test of a file also loads the app.
+  testTimeout: 60_000,
 };

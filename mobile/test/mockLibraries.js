@@ -23,6 +23,8 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { APP_DIRECTORY, listPlatformTestPaths } from './platformModules';
+import { listPlatformTestPaths } from './platformModules';
+import { APP_DIRECTORY } from './sourceFiles';
 
 it('selects the test of a module that reads Platform', () => {
   expect(listPlatformTestPaths()).toContain('src/components/Sheet.test.js');

@@ -7,8 +7,6 @@ import { pressLabel, pressText } from '../../../test/press';
 import { mockAssessmentRoutes, renderAssessmentEditor, SUMMARY_LABEL } from '../../../test/reviews';
 import { countUnsentChanges } from './queueHandlers';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 describe('a refused assessment', () => {
   async function renderRefusedEdit() {
     const { adapters } = await renderAssessmentEditor();

@@ -10,8 +10,6 @@ import { buildSessionAt, family, lea, mockSchedule, renderSchedule } from '../..
 import { persistCache } from '../../services/cachePersistence';
 import { getErrorMessage } from '../../utils/errors';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const FEED_URL = 'https://tamis.test/calendar.ics?token=calendar-token';
 
 const SUBSCRIPTION = {

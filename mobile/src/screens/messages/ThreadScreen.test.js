@@ -23,7 +23,6 @@ import { signOut } from '../../features/auth/authLifecycle';
 import { MessageRow } from '../../features/messages/MessageRow';
 import { persistCache } from '../../services/cachePersistence';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('../../features/messages/MessageRow', () => ({
   MessageRow: jest.fn(jest.requireActual('../../features/messages/MessageRow').MessageRow),
 }));

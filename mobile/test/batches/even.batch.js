@@ -1,0 +1,3 @@
+import { describeBatch } from './describeBatch';
+
+describeBatch((index) => index % 2 === 0);
