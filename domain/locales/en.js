@@ -16,12 +16,12 @@ export const notificationTexts = {
   absence_reported: {
     title: 'Absence reported for {{player_name}}',
     body_one: 'Session on {{date}} at {{time}}.',
-    body_other: '{{count}} sessions, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions, starting {{date}} at {{time}}.',
   },
   absence_withdrawn: {
     title: '{{player_name}} is coming after all',
     body_one: 'Session on {{date}} at {{time}}.',
-    body_other: '{{count}} sessions, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions, starting {{date}} at {{time}}.',
   },
   session_cancelled: {
     title_family_one: 'Session cancelled for {{player_name}}',
@@ -29,7 +29,7 @@ export const notificationTexts = {
     title_staff_one: 'Your session is cancelled',
     title_staff_other: 'Your sessions are cancelled',
     body_one: 'The session on {{date}} at {{time}} will not take place.',
-    body_other: '{{count}} sessions will not take place, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions will not take place, starting {{date}} at {{time}}.',
   },
   session_restored: {
     title_family_one: 'Session back on for {{player_name}}',
@@ -37,7 +37,7 @@ export const notificationTexts = {
     title_staff_one: 'Your session is back on',
     title_staff_other: 'Sessions added to your class',
     body_one: 'The session on {{date}} at {{time}} will take place after all.',
-    body_other: '{{count}} sessions will take place after all, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions will take place after all, starting {{date}} at {{time}}.',
   },
   session_changed: {
     title_family_one: 'Session changed for {{player_name}}',
@@ -51,13 +51,13 @@ export const notificationTexts = {
     title_one: 'A session has been assigned to you',
     title_other: 'Sessions have been assigned to you',
     body_one: 'On {{date}}, {{time}} – {{end_time}} · {{court}}',
-    body_other: '{{count}} sessions, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions, starting {{date}} at {{time}}.',
   },
   session_unassigned: {
     title_one: 'Another coach is taking your session',
     title_other: 'Another coach is taking your sessions',
     body_one: 'Session on {{date}} at {{time}}.',
-    body_other: '{{count}} sessions, starting {{date}} at {{time}}.',
+    body_other: '{{count, number}} sessions, starting {{date}} at {{time}}.',
   },
   cancellation_announced: {
     title_family_one: 'Session cancelled for {{player_names}}',
@@ -96,7 +96,7 @@ export const notificationTexts = {
     body: 'Posted by {{author_name}}.',
   },
   posts_added: {
-    title: '{{count}} new posts for {{player_name}}',
+    title: '{{count, number}} new posts for {{player_name}}',
     body: 'Posted by {{author_name}}.',
   },
   annotation_added: {
@@ -132,7 +132,7 @@ export const notificationTexts = {
   message_received: {
     title: '{{author_name}} wrote to you',
     body_one: 'New message about {{player_name}}.',
-    body_other: '{{count}} new messages about {{player_name}}.',
+    body_other: '{{count, number}} new messages about {{player_name}}.',
   },
   call_up_issued: {
     title: 'Call-up for {{player_name}}',

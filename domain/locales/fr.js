@@ -16,12 +16,12 @@ export const notificationTexts = {
   absence_reported: {
     title: 'Absence signalée pour {{player_name}}',
     body_one: 'Séance du {{date}} à {{time}}.',
-    body_other: '{{count}} séances, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances, à partir du {{date}} à {{time}}.',
   },
   absence_withdrawn: {
     title: '{{player_name}} viendra finalement',
     body_one: 'Séance du {{date}} à {{time}}.',
-    body_other: '{{count}} séances, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances, à partir du {{date}} à {{time}}.',
   },
   session_cancelled: {
     title_family_one: 'Séance annulée pour {{player_name}}',
@@ -29,7 +29,7 @@ export const notificationTexts = {
     title_staff_one: 'Votre séance est annulée',
     title_staff_other: 'Vos séances sont annulées',
     body_one: 'La séance du {{date}} à {{time}} n’aura pas lieu.',
-    body_other: '{{count}} séances n’auront pas lieu, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances n’auront pas lieu, à partir du {{date}} à {{time}}.',
   },
   session_restored: {
     title_family_one: 'Séance rétablie pour {{player_name}}',
@@ -37,7 +37,7 @@ export const notificationTexts = {
     title_staff_one: 'Votre séance est rétablie',
     title_staff_other: 'Séances ajoutées à votre cours',
     body_one: 'La séance du {{date}} à {{time}} aura finalement lieu.',
-    body_other: '{{count}} séances auront finalement lieu, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances auront finalement lieu, à partir du {{date}} à {{time}}.',
   },
   session_changed: {
     title_family_one: 'Séance modifiée pour {{player_name}}',
@@ -51,13 +51,13 @@ export const notificationTexts = {
     title_one: 'Une séance vous est confiée',
     title_other: 'Des séances vous sont confiées',
     body_one: 'Le {{date}}, {{time}} – {{end_time}} · {{court}}',
-    body_other: '{{count}} séances, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances, à partir du {{date}} à {{time}}.',
   },
   session_unassigned: {
     title_one: 'Un autre entraîneur assure votre séance',
     title_other: 'Un autre entraîneur assure vos séances',
     body_one: 'Séance du {{date}} à {{time}}.',
-    body_other: '{{count}} séances, à partir du {{date}} à {{time}}.',
+    body_other: '{{count, number}} séances, à partir du {{date}} à {{time}}.',
   },
   cancellation_announced: {
     title_family_one: 'Séance annulée pour {{player_names}}',
@@ -96,7 +96,7 @@ export const notificationTexts = {
     body: 'Publiée par {{author_name}}.',
   },
   posts_added: {
-    title: '{{count}} nouveaux médias pour {{player_name}}',
+    title: '{{count, number}} nouveaux médias pour {{player_name}}',
     body: 'Publiés par {{author_name}}.',
   },
   annotation_added: {
@@ -132,7 +132,7 @@ export const notificationTexts = {
   message_received: {
     title: '{{author_name}} vous a écrit',
     body_one: 'Nouveau message concernant {{player_name}}.',
-    body_other: '{{count}} nouveaux messages concernant {{player_name}}.',
+    body_other: '{{count, number}} nouveaux messages concernant {{player_name}}.',
   },
   call_up_issued: {
     title: 'Convocation pour {{player_name}}',

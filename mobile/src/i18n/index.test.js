@@ -54,7 +54,9 @@ it.each([
 it('formats every count and limit as a number', () => {
   const unformattedCountPattern = /{{(count|\w+Count|\w+_count|total|max)}}/;
 
-  expect(listTexts([en, fr]).filter((text) => unformattedCountPattern.test(text))).toEqual([]);
+  expect(
+    listTexts([en, fr, NOTIFICATION_TEXTS]).filter((text) => unformattedCountPattern.test(text)),
+  ).toEqual([]);
 });
 
 it.each([
