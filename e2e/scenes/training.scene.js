@@ -85,6 +85,12 @@ scene('training, editor', async ({ launchApp, captureScreen, server, t }) => {
   await pressButton(page, t('common:save'));
   await expect(page.getByText(t('training:editor.incoming'), { exact: true })).toBeVisible();
   await captureScreen(page, 'training-editor-conflict');
+
+  await pressButton(page, t('training:editor.add'));
+  await pressButton(page, 'Corde à sauter');
+  await pressButton(page, t('common:save'));
+  await expect(page.getByText(t('training:editor.invalid'), { exact: true })).toBeInViewport();
+  await captureScreen(page, 'training-editor-invalid-collapsed');
 });
 
 scene('training, new programme', async ({ launchApp, captureScreen, t }) => {

@@ -1,11 +1,12 @@
-import { createContext, useContext, useEffect, useImperativeHandle, useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 
 // react-hook-form focuses a field before its error and the footer's banner have been laid out.
 const LAYOUT_DELAY_MS = 100;
 
-/** Holds the `scrollToField` of the enclosing FormScreen. */
+/** Holds the `scrollToField` of the enclosing form. */
 export const ScrollToFieldContext = createContext(null);
 
 /** Returns a ref for the View that the form scrolls to when `field`, from `useController`, has the first error. */
@@ -15,6 +16,23 @@ export function useFieldViewRef(field) {
   useImperativeHandle(field?.ref, () => ({
     focus: () => viewRef.current && scrollToField?.(viewRef.current),
   }));
+  return viewRef;
+}
+
+/**
+ * Returns a ref for the View of an error that no mounted field shows, such as a collapsed row's.
+ * After each submission, the form scrolls to the View that holds the ref, if there is one.
+ */
+export function useErrorViewRef() {
+  const scrollToField = useContext(ScrollToFieldContext);
+  const { submitCount } = useFormState();
+  const viewRef = useRef(null);
+  const scrollToView = useEffectEvent(() => viewRef.current && scrollToField(viewRef.current));
+
+  useEffect(() => {
+    scrollToView();
+  }, [submitCount]);
+
   return viewRef;
 }
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { useErrorViewRef } from '../../components/form/useFormScroll';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -29,6 +30,9 @@ export function ExercisesField({ fieldArray }) {
   const [isReordering, setIsReordering] = useState(false);
   const { fields, append, insert, move, remove } = fieldArray;
   const isFull = fields.length >= MAX_EXERCISE_COUNT;
+  const errorViewRef = useErrorViewRef();
+  const firstInvalidIndex = fields.findIndex((_field, index) => errors?.[index]);
+  const isCountInvalid = Boolean(errors) && firstInvalidIndex === -1;
 
   function toggleReordering() {
     setExpandedIndex(null);
@@ -64,26 +68,27 @@ export function ExercisesField({ fieldArray }) {
       );
     }
     return (
-      <ExerciseRow
-        key={field.id}
-        exercise={exercise}
-        index={index}
-        action={
-          isReordering && (
-            <MoveButtons name={exercise.name} index={index} count={fields.length} onMove={move} />
-          )
-        }
-        onPress={isReordering ? undefined : () => setExpandedIndex(index)}
-      >
-        {exercise.is_incoming && <Badge tone="warning" label={t('editor.incoming')} style={styles.badge} />}
-        {errors?.[index] && <Badge tone="danger" label={t('editor.invalid')} style={styles.badge} />}
-      </ExerciseRow>
+      <View key={field.id} ref={index === firstInvalidIndex ? errorViewRef : null}>
+        <ExerciseRow
+          exercise={exercise}
+          index={index}
+          action={
+            isReordering && (
+              <MoveButtons name={exercise.name} index={index} count={fields.length} onMove={move} />
+            )
+          }
+          onPress={isReordering ? undefined : () => setExpandedIndex(index)}
+        >
+          {exercise.is_incoming && <Badge tone="warning" label={t('editor.incoming')} style={styles.badge} />}
+          {errors?.[index] && <Badge tone="danger" label={t('editor.invalid')} style={styles.badge} />}
+        </ExerciseRow>
+      </View>
     );
   }
 
   return (
     <>
-      <View style={styles.list}>
+      <View ref={isCountInvalid ? errorViewRef : null} style={styles.list}>
         <SectionHeader
           title={t('editor.exercises')}
           actionLabel={isReordering ? t('common:done') : t('editor.reorder')}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSessionAt, renderAs, SENT_ANNOUNCEMENT } from '../../../test/announcements';
 import { listRequests, mockData, mockList, mockRoute } from '../../../test/apiMock';
-import { typeText } from '../../../test/fields';
+import { submitAndFindScrollTarget, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildSeries } from '../../../test/records';
 import { navigateTo } from '../../../test/renderApp';
@@ -36,7 +36,7 @@ async function openComposer(role) {
   fireEvent.changeText(screen.getByLabelText('Message'), 'Bring a cake.');
 }
 
-it('says how many will receive it, and whose family cannot', async () => {
+it('previews the reach of the chosen audience', async () => {
   await openComposer('section_head');
 
   await pressLabel('Everyone');
@@ -122,4 +122,12 @@ it('cancels nothing without the confirmation', async () => {
 
   await waitFor(() => expect(dialogs.confirm).toHaveBeenCalled());
   expect(listRequests('POST /announcements/cancellations')).toEqual([]);
+});
+
+it('scrolls to the sessions when none is checked for cancellation', async () => {
+  await renderAs('coach');
+  await pressLabel('Cancel for bad weather');
+  await pressLabel('Rain');
+
+  expect(await submitAndFindScrollTarget('Cancel sessions')).toHaveTextContent(/^Sessions.*Evening/);
 });

@@ -11,6 +11,7 @@ import { ChipField } from '../../components/form/ChipField';
 import { DateField } from '../../components/form/DateField';
 import { Field } from '../../components/form/Field';
 import { FieldRow } from '../../components/form/FieldRow';
+import { ScrollToFieldContext, useFormScroll } from '../../components/form/useFormScroll';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useShareDownload } from '../../features/files/useShareDownload';
@@ -45,6 +46,7 @@ export function AttendanceExportScreen({ route }) {
     defaultValues: { ...getPeriodDates(periodName), class: selectedClass, layout: 'totals' },
   });
   const [from, to, layout] = useWatch({ control: form.control, name: ['from', 'to', 'layout'] });
+  const { scrollViewProps, fieldsRef, scrollToField } = useFormScroll();
 
   function shareExport(values) {
     shareDownload({
@@ -72,35 +74,37 @@ export function AttendanceExportScreen({ route }) {
   // Not a FormScreen: nothing is saved, so leaving needs no confirmation.
   return (
     <FormProvider {...form}>
-      <Screen isScrollable title={t('export.title')} footer={footer}>
-        <View style={styles.fields}>
-          <Field label={t('period')}>
-            <ChipGroup
-              label={t('period')}
-              options={EXPORT_PERIOD_NAMES.map((value) => ({ value, label: t(`shortPeriods.${value}`) }))}
-              value={findPeriodName({ from, to })}
-              onChange={(name) => form.reset({ ...form.getValues(), ...getPeriodDates(name) })}
+      <Screen isScrollable title={t('export.title')} footer={footer} scrollViewProps={scrollViewProps}>
+        <View ref={fieldsRef} style={styles.fields}>
+          <ScrollToFieldContext value={scrollToField}>
+            <Field label={t('period')}>
+              <ChipGroup
+                label={t('period')}
+                options={EXPORT_PERIOD_NAMES.map((value) => ({ value, label: t(`shortPeriods.${value}`) }))}
+                value={findPeriodName({ from, to })}
+                onChange={(name) => form.reset({ ...form.getValues(), ...getPeriodDates(name) })}
+              />
+            </Field>
+            <FieldRow hasDates>
+              <DateField
+                name="from"
+                label={t('export.from')}
+                maxDate={getTodayDate()}
+                onChange={() => form.trigger('to')}
+              />
+              <DateField name="to" label={t('export.to')} minDate={from} maxDate={getTodayDate()} />
+            </FieldRow>
+            <ExportClassField name="class" dates={schema.isValidSync({ from, to }) ? { from, to } : null} />
+            <ChipField
+              name="layout"
+              label={t('export.layout')}
+              hint={t(`export.hints.${layout}`)}
+              options={ATTENDANCE_EXPORT_LAYOUTS.map((value) => ({
+                value,
+                label: t(`export.layouts.${value}`),
+              }))}
             />
-          </Field>
-          <FieldRow hasDates>
-            <DateField
-              name="from"
-              label={t('export.from')}
-              maxDate={getTodayDate()}
-              onChange={() => form.trigger('to')}
-            />
-            <DateField name="to" label={t('export.to')} minDate={from} maxDate={getTodayDate()} />
-          </FieldRow>
-          <ExportClassField name="class" dates={schema.isValidSync({ from, to }) ? { from, to } : null} />
-          <ChipField
-            name="layout"
-            label={t('export.layout')}
-            hint={t(`export.hints.${layout}`)}
-            options={ATTENDANCE_EXPORT_LAYOUTS.map((value) => ({
-              value,
-              label: t(`export.layouts.${value}`),
-            }))}
-          />
+          </ScrollToFieldContext>
         </View>
       </Screen>
     </FormProvider>

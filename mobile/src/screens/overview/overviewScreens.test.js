@@ -2,11 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockList } from '../../../test/apiMock';
 import { setServerTime } from '../../../test/clock';
-import { pickDateTime } from '../../../test/fields';
+import { pickDateTime, submitAndFindScrollTarget } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
-import { navigateTo, renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigators';
+import { AttendanceExportScreen } from './AttendanceExportScreen';
 
 const FIGURES = { attendance_counts: { present: 5, late: 0, absent: 2, excused: 1 }, attendance_rate: 63 };
 
@@ -163,14 +165,24 @@ describe('the export', () => {
     );
   });
 
-  it('refuses more than a year', async () => {
-    const { fileSystem } = await renderOverview();
-    navigateTo('AttendanceExport', { periodName: 'season' });
-
+  async function renderTooLongExport() {
+    const adapters = renderScreen(<AttendanceExportScreen route={{ params: { periodName: 'season' } }} />);
     await pickDateTime('First day', '2026-01-12T12:00');
+    return adapters;
+  }
+
+  it('refuses more than a year', async () => {
+    const { fileSystem } = await renderTooLongExport();
+
     await pressText('Export for Excel');
 
     expect(await screen.findByText('Choose a period of one year at most.')).toBeOnTheScreen();
     expect(fileSystem.downloadTemporaryFile).not.toHaveBeenCalled();
+  });
+
+  it('scrolls to the error of its period', async () => {
+    await renderTooLongExport();
+
+    expect(await submitAndFindScrollTarget('Export for Excel')).toHaveTextContent(/^Last day/);
   });
 });

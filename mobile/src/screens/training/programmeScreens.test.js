@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRequests, mockData, mockError } from '../../../test/apiMock';
+import { submitAndFindScrollTarget, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildNotification, buildPushData } from '../../../test/records';
 import { buildExercise, buildPhysicalProgramme, renderHome, renderTraining } from '../../../test/training';
@@ -86,6 +87,15 @@ describe('the editor', () => {
     });
   });
 
+  it('scrolls to a collapsed exercise that is invalid', async () => {
+    await openEditor();
+    await pressText('Wall sit');
+    await typeText('Sets', '');
+    await pressLabel('Done');
+
+    expect(await submitAndFindScrollTarget('Save')).toHaveTextContent(/^2Wall sit/);
+  });
+
   it('reorders the exercises', async () => {
     await openEditor();
 
@@ -152,7 +162,7 @@ describe('when another editor acted first', () => {
     });
   });
 
-  it('keeps the draft of a deleted programme, and creates it again', async () => {
+  it('recreates a deleted programme from the draft', async () => {
     await openEditor();
     mockData(LIST_ROUTE, []);
     mockError(UPDATE_ROUTE, 404, 'NOT_FOUND');
