@@ -6,6 +6,7 @@ import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev
 import { readSample } from '@tamis/dev/testing/sampleFiles.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
+import { pressButton } from '../support/actions.js';
 import { openRoster, openSessionFiles, pickSessionFiles } from '../support/attachments.js';
 import { switchPlayer } from '../support/family.js';
 import { toChosenFile } from '../support/files.js';
@@ -63,10 +64,7 @@ scene('many attachments of a group', async ({ launchApp, server, captureScreen, 
   await captureScreen(page, 'attachments-error');
 
   await page.unroute('**/attachments?*');
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
   await page.getByText(t('attachments:seeAllCounted', { count: 4 })).click();
   await captureScreen(page, 'attachments-group-list');
 });

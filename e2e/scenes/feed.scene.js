@@ -67,10 +67,7 @@ scene('feed states', async ({ launchApp, server, captureScreen, t }) => {
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'feed-error');
   await page.unroute('**/media/posts?*');
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
   await captureScreen(page, 'feed-empty');
 
   const post = await createPost(admin, player, { kind: 'voice' });

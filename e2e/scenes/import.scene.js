@@ -115,10 +115,7 @@ scene('import of other files', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'import-loading');
   await (await pendingRoute).abort();
   await captureScreen(page, 'import-error');
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
   await expect(page.getByText(t('imports:refusal.title'))).toBeVisible();
   await captureScreen(page, 'import-old-format');
 

@@ -3,7 +3,7 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createImageSample } from '@tamis/dev/testing/sampleFiles.js';
 import { createOwnerContext } from '@tamis/server/database/context.js';
 import { sendMedicalReminders } from '@tamis/server/jobs/medicalReminders.job.js';
-import { pickDateTime, pressExactButton } from '../support/actions.js';
+import { pickDateTime, pressButton, pressExactButton } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles } from '../support/files.js';
 import { scene } from '../support/scenes.js';
@@ -155,10 +155,7 @@ scene('medical, specialist and failures', async ({ launchApp, captureScreen, t }
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'medical-section-error');
   await page.unroute(isListUrl);
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
 
   await pressExactButton(page, t('medical:section.add'));
   await page.getByText(t('medical:readers.add')).click();

@@ -153,10 +153,7 @@ scene('progress, connection', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'progress-error');
 
   await page.unroute(progressUrl);
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
   await expect(page.getByText('Plateau orange').first()).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'progress-offline');

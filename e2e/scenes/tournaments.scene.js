@@ -69,10 +69,7 @@ scene('tournaments, catalogue and failures', async ({ launchApp, captureScreen, 
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'tournaments-catalogue-error');
   await page.unroute(isCatalogueUrl);
-  await page
-    .getByRole('button', { name: t('common:retry') })
-    .last()
-    .click();
+  await pressButton(page, t('common:retry'));
   await captureScreen(page, 'tournaments-catalogue');
 
   await page.context().setOffline(true);

@@ -11,10 +11,12 @@ import { IconTile } from './IconTile';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { Skeleton } from './Skeleton';
+import { useHasScreenRetry } from './useScreenRetry';
 
 /** QueryFallback as a single row, for one section among the several of a screen. */
 export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} />, offlineMessage }) {
   const { t } = useTranslation();
+  const hasScreenRetry = useHasScreenRetry();
 
   if (query.isPaused) {
     return (
@@ -39,7 +41,11 @@ export function CompactQueryFallback({ query, skeleton = <Skeleton rowCount={1} 
           leading={<IconTile icon={TriangleAlert} tone="danger" />}
           title={t('query.errorTitle')}
           subtitle={getErrorMessage(query.error)}
-          action={<IconButton icon={RotateCw} label={t('retry')} onPress={() => query.refetch()} />}
+          action={
+            !hasScreenRetry && (
+              <IconButton icon={RotateCw} label={t('retry')} onPress={() => query.refetch()} />
+            )
+          }
         />
       </ListGroup>
     );

@@ -4,11 +4,14 @@ import { isAccessLost } from '../services/ApiError';
 import { getErrorMessage } from '../utils/errors';
 import { EmptyState } from './EmptyState';
 import { UnavailableState } from './UnavailableState';
+import { useReplaceRetryBanner } from './useScreenRetry';
 
 export function ErrorState({ error, unavailableProps, onRetry }) {
   const { t } = useTranslation();
+  const isUnavailable = isAccessLost(error);
+  useReplaceRetryBanner(Boolean(onRetry) && !isUnavailable);
 
-  if (isAccessLost(error)) return <UnavailableState {...unavailableProps} />;
+  if (isUnavailable) return <UnavailableState {...unavailableProps} />;
   return (
     <EmptyState
       icon={TriangleAlert}

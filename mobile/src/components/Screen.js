@@ -11,6 +11,7 @@ import { StickyFooter } from './StickyFooter';
 import { MaxFontScaleContext } from './Text';
 import { setToastBottomOffset } from './toast';
 import { useRefreshControl } from './useRefreshControl';
+import { SetRetryCountContext } from './useScreenRetry';
 
 /**
  * The frame of a screen: a large title in a tab, a back button elsewhere. With `isScrollable`, children get
@@ -35,6 +36,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [retryCount, setRetryCount] = useState(0);
 
   const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -60,23 +62,25 @@ export function Screen({
             actions={actions}
             isLarge={isTab}
           />
-          {renderBanners?.({ isNetworkRequired })}
+          {renderBanners?.({ isNetworkRequired, hasOwnRetry: retryCount > 0 })}
         </MaxFontScaleContext>
       </View>
       <View style={styles.body}>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={footerHeight + spacing.xxl}
-            contentContainerStyle={styles.scrollContent}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            {...scrollViewProps}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          children
-        )}
+        <SetRetryCountContext value={setRetryCount}>
+          {isScrollable ? (
+            <KeyboardAwareScrollView
+              bottomOffset={footerHeight + spacing.xxl}
+              contentContainerStyle={styles.scrollContent}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              {...scrollViewProps}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            children
+          )}
+        </SetRetryCountContext>
       </View>
       {footer && (
         <StickyFooter

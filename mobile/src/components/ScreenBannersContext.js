@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Holds `renderBanners({ isNetworkRequired })`, whose result every Screen shows under its header. */
+/** Holds `renderBanners({ isNetworkRequired, hasOwnRetry })`, whose result every Screen shows under its header. */
 export const ScreenBannersContext = createContext(null);

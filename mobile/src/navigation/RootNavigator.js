@@ -18,10 +18,10 @@ import { StaffNavigator } from './StaffNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
-function renderSignedInBanners({ isNetworkRequired }) {
+function renderSignedInBanners({ isNetworkRequired, hasOwnRetry }) {
   return (
     <>
-      <ConnectionBanner isNetworkRequired={isNetworkRequired} />
+      <ConnectionBanner isNetworkRequired={isNetworkRequired} hasOwnRetry={hasOwnRetry} />
       <RefusalBanner />
       <FailedUploadsBanner />
       <EmailConfirmationBanner />

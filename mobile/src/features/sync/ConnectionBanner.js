@@ -9,7 +9,8 @@ function retryRequests() {
   invalidateQueries();
 }
 
-export function ConnectionBanner({ isNetworkRequired }) {
+/** With `hasOwnRetry`, the screen's error state already reports the failing server. */
+export function ConnectionBanner({ isNetworkRequired, hasOwnRetry }) {
   const { t } = useTranslation('sync');
   const status = useConnectionStatus();
 
@@ -18,7 +19,7 @@ export function ConnectionBanner({ isNetworkRequired }) {
       <Banner tone="warning" icon={CloudOff} message={t(isNetworkRequired ? 'networkRequired' : 'offline')} />
     );
   }
-  if (status === 'degraded') {
+  if (status === 'degraded' && !hasOwnRetry) {
     return (
       <Banner
         tone="danger"

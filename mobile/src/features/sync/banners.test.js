@@ -85,6 +85,28 @@ it('removes the retry banner after a successful retry', async () => {
   await waitFor(() => expect(screen.queryByText('Tamis is slow to answer')).not.toBeOnTheScreen());
 });
 
+it('leaves Retry to the error state of a failed first load', async () => {
+  await renderApp({ account: buildAccount() });
+  mockRoute('GET /notifications').timeout();
+
+  navigateTo('Inbox');
+
+  await screen.findByText('This didn’t load');
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});
+
+it('offers one Retry for several failed sections', async () => {
+  await renderApp({ account: buildAccount({ role: 'coach' }) });
+  mockData('GET /players/lea', buildPlayer({ id: 'lea', relations: ['coach'] }));
+  mockRoute('GET /groups').timeout();
+  mockRoute('GET /medical').timeout();
+
+  navigateTo('Player', { playerId: 'lea' });
+
+  await screen.findAllByText('This didn’t load');
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});
+
 it('explains a report that arrived too late', async () => {
   await renderWithLateReports(['Léa']);
 
