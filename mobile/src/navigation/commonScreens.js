@@ -2,6 +2,7 @@ import { AccountScreen } from '../screens/common/AccountScreen';
 import { CalendarSubscriptionScreen } from '../screens/common/CalendarSubscriptionScreen';
 import { ChangePasswordScreen } from '../screens/common/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/common/ConfirmEmailScreen';
+import { DeletedSessionScreen } from '../screens/common/DeletedSessionScreen';
 import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
@@ -26,6 +27,7 @@ export const commonScreens = (
     <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="DeletedSession" component={DeletedSessionScreen} />
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Group" component={GroupScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />

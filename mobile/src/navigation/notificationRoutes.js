@@ -3,12 +3,13 @@ const NAVIGATOR_NAMES = {
   staff: { stackName: 'Staff', tabsName: 'StaffTabs' },
 };
 
-function getSessionTarget({ audience, session_id }) {
-  const params = { sessionId: session_id || undefined };
-  if (audience === 'family') {
-    return { tab: 'Schedule', params };
+function getSessionTarget({ id, audience, session_id }, staffScreen = 'Roster') {
+  // Deleting a session clears session_id in its notifications.
+  if (!session_id) {
+    return { screen: 'DeletedSession', params: { notificationId: id } };
   }
-  return session_id ? { screen: 'Roster', params } : { tab: 'Today' };
+  const params = { sessionId: session_id };
+  return audience === 'family' ? { tab: 'Schedule', params } : { screen: staffScreen, params };
 }
 
 function getTournamentTarget({ audience, player_id, subject_id }) {
@@ -23,9 +24,7 @@ function getTarget(notification) {
     case 'annotation_added':
       return { screen: 'Analysis', params: { postId: notification.subject_id } };
     case 'attachment_added':
-      return notification.audience === 'staff'
-        ? { screen: 'SessionAttachments', params: { sessionId: notification.session_id } }
-        : getSessionTarget(notification);
+      return getSessionTarget(notification, 'SessionAttachments');
     case 'announcement_added':
     case 'announcement_corrected':
     case 'cancellation_announced':
@@ -94,6 +93,9 @@ function getTarget(notification) {
     case 'guardian_linked':
     case 'player_deletion_declined':
       return { tab: 'Profile' };
+    case 'player_archived':
+    case 'player_restored':
+      return { tab: 'Schedule' };
     case 'player_erased':
       // Every family tab would show a sibling's record.
       return { screen: 'Inbox' };

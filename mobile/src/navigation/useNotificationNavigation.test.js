@@ -54,6 +54,8 @@ it('lacks a staff screen only for types that go to families alone', async () => 
     'consent_changed',
     'player_deletion_declined',
     'document_expiring',
+    'player_archived',
+    'player_restored',
     'guardian_linked',
   ]);
 });
@@ -98,6 +100,43 @@ it('opens the inbox, not a sibling’s profile, for an erased child', async () =
   pushNotifications.tapPush(buildPushData(family, notification));
 
   expect(await screen.findByText('Your child’s record has been erased')).toBeOnTheScreen();
+});
+
+describe('a push about deleted sessions', () => {
+  async function tapDeletionPush({ account = family, session_count = 1, isInInbox = true }) {
+    const notification = buildNotification({
+      type: 'session_cancelled',
+      audience: account === family ? 'family' : 'staff',
+      player_id: lea.id,
+      session_id: null,
+      data: { session_count, starts_at: session.starts_at },
+    });
+    mockList('GET /notifications', isInInbox ? [notification] : []);
+    const { pushNotifications } = await renderSchedule({ account });
+    pushNotifications.tapPush(buildPushData(account, notification));
+  }
+
+  it.each([
+    [{ session_count: 1 }, 'The session on Monday 18 January at 17:00 is no longer on the schedule.'],
+    [
+      { session_count: 12 },
+      '12 sessions are no longer on the schedule, starting Monday 18 January at 17:00.',
+    ],
+    [{ isInInbox: false }, 'It’s no longer on the schedule.'],
+  ])('explains the deletion, given %j', async (options, expectedMessage) => {
+    await tapDeletionPush(options);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('leads a coach to the day of the first one', async () => {
+    await tapDeletionPush({ account: coach });
+    await screen.findByText(/^The session on/);
+
+    await pressText('See the schedule');
+
+    expect(await screen.findByRole('radio', { name: /^Monday 18 January/ })).toBeChecked();
+  });
 });
 
 it('marks an opened notification read', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { addDays, getWeekStartDate, hasSessionEnded, hasSessionStarted, MANAGER_ROLES } from '@tamis/domain';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -10,11 +11,15 @@ import { useSessionListSelector } from '../sessions/hooks';
 
 const LATER_SESSION_COUNT = 10;
 
-/** Returns `[selectedDate, selectDate]`. The selection goes back to `todayDate` when that date changes. */
+/**
+ * Returns `[selectedDate, selectDate]`. The route param `date` holds the selection, and `todayDate` the day
+ * on which it was made: the selection goes back to today when that day ends.
+ */
 export function useSelectedDate(todayDate) {
-  const [selection, setSelection] = useState(null);
-  const selectedDate = selection?.todayDate === todayDate ? selection.date : todayDate;
-  return [selectedDate, (date) => setSelection({ date, todayDate })];
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const selectedDate = params?.todayDate === todayDate ? params.date : todayDate;
+  return [selectedDate, (date) => navigation.setParams({ date, todayDate })];
 }
 
 /**
