@@ -1,12 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isRefetchingAfterWrite } from '../services/queryClient';
 import { spacing } from '../theme';
+import { CompactQueryFallback } from './CompactQueryFallback';
 import { ListCell } from './ListCell';
 import { ListGroupItem } from './ListGroupItem';
 import { NextPageStatus } from './NextPageStatus';
 import { QueryFallback } from './QueryFallback';
 import { SectionHeader } from './SectionHeader';
+import { Skeleton } from './Skeleton';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useRefreshControl } from './useRefreshControl';
 
 function getItemId(item) {
@@ -35,6 +39,7 @@ export function QueryList({
   ...listProps
 }) {
   const refreshControl = useRefreshControl(onRefresh);
+  const isNarrowScreen = useIsNarrowScreen();
   const listRef = useRef(null);
 
   function isSameSection(item, adjacentItem) {
@@ -66,6 +71,15 @@ export function QueryList({
     );
   }
 
+  function renderPlaceholder() {
+    if (query.data !== undefined) {
+      return empty && isRefetchingAfterWrite(query) ? <Skeleton rowCount={1} /> : empty;
+    }
+    // Under a header, the illustration would push the offline text off a small screen.
+    if (header && isNarrowScreen && query.isPaused) return <CompactQueryFallback query={query} />;
+    return <QueryFallback query={query} skeleton={skeleton} unavailableProps={unavailableProps} />;
+  }
+
   async function loadNextPage() {
     if (!query.hasNextPage || query.isFetchingNextPage) return;
     // Fetching a page cancels a running refetch, and FlashList reports the end only once: wait for it.
@@ -89,13 +103,7 @@ export function QueryList({
       renderItem={renderRow}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={
-        query.data === undefined ? (
-          <QueryFallback query={query} skeleton={skeleton} unavailableProps={unavailableProps} />
-        ) : (
-          empty
-        )
-      }
+      ListEmptyComponent={items?.length > 0 ? null : renderPlaceholder()}
       ListFooterComponent={
         <>
           <NextPageStatus query={query} />

@@ -1,7 +1,9 @@
 import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { pressButton } from '../../test/press';
 import '../i18n';
+import { CourtIllustration } from './CourtIllustration';
 import { ListRow } from './ListRow';
 import { QueryList } from './QueryList';
 
@@ -65,4 +67,21 @@ it('can unmount right after it scrolls to its error', async () => {
   screen.unmount();
 
   expect(() => jest.runOnlyPendingTimers()).not.toThrow();
+});
+
+describe('offline, under a header', () => {
+  const regularWindow = Dimensions.get('window');
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it.each([
+    [390, 1],
+    [320, 0],
+  ])('at %d points wide, has %d illustration', (width, expectedCount) => {
+    Dimensions.set({ window: { width, height: 640, scale: 2, fontScale: 1 } });
+
+    render(<QueryList query={{ isPaused: true }} header={<ListRow title="Import" />} />);
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryAllByType(CourtIllustration)).toHaveLength(expectedCount);
+  });
 });

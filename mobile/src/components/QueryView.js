@@ -1,5 +1,7 @@
+import { isRefetchingAfterWrite } from '../services/queryClient';
 import { CompactQueryFallback } from './CompactQueryFallback';
 import { QueryFallback } from './QueryFallback';
+import { Skeleton } from './Skeleton';
 
 function isEmptyArray(data) {
   return Array.isArray(data) && data.length === 0;
@@ -19,6 +21,7 @@ export function QueryView({
 }) {
   const Fallback = isCompact ? CompactQueryFallback : QueryFallback;
   if (query.data === undefined) return <Fallback query={query} {...fallbackProps} />;
+  if (isEmpty(query.data) && isRefetchingAfterWrite(query)) return <Skeleton rowCount={1} />;
   if (empty && isEmpty(query.data)) return empty;
   return children(query.data);
 }

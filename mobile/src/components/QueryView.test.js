@@ -1,5 +1,8 @@
+import { MutationObserver } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import '../../test/resetState';
 import '../i18n';
+import { queryClient } from '../services/queryClient';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
 
@@ -51,4 +54,21 @@ it('shows the empty state for an empty array', () => {
   renderQuery({ data: [] });
 
   expect(screen.getByText('No players yet')).toBeOnTheScreen();
+});
+
+describe('while an empty array is refetched', () => {
+  it('keeps the empty state', () => {
+    renderQuery({ data: [], dataUpdatedAt: Date.now(), isFetching: true });
+
+    expect(screen.getByText('No players yet')).toBeOnTheScreen();
+  });
+
+  it('shows a skeleton if the user has written since', async () => {
+    const dataUpdatedAt = Date.now() - 1;
+    await new MutationObserver(queryClient, { mutationFn: async () => {} }).mutate();
+
+    renderQuery({ data: [], dataUpdatedAt, isFetching: true });
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
 });

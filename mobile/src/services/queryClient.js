@@ -35,6 +35,12 @@ export function isFirstFetchRunning({ state }) {
   return state.data === undefined && state.fetchStatus === 'fetching';
 }
 
+/** Tells whether `query`, a `useQuery` result, is refetching data that predates one of the user's writes. */
+export function isRefetchingAfterWrite(query) {
+  const mutations = queryClient.getMutationCache().getAll();
+  return query.isFetching && mutations.some(({ state }) => state.submittedAt >= query.dataUpdatedAt);
+}
+
 /**
  * Refetches the queries that match `filters`. TanStack Query restarts a running refetch, but lets a first fetch
  * finish although its response may predate the change: such a query is fetched once more.

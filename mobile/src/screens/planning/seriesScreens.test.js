@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { mockData } from '../../../test/apiMock';
+import { mockData, mockRoute } from '../../../test/apiMock';
 import { pickDateTime, typeText } from '../../../test/fields';
 import {
   ADAM,
@@ -54,6 +54,22 @@ describe('class list', () => {
     await pressButton('New weekly class');
 
     expect(await screen.findByRole('button', { name: 'End date' })).toHaveTextContent('30 Jun 2027');
+  });
+
+  it('drops its empty state while the first class is fetched', async () => {
+    await renderPlanningScreen('Sessions');
+    await pressButton('New weekly class');
+    await typeText('Class name', 'U10');
+    fireEvent.press(screen.getByRole('radio', { name: 'Sunday' }));
+    await pickDateTime('Start time', '2027-01-11T09:30');
+    await fillAssignmentFields();
+    mockData('POST /session-series', SERIES);
+    mockRoute('GET /session-series').reply(() => new Promise(() => {}));
+
+    await pressButton('Create class');
+
+    await screen.findByLabelText('Class, day or coach');
+    expect(screen.queryByText('No weekly classes yet')).toBeNull();
   });
 });
 
