@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
+import { FittedText } from './FittedText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
@@ -16,6 +17,7 @@ const MAX_SHORT_TITLE_LENGTH = 40;
  */
 export function ListRow({
   title,
+  titleVariant = 'bodyStrong',
   titleTone,
   maxTitleLineCount,
   subtitle,
@@ -41,9 +43,9 @@ export function ListRow({
       <Container style={styles.content} {...containerProps}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxTitleLineCount}>
+          <FittedText variant={titleVariant} tone={titleTone} numberOfLines={maxTitleLineCount}>
             {title}
-          </Text>
+          </FittedText>
           {Boolean(subtitle) && (
             <Text variant="caption" tone="secondary">
               {subtitle}

@@ -11,6 +11,12 @@ const DEFAULT_MAX_FONT_SCALE = 2;
 /** Limits the font scale of every Text in an area that cannot scroll. */
 export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
 
+/** Returns the largest font scale that a Text of `variant` takes here. */
+export function useMaxFontScale(variant) {
+  const areaMaxFontScale = useContext(MaxFontScaleContext);
+  return Math.min(MAX_FONT_SCALES[variant] ?? areaMaxFontScale, areaMaxFontScale);
+}
+
 // A phone scales the font but not lineHeight: a frame rounded just under it would get the minimum font size.
 function omitLineHeight({ lineHeight, ...fontStyle }) {
   return fontStyle;
@@ -22,12 +28,12 @@ function omitLineHeight({ lineHeight, ...fontStyle }) {
  */
 export function Text({ variant = 'body', tone = 'default', isTabular, isCentered, style, ...textProps }) {
   const { colors } = useTheme();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale(variant);
   const color = colors[COLOR_NAMES[tone] ?? tone];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? maxFontScale, maxFontScale)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textProps.adjustsFontSizeToFit ? omitLineHeight(typography[variant]) : typography[variant],
         { color },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { formatFullName } from '../../utils/names';
 import { GroupRow } from '../groups/GroupRow';
 import { PlayerAvatar } from '../players/PlayerAvatar';
@@ -19,7 +18,8 @@ export function FollowedPlayerCard({ player, onPress }) {
     <ListGroup>
       <ListRow
         leading={<PlayerAvatar player={player} />}
-        title={<Text variant="heading">{formatFullName(player)}</Text>}
+        title={formatFullName(player)}
+        titleVariant="heading"
         subtitle={t('home.openPlayer')}
         onPress={onPress}
       />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FittedText } from '../../components/FittedText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -30,9 +31,9 @@ export function ThreadRow({ thread, now }) {
       <ThreadAvatar thread={thread} />
       <View style={styles.texts}>
         <View style={!isLargeText && styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.fill}>
+          <FittedText variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.fill}>
             {formatThreadTitle(thread)}
-          </Text>
+          </FittedText>
           {thread.last_message && (
             <Text
               isTabular
