@@ -88,6 +88,10 @@ scene('announcements, rain', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'rain-today');
   await pressButton(page, t('announcements:cancel.shortcut'));
   await captureScreen(page, 'rain-form');
+  await pressButton(page, t('announcements:cancel.submit', { count: 0 }));
+  await captureScreen(page, 'rain-form-invalid');
+  await pressButton(page, t('common:back'));
+  await pressButton(page, t('announcements:cancel.shortcut'));
   await page.getByRole('checkbox', { name: 'U10' }).click();
   await page.getByRole('checkbox', { name: 'U12' }).click();
   await selectOption(page, t('announcements:cancel.templates.rain.label'));

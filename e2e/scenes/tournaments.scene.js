@@ -85,6 +85,11 @@ scene('tournaments, catalogue and failures', async ({ launchApp, captureScreen, 
   await captureScreen(page, 'tournaments-filters');
   await pressButton(page, t('tournaments:filters.apply'));
   await captureScreen(page, 'tournaments-filters-no-match');
+
+  await pressButton(page, t('tournaments:filters.title'));
+  await pickDateTime(page, new RegExp(`^${t('tournaments:filters.to')}$`), '2025-10-01');
+  await pickDateTime(page, new RegExp(`^${t('tournaments:filters.from')}$`), '2025-11-01');
+  await captureScreen(page, 'tournaments-filters-invalid');
 });
 
 scene('tournaments, section head', async ({ launchApp, captureScreen, t }) => {

@@ -24,17 +24,20 @@ export function DaySessionsField({ name, label, sessions }) {
   const isAllSelected = selectedIds.length === sessions.length;
 
   return (
-    <View ref={viewRef} style={styles.field}>
-      <SectionHeader
-        title={label}
-        actionLabel={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
-        onAction={() => field.onChange(isAllSelected ? [] : sessions.map((session) => session.id))}
-      />
-      {fieldState.error && (
-        <Text variant="caption" tone="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+    <View style={styles.field}>
+      {/* The form would scroll to the end of a long list, past its error. */}
+      <View ref={viewRef} style={styles.field}>
+        <SectionHeader
+          title={label}
+          actionLabel={isAllSelected ? t('selection.clear') : t('selection.selectAll')}
+          onAction={() => field.onChange(isAllSelected ? [] : sessions.map((session) => session.id))}
+        />
+        {fieldState.error && (
+          <Text variant="caption" tone="danger">
+            {fieldState.error.message}
+          </Text>
+        )}
+      </View>
       <ListGroup>
         {sessions.map((session) => (
           <SelectionRow

@@ -18,7 +18,8 @@ const schema = object({ to: createEndDateSchema('from').nullable() });
 /** Open while mounted. It offers the `classifications` of the catalogue, so that every option has results. */
 export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUES, onApply, onClose }) {
   const { t } = useTranslation('tournaments');
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: filters });
+  // Dates are validated when picked: on a small screen they are out of view at submission.
+  const form = useForm({ resolver: yupResolver(schema), mode: 'onChange', defaultValues: filters });
   const fromDate = useWatch({ control: form.control, name: 'from' });
 
   function listOptions(kind) {
@@ -42,6 +43,7 @@ export function CatalogueFilterSheet({ filters, classifications = STANDARD_VALUE
             name="from"
             label={t('filters.from')}
             placeholder={t('common:dates.today')}
+            onChange={() => form.trigger('to')}
           />
           <DateField
             isClearable

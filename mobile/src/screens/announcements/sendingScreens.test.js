@@ -124,10 +124,12 @@ it('cancels nothing without the confirmation', async () => {
   expect(listRequests('POST /announcements/cancellations')).toEqual([]);
 });
 
-it('scrolls to the sessions when none is checked for cancellation', async () => {
+it('scrolls to the error above the sessions when none is checked', async () => {
   await renderAs('coach');
   await pressLabel('Cancel for bad weather');
   await pressLabel('Rain');
 
-  expect(await submitAndFindScrollTarget('Cancel sessions')).toHaveTextContent(/^Sessions.*Evening/);
+  expect(await submitAndFindScrollTarget('Cancel sessions')).toHaveTextContent(
+    /Make a choice to continue\.$/,
+  );
 });

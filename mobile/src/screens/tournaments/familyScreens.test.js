@@ -5,6 +5,7 @@ import { setOnline } from '../../../test/device';
 import { pickDateTime, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildResult } from '../../../test/records';
+import { renderScreen } from '../../../test/renderScreen';
 import { waitForBody } from '../../../test/requests';
 import {
   buildCallUp,
@@ -15,6 +16,7 @@ import {
   TOURNAMENT,
 } from '../../../test/tournaments';
 import { openNotification } from '../../features/notifications/openNotification';
+import { CatalogueFilterSheet } from '../../features/tournaments/CatalogueFilterSheet';
 
 const PAST_TOURNAMENT = buildTournament({
   id: 'winter',
@@ -194,6 +196,14 @@ describe('the catalogue', () => {
     await pressText('Show tournaments');
 
     await expectLastParams({ from: '2026-12-01', to: '2027-02-28', category: 'Girls', level: 'regional' });
+  });
+
+  it('reports a first day after the last one as soon as it is picked', async () => {
+    renderScreen(<CatalogueFilterSheet filters={{ from: null, to: '2027-02-01' }} onClose={jest.fn()} />);
+
+    await pickDateTime('From', '2027-03-01T12:00');
+
+    expect(await screen.findByText('Choose a date on or after the start.')).toBeOnTheScreen();
   });
 });
 
