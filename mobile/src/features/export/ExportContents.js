@@ -10,6 +10,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { formatNumber } from '../../utils/numbers';
 
 const SECTIONS = [
   { name: 'sessions', icon: CalendarDays, subjects: ['profile', 'groups', 'sessions', 'attachments'] },
@@ -44,7 +45,7 @@ export function ExportContents({ recordCounts }) {
             subtitle={t(`sections.${name}.detail`)}
             trailing={
               <Text variant="label" tone="secondary" isTabular>
-                {subjects.reduce((recordCount, subject) => recordCount + recordCounts[subject], 0)}
+                {formatNumber(subjects.reduce((count, subject) => count + recordCounts[subject], 0))}
               </Text>
             }
           />

@@ -1,11 +1,12 @@
 import { BYTES_PER_MB } from '@tamis/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { buildDeletionRequest, buildExportSummary } from '../../../test/dataRights';
 import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { ExportContents } from '../../features/export/ExportContents';
 
 const EXPORT_URL = 'https://tamis.test/players/lea/export/complete/token?signature=abc';
 
@@ -35,6 +36,12 @@ describe('the export', () => {
     await pressText('Download');
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(EXPORT_URL));
+  });
+
+  it('separates the thousands of a record count', () => {
+    render(<ExportContents recordCounts={{ ...buildExportSummary().record_counts, media: 1200 }} />);
+
+    expect(screen.getByText('1,200')).toBeOnTheScreen();
   });
 
   it('leaves out the videos on request', async () => {
