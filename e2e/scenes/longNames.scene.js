@@ -137,7 +137,8 @@ scene('long names, section head', async ({ launchApp, captureScreen, t }) => {
 
   await pressButton(page, t('overview:title'));
   for (const name of ['absences', 'unmarked', 'certificates']) {
-    await captureSubscreen(app, t(`overview:${name}.title`), `overview-${name}`);
+    const titles = [1, 2].map((count) => t(`overview:${name}.title`, { count }));
+    await captureSubscreen(app, new RegExp(titles.join('|')), `overview-${name}`);
   }
   await captureSubscreen(app, t('overview:classes.seeAll'), 'overview-classes');
   await pressButton(page, t('common:back'));

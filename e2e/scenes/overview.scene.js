@@ -7,7 +7,8 @@ import { scene } from '../support/scenes.js';
 
 async function captureLists({ page, captureScreen, t }, suffix = '') {
   for (const name of ['absences', 'unmarked', 'certificates']) {
-    await pressButton(page, t(`overview:${name}.title`));
+    const titles = [1, 2].map((count) => t(`overview:${name}.title`, { count }));
+    await pressButton(page, new RegExp(titles.join('|')));
     await captureScreen(page, `overview-${name}${suffix}`);
     await pressButton(page, t('common:back'));
   }

@@ -13,6 +13,7 @@ export function FigureTiles({ overview, periodName }) {
   const { t } = useTranslation('overview');
   const navigation = useNavigation();
   const { missing, expired, expiring } = overview.certificate_counts;
+  const certificateCount = missing + expired + expiring;
 
   return (
     <View style={styles.tiles}>
@@ -26,21 +27,21 @@ export function FigureTiles({ overview, periodName }) {
       <FigureTile
         icon={ClipboardX}
         count={overview.unmarked_session_count}
-        title={t('unmarked.title')}
+        title={t('unmarked.title', { count: overview.unmarked_session_count })}
         detail={t(`periods.${periodName}`)}
         onPress={() => navigation.navigate('UnmarkedSessions', { periodName })}
       />
       <FigureTile
         icon={FileHeart}
-        count={missing + expired + expiring}
-        title={t('certificates.title')}
-        detail={t('certificates.detail')}
+        count={certificateCount}
+        title={t('certificates.title', { count: certificateCount })}
+        detail={t('certificates.detail', { count: certificateCount })}
         onPress={() => navigation.navigate('DueCertificates')}
       />
       <FigureTile
         icon={FileText}
         count={overview.due_review_count}
-        title={t('reviews')}
+        title={t('reviews', { count: overview.due_review_count })}
         detail={formatQuarterName(overview.review_quarter)}
         onPress={() => navigation.navigate('ReviewWorklist')}
       />

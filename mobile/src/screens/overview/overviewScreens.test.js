@@ -7,6 +7,7 @@ import { pressLabel, pressText } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
+import { FigureTiles } from '../../features/overview/FigureTiles';
 import { navigationRef } from '../../navigation/navigators';
 import { AttendanceExportScreen } from './AttendanceExportScreen';
 
@@ -51,6 +52,14 @@ async function submitExport({ fileSystem, sharing }) {
 }
 
 describe('the overview', () => {
+  it('labels a figure of 1 in the singular', () => {
+    const certificate_counts = { missing: 1, expired: 0, expiring: 0 };
+
+    renderScreen(<FigureTiles overview={{ ...OVERVIEW, certificate_counts }} periodName="season" />);
+
+    expect(screen.getByText('Certificate')).toBeOnTheScreen();
+  });
+
   it('is not offered to a coach', async () => {
     await renderApp({ account: buildAccount({ role: 'coach' }) });
     await screen.findByLabelText('Tournaments');
