@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useHasScreenRetry } from '../../components/useScreenRetry';
 import { AttachmentRow } from './AttachmentRow';
 import { useAttachments } from './hooks';
 
@@ -15,6 +16,7 @@ import { useAttachments } from './hooks';
 export function AttachmentSummary({ filters, title, maxRowCount, onOpen, onOpenAll }) {
   const { t } = useTranslation('attachments');
   const query = useAttachments(filters);
+  const hasScreenRetry = useHasScreenRetry();
   const attachments = query.data ?? [];
   const isTruncated = attachments.length > maxRowCount;
 
@@ -25,7 +27,7 @@ export function AttachmentSummary({ filters, title, maxRowCount, onOpen, onOpenA
         icon={Paperclip}
         message={t('loadError')}
         actionLabel={t('common:retry')}
-        onAction={() => query.refetch()}
+        onAction={hasScreenRetry ? undefined : () => query.refetch()}
       />
     );
   }
