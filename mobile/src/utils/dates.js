@@ -120,7 +120,7 @@ export function formatPastTime(value, now = getServerNow()) {
   if (dayOffset >= 0) return formatTime(value);
   if (dayOffset === -1) return i18n.t('dates.yesterday');
   if (dayOffset > -7) return formatWeekday(dayjs(value).day());
-  return dayjs(value).isSame(now, 'year') ? formatShortDate(value) : formatMediumDate(value);
+  return dayjs(value).isSame(now, 'year') ? formatNonBreakingShortDate(value) : formatNonBreakingDate(value);
 }
 
 /** "20 Feb – 7 Mar", or one date when both bounds fall on the same day. */

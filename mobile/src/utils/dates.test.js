@@ -101,8 +101,8 @@ it.each([
   ['2027-01-13T09:30', '9:30'],
   ['2027-01-12T23:59', 'Yesterday'],
   ['2027-01-07T08:00', 'Thursday'],
-  ['2027-01-06T12:00', '6 Jan'],
-  ['2026-12-20T12:00', '20 Dec 2026'],
+  ['2027-01-06T12:00', '6\u00a0Jan'],
+  ['2026-12-20T12:00', '20\u00a0Dec\u00a02026'],
 ])('formats the past time %s as %s on 13 January 2027', async (value, expectedText) => {
   await setLanguage('en');
 

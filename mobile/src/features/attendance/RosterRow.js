@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { spacing, useTheme } from '../../theme';
 import { formatFullName } from '../../utils/names';
 import { PlayerAvatar } from '../players/PlayerAvatar';
@@ -21,7 +21,7 @@ function formatFamilyReport(t, { reason }) {
 function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
   const { t } = useTranslation('attendance');
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const name = formatFullName(player);
   const isPending = player.is_pending && status === player.status;
   const badge = isReadOnly && status !== 'expected' && <AttendanceBadge status={status} />;
@@ -48,14 +48,14 @@ function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
               {formatFamilyReport(t, player)}
             </Text>
           )}
-          {isLargeText && badge}
+          {isNarrowScreen && badge && <View style={styles.badgeLine}>{badge}</View>}
         </View>
         {isPending && (
           <View role="img" aria-label={t('roster.pending')}>
             <CloudUpload size={18} color={colors.warning} />
           </View>
         )}
-        {!isLargeText && badge}
+        {!isNarrowScreen && badge}
         <Phone size={16} color={colors.textSecondary} />
       </Touchable>
       {!isReadOnly && (
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   text: { flexShrink: 1 },
+  badgeLine: { width: '100%', paddingVertical: spacing.xs },
 });

@@ -21,7 +21,9 @@ export function HandoverRow({ account }) {
       <ListRow
         leading={<IconTile icon={ArrowRightLeft} tone={canCoach ? 'info' : 'warning'} />}
         title={t(canCoach ? 'action' : 'requiredAction')}
-        subtitle={assignments.map(({ kind, count }) => t(`assignments.${kind}.title`, { count })).join(' · ')}
+        subtitle={assignments
+          .map(({ kind, count }) => t(`assignments.${kind}.title`, { count }))
+          .join('\u00a0· ')}
         onPress={() => navigation.navigate('Handover', { account, assignments })}
       />
     </ListGroup>
