@@ -181,7 +181,14 @@ scene('planning in an empty club', async ({ launchApp, captureScreen, t }) => {
   await pickDateTime(page, t('common:form.startTime'), '14:00');
   await page.getByRole('textbox', { name: t('sessions:fields.court'), exact: true }).fill('1');
   await selectOption(page, t('sessions:fields.coach'), 'Isabelle Rey');
+  const pendingRoutes = [];
+  await page.route('**/session-series?*', (route) => pendingRoutes.push(route));
   await pressButton(page, t('series:new.submit'));
+  await expect(page.getByText(t('series:new.done'))).toBeVisible();
+  await captureScreen(page, 'sessions-classes-refetching');
+  await page.route('**/session-series?*', (route) => route.continue());
+  await Promise.all(pendingRoutes.map((route) => route.continue()));
+  await expect(page.getByRole('button', { name: 'École de tennis' })).toBeVisible();
   await captureScreen(page, 'sessions-classes-created');
   await pressButton(page, 'École de tennis');
   await captureScreen(page, 'class-no-players');

@@ -66,7 +66,7 @@ scene('today, first load and empty', async ({ launchApp, captureScreen, t }) => 
 
   await page.context().setOffline(true);
   await pressButton(page, t('today:week.previous'));
-  await waitForText(page, t('common:query.offlineTitle'));
+  await expect(page.getByText(t('common:query.offlineMessage'))).toBeInViewport();
   await captureScreen(page, 'today-not-cached');
 });
 
