@@ -44,6 +44,8 @@ function findChromium() {
 export default defineConfig({
   testDir: 'tests',
   globalSetup: './support/globalSetup.js',
+  // The code is plain JavaScript. Playwright would otherwise compile it, the whole server included.
+  build: { external: ['**/*.js'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: TEST_WORKER_COUNT,

@@ -46,7 +46,7 @@ const adapters = {
   videoThumbnails,
 };
 
-// End-to-end tests share one build, and set the global to their own server's address.
-const apiUrl = globalThis.TAMIS_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+// End-to-end tests share one build, and store their own server's address.
+const apiUrl = localStorage.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
 registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);

@@ -43,4 +43,6 @@ export async function pinchToZoom(page, center) {
     await sendTouches('touchMove', radius);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // With a second session attached, a page that is launched offline believes that it is online.
+  await session.detach();
 }

@@ -1,13 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { startTestServer } from '@tamis/dev/testing/testServer.js';
-import { PREVIEW_URL, servePreview } from './preview.js';
+import { createDevicePool } from './devicePool.js';
 
-function preparePage(apiUrl) {
-  globalThis.TAMIS_API_URL = apiUrl;
-  // Without this API, NetInfo follows the online and offline events that Playwright emulates.
-  delete Navigator.prototype.connection;
-}
+const { PREVIEW_URL, TEMPLATE_DATABASE_URL } = process.env;
 
 /** Signs in through the API, and returns the storage of a device that has signed in through the form. */
 async function createSignedInStorage(server, { email, password }) {
@@ -21,16 +17,18 @@ async function createSignedInStorage(server, { email, password }) {
   };
 }
 
-// Playwright's `storageState` would open one more page for each device.
-function fillStorageOnce({ origin, items }) {
-  if (location.origin === origin && !localStorage.isFilled) {
-    Object.assign(localStorage, items, { isFilled: true });
+async function startApp(page, server, account) {
+  const items = { apiUrl: server.url, ...(account && (await createSignedInStorage(server, account))) };
+  await page.evaluate((storedItems) => Object.assign(localStorage, storedItems), items);
+  await page.goto('/');
+  if (account) {
+    await page.getByRole('tablist').first().waitFor();
   }
 }
 
 async function provideServer(provide) {
   const server = await startTestServer({
-    templateUrl: process.env.TEMPLATE_DATABASE_URL,
+    templateUrl: TEMPLATE_DATABASE_URL,
     settings: { CORS_ORIGIN: PREVIEW_URL, APP_LINK_PREFIX: `${PREVIEW_URL}/` },
   });
   await provide(server);
@@ -48,35 +46,30 @@ export const test = baseTest.extend({
   /** The real server. */
   server: ({ workerServer }, provide) => (workerServer ? provide(workerServer) : provideServer(provide)),
 
-  /** Launches the app on a new device, signed in as `account` if given, and returns its page. */
-  launchApp: async ({ browser, server }, provide) => {
-    const contexts = [];
+  devicePool: [({ browser }, provide) => provide(createDevicePool(browser)), { scope: 'worker' }],
+
+  /**
+   * Launches the app on a device with an empty storage, signed in as `account` if given, and returns its page.
+   * `options` may override the `timezoneId` and the `viewport`.
+   */
+  launchApp: async ({ devicePool, server, timezoneId, viewport }, provide) => {
+    const devices = [];
     const pageErrors = [];
 
-    await provide(async (account, contextOptions) => {
-      const context = await browser.newContext({
-        baseURL: PREVIEW_URL,
-        permissions: ['local-network-access'],
-        reducedMotion: 'reduce',
-        ...contextOptions,
-      });
-      contexts.push(context);
-      await servePreview(context);
-      await context.addInitScript(preparePage, server.url);
-      if (account) {
-        const items = await createSignedInStorage(server, account);
-        await context.addInitScript(fillStorageOnce, { origin: PREVIEW_URL, items });
-      }
-      const page = await context.newPage();
+    await provide(async (account, options = {}) => {
+      const device = await devicePool.acquireDevice(options.timezoneId ?? timezoneId);
+      devices.push(device);
+      const { page } = device;
       page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto('/');
-      if (account) {
-        await page.getByRole('tablist').first().waitFor();
-      }
+      await page.setViewportSize(options.viewport ?? viewport);
+      await startApp(page, server, account);
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    // The first device has compiled the most screens, so the next test should get it.
+    for (const device of devices.toReversed()) {
+      await devicePool.releaseDevice(device);
+    }
     expect(pageErrors).toEqual([]);
   },
 });

@@ -1,6 +1,5 @@
 import { findMailLink } from '@tamis/dev/fakeMailer.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
-import { PREVIEW_URL } from './preview.js';
 
 /** Returns the link of the latest mail to `email`, once the queued mail is sent. */
 export async function waitForMailLink(server, email) {
@@ -11,5 +10,5 @@ export async function waitForMailLink(server, email) {
 /** Follows a mailed link as its reader does: to the server's page, then into the app. */
 export async function openMailLink(page, server, { pathname, search }) {
   await page.goto(`${server.url}${pathname}${search}`);
-  await page.locator(`a[href^="${PREVIEW_URL}"]`).click();
+  await page.locator(`a[href^="${process.env.PREVIEW_URL}"]`).click();
 }

@@ -8,8 +8,8 @@ import express from 'express';
 const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview');
 const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
-/** Nothing listens at this address: `servePreview` answers its requests. */
-export const PREVIEW_URL = 'http://preview.localhost';
+/** A page without the app, which shares the app's storage. */
+export const BLANK_PAGE_PATH = '/blank';
 
 export function exportPreview() {
   copyPdfLibrary();
@@ -21,32 +21,20 @@ export function exportPreview() {
   });
 }
 
-let staticServerUrl;
-
-/** Serves the build on a free port, from the first call until this process exits. */
-async function getStaticServerUrl() {
-  if (!staticServerUrl) {
-    const httpServer = express().use(express.static(OUTPUT_DIRECTORY)).listen(0, '127.0.0.1').unref();
-    await once(httpServer, 'listening');
-    staticServerUrl = `http://127.0.0.1:${httpServer.address().port}`;
-  }
-  return staticServerUrl;
+/** Serves the build on a free port until this process exits, and returns its URL. */
+export async function servePreview() {
+  const httpServer = express()
+    .use(express.static(OUTPUT_DIRECTORY, { immutable: true, maxAge: '1d' }))
+    .get(BLANK_PAGE_PATH, (_request, response) => response.send('<!doctype html>'))
+    .use((_request, response) => response.sendFile('index.html', { root: OUTPUT_DIRECTORY }))
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(httpServer, 'listening');
+  return `http://127.0.0.1:${httpServer.address().port}`;
 }
 
-function sendFromDisk(route, request) {
+/** A route handler that answers a request for the build without the network. */
+export function sendPreviewFile(route, request) {
   const filePath = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;
   return route.fulfill({ path: path.join(OUTPUT_DIRECTORY, decodeURIComponent(filePath)) });
-}
-
-// `fulfill` sends a file as base64 through the DevTools protocol, which is slow for the 10 MB bundle.
-async function sendBundle(route, request) {
-  const isOnline = await request.frame().evaluate(() => navigator.onLine);
-  const url = request.url().replace(PREVIEW_URL, await getStaticServerUrl());
-  return isOnline ? route.continue({ url }) : route.fallback();
-}
-
-/** Serves the build even without a network, so that the app launches offline, as it does on a phone. */
-export async function servePreview(browserContext) {
-  await browserContext.route(`${PREVIEW_URL}/**`, sendFromDisk);
-  await browserContext.route(`${PREVIEW_URL}/_expo/**`, sendBundle);
 }

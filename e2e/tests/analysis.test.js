@@ -108,7 +108,7 @@ for (const orientation of ['landscape', 'portrait']) {
   test(`a right angle reads 90° on a ${orientation} video`, async ({ launchApp, server }) => {
     const { admin, player } = await createClubFixture(server);
     await postIndexedVideo(admin, player, orientation);
-    const page = await launchApp(admin, { viewport: SMALL_SCREEN, hasTouch: true });
+    const page = await launchApp(admin, { viewport: SMALL_SCREEN });
     await openLatestVideo(page);
 
     await test.step('drawn on a small screen, and shown zoomed and on a large screen', async () => {

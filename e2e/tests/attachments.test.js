@@ -7,6 +7,7 @@ import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { openSessionFiles, pickSessionFiles, sendToAudience } from '../support/attachments.js';
 import { createLargePdf, toChosenFile } from '../support/files.js';
 import { test } from '../support/fixtures.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 
 async function openFilesAsCoach(server, launchApp) {
@@ -40,7 +41,7 @@ test('an upload resumes after a lost signal and a restart', async ({ launchApp, 
   await page.route('**/media/uploads/*', async (route) => {
     const contentRange = route.request().headers()['content-range'];
     if (contentRange && chunkOffsets.push(Number(/\d+/.exec(contentRange))) === 2) {
-      await page.context().setOffline(true);
+      await goOffline(page);
       await route.abort();
     } else {
       await route.continue();
@@ -51,7 +52,7 @@ test('an upload resumes after a lost signal and a restart', async ({ launchApp, 
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
 
   await page.goto('/');
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   const listAttachments = () => getData(family.client.get('/attachments', { session_id: session.id }));
   await expect.poll(listAttachments).toHaveLength(1);

@@ -3,6 +3,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { test } from '../support/fixtures.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -28,12 +29,12 @@ test('acceptance 4: an absence marked offline reaches the family after reconnect
   const page = await launchApp(club.coach, { timezoneId: getMiddayTimeZone() });
   await expect(page.getByRole('button', { name: 'Take attendance' })).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('button', { name: 'Take attendance' }).click();
   await page.getByRole('radio', { name: 'Absent, Léa Martin' }).click();
   await saveOffline(page);
   expect(server.pushSender.listPushesTo(club.family)).toEqual([]);
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect
     .poll(() => server.pushSender.listPushesTo(club.family), { timeout: 60_000 })
@@ -54,7 +55,7 @@ test('marks made after an offline launch on a later day arrive after a restart',
   const page = await launchApp(club.coach, { timezoneId: getMiddayTimeZone() });
   await waitUntilStored(page, session);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.clock.setSystemTime(session.starts_at);
   await page.goto('/');
   await page.getByRole('button', { name: 'Take attendance' }).click();
@@ -63,7 +64,7 @@ test('marks made after an offline launch on a later day arrive after a restart',
   await saveOffline(page);
   await page.goto('/');
   await expect(page.getByText('To send')).toBeVisible();
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect
     .poll(() => getData(club.coach.client.get('/attendance', { session_id: session.id })))

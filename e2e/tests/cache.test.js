@@ -7,6 +7,7 @@ import { createResult } from '@tamis/dev/testing/resultFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { selectTab, signIn } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 
 // Shorter than the time for which the app defers its refetches.
@@ -166,12 +167,12 @@ for (const role of ['family', 'coach']) {
       await page.goto('/');
       await expect(sessionTitle).toBeVisible();
     });
-    await page.context().setOffline(true);
+    await goOffline(page);
     await launch.socket.close();
     const offlineBanner = page.getByText('Offline — changes will sync');
     await expect(offlineBanner).toBeVisible();
     const reconnection = await recordRecovery(page, connectSocket, async () => {
-      await page.context().setOffline(false);
+      await goOnline(page);
       await expect(offlineBanner).toBeHidden();
     });
 

@@ -3,6 +3,7 @@ import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { backdateDeadline, createCallUp, createTournament } from '@tamis/dev/testing/tournamentFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
+import { goOffline } from '../support/network.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
 
 const ANSWER_BUTTON_NAME = /^(Accept|Decline)/;
@@ -40,7 +41,7 @@ test('a call-up on screen loses its buttons at its deadline, without a request',
   await pressButton(page, 'Tournaments');
   const answerButtons = page.getByRole('button', { name: ANSWER_BUTTON_NAME });
   await expect(answerButtons).toHaveCount(2);
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await page.clock.pauseAt(Date.parse(callUp.deadline) - CLOCK_TOLERANCE_MS);
   await expect(page.getByText(/^Answer by .* (today|tomorrow)$/)).toBeVisible();

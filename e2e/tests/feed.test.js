@@ -4,6 +4,7 @@ import { createPost, listPosts } from '@tamis/dev/testing/postFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { openMediaTab, openPlayerFeed } from '../support/media.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { launchFromPush } from '../support/pushes.js';
 
 function scrollToText(page, text) {
@@ -23,7 +24,7 @@ test('a coach films offline, and the notified family opens the post and comments
     server.pushSender.listPushesTo(family).find(({ data }) => data.type === 'post_added');
   const [coachPage, familyPage] = await Promise.all([launchApp(coach), launchApp(family)]);
   await openPlayerFeed(coachPage, 'Léa Martin');
-  await coachPage.context().setOffline(true);
+  await goOffline(coachPage);
 
   await pressButton(coachPage, 'Film');
   await pressButton(coachPage, 'Start filming');
@@ -31,7 +32,7 @@ test('a coach films offline, and the notified family opens the post and comments
   await coachPage.getByLabel('Caption').fill('Much better leg drive');
   await pressButton(coachPage, /^Post$/);
   await expect(coachPage.getByText('Waiting for a connection').last()).toBeVisible();
-  await coachPage.context().setOffline(false);
+  await goOnline(coachPage);
 
   await expect.poll(findPush).toMatchObject({ title: 'New video of Léa' });
   await launchFromPush(familyPage, findPush().data);

@@ -15,6 +15,7 @@ import { pressButton } from '../support/actions.js';
 import { chooseFiles, toChosenFile } from '../support/files.js';
 import { test } from '../support/fixtures.js';
 import { getBubble, openMessagesTab, writeMessage } from '../support/messages.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { launchFromPush } from '../support/pushes.js';
 
 async function openCoachThread(page) {
@@ -38,7 +39,7 @@ test('a family and a coach converse live, and what was queued offline arrives in
   await writeMessage(coachPage, 'Yes, indoors.');
   await expect(getBubble(familyPage, 'Yes, indoors.')).toBeVisible();
 
-  await familyPage.context().setOffline(true);
+  await goOffline(familyPage);
   await writeMessage(familyPage, 'Here is the form.');
   await pressButton(familyPage, 'Attach a file');
   const form = toChosenFile(await createPdfSample('Entry form'), 'Form.pdf');
@@ -46,7 +47,7 @@ test('a family and a coach converse live, and what was queued offline arrives in
   await pressButton(familyPage, 'Send file');
   await writeMessage(familyPage, 'Thank you!');
   await expect(familyPage.getByText('Waiting for the file above')).toBeVisible();
-  await familyPage.context().setOffline(false);
+  await goOnline(familyPage);
 
   await expect(getBubble(coachPage, 'Thank you!')).toBeInViewport();
   const [thread] = await listThreads(club.coach);
@@ -99,11 +100,11 @@ test('a phone that is ten minutes fast catches up on the messages and deletions 
   await launchFromPush(page, server.pushSender.listPushesTo(family).find(({ data }) => data.subject_id).data);
   await expect(getBubble(page, 'Court 2')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await Promise.all(sockets.map((socket) => socket.close()));
   await deleteMessage(coach, mistake);
   await sendText(coach, thread, 'Court 5');
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect(getBubble(page, 'Julien Roche')).toHaveText([/Court 5/]);
 });
@@ -117,6 +118,8 @@ test('older messages load without moving those on screen', async ({ server, laun
   await expect(getBubble(page, 'Message 90')).toBeInViewport();
   await expect(async () => {
     await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = 0));
+    // FlashList scrolls back to the end during its first 100 ms.
+    await page.waitForTimeout(200);
     await expect(getBubble(page, 'Message 61')).toBeInViewport({ timeout: 200 });
     await expect(page.getByRole('button', { name: 'Go to the latest message' })).toBeVisible({
       timeout: 200,

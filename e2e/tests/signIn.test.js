@@ -3,6 +3,7 @@ import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { signIn } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
+import { goOffline } from '../support/network.js';
 
 test('acceptance 1: the sign-in screen offers no sign-up', async ({ launchApp }) => {
   const page = await launchApp();
@@ -19,7 +20,7 @@ test('the app launches signed in without a network', async ({ launchApp, server 
   const page = await launchApp();
   await signIn(page, coach);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.goto('/');
 
   await expect(page.getByText('Offline — changes will sync')).toBeVisible();

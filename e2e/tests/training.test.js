@@ -3,6 +3,7 @@ import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { getMiddayTimeZone } from '../support/timeZones.js';
 import { openPlayerTraining } from '../support/training.js';
 
@@ -15,14 +16,14 @@ test('a training log added offline reaches the coach', async ({ launchApp, serve
   const familyPage = await launchApp(family, { timezoneId });
   await familyPage.getByText('None this week').click();
 
-  await familyPage.context().setOffline(true);
+  await goOffline(familyPage);
   await pressButton(familyPage, 'Log a workout');
   await familyPage.getByRole('radio', { name: '45 min' }).click();
   await familyPage.getByRole('radio', { name: '7, Hard' }).click();
   await pressButton(familyPage, 'Save');
   await expect(familyPage.getByText('Waiting to be sent')).toBeVisible();
   await expect(coachPage.getByText('No workouts logged yet')).toBeVisible();
-  await familyPage.context().setOffline(false);
+  await goOnline(familyPage);
 
   await expect(coachPage.getByRole('img', { name: '45 min · effort 7/10' })).toBeVisible();
   await expect(familyPage.getByText('Waiting to be sent')).toBeHidden();
