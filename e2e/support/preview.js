@@ -11,12 +11,19 @@ const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 /** A page without the app, which shares the app's storage. */
 export const BLANK_PAGE_PATH = '/blank';
 
+const EXPORT_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Babel's syntax trees are then collected before they reach V8's old generation.
+  NODE_OPTIONS: '--max-semi-space-size=128',
+};
+
 export function exportPreview() {
   copyPdfLibrary();
   // By default, Metro leaves one core idle.
   execSync(`npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`, {
     cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPORT_ENVIRONMENT },
     stdio: 'pipe',
   });
 }

@@ -83,7 +83,7 @@ describe('a database owner who is not a superuser', { timeout: 60_000 }, () => {
 });
 
 describe('db:migrate', () => {
-  it('applies nothing to a migrated database, and needs only DATABASE_URL', async () => {
+  it('finds a migrated database up to date, given only DATABASE_URL', async () => {
     const { settings } = await createInstallation(inject('templateUrl'));
 
     expect(await runNpmScript('db:migrate', { DATABASE_URL: settings.DATABASE_URL })).toEqual({

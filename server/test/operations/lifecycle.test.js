@@ -8,7 +8,7 @@ import { lockAccount } from '../../repos/accounts.repo.js';
 import { registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { countLockWaiters, queryAsOwner } from '../support/ownerQueries.js';
-import { listQueuedJobs, startSecondProcess, startServerForTest } from '../support/productionServer.js';
+import { listQueuedJobs, startServerForTest } from '../support/productionServer.js';
 import { setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
@@ -56,12 +56,11 @@ describe('SIGTERM', () => {
 });
 
 describe('an unhandled rejection', () => {
-  it('is logged, and ends the process with status 1', async () => {
-    const { settings } = await startServerForTest();
+  it('ends the process with status 1 after logging its cause', async () => {
     const NODE_OPTIONS = '--import=./server/test/support/rejectOnSigterm.js';
-    const faultyProcess = await startSecondProcess({ settings: { ...settings, NODE_OPTIONS } });
+    const server = await startServerForTest({ NODE_OPTIONS });
 
-    const result = await faultyProcess.stop();
+    const result = await server.stop();
 
     expect(result).toMatchObject({ exitCode: 1, stdout: expect.stringContaining('Simulated fault') });
   });

@@ -10,12 +10,13 @@ import { createProductionSettings, startServerProcess } from './processes.js';
 import { startSmtpServer } from './smtpServer.js';
 
 /** Starts the production entry with its own database, SMTP server (`mailer`) and push `gateway`. */
-export async function startProductionServer() {
+export async function startProductionServer(extraSettings) {
   const databaseUrl = await createTestDatabase(inject('templateUrl'));
   const [smtpServer, gateway] = await Promise.all([startSmtpServer(), startMockGateway()]);
   const settings = {
     ...createProductionSettings({ databaseUrl, smtpServer }),
     PUSH_GATEWAY_URL: gateway.url,
+    ...extraSettings,
   };
   const database = await connectDatabase(loadDatabaseConfig(settings), createLogger('silent'));
   const serverProcess = await startServerProcess(settings);
@@ -30,8 +31,8 @@ export async function startProductionServer() {
 }
 
 /** Runs the production entry for the current test. */
-export async function startServerForTest() {
-  const server = await startProductionServer();
+export async function startServerForTest(extraSettings) {
+  const server = await startProductionServer(extraSettings);
   onTestFinished(server.tearDown);
   return server;
 }
