@@ -50,7 +50,7 @@ export function broadcastTournamentChange(ownerContext, { tournament_id, type })
         data: { ...data, player_name: first_name },
       })),
     );
-    const guardianIds = players.flatMap((player) => player.active_guardian_ids);
+    const guardianIds = players.flatMap((player) => player.guardian_ids);
     publishEvent(context, guardianIds, 'tournament.changed', { tournament_id });
   });
 }

@@ -111,12 +111,7 @@ export function listConcernedPlayers(context, tournamentId) {
     context,
     sql`
       SELECT id, org_id, first_name,
-        to_json(ARRAY(
-          SELECT account_id
-          FROM family_links
-          JOIN accounts ON accounts.id = account_id AND status = 'active'
-          WHERE player_id = players.id
-        )) AS active_guardian_ids
+        to_json(ARRAY(SELECT account_id FROM family_links WHERE player_id = players.id)) AS guardian_ids
       FROM players
       WHERE archived_at IS NULL AND id IN (
         SELECT player_id FROM programme_entries WHERE tournament_id = ${tournamentId} AND status <> 'withdrawn'

@@ -43,8 +43,7 @@ function createFamilyDrafts(announcement, sessions, { players, guardians }) {
     const isChild = (playerId) => links.some((link) => link.player_id === playerId);
     const familySessions = sessions.filter((session) => session.player_ids.some(isChild));
     const children = players.filter((player) => isChild(player.id));
-    const draft = createDraft(announcement, accountId, familySessions, children);
-    return { ...draft, is_invited: !links[0].is_active };
+    return createDraft(announcement, accountId, familySessions, children);
   });
 }
 

@@ -16,7 +16,7 @@ async function recordChange(context, request, change) {
 
   const adminIds = await accountsRepo.listActiveMemberIds(context, ADMIN_ROLES);
   const otherReaderIds = player_id
-    ? await familyLinksRepo.listGuardianIds(context, [player_id])
+    ? await familyLinksRepo.listLinkedAccountIds(context, player_id)
     : [account_id];
   publishEvent(context, [...adminIds, ...otherReaderIds], 'deletion-request.changed');
 }

@@ -3,7 +3,6 @@ import * as accessTokensRepo from '../repos/accessTokens.repo.js';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
 import * as erasureRepo from '../repos/erasure.repo.js';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as sharesRepo from '../repos/shares.repo.js';
@@ -36,8 +35,8 @@ async function broadcastPlayerErasure(context, player, orgIds) {
     context,
     recipientManagers.map(({ id }) => ({ type: 'shared_player_removed', account_id: id, data })),
   );
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player.id]);
-  publishEvent(context, [...staff.map(({ id }) => id), ...guardianIds], 'account.changed');
+  const accountIds = [...staff, ...player.guardians].map((account) => account.id);
+  publishEvent(context, accountIds, 'account.changed');
 }
 
 export async function erasePlayer(context, playerId) {

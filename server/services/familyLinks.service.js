@@ -8,13 +8,6 @@ import { publishEvent, publishMemberChange } from './events.service.js';
 import { notifyGuardians } from './notifications.service.js';
 import { assertOwnPlayer } from './players.service.js';
 
-async function publishNewLinks(context, rows) {
-  const linkedIds = new Set(rows.map((row) => row.account_id));
-  const playerIds = removeDuplicates(rows.map((row) => row.player_id));
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, playerIds);
-  publishEvent(context, removeDuplicates(guardianIds.filter((id) => linkedIds.has(id))), 'account.changed');
-}
-
 /** Creates, audits and broadcasts `links`, each `{ guardian, player }`, none of which exists yet. */
 export async function addFamilyLinks(context, links) {
   // Before the insert, so that only the existing guardians are told.
@@ -30,7 +23,7 @@ export async function addFamilyLinks(context, links) {
   const rows = links.map(({ guardian, player }) => ({ account_id: guardian.id, player_id: player.id }));
   await familyLinksRepo.insertFamilyLinks(context, rows);
   await auditRepo.insertAuditEntries(context, 'guardian_linked', rows);
-  await publishNewLinks(context, rows);
+  publishEvent(context, removeDuplicates(rows.map((row) => row.account_id)), 'account.changed');
 }
 
 export async function linkGuardian(context, accountId, playerIds) {

@@ -9,8 +9,7 @@ import { publishEvent } from './events.service.js';
 // A draft is `{ type, player_id?, session_id?, group_id?, subject_id?, data }`. Its `data` ends up on lock
 // screens and in mail: it holds first names, dates and courts, never the text of a message, remark or
 // absence reason. So that an erasure finds it, a draft that names an account other than the caller's sets
-// `named_account_id`, and one that names several players sets `data.player_ids`. `is_invited` marks a draft for
-// a guardian who has not activated the account.
+// `named_account_id`, and one that names several players sets `data.player_ids`.
 
 /** Sends each draft to its `account_id`, unless that is the caller or null (an erased coach), for its `audience`. */
 export async function notifyAccounts(context, drafts) {
@@ -21,10 +20,11 @@ export async function notifyAccounts(context, drafts) {
     return;
   }
   await notificationsRepo.insertNotifications(context, notifications);
-  const activeRecipientIds = notifications
-    .filter(({ is_invited }) => !is_invited)
-    .map(({ account_id }) => account_id);
-  publishEvent(context, removeDuplicates(activeRecipientIds), 'notification.new');
+  publishEvent(
+    context,
+    removeDuplicates(notifications.map(({ account_id }) => account_id)),
+    'notification.new',
+  );
 }
 
 /** Copies each draft for its player's `guardians`, a result of `listReachableGuardians`. */
@@ -33,7 +33,7 @@ export function addressToGuardians(drafts, guardians) {
   return guardians.flatMap(({ player_id, account_id, is_active }) =>
     (draftsByPlayerId.get(player_id) ?? [])
       .filter((draft) => is_active || SCHEDULE_NOTIFICATION_TYPES.includes(draft.type))
-      .map((draft) => ({ ...draft, account_id, audience: 'family', is_invited: !is_active })),
+      .map((draft) => ({ ...draft, account_id, audience: 'family' })),
   );
 }
 

@@ -1,6 +1,5 @@
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as sharesRepo from '../repos/shares.repo.js';
@@ -12,12 +11,12 @@ import { revokeShare } from './shares.service.js';
 /** `action` is both the audit action and the type of the family's notification. */
 async function broadcastArchiveChange(context, action, player) {
   const staff = await accountsRepo.listActiveStaff(context, [player.org_id]);
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player.id]);
+  const accountIds = [...staff, ...player.guardians].map((account) => account.id);
   const data = { player_name: player.first_name };
 
   await auditRepo.insertAuditEntries(context, action, [{ player_id: player.id }]);
   await notifyGuardians(context, [{ type: action, player_id: player.id, data }]);
-  publishEvent(context, [...staff.map(({ id }) => id), ...guardianIds], 'archive.changed');
+  publishEvent(context, accountIds, 'archive.changed');
 }
 
 /** Also revokes the player's shares. Repeating it changes nothing. */

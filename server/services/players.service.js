@@ -1,6 +1,5 @@
 import { ADMIN_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { removeDuplicates } from '../utils/collections.js';
@@ -64,10 +63,8 @@ export async function publishPlayerChange(context, player) {
     player_id: player.id,
     org_id: player.org_id,
   });
-  const staffIds = [...coaches, ...readers].map(({ id }) => id);
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player.id]);
-  const accountIds = removeDuplicates([...staffIds, ...guardianIds]);
-  publishEvent(context, accountIds, 'player.changed', { player_id: player.id });
+  const accountIds = [...player.guardians, ...coaches, ...readers].map((account) => account.id);
+  publishEvent(context, removeDuplicates(accountIds), 'player.changed', { player_id: player.id });
 }
 
 async function recordClubCoachChange(context, player, previousCoachId) {

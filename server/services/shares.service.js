@@ -1,7 +1,6 @@
 import { MANAGER_ROLES } from '@tamis/domain';
 import * as accountsRepo from '../repos/accounts.repo.js';
 import * as auditRepo from '../repos/audit.repo.js';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as playersRepo from '../repos/players.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as sharesRepo from '../repos/shares.repo.js';
@@ -22,7 +21,6 @@ async function broadcastShareChange(context, { action, player, share, managerDra
   const managers = staff.filter(
     ({ org_id, role }) => org_id === target_org_id && MANAGER_ROLES.includes(role),
   );
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [player_id]);
   const data = { player_name: player.first_name, organisation_name };
 
   await auditRepo.insertAuditEntries(context, action, [{ player_id, target_org_id }]);
@@ -31,7 +29,11 @@ async function broadcastShareChange(context, { action, player, share, managerDra
     context,
     managers.map((manager) => ({ ...managerDraft, account_id: manager.id })),
   );
-  publishEvent(context, [...staff.map(({ id }) => id), ...guardianIds], 'share.changed');
+  publishEvent(
+    context,
+    [...staff, ...player.guardians].map((account) => account.id),
+    'share.changed',
+  );
 }
 
 export async function listShares(context, playerId) {
