@@ -80,6 +80,7 @@ export const texts = {
   },
   mail: {
     greeting: 'Hello {{display_name}},',
+    anonymousGreeting: 'Hello,',
     footer: 'Sent by Tamis on behalf of {{organisation_name}}.',
     linkHint: 'If the button does not work, open this address on your phone:',
     activation: {
@@ -101,6 +102,11 @@ export const texts = {
       message:
         '{{organisation_name}} changed the address of your account to {{email}}. Sign in with that address and your usual password.',
       note: 'If that address is not yours, do not confirm it in the app, and contact {{organisation_name}}. Nobody can reset your password until you confirm it.',
+    },
+    unconfirmed_email_changed: {
+      subject: 'Your Tamis sign-in address has changed',
+      message: '{{organisation_name}} replaced this address, which had not been confirmed, with another one.',
+      note: 'If you use Tamis, ask {{organisation_name}} which address to sign in with. Otherwise, you can ignore this message.',
     },
     notification: {
       note: 'You are receiving this e-mail because Tamis cannot send notifications to your phone. You can turn them on in the app.',

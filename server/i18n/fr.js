@@ -80,6 +80,7 @@ export const texts = {
   },
   mail: {
     greeting: 'Bonjour {{display_name}},',
+    anonymousGreeting: 'Bonjour,',
     footer: 'Envoyé par Tamis pour {{organisation_name}}.',
     linkHint: 'Si le bouton ne fonctionne pas, ouvrez cette adresse sur votre téléphone :',
     activation: {
@@ -101,6 +102,12 @@ export const texts = {
       message:
         '{{organisation_name}} a remplacé l’adresse de votre compte par {{email}}. Connectez-vous avec cette adresse et votre mot de passe habituel.',
       note: 'Si cette adresse n’est pas la vôtre, ne la confirmez pas dans l’application et contactez {{organisation_name}}. Personne ne peut réinitialiser votre mot de passe tant que vous ne l’avez pas confirmée.',
+    },
+    unconfirmed_email_changed: {
+      subject: 'Votre adresse de connexion à Tamis a changé',
+      message:
+        '{{organisation_name}} a remplacé cette adresse, qui n’avait pas été confirmée, par une autre.',
+      note: 'Si vous utilisez Tamis, contactez {{organisation_name}} pour connaître votre nouvelle adresse de connexion. Sinon, vous pouvez ignorer ce message.',
     },
     notification: {
       note: 'Vous recevez cet e-mail parce que Tamis ne peut pas envoyer de notifications sur votre téléphone. Vous pouvez les activer dans l’application.',

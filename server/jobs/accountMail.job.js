@@ -50,10 +50,14 @@ export function sendPasswordResetMail(context, _payload, job) {
 }
 
 /** It waits for no earlier job: consecutive changes write to different addresses, and each names the current one. */
-export async function sendEmailChangedMail(context, { account_id, previous_email }, job) {
+export async function sendEmailChangedMail(context, { account_id, previous_email, was_confirmed }, job) {
   const account = await accountsRepo.getAccount(context, account_id);
+  // An unconfirmed address may be a stranger's, who must learn neither the holder's name nor the new address.
+  const mail = was_confirmed
+    ? composeAccountMail(account, 'email_changed')
+    : composeAccountMail({ ...account, display_name: null }, 'unconfirmed_email_changed');
   await context.mailer.send({
-    ...composeAccountMail(account, 'email_changed'),
+    ...mail,
     to: previous_email,
     id: `${account_id}.${job.created_at.getTime()}`,
     date: job.created_at,

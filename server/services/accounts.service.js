@@ -35,7 +35,11 @@ async function changeEmail(context, account, email) {
     await inviteAccounts(context, [account.id]);
   }
   if (account.activated_at) {
-    const payload = { account_id: account.id, previous_email: account.email };
+    const payload = {
+      account_id: account.id,
+      previous_email: account.email,
+      was_confirmed: account.is_email_confirmed,
+    };
     await jobsRepo.enqueueJobs(context, 'sendEmailChangedMail', [payload]);
   }
 }

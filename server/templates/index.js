@@ -14,7 +14,7 @@ const linkPageTemplate = Handlebars.compile(readTemplateFile('linkPage.hbs').toS
 export function composeMail(account, { subject, message, action, note }) {
   const { email, locale, display_name, organisation } = account;
   const t = getTranslator(locale);
-  const greeting = t('mail.greeting', { display_name });
+  const greeting = display_name ? t('mail.greeting', { display_name }) : t('mail.anonymousGreeting');
   const footer = t('mail.footer', { organisation_name: organisation.name });
   const linkHint = t('mail.linkHint');
   return {

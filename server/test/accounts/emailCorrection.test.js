@@ -67,12 +67,24 @@ describe('correcting the address of an active account', () => {
     ]);
   });
 
+  it('tells an unconfirmed old address nothing about the holder', async () => {
+    const { admin, family } = await createClubFixture(server);
+    const mistypedEmail = await correctEmail(admin, family);
+
+    const email = await correctEmail(admin, family);
+
+    const [{ subject, text, html }] = await listMails(server, mistypedEmail);
+    expect(subject).toBe('Your Tamis sign-in address has changed');
+    expect(text + html).not.toContain(email);
+    expect(text + html).not.toContain('Claire Martin');
+  });
+
   it('names the latest address in a mail that is retried after a second correction', async () => {
     const { admin, family } = await createClubFixture(server);
     await correctEmail(admin, family);
     const latestEmail = await correctEmail(admin, family);
     await waitForJobs(server);
-    const payload = { account_id: family.id, previous_email: family.email };
+    const payload = { account_id: family.id, previous_email: family.email, was_confirmed: true };
 
     await sendEmailChangedMail(createOwnerContext(server), payload, { created_at: new Date() });
 

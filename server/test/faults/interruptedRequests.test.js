@@ -51,7 +51,7 @@ describe('a sync that loses its connection', () => {
 });
 
 describe('GET /health', () => {
-  it('answers 503 during a database outage, and 200 after it', async () => {
+  it('answers 503 only while the database is down', async () => {
     const { proxy, url } = await startProxiedApi();
     const client = createApiClient(url);
     await client.get('/health');
