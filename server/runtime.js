@@ -1,13 +1,15 @@
 import { once } from 'node:events';
 import { createApp } from './app.js';
 import { assertDatabaseMigrated } from './database/migrator.js';
+import { trackConnections } from './httpConnections.js';
 import { createHttpServer } from './httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { createRealtime } from './realtime/index.js';
 import { createRateLimiters } from './services/rateLimits.service.js';
 import { OperatorError } from './utils/errors.js';
 
-const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
+// Shorter than the process's shutdown timeout, so that a phone without signal does not fail the shutdown.
+const DRAIN_TIMEOUT_MS = 20_000;
 
 async function startListening(httpServer, { HOST, PORT }) {
   try {
@@ -29,15 +31,14 @@ export async function startRuntime({ config, logger, database, ...adapters }) {
 
   const worker = startWorker(dependencies);
   const httpServer = createHttpServer(createApp(dependencies));
+  const drainConnections = trackConnections(httpServer);
   realtime.attach(httpServer);
   await startListening(httpServer, config);
 
   /** Refuses new connections and waits for the requests and jobs in progress. */
   async function stop() {
-    // Node leaves a keep-alive connection open if its request ends after close().
-    const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
+    drainConnections(DRAIN_TIMEOUT_MS);
     await Promise.all([realtime.close(), worker.stop()]);
-    clearInterval(timer);
   }
 
   return { port: httpServer.address().port, dependencies, stop };

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
@@ -35,6 +37,16 @@ describe('SIGTERM', () => {
       stdout: expect.stringContaining('Server stopped'),
       stderr: '',
     });
+  });
+
+  it('exits with status 0 despite a connection that has sent no request', async () => {
+    const server = await startServerForTest();
+    const { hostname, port } = new URL(server.url);
+    await once(connect(port, hostname), 'connect');
+    // The server accepts connections in order, so it now holds the unused one.
+    await createApiClient(server.url).get('/health');
+
+    expect(await server.stop()).toMatchObject({ exitCode: 0, stderr: '' });
   });
 
   it('lets a delivery in flight finish', async () => {
