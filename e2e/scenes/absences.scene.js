@@ -6,6 +6,7 @@ import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { pickDateTime } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('absence report', async ({ launchApp, captureScreen, t }) => {
@@ -19,7 +20,7 @@ scene('absence report', async ({ launchApp, captureScreen, t }) => {
   await sessionRow.click();
   await captureScreen(page, 'absence-sheet-reported');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('radio', { name: t('attendance:reasons.injury') }).click();
   await captureScreen(page, 'absence-offline');
   await sessionRow.click();
@@ -31,7 +32,7 @@ scene('absence report that arrives too late', async ({ launchApp, server, captur
   const session = await createSession(club);
   const page = await launchApp(club.family);
   await page.getByText(session.title).click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await captureScreen(page, 'absence-sheet-offline');
   await page.getByRole('button', { name: t('attendance:reasons.illness') }).click();
 
@@ -39,7 +40,7 @@ scene('absence report that arrives too late', async ({ launchApp, server, captur
     starts_at: dayjs().subtract(5, 'minute'),
     ends_at: session.ends_at,
   });
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByText(t('errors:SESSION_STARTED'))).toBeVisible();
   await captureScreen(page, 'absence-refused');
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { answerDialog, pickDateTime, pressButton, selectTab } from '../support/actions.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 // A segment has the same role as a tab of the tab bar, and comes before it.
@@ -171,7 +172,7 @@ scene('admin without the server', async ({ launchApp, captureScreen, server, t }
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'admin-error');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('searchbox').fill('Martin');
   await expect(page.getByText(t('common:query.offlineTitle'))).toBeVisible();
   await captureScreen(page, 'admin-offline');

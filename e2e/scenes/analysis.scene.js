@@ -8,6 +8,7 @@ import { answerDialog, pressButton } from '../support/actions.js';
 import { dragPointer, getPagePoint } from '../support/analysis.js';
 import { switchPlayer } from '../support/family.js';
 import { openMediaTab } from '../support/media.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 function waitForFilmstrip(page) {
@@ -50,7 +51,7 @@ scene('annotating', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'analysis-palette');
   await page.getByRole('radio', { name: t('analysis:colors.blue') }).click();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('common:save'));
   await captureScreen(page, 'analysis-save-failed');
   await pressButton(page, t('common:back'));
@@ -86,7 +87,7 @@ scene('watching and comparing', async ({ launchApp, captureScreen, t }) => {
   await page.mouse.click(position.x, position.y);
   await captureScreen(page, 'comparison-linked');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.goto('/');
   await openMediaTab(page);
   await pressButton(page, t('analysis:count', { count: 2 }));
@@ -103,14 +104,14 @@ scene('analysis states', async ({ launchApp, captureScreen, server, t }) => {
   await expect(page.getByText(t('analysis:frameByFrame'))).toBeVisible();
   await captureScreen(page, 'analysis-card-unannotated');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('analysis:frameByFrame'));
   await captureScreen(page, 'analysis-offline');
 
   const pendingRoutes = [];
   await page.route(isVideoUrl, (route) => route.abort());
   await page.route(isVideoUrl, (route) => pendingRoutes.push(route), { times: 1 });
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect.poll(() => pendingRoutes.length).toBe(1);
   await captureScreen(page, 'analysis-loading');
   await pendingRoutes[0].abort();

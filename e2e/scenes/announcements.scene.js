@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { answerDialog, pressButton } from '../support/actions.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 import { launchDuringClass } from '../support/today.js';
 
@@ -61,7 +62,7 @@ scene('announcements, author', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'announcement-form-sessions');
   await pressButton(page, t('common:done'));
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await selectOption(page, t('announcements:scopes.staff'));
   await pressButton(page, t('common:send'));
   await captureScreen(page, 'announcement-form-offline');

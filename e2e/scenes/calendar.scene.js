@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { fetchCalendarText } from '@tamis/dev/testing/calendarFixtures.js';
 import { pressButton } from '../support/actions.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('calendar, family', async ({ launchApp, captureScreen, t }) => {
@@ -25,10 +26,10 @@ scene('calendar, coach who is a parent', async ({ launchApp, captureScreen, t })
   const page = await launchApp(TEST_LOGINS.parentCoach);
   await pressButton(page, t('me:title'));
   await captureScreen(page, 'calendar-entry-account');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('calendar:title'));
   await captureScreen(page, 'calendar-offline');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await page.getByText(t('calendar:staff.headline')).waitFor();
   await captureScreen(page, 'calendar-staff');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { answerDialog, pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 function scrollToText(page, text) {
@@ -119,7 +120,7 @@ scene('audit log', async ({ launchApp, captureScreen, server, t }) => {
   await page.getByRole('tab', { name: t('audit:segments.data') }).click();
   await expect(page.getByText(t('audit:emptyTitle'))).toBeVisible();
   await captureScreen(page, 'data-audit-empty');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('searchbox').fill('Martin');
   await expect(page.getByText(t('common:query.offlineTitle'))).toBeVisible();
   await captureScreen(page, 'data-audit-offline');

@@ -7,6 +7,7 @@ import { createPost } from '@tamis/dev/testing/postFixtures.js';
 import { pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { openMediaTab, openPlayerFeed } from '../support/media.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('feed of a family', async ({ launchApp, captureScreen, t }) => {
@@ -74,13 +75,13 @@ scene('feed states', async ({ launchApp, server, captureScreen, t }) => {
   await pressButton(page, t('comments:add'));
   await expect(page.getByText(t('comments:emptyTitle'))).toBeVisible();
   await captureScreen(page, 'post-without-comments');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('media:voice.play'));
   await page.getByRole('textbox').fill('Merci !');
   await pressButton(page, t('common:send'));
   await captureScreen(page, 'post-offline');
   await admin.client.delete(`/media/posts/${post.id}`);
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByText(t('media:removedTitle'))).toBeVisible();
   await captureScreen(page, 'post-removed');
 

@@ -8,6 +8,7 @@ import {
   sendToAudience,
 } from '../support/attachments.js';
 import { chooseFiles, createLargePdf, denyPermissions, toChosenFile } from '../support/files.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 const SOURCES_BY_PERMISSION = { camera: 'photoCamera', microphone: 'videoCamera', photos: 'library' };
@@ -78,7 +79,7 @@ scene('uploads', async ({ launchApp, captureScreen, t }) => {
   await page.getByRole('button', { name: t('files:removeFile', { name: 'Horaires.pdf' }) }).click();
   await captureScreen(page, 'uploads-cancel');
   await page.getByRole('button', { name: t('files:upload.cancelAction') }).click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await captureScreen(page, 'uploads-offline');
 });
 
@@ -112,7 +113,7 @@ scene('viewers', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'viewer-pdf-wrong-password');
   await goBack();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await openFile('Plan de séance');
   await captureScreen(page, 'viewer-offline');
 });

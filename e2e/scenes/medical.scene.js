@@ -6,6 +6,7 @@ import { sendMedicalReminders } from '@tamis/server/jobs/medicalReminders.job.js
 import { pickDateTime, pressButton, pressExactButton } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles } from '../support/files.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 function openDocument(page, t, kind) {
@@ -80,18 +81,18 @@ scene('medical, upload', async ({ launchApp, captureScreen, t }) => {
   await pressExactButton(page, t('common:done'));
   await captureScreen(page, 'medical-form-filled');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressExactButton(page, t('medical:create.submit'));
   await centerHeading(page, t('medical:section.title'));
   await captureScreen(page, 'medical-section-pending');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByText(t('medical:create.success'))).toBeVisible();
   await captureScreen(page, 'medical-section-expired');
   await openDocument(page, t, 'certificate');
   await pressExactButton(page, t('medical:open'));
   await captureScreen(page, 'medical-viewer-photo');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.goto('/');
   await page.getByRole('tab', { name: t('tabs:profile') }).click();
   await centerHeading(page, t('medical:section.title'));

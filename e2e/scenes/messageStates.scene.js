@@ -5,6 +5,7 @@ import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
 import { pressButton } from '../support/actions.js';
 import { getBubble, getComposer, openMessagesTab, writeMessage } from '../support/messages.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('thread states', async ({ launchApp, server, captureScreen, t }) => {
@@ -31,11 +32,11 @@ scene('thread states', async ({ launchApp, server, captureScreen, t }) => {
   await expect(getBubble(page, 'Bienvenue')).toBeVisible();
   await getComposer(page).fill('Un très long message. '.repeat(185));
   await captureScreen(page, 'thread-too-long');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await writeMessage(page, 'Merci ! À quelle heure commence le cours ?');
   await captureScreen(page, 'thread-sending');
   await setClubCoach(club, null);
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByTestId('message-list').getByText(t('messages:status.failed'))).toBeVisible();
   await captureScreen(page, 'thread-closed');
 
@@ -51,11 +52,11 @@ scene('writing to the coach about a session', async ({ launchApp, server, captur
   await pressButton(page, session.title);
   await captureScreen(page, 'thread-from-session');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('attendance:reasons.illness'));
   const times = { starts_at: dayjs().subtract(5, 'minute'), ends_at: dayjs().add(55, 'minute') };
   await club.admin.client.patch(`/sessions/${session.id}`, times);
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByRole('button', { name: t('common:dismiss') })).toBeVisible();
   await captureScreen(page, 'thread-from-refusal');
   await pressButton(page, t('common:dismiss'));

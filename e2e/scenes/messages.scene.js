@@ -10,6 +10,7 @@ import {
   openMessagesTab,
   writeMessage,
 } from '../support/messages.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('messages of a family', async ({ launchApp, captureScreen, t }) => {
@@ -44,7 +45,7 @@ scene('messages of a family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'thread-scrolled');
   await pressButton(page, t('messages:showLatest', { count: 0 }));
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('messages:attach.title'));
   await captureScreen(page, 'thread-attach');
   const photo = toChosenFile({ ...(await readDemoMedia('rally.jpg')), mime: 'image/jpeg' });

@@ -3,6 +3,7 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { pickDateTime, pressButton, scrollToHeading } from '../support/actions.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 async function captureLists({ page, captureScreen, t }, suffix = '') {
@@ -73,6 +74,6 @@ scene('overview, before the first session', async ({ launchApp, captureScreen, s
   const page = await launchApp(admin);
   await pressButton(page, t('overview:title'));
   await captureLists({ page, captureScreen, t }, '-empty');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await captureScreen(page, 'overview-no-attendance-offline');
 });

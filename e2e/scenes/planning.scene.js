@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { getDateInDays } from '@tamis/dev/testing/dates.js';
 import { pickDateTime, pressButton } from '../support/actions.js';
+import { goOffline } from '../support/network.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
 
@@ -55,7 +56,7 @@ scene('sessions by date', async ({ launchApp, captureScreen, t }) => {
   await chooseAction(page, t('sessions:actions.editOnlyThis'));
   await pickDateTime(page, t('common:form.startTime'), '18:30');
   await captureScreen(page, 'session-edit');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('common:save'));
   await captureScreen(page, 'session-edit-offline');
 });
@@ -151,7 +152,7 @@ scene('classes that do not load', async ({ launchApp, captureScreen, t }) => {
   await (await seriesRoute).abort();
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'sessions-classes-error');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('radio', { name: t('sessions:views.dates') }).click();
   await captureScreen(page, 'sessions-by-date-offline');
 });

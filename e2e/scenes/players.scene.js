@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { goOffline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 async function launchOnPlayers(launchApp, login, t) {
@@ -28,7 +29,7 @@ scene('players', async ({ launchApp, captureScreen, t }) => {
   await expect(page.getByText(t('common:search.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'players-no-match');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('button', { name: t('players:filter.remove'), exact: true }).click();
   await expect(page.getByText('Zoé Petit')).toBeVisible();
   await captureScreen(page, 'players-offline');

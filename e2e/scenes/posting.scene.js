@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { pressButton } from '../support/actions.js';
 import { chooseFiles, denyPermissions, toChosenFile } from '../support/files.js';
 import { openMediaTab, openPlayerFeed } from '../support/media.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 const LIBRARY_FILE_NAMES = ['forehand.jpg', 'serve-landscape.mp4', 'footwork.jpg', 'racket.jpg'];
@@ -27,7 +28,7 @@ scene('posting from the camera', async ({ launchApp, captureScreen, t }) => {
   await page.getByRole('textbox').fill('Le lancer est plus régulier.');
   await captureScreen(page, 'posting-video');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('radio', { name: 'Équipe Léa' }).click();
   await captureScreen(page, 'posting-offline');
   await pressButton(page, t('posting:submit'));
@@ -36,7 +37,7 @@ scene('posting from the camera', async ({ launchApp, captureScreen, t }) => {
   await page.route('**/media/posts', (route) =>
     route.fulfill({ status: 409, json: { code: 'GROUP_ARCHIVED' } }),
   );
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByRole('button', { name: t('files:upload.retry') })).toBeVisible();
   await captureScreen(page, 'feed-failed');
 });

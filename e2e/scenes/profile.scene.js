@@ -5,6 +5,7 @@ import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { answerDialog, pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles } from '../support/files.js';
+import { goOffline } from '../support/network.js';
 import { selectOption } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
 
@@ -50,7 +51,7 @@ scene('profile, not filled in', async ({ launchApp, captureScreen, server, t }) 
   await expect(page.getByText(t('groups:empty.title'))).toBeVisible();
   await captureScreen(page, 'profile-empty');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('profile:consent.answerNeeded'));
   await captureScreen(page, 'profile-consent');
   await page.getByRole('radio', { name: t('profile:consent.given.title') }).click();
@@ -111,7 +112,7 @@ scene('profile without data', async ({ launchApp, captureScreen, t }) => {
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'profile-error');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await switchPlayer(page, 'Léa Martin');
   await captureScreen(page, 'profile-offline');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { answerDialog, openPlayer, pressButton, scrollToHeading } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 async function launchOnProgress(launchApp, login, t) {
@@ -73,10 +74,10 @@ scene('progress, result form', async ({ launchApp, captureScreen, t }) => {
   await page.getByRole('button', { name: t('results:form.round'), exact: true }).click();
   await captureScreen(page, 'result-form-rounds');
   await pickOption(page, /^Final/);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('common:save'));
   await captureScreen(page, 'result-form-failed');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await pressButton(page, t('common:save'));
   await expect(page.getByText(t('results:added'))).toBeVisible();
   await captureScreen(page, 'result-added');
@@ -155,7 +156,7 @@ scene('progress, connection', async ({ launchApp, captureScreen, t }) => {
   await page.unroute(progressUrl);
   await pressButton(page, t('common:retry'));
   await expect(page.getByText('Plateau orange').first()).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await captureScreen(page, 'progress-offline');
   await switchPlayer(page, 'Léa Martin');
   await captureScreen(page, 'progress-offline-uncached');

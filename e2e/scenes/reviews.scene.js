@@ -5,6 +5,7 @@ import { answerDialog, openPlayer, pressButton, scrollToHeading, selectTab } fro
 import { openRoster } from '../support/attachments.js';
 import { switchPlayer } from '../support/family.js';
 import { chooseFiles, toChosenFile } from '../support/files.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { openWorklist } from '../support/reviews.js';
 import { scene } from '../support/scenes.js';
 
@@ -54,7 +55,7 @@ scene('reviews, loading and failures', async ({ launchApp, captureScreen, t }) =
   await selectTab(page, t('progress:segments.remarks'));
   await expect(page.getByText(t('common:query.errorTitle'))).toBeVisible();
   await captureScreen(page, 'remarks-error');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await selectTab(page, t('progress:segments.objectives'));
   await captureScreen(page, 'objectives-offline');
 });
@@ -141,13 +142,13 @@ scene('reviews, writing', async ({ launchApp, captureScreen, server, t }) => {
   await server.database.owner.query("UPDATE accounts SET locale = 'en' WHERE display_name = 'Thomas Martin'");
   await pressButton(page, 'Hugo Martin');
   await expect(page.getByText(t('assessments:saveStatus.saved'))).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.getByRole('textbox').nth(1).fill('Le revers est en place.');
   await expect(page.getByText(t('assessments:saveStatus.queued'))).toBeVisible();
   await captureScreen(page, 'assessment-offline');
   await pressButton(page, t('assessments:preview.action'));
   await captureScreen(page, 'assessment-preview-offline');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await waitForPdf(page);
   await captureScreen(page, 'assessment-preview-bilingual');
 });
@@ -187,7 +188,7 @@ scene('reviews, correcting', async ({ launchApp, captureScreen, t }) => {
     toChosenFile(await createPdfSample()),
   );
   await expect(page.getByText(t('reviews:upload.placeholder'))).toBeHidden();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('assessments:publish.action'));
   await captureScreen(page, 'reviews-coach-pending');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { answerDialog, openPlayer, pressButton, scrollToHeading, selectTab } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 
 scene('sharing a player', async ({ launchApp, captureScreen, t }) => {
@@ -14,11 +15,11 @@ scene('sharing a player', async ({ launchApp, captureScreen, t }) => {
   await scrollToHeading(page, t('shares:headings.private'));
   await captureScreen(page, 'share-private');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('shares:create.action_committee'));
   await expect(page.getByText(t('errors:NETWORK_ERROR'))).toBeVisible();
   await captureScreen(page, 'share-offline');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await pressButton(page, t('shares:create.action_committee'));
   await pressButton(page, t('shares:revoke.action'));
   await captureScreen(page, 'share-revocation');

@@ -4,6 +4,7 @@ import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { pressButton, signIn } from '../support/actions.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 import { launchDuringClass } from '../support/today.js';
 
@@ -64,7 +65,7 @@ scene('today, first load and empty', async ({ launchApp, captureScreen, t }) => 
   await waitForText(page, t('today:empty.managerMessage'));
   await captureScreen(page, 'today-empty');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('today:week.previous'));
   await expect(page.getByText(t('common:query.offlineMessage'))).toBeInViewport();
   await captureScreen(page, 'today-not-cached');
@@ -81,7 +82,7 @@ scene('roster', async ({ launchApp, captureScreen, server, t }) => {
   const { sessionPath, client } = await openCurrentRoster(page, server, t);
   await captureScreen(page, 'roster');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Chloé Fabre');
   await captureScreen(page, 'roster-emergency-contact');
   await pressButton(page, t('common:close'));
@@ -103,7 +104,7 @@ scene('roster', async ({ launchApp, captureScreen, server, t }) => {
 
   await getData(client.post(`${sessionPath}/cancel`));
   await pressButton(page, t('today:hero.takeAttendance'));
-  await page.context().setOffline(false);
+  await goOnline(page);
   await waitForText(page, t('attendance:roster.cancelled'));
   await pressButton(page, t('sync:details'));
   await captureScreen(page, 'roster-refused-marks');

@@ -9,6 +9,7 @@ import {
   selectTab,
 } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { checkPlayers } from '../support/planning.js';
 import { scene } from '../support/scenes.js';
 
@@ -72,10 +73,10 @@ scene('tournaments, catalogue and failures', async ({ launchApp, captureScreen, 
   await pressButton(page, t('common:retry'));
   await captureScreen(page, 'tournaments-catalogue');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Circuit départemental');
   await captureScreen(page, 'tournament-offline');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await pressButton(page, t('common:back'));
 
   await pressButton(page, t('tournaments:filters.title'));

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
 import { pressButton, scrollToHeading, signIn } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
+import { goOffline, goOnline } from '../support/network.js';
 import { scene } from '../support/scenes.js';
 import { openPlayerTraining } from '../support/training.js';
 
@@ -23,7 +24,7 @@ scene('training, family', async ({ launchApp, captureScreen, t }) => {
   await captureScreen(page, 'training-programmes-committee');
   await selectSegment(page, t, 'logs');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, t('training:logs.add'));
   await pressButton(page, t('common:save'));
   await captureScreen(page, 'training-log-invalid');
@@ -39,7 +40,7 @@ scene('training, family', async ({ launchApp, captureScreen, t }) => {
   await page.route('**/training/logs', (route) =>
     route.fulfill({ status: 403, json: { code: 'FORBIDDEN' } }),
   );
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(page.getByText(t('errors:FORBIDDEN'))).toHaveCount(2);
   await captureScreen(page, 'training-log-refused');
 });

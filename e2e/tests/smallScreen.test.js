@@ -24,5 +24,5 @@ test('a list that fails under a tall header scrolls to Retry', async ({ launchAp
   await selectTab(page, 'Admin');
 
   await expect(page.getByRole('heading', { name: 'This didn’t load' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Retry' }).last()).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 });
 });
