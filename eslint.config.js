@@ -87,5 +87,11 @@ export default defineConfig([
   },
   { files: ['domain/**/*.js', 'mobile/**/*.js'], ignores: TEST_FILES, rules: PHONE_RULES },
   { files: ['mobile/**/*.test.js', 'mobile/test/**/*.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-properties': ['error', { property: 'only', message: 'It skips the other tests.' }],
+    },
+  },
   { files: ['dev/preview/**/*.js', 'e2e/**/*.js'], languageOptions: { globals: globals.browser } },
 ]);

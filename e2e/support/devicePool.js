@@ -40,7 +40,7 @@ async function resetPage(page) {
 
 /** Playwright cannot undo `page.clock` or `page.routeWebSocket`, which replace these globals. */
 function hasReplacedGlobals(page) {
-  return page.evaluate(() => [Date, WebSocket].some((value) => !String(value).includes('[native code]')));
+  return page.evaluate(() => [Date.now, WebSocket].some((value) => !String(value).includes('[native code]')));
 }
 
 /**

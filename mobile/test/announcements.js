@@ -38,12 +38,12 @@ export const SENT_ANNOUNCEMENT = buildAnnouncement({
   read_count: 2,
 });
 
-export function renderAs(role) {
+export function renderAppAs(role) {
   setServerTime('2027-01-13T10:00');
   return renderApp({ account: buildAccount({ id: 'me', role, players: role === 'family' ? [LEA] : [] }) });
 }
 
-export function buildSessionAt(time, overrides) {
+export function buildTodaySession(time, overrides) {
   return buildSession({
     starts_at: new Date(`2027-01-13T${time}`).toISOString(),
     coach_id: 'me',

@@ -60,3 +60,5 @@ jest.mock(
 );
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+jest.mock('zustand', () => require('./mocks/zustand'));

@@ -70,9 +70,6 @@ it('can unmount right after it scrolls to its error', async () => {
 });
 
 describe('offline, under a header', () => {
-  const regularWindow = Dimensions.get('window');
-  afterAll(() => Dimensions.set({ window: regularWindow }));
-
   it.each([
     [390, 1],
     [320, 0],

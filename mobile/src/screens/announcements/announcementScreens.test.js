@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAnnouncement,
-  buildSessionAt,
+  buildTodaySession,
   LEA,
-  renderAs,
+  renderAppAs,
   SENT_ANNOUNCEMENT,
 } from '../../../test/announcements';
 import { listRequests, mockData, mockError, mockList, mockRoute } from '../../../test/apiMock';
@@ -29,19 +29,19 @@ describe('a recipient', () => {
 
   it('sees on the home tab which of the cancelled sessions is back on', async () => {
     const sessions = [
-      buildSessionAt('17:00', { cancelled_at: '2027-01-13T08:00:00.000Z' }),
-      buildSessionAt('18:00', { title: 'Fitness' }),
+      buildTodaySession('17:00', { cancelled_at: '2027-01-13T08:00:00.000Z' }),
+      buildTodaySession('18:00', { title: 'Fitness' }),
     ];
     mockReceived({ is_cancellation: true, sessions });
 
-    await renderAs('family');
+    await renderAppAs('family');
 
     expect(await screen.findByText('Fitness is back on')).toBeOnTheScreen();
   });
 
   it.each(['family', 'coach', 'specialist'])('who is a %s reads it from the home tab', async (role) => {
     mockReceived({ is_staff_recipient: role !== 'family' });
-    await renderAs(role);
+    await renderAppAs(role);
 
     await pressText('Club party');
 
@@ -60,7 +60,7 @@ describe('a recipient', () => {
 
   async function readOffline() {
     mockReceived();
-    const adapters = await renderAs('family');
+    const adapters = await renderAppAs('family');
     await screen.findByText('Club party');
     setOnline(false);
     await pressText('Club party');
@@ -87,7 +87,7 @@ describe('a recipient', () => {
 
   it('is told when the open announcement is deleted', async () => {
     mockReceived();
-    const { realtime } = await renderAs('family');
+    const { realtime } = await renderAppAs('family');
     await pressText('Club party');
     mockError(`GET ${PATH}`, 404, 'NOT_FOUND');
 
@@ -97,10 +97,10 @@ describe('a recipient', () => {
   });
 
   it('finds the message in the sheet of the cancelled session', async () => {
-    const session = buildSessionAt('17:00', { cancelled_at: '2027-01-13T08:00:00.000Z' });
+    const session = buildTodaySession('17:00', { cancelled_at: '2027-01-13T08:00:00.000Z' });
     mockSessions([session]);
     mockReceived({ is_cancellation: true, title: null, body: 'Flooded courts.', sessions: [session] });
-    await renderAs('family');
+    await renderAppAs('family');
 
     await pressText('U12 Competition');
 
@@ -126,7 +126,7 @@ describe('the author', () => {
       };
       return [200, { data: [recipient], meta: { next_cursor: null } }];
     });
-    await renderAs('coach');
+    await renderAppAs('coach');
     await pressLabel('Announcements');
     await pressText('Read by 2 of 3');
   }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildSessionAt, renderAs, SENT_ANNOUNCEMENT } from '../../../test/announcements';
+import { buildTodaySession, renderAppAs, SENT_ANNOUNCEMENT } from '../../../test/announcements';
 import { listRequests, mockData, mockList, mockRoute } from '../../../test/apiMock';
 import { submitAndFindScrollTarget, typeText } from '../../../test/fields';
 import { pressLabel, pressText } from '../../../test/press';
@@ -20,17 +20,17 @@ beforeEach(() => {
     buildSeries({ title: 'U18' }),
   ]);
   mockSessions([
-    buildSessionAt('08:00', { title: 'Ended' }),
-    buildSessionAt('09:30', { id: 'running', title: 'In progress' }),
-    buildSessionAt('14:00', { title: 'Already off', cancelled_at: '2027-01-12T08:00:00.000Z' }),
-    buildSessionAt('15:00', { id: 'colleague', title: 'A colleague’s', coach_id: 'other' }),
-    buildSessionAt('17:00', { id: 'evening', title: 'Evening' }),
+    buildTodaySession('08:00', { title: 'Ended' }),
+    buildTodaySession('09:30', { id: 'running', title: 'In progress' }),
+    buildTodaySession('14:00', { title: 'Already off', cancelled_at: '2027-01-12T08:00:00.000Z' }),
+    buildTodaySession('15:00', { id: 'colleague', title: 'A colleague’s', coach_id: 'other' }),
+    buildTodaySession('17:00', { id: 'evening', title: 'Evening' }),
   ]);
 });
 
 async function openComposer(role) {
   mockData('POST /announcements', SENT_ANNOUNCEMENT);
-  await renderAs(role);
+  await renderAppAs(role);
   navigateTo('NewAnnouncement');
   await typeText('Title', 'Club party');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Bring a cake.');
@@ -104,7 +104,7 @@ it.each([
   ['coach', ['running', 'evening']],
   ['section_head', ['running', 'colleague', 'evening']],
 ])('lets a %s cancel %j for rain in one request', async (role, expectedIds) => {
-  await renderAs(role);
+  await renderAppAs(role);
 
   await submitRainForm();
 
@@ -115,7 +115,7 @@ it.each([
 });
 
 it('cancels nothing without the confirmation', async () => {
-  const { dialogs } = await renderAs('coach');
+  const { dialogs } = await renderAppAs('coach');
   dialogs.confirm.mockResolvedValue(false);
 
   await submitRainForm();
@@ -125,7 +125,7 @@ it('cancels nothing without the confirmation', async () => {
 });
 
 it('scrolls to the error above the sessions when none is checked', async () => {
-  await renderAs('coach');
+  await renderAppAs('coach');
   await pressLabel('Cancel for bad weather');
   await pressLabel('Rain');
 
