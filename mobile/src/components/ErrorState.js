@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { isAccessLost } from '../services/ApiError';
+import { retryRequests } from '../services/queryClient';
 import { getErrorMessage } from '../utils/errors';
 import { EmptyState } from './EmptyState';
 import { UnavailableState } from './UnavailableState';
@@ -11,6 +12,12 @@ export function ErrorState({ error, unavailableProps, onRetry }) {
   const isUnavailable = isAccessLost(error);
   useReplaceRetryBanner(Boolean(onRetry) && !isUnavailable);
 
+  // This Retry replaces the banner's, so it also reloads the rest of the screen.
+  function handleRetry() {
+    retryRequests();
+    onRetry();
+  }
+
   if (isUnavailable) return <UnavailableState {...unavailableProps} />;
   return (
     <EmptyState
@@ -19,7 +26,7 @@ export function ErrorState({ error, unavailableProps, onRetry }) {
       title={t('query.errorTitle')}
       message={getErrorMessage(error)}
       actionLabel={t('retry')}
-      onAction={onRetry}
+      onAction={onRetry && handleRetry}
     />
   );
 }

@@ -21,7 +21,6 @@ export function QueryView({
 }) {
   const Fallback = isCompact ? CompactQueryFallback : QueryFallback;
   if (query.data === undefined) return <Fallback query={query} {...fallbackProps} />;
-  if (isEmpty(query.data) && isRefetchingAfterWrite(query)) return <Skeleton rowCount={1} />;
-  if (empty && isEmpty(query.data)) return empty;
+  if (empty && isEmpty(query.data)) return isRefetchingAfterWrite(query) ? <Skeleton rowCount={1} /> : empty;
   return children(query.data);
 }

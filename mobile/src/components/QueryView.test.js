@@ -2,6 +2,7 @@ import { MutationObserver } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import '../../test/resetState';
 import '../i18n';
+import { ignoreError } from '../services/async';
 import { queryClient } from '../services/queryClient';
 import { QueryView } from './QueryView';
 import { Text } from './Text';
@@ -12,6 +13,10 @@ function renderQuery(query, isCompact) {
       {(names) => <Text>{names.join()}</Text>}
     </QueryView>,
   );
+}
+
+function runMutation(mutationFn) {
+  return new MutationObserver(queryClient, { mutationFn }).mutate();
 }
 
 describe.each([false, true])('without data, when isCompact is %s', (isCompact) => {
@@ -63,9 +68,25 @@ describe('while an empty array is refetched', () => {
     expect(screen.getByText('No players yet')).toBeOnTheScreen();
   });
 
+  it('keeps the empty state of the previous search', async () => {
+    await runMutation(async () => {});
+
+    renderQuery({ data: [], dataUpdatedAt: 0, isFetching: true, isPlaceholderData: true });
+
+    expect(screen.getByText('No players yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the empty state if the user’s write failed', async () => {
+    await runMutation(() => Promise.reject(new Error('Timeout'))).catch(ignoreError);
+
+    renderQuery({ data: [], dataUpdatedAt: Date.now() - 1, isFetching: true });
+
+    expect(screen.getByText('No players yet')).toBeOnTheScreen();
+  });
+
   it('shows a skeleton if the user has written since', async () => {
     const dataUpdatedAt = Date.now() - 1;
-    await new MutationObserver(queryClient, { mutationFn: async () => {} }).mutate();
+    await runMutation(async () => {});
 
     renderQuery({ data: [], dataUpdatedAt, isFetching: true });
 

@@ -2,6 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAccessLost } from './ApiError';
 import { ignoreError } from './async';
 import { listRecords, mapRecords } from './cachedRecords';
+import { retryConnection } from './connectivity';
 import { canRefetch } from './refetchDeferral';
 
 const STALE_TIME_MS = 30_000;
@@ -37,8 +38,9 @@ export function isFirstFetchRunning({ state }) {
 
 /** Tells whether `query`, a `useQuery` result, is refetching data that predates one of the user's writes. */
 export function isRefetchingAfterWrite(query) {
+  if (!query.isFetching || query.isPlaceholderData) return false;
   const mutations = queryClient.getMutationCache().getAll();
-  return query.isFetching && mutations.some(({ state }) => state.submittedAt >= query.dataUpdatedAt);
+  return mutations.some(({ state }) => state.status !== 'error' && state.submittedAt >= query.dataUpdatedAt);
 }
 
 /**
@@ -58,6 +60,12 @@ export async function invalidateQueries(filters) {
 /** Refetches the queries whose key starts with one of `resources`, such as `['sessions', 'players']`. */
 export function invalidateResources(resources) {
   return invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+}
+
+/** Resumes the queues and refetches every query on screen. */
+export function retryRequests() {
+  retryConnection();
+  invalidateQueries();
 }
 
 /** Returns the query filters that match the queries of `resource` whose data holds one of `recordIds`. */

@@ -42,7 +42,7 @@ export function ResultsSegment({ player }) {
           <LatestResults player={player} query={resultsQuery} />
         </>
       ) : (
-        <QueryFallback query={{ ...resultsQuery, refetch: refetchSegment }} skeleton={<Skeleton hasHero />} />
+        <QueryFallback query={resultsQuery} skeleton={<Skeleton hasHero />} />
       )}
     </ScrollView>
   );

@@ -1,13 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { retryConnection, useConnectionStatus } from '../../services/connectivity';
-import { invalidateQueries } from '../../services/queryClient';
-
-function retryRequests() {
-  retryConnection();
-  invalidateQueries();
-}
+import { useConnectionStatus } from '../../services/connectivity';
+import { retryRequests } from '../../services/queryClient';
 
 /** With `hasOwnRetry`, the screen's error state already reports the failing server. */
 export function ConnectionBanner({ isNetworkRequired, hasOwnRetry }) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { mockAttendanceSave, mockData, mockRoute } from '../../../test/apiMock';
+import { apiMock, listRequests, mockAttendanceSave, mockData, mockRoute } from '../../../test/apiMock';
 import { setNetworkState, setOnline } from '../../../test/device';
 import { pressButton } from '../../../test/press';
 import { buildAccount, buildPlayer, buildSession } from '../../../test/records';
@@ -93,6 +93,18 @@ it('leaves Retry to the error state of a failed first load', async () => {
 
   await screen.findByText('This didn’t load');
   expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});
+
+it('also reloads what failed without an error state on that Retry', async () => {
+  mockRoute('GET /sessions').timeout();
+  mockRoute('GET /announcements').timeout();
+  await renderApp({ account: buildAccount({ players: [buildPlayer()] }) });
+  await screen.findByText('This didn’t load');
+  apiMock.resetHistory();
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(listRequests('GET /announcements')).toHaveLength(1), { timeout: 200 });
 });
 
 it('offers one Retry for several failed sections', async () => {
