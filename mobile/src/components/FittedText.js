@@ -21,22 +21,22 @@ function getWordWidthEm(word) {
 
 /**
  * A Text whose font shrinks if that keeps its longest word on one line. `adjustsFontSizeToFit` cannot do this:
- * it considers that a text with a broken word fits.
+ * it considers that a text with a broken word fits. Its width must come from its parent, not from its content.
  */
 export function FittedText({ variant, style, children, ...textProps }) {
   const { fontScale } = useWindowDimensions();
   const maxFontScale = useMaxFontScale(variant);
   const [lineWidth, setLineWidth] = useState(0);
-  const words = typeof children === 'string' ? children.split(/[\s-]/) : [];
+  const words = typeof children === 'string' ? children.split(/[ \n-]/) : [];
   const wordWidthEm = Math.max(0, ...words.map(getWordWidthEm));
   const hasLongWord = wordWidthEm >= MIN_LONG_WORD_WIDTH_EM;
   const fontSize = Math.floor(lineWidth / wordWidthEm / Math.min(fontScale, maxFontScale));
   const fontSizeRatio = fontSize / typography[variant].fontSize;
+  const lineHeight = Math.ceil(typography[variant].lineHeight * fontSizeRatio);
   const isShrunk = hasLongWord && fontSizeRatio < 1 && fontSizeRatio >= MIN_FONT_SIZE_RATIO;
 
-  // The maximum, because a Text that is as wide as its content would narrow with each smaller font.
   function handleLayout({ nativeEvent: { layout } }) {
-    setLineWidth((width) => Math.max(width, layout.width));
+    setLineWidth(layout.width);
   }
 
   return (
@@ -44,7 +44,7 @@ export function FittedText({ variant, style, children, ...textProps }) {
       // A mounted Text that gains onLayout reports nothing until its layout changes.
       key={String(hasLongWord)}
       variant={variant}
-      style={[style, isShrunk && { fontSize }]}
+      style={[style, isShrunk && { fontSize, lineHeight }]}
       onLayout={hasLongWord ? handleLayout : undefined}
       {...textProps}
     >

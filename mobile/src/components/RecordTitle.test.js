@@ -14,6 +14,10 @@ it.each([
 describe('with a long word', () => {
   const NAME = 'Léa Razafindrakotomanana';
 
+  function setTitleWidth(width) {
+    fireEvent(screen.getByText(NAME), 'layout', { nativeEvent: { layout: { width } } });
+  }
+
   it.each([
     ['keeps its size where the word fits', 288, 1, 22],
     ['shrinks to keep the word whole', 204, 1, 17],
@@ -23,8 +27,18 @@ describe('with a long word', () => {
     Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
     render(<RecordTitle>{NAME}</RecordTitle>);
 
-    fireEvent(screen.getByText(NAME), 'layout', { nativeEvent: { layout: { width } } });
+    setTitleWidth(width);
 
     expect(screen.getByText(NAME)).toHaveStyle({ fontSize: expectedFontSize });
+  });
+
+  it('shrinks when a recycled row leaves it less room', () => {
+    Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 1 } });
+    render(<RecordTitle>{NAME}</RecordTitle>);
+    setTitleWidth(288);
+
+    setTitleWidth(204);
+
+    expect(screen.getByText(NAME)).toHaveStyle({ fontSize: 17, lineHeight: 22 });
   });
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FittedText } from '../../components/FittedText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -31,9 +30,9 @@ export function ThreadRow({ thread, now }) {
       <ThreadAvatar thread={thread} />
       <View style={styles.texts}>
         <View style={!isLargeText && styles.titleLine}>
-          <FittedText variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.fill}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.fill}>
             {formatThreadTitle(thread)}
-          </FittedText>
+          </Text>
           {thread.last_message && (
             <Text
               isTabular
