@@ -143,7 +143,7 @@ scene('a roster that was left unsaved', async ({ launchApp, captureScreen, serve
   await createSession(club, { starts_at: new Date() });
   const page = await launchApp(club.coach);
   await pressButton(page, t('today:hero.takeAttendance'));
-  await pressButton(page, t('attendance:roster.markRestPresent'));
+  await pressButton(page, t('attendance:roster.markAllPresent'));
   await page.reload();
   await waitForText(page, t('attendance:unsaved.action'));
   await captureScreen(page, 'today-unsaved-roster');

@@ -23,7 +23,11 @@ export function RosterProgress({ markedCount, playerCount, onMarkRestPresent }) 
           {label}
         </Text>
         {markedCount < playerCount && (
-          <Button variant="link" label={t('roster.markRestPresent')} onPress={handlePress} />
+          <Button
+            variant="link"
+            label={t(markedCount === 0 ? 'roster.markAllPresent' : 'roster.markRestPresent')}
+            onPress={handlePress}
+          />
         )}
       </View>
       <ProgressBar label={label} value={markedCount} max={playerCount} />

@@ -284,6 +284,6 @@ it('names the coach of someone else’s session', async () => {
 it('does not name the coach of one’s own session', async () => {
   await renderRoster({ coach_id: coach.id });
 
-  await screen.findByText('Mark the rest present');
+  await screen.findByText('Mark all present');
   expect(screen.queryByText(/this session’s coach/)).not.toBeOnTheScreen();
 });
