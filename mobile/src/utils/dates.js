@@ -96,7 +96,7 @@ export function formatNonBreakingShortDate(value) {
 
 /** "samedi 16 janvier", for use inside a sentence. */
 export function formatDay(value) {
-  return formatWithTemplate(value, 'dddd D MMMM');
+  return formatWithTemplate(value, 'dddd D\u00a0MMMM');
 }
 
 /** "Samedi 16 janvier", for the start of a line. */

@@ -51,8 +51,8 @@ it.each([
 });
 
 it.each([
-  ['2027-02-01', 'Lundi 1er février'],
-  ['2027-02-21', 'Dimanche 21 février'],
+  ['2027-02-01', 'Lundi 1er\u00a0février'],
+  ['2027-02-21', 'Dimanche 21\u00a0février'],
 ])('writes %s as "%s" in French', async (date, expectedText) => {
   await setLanguage('fr');
 
@@ -63,7 +63,7 @@ it.each([
   ['2027-03-27', 'Yesterday'],
   ['2027-03-28', 'Today'],
   ['2027-03-29', 'Tomorrow'],
-  ['2027-03-30', 'Tuesday 30 March'],
+  ['2027-03-30', 'Tuesday 30\u00a0March'],
 ])('names %s "%s" on a day of 23 hours', (date, expectedText) => {
   expect(formatRelativeDay(date, '2027-03-28T21:30:00Z')).toBe(expectedText);
 });
