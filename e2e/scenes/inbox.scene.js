@@ -49,3 +49,13 @@ scene('the notification of an ended class', async ({ launchApp, captureScreen, s
   await pressButton(page, t('notifications:deletedSession.action'));
   await captureScreen(page, 'inbox-ended-class-day');
 });
+
+scene('a notification from a newer server', async ({ launchApp, captureScreen, server, t }) => {
+  await server.database.owner.query(
+    "UPDATE notifications SET type = 'racket_restrung' WHERE read_at IS NULL",
+  );
+  const page = await launchApp(TEST_LOGINS.family);
+  await pressButton(page, t('notifications:title'));
+  await expect(page.getByText(t('notifications:unknownType.title')).first()).toBeVisible();
+  await captureScreen(page, 'inbox-unknown-type');
+});

@@ -21,6 +21,17 @@ function getTournamentTarget({ audience, player_id, subject_id }) {
 /** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
 function getTarget(notification) {
   switch (notification.type) {
+    case 'attendance_absent':
+    case 'attendance_late':
+    case 'attendance_corrected':
+    case 'absence_reported':
+    case 'absence_withdrawn':
+    case 'session_cancelled':
+    case 'session_restored':
+    case 'session_changed':
+    case 'session_assigned':
+    case 'session_unassigned':
+      return getSessionTarget(notification);
     case 'annotation_added':
       return { screen: 'Analysis', params: { postId: notification.subject_id } };
     case 'attachment_added':
@@ -100,7 +111,8 @@ function getTarget(notification) {
       // Every family tab would show a sibling's record.
       return { screen: 'Inbox' };
     default:
-      return getSessionTarget(notification);
+      // A newer server may send a type that this version of the app does not know.
+      return { screen: 'Inbox' };
   }
 }
 

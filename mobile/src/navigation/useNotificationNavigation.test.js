@@ -118,10 +118,7 @@ describe('a push about deleted sessions', () => {
 
   it.each([
     [{ session_count: 1 }, 'The session on Monday 18 January at 17:00 is no longer on the schedule.'],
-    [
-      { session_count: 12 },
-      '12 sessions are no longer on the schedule, starting Monday 18 January at 17:00.',
-    ],
+    [{ session_count: 12 }, '12 sessions will not take place, starting Monday 18 January at 17:00.'],
     [{ isInInbox: false }, 'It’s no longer on the schedule.'],
   ])('explains the deletion, given %j', async (options, expectedMessage) => {
     await tapDeletionPush(options);
@@ -159,7 +156,7 @@ it('switches back to the staff tabs and opens the roster above them', async () =
 
   pushNotifications.tapPush(buildPushData(coach, staffNotification));
 
-  expect(await screen.findByText('Mark the rest present')).toBeOnTheScreen();
+  expect(await screen.findByText('Mark all present')).toBeOnTheScreen();
   expect(navigationRef.canGoBack()).toBe(true);
 });
 
@@ -211,4 +208,12 @@ it('presents only the signed-in account’s pushes in the foreground', async () 
 
   expect(shouldShow(buildPushData(family, familyNotification))).toBe(true);
   expect(shouldShow(buildPushData(coach, familyNotification))).toBe(false);
+});
+
+it('opens the inbox only for an erased player and for an unknown type', () => {
+  const inboxTypes = [...NOTIFICATION_TYPES, 'racket_restrung'].filter(
+    (type) => getNotificationRoute(buildNotification({ type })).params.screen === 'Inbox',
+  );
+
+  expect(inboxTypes).toEqual(['player_erased', 'racket_restrung']);
 });

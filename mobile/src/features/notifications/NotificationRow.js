@@ -1,4 +1,4 @@
-import { formatNotification } from '@tamis/domain';
+import { formatNotification, NOTIFICATION_TYPES } from '@tamis/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ban from 'lucide-react-native/icons/ban';
@@ -95,7 +95,9 @@ export function NotificationRow({ notification }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { title, body } = formatNotification(notification, { t, formatDate: formatDay, formatTime });
+  const { title, body } = NOTIFICATION_TYPES.includes(notification.type)
+    ? formatNotification(notification, { t, formatDate: formatDay, formatTime })
+    : { title: t('unknownType.title'), body: t('unknownType.body') };
   const status = (
     <View style={[styles.status, isLargeText && styles.statusLine]}>
       <Text variant="caption" tone="secondary" isTabular>

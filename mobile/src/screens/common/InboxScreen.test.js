@@ -25,6 +25,14 @@ it('describes each notification', async () => {
   expect(await screen.findByText('Session on Wednesday 13 January at 17:00.')).toBeOnTheScreen();
 });
 
+it('asks for an update to read a notification of an unknown type', async () => {
+  mockInbox([buildNotification({ type: 'racket_restrung' })]);
+
+  await openInbox('Notifications, 1 unread');
+
+  expect(await screen.findByText('Update Tamis to read it.')).toBeOnTheScreen();
+});
+
 it('has an icon for every notification type', () => {
   expect(NOTIFICATION_TYPES.filter((type) => !APPEARANCES_BY_TYPE[type]?.icon)).toEqual([]);
 });
