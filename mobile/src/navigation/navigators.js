@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { typography, useTheme } from '../theme';
+import { spacing, typography, useTheme } from '../theme';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -27,8 +27,8 @@ export function useTabScreenOptions() {
     tabBarBadgeStyle: { end: -8, backgroundColor: colors.dangerFill, ...typography.micro, lineHeight: 17 },
     tabBarLabelPosition: 'below-icon',
     // Five labels fit 320 points only if they also use their tab's padding.
-    tabBarLabelStyle: { ...typography.micro, letterSpacing: -0.3, marginHorizontal: -6, maxWidth: '125%' },
-    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarLabelStyle: { ...typography.micro, letterSpacing: -0.3, marginHorizontal: -8, maxWidth: '135%' },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: spacing.sm },
   };
 }
 
