@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { MAX_EXERCISE_COUNT } from '@tamis/domain';
 import { pressButton, scrollToHeading, signIn } from '../support/actions.js';
 import { switchPlayer } from '../support/family.js';
 import { goOffline, goOnline } from '../support/network.js';
@@ -94,12 +95,36 @@ scene('training, editor', async ({ launchApp, captureScreen, server, t }) => {
   await captureScreen(page, 'training-editor-invalid-collapsed');
 });
 
+scene('training, merge above the exercise limit', async ({ launchApp, captureScreen, server, t }) => {
+  const page = await launchApp(TEST_LOGINS.coach);
+  await openPlayerTraining(page, 'Léa Martin');
+  await selectSegment(page, t, 'programmes');
+  await pressButton(page, t('training:programmes.edit'));
+  await pressButton(page, 'Squats');
+  await server.database.owner.query(
+    `UPDATE physical_programmes
+     SET version = 2,
+         exercises = to_jsonb(array_fill(exercises -> 1, ARRAY[$1::int]))`,
+    { bind: [MAX_EXERCISE_COUNT] },
+  );
+  await pressButton(page, t('common:save'));
+  const excessError = page.getByText(t('training:editor.excess', { count: 1 }));
+  await expect(excessError).toBeVisible();
+
+  await pressButton(page, t('common:save'));
+  await expect(excessError).toBeInViewport();
+  await captureScreen(page, 'training-editor-overfull');
+});
+
 scene('training, new programme', async ({ launchApp, captureScreen, t }) => {
   const page = await launchApp(TEST_LOGINS.committeeHead);
   await openPlayerTraining(page, 'Maël Le Goff');
   await captureScreen(page, 'training-shared-player');
   await pressButton(page, t('training:programmes.create'));
   await captureScreen(page, 'training-editor-empty');
+  await pressButton(page, t('common:save'));
+  await expect(page.getByText(t('training:editor.empty'))).toBeInViewport();
+  await captureScreen(page, 'training-editor-empty-invalid');
   await pressButton(page, t('training:editor.add'));
   await pressButton(page, t('common:save'));
   await captureScreen(page, 'training-editor-invalid');

@@ -30,6 +30,7 @@ export function ExercisesField({ fieldArray }) {
   const [isReordering, setIsReordering] = useState(false);
   const { fields, append, insert, move, remove } = fieldArray;
   const isFull = fields.length >= MAX_EXERCISE_COUNT;
+  const excessCount = fields.length - MAX_EXERCISE_COUNT;
   const errorViewRef = useErrorViewRef();
   const firstInvalidIndex = fields.findIndex((_field, index) => errors?.[index]);
   const isCountInvalid = Boolean(errors) && firstInvalidIndex === -1;
@@ -99,6 +100,7 @@ export function ExercisesField({ fieldArray }) {
         ) : (
           <Text tone={errors ? 'danger' : 'secondary'}>{t('editor.empty')}</Text>
         )}
+        {excessCount > 0 && <Text tone="danger">{t('editor.excess', { count: excessCount })}</Text>}
         {!isReordering && (
           <Button
             variant="secondary"

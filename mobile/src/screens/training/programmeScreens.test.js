@@ -96,6 +96,13 @@ describe('the editor', () => {
     expect(await submitAndFindScrollTarget('Save')).toHaveTextContent(/^2Wall sit/);
   });
 
+  it('scrolls to the error of an empty list', async () => {
+    await renderTraining('coach', 'programmes');
+    await pressLabel('Create a programme');
+
+    expect(await submitAndFindScrollTarget('Save')).toHaveTextContent(/Add at least one exercise/);
+  });
+
   it('reorders the exercises', async () => {
     await openEditor();
 
@@ -136,10 +143,10 @@ describe('the editor', () => {
 });
 
 describe('when another editor acted first', () => {
-  async function saveConflictingEdit() {
+  async function saveConflictingEdit(savedExercises = [{ ...SPRINTS, sets: 5 }]) {
     await openEditor();
     await pressLabel('Plank');
-    mockData(LIST_ROUTE, [{ ...PROGRAMME, version: 2, exercises: [{ ...SPRINTS, sets: 5 }] }]);
+    mockData(LIST_ROUTE, [{ ...PROGRAMME, version: 2, exercises: savedExercises }]);
     mockError(UPDATE_ROUTE, 409, 'EDIT_CONFLICT');
     await saveProgramme();
     await screen.findByText(/^Sofia Benali saved first/);
@@ -160,6 +167,15 @@ describe('when another editor acted first', () => {
       version: 2,
       exercises: [{ ...SPRINTS, sets: 5 }, expect.objectContaining({ name: 'Plank' })],
     });
+  });
+
+  it('scrolls to the error of a merged list that exceeds 30 exercises', async () => {
+    const exercises = Array.from({ length: 30 }, (_value, index) =>
+      buildExercise({ name: `Drill ${index}` }),
+    );
+    await saveConflictingEdit(exercises);
+
+    expect(await submitAndFindScrollTarget('Save')).toHaveTextContent(/Remove 1 exercise to save/);
   });
 
   it('recreates a deleted programme from the draft', async () => {
