@@ -4,6 +4,7 @@ import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { pressButton } from '../support/actions.js';
+import { launchFromPush } from '../support/pushes.js';
 import { scene } from '../support/scenes.js';
 
 async function openLatestNotification(page, t) {
@@ -36,6 +37,20 @@ scene('the notification of a deleted session', async ({ launchApp, captureScreen
   await openLatestNotification(page, t);
   await expect(page.getByText(t('notifications:deletedSession.title', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'inbox-deleted-session');
+});
+
+scene('the push of a deleted session, without the inbox', async ({ launchApp, captureScreen, server, t }) => {
+  const club = await createClubFixture(server);
+  const session = await createSession(club);
+  await getData(club.admin.client.delete(`/sessions/${session.id}`));
+  const findPush = () =>
+    server.pushSender.listPushesTo(club.family).find(({ data }) => data.type === 'session_cancelled');
+  await expect.poll(findPush).toBeDefined();
+  const page = await launchApp(club.family);
+  await server.database.owner.query('DELETE FROM notifications');
+  await launchFromPush(page, findPush().data);
+  await expect(page.getByText(t('notifications:deletedSession.undatedMessage'))).toBeVisible();
+  await captureScreen(page, 'inbox-deleted-session-undated');
 });
 
 scene('the notification of an ended class', async ({ launchApp, captureScreen, server, t }) => {
