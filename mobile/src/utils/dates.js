@@ -182,9 +182,9 @@ export function formatMinuteCount(minuteCount) {
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
 }
 
-/** "in 7 hours" or "5 minutes ago" */
+/** "in 7 hours" or "5 minutes ago", with non-breaking spaces. */
 export function formatRelativeTime(value, now = getServerNow()) {
-  return dayjs(value).from(now);
+  return dayjs(value).from(now).replaceAll(' ', '\u00a0');
 }
 
 /** "11 years" */

@@ -81,8 +81,8 @@ it("counts an age by the server's clock", () => {
   expect(formatAge('2030-01-01')).toMatch(/^10\syears$/);
 });
 
-it('formats a relative time', () => {
-  expect(formatRelativeTime('2027-01-13T16:00:00Z', '2027-01-13T09:00:00Z')).toBe('in 7 hours');
+it('formats a relative time with non-breaking spaces', () => {
+  expect(formatRelativeTime('2027-01-13T16:00:00Z', '2027-01-13T09:00:00Z')).toBe('in\u00a07\u00a0hours');
 });
 
 it('writes a one-day range as one date', () => {

@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useServerNow } from '../../services/serverClock';
-import { formatDate } from '../../utils/dates';
+import { formatNonBreakingDate } from '../../utils/dates';
 
 /** Explains why an invited or suspended account cannot sign in. */
 export function AccountStatusBanner({ account }) {
@@ -19,10 +19,10 @@ export function AccountStatusBanner({ account }) {
   if (!account.invited_at) return <Banner icon={Send} message={t('banners.notInvited')} />;
 
   const expiresAt = dayjs(account.invited_at).add(ACTIVATION_LINK_LIFETIME_HOURS, 'hour');
-  const expiryDate = formatDate(expiresAt);
+  const expiryDate = formatNonBreakingDate(expiresAt);
   if (expiresAt.isBefore(now)) {
     return <Banner tone="warning" message={t('banners.expired', { expiryDate })} />;
   }
-  const invitationDate = formatDate(account.invited_at);
+  const invitationDate = formatNonBreakingDate(account.invited_at);
   return <Banner icon={Send} message={t('banners.invited', { invitationDate, expiryDate })} />;
 }

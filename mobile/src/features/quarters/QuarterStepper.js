@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { LiveRegion } from '../../components/LiveRegion';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme';
 import { formatQuarterName } from './formatters';
 
 export function QuarterStepper({ value, maxValue, style, onChange }) {
@@ -37,5 +38,5 @@ export function QuarterStepper({ value, maxValue, style, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.sm },
 });

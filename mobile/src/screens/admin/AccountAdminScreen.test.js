@@ -51,7 +51,7 @@ describe('an invitation', () => {
   it('is shown as expired after 14 days', async () => {
     await renderAccountScreen({ ...invitedAccount, invited_at: dayjs('2020-09-01T12:00').toISOString() });
 
-    expect(screen.getByText(/link expired on 15 September 2020/)).toBeOnTheScreen();
+    expect(screen.getByText(/link expired on 15 Sep 2020/)).toBeOnTheScreen();
   });
 
   it('cannot be resent once the holder has activated', async () => {
