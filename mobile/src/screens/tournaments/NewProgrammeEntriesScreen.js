@@ -24,7 +24,7 @@ export function NewProgrammeEntriesScreen({ route }) {
     resolver: yupResolver(schema),
     defaultValues: { ...toParticipantValues(route.params), status: 'planned' },
   });
-  const selectedStatus = useWatch({ control: form.control, name: 'status' });
+  const [selectedStatus, selectedPlayers] = useWatch({ control: form.control, name: ['status', 'players'] });
 
   async function saveEntries({ tournament, players, status }) {
     const player_ids = players.map((player) => player.id);
@@ -41,7 +41,7 @@ export function NewProgrammeEntriesScreen({ route }) {
       form={form}
       title={t('add.title')}
       submitLabel={t('add.submit')}
-      footerNote={t('add.note')}
+      footerNote={t('add.note', { count: selectedPlayers.length })}
       onSubmit={saveEntries}
     >
       <ParticipantFields />

@@ -172,6 +172,18 @@ describe('programmes', () => {
     await pressText('Add to programme');
   }
 
+  it.each([
+    [['Léa Martin'], 'The family will be notified.'],
+    [['Adam Diallo', 'Léa Martin'], 'The families will be notified.'],
+  ])('say who is notified when adding %j', async (playerNames, expectedNote) => {
+    await renderTournaments('coach', 'TournamentPlayers', { segment: 'programme' });
+    await pressText('Add players');
+
+    await choosePlayers(playerNames);
+
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  });
+
   it('take a tournament for several players', async () => {
     await addPlayers([buildEntry({ player: ADAM }), buildEntry()]);
 
