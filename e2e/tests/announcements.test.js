@@ -43,7 +43,7 @@ test('an announcement appears on the Schedule, and its author sees who read it',
   await pressButton(adminPage, 'Announcements');
   await pressButton(adminPage, 'New announcement');
   await adminPage.getByRole('radio', { name: 'Everyone' }).click();
-  await expect(adminPage.getByText('2 people will receive it.')).toBeVisible();
+  await expect(adminPage.getByText('2 people will be notified.')).toBeVisible();
   await adminPage.getByRole('textbox', { name: 'Title' }).fill('Club party');
   await adminPage.getByRole('textbox', { name: 'Message' }).fill('Bring a cake.');
   await pressButton(adminPage, 'Send');

@@ -21,7 +21,7 @@ test('a specialist sees a player only while in the sharing group', async ({ laun
   await pressButton('New sharing group');
   await pressButton('Create group');
   await pressButton('Add a member');
-  await selectOption(coachPage, 'Person', 'Vincent Aubert');
+  await selectOption(coachPage, 'Staff member', 'Vincent Aubert');
   await coachPage.getByRole('radio', { name: 'Osteopath' }).click();
   await pressButton('Add to group');
 

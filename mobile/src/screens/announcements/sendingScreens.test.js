@@ -41,7 +41,7 @@ it('previews the reach of the chosen audience', async () => {
 
   await pressLabel('Everyone');
 
-  expect(await screen.findByText('14 people will receive it.')).toBeOnTheScreen();
+  expect(await screen.findByText('14 people will be notified.')).toBeOnTheScreen();
   expect(screen.getByText(/^No active family account for Adam/)).toBeOnTheScreen();
 });
 

@@ -131,7 +131,7 @@ describe('its members', () => {
     ]);
     await renderGroup(coach);
     await pressText('Add a member');
-    await pressLabel('Person');
+    await pressLabel('Staff member');
     await screen.findByText('Vincent Aubert');
   }
 
