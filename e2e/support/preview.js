@@ -1,32 +1,12 @@
-import { execSync } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { copyPdfLibrary } from '@tamis/dev/pdfLibrary.js';
 import express from 'express';
 
-const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview');
-const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
+// Written by ../exportPreview.js.
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../dev/preview/dist');
 
 /** A page without the app, which shares the app's storage. */
 export const BLANK_PAGE_PATH = '/blank';
-
-const EXPORT_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  // Babel's syntax trees are then collected before they reach V8's old generation.
-  NODE_OPTIONS: '--max-semi-space-size=128',
-};
-
-export function exportPreview() {
-  copyPdfLibrary();
-  // By default, Metro leaves one core idle.
-  execSync(`npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`, {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, ...EXPORT_ENVIRONMENT },
-    stdio: 'pipe',
-  });
-}
 
 /** Serves the build on a free port until this process exits, and returns its URL. */
 export async function servePreview() {
