@@ -1,6 +1,6 @@
 import { BLANK_PAGE_PATH } from './preview.js';
 
-// An idle device takes about 300 MB of memory.
+// Each idle device keeps a renderer process in memory.
 const MAX_IDLE_DEVICE_COUNT = 4;
 
 function preparePage() {
