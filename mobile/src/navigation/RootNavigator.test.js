@@ -10,6 +10,14 @@ it('renders the sign-in screen without an account', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+it('opens the link of a launch whose URL takes a second to arrive', async () => {
+  const url = new Promise((resolve) => setTimeout(resolve, 1000, 'tamis://reset-password?token=link-token'));
+
+  await renderApp({ url });
+
+  expect(screen.getByLabelText('New password')).toBeOnTheScreen();
+});
+
 it.each([
   ['family', 'Schedule'],
   ['family', 'Progress'],
