@@ -14,7 +14,7 @@ export async function requestPushPermission(pushNotifications) {
   usePermissionStore.setState({ permission: await pushNotifications.requestPermission() });
 }
 
-/** Registers the phone's push token for the signed-in account when permitted. Returns a stop function. */
+/** Keeps the phone's push token registered for the signed-in account while permitted. Returns a stop function. */
 export function startDeviceRegistration(pushNotifications) {
   const runExclusive = createMutex();
   let isStopped = false;
@@ -33,10 +33,18 @@ export function startDeviceRegistration(pushNotifications) {
     }).catch(ignoreError);
   }
 
-  // Runs after every permission check, changed or not, which retries a failed registration.
+  // APNs and FCM accept a push that the phone will not show, so the server would send no e-mail in its place.
+  function invalidateToken() {
+    registeredToken = null;
+    pushNotifications.unregisterDevice();
+  }
+
+  // Runs after every permission check, changed or not, which retries a failed call.
   const unsubscribeFromPermission = usePermissionStore.subscribe(() => {
     if (canRegister()) {
       pushNotifications.getDevice().then(sendDevice).catch(ignoreError);
+    } else {
+      invalidateToken();
     }
   });
   const stopPermissionChecks = runNowAndOnResume(async () => {

@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listRequests } from '../../../test/apiMock';
+import { createTestAdapters } from '../../../test/adapters';
+import { listRequests, mockData } from '../../../test/apiMock';
 import { setAppState } from '../../../test/device';
 import { buildAccount } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import { retryConnection } from '../../services/connectivity';
+import { startDeviceRegistration } from './deviceRegistration';
 
 function listRegisteredTokens() {
   return listRequests('POST /devices').map((request) => request.body.token);
@@ -47,4 +50,35 @@ it('registers on return from the system settings', async () => {
   setAppState('active');
 
   await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
+});
+
+describe('after notifications are turned off in the system settings', () => {
+  let pushNotifications;
+  let stopRegistration;
+
+  beforeEach(async () => {
+    ({ pushNotifications } = createTestAdapters());
+    mockData('POST /devices');
+    stopRegistration = startDeviceRegistration(pushNotifications);
+    await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
+    await resumeWithPermission('denied');
+  });
+
+  afterEach(() => stopRegistration());
+
+  async function resumeWithPermission(permission) {
+    pushNotifications.getPermission.mockResolvedValue(permission);
+    retryConnection();
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  it('invalidates the token', () => {
+    expect(pushNotifications.unregisterDevice).toHaveBeenCalledTimes(1);
+  });
+
+  it('registers the same token again once they are turned on', async () => {
+    await resumeWithPermission('granted');
+
+    await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token', 'device-token']));
+  });
 });
