@@ -28,6 +28,7 @@ function startRequest(config) {
     config.accountToken = useAccountStore.getState().token;
     config.headers.Authorization = `Bearer ${config.accountToken}`;
   }
+  config.requestTime = Date.now();
   const timer = config.isLongRunning ? null : setTimeout(() => setServerResponsive(false), SLOW_RESPONSE_MS);
   config.clearSlowResponseTimer = () => clearTimeout(timer);
   return config;
@@ -57,7 +58,10 @@ function createApiError({ code, message, response }) {
 function handleResponse(response) {
   finishRequest(response.config);
   setServerResponsive(true);
-  updateClockOffset(response.headers.date);
+  // iOS holds back a response for as long as the app is suspended, and its Date header is then that old.
+  if (Date.now() - response.config.requestTime < SLOW_RESPONSE_MS) {
+    updateClockOffset(response.headers.date);
+  }
   return response;
 }
 

@@ -108,3 +108,13 @@ it('sets the server clock from the Date header', async () => {
 
   expect(getServerNow().toISOString()).toMatch(/^2002-06-01T12:00/);
 });
+
+it('ignores the Date header of a response that waited while the app was suspended', async () => {
+  mockRoute('GET /me').reply(200, { data: null }, { date: 'Wed, 13 Jan 2027 09:00:00 GMT' });
+
+  const request = apiClient.get('/me');
+  jest.setSystemTime(new Date('2027-01-14T17:00:00Z'));
+  await request;
+
+  expect(getServerNow().toISOString()).toBe('2027-01-14T17:00:00.000Z');
+});
