@@ -34,6 +34,14 @@ function compareQueries(first, second) {
   return getPriority(second) - getPriority(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
+// After the phone's clock is set back, a fetch dated in the future would make every later one look older.
+function capFetchTime(query) {
+  return {
+    ...query,
+    state: { ...query.state, dataUpdatedAt: Math.min(query.state.dataUpdatedAt, Date.now()) },
+  };
+}
+
 // Age counts from the last fetch, not from now, so that nothing expires while the phone is offline.
 function removeExpiredQueries(queries) {
   const lastFetchTime = Math.max(...queries.map((query) => query.state.dataUpdatedAt));
@@ -73,7 +81,7 @@ export async function persistCache() {
   }
   const cache = dehydrate(queryClient, { shouldDehydrateQuery: isPersistable });
   const queries = applySizeCap(
-    removeExpiredQueries(cache.queries).map(resetQueryStatus).map(selectStoredData),
+    removeExpiredQueries(cache.queries.map(capFetchTime)).map(resetQueryStatus).map(selectStoredData),
   );
   await writeJson(getStorageKey(account.id), { version: CACHE_VERSION, queries }).catch(ignoreError);
 }

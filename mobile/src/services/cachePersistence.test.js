@@ -47,6 +47,13 @@ it('drops data fetched more than 30 days before the last fetch', async () => {
   expect(await listRestoredResources()).toEqual(['players']);
 });
 
+it('keeps new data after the clock was set back by a year', async () => {
+  cacheQuery('sessions', { date: '2028-01-13' });
+  cacheQuery('players', { date: '2027-01-13' });
+
+  expect(await listRestoredResources()).toContain('players');
+});
+
 it('evicts the oldest query above the size cap', async () => {
   cacheQuery('sessions', { data: LARGE_DATA, date: '2020-01-01' });
   cacheQuery('players', { data: LARGE_DATA, date: '2020-01-02' });
