@@ -38,6 +38,15 @@ function deleteEntry(entry) {
   }
 }
 
+function listEntries(directory) {
+  return directory.exists ? directory.list() : [];
+}
+
+// expo-image-picker copies a video that iOS's camera filmed, and leaves the original in the container's tmp.
+function listSystemTemporaryEntries() {
+  return Platform.OS === 'ios' ? listEntries(new Directory(Paths.document, '..', 'tmp')) : [];
+}
+
 function createTemporaryFile(extension) {
   TEMPORARY_DIRECTORY.create({ idempotent: true });
   return new File(TEMPORARY_DIRECTORY, randomUUID() + extension);
@@ -111,9 +120,8 @@ export const fileSystem = {
   },
 
   async clearUploadDirectory(accountId, keptUris = []) {
-    const directory = getUploadDirectory(accountId);
     const keptNames = keptUris.map((uri) => Paths.basename(uri));
-    const entries = directory.exists ? directory.list() : [];
+    const entries = listEntries(getUploadDirectory(accountId));
     entries.filter((entry) => !keptNames.includes(entry.name)).forEach(deleteEntry);
   },
 
@@ -128,6 +136,8 @@ export const fileSystem = {
 
   async clearTemporaryFiles() {
     [TEMPORARY_DIRECTORY, ...MODULE_DIRECTORIES].forEach(deleteEntry);
+    // The system may refuse to delete one of its own entries.
+    await Promise.allSettled(listSystemTemporaryEntries().map(async (entry) => entry.delete()));
     // Last, because it rejects while a player exists. The next launch then clears it.
     await clearVideoCacheAsync();
   },

@@ -117,6 +117,14 @@ it.each([
   expect(listNames(Paths.cache)).toEqual([]);
 });
 
+it("clears iOS's own temporary directory with the temporary files", async () => {
+  new Directory('file:///mock/tmp/capture').create({ intermediates: true });
+
+  await fileSystem.clearTemporaryFiles();
+
+  expect(listNames('file:///mock/tmp')).toEqual(Platform.OS === 'ios' ? [] : ['capture']);
+});
+
 it('clears the video cache with the temporary files', async () => {
   await fileSystem.clearTemporaryFiles();
 
