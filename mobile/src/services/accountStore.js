@@ -3,6 +3,8 @@ import { STAFF_ROLES } from '@tamis/domain';
 import { create } from 'zustand';
 import { readJson, writeJson } from './storage';
 
+const STORAGE_KEY_PREFIX = 'account:';
+
 export const useAccountStore = create(() => ({
   token: null,
   account: null,
@@ -57,7 +59,14 @@ export function useSelectedPlayer() {
 }
 
 function getStorageKey(accountId) {
-  return `account:${accountId}`;
+  return STORAGE_KEY_PREFIX + accountId;
+}
+
+export async function listStoredAccountIds() {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(STORAGE_KEY_PREFIX))
+    .map((key) => key.slice(STORAGE_KEY_PREFIX.length));
 }
 
 export function readAccountState(accountId) {

@@ -1,4 +1,5 @@
 import {
+  listStoredAccountIds,
   readAccountState,
   removeAccountState,
   useAccountStore,
@@ -39,6 +40,8 @@ function removeAccountQueries() {
 }
 
 async function startAccountServices(adapters, state) {
+  // Android remounts the app when it recreates the activity, possibly before the previous start has finished.
+  stopAccountServices();
   removeAccountQueries();
   await Promise.all([
     restoreCache(state.account.id),
@@ -63,17 +66,25 @@ async function startAccountServices(adapters, state) {
 }
 
 // Waits for storage only, so that signing out works offline. No failed step skips another.
-async function removeStoredAccount({ fileSystem, secureStore, pushNotifications }, { token, accountId }) {
+async function removeAccountData({ fileSystem, pushNotifications }, accountId) {
   pushNotifications.unregisterDevice();
   await Promise.allSettled([
-    addPendingRevocation(secureStore, token),
-    secureStore.removeItem(CREDENTIALS_KEY),
-    removeAccountState(accountId),
     removePersistedCache(accountId),
     deleteDrafts(accountId),
     clearFileCaches(fileSystem),
     fileSystem.clearTemporaryFiles(),
   ]);
+  // Last, so that the next launch finds the account and starts again if the app is ended meanwhile.
+  await removeAccountState(accountId).catch(ignoreError);
+}
+
+async function removeStoredAccount(adapters, { token, accountId }) {
+  const { secureStore } = adapters;
+  await Promise.allSettled([
+    addPendingRevocation(secureStore, token),
+    secureStore.removeItem(CREDENTIALS_KEY),
+  ]);
+  await removeAccountData(adapters, accountId);
   sendPendingRevocations(secureStore).catch(ignoreError);
 }
 
@@ -94,6 +105,9 @@ export function restoreSignIn(adapters) {
   return runExclusive(async () => {
     const credentials = await adapters.secureStore.readJson(CREDENTIALS_KEY);
     if (!credentials) {
+      // An account outlives its credentials if a sign-out was interrupted, or Android lost its Keystore key.
+      const accountIds = await listStoredAccountIds();
+      await Promise.all(accountIds.map((accountId) => removeAccountData(adapters, accountId)));
       return;
     }
     const accountState = await readAccountState(credentials.accountId);

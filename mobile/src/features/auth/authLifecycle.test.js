@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestAdapters } from '../../../test/adapters';
 import {
   listRequests,
   mockAttendanceSave,
@@ -10,9 +11,11 @@ import {
 } from '../../../test/apiMock';
 import { setAppState, setOnline } from '../../../test/device';
 import { buildAccount, buildNotification, buildPlayer, buildSession } from '../../../test/records';
-import { navigateTo, renderApp, restartApp } from '../../../test/renderApp';
+import { mockBackgroundRoutes, navigateTo, renderApp, restartApp } from '../../../test/renderApp';
 import { submitSignInForm } from '../../../test/signIn';
+import { writeAccountState } from '../../services/accountStore';
 import { enqueueAttendanceChanges } from '../attendance/queueItems';
+import { restoreSignIn, stopAccountServices } from './authLifecycle';
 
 function queueAbsence() {
   return enqueueAttendanceChanges([
@@ -160,4 +163,31 @@ it.each([
   await signIn(getAccount(author));
 
   expect(listRequests('POST /attendance')).toHaveLength(requestCount);
+});
+
+describe('restoring a sign-in', () => {
+  afterEach(stopAccountServices);
+
+  it('deletes the data of an account whose credentials are gone', async () => {
+    const account = buildAccount();
+    await writeAccountState({ account });
+    await AsyncStorage.setItem(`cache:${account.id}`, '{}');
+
+    await restoreSignIn(createTestAdapters());
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('keeps one socket open when it runs twice', async () => {
+    const account = buildAccount();
+    const adapters = createTestAdapters();
+    mockBackgroundRoutes(account);
+    await writeAccountState({ account });
+    await adapters.secureStore.writeJson('credentials', { token: 'test-token', accountId: account.id });
+
+    await Promise.all([restoreSignIn(adapters), restoreSignIn(adapters)]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(adapters.realtime.listConnectedTokens()).toEqual(['test-token']);
+  });
 });
