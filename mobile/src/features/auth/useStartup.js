@@ -3,7 +3,7 @@ import { apiClient, setAuthFailureHandler } from '../../services/apiClient';
 import { ignoreError } from '../../services/async';
 import { runNowAndOnResume, startConnectivity } from '../../services/connectivity';
 import { restoreClockOffset } from '../../services/serverClock';
-import { restoreLanguage } from '../me/language';
+import { restoreLanguage, startDeviceLanguageWatch } from '../me/language';
 import { restoreSignIn, signOut, stopAccountServices } from './authLifecycle';
 import { sendPendingRevocations } from './tokenRevocation';
 
@@ -15,6 +15,7 @@ export function useStartup(adapters, apiUrl) {
     apiClient.defaults.baseURL = apiUrl;
     setAuthFailureHandler((code) => signOut(adapters, code));
     const stopConnectivity = startConnectivity(apiUrl);
+    const stopLanguageWatch = startDeviceLanguageWatch();
     const stopRevocations = runNowAndOnResume(() => sendPendingRevocations(adapters.secureStore));
 
     // The previous run may have ended with a confidential document open.
@@ -28,6 +29,7 @@ export function useStartup(adapters, apiUrl) {
     return () => {
       stopAccountServices();
       stopRevocations();
+      stopLanguageWatch();
       stopConnectivity();
     };
   }, [adapters, apiUrl]);

@@ -1,7 +1,7 @@
 import { getDeviceLocale, i18n, setLanguage } from '../../i18n';
 import { useAccountStore } from '../../services/accountStore';
 import { createMutex, ignoreError } from '../../services/async';
-import { runNowAndOnResume } from '../../services/connectivity';
+import { addResumeListener, runNowAndOnResume } from '../../services/connectivity';
 import { readJson, writeJson } from '../../services/storage';
 import { setOwnAccount } from './accountRefresh';
 import { updateLocale } from './api';
@@ -12,7 +12,15 @@ const runExclusive = createMutex();
 
 /** Applies the language that the user chose on this phone, or else the device's. */
 export async function restoreLanguage() {
-  await setLanguage((await readJson(STORAGE_KEY)) ?? getDeviceLocale());
+  const locale = (await readJson(STORAGE_KEY)) ?? getDeviceLocale();
+  if (locale !== i18n.language) {
+    await setLanguage(locale);
+  }
+}
+
+/** Follows the device's language, which Android changes without restarting the app. Returns a stop function. */
+export function startDeviceLanguageWatch() {
+  return addResumeListener(() => restoreLanguage().catch(ignoreError));
 }
 
 export function selectLanguage(locale) {
