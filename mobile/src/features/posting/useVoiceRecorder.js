@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { MAX_FILE_DURATION_S } from '@tamis/domain';
 import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -31,6 +32,7 @@ const IDLE_STATE = { status: 'idle', durationMs: 0, levels: [], outcome: null };
  */
 export function useVoiceRecorder(onRecord) {
   const { filePicker, fileSystem } = useAdapters();
+  const navigation = useNavigation();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [state, setState] = useState(IDLE_STATE);
   const unfinishedRecordingRef = useRef(null);
@@ -45,8 +47,15 @@ export function useVoiceRecorder(onRecord) {
       unfinishedRecordingRef.current = { uri: recorder.uri };
       setState({ ...IDLE_STATE, status: 'recording' });
     } catch {
+      // After record() fails, as during a call, Android refuses to prepare the recorder until it is stopped.
+      await stopNativeRecorder().catch(ignoreError);
       await resetRecorder('failed');
     }
+  }
+
+  // Rejects instead of throwing if an unmount has released the recorder.
+  async function stopNativeRecorder() {
+    await recorder.stop();
   }
 
   async function resetRecorder(outcome) {
@@ -101,11 +110,14 @@ export function useVoiceRecorder(onRecord) {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') handleInterruption();
     });
+    // A tapped notification can open another screen over the recorder.
+    const removeBlurListener = navigation.addListener('blur', () => handleInterruption());
     return () => {
       clearInterval(timer);
       subscription.remove();
+      removeBlurListener();
     };
-  }, [state.status]);
+  }, [navigation, state.status]);
 
   // Unmounting releases the recorder, but leaves its file and the audio mode behind.
   const discardRecording = useEffectEvent(() => {
