@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { MEMORY_ONLY_QUERY_META } from '../../services/cachePersistence';
 import { useCursorList } from '../../services/pagination';
 import {
   fetchDueCertificatePage,
@@ -54,6 +55,8 @@ export function useDueCertificates() {
   return useCursorList({
     queryKey: ['overview', 'certificates'],
     fetchPage: fetchDueCertificatePage,
+    // It holds the end dates of medical documents.
+    meta: MEMORY_ONLY_QUERY_META,
     ...useFocusRefetchOptions(),
   });
 }
