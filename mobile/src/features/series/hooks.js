@@ -1,11 +1,12 @@
 import { MAX_PAGE_SIZE } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { fetchAllPages } from '../../services/pagination';
+import { fetchAllPages, useCursorList } from '../../services/pagination';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { formatWeekday, getTodayDate, toTimestamp } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
-import { useScheduleMutation, useSessions } from '../sessions/hooks';
+import { fetchSessionPage } from '../sessions/api';
+import { useScheduleMutation, useSessionListSelector } from '../sessions/hooks';
 import { createSeries, endSeries, fetchSeries, fetchSeriesPage, transferPlayer, updateSeries } from './api';
 
 function toSearchText(series) {
@@ -29,17 +30,27 @@ export function useSeries(seriesId) {
   return useDetailQuery('session-series', seriesId, { queryFn: () => fetchSeries(seriesId) });
 }
 
-/** Queries the sessions of a series from today on. A series has few enough to fit in one page. */
-export function useUpcomingSeriesSessions(seriesId) {
-  return useSessions({
-    series_id: seriesId,
-    from: toTimestamp(getTodayDate(), '00:00'),
-    limit: MAX_PAGE_SIZE,
+function getPeriodParams(period) {
+  const dayStart = toTimestamp(getTodayDate(), '00:00');
+  // A series has few enough sessions to fit in one page.
+  return period === 'past' ? { to: dayStart, order: 'desc' } : { from: dayStart, limit: MAX_PAGE_SIZE };
+}
+
+function useSeriesSessions(seriesId, period) {
+  return useCursorList({
+    queryKey: ['sessions', 'series', seriesId, period],
+    fetchPage: (page) => fetchSessionPage({ series_id: seriesId, ...getPeriodParams(period), ...page }),
+    select: useSessionListSelector(),
   });
 }
 
+/** Queries the sessions of a series from today on. */
+export function useUpcomingSeriesSessions(seriesId) {
+  return useSeriesSessions(seriesId, 'upcoming');
+}
+
 export function usePastSeriesSessions(seriesId) {
-  return useSessions({ series_id: seriesId, to: toTimestamp(getTodayDate(), '00:00'), order: 'desc' });
+  return useSeriesSessions(seriesId, 'past');
 }
 
 export function useCreateSeries() {
