@@ -1,6 +1,7 @@
 import { MAX_PAGE_SIZE, MESSAGE_PAGE_SIZE } from '@tamis/domain';
-import { noop, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { ignoreError } from '../../services/async';
 import { invalidateQueries, invalidateResources, queryClient } from '../../services/queryClient';
 import { fetchMessagePage } from './api';
 import {
@@ -62,7 +63,7 @@ export function useHistoryPrefetch({ id, last_revision, unread_count }) {
   useEffect(() => {
     const history = getCachedHistory(id);
     const isOutdated = history ? history.revision < last_revision : isUnread;
-    if (isOutdated) queryClient.query(getQueryOptions(id)).catch(noop);
+    if (isOutdated) queryClient.query(getQueryOptions(id)).catch(ignoreError);
   }, [id, isUnread, last_revision]);
 }
 

@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n';
+import { ignoreNotFoundError } from '../../services/ApiError';
 import { invalidateResources } from '../../services/queryClient';
 import { getErrorMessage } from '../../utils/errors';
 import { deleteMessage, saveReadPosition, sendMessage } from './api';
@@ -49,13 +50,8 @@ export const messageUploadHandler = {
 };
 
 async function sendDeletion({ payload }) {
-  try {
-    return { message: await deleteMessage(payload) };
-  } catch (error) {
-    // The message never reached the server, or the account has left the thread.
-    if (error.code === 'NOT_FOUND') return {};
-    throw error;
-  }
+  // A 404 means that the message never reached the server, or that the account has left the thread.
+  return { message: await deleteMessage(payload).catch(ignoreNotFoundError) };
 }
 
 export const deletionQueueHandler = {
