@@ -71,7 +71,9 @@ async function recordClubCoachChange(context, player, previousCoachId) {
   const coachId = player.club_coach_id;
   const [draft] = await broadcastClubCoachChange(context, [player], { previousCoachId, coachId });
   if (coachId) {
-    await notifyStaff(context, [{ ...draft, account_id: coachId }]);
+    // A `status` would select the family's text.
+    const { player_name, author_name } = draft.data;
+    await notifyStaff(context, [{ ...draft, account_id: coachId, data: { player_name, author_name } }]);
   }
 }
 

@@ -1,5 +1,6 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { listAuditEntries } from '../support/ownerQueries.js';
@@ -158,6 +159,17 @@ describe('choosing a club coach', () => {
     await getData(patchProfile(family, player, { club_coach_id: coach.id }));
 
     expect(await listNotifications(coach)).toMatchObject([{ type: 'club_coach_changed', audience: 'staff' }]);
+  });
+
+  it('addresses the push to the new coach', async () => {
+    const { family, coach, player } = await createClubFixture(server);
+
+    await getData(patchProfile(family, player, { club_coach_id: coach.id }));
+    await waitForJobs(server);
+
+    expect(server.pushSender.listPushesTo(coach)).toMatchObject([
+      { title: 'You are now Léa’s club coach', body: 'Claire Martin chose you.' },
+    ]);
   });
 
   it('is audited, for guardians and admins alike', async () => {
