@@ -76,8 +76,10 @@ export async function updatePost({ models, transaction }, postId, changes) {
   await models.MediaPost.update(changes, { where: { id: postId }, transaction });
 }
 
+/** Returns whether the policies allowed the deletion. */
 export async function deletePost({ models, transaction }, postId) {
-  await models.MediaPost.destroy({ where: { id: postId }, transaction });
+  const rowCount = await models.MediaPost.destroy({ where: { id: postId }, transaction });
+  return rowCount > 0;
 }
 
 /** Returns the ids of the accounts whose notification of a post since `startTime` now counts this one too. */

@@ -3,7 +3,7 @@ import * as annotationsRepo from '../repos/annotations.repo.js';
 import * as filesRepo from '../repos/files.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
-import { notifyAboutAnnotation, publishPostChange } from './postChanges.service.js';
+import { broadcastNewAnnotation, publishPostChange } from './postChanges.service.js';
 import { assertCanAddressGroup } from './posts.service.js';
 import { assertCanDeleteRecord, getWritablePlayers } from './recordPermissions.service.js';
 
@@ -58,9 +58,10 @@ export async function saveAnnotation(context, postId, { frame_ms, shapes, note }
     shapes,
     note: note || null,
   });
-  await publishPostChange(context, post);
   if (isNew) {
-    await notifyAboutAnnotation(context, post, annotation, ownAnnotations);
+    await broadcastNewAnnotation(context, post, annotation, ownAnnotations);
+  } else {
+    await publishPostChange(context, post);
   }
   return { annotation, isNew };
 }

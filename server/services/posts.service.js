@@ -1,15 +1,10 @@
 import { FILE_KINDS_BY_POST_KIND, isPicturePost, POST_WRITE_RULE } from '@tamis/domain';
-import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as groupsRepo from '../repos/groups.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { claimFile } from './files.service.js';
 import { broadcastNewPost, publishPostChange } from './postChanges.service.js';
-import {
-  assertCanDeleteRecord,
-  assertCanEditRecord,
-  getWritablePlayers,
-} from './recordPermissions.service.js';
+import { assertCanEditRecord, getWritablePlayers } from './recordPermissions.service.js';
 import { assertCanShareWithGroup, assertPicturesAllowed } from './sharingRules.service.js';
 
 export async function assertCanAddressGroup(context, player, groupId) {
@@ -21,7 +16,7 @@ export async function assertCanAddressGroup(context, player, groupId) {
 }
 
 export async function createPost(context, fields) {
-  // First, so that a retry returns the saved record even if the consent or the group has changed since.
+  // First, so that a retry gets FILE_ALREADY_ATTACHED even if the consent or the group has changed since.
   await claimFile(context, fields.file_key, [FILE_KINDS_BY_POST_KIND[fields.kind]]);
   const [player] = await getWritablePlayers(context, [fields.player_id], POST_WRITE_RULE);
   if (fields.group_id) {
@@ -48,11 +43,8 @@ export async function updatePost(context, postId, { caption }) {
 
 export async function deletePost(context, postId) {
   const post = await postsRepo.getPost(context, postId);
-  const guardianIds = await familyLinksRepo.listGuardianIds(context, [post.player_id]);
-  const isPictureOfOwnChild = isPicturePost(post) && guardianIds.includes(context.account.id);
-  if (!isPictureOfOwnChild) {
-    await assertCanDeleteRecord(context, post, POST_WRITE_RULE);
+  if (!(await postsRepo.deletePost(context, postId))) {
+    throw new HttpError(403, 'FORBIDDEN', `Account ${context.account.id} may not delete post ${postId}`);
   }
   await publishPostChange(context, post);
-  await postsRepo.deletePost(context, postId);
 }
