@@ -39,13 +39,14 @@ export async function listAttachments(context, { session_id, group_id, player_id
   return createPage(attachments, page.limit, (attachment) => [attachment.created_at, attachment.id]);
 }
 
-/** Tells whether the session got another attachment for the same audience after `startTime`. */
-export async function hasSimilarAttachment(context, { id, session_id, audience, group_id }, startTime) {
+/** Tells whether the author attached another file to the session, for the same audience, after `startTime`. */
+export async function hasSimilarAttachment(context, attachment, startTime) {
+  const { id, session_id, created_by, audience, group_id } = attachment;
   const row = await findRow(
     context,
     sql`
       SELECT id FROM attachments
-      WHERE session_id = ${session_id} AND created_at > ${startTime} AND id <> ${id}
+      WHERE session_id = ${session_id} AND created_at > ${startTime} AND id <> ${id} AND created_by = ${created_by}
         AND audience = ${audience} AND group_id IS NOT DISTINCT FROM ${group_id}
       LIMIT 1
     `,

@@ -38,7 +38,7 @@ async function broadcastAttachment(context, attachmentId, session) {
 
 export async function createAttachment(context, fields) {
   const { session_id, group_id, file_key } = fields;
-  // First, so that a retry returns the saved record even if the session or the group has changed since.
+  // First, so that a retry gets FILE_ALREADY_ATTACHED even if the session or the group has changed since.
   const { kind } = await claimFile(context, file_key, ATTACHMENT_KINDS);
   await sessionsRepo.lockSchedulesShared(context, [session_id]);
   const session = await sessionsRepo.getSession(context, session_id);

@@ -25,7 +25,7 @@ async function broadcastReviewChange(context, reviewId, notificationType) {
 }
 
 export async function createReview(context, fields) {
-  // First, so that a retry returns the saved review instead of REVIEW_EXISTS.
+  // First, so that a retry gets FILE_ALREADY_ATTACHED instead of REVIEW_EXISTS.
   await claimFile(context, fields.pdf_key, ['pdf']);
   await getWritablePlayers(context, [fields.player_id]);
   const reviewId = await reviewsRepo.insertReview(context, fields);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createAttachment, postAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
+import { createActiveAccount } from '@tamis/dev/testing/clubFixtures.js';
 import { downloadFile, uploadAudio, uploadImage, uploadVideo } from '@tamis/dev/testing/fileFixtures.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
@@ -232,6 +233,36 @@ describe('notifications and events', () => {
     await createAttachment(club.coach, session);
 
     expect(await listNotifiedCallers()).toEqual(['family', 'teammateFamily']);
+  });
+
+  it("notifies the coach of a colleague's file that follows their own", async () => {
+    await createAttachment(club.coach, session, { audience: 'staff' });
+
+    await createAttachment(club.sectionHead, session, { audience: 'staff' });
+
+    expect(await listNotifiedCallers()).toEqual(['coach']);
+  });
+
+  it.each([
+    ['deleted', (attachment) => club.coach.client.delete(`/attachments/${attachment.id}`)],
+    ['narrowed to staff', (attachment) => patchAudience(attachment, { audience: 'staff' })],
+  ])('keeps the notification of two files when the first is %s', async (_change, sendRequest) => {
+    const firstAttachment = await createAttachment(club.coach, session);
+    await createAttachment(club.coach, session);
+
+    await getData(sendRequest(firstAttachment));
+
+    expect(await listNotifiedCallers()).toEqual(['family', 'teammateFamily']);
+  });
+
+  it("does not notify the session's coach once their role is specialist", async () => {
+    const formerCoach = await createActiveAccount(server, club.organisation, { role: 'coach' });
+    await getData(club.admin.client.patch(`/sessions/${session.id}`, { coach_id: formerCoach.id }));
+    await getData(club.admin.client.patch(`/accounts/${formerCoach.id}`, { role: 'specialist' }));
+
+    await createAttachment(club.sectionHead, session, { audience: 'staff' });
+
+    expect(await listNotifications(formerCoach)).toEqual([]);
   });
 
   it('moves the notification to the new audience', async () => {

@@ -4,7 +4,7 @@ import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createComment, createPost } from '@tamis/dev/testing/postFixtures.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
-import { createGroupFixture, deleteMember } from '../support/groups.js';
+import { createGroupFixture, deleteMember, postMember } from '../support/groups.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
 import { listNotifications } from '../support/records.js';
 import { createGuardian } from '../support/roles.js';
@@ -57,6 +57,14 @@ describe('a new post', () => {
     expect(await listNotifiedCallers()).toEqual(['coach', 'family']);
   });
 
+  it('leaves the inbox of a member once its group is archived', async () => {
+    await createPost(club.osteopath, club.player, { group_id: club.group.id });
+
+    await getData(club.coach.client.delete(`/groups/${club.group.id}`));
+
+    expect(await listInboxEntries(club.coach)).toEqual([]);
+  });
+
   it('takes its notification with it when it is deleted', async () => {
     const post = await createPost(club.coach, club.player);
 
@@ -83,6 +91,15 @@ describe('posts that follow each other', () => {
     expect(await listInboxEntries(club.family)).toMatchObject([
       { type: 'posts_added', read_at: null, data: { record_count: 3 } },
     ]);
+  });
+
+  it('notify a member who joined the group between them', async () => {
+    await createPost(club.coach, club.player, { group_id: club.group.id });
+    await getData(postMember(club.coach, club.group, club.specialist));
+
+    const secondPost = await createPost(club.coach, club.player, { group_id: club.group.id });
+
+    expect(await listPushes(club.specialist)).toMatchObject([{ data: { subject_id: secondPost.id } }]);
   });
 
   it('are recounted when one is deleted', async () => {
