@@ -43,7 +43,9 @@ function createFamilyDrafts(announcement, sessions, { players, guardians }) {
     const isChild = (playerId) => links.some((link) => link.player_id === playerId);
     const familySessions = sessions.filter((session) => session.player_ids.some(isChild));
     const children = players.filter((player) => isChild(player.id));
-    return createDraft(announcement, accountId, familySessions, children);
+    const draft = createDraft(announcement, accountId, familySessions, children);
+    // Only an active account receives the announcement. Without a subject, the notification opens the session.
+    return links[0].is_active ? draft : { ...draft, subject_id: null };
   });
 }
 

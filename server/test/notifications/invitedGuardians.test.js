@@ -1,13 +1,14 @@
 import { postCancellation } from '@tamis/dev/testing/announcementFixtures.js';
-import { getData } from '@tamis/dev/testing/apiClient.js';
+import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { saveImport } from '@tamis/dev/testing/importFixtures.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
-import { postAccount } from '../support/accounts.js';
+import { activateAccount, getLatestLinkToken, postAccount } from '../support/accounts.js';
 import { collectEvents } from '../support/events.js';
 import { buildCsv } from '../support/imports.js';
+import { listNotifications } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -60,6 +61,18 @@ describe('an invited guardian', () => {
 
     expect(await listNotificationMails(club)).toMatchObject([
       { subject: expect.stringContaining('cancelled') },
+    ]);
+  });
+
+  it('is referred to the cancelled session, not to an announcement that they never received', async () => {
+    const { admin, guardian, session } = await createInvitedFixture();
+    const linkToken = await getLatestLinkToken(server, guardian.email);
+    await getData(postCancellation(admin, [session]));
+
+    const { token } = await getData(activateAccount(server, linkToken));
+
+    expect(await listNotifications({ client: createApiClient(server.url, token) })).toMatchObject([
+      { type: 'cancellation_announced', session_id: session.id, subject_id: null },
     ]);
   });
 
