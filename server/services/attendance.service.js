@@ -14,9 +14,13 @@ function getRowKey({ session_id, player_id }) {
   return `${session_id} ${player_id}`;
 }
 
-function completeUpdate({ account, now }, update) {
+function canMarkAttendance(account, row) {
+  return COACHING_ROLES.includes(account.role) && row?.org_id === account.org_id;
+}
+
+function completeUpdate({ account, now }, update, row) {
   return {
-    source: COACHING_ROLES.includes(account.role) ? 'staff' : 'family',
+    source: canMarkAttendance(account, row) ? 'staff' : 'family',
     ...update,
     reported_by: account.id,
     // Capped, so that a phone whose clock is ahead cannot override later updates.
@@ -26,7 +30,7 @@ function completeUpdate({ account, now }, update) {
 
 function isSourceAllowed(account, update, row) {
   if (update.source === 'staff') {
-    return COACHING_ROLES.includes(account.role) && row.org_id === account.org_id;
+    return canMarkAttendance(account, row);
   }
   return row.is_own_child && FAMILY_STATUSES.includes(update.status);
 }
@@ -83,8 +87,7 @@ function listChanges(rows, previousUpdatesByKey, updatesByKey) {
 }
 
 /** Applies each update that the rules allow, and returns one result per update, in the same order. */
-export async function saveAttendance(context, requestedUpdates) {
-  const updates = requestedUpdates.map((update) => completeUpdate(context, update));
+export async function saveAttendance(context, updates) {
   await sessionsRepo.lockSchedulesShared(
     context,
     removeDuplicates(updates.map((update) => update.session_id)),
@@ -94,8 +97,9 @@ export async function saveAttendance(context, requestedUpdates) {
   const storedUpdates = await attendanceRepo.listUpdates(context, updates);
   const storedIds = new Set(storedUpdates.map((update) => update.id));
 
-  const decisions = updates.map((update) => {
-    const row = rowsByKey.get(getRowKey(update));
+  const decisions = updates.map((requestedUpdate) => {
+    const row = rowsByKey.get(getRowKey(requestedUpdate));
+    const update = completeUpdate(context, requestedUpdate, row);
     // A replay succeeds even if the session has started or was cancelled since the update was applied.
     const isReplay = storedIds.has(update.id);
     return { update, row, isReplay, error: isReplay ? null : findRefusal(context, update, row) };

@@ -1,5 +1,6 @@
 import { createClubFixture, createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { createSession, sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
+import { createSharedPlayerFixture } from '@tamis/dev/testing/sharingFixtures.js';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { createSessionFixture } from '../support/attendance.js';
@@ -92,6 +93,20 @@ describe('family reports', () => {
       player,
       status: 'excused',
       source: 'family',
+    });
+
+    expect(entry).toMatchObject({ status: 'excused', source: 'family' });
+  });
+
+  it("needs no source from a coach whose child attends a committee's session", async () => {
+    const { club, committee } = await createSharedPlayerFixture(server);
+    const session = await createSession(committee);
+    const coachParent = await createGuardian(server, club, { role: 'coach' });
+
+    const entry = await sendAttendanceUpdate(coachParent, {
+      session,
+      player: club.player,
+      status: 'excused',
     });
 
     expect(entry).toMatchObject({ status: 'excused', source: 'family' });
