@@ -71,6 +71,11 @@ export async function refundPasswordAttempt(context, email) {
   );
 }
 
+/** Counts a wrong password for `email`, and for no client address. */
+export async function countPasswordFailure({ rateLimiters }, email) {
+  await rateLimiters.passwordFailuresByEmail.penalty(createKey([email]));
+}
+
 export async function countResetRequest({ rateLimiters, clientAddress }, email) {
   await consumeQuotas([
     { limiter: rateLimiters.resetRequestsByEmail, keyParts: [email] },

@@ -4,7 +4,7 @@ import * as passwordsRepo from '../repos/passwords.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { createSuspendedError, issueAccessToken } from './accessTokens.service.js';
-import { countPasswordAttempt, refundPasswordAttempt } from './rateLimits.service.js';
+import { countPasswordAttempt, countPasswordFailure, refundPasswordAttempt } from './rateLimits.service.js';
 
 function createInvalidCredentialsError() {
   return new HttpError(401, 'INVALID_CREDENTIALS', 'Invalid credentials');
@@ -42,6 +42,10 @@ export async function signIn(context, { email, password, org_id }) {
   const matches = await filterByPassword(candidates, password);
   if (matches.length === 0) {
     throw createInvalidCredentialsError();
+  }
+  // An admin of another organisation can give their own account this address, and then try any password.
+  if (matches.length < candidates.length) {
+    await countPasswordFailure(context, email);
   }
   await refundPasswordAttempt(context, email);
 

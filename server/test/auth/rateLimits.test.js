@@ -94,6 +94,24 @@ describe('rate limits behind a proxy', () => {
     });
   });
 
+  it('counts a sign-in whose password is wrong for another account of the e-mail address', async () => {
+    const { family } = await createClubFixture(server);
+    await createActiveAccount(server, await createOrganisation(server), {
+      role: 'admin',
+      email: family.email,
+    });
+    await family.client.post('/me/password', {
+      current_password: family.password,
+      new_password: NEW_PASSWORD,
+    });
+    await server.rateLimiters.passwordFailuresByEmail.consume(hashToken(family.email), 49);
+
+    const firstResponse = await signInFrom(server, '192.0.2.10', family);
+    const secondResponse = await signInFrom(server, '192.0.2.10', family);
+
+    expect([firstResponse.status, secondResponse.status]).toEqual([200, 429]);
+  });
+
   it('allows 500 failures for a client address', async () => {
     await server.rateLimiters.passwordFailuresByAddress.consume(hashToken('192.0.2.7'), 499);
 
