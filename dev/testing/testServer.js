@@ -56,11 +56,10 @@ export async function createTemplateDatabase(seedData) {
 }
 
 /** Starts a server on a free port, with a database of its own that `stop` drops. */
-export async function startTestServer({ templateUrl, settings, ...adapters } = {}) {
+export async function startTestServer({ templateUrl, settings } = {}) {
   const databaseUrl = await createTestDatabase(templateUrl);
   await disableSynchronousCommit(databaseUrl);
   const server = await startDevServer({
-    ...adapters,
     settings: { ...createTestSettings(databaseUrl), ...settings },
   });
 

@@ -5,12 +5,16 @@ import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { listNotifications, listNotificationTypes, listSessions } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
+const server = setUpServer();
+
 // No account can receive a push, so each cancellation goes by e-mail.
-const server = setUpServer({ pushSender: { send: async () => false } });
+beforeAll(() => {
+  server.pushSender.send = async () => false;
+});
 
 /** Léa has a session at 14:00 in Paris, and shares one at 17:00 with her twin Zoé. */
 async function createRainFixture() {

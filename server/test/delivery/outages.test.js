@@ -14,15 +14,11 @@ import {
   registerDevice,
 } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
+import { setUpDeliveryServer } from '../support/deliveryServer.js';
+import { listQueuedJobs, retryFailedJobs, simulateLongOutage } from '../support/jobQueue.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
-import {
-  listQueuedJobs,
-  retryFailedJobs,
-  setUpProductionServer,
-  simulateLongOutage,
-} from '../support/productionServer.js';
 
-const server = setUpProductionServer();
+const server = setUpDeliveryServer();
 
 function listPushTitles(token) {
   return server.gateway.listPushesTo(token).map(({ title }) => title);

@@ -4,11 +4,12 @@ import { createOwnerContext } from '../../database/context.js';
 import { listDevices } from '../../repos/devices.repo.js';
 import { listMails, registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
+import { setUpDeliveryServer } from '../support/deliveryServer.js';
+import { retryFailedJobs } from '../support/jobQueue.js';
 import { ageTokens } from '../support/ownerQueries.js';
-import { retryFailedJobs, setUpProductionServer } from '../support/productionServer.js';
 import { listNotifications } from '../support/records.js';
 
-const server = setUpProductionServer();
+const server = setUpDeliveryServer();
 
 const ABSENT_MAIL = { subject: 'Léa was marked absent' };
 

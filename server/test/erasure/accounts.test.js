@@ -12,10 +12,10 @@ import { enqueueJobs } from '../../repos/jobs.repo.js';
 import { hashToken } from '../../utils/tokens.js';
 import { generateEmail, postAccount, signIn } from '../support/accounts.js';
 import { listTablesContaining } from '../support/erasure.js';
-import { setUpServer } from '../support/server.js';
+import { setUpSilentServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
-const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
+const server = setUpSilentServer();
 
 describe('erasing an account', () => {
   it('makes its token answer 401', async () => {

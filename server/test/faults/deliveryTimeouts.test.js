@@ -1,44 +1,24 @@
 import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createGatewayPushSender } from '../../adapters/gatewayPushSender.js';
-import { createSmtpMailer } from '../../adapters/smtpMailer.js';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { generateEmail, postAccount } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
+import { setUpDeliveryServer } from '../support/deliveryServer.js';
 import { createBlockingHandler, createFaultFixture, DELIVERED_ONCE } from '../support/faults.js';
-import { startMockGateway } from '../support/mockGateway.js';
-import { retryFailedJobs } from '../support/productionServer.js';
-import { setUpServer } from '../support/server.js';
-import { startSmtpServer } from '../support/smtpServer.js';
+import { retryFailedJobs } from '../support/jobQueue.js';
 
-const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
-
-let smtpServer;
-let gateway;
-
-// The production adapters run in this process, where a test can shorten their timeouts.
-beforeAll(async () => {
-  [smtpServer, gateway] = await Promise.all([startSmtpServer(), startMockGateway()]);
-  const config = {
-    ...server.config,
-    SMTP_URL: `${smtpServer.url}?socketTimeout=1000`,
-    PUSH_GATEWAY_URL: gateway.url,
-  };
-  Object.assign(server.mailer, createSmtpMailer(config, server.logger));
-  Object.assign(server.pushSender, createGatewayPushSender({ ...server, config }));
-});
-afterAll(() => Promise.all([smtpServer.stop(), gateway.stop()]));
+const server = setUpDeliveryServer({ socketTimeout: 1000 });
 
 describe('a mail that the SMTP server stores without acknowledging it', () => {
   /** Lets the mail that `action` causes time out, and returns the headers of that mail and of its retry. */
   async function listRepeatedHeaders(email, action) {
     const blockingHandler = createBlockingHandler();
-    smtpServer.onMail = vi.fn().mockImplementationOnce(blockingHandler);
+    server.mailer.onMail = vi.fn().mockImplementationOnce(blockingHandler);
     await action();
     await retryFailedJobs(server);
     blockingHandler.resume();
-    await expect.poll(() => smtpServer.listMailsTo(email).length).toBeGreaterThan(1);
-    return smtpServer.listMailsTo(email).map(({ messageId, date }) => ({ messageId, date }));
+    await expect.poll(() => server.mailer.listMailsTo(email).length).toBeGreaterThan(1);
+    return server.mailer.listMailsTo(email).map(({ messageId, date }) => ({ messageId, date }));
   }
 
   it('keeps the Message-ID and Date of a notification', async () => {
@@ -71,13 +51,13 @@ describe('a mail that the SMTP server stores without acknowledging it', () => {
 
 describe('a push that the gateway never answers', () => {
   it('is delivered once after its timeout of 10 s', async () => {
-    const { sendAbsence, getOutcome } = await createFaultFixture({ ...server, gateway });
+    const { sendAbsence, getOutcome } = await createFaultFixture(server);
     const timeoutController = new AbortController();
     const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(timeoutController.signal);
     onTestFinished(() => timeoutSpy.mockRestore());
-    gateway.onRequest = vi.fn().mockImplementationOnce(createBlockingHandler());
+    server.gateway.onRequest = vi.fn().mockImplementationOnce(createBlockingHandler());
     await sendAbsence();
-    await expect.poll(() => gateway.onRequest).toHaveBeenCalled();
+    await expect.poll(() => server.gateway.onRequest).toHaveBeenCalled();
 
     timeoutController.abort();
 

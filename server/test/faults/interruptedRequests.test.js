@@ -5,9 +5,9 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createApp } from '../../app.js';
 import { CONNECTION_FAULTS, connectThroughProxy } from '../support/databaseProxy.js';
 import { createFaultFixture } from '../support/faults.js';
-import { setUpServer } from '../support/server.js';
+import { setUpSilentServer } from '../support/server.js';
 
-const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
+const server = setUpSilentServer();
 
 /** Starts the API without a worker, so that only requests send queries through the `proxy`. */
 async function startProxiedApi() {

@@ -9,6 +9,7 @@ import { setUpServer } from '../support/server.js';
 const FIRST_QUERY_TEXT = '_private_tasks as tasks (identifier)';
 const RESULT_QUERY_TEXT = 'delete from "graphile_worker"._private_jobs';
 
+// These tests leave locked jobs, so they cannot share a database.
 const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
 
 /** Returns a pool with a task of its own, which the server's worker does not run. */

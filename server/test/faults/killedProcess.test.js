@@ -9,7 +9,7 @@ import {
   interruptRequest,
   simulateMissedHeartbeats,
 } from '../support/faults.js';
-import { startSecondProcess, startServerForTest } from '../support/productionServer.js';
+import { startSecondServer, startServerForTest } from '../support/productionServer.js';
 
 describe('SIGKILL', () => {
   it('during a sync leaves nothing, so the replay is stored and notified once', async () => {
@@ -17,7 +17,7 @@ describe('SIGKILL', () => {
     const { sendAbsence, getOutcome } = await createFaultFixture(server);
 
     const lostResponse = await interruptRequest(server, sendAbsence, server.kill);
-    await sendAbsence(await startSecondProcess(server));
+    await sendAbsence(await startSecondServer(server));
 
     expect(lostResponse).toBeNull();
     expect(await getOutcome()).toEqual(DELIVERED_ONCE);
@@ -33,7 +33,7 @@ describe('SIGKILL', () => {
       () => postMediaPost(coach, player, { file_key }).catch(() => null),
       server.kill,
     );
-    const { url } = await startSecondProcess(server);
+    const { url } = await startSecondServer(server);
     const reconnectedCoach = { client: createApiClient(url, coach.token) };
     await postMediaPost(reconnectedCoach, player, { file_key });
 
@@ -50,7 +50,7 @@ describe('SIGKILL', () => {
 
     await server.kill();
     server.gateway.onRequest = null;
-    await startSecondProcess(server);
+    await startSecondServer(server);
     await simulateMissedHeartbeats(server);
 
     expect(await getOutcome()).toEqual(DELIVERED_ONCE);

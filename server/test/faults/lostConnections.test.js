@@ -10,8 +10,9 @@ import {
   simulateMissedHeartbeats,
   terminateConnections,
 } from '../support/faults.js';
+import { retryFailedJobs } from '../support/jobQueue.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
-import { retryFailedJobs, setUpProductionServer, startSecondProcess } from '../support/productionServer.js';
+import { setUpProductionServer, startSecondProcess } from '../support/productionServer.js';
 import { connectSocket } from '../support/socketClient.js';
 
 const server = setUpProductionServer();

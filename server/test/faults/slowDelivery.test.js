@@ -4,11 +4,12 @@ import { sendAttendanceUpdate } from '@tamis/dev/testing/sessionFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { sendHeartbeat } from '../../jobs/heartbeat.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
+import { setUpDeliveryServer } from '../support/deliveryServer.js';
 import { ageJobLocks, createBlockingHandler, createFaultFixture } from '../support/faults.js';
+import { discardWaitingJobs } from '../support/jobQueue.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
-import { setUpProductionServer } from '../support/productionServer.js';
 
-const server = setUpProductionServer();
+const server = setUpDeliveryServer();
 
 async function insertInvitees(organisation, accountCount) {
   await queryAsOwner(
@@ -30,13 +31,6 @@ function listRunningJobs() {
   );
 }
 
-async function discardWaitingJobs() {
-  await queryAsOwner(
-    server,
-    'SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
-  );
-}
-
 describe('with a slow SMTP server', () => {
   it('400 invitations do not delay a push', async () => {
     const { admin, organisation, sendAbsence, listPushTitles } = await createFaultFixture(server);
@@ -49,7 +43,7 @@ describe('with a slow SMTP server', () => {
 
     await expect.poll(listPushTitles).toEqual(['Léa was marked absent']);
     expect(server.mailer.onMail).toHaveBeenCalledTimes(4);
-    await discardWaitingJobs();
+    await discardWaitingJobs(server);
     server.mailer.onMail.resume();
   });
 

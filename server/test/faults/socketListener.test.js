@@ -4,10 +4,10 @@ import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createRealtime } from '../../realtime/index.js';
 import { connectThroughProxy } from '../support/databaseProxy.js';
-import { setUpServer } from '../support/server.js';
+import { setUpSilentServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
-const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
+const server = setUpSilentServer();
 
 /** Starts a socket server that loses its connections, then its next LISTEN, and waits for its recovery. */
 async function startRecoveredSocketServer(account) {

@@ -6,8 +6,11 @@ import { signFile } from '../../repos/files.repo.js';
 import { createRandomPdf } from '../support/chunks.js';
 import { setUpFileServer, uploadAndDownload } from '../support/files.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
+import { setUpServer } from '../support/server.js';
 
-const server = setUpFileServer({ settings: { CORS_ORIGIN: 'http://localhost:8082', LOG_LEVEL: 'silent' } });
+const server = setUpFileServer(
+  setUpServer({ settings: { CORS_ORIGIN: 'http://localhost:8082', LOG_LEVEL: 'silent' } }),
+);
 
 async function downloadError(url, headers) {
   const response = await downloadFile(url, headers);

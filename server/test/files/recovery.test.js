@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { startDevServer } from '@tamis/dev/server.js';
 import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
 import { putChunk } from '@tamis/dev/testing/fileFixtures.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createRandomPdf, openChunkRequest, startUpload, waitForWrittenBytes } from '../support/chunks.js';
 import { attachAndDownload, listStoredEntries, setUpFileServer } from '../support/files.js';
-import { startProductionServer } from '../support/productionServer.js';
+import { startSecondServer, startServerForTest } from '../support/productionServer.js';
+import { setUpSilentServer } from '../support/server.js';
 
-const server = setUpFileServer({ settings: { LOG_LEVEL: 'silent' } });
+const server = setUpFileServer(setUpSilentServer());
 
 const DISK_FULL_ERROR = Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
 
@@ -16,10 +16,8 @@ function mockStorageOnce(methodName, implementation) {
   onTestFinished(() => spy.mockRestore());
 }
 
-/** Starts a server on the database and storage of `firstServer`, and connects `account` to it. */
-async function startSecondServer(firstServer, account) {
-  const secondServer = await startDevServer({ settings: firstServer.settings });
-  onTestFinished(secondServer.stop);
+async function connectToSecondServer(firstServer, account) {
+  const secondServer = await startSecondServer(firstServer);
   return {
     account: { ...account, client: createApiClient(secondServer.url, account.token) },
     readContent: (key) => readFile(secondServer.fileStorage.getFilePath(key, 'content')),
@@ -28,8 +26,7 @@ async function startSecondServer(firstServer, account) {
 
 describe('a server that is killed in the middle of a chunk', () => {
   it('leaves an upload that the next server completes intact', async () => {
-    const firstServer = await startProductionServer();
-    onTestFinished(firstServer.tearDown);
+    const firstServer = await startServerForTest();
     const upload = await startUpload(firstServer);
     const { id, content } = upload;
     await putChunk(upload.account, id, content, 0, 400);
@@ -37,7 +34,7 @@ describe('a server that is killed in the middle of a chunk', () => {
     await waitForWrittenBytes(firstServer.settings, id, 650);
 
     await firstServer.kill();
-    const { account, readContent } = await startSecondServer(firstServer, upload.account);
+    const { account, readContent } = await connectToSecondServer(firstServer, upload.account);
     const { received_bytes } = await getData(account.client.get(`/media/uploads/${id}`));
     const { file_key } = await getData(putChunk(account, id, content, received_bytes));
 
@@ -48,10 +45,9 @@ describe('a server that is killed in the middle of a chunk', () => {
 
 describe('two processes that share the storage', () => {
   it('agree on one file when both receive the last chunk', async () => {
-    const firstServer = await startProductionServer();
-    onTestFinished(firstServer.tearDown);
+    const firstServer = await startServerForTest();
     const { account, id, content } = await startUpload(firstServer);
-    const second = await startSecondServer(firstServer, account);
+    const second = await connectToSecondServer(firstServer, account);
     await putChunk(second.account, id, content, 0, 400);
 
     const uploads = await Promise.all(

@@ -9,7 +9,7 @@ import { queryAs } from '../support/policies.js';
 import { listNotifications, listPages, listPlayerNames } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
-const server = setUpServer({ isDedicated: true });
+const server = setUpServer();
 
 async function listGroupNames(account, query) {
   const groups = await getData(account.client.get('/groups', query));

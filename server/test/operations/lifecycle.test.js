@@ -9,9 +9,10 @@ import { createOwnerContext, runInTransaction } from '../../database/context.js'
 import { lockAccount } from '../../repos/accounts.repo.js';
 import { registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
+import { listQueuedJobs } from '../support/jobQueue.js';
 import { countLockWaiters, queryAsOwner } from '../support/ownerQueries.js';
-import { listQueuedJobs, startServerForTest } from '../support/productionServer.js';
-import { setUpServer } from '../support/server.js';
+import { startServerForTest } from '../support/productionServer.js';
+import { setUpSilentServer } from '../support/server.js';
 import { connectSocket } from '../support/socketClient.js';
 
 describe('SIGTERM', () => {
@@ -106,7 +107,7 @@ describe('after losing its LISTEN connections', () => {
 });
 
 describe('GET /health', () => {
-  const server = setUpServer({ settings: { LOG_LEVEL: 'silent' } });
+  const server = setUpSilentServer();
 
   function failNextHealthCheck(error) {
     const spy = vi.spyOn(server.database.request, 'authenticate').mockRejectedValueOnce(error);

@@ -10,7 +10,7 @@ import { canWriteAs, POLICY_VIOLATION, queryAs } from '../support/policies.js';
 import { createGuardian, createRolesFixture } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
 
-const server = setUpServer({ isDedicated: true });
+const server = setUpServer();
 
 // One table per write rule, created by this file.
 const RULES_BY_TABLE = {

@@ -4,8 +4,8 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { sendHeartbeat } from '../../jobs/heartbeat.js';
 import { registerDevice } from './accounts.js';
 import { createDeliveryFixture } from './deliveryFixture.js';
+import { retryFailedJobs } from './jobQueue.js';
 import { countLockWaiters, queryAsOwner } from './ownerQueries.js';
-import { retryFailedJobs } from './productionServer.js';
 
 export const DELIVERED_ONCE = {
   updateCount: 1,

@@ -27,9 +27,8 @@ function createRecordTable(server, tableName, isRestricted) {
   `);
 }
 
-/** Runs a server with the tables `test_records` and `restricted_records`, which stand for any feature's. */
-export function setUpFileServer(options) {
-  const server = setUpServer({ ...options, isDedicated: true });
+/** Returns `server` with the tables `test_records` and `restricted_records`, which stand for any feature's. */
+export function setUpFileServer(server = setUpServer()) {
   beforeAll(async () => {
     await createRecordTable(server, 'test_records', false);
     await server.database.owner.query("CALL add_file_description('test_records', 'file_key')");

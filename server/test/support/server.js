@@ -5,6 +5,7 @@ import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { startTestServer } from '@tamis/dev/testing/testServer.js';
 import { afterAll, test as baseTest, beforeAll, inject } from 'vitest';
 import { createDiskFileStorage } from '../../adapters/diskFileStorage.js';
+import { discardWaitingJobs } from './jobQueue.js';
 import { queryAsOwner } from './ownerQueries.js';
 
 async function listTableNames(server) {
@@ -14,30 +15,35 @@ async function listTableNames(server) {
 
 /** Autovacuum would make query plans, and the order of tied rows, depend on the files that ran before. */
 async function disableAutovacuum(server) {
-  for (const tableName of await listTableNames(server)) {
+  for (const tableName of server.tableNames) {
     await queryAsOwner(server, `ALTER TABLE ${tableName} SET (autovacuum_enabled = off)`);
   }
 }
 
 /** Unlike TRUNCATE, DELETE keeps the prepared plans. The `replica` role skips foreign keys and triggers. */
 async function deleteAllRows(server) {
-  const tableNames = [...(await listTableNames(server)), 'graphile_worker._private_jobs'];
+  const tableNames = [...server.tableNames, 'graphile_worker._private_jobs'];
   const statements = tableNames.map((name) => `DELETE FROM ${name}`);
   await queryAsOwner(server, ['SET LOCAL session_replication_role = replica', ...statements].join(';'));
 }
 
+async function dropAddedTables(server) {
+  const addedNames = (await listTableNames(server)).filter((name) => !server.tableNames.includes(name));
+  for (const tableName of addedNames) {
+    await queryAsOwner(server, `DROP TABLE ${tableName} CASCADE`);
+  }
+}
+
 async function resetServer(server) {
-  // Discards the waiting jobs, and lets the running ones finish.
-  await queryAsOwner(
-    server,
-    'SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
-  );
+  await discardWaitingJobs(server);
   await waitForJobs(server);
+  await dropAddedTables(server);
   await deleteAllRows(server);
   await rm(server.config.STORAGE_DIRECTORY, { recursive: true });
   Object.assign(server.fileStorage, await createDiskFileStorage(server.config));
   Object.assign(server.mailer, createFakeMailer());
   Object.assign(server.pushSender, createFakePushSender());
+  server.logger.level = server.config.LOG_LEVEL;
 }
 
 async function countSchemaDependencies(server) {
@@ -50,6 +56,7 @@ const test = baseTest.extend({
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from the pattern.
     async ({}, provide) => {
       const server = await startTestServer({ templateUrl: inject('templateUrl') });
+      server.tableNames = await listTableNames(server);
       await disableAutovacuum(server);
       await provide(server);
       await server.stop();
@@ -69,16 +76,16 @@ function setUpWorkerServer() {
   afterAll(async () => {
     await resetServer(server);
     if ((await countSchemaDependencies(server)) !== dependencyCount) {
-      throw new Error('These tests changed the schema; call setUpServer({ isDedicated: true })');
+      throw new Error('These tests changed the migrated schema; call setUpServer({ isDedicated: true })');
     }
   });
   return server;
 }
 
-function setUpDedicatedServer(options) {
+function setUpDedicatedServer(settings) {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startTestServer({ ...options, templateUrl: inject('templateUrl') }));
+    Object.assign(server, await startTestServer({ settings, templateUrl: inject('templateUrl') }));
   });
   afterAll(() => server.stop());
   return server;
@@ -86,8 +93,17 @@ function setUpDedicatedServer(options) {
 
 /**
  * Gives the calling file or `describe` block a server without data. The returned object is filled in before the
- * first test. A worker reuses one server, unless the caller passes `settings`, an adapter or `isDedicated`.
+ * first test. A worker reuses one server, unless the caller passes `settings` or `isDedicated`.
  */
-export function setUpServer({ isDedicated, ...options } = {}) {
-  return isDedicated || Object.keys(options).length > 0 ? setUpDedicatedServer(options) : setUpWorkerServer();
+export function setUpServer({ settings, isDedicated } = {}) {
+  return settings || isDedicated ? setUpDedicatedServer(settings) : setUpWorkerServer();
+}
+
+/** As `setUpServer()`, for tests that cause errors which the server would log. */
+export function setUpSilentServer() {
+  const server = setUpWorkerServer();
+  beforeAll(() => {
+    server.logger.level = 'silent';
+  });
+  return server;
 }
