@@ -1,14 +1,13 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { typography } from '../theme';
-import { Text, useMaxFontScale } from './Text';
+import { Children, isValidElement, useState } from 'react';
+import { Text as NativeText, StyleSheet, useWindowDimensions } from 'react-native';
 
-const MIN_FONT_SIZE_RATIO = 0.75;
+const MIN_FONT_SIZE_RATIO = 2 / 3;
+const MIN_SCALED_FONT_SIZE = 11;
 
-// About ten letters. A narrower word fits any title, which then needs no measuring.
+// About ten letters. A narrower word fits any line, which then needs no measuring.
 const MIN_LONG_WORD_WIDTH_EM = 6;
 
-/** Approximates the advance widths of Inter's bold weights. */
+/** Approximates the advance widths of Inter's bold weights. The regular weight is 5% narrower. */
 function getCharacterWidthEm(character) {
   if (/[fijlrtI'’.,]/.test(character)) return 0.35;
   if (/[mwMW]/.test(character)) return 0.92;
@@ -19,36 +18,46 @@ function getWordWidthEm(word) {
   return [...word].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0);
 }
 
-/**
- * A Text whose font shrinks if that keeps its longest word on one line. `adjustsFontSizeToFit` cannot do this:
- * it considers that a text with a broken word fits. Its width must come from its parent, not from its content.
- */
-export function FittedText({ variant, style, children, ...textProps }) {
-  const { fontScale } = useWindowDimensions();
-  const maxFontScale = useMaxFontScale(variant);
-  const [lineWidth, setLineWidth] = useState(0);
-  const words = typeof children === 'string' ? children.split(/[ \n-]/) : [];
-  const wordWidthEm = Math.max(0, ...words.map(getWordWidthEm));
-  const hasLongWord = wordWidthEm >= MIN_LONG_WORD_WIDTH_EM;
-  const fontSize = Math.floor(lineWidth / wordWidthEm / Math.min(fontScale, maxFontScale));
-  const fontSizeRatio = fontSize / typography[variant].fontSize;
-  const lineHeight = Math.ceil(typography[variant].lineHeight * fontSizeRatio);
-  const isShrunk = hasLongWord && fontSizeRatio < 1 && fontSizeRatio >= MIN_FONT_SIZE_RATIO;
+function listWords(children) {
+  return Children.toArray(children).flatMap((child) =>
+    isValidElement(child) ? listWords(child.props.children) : String(child).split(/[ \n/-]/),
+  );
+}
 
+export function hasLongWord(children) {
+  // No character is wider than 1 em, so the length rules out most words without measuring them.
+  return listWords(children).some(
+    (word) => word.length > MIN_LONG_WORD_WIDTH_EM && getWordWidthEm(word) >= MIN_LONG_WORD_WIDTH_EM,
+  );
+}
+
+/**
+ * Renders a Text that has a long word, in a smaller font if that keeps the word on one line.
+ * `adjustsFontSizeToFit` cannot do this: it considers that a text with a broken word fits.
+ */
+export function FittedText({ style, ...textProps }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, textProps.maxFontSizeMultiplier);
+  const [lineWidth, setLineWidth] = useState(Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  const wordWidthEm = Math.max(...listWords(textProps.children).map(getWordWidthEm));
+  const fittedFontSize = Math.floor(lineWidth / wordWidthEm / fontScale);
+  const minFontSize = Math.max(fontSize * MIN_FONT_SIZE_RATIO, MIN_SCALED_FONT_SIZE / fontScale);
+  const isShrunk = fittedFontSize >= minFontSize && fittedFontSize < fontSize;
+  const shrunkStyle = isShrunk && {
+    fontSize: fittedFontSize,
+    lineHeight: Math.ceil((lineHeight * fittedFontSize) / fontSize),
+  };
+
+  // A wrapped text takes all the available width. A single line may be only as wide as its content, so it
+  // gives no limit: a text that took its own shrunk width for one would shrink again.
   function handleLayout({ nativeEvent: { layout } }) {
-    setLineWidth(layout.width);
+    if (isShrunk) {
+      setLineWidth(Math.max(lineWidth, layout.width));
+      return;
+    }
+    const lineCount = Math.round(layout.height / (lineHeight * fontScale));
+    setLineWidth(lineCount > 1 ? layout.width : Infinity);
   }
 
-  return (
-    <Text
-      // A mounted Text that gains onLayout reports nothing until its layout changes.
-      key={String(hasLongWord)}
-      variant={variant}
-      style={[style, isShrunk && { fontSize, lineHeight }]}
-      onLayout={hasLongWord ? handleLayout : undefined}
-      {...textProps}
-    >
-      {children}
-    </Text>
-  );
+  return <NativeText style={[style, shrunkStyle]} onLayout={handleLayout} {...textProps} />;
 }

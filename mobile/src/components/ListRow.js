@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
-import { FittedText } from './FittedText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
@@ -43,9 +42,9 @@ export function ListRow({
       <Container style={styles.content} {...containerProps}>
         {leading}
         <View style={styles.texts}>
-          <FittedText variant={titleVariant} tone={titleTone} numberOfLines={maxTitleLineCount}>
+          <Text variant={titleVariant} tone={titleTone} numberOfLines={maxTitleLineCount}>
             {title}
-          </FittedText>
+          </Text>
           {Boolean(subtitle) && (
             <Text variant="caption" tone="secondary">
               {subtitle}

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
-import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,9 +23,9 @@ export function ScreenHeader({ title, subtitle, isSubtitleBelow = false, actions
           <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
         )}
         <View style={styles.titles}>
-          <FittedText role="heading" variant={isLarge ? 'title' : 'heading'} numberOfLines={2}>
+          <Text role="heading" variant={isLarge ? 'title' : 'heading'} numberOfLines={2}>
             {title}
-          </FittedText>
+          </Text>
           {!isSubtitleBelow && subtitleText}
         </View>
         {actions && <View style={styles.actions}>{actions}</View>}

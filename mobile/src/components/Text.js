@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography, useTheme } from '../theme';
+import { FittedText, hasLongWord } from './FittedText';
 
 const COLOR_NAMES = { default: 'text', secondary: 'textSecondary' };
 
@@ -12,7 +13,7 @@ const DEFAULT_MAX_FONT_SCALE = 2;
 export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
 
 /** Returns the largest font scale that a Text of `variant` takes here. */
-export function useMaxFontScale(variant) {
+function useMaxFontScale(variant) {
   const areaMaxFontScale = useContext(MaxFontScaleContext);
   return Math.min(MAX_FONT_SCALES[variant] ?? areaMaxFontScale, areaMaxFontScale);
 }
@@ -30,9 +31,11 @@ export function Text({ variant = 'body', tone = 'default', isTabular, isCentered
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale(variant);
   const color = colors[COLOR_NAMES[tone] ?? tone];
+  const isFitted = !textProps.adjustsFontSizeToFit && hasLongWord(textProps.children);
+  const Component = isFitted ? FittedText : NativeText;
 
   return (
-    <NativeText
+    <Component
       maxFontSizeMultiplier={maxFontScale}
       style={[
         textProps.adjustsFontSizeToFit ? omitLineHeight(typography[variant]) : typography[variant],

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StrongText } from '../../components/StrongText';
 import { Text } from '../../components/Text';
 
 const PLACEHOLDER_PATTERN = /({{\w+}})/;
@@ -17,15 +18,15 @@ export function AuditSentence({ entry }) {
 
   return (
     <Text>
-      {template.split(PLACEHOLDER_PATTERN).map((part) =>
-        namesByPlaceholder.has(part) ? (
-          <Text key={part} variant="bodyStrong">
-            {namesByPlaceholder.get(part)}
-          </Text>
-        ) : (
-          part
-        ),
-      )}
+      {template
+        .split(PLACEHOLDER_PATTERN)
+        .map((part) =>
+          namesByPlaceholder.has(part) ? (
+            <StrongText key={part}>{namesByPlaceholder.get(part)}</StrongText>
+          ) : (
+            part
+          ),
+        )}
     </Text>
   );
 }

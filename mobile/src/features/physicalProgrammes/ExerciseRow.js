@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
+import { StrongText } from '../../components/StrongText';
 import { Text } from '../../components/Text';
 import { createThemedStyles, radii } from '../../theme';
 
@@ -23,9 +24,9 @@ export function ExerciseRow({ exercise, index, children, ...rowProps }) {
       {...rowProps}
     >
       <Text variant="caption" tone="secondary">
-        <Text variant="captionStrong" tone="link">
+        <StrongText tone="link">
           {t(`exercise.volume.${reps_unit}`, { sets: sets ?? 0, reps: reps ?? 0 })}
-        </Text>
+        </StrongText>
         {` · ${t('exercise.frequency', { count: per_week ?? 0, context: String(per_week) })}`}
       </Text>
       {children}

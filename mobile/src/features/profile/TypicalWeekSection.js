@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { StrongText } from '../../components/StrongText';
 import { Text } from '../../components/Text';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatShortWeekday, formatWeekday } from '../../utils/dates';
@@ -72,7 +73,7 @@ function WeekCard({ slots }) {
             tone="secondary"
             style={styles.slot}
           >
-            <Text variant="captionStrong">{formatShortWeekday(slot.day)}</Text> {formatSlotTimes(slot)}
+            <StrongText>{formatShortWeekday(slot.day)}</StrongText> {formatSlotTimes(slot)}
           </Text>
         ))}
       </View>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { FittedText } from '../../components/FittedText';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
 import { OrganisationLabel } from '../organisations/OrganisationLabel';
@@ -17,7 +16,7 @@ export function RemarkCard({ remark, remarks, player, permissions }) {
       <View style={styles.header}>
         <Avatar name={authorName} size={36} />
         <View style={styles.author}>
-          <FittedText variant="bodyStrong">{authorName}</FittedText>
+          <Text variant="bodyStrong">{authorName}</Text>
           <OrganisationLabel record={remark} records={remarks} />
         </View>
         <RemarkActionsButton

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StrongText } from '../../components/StrongText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -96,7 +97,7 @@ function Preview({ thread }) {
 
   return (
     <Text tone={thread.unread_count > 0 ? 'default' : 'secondary'} numberOfLines={2} style={styles.fill}>
-      {label && <Text variant="bodyStrong" tone={tone}>{`${label} · `}</Text>}
+      {label && <StrongText tone={tone}>{`${label} · `}</StrongText>}
       {text}
     </Text>
   );
