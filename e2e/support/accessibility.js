@@ -16,7 +16,9 @@ export async function findSeriousViolations(page) {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
-    // Matches only react-native-web's ScrollView, which has no tab stop. A phone's screen reader scrolls it.
+    // Reports only react-native-web's ScrollView, a div without a tab stop. The native views need none:
+    // VoiceOver and TalkBack scroll them, Android's is focusable while `scrollEnabled` is true, and
+    // UIScrollView scrolls by hardware keyboard since iOS 17 (`allowsKeyboardScrolling`).
     .disableRules(['scrollable-region-focusable'])
     .analyze();
 
