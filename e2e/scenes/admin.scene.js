@@ -148,8 +148,11 @@ scene('admin of an empty club', async ({ launchApp, captureScreen, t }) => {
   await expect(page.getByText(t('setup:title'))).toBeVisible();
   await captureScreen(page, 'admin-empty-club');
   await selectTab(page, t('admin:segments.players'));
-  await page.getByText(t('playerAdmin:add')).last().scrollIntoViewIfNeeded();
+  await expect(page.getByText(t('playerAdmin:list.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'admin-players-empty');
+  await selectTab(page, t('admin:segments.sessions'));
+  await expect(page.getByText(t('series:list.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'admin-sessions-empty');
 });
 
 scene('admin of a league', async ({ launchApp, captureScreen, t }) => {

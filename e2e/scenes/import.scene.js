@@ -34,9 +34,17 @@ function chooseSpreadsheet(page, buttonName, name, content, mimeType = 'applicat
   });
 }
 
+/** Expands the set-up checklist, which is collapsed on a narrow screen. */
+async function showSetupSteps(page, t) {
+  await expect(page.getByRole('heading', { name: t('setup:title') })).toBeVisible();
+  const toggle = page.getByRole('button', { name: t('setup:allSteps'), expanded: false });
+  if (await toggle.isVisible()) await toggle.click();
+}
+
 async function openEmptyClubImport(launchApp, t) {
   const page = await launchApp(TEST_LOGINS.emptyClubAdmin);
   await page.getByRole('tab', { name: t('tabs:admin') }).click();
+  await showSetupSteps(page, t);
   await pressButton(page, t('setup:steps.players.title'));
   return page;
 }

@@ -64,6 +64,7 @@ scene('today, first load and empty', async ({ launchApp, captureScreen, t }) => 
   await pressButton(page, t('common:retry'));
   await waitForText(page, t('today:empty.managerMessage'));
   await captureScreen(page, 'today-empty');
+  await expect(page.getByRole('button', { name: t('today:empty.plan') })).toBeInViewport({ ratio: 1 });
 
   await goOffline(page);
   await pressButton(page, t('today:week.previous'));
@@ -143,6 +144,8 @@ scene('a roster that was left unsaved', async ({ launchApp, captureScreen, serve
   await createSession(club, { starts_at: new Date() });
   const page = await launchApp(club.coach);
   await pressButton(page, t('today:hero.takeAttendance'));
+  await waitForText(page, t('attendance:roster.markAllPresent'));
+  await captureScreen(page, 'roster-unmarked');
   await pressButton(page, t('attendance:roster.markAllPresent'));
   await page.reload();
   await waitForText(page, t('attendance:unsaved.action'));

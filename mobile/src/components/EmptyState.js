@@ -1,18 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { CourtIllustration } from './CourtIllustration';
 import { Text } from './Text';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
-/** `message` says what comes next. `children` holds any secondary action. */
+// The system bars, screen header, tab bar, illustration and margins; then the texts and the action.
+const FIXED_HEIGHT = 380;
+const TEXT_HEIGHT = 140;
+
+/**
+ * `message` says what comes next. `children` holds any secondary action. The illustration is omitted where,
+ * with the content above, it would push the action off the screen.
+ */
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction, style, children }) {
   const isNarrowScreen = useIsNarrowScreen();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const [offsetY, setOffsetY] = useState(0);
+  const hasIllustration = offsetY + FIXED_HEIGHT + TEXT_HEIGHT * fontScale <= windowHeight;
 
   return (
-    <View style={[styles.container, isNarrowScreen && styles.narrowContainer, style]}>
-      <CourtIllustration icon={icon} tone={tone} />
-      <Text role="heading" variant="heading" isCentered style={styles.title}>
+    <View
+      style={[
+        styles.container,
+        isNarrowScreen && styles.narrowContainer,
+        !hasIllustration && styles.shortContainer,
+        style,
+      ]}
+      onLayout={(event) => setOffsetY(event.nativeEvent.layout.y)}
+    >
+      {hasIllustration && <CourtIllustration icon={icon} tone={tone} />}
+      <Text role="heading" variant="heading" isCentered style={hasIllustration && styles.title}>
         {title}
       </Text>
       {Boolean(message) && (
@@ -36,6 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl + spacing.lg,
   },
   narrowContainer: { paddingVertical: spacing.xl },
+  shortContainer: { paddingVertical: spacing.sm },
   title: { marginTop: spacing.md },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },

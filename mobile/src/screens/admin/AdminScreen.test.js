@@ -1,4 +1,5 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderAdminTab } from '../../../test/admin';
 import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import { setOnline } from '../../../test/device';
@@ -98,6 +99,17 @@ describe('the set-up checklist', () => {
     await pressText(stepTitle);
 
     expect(await screen.findByLabelText(expectedFieldLabel)).toBeOnTheScreen();
+  });
+
+  it('hides its later steps on a narrow screen until it is expanded', async () => {
+    Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 1 } });
+    await renderAdminTab({ setupProgress: { coach_count: 0, has_sessions: false } });
+    await screen.findByText('Invite your coaches');
+    expect(screen.queryByText('Plan the sessions')).not.toBeOnTheScreen();
+
+    fireEvent.press(screen.getByLabelText('All remaining steps'));
+
+    expect(screen.getByText('Plan the sessions')).toBeOnTheScreen();
   });
 });
 
