@@ -10,6 +10,8 @@ const PERMISSION_PATTERN = /<uses-permission\s+android:name="([\w.]+)"/g;
 const USAGE_DESCRIPTION_KEYS = [
   'NSCameraUsageDescription',
   'NSMicrophoneUsageDescription',
+  // The share sheet's Save Image and Save Video need it.
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
