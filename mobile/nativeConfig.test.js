@@ -87,6 +87,12 @@ describe('iOS', () => {
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
   });
 
+  it('uses the scene life cycle, which iOS 27 requires', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('has the push entitlement', () => {
     expect(ios.entitlements).toHaveProperty('aps-environment');
   });
