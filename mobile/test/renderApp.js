@@ -40,6 +40,7 @@ export function mockBackgroundRoutes(account) {
     'GET /training/programmes': { data: [] },
     'POST /auth/logout': { data: null },
     'POST /devices': { data: null },
+    'DELETE /devices': { data: null },
   };
   for (const [route, body] of Object.entries(bodiesByRoute)) {
     if (!isRouteMocked(route)) {

@@ -22,3 +22,7 @@ export async function confirmOwnEmail(context, { body }) {
 export async function registerDevice(context, { body }) {
   await devicesRepo.saveDevice(context, body);
 }
+
+export async function unregisterDevice(context) {
+  await devicesRepo.deleteSignInDevices(context, context.account.access_token_id);
+}

@@ -53,3 +53,7 @@ export async function deleteDevices({ models, transaction }, tokens) {
 export async function deleteAccountDevices({ models, transaction }, accountId) {
   await models.DeviceToken.destroy({ where: { account_id: accountId }, transaction });
 }
+
+export async function deleteSignInDevices({ models, transaction }, accessTokenId) {
+  await models.DeviceToken.destroy({ where: { access_token_id: accessTokenId }, transaction });
+}

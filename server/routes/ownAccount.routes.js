@@ -38,3 +38,5 @@ ownAccountRouter.post(
   parseInput({ body: registerDeviceBody }),
   respondAsOwner(controller.registerDevice),
 );
+
+ownAccountRouter.delete('/devices', respondAsOwner(controller.unregisterDevice));

@@ -59,6 +59,16 @@ describe('a device token', () => {
     expect(await listDeviceTokens(family)).toEqual([otherToken]);
   });
 
+  it('is deleted by DELETE /devices on its own device only', async () => {
+    const { family } = await createClubFixture(server);
+    await registerDevice(family);
+    const otherToken = await registerDevice(await signInOnOtherDevice(server, family));
+
+    await family.client.delete('/devices');
+
+    expect(await listDeviceTokens(family)).toEqual([otherToken]);
+  });
+
   it('is deleted by a suspension', async () => {
     const { admin, family } = await createClubFixture(server);
     await registerDevice(family);

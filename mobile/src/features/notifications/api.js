@@ -21,3 +21,7 @@ export async function markAllNotificationsRead() {
 export async function registerDevice({ token, platform }) {
   await apiClient.post('/devices', { token, platform });
 }
+
+export async function unregisterDevice() {
+  await apiClient.delete('/devices');
+}

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { createMutex, ignoreError } from '../../services/async';
 import { runNowAndOnResume } from '../../services/connectivity';
-import { registerDevice } from './api';
+import { registerDevice, unregisterDevice } from './api';
 
 const usePermissionStore = create(() => ({ permission: null }));
 
@@ -18,7 +18,8 @@ export async function requestPushPermission(pushNotifications) {
 export function startDeviceRegistration(pushNotifications) {
   const runExclusive = createMutex();
   let isStopped = false;
-  let registeredToken = null;
+  // The token that the server holds: null for none, undefined if unknown.
+  let registeredToken;
 
   function canRegister() {
     return !isStopped && usePermissionStore.getState().permission === 'granted';
@@ -34,9 +35,15 @@ export function startDeviceRegistration(pushNotifications) {
   }
 
   // APNs and FCM accept a push that the phone will not show, so the server would send no e-mail in its place.
-  function invalidateToken() {
-    registeredToken = null;
-    pushNotifications.unregisterDevice();
+  function removeDevice() {
+    runExclusive(async () => {
+      if (!isStopped && registeredToken !== null) {
+        // The server may delete the token even if its response is lost.
+        registeredToken = undefined;
+        await unregisterDevice();
+        registeredToken = null;
+      }
+    }).catch(ignoreError);
   }
 
   // Runs after every permission check, changed or not, which retries a failed call.
@@ -44,7 +51,7 @@ export function startDeviceRegistration(pushNotifications) {
     if (canRegister()) {
       pushNotifications.getDevice().then(sendDevice).catch(ignoreError);
     } else {
-      invalidateToken();
+      removeDevice();
     }
   });
   const stopPermissionChecks = runNowAndOnResume(async () => {

@@ -59,6 +59,7 @@ describe('after notifications are turned off in the system settings', () => {
   beforeEach(async () => {
     ({ pushNotifications } = createTestAdapters());
     mockData('POST /devices');
+    mockData('DELETE /devices');
     stopRegistration = startDeviceRegistration(pushNotifications);
     await waitFor(() => expect(listRegisteredTokens()).toEqual(['device-token']));
     await resumeWithPermission('denied');
@@ -72,8 +73,10 @@ describe('after notifications are turned off in the system settings', () => {
     await jest.advanceTimersByTimeAsync(0);
   }
 
-  it('invalidates the token', () => {
-    expect(pushNotifications.unregisterDevice).toHaveBeenCalledTimes(1);
+  it('removes the token from the server once', async () => {
+    await resumeWithPermission('denied');
+
+    expect(listRequests('DELETE /devices')).toHaveLength(1);
   });
 
   it('registers the same token again once they are turned on', async () => {

@@ -56,6 +56,7 @@ export const ACCOUNT_EXAMPLES = {
     return { caller, body: { current_password: caller.password, new_password: NEW_PASSWORD } };
   },
   'POST /devices': ({ family }) => ({ caller: family, body: { token: 'device-token', platform: 'ios' } }),
+  'DELETE /devices': ({ family }) => ({ caller: family }),
 
   'GET /accounts': ({ admin }) => ({ caller: admin }),
   'POST /accounts': ({ admin }) => ({
