@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { OperatorError } from '@tamis/server/utils/errors.js';
 import { LAN_ADDRESS, LAN_API_URL, LOCAL_API_URL, METRO_PORT, PREVIEW_PORT } from './addresses.js';
+import { EXPO_OFFLINE_SETTINGS } from './expoSettings.js';
 import { copyPdfLibrary } from './pdfLibrary.js';
 
-// Expo then needs neither the internet nor a display.
-const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Headless, Expo needs no display.
+const EXPO_SETTINGS = { ...EXPO_OFFLINE_SETTINGS, EXPO_UNSTABLE_HEADLESS: '1' };
 
 function startMetro({ projectUrl, options, settings, portSettingName }) {
   const expoCliPath = createRequire(projectUrl).resolve('expo/bin/cli');

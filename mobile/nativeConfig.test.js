@@ -18,7 +18,7 @@ const USAGE_DESCRIPTION_KEYS = [
 /** Returns the app's config, with the native files that its plugins would write. */
 function introspectConfig() {
   const cliArguments = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = { ...process.env, EXPO_NO_TELEMETRY: '1' };
   return JSON.parse(execFileSync(process.execPath, cliArguments, { cwd: APP_DIRECTORY, env }));
 }
 

@@ -1,3 +1,4 @@
+import { goOnline } from './network.js';
 import { BLANK_PAGE_PATH } from './preview.js';
 
 // Each idle device keeps a renderer process in memory.
@@ -33,7 +34,7 @@ async function clearStorage() {
 async function resetPage(page) {
   page.removeAllListeners();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.context().setOffline(false);
+  await goOnline(page);
   await page.goto(BLANK_PAGE_PATH);
   await page.evaluate(clearStorage);
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { formatByline } from '../../features/attachments/AttachmentRow';
 import { useAttachmentPermissions, useDeleteAttachment } from '../../features/attachments/hooks';
 import { FileContent } from '../../features/files/FileContent';
+import { goBackIfFocused } from '../../utils/navigation';
 
 export function AttachmentScreen({ navigation, route }) {
   const { t } = useTranslation('attachments');
@@ -14,9 +15,7 @@ export function AttachmentScreen({ navigation, route }) {
   const confirmDeletion = useDeleteAttachment(attachment);
 
   async function handleDelete() {
-    if ((await confirmDeletion()) && navigation.isFocused()) {
-      navigation.goBack();
-    }
+    if (await confirmDeletion()) goBackIfFocused(navigation);
   }
 
   return (
