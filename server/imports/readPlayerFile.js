@@ -1,7 +1,7 @@
 import { listMissingImportFields } from '@tamis/domain';
 import { readSpreadsheet } from '../spreadsheets/readSpreadsheet.js';
 import { removeDuplicates } from '../utils/collections.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { inspectBirthDates } from './cells/birthDates.js';
 import { needsNameOrder } from './cells/names.js';
 import { guessFields } from './layout/fields.js';
@@ -61,7 +61,7 @@ function assertSheetSelected(sheets) {
 function describeColumns(columns, fields = guessFields(columns)) {
   if (fields.length !== columns.length) {
     const message = `column_fields has ${fields.length} entries; the file has ${columns.length} columns`;
-    throw new HttpError(422, 'VALIDATION_FAILED', message);
+    throw createValidationError('column_fields', message);
   }
   return columns.map(({ name, letter, values }, index) => ({
     index,

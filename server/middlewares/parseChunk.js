@@ -1,5 +1,5 @@
 import { MAX_CHUNK_SIZE_BYTES } from '@tamis/domain';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { describeRawContent, documentHandler } from '../utils/openApi.js';
 
 const CONTENT_RANGE_PATTERN = /^bytes (\d{1,15})-(\d{1,15})\/(\d{1,15})$/;
@@ -20,9 +20,8 @@ const CHUNK_OPERATION = {
 };
 
 function createLengthError(expectedByteCount) {
-  return new HttpError(
-    422,
-    'VALIDATION_FAILED',
+  return createValidationError(
+    'Content-Range',
     `The body does not have the ${expectedByteCount} bytes that Content-Range declares`,
   );
 }
@@ -31,7 +30,7 @@ function parseContentRange(header = '') {
   const match = header.match(CONTENT_RANGE_PATTERN);
   const [first, last, totalSize] = match?.slice(1).map(Number) ?? [];
   if (!match || first > last || last >= totalSize) {
-    throw new HttpError(422, 'VALIDATION_FAILED', `Content-Range "${header}" is not "bytes FIRST-LAST/SIZE"`);
+    throw createValidationError('Content-Range', `Content-Range "${header}" is not "bytes FIRST-LAST/SIZE"`);
   }
   return { start: first, end: last + 1, totalSize };
 }

@@ -2,7 +2,7 @@ import { MAX_ANNOTATIONS_PER_VIDEO } from '@tamis/domain';
 import * as annotationsRepo from '../repos/annotations.repo.js';
 import * as filesRepo from '../repos/files.repo.js';
 import * as postsRepo from '../repos/posts.repo.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { broadcastNewAnnotation, publishPostChange } from './postChanges.service.js';
 import { assertCanAddressGroup } from './posts.service.js';
 import { assertCanDeleteRecord, getWritablePlayers } from './recordPermissions.service.js';
@@ -19,11 +19,7 @@ async function assertCanAnnotate(context, post) {
 
 async function assertFrameExists(context, post, frameMs) {
   if (!(await filesRepo.hasFrameTime(context, post.file_key, frameMs))) {
-    throw new HttpError(
-      422,
-      'VALIDATION_FAILED',
-      `"frame_ms" ${frameMs} is not a frame time of post ${post.id}`,
-    );
+    throw createValidationError('frame_ms', `frame_ms ${frameMs} is not a frame time of post ${post.id}`);
   }
 }
 

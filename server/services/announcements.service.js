@@ -4,7 +4,7 @@ import * as recipientsRepo from '../repos/announcementRecipients.repo.js';
 import * as announcementsRepo from '../repos/announcements.repo.js';
 import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as notificationsRepo from '../repos/notifications.repo.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { getTargets, resolveAudience } from './announcementAudiences.service.js';
 import { publishEvent } from './events.service.js';
 import { notifyAccounts } from './notifications.service.js';
@@ -67,9 +67,8 @@ export async function createAnnouncement(context, fields) {
 export async function updateAnnouncement(context, announcementId, { is_resent, ...changes }) {
   const announcement = await getPermittedAnnouncement(context, announcementId, 'isAuthor');
   if (announcement.is_cancellation && changes.title) {
-    throw new HttpError(
-      422,
-      'VALIDATION_FAILED',
+    throw createValidationError(
+      'title',
       `Announcement ${announcementId} is a cancellation, which has no title`,
     );
   }

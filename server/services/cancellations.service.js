@@ -5,7 +5,7 @@ import * as familyLinksRepo from '../repos/familyLinks.repo.js';
 import * as idempotencyKeysRepo from '../repos/idempotencyKeys.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import { groupBy } from '../utils/collections.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { getTargets, resolveAudience } from './announcementAudiences.service.js';
 import { storeAnnouncement } from './announcements.service.js';
 import { notifyAccounts } from './notifications.service.js';
@@ -16,7 +16,7 @@ import { publishSessionChange } from './sessionChanges.service.js';
 // The notification names one date. The caller's time zone is unknown, so a day is any 24 hours.
 function assertSameDay(sessions) {
   if (dayjs(sessions.at(-1).starts_at).diff(sessions[0].starts_at, 'hour') >= 24) {
-    throw new HttpError(422, 'VALIDATION_FAILED', 'The sessions of session_ids must start within 24 hours');
+    throw createValidationError('session_ids', 'The sessions of session_ids must start within 24 hours');
   }
 }
 

@@ -11,7 +11,7 @@ import {
 import * as attendanceRepo from '../repos/attendance.repo.js';
 import * as sessionsRepo from '../repos/sessions.repo.js';
 import * as seriesRepo from '../repos/sessionSeries.repo.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { toCalendarDate } from '../utils/timeZones.js';
 import { assertEligibleCoach } from './coaches.service.js';
 import { getTimeZone } from './organisations.service.js';
@@ -76,9 +76,7 @@ function assertRosterSize({ player_ids }, addedPlayerIds, removedPlayerIds) {
   const playerCount = new Set([...keptPlayerIds, ...addedPlayerIds]).size;
   if (playerCount > MAX_ROSTER_SIZE) {
     const message = `added_player_ids makes a roster of ${playerCount} players; the limit is ${MAX_ROSTER_SIZE}`;
-    throw new HttpError(422, 'VALIDATION_FAILED', message, [
-      { field: 'added_player_ids', type: 'array.max', message },
-    ]);
+    throw createValidationError('added_player_ids', message, 'array.max');
   }
 }
 
@@ -152,9 +150,8 @@ export async function updateSeries(context, seriesId, body) {
 /** Moves a player between two series in one transaction, so that the player is never in both or neither. */
 export async function transferPlayer(context, seriesId, { player_id, target_series_id, from_date }) {
   if (target_series_id === seriesId) {
-    throw new HttpError(
-      422,
-      'VALIDATION_FAILED',
+    throw createValidationError(
+      'target_series_id',
       `target_series_id ${target_series_id} is the source series`,
     );
   }

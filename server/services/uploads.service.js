@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { runInTransaction, setTransactionAccount } from '../database/context.js';
 import { assertWithinFileLimits } from '../media/refusals.js';
 import * as uploadsRepo from '../repos/uploads.repo.js';
-import { HttpError } from '../utils/errors.js';
+import { createValidationError, HttpError } from '../utils/errors.js';
 import { claimFile } from './files.service.js';
 import { convertUpload } from './uploadConversion.service.js';
 
@@ -91,9 +91,8 @@ export function createUpload(ownerContext, { mime, ...fields }) {
 
 function assertChunkFits({ id, size_bytes, received_bytes }, { start, totalSize }) {
   if (totalSize !== size_bytes) {
-    throw new HttpError(
-      422,
-      'VALIDATION_FAILED',
+    throw createValidationError(
+      'Content-Range',
       `Content-Range declares ${totalSize} bytes, but upload ${id} has size_bytes ${size_bytes}`,
     );
   }

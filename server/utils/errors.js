@@ -11,6 +11,11 @@ export class HttpError extends Error {
 /** A start-up or command failure that the operator can fix; printed without a stack trace. */
 export class OperatorError extends Error {}
 
+/** Returns the 422 error for a `field` that fails a check outside its schema, with Joi's shape of `details`. */
+export function createValidationError(field, message, type = 'any.invalid') {
+  return new HttpError(422, 'VALIDATION_FAILED', message, [{ field, type, message }]);
+}
+
 /** Returns `record`, or answers 404. A record hidden by a policy looks the same as a missing one. */
 export function requireRecord(record, description) {
   if (!record) {

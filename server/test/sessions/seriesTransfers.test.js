@@ -90,7 +90,9 @@ describe('player transfers', () => {
   it('refuses the source series as the target', async () => {
     const { admin, series, transferPlayer } = await createTransferFixture();
 
-    expect((await transferPlayer(admin, { target_series_id: series.id })).status).toBe(422);
+    const response = await transferPlayer(admin, { target_series_id: series.id });
+
+    expect(response).toMatchObject({ status: 422, body: { details: [{ field: 'target_series_id' }] } });
   });
 
   it('refuses a target series of another organisation', async () => {
