@@ -47,7 +47,7 @@ export function createPoolOptions(dependencies, jobs, runningJobs = new Set()) {
   };
 }
 
-// A pool that fails to record a result stops for good. It then miscounts its unrecorded results, so
+// A pool that fails to record a result stops permanently. It then miscounts its unrecorded results, so
 // `runner.promise` may never settle; only its events tell that its running jobs have ended.
 function waitForPoolFailure(events) {
   return Promise.all([

@@ -34,14 +34,14 @@ function splitWords(paragraph) {
 }
 
 function wrapParagraph(canvas, paragraph, { style, width }) {
-  const measure = (text) => measureWidth(canvas, text, style);
+  const measureText = (text) => measureWidth(canvas, text, style);
   const words = splitWords(paragraph).flatMap((word) =>
-    measure(word) > width ? splitGraphemes(word) : word,
+    measureText(word) > width ? splitGraphemes(word) : word,
   );
   const lines = [''];
   let lineWidth = 0;
   for (const word of words) {
-    const wordWidth = measure(word);
+    const wordWidth = measureText(word);
     if (lineWidth + wordWidth > width) {
       lines.push('');
       lineWidth = 0;

@@ -70,7 +70,7 @@ export async function listAccounts(context, filters) {
   return createAccountPage(rows, page.limit);
 }
 
-/** Returns what the caller's access to players rests on. */
+/** Returns the role, links, assignments and groups that determine the caller's access to players. */
 export function getOwnAccess(context) {
   return findRow(
     context,

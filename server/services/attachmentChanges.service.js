@@ -7,7 +7,7 @@ import * as sessionsRepo from '../repos/sessions.repo.js';
 import { publishEvent } from './events.service.js';
 import { notifyGuardians, notifyStaff } from './notifications.service.js';
 
-// Photos that are picked together arrive one by one, and deserve one notification.
+// Photos that are picked together arrive one by one, and share one notification.
 const NOTIFICATION_INTERVAL_MINUTES = 10;
 
 /** Returns the `staffIds` who see `attachment`, and the `playerIds` whose families do. */

@@ -17,7 +17,7 @@ export function assertOwnPlayer(context, player) {
   }
 }
 
-/** Nothing is planned for an archived player, and nobody gains access to one. */
+/** An archived player joins no roster, sharing group, share, call-up or programme. */
 export function assertNotArchived(players) {
   const player_ids = players.filter((player) => player.archived_at).map((player) => player.id);
   if (player_ids.length > 0) {

@@ -48,7 +48,7 @@ function editSession(session, { series, editedSeries, changes, fromDate, timeZon
   return isBackInSeries ? { ...editedSession, cancelled_at: null } : editedSession;
 }
 
-// A session that was restored by hand on a skipped date stays, until the series ends before it.
+// A session that was restored manually on a skipped date stays, until the series ends before it.
 function isDropped({ previous, current }, { series, editedSeries }) {
   if (isSeriesActiveOn(series, previous.series_date)) {
     return !isSeriesActiveOn(editedSeries, current.series_date);
@@ -77,7 +77,7 @@ function planAddedSessions(sessions, { series, editedSeries, fromDate, timeZone,
 
 /**
  * Plans a "this and following" edit of `series`, whose stored sessions are `sessions`. Sessions that have
- * started never change, and a session that was deleted by hand does not come back.
+ * started never change, and a session that was deleted manually does not come back.
  */
 export function planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now }) {
   const seriesEdit = { series, editedSeries: { ...series, ...changes }, changes, fromDate, timeZone, now };

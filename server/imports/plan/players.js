@@ -69,7 +69,7 @@ export function matchPlayers(rows, { players, erasures }) {
 
   return mapValidRows(rows, (row) => {
     const matches = playersByKey.get(toPlayerKey(row));
-    // An old file must not undo an erasure. A player who returns is added by hand, and then matches.
+    // An old file must not undo an erasure. A player who returns is added manually, and then matches.
     if (!matches && erasures.hasPlayer(row)) {
       return addIssues(row, { errors: [{ code: 'PLAYER_ERASED' }] });
     }

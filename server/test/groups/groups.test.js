@@ -168,7 +168,7 @@ describe('closing a group', () => {
     expect(await listPlayerNames(osteopath)).toEqual([]);
   });
 
-  it('lets a coach archive the group that their access rests on', async () => {
+  it('lets a coach archive the group that their access depends on', async () => {
     const { coach, substitute, group } = await createFixtureWithContent();
     await getData(postMember(coach, group, substitute));
 

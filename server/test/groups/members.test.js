@@ -191,7 +191,7 @@ describe('removing a member', () => {
     ]);
   });
 
-  it('follows a change to the family role, for good', async () => {
+  it('follows a change to the family role, permanently', async () => {
     const { admin, osteopath } = await createGroupFixture(server);
 
     await getData(admin.client.patch(`/accounts/${osteopath.id}`, { role: 'family' }));

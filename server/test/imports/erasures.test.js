@@ -48,7 +48,7 @@ describe('the row of an erased player', () => {
     expect(await listPlayers(admin)).toEqual([]);
   });
 
-  it('is read again once an admin has added the player by hand', async () => {
+  it('is read again once an admin has added the player manually', async () => {
     const { admin, row } = await createErasedPlayerFixture();
     const { first_name, last_name, birth_date } = row;
     await getData(admin.client.post('/players', { first_name, last_name, birth_date }));

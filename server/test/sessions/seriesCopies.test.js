@@ -153,7 +153,7 @@ describe('duplicates', () => {
     expect(result).toEqual({ series_ids: [], session_count: 0, skipped_count: 1 });
   });
 
-  it('do not come from a class that was planned again by hand', async () => {
+  it('do not come from a class that was planned again manually', async () => {
     const club = await createCopyFixture();
     await createSeries(club, { ...COPY_DATES, title: 'u12 compétition' });
 

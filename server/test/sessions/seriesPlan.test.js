@@ -77,7 +77,7 @@ describe('planSeriesEdit', () => {
     expect(plan.addedEarlierSessions).toMatchObject([{ series_date: '2027-03-24', court: '3' }]);
   });
 
-  it('does not restore a session that was deleted by hand', () => {
+  it('does not restore a session that was deleted manually', () => {
     const plan = planEdit({
       sessions: planSessions(SERIES, timeZone).slice(1),
       changes: { end_date: '2027-04-07' },
@@ -86,7 +86,7 @@ describe('planSeriesEdit', () => {
     expect(listDates(plan.addedFollowingSessions)).toEqual(['2027-04-07']);
   });
 
-  it('does not restore a session that was cancelled by hand', () => {
+  it('does not restore a session that was cancelled manually', () => {
     const [session] = planSessions(SERIES, timeZone);
     const cancelled_at = new Date('2027-03-15T08:00:00Z');
 
@@ -95,7 +95,7 @@ describe('planSeriesEdit', () => {
     expect(plan.keptSessions).toMatchObject([{ cancelled_at }]);
   });
 
-  it('keeps a session that was restored by hand on a skipped date', () => {
+  it('keeps a session that was restored manually on a skipped date', () => {
     const plan = planEdit({
       series: SERIES_WITH_HOLIDAY,
       sessions: planSessions(SERIES, timeZone),
