@@ -52,6 +52,10 @@ function findResource(resources, name) {
   return resources.find((resource) => resource.$.name === name);
 }
 
+it('turns off the Reanimated flag that hides a sheet after a pause', () => {
+  expect(packageJson.reanimated.staticFeatureFlags.FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS).toBe(false);
+});
+
 it('has the same bundle id on both platforms', () => {
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
     'app.tamis.mobile',
