@@ -10,11 +10,14 @@ export const navigationRef = createNavigationContainerRef();
 export const Stack = createNativeStackNavigator();
 export const Tab = createBottomTabNavigator();
 
-/**
- * `Screen` draws every header. Once the camera has set its orientation, Android no longer applies that of
- * app.json to a screen that names none.
- */
-export const STACK_SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait_up' };
+export const STACK_SCREEN_OPTIONS = {
+  // `Screen` draws every header.
+  headerShown: false,
+  // Once the camera has set its orientation, Android no longer applies that of app.json to other screens.
+  orientation: 'portrait_up',
+  // iOS 26's swipe from anywhere yields only to scroll views, not to a zoomed photo, a chart or a waveform.
+  fullScreenGestureEnabled: false,
+};
 
 export function useTabScreenOptions() {
   const { colors } = useTheme();
