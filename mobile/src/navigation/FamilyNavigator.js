@@ -4,7 +4,6 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { AbsenceRangeScreen } from '../screens/family/AbsenceRangeScreen';
-import { ContactsScreen } from '../screens/family/ContactsScreen';
 import { ProfileScreen } from '../screens/family/ProfileScreen';
 import { ProgressScreen } from '../screens/family/ProgressScreen';
 import { ScheduleScreen } from '../screens/family/ScheduleScreen';
@@ -50,7 +49,6 @@ export function FamilyNavigator() {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="FamilyTabs" component={FamilyTabs} />
       <Stack.Screen name="AbsenceRange" component={AbsenceRangeScreen} />
-      <Stack.Screen name="Contacts" component={ContactsScreen} />
       <Stack.Screen name="TypicalWeek" component={TypicalWeekScreen} />
       {commonScreens}
     </Stack.Navigator>

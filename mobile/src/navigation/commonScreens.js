@@ -7,6 +7,7 @@ import { FileViewerScreen } from '../screens/common/FileViewerScreen';
 import { GroupScreen } from '../screens/common/GroupScreen';
 import { InboxScreen } from '../screens/common/InboxScreen';
 import { ShareScreen } from '../screens/common/ShareScreen';
+import { ContactsScreen } from '../screens/family/ContactsScreen';
 import { ReviewScreen } from '../screens/reviews/ReviewScreen';
 import { analysisScreens } from './analysisScreens';
 import { announcementScreens } from './announcementScreens';
@@ -27,6 +28,7 @@ export const commonScreens = (
     <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="Contacts" component={ContactsScreen} />
     <Stack.Screen name="DeletedSession" component={DeletedSessionScreen} />
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
     <Stack.Screen name="Group" component={GroupScreen} />

@@ -138,6 +138,17 @@ describe('staff', () => {
     expect(screen.getByText('Visible to Claire Martin')).toBeOnTheScreen();
   });
 
+  it('choose a club coach for their own child, if there is nobody to write to', async () => {
+    mockData('GET /threads/recipients', []);
+    mockData(`GET /players/${player.id}`, player);
+    await renderApp({ account: { ...coach, players: [player] } });
+    navigateTo('ThreadRecipients', { playerId: player.id });
+
+    await pressText('Choose the club coach');
+
+    expect(await screen.findByLabelText('Club coach')).toBeOnTheScreen();
+  });
+
   it.each([
     ['a member', 1, coach],
     ['an admin outside it', 0, buildAccount({ role: 'admin' })],
