@@ -13,6 +13,7 @@ import { FamilyMessagesScreen } from '../screens/messages/FamilyMessagesScreen';
 import { commonScreens } from './commonScreens';
 import { useMessagesTabOptions } from './messageScreens';
 import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions } from './navigators';
+import { extendStackRouter } from './stackRouter';
 
 function FamilyTabs() {
   const { t } = useTranslation('tabs');
@@ -46,7 +47,7 @@ function FamilyTabs() {
 
 export function FamilyNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} UNSTABLE_router={extendStackRouter}>
       <Stack.Screen name="FamilyTabs" component={FamilyTabs} />
       <Stack.Screen name="AbsenceRange" component={AbsenceRangeScreen} />
       <Stack.Screen name="TypicalWeek" component={TypicalWeekScreen} />

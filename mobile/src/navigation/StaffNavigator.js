@@ -26,6 +26,7 @@ import { createTabOptions, Stack, STACK_SCREEN_OPTIONS, Tab, useTabScreenOptions
 import { overviewScreens } from './overviewScreens';
 import { coachPlanningScreens, managerPlanningScreens } from './planningScreens';
 import { reviewScreens } from './reviewScreens';
+import { extendStackRouter } from './stackRouter';
 import { coachTournamentScreens, managerTournamentScreens } from './tournamentScreens';
 
 function useIsAdmin() {
@@ -71,7 +72,7 @@ export function StaffNavigator() {
   const isAdmin = useIsAdmin();
   const isManager = MANAGER_ROLES.includes(useAccount().role);
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} UNSTABLE_router={extendStackRouter}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
       {/* With getId, a notification about another session leaves the open roster and its marks alone. */}
       <Stack.Screen name="Roster" component={RosterScreen} getId={({ params }) => params.sessionId} />

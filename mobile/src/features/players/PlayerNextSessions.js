@@ -59,7 +59,7 @@ export function NextSessionRow({ session, playerId }) {
   const account = useAccount();
   const badge = renderBadge(session, playerId);
   const canOpenRoster = COACHING_ROLES.includes(account.role) && session.org_id === account.org_id;
-  const openRoster = () => navigation.navigate('Roster', { sessionId: session.id }, { pop: true });
+  const openRoster = () => navigation.navigate('Roster', { sessionId: session.id });
 
   return (
     <ListRow

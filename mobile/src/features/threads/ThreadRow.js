@@ -27,7 +27,7 @@ export function ThreadRow({ thread, now }) {
   useHistoryPrefetch(thread);
 
   return (
-    <Touchable style={styles.row} onPress={() => navigation.navigate('Thread', { threadId }, { pop: true })}>
+    <Touchable style={styles.row} onPress={() => navigation.navigate('Thread', { threadId })}>
       <ThreadAvatar thread={thread} />
       <View style={styles.texts}>
         <View style={!isLargeText && styles.titleLine}>

@@ -83,6 +83,6 @@ export function getThreadParams(address) {
 export function useShowDirectThread() {
   const navigation = useNavigation();
   return function showDirectThread(address) {
-    navigation.navigate('Thread', getThreadParams(address), { pop: true });
+    navigation.navigate('Thread', getThreadParams(address));
   };
 }
