@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { Highlight } from './Highlight';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,7 +48,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={[styles.segment, hasEqualWidths && styles.equalWidth, hasTwoRows && styles.inTwoRows]}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <Highlight style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="captionStrong"
                 tone={isSelected ? 'default' : 'secondary'}
@@ -56,7 +57,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               >
                 {option.label}
               </Text>
-            </View>
+            </Highlight>
           </Touchable>
         );
       })}

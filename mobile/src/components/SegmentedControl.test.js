@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { SegmentedControl } from './SegmentedControl';
 
 const OPTIONS = ['Résultats', 'Remarques', 'Objectifs', 'Bilans'].map((label) => ({ value: label, label }));
@@ -19,4 +19,14 @@ it('wraps its segments with large text', () => {
   renderControl({ width: 360, fontScale: 1.5 });
 
   expect(screen.getByLabelText('Views')).toHaveStyle({ flexWrap: 'wrap' });
+});
+
+it('keeps a native view for an unselected thumb, so that Android keeps its radius', () => {
+  renderControl({ width: 390, fontScale: 1 });
+
+  const thumb = screen
+    .getByRole('tab', { name: 'Objectifs' })
+    .find(({ type, props }) => type === 'View' && StyleSheet.flatten(props.style).borderRadius > 0);
+
+  expect(thumb).toHaveProp('collapsable', false);
 });

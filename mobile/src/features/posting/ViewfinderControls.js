@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Highlight } from '../../components/Highlight';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -47,11 +48,11 @@ export function ViewfinderControls({
             style={styles.kind}
             onPress={() => onKindChange(value)}
           >
-            <View style={[styles.pill, value === kind && styles.selectedPill]}>
+            <Highlight style={[styles.pill, value === kind && styles.selectedPill]}>
               <Text variant="label" tone={value === kind ? 'onAccent' : 'onHero'}>
                 {t(`media:kinds.${getPostKind(value)}`)}
               </Text>
-            </View>
+            </Highlight>
           </Touchable>
         ))}
       </View>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { DateBlock } from '../../components/DateBlock';
+import { Highlight } from '../../components/Highlight';
 import { IconButton } from '../../components/IconButton';
 import { MaxFontScaleContext, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -108,10 +109,10 @@ function DayButton({ date, isSelected, isToday, sessionCount, onPress }) {
       style={styles.dayButton}
       onPress={onPress}
     >
-      <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+      <Highlight style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
         <DateBlock date={date} {...getDateTones(isSelected, isToday)} />
         <View style={[styles.dot, isSelected && styles.selectedDot, sessionCount === 0 && styles.hidden]} />
-      </View>
+      </Highlight>
     </Touchable>
   );
 }
