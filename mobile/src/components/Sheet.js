@@ -62,20 +62,27 @@ function PresentedSheet({
     onClose();
   }
 
+  // A closing sheet still shows its controls, on which a double tap would act twice.
+  function isClosing() {
+    return !isPresentedRef.current;
+  }
+
   const dialog = (
-    <View
-      role="dialog"
-      aria-label={title}
-      // A flattened view receives no escape gesture. On Android, its label would replace its texts.
-      collapsable={Platform.OS !== 'ios'}
-      style={isFullHeight && styles.fill}
-      onAccessibilityEscape={onClose}
-    >
-      <SheetHeader title={title} subtitle={subtitle} accessory={accessory} onClose={onClose} />
+    <View testID="sheet" style={isFullHeight && styles.fill} onStartShouldSetResponderCapture={isClosing}>
       <View
-        style={isFullHeight ? styles.fill : [styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        role="dialog"
+        aria-label={title}
+        // A flattened view receives no escape gesture. On Android, its label would replace its texts.
+        collapsable={Platform.OS !== 'ios'}
+        style={isFullHeight && styles.fill}
+        onAccessibilityEscape={onClose}
       >
-        {children}
+        <SheetHeader title={title} subtitle={subtitle} accessory={accessory} onClose={onClose} />
+        <View
+          style={isFullHeight ? styles.fill : [styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {children}
+        </View>
       </View>
     </View>
   );

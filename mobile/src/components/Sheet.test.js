@@ -22,6 +22,18 @@ it('disappears when isOpen becomes false', () => {
   expect(screen.queryByText('Match play')).toBeNull();
 });
 
+it.each([
+  ['passes touches to its controls while it is open', true, false],
+  ['captures touches while it is closing', false, true],
+])('%s', (_title, isOpen, expectedCapture) => {
+  render(<Sheet isOpen title="Match play" />);
+  const { onStartShouldSetResponderCapture } = screen.getByTestId('sheet').props;
+
+  screen.rerender(<Sheet isOpen={isOpen} title="Match play" />);
+
+  expect(onStartShouldSetResponderCapture()).toBe(expectedCapture);
+});
+
 it('consumes the Android back button to close', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
