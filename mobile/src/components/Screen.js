@@ -9,7 +9,7 @@ import { ScreenBannersContext } from './ScreenBannersContext';
 import { ScreenHeader } from './ScreenHeader';
 import { StickyFooter } from './StickyFooter';
 import { MaxFontScaleContext } from './Text';
-import { setToastBottomOffset } from './toast';
+import { setToastOffsets } from './toast';
 import { useRefreshControl } from './useRefreshControl';
 import { SetRetryCountContext } from './useScreenRetry';
 
@@ -41,8 +41,9 @@ export function Screen({
   const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const footerHeight = footer ? measuredFooterHeight : 0;
-  const toastBottomOffset = (tabBarHeight ?? 0) + footerHeight;
-  useFocusEffect(useCallback(() => setToastBottomOffset(toastBottomOffset), [toastBottomOffset]));
+  useFocusEffect(
+    useCallback(() => setToastOffsets({ tabBarHeight, footerHeight }), [footerHeight, tabBarHeight]),
+  );
 
   const safeAreaStyle = {
     paddingTop: insets.top,

@@ -16,11 +16,17 @@ const DURATION_WITH_ACTION_MS = 8000;
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast, bottomOffset } = useToastStore();
-  const bottom = Math.max(bottomOffset, insets.bottom);
+  const { toast, tabBarHeight, footerHeight } = useToastStore();
+  const bottom = Math.max(tabBarHeight + footerHeight, insets.bottom);
+  // The keyboard covers the tab bar and the bottom inset, but lifts the footer.
+  const coveredHeight = Math.max(tabBarHeight, insets.bottom);
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.host, { bottom }]}>
+    <KeyboardStickyView
+      testID="toast-host"
+      offset={{ opened: coveredHeight }}
+      style={[styles.host, { bottom }]}
+    >
       <LiveRegion>{toast && <Toast toast={toast} />}</LiveRegion>
     </KeyboardStickyView>
   );

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { hideToast, showToast } from './toast';
+import { StyleSheet } from 'react-native';
+import { hideToast, setToastOffsets, showToast } from './toast';
 import { ToastHost } from './ToastHost';
 
 beforeEach(() => {
@@ -32,4 +33,15 @@ it('runs the action of a toast', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onAction).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['a footer, which rises with it', { footerHeight: 80 }, 80],
+  ['a tab bar, which it covers', { tabBarHeight: 54, footerHeight: 0 }, 0],
+])('clears the keyboard on a screen with %s', (_title, offsets, expectedDistance) => {
+  act(() => setToastOffsets(offsets));
+
+  const { style, offset } = screen.getByTestId('toast-host').props;
+
+  expect(StyleSheet.flatten(style).bottom - offset.opened).toBe(expectedDistance);
 });

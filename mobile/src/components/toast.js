@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { getErrorMessage } from '../utils/errors';
 
-/** `bottomOffset` is the height of the focused screen's tab bar and footer. */
-export const useToastStore = create(() => ({ toast: null, bottomOffset: 0 }));
+/** `tabBarHeight` and `footerHeight` are those of the focused screen. */
+export const useToastStore = create(() => ({ toast: null, tabBarHeight: 0, footerHeight: 0 }));
 
 /** Confirms an action for a few seconds, replacing the visible toast. */
 export function showToast({ message, actionLabel, onAction }) {
@@ -29,6 +29,6 @@ export function hideToast() {
   useToastStore.setState({ toast: null });
 }
 
-export function setToastBottomOffset(bottomOffset) {
-  useToastStore.setState({ bottomOffset });
+export function setToastOffsets({ tabBarHeight = 0, footerHeight }) {
+  useToastStore.setState({ tabBarHeight, footerHeight });
 }
