@@ -31,8 +31,11 @@ export function PostHeader({ post, isPlayerShown, onDeleted }) {
         subtitle: role ? `${role} · ${time}` : time,
       };
 
+  // The key keeps an open sheet from passing to another post when the row is recycled.
+  const actionsButton = <PostActionsButton key={post.id} post={post} onDeleted={onDeleted} />;
+
   return (
-    <ListRow action={<PostActionsButton post={post} onDeleted={onDeleted} />} {...identityProps}>
+    <ListRow action={actionsButton} {...identityProps}>
       {post.group && <IconLabel icon={UsersRound} label={post.group.name} tone="link" />}
       <OrganisationLabel record={post} />
     </ListRow>

@@ -64,6 +64,17 @@ describe('the feed', () => {
     expect(await screen.findByText('Nothing posted yet')).toBeOnTheScreen();
   });
 
+  it('closes the actions of a deleted post when its row passes to another post', async () => {
+    const { realtime } = await renderMediaTab(family);
+    await pressLabel('Post actions');
+    mockPosts([buildCoachPost({ caption: 'Backhand' })]);
+
+    act(() => realtime.emitEvent('post.changed', { post_id: photo.id, player_id: lea.id }));
+
+    await screen.findByText('Backhand');
+    expect(screen.queryByText('Delete photo')).not.toBeOnTheScreen();
+  });
+
   it('offers the family no action on a voice note', async () => {
     mockPosts([voiceNote]);
 
