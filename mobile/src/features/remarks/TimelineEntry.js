@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '../../components/Text';
@@ -8,7 +9,6 @@ const MARKER_SIZE = 14;
 /** An item of an ungrouped QueryList: `children` under a dated marker, joined to the next one by dots. */
 export function TimelineEntry({ title, isFirst, isLast, children }) {
   const styles = useStyles();
-  const { colors } = useTheme();
 
   return (
     <View>
@@ -19,25 +19,39 @@ export function TimelineEntry({ title, isFirst, isLast, children }) {
         </Text>
       </View>
       <View style={styles.content}>
-        {!isLast && (
-          <View aria-hidden style={styles.connector}>
-            <Svg width="100%" height="100%">
-              <Line
-                x1="50%"
-                x2="50%"
-                y1={4}
-                y2="100%"
-                stroke={colors.textSecondary}
-                strokeOpacity={0.5}
-                strokeWidth={2}
-                strokeLinecap="round"
-                strokeDasharray="0.1 6"
-              />
-            </Svg>
-          </View>
-        )}
+        {!isLast && <Connector />}
         {children}
       </View>
+    </View>
+  );
+}
+
+// Measured, because react-native-svg keeps a path in percentages at its first size when a row is recycled.
+function Connector() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [height, setHeight] = useState(0);
+
+  return (
+    <View
+      aria-hidden
+      testID="timeline-connector"
+      style={styles.connector}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <Svg width={MARKER_SIZE} height={height}>
+        <Line
+          x1={MARKER_SIZE / 2}
+          x2={MARKER_SIZE / 2}
+          y1={4}
+          y2={height}
+          stroke={colors.textSecondary}
+          strokeOpacity={0.5}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeDasharray="0.1 6"
+        />
+      </Svg>
     </View>
   );
 }
