@@ -72,5 +72,10 @@ export const PHONE_RULES = {
         'JSXOpeningElement:not(:has(JSXAttribute[name.name="collapsable"])) > JSXAttribute[name.name="aria-live"]',
       message: 'aria-live has no effect on a flattened View or on a Text: use LiveRegion.',
     },
+    {
+      selector:
+        'JSXOpeningElement:not(:has(JSXAttribute[name.name="accessible"])) > JSXAttribute[name.name="role"][value.value="img"]',
+      message: 'A flattened View loses its role and aria-label: add accessible.',
+    },
   ],
 };

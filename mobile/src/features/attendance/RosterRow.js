@@ -51,7 +51,7 @@ function RosterRowContent({ player, status, isReadOnly, onToggle, onOpen }) {
           {isNarrowScreen && badge && <View style={styles.badgeLine}>{badge}</View>}
         </View>
         {isPending && (
-          <View role="img" aria-label={t('roster.pending')}>
+          <View accessible role="img" aria-label={t('roster.pending')}>
             <CloudUpload size={18} color={colors.warning} />
           </View>
         )}
