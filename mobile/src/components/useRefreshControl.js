@@ -1,13 +1,18 @@
+import { NavigationContext } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { RefreshControl } from 'react-native';
 import { useTheme } from '../theme';
 
 /** Returns a `refreshControl` element that spins until `onRefresh()` settles, or undefined without `onRefresh`. */
 export function useRefreshControl(onRefresh) {
   const { colors } = useTheme();
+  const navigation = useContext(NavigationContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+  // iOS freezes a spinner whose screen leaves the window, and shows it frozen on return.
+  useEffect(() => navigation?.addListener('blur', () => setIsRefreshing(false)), [navigation]);
 
   async function handleRefresh() {
     setIsRefreshing(true);
