@@ -3,7 +3,7 @@ import { UniqueConstraintError } from 'sequelize';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { HttpError, requireRecord } from '../utils/errors.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { IS_FORMER_FAMILY, matchSearch, paginateBy } from './fragments.js';
 
 const SELECT_ACCOUNTS = sql`
@@ -28,18 +28,10 @@ const SELECT_ACCOUNTS = sql`
   JOIN account_emails ON account_id = account.id
 `;
 
-function omitSortKey({ search_name, ...account }) {
-  return account;
-}
-
-function createAccountPage(rows, limit) {
-  const { data, meta } = createPage(rows, limit, (account) => [account.search_name, account.id]);
-  return { data: data.map(omitSortKey), meta };
-}
-
 export async function getAccount(context, accountId) {
-  const account = await findRow(context, sql`${SELECT_ACCOUNTS} WHERE account.id = ${accountId}`);
-  return omitSortKey(requireRecord(account, `Account ${accountId}`));
+  const row = await findRow(context, sql`${SELECT_ACCOUNTS} WHERE account.id = ${accountId}`);
+  const { search_name, ...account } = requireRecord(row, `Account ${accountId}`);
+  return account;
 }
 
 /** Returns the account after locking it, so that its address and status hold until the commit. */
@@ -67,7 +59,7 @@ export async function listAccounts(context, filters) {
       ${paginateBy(sql`search_name`, sql`account.id`, page)}
     `,
   );
-  return createAccountPage(rows, page.limit);
+  return createPageByName(rows, page.limit);
 }
 
 /** Returns the role, links, assignments and groups that determine the caller's access to players. */
@@ -108,7 +100,7 @@ export async function listStaff(context, roles, { search, ...page }) {
       ${paginateBy(sql`search_name`, sql`id`, page)}
     `,
   );
-  return createAccountPage(rows, page.limit);
+  return createPageByName(rows, page.limit);
 }
 
 function listActiveAccounts(context, orgIds, roles) {

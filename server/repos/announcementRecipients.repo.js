@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { paginateBy } from './fragments.js';
 
 /** `staffIds` are those of `accountIds` that are addressed as staff. */
@@ -49,8 +49,7 @@ export async function listRecipients(context, announcementId, { is_read, ...page
       ${paginateBy(sql`search_name COLLATE "C"`, sql`id`, page)}
     `,
   );
-  const { data, meta } = createPage(rows, page.limit, (recipient) => [recipient.search_name, recipient.id]);
-  return { data: data.map(({ search_name, ...recipient }) => recipient), meta };
+  return createPageByName(rows, page.limit);
 }
 
 export async function saveReadReceipt(context, announcementId) {

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { matchLinkedPlayer, paginateBy } from './fragments.js';
 
 // The distinct (session_id, player_id) pairs of `rows`, as a table to join.
@@ -26,7 +26,7 @@ export async function listAttendance(context, { session_id, ...page }) {
       ${paginateBy(sql`search_name`, sql`attendance.player_id`, page)}
     `,
   );
-  return createPage(rows, page.limit, (row) => [row.search_name, row.player_id]);
+  return createPageByName(rows, page.limit, (row) => [row.search_name, row.player_id]);
 }
 
 /** Locks and returns the rows that `updates` target and that the caller may write. */

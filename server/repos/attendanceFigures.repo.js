@@ -6,7 +6,7 @@ import {
 } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPage, createPageByName } from '../utils/pagination.js';
 import { paginateBy, paginateByColumns, selectArchivedPlayerIds } from './fragments.js';
 
 // Each `period` is a result of `getPeriod` in organisations.service.js.
@@ -168,7 +168,11 @@ export async function listPlayerAttendance(context, period, { class_id, has_repe
     `,
   );
   const players = rows.map(addAttendanceRate);
-  return createPage(players, page.limit, (player) => [-player.missed_count, player.search_name, player.id]);
+  return createPageByName(players, page.limit, (player) => [
+    -player.missed_count,
+    player.search_name,
+    player.id,
+  ]);
 }
 
 export async function listUnmarkedSessions(context, period, page) {

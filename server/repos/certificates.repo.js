@@ -1,7 +1,7 @@
 import { addDays, MEDICAL_EXPIRY_NOTICE_DAYS } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { paginateByColumns } from './fragments.js';
 import { selectCurrentCertificate } from './medical.repo.js';
 
@@ -33,7 +33,7 @@ export async function listDueCertificates(context, todayDate, page) {
       ${paginateByColumns([sql`status`, sql`search_name`, sql`id`], page)}
     `,
   );
-  return createPage(rows, page.limit, (player) => [player.status, player.search_name, player.id]);
+  return createPageByName(rows, page.limit, (player) => [player.status, player.search_name, player.id]);
 }
 
 /** Returns `player_count`, and the number of those players in each status but `valid`. */

@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { matchLinkedPlayer, paginateBy } from './fragments.js';
 
 const GROUP_COLUMNS = sql`
-  id, player_id, org_id, name, search_name, archived_at,
+  id, player_id, org_id, name, archived_at,
   (SELECT name FROM organisations WHERE id = sharing_groups.org_id) AS organisation_name,
   (
     SELECT json_build_object('id', id, 'first_name', first_name, 'last_name', last_name, 'photo_key', photo_key)
@@ -53,7 +53,7 @@ export async function listGroups(context, { player_id, session_id, member_id, in
   const rows = await runQuery(
     context,
     sql`
-      SELECT ${GROUP_COLUMNS}
+      SELECT ${GROUP_COLUMNS}, search_name
       FROM sharing_groups
       WHERE ${matchScope(context.account, player_id)}
       ${includeIf(!include_archived, sql`AND archived_at IS NULL`)}
@@ -65,7 +65,7 @@ export async function listGroups(context, { player_id, session_id, member_id, in
       ${paginateBy(sql`search_name`, sql`id`, page)}
     `,
   );
-  return createPage(rows, page.limit, (group) => [group.search_name, group.id]);
+  return createPageByName(rows, page.limit);
 }
 
 export async function insertGroup({ account, models, transaction }, fields) {

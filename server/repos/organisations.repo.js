@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { IS_FORMER_FAMILY, matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js';
 
 export function findOrganisation({ models, transaction }, organisationId) {
@@ -30,8 +30,7 @@ export async function listClubs(context, { search, ...page }) {
       ${paginateBy(sql`search_name`, sql`id`, page)}
     `,
   );
-  const { data, meta } = createPage(rows, page.limit, (club) => [club.search_name, club.id]);
-  return { data: data.map(({ search_name, ...club }) => club), meta };
+  return createPageByName(rows, page.limit);
 }
 
 export function getSetupProgress(context) {

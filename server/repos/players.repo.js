@@ -2,13 +2,13 @@ import { ADMIN_ROLES, getAttendanceRate, MANAGER_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
 import { requireRecord } from '../utils/errors.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { selectAttendanceCounts } from './attendanceFigures.repo.js';
 import { matchAssignedPlayer, matchSearch, paginateBy, WEEKDAY_ORDER } from './fragments.js';
 import { selectCurrentRanking } from './rankings.repo.js';
 
 const PLAYER_COLUMNS = sql`
-  player.id, player.org_id, first_name, last_name, player.search_name, emergency_name, emergency_phone,
+  player.id, player.org_id, first_name, last_name, emergency_name, emergency_phone,
   photo_key, media_consent, archived_at, profile.player_id IS NOT NULL AS has_full_record, birth_date,
   club_coach_id, typical_week,
   (SELECT name FROM organisations WHERE id = player.org_id) AS organisation_name,
@@ -135,14 +135,14 @@ export async function listPlayers(context, filters) {
   const rows = await runQuery(
     context,
     sql`
-      SELECT ${PLAYER_COLUMNS}
+      SELECT ${PLAYER_COLUMNS}, player.search_name
         ${includeIf(ADMIN_ROLES.includes(context.account.role), sql`, ${HAS_FAMILY} AS has_family`)}
       FROM (${selectPlayerPage(context.account, filters)}) AS player
       LEFT JOIN player_profiles AS profile ON profile.player_id = player.id
       ORDER BY player.search_name, player.id
     `,
   );
-  return createPage(rows, filters.limit, (player) => [player.search_name, player.id]);
+  return createPageByName(rows, filters.limit);
 }
 
 function requirePlayers(players, playerIds) {

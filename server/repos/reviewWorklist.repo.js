@@ -1,7 +1,7 @@
 import { MANAGER_ROLES } from '@tamis/domain';
 import sql from 'sql-template-tag';
 import { findRow, includeIf, runQuery } from '../database/query.js';
-import { createPage } from '../utils/pagination.js';
+import { createPageByName } from '../utils/pagination.js';
 import { matchAssignedPlayer, matchSearch, paginateBy, selectArchivedPlayerIds } from './fragments.js';
 
 // The worklist has one entry for each player whose review of a quarter the caller may write.
@@ -42,7 +42,7 @@ export async function listWorklist(context, { quarter, is_assigned, status, sear
       ${paginateBy(sql`player_search_name`, sql`player_id`, page)}
     `,
   );
-  return createPage(rows, page.limit, (player) => [player.search_name, player.id]);
+  return createPageByName(rows, page.limit);
 }
 
 export function countWorklist(context, filters) {

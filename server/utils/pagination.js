@@ -15,3 +15,9 @@ export function createPage(rows, limit, getSortKey) {
   const nextCursor = rows.length > limit ? encodeCursor(getSortKey(data.at(-1))) : null;
   return { data, meta: { next_cursor: nextCursor } };
 }
+
+/** As `createPage`, for rows that are sorted by `search_name`. The response leaves that column out. */
+export function createPageByName(rows, limit, getSortKey = (row) => [row.search_name, row.id]) {
+  const { data, meta } = createPage(rows, limit, getSortKey);
+  return { data: data.map(({ search_name, ...row }) => row), meta };
+}

@@ -176,7 +176,6 @@ describe('certificates', () => {
         organisation_name: 'TC des Tilleuls',
         first_name: 'Léa',
         last_name: 'Martin',
-        search_name: 'lea martin',
         photo_key: null,
         status: 'expired',
         valid_until: '2025-01-31',

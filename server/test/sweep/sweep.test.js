@@ -98,6 +98,10 @@ describe.each(ROUTES.map((route) => [route.name, route]))('%s', (_name, route) =
     expect(listSuccessMediaTypes(route)).toContain(sweep.exampleResult.response.mediaType);
   });
 
+  it('returns no internal sort column', () => {
+    expect(sweep.exampleResult.response.text).not.toMatch(/search_name|sort_key/);
+  });
+
   it('refuses wrong callers, foreign ids and invalid input', () => {
     const unexpectedResults = sweep.variantResults.filter((result) => !isExpectedResponse(result));
 
