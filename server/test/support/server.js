@@ -73,8 +73,8 @@ function setUpWorkerServer() {
     Object.assign(server, workerServer);
     dependencyCount = await countSchemaDependencies(server);
   });
-  afterAll(async () => {
-    await resetServer(server);
+  test.afterAll(async ({ workerServer }) => {
+    await resetServer(workerServer);
     if ((await countSchemaDependencies(server)) !== dependencyCount) {
       throw new Error('These tests changed the migrated schema; call setUpServer({ isDedicated: true })');
     }
