@@ -126,6 +126,15 @@ describe('Android', () => {
     ]);
   });
 
+  it('wraps text by glyph advances, as React Native measures it', () => {
+    const styles = android.styles.resources.style;
+    const theme = findResource(styles, 'AppTheme');
+    const textViewStyle = findResource(styles, 'AppTextView');
+
+    expect(findResource(theme.item, 'android:textViewStyle')._).toBe('@style/AppTextView');
+    expect(findResource(textViewStyle.item, 'android:useBoundsForWidth')._).toBe('false');
+  });
+
   it('gives its theme an accent colour', () => {
     const theme = findResource(android.styles.resources.style, 'AppTheme');
 
