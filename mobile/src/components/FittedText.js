@@ -7,6 +7,9 @@ const MIN_SCALED_FONT_SIZE = 11;
 // About ten letters. A narrower word fits any line, which then needs no measuring.
 const MIN_LONG_WORD_WIDTH_EM = 6;
 
+// U+200B is the zero-width space that `formatEmail` inserts.
+const LINE_BREAK_PATTERN = /[ \n\u200B/-]/;
+
 /** Approximates the advance widths of Inter's bold weights. The regular weight is 5% narrower. */
 function getCharacterWidthEm(character) {
   if (/[fijlrtI'’.,]/.test(character)) return 0.35;
@@ -20,7 +23,7 @@ function getWordWidthEm(word) {
 
 function listWords(children) {
   return Children.toArray(children).flatMap((child) =>
-    isValidElement(child) ? listWords(child.props.children) : String(child).split(/[ \n/-]/),
+    isValidElement(child) ? listWords(child.props.children) : String(child).split(LINE_BREAK_PATTERN),
   );
 }
 

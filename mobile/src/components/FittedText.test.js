@@ -77,8 +77,11 @@ it('shrinks for a long word in a nested span', () => {
   expect(screen.root).toHaveStyle({ fontSize: 13 });
 });
 
-it('keeps its size for a URL, which wraps at its slashes', () => {
-  renderText(<Text>https://example.org/echauffement</Text>);
+it.each([
+  ['a URL, which wraps at its slashes', 'https://example.org/echauffement'],
+  ['an e-mail address, which wraps at its zero-width space', 'thomas.martin\u200B@example.org'],
+])('keeps its size for %s', (_description, text) => {
+  renderText(<Text>{text}</Text>);
 
   setLayout(220);
 
