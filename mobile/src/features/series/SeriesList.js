@@ -15,6 +15,7 @@ export function SeriesList({ header, search, onSearch }) {
   const { t } = useTranslation('series');
   const navigation = useNavigation();
   const seriesQuery = useSeriesList(search);
+  const hasNoSeries = !search && seriesQuery.data?.length === 0;
 
   const emptyState = (
     <EmptyState
@@ -34,7 +35,7 @@ export function SeriesList({ header, search, onSearch }) {
       header={
         <>
           {header}
-          <SearchField label={t('list.search')} onSearch={onSearch} />
+          {!hasNoSeries && <SearchField label={t('list.search')} onSearch={onSearch} />}
           <TimeZoneBanner messageKey="series:fields.timeZone" />
         </>
       }

@@ -48,6 +48,14 @@ describe('class list', () => {
     expect(screen.getByText('École de tennis')).toBeOnTheScreen();
   });
 
+  it('has no search field without a class', async () => {
+    await renderPlanningScreen('Sessions');
+
+    await screen.findByText('No weekly classes yet');
+
+    expect(screen.queryByLabelText('Class, day or coach')).not.toBeOnTheScreen();
+  });
+
   it('leads from its empty state to a class that runs to the end of the school year', async () => {
     await renderPlanningScreen('Sessions');
 
