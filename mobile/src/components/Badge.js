@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
-  const { foreground, background } = useTheme().colors.tones[tone];
+export function Badge({ label, tone = 'neutral', icon: Icon, dotColor, style }) {
+  const { colors } = useTheme();
+  const { foreground, background } = colors.tones[tone];
 
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor: background }]}>
         {Icon && <Icon size={14} color={foreground} />}
+        {dotColor && (
+          <View style={[styles.dot, { backgroundColor: dotColor, borderColor: colors.borderStrong }]} />
+        )}
         <Text variant="badge" style={[styles.label, { color: foreground }]}>
           {label}
         </Text>
@@ -29,5 +33,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.control,
   },
+  dot: { width: 10, height: 10, borderWidth: StyleSheet.hairlineWidth, borderRadius: radii.pill },
   label: { flexShrink: 1 },
 });

@@ -17,6 +17,8 @@ const SHARED_COLORS = {
   shadow: '#0B122024',
   // Drawings over a video. Text on them is `backdrop`.
   shapes: { yellow: '#DFF24B', white: '#FFFFFF', red: '#FF5A5F', blue: '#4CC9FF' },
+  // The levels of young players, by `ranking`.
+  levels: { blanc: '#FFFFFF', violet: '#8B5CF6', rouge: '#EF4444', orange: '#F97316', vert: '#22C55E' },
 };
 
 const LIGHT_PALETTE = {

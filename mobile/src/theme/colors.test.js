@@ -1,3 +1,4 @@
+import { RANKINGS_BY_SERIES } from '@tamis/domain';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
@@ -62,4 +63,8 @@ describe.each([
   it('for every avatar', () => {
     expect(colors.avatars.filter(hasLowContrast)).toEqual([]);
   });
+});
+
+it('has a colour for each colour level', () => {
+  expect(Object.keys(LIGHT_COLORS.levels)).toEqual(RANKINGS_BY_SERIES.colours);
 });
