@@ -69,10 +69,10 @@ scene("specialist's home", async ({ launchApp, captureScreen, server, t }) => {
   await expect(page.getByText(t('errors:NOT_FOUND'))).toBeVisible();
   await captureScreen(page, 'group-removed');
 
-  const newcomer = await createActiveAccount(server, await createOrganisation(server), {
+  const newSpecialist = await createActiveAccount(server, await createOrganisation(server), {
     role: 'specialist',
   });
-  const newcomerPage = await launchApp(newcomer);
-  await expect(newcomerPage.getByText(t('players:empty.title'))).toBeVisible();
-  await captureScreen(newcomerPage, 'specialist-home-empty');
+  const newSpecialistPage = await launchApp(newSpecialist);
+  await expect(newSpecialistPage.getByText(t('players:empty.title'))).toBeVisible();
+  await captureScreen(newSpecialistPage, 'specialist-home-empty');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createPdfSample } from '@tamis/dev/testing/sampleFiles.js';
-import { createCareFixture } from '@tamis/server/test/support/medical.js';
+import { createMedicalFixture } from '@tamis/server/test/support/medical.js';
 import { chooseFiles } from '../support/files.js';
 import { test } from '../support/fixtures.js';
 
@@ -8,7 +8,7 @@ test('acceptance 5: a certificate naming only the osteopath is restricted for th
   launchApp,
   server,
 }) => {
-  const { coach, family, osteopath } = await createCareFixture(server);
+  const { coach, family, osteopath } = await createMedicalFixture(server);
   const { content } = await createPdfSample('Apte au tennis');
   const familyPage = await launchApp(family);
 

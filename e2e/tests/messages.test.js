@@ -90,7 +90,7 @@ test('a phone that is ten minutes fast catches up on the messages and deletions 
   launchApp,
 }) => {
   const { coach, family, thread } = await createThreadFixture(server);
-  const mistake = await sendText(coach, thread, 'Court 2');
+  const messageToDelete = await sendText(coach, thread, 'Court 2');
   const page = await launchApp(family);
   await page.clock.setSystemTime(dayjs().add(10, 'minute').toDate());
   await waitForJobs(server);
@@ -102,7 +102,7 @@ test('a phone that is ten minutes fast catches up on the messages and deletions 
 
   await goOffline(page);
   await Promise.all(sockets.map((socket) => socket.close()));
-  await deleteMessage(coach, mistake);
+  await deleteMessage(coach, messageToDelete);
   await sendText(coach, thread, 'Court 5');
   await goOnline(page);
 

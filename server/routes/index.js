@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import swaggerUi from 'swagger-ui-express';
-import { authenticate } from '../middlewares/authenticate.js';
+import { authenticateRequest } from '../middlewares/authenticateRequest.js';
 import { createOpenApiDocument } from '../utils/openApi.js';
 import { accountsRouter } from './accounts.routes.js';
 import { annotationsRouter } from './annotations.routes.js';
@@ -117,5 +117,5 @@ function addRoute({ method, path, handlers }) {
 router.get('/openapi.json', (_request, response) => response.json(openApiDocument));
 router.use('/docs', swaggerUi.serve, swaggerUi.setup(openApiDocument));
 publicRoutes.forEach(addRoute);
-router.use(authenticate);
+router.use(authenticateRequest);
 authenticatedRoutes.forEach(addRoute);

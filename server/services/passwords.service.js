@@ -11,7 +11,7 @@ import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { issueAccessToken } from './accessTokens.service.js';
 import { publishMemberChange } from './events.service.js';
 import { consumeLinkToken } from './linkTokens.service.js';
-import { countPasswordAttempt, countResetRequest, refundPasswordAttempt } from './rateLimits.service.js';
+import { countPasswordAttempt, countResetRequest, revertPasswordAttempt } from './rateLimits.service.js';
 
 function recordOwnAction(context, action, account) {
   return auditRepo.insertAuditEntries({ ...context, account }, action, [{ account_id: account.id }]);
@@ -62,7 +62,7 @@ export async function changePassword(ownerContext, { current_password, new_passw
   if (!(await verifyPassword(passwordHash, current_password))) {
     throw new HttpError(409, 'CURRENT_PASSWORD_INVALID', `current_password does not match account ${id}`);
   }
-  await refundPasswordAttempt(ownerContext, email);
+  await revertPasswordAttempt(ownerContext, email);
   await runInTransaction(ownerContext, async (context) => {
     await setPassword(context, id, new_password, context.account.access_token_id);
     await recordOwnAction(context, 'password_changed', context.account);

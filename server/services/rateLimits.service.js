@@ -65,7 +65,7 @@ export async function countPasswordAttempt(context, email) {
 }
 
 /** Takes back the count of an attempt whose password was correct. */
-export async function refundPasswordAttempt(context, email) {
+export async function revertPasswordAttempt(context, email) {
   await Promise.all(
     listPasswordQuotas(context, email).map(({ limiter, keyParts }) => limiter.reward(createKey(keyParts))),
   );

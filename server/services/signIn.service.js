@@ -4,7 +4,7 @@ import * as passwordsRepo from '../repos/passwords.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { hashPassword, verifyPassword } from '../utils/passwords.js';
 import { createSuspendedError, issueAccessToken } from './accessTokens.service.js';
-import { countPasswordAttempt, countPasswordFailure, refundPasswordAttempt } from './rateLimits.service.js';
+import { countPasswordAttempt, countPasswordFailure, revertPasswordAttempt } from './rateLimits.service.js';
 
 function createInvalidCredentialsError() {
   return new HttpError(401, 'INVALID_CREDENTIALS', 'Invalid credentials');
@@ -47,7 +47,7 @@ export async function signIn(context, { email, password, org_id }) {
   if (matches.length < candidates.length) {
     await countPasswordFailure(context, email);
   }
-  await refundPasswordAttempt(context, email);
+  await revertPasswordAttempt(context, email);
 
   const activeMatches = matches.filter((account) => account.status === 'active');
   if (activeMatches.length === 0) {

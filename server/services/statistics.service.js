@@ -23,13 +23,17 @@ export async function getStatistics(context, { player_id, season }) {
     season,
   });
   const periodCounts = season ? counts.filter((count) => count.season === season) : counts;
-  const sumAgainst = (level) => sumCounts(periodCounts.filter((count) => count.opponent_level === level));
+  const sumLevelCounts = (level) => sumCounts(periodCounts.filter((count) => count.opponent_level === level));
 
   return {
     ...sumCounts(periodCounts),
     recent_form,
     best_win,
-    against: { higher: sumAgainst('higher'), equal: sumAgainst('equal'), lower: sumAgainst('lower') },
+    against: {
+      higher: sumLevelCounts('higher'),
+      equal: sumLevelCounts('equal'),
+      lower: sumLevelCounts('lower'),
+    },
     seasons: listSeasonTotals(counts),
   };
 }

@@ -2,7 +2,7 @@ import { i18n } from '../i18n';
 
 const MAX_BADGE_COUNT = 99;
 
-export function clamp(value, min, max) {
+export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 

@@ -27,9 +27,9 @@ export function parseEmails(text) {
 }
 
 function listWarnings(first, second) {
-  const hasSpareEmail = first.emails.length + second.emails.length > 1;
+  const hasMultipleEmails = first.emails.length + second.emails.length > 1;
   const warnings = [first, second]
-    .filter(({ name, emails }) => name && emails.length === 0 && !hasSpareEmail)
+    .filter(({ name, emails }) => name && emails.length === 0 && !hasMultipleEmails)
     .map(({ name, field }) => ({ code: 'EMAIL_MISSING', field, value: name }));
   const sharedEmail = second.emails.find((email) => first.emails.includes(email));
   if (sharedEmail && first.name && second.name && first.name !== second.name) {

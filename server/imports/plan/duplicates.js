@@ -12,15 +12,15 @@ function listValues(rows, field) {
 function mergeRows(rows) {
   const emails = new Set(rows.flatMap((row) => row.guardians.map((guardian) => guardian.email)));
   // Unless one row names every guardian, the rows may be two children, or a name pasted over another.
-  const fullestRow = rows.find((row) => row.guardians.length === emails.size);
-  if (!fullestRow || SINGLE_VALUE_FIELDS.some((field) => listValues(rows, field).length > 1)) {
+  const rowWithAllGuardians = rows.find((row) => row.guardians.length === emails.size);
+  if (!rowWithAllGuardians || SINGLE_VALUE_FIELDS.some((field) => listValues(rows, field).length > 1)) {
     return null;
   }
   return {
     ...rows[0],
     ...Object.fromEntries(SINGLE_VALUE_FIELDS.map((field) => [field, listValues(rows, field)[0] ?? null])),
-    guardians: fullestRow.guardians,
-    warnings: fullestRow.warnings,
+    guardians: rowWithAllGuardians.guardians,
+    warnings: rowWithAllGuardians.warnings,
     classCells: rows.flatMap((row) => row.classCells),
   };
 }

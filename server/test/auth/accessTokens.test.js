@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
 import { deleteExpiredData } from '../../jobs/cleanUp.job.js';
 import { activateAccount, inviteAccount, signInOnOtherDevice } from '../support/accounts.js';
-import { ageTokens, queryAsOwner } from '../support/ownerQueries.js';
+import { backdateTokens, queryAsOwner } from '../support/ownerQueries.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -13,24 +13,24 @@ describe('access tokens', () => {
   it('expire after 120 days without use', async () => {
     const { family } = await createClubFixture(server);
 
-    await ageTokens(server, 'access_tokens', family, '121 days');
+    await backdateTokens(server, 'access_tokens', family, '121 days');
 
     expect(await family.client.get('/me')).toMatchObject({ status: 401, body: { code: 'UNAUTHENTICATED' } });
   });
 
   it('are extended by use', async () => {
     const { family } = await createClubFixture(server);
-    await ageTokens(server, 'access_tokens', family, '119 days');
+    await backdateTokens(server, 'access_tokens', family, '119 days');
 
     await family.client.get('/me');
 
-    await ageTokens(server, 'access_tokens', family, '119 days');
+    await backdateTokens(server, 'access_tokens', family, '119 days');
     expect(await family.client.get('/me')).toMatchObject({ status: 200 });
   });
 
   it('are deleted by the clean-up job only once expired', async () => {
     const { coach, family } = await createClubFixture(server);
-    await ageTokens(server, 'access_tokens', family, '121 days');
+    await backdateTokens(server, 'access_tokens', family, '121 days');
 
     await deleteExpiredData(createOwnerContext(server));
 

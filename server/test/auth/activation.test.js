@@ -8,7 +8,7 @@ import {
   NEW_PASSWORD,
   requestResetToken,
 } from '../support/accounts.js';
-import { ageTokens } from '../support/ownerQueries.js';
+import { backdateTokens } from '../support/ownerQueries.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -74,7 +74,7 @@ describe('activation', () => {
   ])('after %s answers %i', async (interval, expectedStatus) => {
     const { invitee, token } = await createInvitation();
 
-    await ageTokens(server, 'link_tokens', invitee, interval);
+    await backdateTokens(server, 'link_tokens', invitee, interval);
 
     expect(await activateAccount(server, token)).toMatchObject({ status: expectedStatus });
   });

@@ -15,7 +15,7 @@ import {
   signIn,
   signInOnOtherDevice,
 } from '../support/accounts.js';
-import { ageTokens } from '../support/ownerQueries.js';
+import { backdateTokens } from '../support/ownerQueries.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -81,7 +81,7 @@ describe('password reset', () => {
     const { family } = await createClubFixture(server);
     const token = await requestResetToken(server, family.email);
 
-    await ageTokens(server, 'link_tokens', family, interval);
+    await backdateTokens(server, 'link_tokens', family, interval);
 
     expect(await resetPassword(server, token)).toMatchObject({ status: expectedStatus });
   });

@@ -6,7 +6,7 @@ import { listMails, registerDevice } from '../support/accounts.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { setUpDeliveryServer } from '../support/deliveryServer.js';
 import { retryFailedJobs } from '../support/jobQueue.js';
-import { ageTokens } from '../support/ownerQueries.js';
+import { backdateTokens } from '../support/ownerQueries.js';
 import { listNotifications } from '../support/records.js';
 
 const server = setUpDeliveryServer();
@@ -101,7 +101,7 @@ describe('device token errors', () => {
   it('sends no push to a device whose sign-in has expired', async () => {
     const { family, markPlayer } = await createDeliveryFixture(server);
     const token = await registerDevice(family);
-    await ageTokens(server, 'access_tokens', family, '121 days');
+    await backdateTokens(server, 'access_tokens', family, '121 days');
 
     await markPlayer('absent');
 

@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { sendHeartbeat } from '../../jobs/heartbeat.js';
 import { createDeliveryFixture } from '../support/deliveryFixture.js';
 import { setUpDeliveryServer } from '../support/deliveryServer.js';
-import { ageJobLocks, createBlockingHandler, createFaultFixture } from '../support/faults.js';
+import { backdateJobLocks, createBlockingHandler, createFaultFixture } from '../support/faults.js';
 import { discardWaitingJobs } from '../support/jobQueue.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
 
@@ -78,7 +78,7 @@ describe('with a slow push gateway', () => {
     await sendAbsence();
     await expect.poll(() => blockingHandler).toHaveBeenCalled();
     server.gateway.onRequest = null;
-    await ageJobLocks(server);
+    await backdateJobLocks(server);
 
     await sendAttendanceUpdate(coach, { session, player, status: 'present' });
 
@@ -94,7 +94,7 @@ describe('with a slow push gateway', () => {
     await expect.poll(() => server.gateway.onRequest).toHaveBeenCalled();
     const runningJobs = await listRunningJobs();
     await sendHeartbeat(server, runningJobs);
-    await ageJobLocks(server);
+    await backdateJobLocks(server);
 
     await sendHeartbeat(server, []);
 

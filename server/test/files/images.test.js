@@ -7,7 +7,7 @@ import { setUpFileServer, uploadAndDownload } from '../support/files.js';
 const server = setUpFileServer();
 
 /** A phone's portrait photo: stored on its side with a location. Upright, its top half is white. */
-async function createSidewaysPhoto(format = 'jpeg') {
+async function createRotatedPhoto(format = 'jpeg') {
   const leftHalf = sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } });
   const content = await leftHalf
     .extend({ right: 60, background: 'black' })
@@ -34,7 +34,7 @@ async function isTopRightPixelWhite(content) {
 
 describe.each(['url', 'thumbnail_url'])("the image at a photo's %s", (field) => {
   it('is upright', async () => {
-    const file = await uploadAndDownload(server, await createSidewaysPhoto());
+    const file = await uploadAndDownload(server, await createRotatedPhoto());
 
     const { content } = await downloadFile(file[field]);
 
@@ -43,8 +43,8 @@ describe.each(['url', 'thumbnail_url'])("the image at a photo's %s", (field) => 
   });
 
   it.each([
-    ['JPEG', createSidewaysPhoto],
-    ['PNG', () => createSidewaysPhoto('png')],
+    ['JPEG', createRotatedPhoto],
+    ['PNG', () => createRotatedPhoto('png')],
     ['HEIC', () => readSample('photo-gps.heic')],
   ])('has none of the EXIF data of a %s file', async (_format, createSample) => {
     const sample = await createSample();
@@ -59,7 +59,7 @@ describe.each(['url', 'thumbnail_url'])("the image at a photo's %s", (field) => 
 
 describe('an image', () => {
   it('is described by its upright size and its stored length', async () => {
-    const file = await uploadAndDownload(server, await createSidewaysPhoto());
+    const file = await uploadAndDownload(server, await createRotatedPhoto());
 
     expect(file).toMatchObject({ kind: 'image', width: 80, height: 120, size_bytes: file.content.length });
   });

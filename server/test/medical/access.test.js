@@ -1,7 +1,7 @@
 import { createActiveAccount, createOrganisation } from '@tamis/dev/testing/clubFixtures.js';
 import { createMedicalDocument } from '@tamis/dev/testing/medicalFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createCareFixture, getMedicalDocument, listMedicalDocuments } from '../support/medical.js';
+import { createMedicalFixture, getMedicalDocument, listMedicalDocuments } from '../support/medical.js';
 import { canWriteAs, countVisibleRows, MISSING_GRANT, queryAs } from '../support/policies.js';
 import { filterAccountNames } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
@@ -17,7 +17,7 @@ let club;
 let document;
 
 beforeAll(async () => {
-  club = await createCareFixture(server);
+  club = await createMedicalFixture(server);
   const createMember = (role) => createActiveAccount(server, club.organisation, { role });
   club.sectionHead = await createMember('section_head');
   club.substitute = await createMember('coach');

@@ -11,7 +11,7 @@ import { describe, expect, it } from 'vitest';
 import { collectEvents } from '../support/events.js';
 import { listStoredEntries } from '../support/files.js';
 import {
-  createCareFixture,
+  createMedicalFixture,
   getMedicalDocument,
   listMedicalDocuments,
   removeFromGroup,
@@ -50,7 +50,7 @@ describe('uploading', () => {
     ['coach', 403],
     ['admin', 403],
   ])('answers %s with %i', async (caller, expectedStatus) => {
-    const club = await createCareFixture(server);
+    const club = await createMedicalFixture(server);
 
     const response = await postMedicalDocument(club[caller], club.player);
 
@@ -66,7 +66,7 @@ describe('uploading', () => {
   });
 
   it('sends no push or mail', async () => {
-    const { family, otherGuardian, osteopath, player } = await createCareFixture(server);
+    const { family, otherGuardian, osteopath, player } = await createMedicalFixture(server);
 
     await createMedicalDocument(family, player, { readers: [osteopath] });
 
@@ -128,7 +128,7 @@ describe('editing', () => {
   );
 
   it("tells a removed reader's open app, without any detail", async () => {
-    const { family, osteopath, player } = await createCareFixture(server);
+    const { family, osteopath, player } = await createMedicalFixture(server);
     const document = await createMedicalDocument(family, player, { readers: [osteopath] });
 
     const events = await collectEvents(server, 'medical.changed', { osteopath }, () =>
@@ -168,7 +168,7 @@ describe.each([
   ['leaves the group', 'osteopath', removeFromGroup],
 ])('once the uploader %s', (_description, uploaderName, endAccess) => {
   async function createOrphanedDocument() {
-    const club = await createCareFixture(server);
+    const club = await createMedicalFixture(server);
     const document = await createMedicalDocument(club[uploaderName], club.player, { readers: [club.coach] });
     await endAccess(club, club[uploaderName]);
     return { ...club, document };

@@ -8,7 +8,7 @@ import {
 } from '@tamis/dev/testing/medicalFixtures.js';
 import { createPdfSample } from '@tamis/dev/testing/sampleFiles.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createCareFixture, unlinkGuardian } from '../support/medical.js';
+import { createMedicalFixture, unlinkGuardian } from '../support/medical.js';
 import { queryAsOwner } from '../support/ownerQueries.js';
 import { setUpServer } from '../support/server.js';
 
@@ -17,7 +17,7 @@ const server = setUpServer();
 const SAMPLE = { ...(await createPdfSample()), file_name: 'asthme.pdf' };
 
 async function createDocumentFixture() {
-  const club = await createCareFixture(server);
+  const club = await createMedicalFixture(server);
   const file_key = await uploadFile(club.family, SAMPLE);
   const readers = [club.osteopath, club.otherGuardian];
   return { ...club, document: await createMedicalDocument(club.family, club.player, { file_key, readers }) };

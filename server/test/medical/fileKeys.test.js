@@ -6,7 +6,7 @@ import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
 import { signFile } from '../../repos/files.repo.js';
-import { createCareFixture } from '../support/medical.js';
+import { createMedicalFixture } from '../support/medical.js';
 import { queryAs } from '../support/policies.js';
 import { createGuardian } from '../support/roles.js';
 import { setUpServer } from '../support/server.js';
@@ -19,7 +19,7 @@ let fileKey;
 let document;
 
 beforeAll(async () => {
-  club = await createCareFixture(server);
+  club = await createMedicalFixture(server);
   fileKey = await uploadImage(club.family);
   document = await createMedicalDocument(club.family, club.player, {
     file_key: fileKey,

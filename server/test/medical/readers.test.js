@@ -16,7 +16,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { postAccount } from '../support/accounts.js';
 import {
-  createCareFixture,
+  createMedicalFixture,
   getMedicalDocument,
   removeFromGroup,
   suspendAccount,
@@ -42,7 +42,7 @@ function setReaders(uploader, document, readers) {
 
 describe('eligible readers', () => {
   it("are the other active accounts that read the player's record", async () => {
-    const club = await createCareFixture(server);
+    const club = await createMedicalFixture(server);
     for (const role of ['coach', 'specialist', 'family']) {
       await createActiveAccount(server, club.organisation, { role, display_name: `Unrelated ${role}` });
     }
@@ -55,7 +55,7 @@ describe('eligible readers', () => {
   });
 
   it('are paged with the guardians first, then the group members', async () => {
-    const { family, player } = await createCareFixture(server);
+    const { family, player } = await createMedicalFixture(server);
 
     const pages = await listPages(family, '/medical/eligible-readers', { player_id: player.id, limit: 2 });
 
@@ -66,7 +66,7 @@ describe('eligible readers', () => {
   });
 
   it('are found by name', async () => {
-    const { family, player } = await createCareFixture(server);
+    const { family, player } = await createMedicalFixture(server);
 
     expect(listNames(await listEligibleReaders(family, player, { search: 'aubert' }))).toEqual([
       'Vincent Aubert',
@@ -74,7 +74,7 @@ describe('eligible readers', () => {
   });
 
   it('are described without an address', async () => {
-    const { family, osteopath, player } = await createCareFixture(server);
+    const { family, osteopath, player } = await createMedicalFixture(server);
 
     expect(await listEligibleReaders(family, player)).toContainEqual({
       id: osteopath.id,
@@ -144,7 +144,7 @@ describe('naming readers', () => {
   });
 
   it('replaces the readers but the uploader', async () => {
-    const { coach, family, osteopath, player } = await createCareFixture(server);
+    const { coach, family, osteopath, player } = await createMedicalFixture(server);
     const document = await createMedicalDocument(family, player, { readers: [osteopath] });
 
     const { readers } = await getData(setReaders(family, document, [coach]));
@@ -153,7 +153,7 @@ describe('naming readers', () => {
   });
 
   it('shows the uploader a reader who has lost access', async () => {
-    const club = await createCareFixture(server);
+    const club = await createMedicalFixture(server);
     const document = await createMedicalDocument(club.family, club.player, { readers: [club.otherGuardian] });
     await unlinkGuardian(club, club.otherGuardian);
 
@@ -166,7 +166,7 @@ describe('naming readers', () => {
   });
 
   it('lets an edit keep a reader who has lost access', async () => {
-    const club = await createCareFixture(server);
+    const club = await createMedicalFixture(server);
     const document = await createMedicalDocument(club.family, club.player, { readers: [club.osteopath] });
     await suspendAccount(club, club.osteopath);
 
@@ -201,7 +201,7 @@ describe.each([
 
   beforeAll(async () => {
     const { committee } = await createLeagueFixture(server);
-    const club = await createCareFixture(server, { parent_id: committee.organisation.id });
+    const club = await createMedicalFixture(server, { parent_id: committee.organisation.id });
     await sharePlayer(club, committee.organisation);
     reader = { ...club, committeeAdmin: committee.admin }[readerName];
     const document = await createMedicalDocument(club.family, club.player, { readers: [reader] });

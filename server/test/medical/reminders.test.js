@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { createOwnerContext } from '../../database/context.js';
 import { sendMedicalReminders } from '../../jobs/medicalReminders.job.js';
 import { CRONTAB } from '../../jobs/worker.js';
-import { createCareFixture } from '../support/medical.js';
+import { createMedicalFixture } from '../support/medical.js';
 import { listNotificationTypes } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
@@ -79,7 +79,7 @@ describe('the expiry reminder', () => {
   });
 
   it('goes to every guardian and to no staff member', async () => {
-    const { family, otherGuardian, osteopath, coach, player } = await createCareFixture(server);
+    const { family, otherGuardian, osteopath, coach, player } = await createMedicalFixture(server);
     await createMedicalDocument(osteopath, player, { kind: 'other', valid_until: VALID_UNTIL });
 
     await runJob();

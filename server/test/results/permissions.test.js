@@ -180,9 +180,9 @@ describe('values derived from rankings and results', () => {
   });
 
   it('count nothing in SQL for an unreadable record', async () => {
-    const countsNothing = async (account) => (await countResultsInSql(account, club.player)) === 0;
+    const hasZeroCount = async (account) => (await countResultsInSql(account, club.player)) === 0;
 
-    expect(await filterAccountNames(club, CALLERS, countsNothing)).toEqual(OUTSIDERS);
+    expect(await filterAccountNames(club, CALLERS, hasZeroCount)).toEqual(OUTSIDERS);
   });
 
   it('do not let a specialist infer the ranking from the opponents’ levels', async () => {

@@ -111,7 +111,7 @@ describe('the record by opponent’s level', () => {
     await createRankingEntry(admin, player, { date: '2025-10-07', ranking: '30/1' });
   });
 
-  async function listLevelsBeaten() {
+  async function listLevelsWithWins() {
     const { against } = await getStatistics();
     return Object.keys(against).filter((level) => against[level].wins > 0);
   }
@@ -125,7 +125,7 @@ describe('the record by opponent’s level', () => {
   ])('counts a win on %s over %s as %j', async (date, opponent_ranking, expectedLevels) => {
     await createResult(family, player, { date, opponent_ranking });
 
-    expect(await listLevelsBeaten()).toEqual(expectedLevels);
+    expect(await listLevelsWithWins()).toEqual(expectedLevels);
   });
 
   it('follows a corrected ranking', async () => {
@@ -133,6 +133,6 @@ describe('the record by opponent’s level', () => {
 
     await getData(admin.client.patch(`/rankings/${latestEntry.id}`, { ranking: '30/3' }));
 
-    expect(await listLevelsBeaten()).toEqual(['higher']);
+    expect(await listLevelsWithWins()).toEqual(['higher']);
   });
 });

@@ -3,7 +3,7 @@ import { createCoachedClub } from '@tamis/dev/testing/clubFixtures.js';
 import { postObjective } from '@tamis/dev/testing/reviewFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
-import { ageNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
+import { backdateNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -142,7 +142,7 @@ describe('notifications', () => {
     [0, 'a removed item', ['Serve']],
   ])('sends %i the next day for %s', async (expectedCount, _title, items) => {
     const { coach, family, player, objective } = await createObjectiveFixture();
-    await ageNotification(server, 'objectives', objective);
+    await backdateNotification(server, 'objectives', objective);
 
     await getData(postObjective(coach, player, { items, version: 1 }));
 

@@ -4,7 +4,7 @@ import { downloadFile, uploadImage, uploadPdf } from '@tamis/dev/testing/fileFix
 import { postAssessment, postPublication, postReview } from '@tamis/dev/testing/reviewFixtures.js';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listPages } from '../support/records.js';
-import { ageNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
+import { backdateNotification, listNotificationsOfType, listPlayerRecords } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -59,7 +59,7 @@ describe('an uploaded review', () => {
 
   it('notifies once of two corrections on a later day', async () => {
     const { coach, family, review } = await createReviewFixture();
-    await ageNotification(server, 'reviews', review);
+    await backdateNotification(server, 'reviews', review);
 
     await replacePdf(coach, review);
     await replacePdf(coach, review);

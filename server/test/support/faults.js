@@ -83,7 +83,7 @@ export async function terminateConnections(server) {
 }
 
 /** Moves the locks of the running jobs back by a minute. Their public view is read-only. */
-export async function ageJobLocks(server) {
+export async function backdateJobLocks(server) {
   await queryAsOwner(
     server,
     "UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'",
@@ -92,7 +92,7 @@ export async function ageJobLocks(server) {
 
 /** Runs the heartbeat as if a minute had elapsed since the locked jobs were last reported as running. */
 export async function simulateMissedHeartbeats(server) {
-  await ageJobLocks(server);
+  await backdateJobLocks(server);
   await queryAsOwner(server, "UPDATE worker_heartbeats SET reported_at = reported_at - interval '1 minute'");
   await sendHeartbeat(server, []);
 }

@@ -4,7 +4,7 @@ import { insertGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { createGuardian } from './roles.js';
 
 /** A club fixture whose `coach` is the club coach, with an `otherGuardian` and an `osteopath` in a group. */
-export async function createCareFixture(server, organisationFields) {
+export async function createMedicalFixture(server, organisationFields) {
   const club = await createClubFixture(server, organisationFields);
   const [otherGuardian, osteopath] = await Promise.all([
     createGuardian(server, club, { display_name: 'Thomas Martin' }),

@@ -5,7 +5,7 @@ export async function queryAsOwner(server, text, values) {
 }
 
 /** Moves the expiry of the account's tokens in `tableName` as if `interval` had elapsed. */
-export async function ageTokens(server, tableName, account, interval) {
+export async function backdateTokens(server, tableName, account, interval) {
   await queryAsOwner(
     server,
     `UPDATE ${tableName} SET expires_at = expires_at - $1::interval WHERE account_id = $2`,

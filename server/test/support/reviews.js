@@ -14,7 +14,7 @@ export async function listNotificationsOfType(account, typePrefix) {
 }
 
 /** Moves the last notification about `record`, a row of `tableName`, one day into the past. */
-export async function ageNotification(server, tableName, record) {
+export async function backdateNotification(server, tableName, record) {
   const statement = `UPDATE ${tableName} SET notified_at = notified_at - interval '1 day' WHERE id = $1`;
   await queryAsOwner(server, statement, [record.id]);
 }

@@ -10,7 +10,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { queryAsOwner } from '../support/ownerQueries.js';
 import { listNotificationTypes } from '../support/records.js';
-import { ageNotification } from '../support/reviews.js';
+import { backdateNotification } from '../support/reviews.js';
 import { setUpServer } from '../support/server.js';
 
 const server = setUpServer();
@@ -139,7 +139,7 @@ describe('the family', () => {
 
   it('is notified once of two consecutive changes', async () => {
     const { admin, family, programme } = await createProgrammeFixture();
-    await ageNotification(server, 'physical_programmes', programme);
+    await backdateNotification(server, 'physical_programmes', programme);
 
     const savedProgramme = await getData(patchPhysicalProgramme(admin, programme, [PLANK]));
     await getData(patchPhysicalProgramme(admin, savedProgramme, [PLANK, LUNGES]));

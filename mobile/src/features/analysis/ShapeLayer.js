@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { radii, useTheme } from '../../theme';
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { getAngleDegrees, getAngleSweep, getDirection, getDistance, getPolarPoint } from './geometry';
 
 const STROKE_WIDTH = 3;
@@ -36,8 +36,8 @@ function getLabelPosition(points, stageSize) {
   const bisector = getDirection(vertex, start) + getAngleSweep(points) / 2;
   const { x, y } = getPolarPoint(vertex, bisector, -LABEL_DISTANCE);
   return {
-    left: clamp(x - LABEL_SIZE.width / 2, 0, stageSize.width - LABEL_SIZE.width),
-    top: clamp(y - LABEL_SIZE.height / 2, 0, stageSize.height - LABEL_SIZE.height),
+    left: clampNumber(x - LABEL_SIZE.width / 2, 0, stageSize.width - LABEL_SIZE.width),
+    top: clampNumber(y - LABEL_SIZE.height / 2, 0, stageSize.height - LABEL_SIZE.height),
   };
 }
 

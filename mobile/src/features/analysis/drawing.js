@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { getDirection, getDistance, getOutlineDistance, getPolarPoint } from './geometry';
 import { toFramePoint, toStageShape } from './viewport';
 
@@ -9,7 +9,7 @@ const MIN_SHAPE_SIZE = 12;
 const NEW_ANGLE_RADIANS = (2 * Math.PI) / 3;
 
 function clampToFrame({ x, y }) {
-  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
+  return { x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) };
 }
 
 function isInFrame({ x, y }) {
@@ -48,7 +48,7 @@ export function createShape({ type, color }, drag, frameRect) {
 function translatePoints(points, offset) {
   const [offsetX, offsetY] = ['x', 'y'].map((axis) => {
     const coordinates = points.map((point) => point[axis]);
-    return clamp(offset[axis], -Math.min(...coordinates), 1 - Math.max(...coordinates));
+    return clampNumber(offset[axis], -Math.min(...coordinates), 1 - Math.max(...coordinates));
   });
   return points.map(({ x, y }) => clampToFrame({ x: x + offsetX, y: y + offsetY }));
 }

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { findFrameIndex, getSeekTimeS } from './frames';
 
 const TIME_UPDATE_INTERVAL_S = 0.016;
@@ -39,7 +39,7 @@ export function createFrameController(frameTimes, { initialFrameMs = 0, isMuted 
   }
 
   function showFrame(index) {
-    const frameIndex = clamp(index, 0, lastIndex);
+    const frameIndex = clampNumber(index, 0, lastIndex);
     if (playback || frameIndex !== store.getState().frameIndex) {
       stopPlayback();
       seekToFrame(frameIndex);

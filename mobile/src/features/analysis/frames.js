@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 
 // `frameTimes` are a video's presentation times, ascending and rounded to whole milliseconds: a frame really
 // starts up to 0.5 ms before or after its time.
@@ -47,7 +47,7 @@ export function getMeanFrameIntervalMs(frameTimes) {
 
 /** Returns the position of `timeMs` on the timeline: 0 at the start of the video, 1 at its last frame. */
 export function getTimelineRatio(frameTimes, timeMs) {
-  return clamp(timeMs / Math.max(frameTimes.at(-1), 1), 0, 1);
+  return clampNumber(timeMs / Math.max(frameTimes.at(-1), 1), 0, 1);
 }
 
 /** Returns the index of the frame at `ratio`, or of the nearest of `markerTimes` within `snapRatio` of it. */

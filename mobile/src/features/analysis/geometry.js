@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 
 // These functions need the same unit on both axes, so they take stage points, never frame points.
 
@@ -29,7 +29,10 @@ export function getAngleDegrees(points) {
 function getSegmentDistance(point, start, end) {
   const direction = getDirection(start, end);
   const projection = getDistance(start, point) * Math.cos(getDirection(start, point) - direction);
-  return getDistance(point, getPolarPoint(start, direction, clamp(projection, 0, getDistance(start, end))));
+  return getDistance(
+    point,
+    getPolarPoint(start, direction, clampNumber(projection, 0, getDistance(start, end))),
+  );
 }
 
 export function getOutlineDistance(point, { type, points }) {

@@ -20,10 +20,10 @@ export function createPairController(controllers) {
 
   // Players start and buffer independently, so the one that is ahead waits for the other.
   function correctDrift(driftMs) {
-    const [ahead, behind] = driftMs > 0 ? [follower, leader] : [leader, follower];
-    behind.setSuspended(false);
+    const [advancedController, laggingController] = driftMs > 0 ? [follower, leader] : [leader, follower];
+    laggingController.setSuspended(false);
     if (Math.abs(driftMs) > MAX_DRIFT_MS) {
-      ahead.setSuspended(true);
+      advancedController.setSuspended(true);
     }
   }
 

@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 
 // The stage is the view that shows a video. A stage point is in layout points from its top left corner; a
 // frame point is in fractions of the video's width and height.
@@ -16,7 +16,7 @@ function getFrameOffset(stageLength, frameLength, centerRatio) {
   if (frameLength <= stageLength) {
     return (stageLength - frameLength) / 2;
   }
-  return clamp(stageLength / 2 - centerRatio * frameLength, stageLength - frameLength, 0);
+  return clampNumber(stageLength / 2 - centerRatio * frameLength, stageLength - frameLength, 0);
 }
 
 /** Returns the `{ left, top, width, height }` of the whole frame on the stage. */
@@ -59,7 +59,7 @@ export function panViewport(viewport, offset) {
 
 /** Multiplies the scale by `factor`, around the stage point `focalPoint`. */
 export function zoomViewport(viewport, factor, focalPoint) {
-  const scale = clamp(viewport.scale * factor, 1, MAX_SCALE);
+  const scale = clampNumber(viewport.scale * factor, 1, MAX_SCALE);
   const appliedFactor = scale / viewport.scale;
   const { left, top, width, height } = getFrameRect(viewport);
   return moveFrameTo(

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { sizes, useTheme } from '../../theme';
 import { formatPlaybackTime } from '../../utils/files';
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 import { getBarCount, Waveform } from './Waveform';
 import { resampleLevels } from './waveformLevels';
 
@@ -23,7 +23,7 @@ export function WaveformSlider({ waveform, positionMs, durationMs, onSeek }) {
   const playedRatio = dragX === null ? positionMs / durationMs : Math.max(dragX / width, 0);
 
   function seekTo(targetMs) {
-    onSeek(clamp(targetMs, 0, durationMs));
+    onSeek(clampNumber(targetMs, 0, durationMs));
   }
 
   function handleGestureEnd({ x }, isSuccessful) {

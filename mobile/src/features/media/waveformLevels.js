@@ -1,11 +1,11 @@
 import { MAX_WAVEFORM_LENGTH, MAX_WAVEFORM_LEVEL } from '@tamis/domain';
-import { clamp } from '../../utils/numbers';
+import { clampNumber } from '../../utils/numbers';
 
 const SILENCE_DB = -50;
 
 /** Converts a recorder's `metering`, in dB below full scale, to a waveform level. */
 export function toLevel(meteringDb = SILENCE_DB) {
-  const ratio = clamp(1 - meteringDb / SILENCE_DB, 0, 1);
+  const ratio = clampNumber(1 - meteringDb / SILENCE_DB, 0, 1);
   return Math.round(ratio * MAX_WAVEFORM_LEVEL);
 }
 

@@ -18,7 +18,7 @@ export function MessageRow({ thread, row: { message, isOwn, status }, onSelect }
   const styles = useStyles();
   const bubbleProps = { message, isOwn, onLongPress: () => onSelect(message.id) };
   const localFile = message.entry?.file;
-  const retry = () => retryText(thread, message).catch(showErrorToast);
+  const retryMessage = () => retryText(thread, message).catch(showErrorToast);
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
@@ -34,7 +34,7 @@ export function MessageRow({ thread, row: { message, isOwn, status }, onSelect }
       )}
       {message.file && <FileBubble {...bubbleProps} />}
       {message.body && <TextBubble {...bubbleProps} />}
-      {status && <DeliveryStatusLine status={status} onRetry={!thread.is_closed && retry} />}
+      {status && <DeliveryStatusLine status={status} onRetry={!thread.is_closed && retryMessage} />}
     </View>
   );
 }

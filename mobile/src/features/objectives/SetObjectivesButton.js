@@ -16,11 +16,11 @@ export function SetObjectivesButton({ player }) {
 
   function describeQuarter(quarter) {
     const objective = objectives.find((record) => record.quarter === quarter);
-    const facts = [
+    const descriptionParts = [
       quarter === currentQuarter && t('quarters:current'),
       objective && t('itemCount', { count: objective.items.length }),
     ];
-    return facts.filter(Boolean).join(' · ');
+    return descriptionParts.filter(Boolean).join(' · ');
   }
 
   return (

@@ -17,12 +17,12 @@ import { SectionHeader } from '../../components/SectionHeader';
 /** Explains what the recipient of `share` reads and adds while the share is active. */
 export function ShareScope({ share }) {
   const { t } = useTranslation('shares');
-  const mood = share.status === 'active' ? 'actual' : 'conditional';
+  const headingVariant = share.status === 'active' ? 'actual' : 'conditional';
   const options = { context: share.organisation_type };
 
   return (
     <>
-      <SectionHeader title={t(`headings.reads.${mood}`, options)} />
+      <SectionHeader title={t(`headings.reads.${headingVariant}`, options)} />
       <ListGroup>
         <ScopeRow name="profile" icon={UserRound} />
         <ScopeRow name="schedule" icon={CalendarDays} />
@@ -35,7 +35,7 @@ export function ShareScope({ share }) {
         <ScopeRow name="messages" icon={MessageCircle} tone="neutral" />
         <ScopeRow name="other" icon={Lock} tone="neutral" />
       </ListGroup>
-      <SectionHeader title={t(`headings.adds.${mood}`, options)} />
+      <SectionHeader title={t(`headings.adds.${headingVariant}`, options)} />
       <ListGroup>
         <ScopeRow name="ownRecords" icon={PenLine} />
       </ListGroup>
