@@ -6,7 +6,7 @@ import { LAN_ADDRESS, LAN_API_URL, LOCAL_API_URL, METRO_PORT, PREVIEW_PORT } fro
 import { EXPO_OFFLINE_SETTINGS } from './expoSettings.js';
 import { copyPdfLibrary } from './pdfLibrary.js';
 
-// Headless, Expo needs no display.
+// With EXPO_UNSTABLE_HEADLESS, Expo needs no display.
 const EXPO_SETTINGS = { ...EXPO_OFFLINE_SETTINGS, EXPO_UNSTABLE_HEADLESS: '1' };
 
 function startMetro({ projectUrl, options, settings, portSettingName }) {

@@ -8,7 +8,7 @@ const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser
 // Voice notes record Chromium's test tone, without a permission prompt.
 const FAKE_MICROPHONE_ARGS = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
-// A page lives a few seconds, too briefly to repay an emulated GPU or V8's optimising compilers.
+// A page runs for a few seconds, so an emulated GPU and V8's optimising compilers cost more than they save.
 const SHORT_LIVED_PAGE_ARGS = ['--disable-gpu', '--js-flags=--max-optimized-bytecode-size=0,--no-maglev'];
 
 // The first three start renderers that no test uses, for each new context. The switch replaces Playwright's

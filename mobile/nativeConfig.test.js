@@ -78,7 +78,7 @@ describe('iOS', () => {
   it('declares only the permissions in use', () => {
     const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    // The local network is where a development build finds Metro.
+    // A development build connects to Metro over the local network.
     expect(new Set(keys)).toEqual(new Set([...USAGE_DESCRIPTION_KEYS, 'NSLocalNetworkUsageDescription']));
   });
 

@@ -23,10 +23,10 @@ const UNMARKED_SESSIONS = [
   { classKey: 'mini', dayOffset: -7 },
 ];
 
-// They missed the last two sessions of each of their classes.
+// These players missed the last two sessions of each of their classes.
 const ABSENT_PLAYER_KEYS = ['raphael', 'nathan'];
 
-// Prime periods spread the exceptions over the players of every roster size.
+// Prime moduli spread the other statuses over all the players, whatever the roster size.
 function getUsualStatus(markNumber) {
   if (markNumber % 29 === 0) {
     return 'absent';

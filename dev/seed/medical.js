@@ -73,7 +73,7 @@ const DOCUMENTS = [
   },
 ];
 
-// DOCUMENTS covers the first two, and the twins show the empty state.
+// Léa and Hugo are in DOCUMENTS. Noé and Zoé have no document, to show the empty state.
 const SKIPPED_PLAYER_KEYS = ['lea', 'hugo', 'noe', 'zoe'];
 
 function buildAttestation([playerKey, { first_name, guardians }], accounts) {

@@ -31,7 +31,7 @@ const EXTRA_SLOTS = {
   clement: [],
 };
 
-// Every other family with an active account has agreed.
+// For any player not listed here whose family has an active account, `media_consent` is `given`.
 const CONSENT_EXCEPTIONS = {
   chloe: 'refused',
   tom: 'refused',

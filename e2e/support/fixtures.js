@@ -36,7 +36,7 @@ async function provideServer(provide) {
 }
 
 export const test = baseTest.extend({
-  /** Each test creates its own club, so a worker's tests share a server. Scenes change the demo data, so cannot. */
+  /** Shared by a worker's tests, which each create a club. Null for scenes, which change the demo data. */
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
     ({}, provide, { config }) => (config.metadata.hasDemoData ? provide(null) : provideServer(provide)),

@@ -94,7 +94,7 @@ test('a phone that is ten minutes fast catches up on the messages and deletions 
   const page = await launchApp(family);
   await page.clock.setSystemTime(dayjs().add(10, 'minute').toDate());
   await waitForJobs(server);
-  // Routed, so that the test can close them.
+  // The sockets are intercepted so that the test can close them.
   const sockets = [];
   await page.routeWebSocket('**/socket.io/**', (socket) => sockets.push(socket.connectToServer()));
   await launchFromPush(page, server.pushSender.listPushesTo(family).find(({ data }) => data.subject_id).data);

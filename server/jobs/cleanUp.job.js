@@ -7,7 +7,7 @@ import * as notificationsRepo from '../repos/notifications.repo.js';
 
 // A notification only points to a record, which outlives it.
 const NOTIFICATION_RETENTION_DAYS = 180;
-// Long enough for the files of past seasons to go out of use.
+// After this period, a club is unlikely to import a spreadsheet that predates the erasure.
 const ERASURE_DIGEST_RETENTION_YEARS = 3;
 
 export async function deleteExpiredData(context) {

@@ -82,7 +82,7 @@ async function remuxRecording(
     assertWithinFileLimits({ kind: track.type, size_bytes: sourceSizeBytes, duration_ms });
     await writeMp4(input, contentPath, { start: await getStartTime(track), end: endTimeS });
   });
-  // Players get the output, so it is the output that is described.
+  // Describes the remuxed file rather than the source, because it is the one that clients download.
   return readRecording(contentPath, describeRecording);
 }
 

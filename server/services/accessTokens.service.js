@@ -4,7 +4,7 @@ import * as accountsRepo from '../repos/accounts.repo.js';
 import { HttpError } from '../utils/errors.js';
 import { generateToken, hashToken } from '../utils/tokens.js';
 
-// Longer than the summer break.
+// Longer than the summer holidays, so that families stay signed in between two seasons.
 const IDLE_TIMEOUT_DAYS = 120;
 
 function getExpiryTime(context) {

@@ -8,7 +8,9 @@ import { createSignedUrl } from '../utils/signedUrls.js';
 
 export const MEDICAL_URL_LIFETIME_MINUTES = 5;
 
-/** The URL names the caller's access token by its id, so signing out voids it, and a new opening. */
+/**
+ * The URL holds the id of the caller's access token, so signing out voids it, and the id of a new opening.
+ */
 export async function createDownloadUrl(context, documentId) {
   const { kind, mime } = await medicalRepo.getDocumentFile(context, documentId);
   const path = `/medical/${documentId}/content/${context.account.access_token_id}/${randomUUID()}`;

@@ -30,7 +30,7 @@ export async function createProgramme(context, { player_id, exercises }) {
 export async function updateProgramme(context, programmeId, { version, exercises }) {
   const programme = await programmesRepo.lockProgramme(context, programmeId);
   await assertCanEditRecord(context, programme, PHYSICAL_PROGRAMME_WRITE_RULE);
-  // This includes the retry of a save whose response was lost, which names an outdated version.
+  // Checked before `version`, which is outdated in the retry of a save whose response was lost.
   if (isDeepStrictEqual(programme.exercises, exercises)) {
     return programme;
   }

@@ -41,7 +41,7 @@ export async function archivePlayer(context, playerId) {
   return playersRepo.getPlayer(context, playerId);
 }
 
-/** Brings back no class, share or sharing group. */
+/** Does not restore the player's classes, shares or sharing groups. */
 export async function restorePlayer(context, playerId) {
   const player = await playersRepo.lockPlayer(context, playerId);
   assertOwnPlayer(context, player);

@@ -71,7 +71,7 @@ async function recordClubCoachChange(context, player, previousCoachId) {
   const coachId = player.club_coach_id;
   const [draft] = await broadcastClubCoachChange(context, [player], { previousCoachId, coachId });
   if (coachId) {
-    // A `status` would select the family's text.
+    // Omits `data.status`, which would select the family's notification text.
     const { player_name, author_name } = draft.data;
     await notifyStaff(context, [{ ...draft, account_id: coachId, data: { player_name, author_name } }]);
   }

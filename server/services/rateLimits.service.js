@@ -64,7 +64,7 @@ export async function countPasswordAttempt(context, email) {
   await consumeQuotas(listPasswordQuotas(context, email));
 }
 
-/** Takes back the count of an attempt whose password was correct. */
+/** Reverts `countPasswordAttempt` for an attempt whose password was correct. */
 export async function revertPasswordAttempt(context, email) {
   await Promise.all(
     listPasswordQuotas(context, email).map(({ limiter, keyParts }) => limiter.reward(createKey(keyParts))),

@@ -67,7 +67,7 @@ async function createPoster(videoUri) {
 /**
  * Takes over a picked or recorded `asset`, `{ uri, mime?, file_name?, duration_ms? }`, and resolves to a
  * local file: `{ uri, kind, mime, file_name, size_bytes, duration_ms?, poster? }`. A file that the phone
- * cannot decode is left as it is, for the server to judge.
+ * cannot decode is left as it is, for the server to validate.
  */
 export async function prepareFile(asset) {
   const file = await importAsset(asset);

@@ -15,7 +15,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.control,
-    // Gives way to the thicker focus border, so that the content does not move.
+    // `focused` replaces this padding with a thicker border, so that the content does not move.
     padding: 1,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -19,6 +19,6 @@ export function NoMatchState(emptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  // Centred, it would be behind the keyboard.
+  // A vertically centred state would be behind the keyboard.
   state: { flexGrow: 0 },
 });

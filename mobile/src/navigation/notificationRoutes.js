@@ -108,7 +108,7 @@ function getTarget(notification) {
     case 'player_restored':
       return { tab: 'Schedule' };
     case 'player_erased':
-      // Every family tab would show a sibling's record.
+      // The erased player cannot be selected, so any family tab would show a sibling's record.
       return { screen: 'Inbox' };
     default:
       // A newer server may send a type that this version of the app does not know.

@@ -99,7 +99,7 @@ export function startSocket(realtime, token) {
     setRefetchesDeferred(false);
   }
 
-  // The timer serves a network that is slow, or that blocks WebSockets.
+  // The timeout ends the deferral on a network that is slow, or that blocks WebSockets.
   function deferRefetchesUntilConnected() {
     clearTimeout(deferralTimer);
     deferralTimer = setTimeout(refetchAllQueries, MAX_REFETCH_DEFERRAL_MS);

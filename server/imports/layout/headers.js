@@ -49,7 +49,7 @@ const SUBJECTS = [
     pattern: /^(nom)?(groupes?|cours|creneaux?|groups?|lessons?)(entrainement|tennis|name)?$/,
   },
   { subject: 'class', pattern: /^(weekly)?(class|classes?)(name)?$/ },
-  // "Parent 1" or "Contact d'urgence": the cells decide.
+  // For "Parent 1" or "Contact d'urgence", the subject is inferred from the column's cells.
   { subject: 'unspecified', pattern: /^$/ },
 ];
 

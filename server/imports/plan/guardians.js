@@ -6,7 +6,7 @@ import { addIssues, isValidRow, mapValidRows } from './rows.js';
 // A wrong address gives a stranger a child's record, so each new link is compared with everything else
 // that the file and the database say about its address.
 
-// A blended family has two or three last names. More mean a filler, such as the club's own address.
+// A blended family has up to three last names. More indicate a placeholder, such as the club's own address.
 const MAX_LAST_NAME_COUNT = 3;
 
 const COMMON_WORDS = new Set([

@@ -140,7 +140,7 @@ describe('a family calendar', () => {
     async (name) => {
       const club = await createClubFixture(server);
       await createSession(club);
-      // The API refuses a line break.
+      // Written in SQL, because the API refuses a line break in a name.
       await queryAsOwner(server, 'UPDATE players SET first_name = $1 WHERE id = $2', [name, club.player.id]);
       await queryAsOwner(server, 'UPDATE organisations SET name = $1 WHERE id = $2', [
         name,

@@ -25,7 +25,7 @@ async function startProxiedApi() {
 
 describe('a sync that loses its connection', () => {
   it.each([
-    // This text is in the handshake.
+    // The client sends "client_encoding" in the connection handshake.
     ['terminatedAfterResponse', 'client_encoding'],
     ['closed', 'SET ROLE'],
     ['closed', 'attendance_updates'],

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 const MIN_COLUMN_WIDTH = 136;
 const MIN_DATE_COLUMN_WIDTH = 156;
 
-/** Puts short fields side by side, and stacks them when large text leaves no room. Dates need more of it. */
+/** Puts short fields side by side, or stacks them with large text. `hasDates` widens the columns. */
 export function FieldRow({ hasDates = false, children }) {
   const { fontScale } = useWindowDimensions();
   const flexBasis = (hasDates ? MIN_DATE_COLUMN_WIDTH : MIN_COLUMN_WIDTH) * fontScale;

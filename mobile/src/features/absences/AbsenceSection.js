@@ -15,7 +15,7 @@ import { findReportRestriction, isReportedAbsent } from './rules';
 
 // The family may still look for the chips in these cases, so they are disabled rather than hidden.
 const DISABLING_RESTRICTIONS = ['started', 'markedPresent'];
-// The explanation of these sends the family to the coach.
+// The messages of these restrictions tell the family to contact the coach.
 const COACH_CONTACT_RESTRICTIONS = [...DISABLING_RESTRICTIONS, 'ended'];
 
 /** Reports, corrects or withdraws the absence of `player`, an entry of `session.players`, in one tap. */

@@ -65,7 +65,7 @@ export function useAnnotationDrafts(postId) {
     async mutationFn() {
       for (const draft of unsavedDrafts) {
         await saveDraft(draft);
-        // By identity, so that an edit made during the request stays a draft.
+        // Compares by reference, so that an edit made during the request stays a draft.
         setDrafts((current) => current.filter((currentDraft) => currentDraft !== draft));
       }
     },

@@ -24,7 +24,7 @@ export function AnnouncementRow({ announcement, now, onPress }) {
   const { author_name, body, created_at, is_recipient, read_count, recipient_count } = announcement;
   const account = useAccount();
   const isUnread = useIsUnread(announcement);
-  // The Schedule shows it whichever child is selected.
+  // The row names the addressed children, because the Schedule shows it whichever child is selected.
   const isAboutSomeChildren =
     is_recipient &&
     announcement.player_ids.length > 0 &&

@@ -14,7 +14,9 @@ export function formatMissingConsent(session) {
   return lines.join('\n');
 }
 
-/** Resolves to true unless a picture would go to families and the author does not vouch for it. */
+/**
+ * Asks for confirmation if a picture goes to families and a consent is missing. Resolves to whether to send.
+ */
 export async function confirmConsent(dialogs, { session, audience, hasPicture }) {
   const message = formatMissingConsent(session);
   if (!hasPicture || audience !== 'families' || !message) {

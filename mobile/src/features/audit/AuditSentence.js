@@ -13,7 +13,7 @@ export function AuditSentence({ entry }) {
     ['{{player}}', entry.player_name ?? t('erased.player')],
     ['{{organisation}}', entry.organisation_name],
   ]);
-  // Not Trans, which would read markup in a name. A newer server can record an action that has no sentence.
+  // The Trans component would parse markup in a name. `unknownAction` covers the actions of a newer server.
   const template = t([`actions.${entry.action}`, 'unknownAction'], { skipInterpolation: true });
 
   return (

@@ -1,6 +1,6 @@
 import { CALL_UP_ANSWERS, isCallUpOpen } from '@tamis/domain';
 
-/** In the order of a tournament's list, which leads with the families to chase. */
+/** In the display order of a tournament's list. */
 export const ANSWER_GROUPS = ['unanswered', 'accepted', 'declined'];
 
 export function getAnswerGroup({ status }) {

@@ -8,7 +8,7 @@ export function useExportSummary(playerId) {
   return useQuery({
     queryKey: ['export-summaries', playerId],
     queryFn: () => fetchExportSummary(playerId),
-    // It counts medical documents.
+    // Not persisted, because the response counts medical documents.
     meta: MEMORY_ONLY_QUERY_META,
     staleTime: 0,
   });

@@ -20,7 +20,7 @@ export function GroupActions({ group }) {
   const { canManage, canClose } = getGroupPermissions(account, group);
   const ownMember = group.members.find((member) => member.account_id === account.id);
 
-  // The screens below may show a player that the account can no longer read.
+  // The previous screens of the stack may show a player that the account can no longer read.
   function returnToTabs() {
     if (navigation.isFocused()) navigation.popToTop();
   }

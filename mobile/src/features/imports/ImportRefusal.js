@@ -10,7 +10,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { getErrorMessage } from '../../utils/errors';
 import { WorksheetPicker } from './WorksheetPicker';
 
-/** Says why there is no preview, and offers the way forward. */
+/** Says why `previewQuery` has no data, with the action that resolves the cause. */
 export function ImportRefusal({ previewQuery, onChooseFile }) {
   const { t } = useTranslation('imports');
   const { error } = previewQuery;

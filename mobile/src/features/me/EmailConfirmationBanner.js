@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useAccount } from '../../services/accountStore';
 
-// The two link screens are about another sign-in.
+// Activation and ResetPassword can concern another account than the signed-in one.
 const EXCLUDED_ROUTE_NAMES = ['ConfirmEmail', 'Activation', 'ResetPassword'];
 
 export function EmailConfirmationBanner() {

@@ -5,7 +5,7 @@ export function listReaders(thread, message) {
   );
 }
 
-// A position has the time of its last move, which is not the time at which earlier messages were read.
+// `reader.read_at` is when the read position last moved, not when each earlier message was read.
 function findReadTime(reader, message, messages) {
   const lastReadMessage = messages.findLast(
     ({ sender_id, sequence }) => sender_id !== reader.id && sequence <= reader.read_sequence,

@@ -11,7 +11,7 @@ export function formatSendingTime({ sent_at }) {
   return `${formatRelativeDay(sent_at)}, ${formatTime(sent_at)}`;
 }
 
-/** A picture's file name, such as IMG_0042.jpg, says nothing. */
+/** A picture is titled by its kind, because a `file_name` such as IMG_0042.jpg is not descriptive. */
 export function formatFileTitle({ kind, file_name }) {
   return isPictureKind(kind) ? i18n.t(`messages:fileKinds.${kind}`) : file_name;
 }

@@ -47,7 +47,7 @@ function getQueryOptions(threadId) {
     queryFn: () => fetchHistory(threadId),
     meta: QUERY_META,
     staleTime: 0,
-    // It compares by index, so an older page would replace every message object.
+    // Structural sharing compares by index, so an older page would replace every message object.
     structuralSharing: false,
   };
 }

@@ -32,7 +32,7 @@ export function hasThreadAccess(refusal) {
   return refusal.code !== 'NOT_FOUND';
 }
 
-/** Whether a queue item or an upload must wait for an earlier message. A failed one holds nothing back. */
+/** Whether a queue item or an upload must wait for an earlier message. A failed message blocks none. */
 export function isBehindUnsentMessage({ payload }) {
   return listThreadEntries(payload.thread_id).some(
     (entry) => !getEntryErrorCode(entry) && entry.payload.queueIndex < payload.queueIndex,
@@ -44,7 +44,7 @@ function createPayload(thread) {
   return {
     thread_id: thread.id,
     sender_id: useAccountStore.getState().account.id,
-    // Only shown until the server dates the message.
+    // Displayed until the server assigns its own `sent_at`.
     sent_at: getServerNow().toISOString(),
     queueIndex: Math.max(-1, ...queueIndexes) + 1,
     // A refusal names the thread even after it has left the cache.

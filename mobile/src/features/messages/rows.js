@@ -15,7 +15,7 @@ export function applyUnsentChanges(history, unsentMessages, deletedIds) {
   ];
 }
 
-// Date, because dayjs is too slow for thousands of messages.
+// Uses the native Date, because dayjs is too slow for thousands of messages.
 function getDayStartMs(timestamp) {
   return new Date(timestamp).setHours(0, 0, 0, 0);
 }

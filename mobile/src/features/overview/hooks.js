@@ -55,7 +55,7 @@ export function useDueCertificates() {
   return useCursorList({
     queryKey: ['overview', 'certificates'],
     fetchPage: fetchDueCertificatePage,
-    // It holds the end dates of medical documents.
+    // Not persisted, because the response holds the end dates of medical documents.
     meta: MEMORY_ONLY_QUERY_META,
     ...useFocusRefetchOptions(),
   });

@@ -21,7 +21,7 @@ export function PlayerNextSessions({ playerId }) {
   const { t } = useTranslation('players');
   const now = useServerNow();
   const sessionsQuery = useNextSessions(playerId);
-  // An offline copy can be days old.
+  // Offline, the cached list can be days old and hold sessions that have ended.
   const sessions = sessionsQuery.data?.filter((session) => !hasSessionEnded(session, now));
 
   return (

@@ -47,7 +47,7 @@ export function VoiceNoteField({ name, player, group }) {
   );
   const outcomeTone = TONES_BY_OUTCOME[recorder.outcome];
   useLocalFileCleanup(field.value);
-  // A dirty form already asks.
+  // FormScreen's own discard guard already covers a dirty form.
   useDiscardGuard(recorder.status !== 'idle' && !isDirty);
 
   async function recordAgain() {

@@ -41,7 +41,7 @@ export function useVoiceRecorder(onRecord) {
     setState({ ...IDLE_STATE, status: 'busy' });
     try {
       await setRecordingMode();
-      // Given the options again, iOS writes to a new file.
+      // Passing RECORDING_OPTIONS again makes iOS write to a new file.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
       unfinishedRecordingRef.current = { uri: recorder.uri };

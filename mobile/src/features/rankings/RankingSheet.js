@@ -15,7 +15,7 @@ const CELL_MARGIN = 3;
 export function RankingSheet({ isOpen, title, value, onChange, onClose }) {
   const { t } = useTranslation('rankings');
   const [isExpanded, setIsExpanded] = useState(false);
-  // Few juniors meet the 100 national numbers.
+  // The 100 national numbers are collapsed by default, because they rarely apply to juniors.
   const hasNationalNumbers = isExpanded || RANKINGS_BY_SERIES.national.includes(value);
   const seriesNames = Object.keys(RANKINGS_BY_SERIES).filter(
     (name) => name !== 'national' || hasNationalNumbers,

@@ -12,7 +12,7 @@ const APPEARANCES_BY_SIGN = {
   '-1': { direction: 'down', tone: 'warning', icon: ArrowDownRight },
 };
 
-// The month's name is enough until that month comes round again.
+// Omits the year if `date` is less than 12 calendar months ago.
 function formatPastMonth(date) {
   const isRecent = dayjs(date).add(1, 'year').isAfter(getTodayDate(), 'month');
   return dayjs(date).format(isRecent ? 'MMMM' : 'MMM YYYY');

@@ -8,7 +8,7 @@ import { cacheRecord } from '../../services/queryClient';
 import { ConversationFallback } from '../messages/ConversationFallback';
 import { useDirectThread } from './hooks';
 
-/** The route Thread until the server has given the id of the direct thread that its parameters address. */
+/** Fills the route Thread until the server returns the id of the thread of `playerId` and `staffId`. */
 export function ThreadOpener({ playerId, staffId }) {
   const { t } = useTranslation('threads');
   const navigation = useNavigation();

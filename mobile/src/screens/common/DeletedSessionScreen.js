@@ -15,7 +15,7 @@ export function DeletedSessionScreen({ navigation, route }) {
   // A push carries only ids, so the date comes from the inbox. The texts also work without it.
   const notification = useNotifications().data?.find(({ id }) => id === route.params.notificationId);
   const { starts_at, session_count, player_name } = notification?.data ?? {};
-  // Of another type's sessions, only the first is known not to take place.
+  // For any type but session_cancelled, only the first session is known to be deleted.
   const count = notification?.type === 'session_cancelled' ? session_count : 1;
   const message = starts_at
     ? t('deletedSession.message', { count, date: formatDay(starts_at), time: formatTime(starts_at) })

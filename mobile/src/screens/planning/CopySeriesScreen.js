@@ -16,7 +16,7 @@ export function CopySeriesScreen({ navigation }) {
   const { t } = useTranslation('seasons');
   const seriesQuery = useRecentSeries();
   const [selectedSeason, setSelectedSeason] = useState(null);
-  // Not the loader's frozen copy: after a refusal, the form must show which coach is no longer eligible.
+  // Reads the live query, so that after a refusal the form shows which coach is no longer eligible.
   const seriesList = seriesQuery.data ?? [];
   const todayDate = getTodayDate();
   const seasons = listSourceSeasons(seriesList, todayDate);
