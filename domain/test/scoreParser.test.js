@@ -135,7 +135,7 @@ describe('properties of parseScore', () => {
     );
   });
 
-  it('throws for no string', () => {
+  it('never throws, whatever the string', () => {
     fc.assert(
       fc.property(fc.oneof(scoreLikeTextArbitrary, fc.string({ unit: 'binary' })), (text) => {
         expect(() => parseScore(text)).not.toThrow();
@@ -144,7 +144,7 @@ describe('properties of parseScore', () => {
     );
   });
 
-  it('stalls on no repeated pattern, at the length limit or far beyond it', () => {
+  it('rejects a repeated pattern in bounded time, at the length limit or far beyond it', () => {
     fc.assert(
       fc.property(scoreLikeTextArbitrary, fc.constantFrom(59, 1_000_000), (pattern, length) => {
         expect(parseScore(`${pattern.padEnd(length, pattern)}!`)).toBeNull();

@@ -38,7 +38,7 @@ it('runs the action of a toast', () => {
 it.each([
   ['a footer, which rises with it', { footerHeight: 80 }, 80],
   ['a tab bar, which it covers', { tabBarHeight: 54, footerHeight: 0 }, 0],
-])('clears the keyboard on a screen with %s', (_title, offsets, expectedDistance) => {
+])('stays above the keyboard on a screen with %s', (_title, offsets, expectedDistance) => {
   act(() => setToastOffsets(offsets));
 
   const { style, offset } = screen.getByTestId('toast-host').props;

@@ -196,7 +196,7 @@ describe('resuming', () => {
 });
 
 describe('failing', () => {
-  it('fails a refused file alone, with its reason', async () => {
+  it('fails only the refused file, with its reason', async () => {
     const { enqueueFile, server } = await startTestUploadQueue();
     server.onChunk.mockReturnValueOnce([422, { code: 'FILE_TYPE_UNSUPPORTED' }]);
 
@@ -208,7 +208,7 @@ describe('failing', () => {
     ]);
   });
 
-  it('fails a file that was deleted from the phone alone', async () => {
+  it('fails only the file that was deleted from the phone', async () => {
     const { enqueueFile, fileSystem } = await startTestUploadQueue();
     setOnline(false);
     await Promise.all([enqueueFile(), enqueueFile({ file_name: 'b.pdf' })]);

@@ -156,7 +156,7 @@ describe('after 52 concurrent saves', () => {
   });
 });
 
-describe('announcements', () => {
+describe('notifications and events', () => {
   beforeEach(createVideoPost);
 
   async function listNotifications() {
@@ -184,7 +184,7 @@ describe('announcements', () => {
     ['a new annotation', 1233, 2],
     ['an edit', 1200, 1],
   ])(
-    'leaves, after %s at %i ms a day later, %i notifications',
+    'after %s of the frame at %i ms a day later, has sent %i notifications in all',
     async (_description, frame_ms, expectedCount) => {
       await createAnnotation(club.coach, post);
       await server.database.owner.query("UPDATE annotations SET created_at = created_at - interval '1 day'");

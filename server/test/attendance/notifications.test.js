@@ -121,7 +121,7 @@ describe('notifications to the coach', () => {
     expect(await listNotificationTypes(coach)).toEqual(['absence_withdrawn', 'absence_reported']);
   });
 
-  it('does not announce the return of a player who has left the roster', async () => {
+  it('does not notify of the return of a player who has left the roster', async () => {
     const { admin, coach, family, session, player } = await createSessionFixture(server);
     await sendAttendanceUpdate(family, { session, player, status: 'excused' });
     await admin.client.patch(`/sessions/${session.id}`, { player_ids: [] });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, getData } from '@tamis/dev/testing/apiClient.js';
+import { getData } from '@tamis/dev/testing/apiClient.js';
 import { createPlayer } from '@tamis/dev/testing/clubFixtures.js';
 import { previewImport, saveImport } from '@tamis/dev/testing/importFixtures.js';
 import { buildAttendanceUpdate, createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
@@ -50,15 +50,23 @@ describe('accounts', () => {
     });
   }
 
-  it('signs in, registers a device and signs out', async () => {
+  it('signs in', async () => {
     const { token, account } = await getData(signIn(server, family, { org_id: family.org_id }));
-    const client = createApiClient(server.url, token);
 
+    expect(token).toEqual(expect.any(String));
     expectFields('account', [account]);
-    expect(await client.post('/devices', { token: 'abc', platform: 'android' })).toMatchObject({
-      status: 200,
-    });
-    expect(await client.post('/auth/logout')).toMatchObject({ status: 200 });
+  });
+
+  it('registers a device', async () => {
+    const response = await family.client.post('/devices', { token: 'abc', platform: 'android' });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('signs out', async () => {
+    const response = await family.client.post('/auth/logout');
+
+    expect(response.status).toBe(200);
   });
 
   it('activates a new account with the token of its mail', async () => {
@@ -72,19 +80,35 @@ describe('accounts', () => {
     expectFields('account', [invitedAccount, account]);
   });
 
-  it('corrects, invites again, suspends and reactivates an account', async () => {
-    const path = `/accounts/${(await createAccount()).id}`;
+  it('corrects the address of an account', async () => {
+    const { id } = await createAccount();
     const email = generateEmail();
 
-    expect(await getData(admin.client.patch(path, { email }))).toMatchObject({ email });
-    expect(await postData(admin, `${path}/resend-activation`)).toMatchObject({ status: 'invited' });
-    expect(await postData(admin, `${path}/suspend`)).toMatchObject({ status: 'suspended' });
-    expect(await postData(admin, `${path}/reactivate`)).toMatchObject({ status: 'invited' });
+    expect(await getData(admin.client.patch(`/accounts/${id}`, { email }))).toMatchObject({ email });
+  });
+
+  it('resends an activation link', async () => {
+    const { id } = await createAccount();
+
+    expect(await postData(admin, `/accounts/${id}/resend-activation`)).toMatchObject({ status: 'invited' });
+  });
+
+  it('suspends an account', async () => {
+    const { id } = await createAccount();
+
+    expect(await postData(admin, `/accounts/${id}/suspend`)).toMatchObject({ status: 'suspended' });
+  });
+
+  it('reactivates an account', async () => {
+    const { id } = await createAccount();
+    await postData(admin, `/accounts/${id}/suspend`);
+
+    expect(await postData(admin, `/accounts/${id}/reactivate`)).toMatchObject({ status: 'invited' });
   });
 });
 
 describe('players', () => {
-  it('creates, links, finds and reads a player', async () => {
+  it('returns the fields of a player on creation, in a search and to a linked family', async () => {
     const hugo = await postData(admin, '/players', {
       first_name: 'Hugo',
       last_name: 'Petit',

@@ -142,7 +142,7 @@ describe('the clean-up of abandoned uploads', () => {
     [400, 49, []],
     [1000, 47, ['content']],
     [1000, 49, []],
-  ])('leaves of %i bytes of 1000, after %i hours: %j', async (byteCount, hourCount, expectedEntries) => {
+  ])('with %i of 1000 bytes, after %i hours keeps %j', async (byteCount, hourCount, expectedEntries) => {
     const { account, id, content } = await startUpload(server);
     await putChunk(account, id, content, 0, byteCount);
 

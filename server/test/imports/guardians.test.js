@@ -74,7 +74,7 @@ describe('a new address', () => {
     expect(listCodes(row_errors)).toEqual(['EMAIL_NAME_CONFLICT', 'EMAIL_NAME_CONFLICT']);
   });
 
-  it('is refused as a filler for four last names', async () => {
+  it('is refused as a placeholder when it is given for four last names', async () => {
     const rows = ['Martin', 'Roux', 'Petit', 'Fabre'].map((lastName) => ({
       Nom: lastName,
       Mail: 'club@example.org',

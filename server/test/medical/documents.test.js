@@ -98,7 +98,7 @@ describe('listing', () => {
     ${'certificate'} | ${'2099-01-31'} | ${[true, false]}
     ${'other'}       | ${'2099-12-31'} | ${[false, false]}
   `(
-    'marks as replaced $expectedReplacements a newer $newerKind until $newerValidUntil and a certificate until 2099-06-30',
+    'sets is_replaced to $expectedReplacements when a $newerKind valid until $newerValidUntil follows a certificate',
     async ({ newerKind, newerValidUntil, expectedReplacements }) => {
       const { family, player } = await createClubFixture(server);
       await createMedicalDocument(family, player, { valid_until: '2099-06-30' });

@@ -24,7 +24,7 @@ describe('the clean-up of expired data', () => {
   it.each([
     [179, 1],
     [181, 0],
-  ])('leaves, of a notification that is %i days old, %i', async (dayCount, expectedCount) => {
+  ])('given one notification that is %i days old, keeps %i', async (dayCount, expectedCount) => {
     const { family, markPlayer } = await createDeliveryFixture(server);
     await markPlayer('absent');
     await queryAsOwner(server, 'UPDATE notifications SET created_at = now() - make_interval(days => $1)', [
@@ -39,7 +39,7 @@ describe('the clean-up of expired data', () => {
   it.each([
     [4319, 1],
     [4320, 0],
-  ])('leaves, of a job that has failed %i times, %i', async (attemptCount, expectedCount) => {
+  ])('given one job that has failed %i times, keeps %i', async (attemptCount, expectedCount) => {
     const taskName = `failed${attemptCount}`;
     await enqueueJobs(createOwnerContext(server), taskName, [{}]);
     const [job] = await listJobs(taskName);

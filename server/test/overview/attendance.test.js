@@ -141,7 +141,7 @@ describe('repeated absences', () => {
     [['absent', 'absent'], 0, 0],
     [['absent', 'excused', 'absent'], 9, 1],
     [['absent', 'absent', 'absent'], 10, 0],
-  ])('after %j and %i present count %i player', async (missedStatuses, presentCount, expectedCount) => {
+  ])('with %j and %i present marks, total %i', async (missedStatuses, presentCount, expectedCount) => {
     const club = await createClubFixture(server);
     await createMarkedClass(club, [...missedStatuses, ...Array(presentCount).fill('present')]);
     const query = { ...PERIOD, has_repeated_absences: true };

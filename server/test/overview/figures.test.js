@@ -188,7 +188,7 @@ describe('reviews', () => {
   it.each([
     ['a draft', 1, postAssessment],
     ['a published review', 0, postReview],
-  ])('due after %s number %i', async (_description, expectedCount, postRecord) => {
+  ])('after %s, give a due_review_count of %i', async (_description, expectedCount, postRecord) => {
     const club = await createClubFixture(server);
     const { review_quarter } = await getOverview(club);
 

@@ -86,7 +86,7 @@ describe.each([
     expect(await filterAccountNames(club, CALLERS, canSelect)).toEqual(readers);
   });
 
-  it('are announced to their readers', async () => {
+  it('send their socket event to their readers', async () => {
     const accounts = Object.fromEntries(CALLERS.map((caller) => [caller, club[caller]]));
 
     const payloads = await collectEvents(server, eventName, accounts, () =>

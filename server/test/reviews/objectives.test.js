@@ -140,7 +140,7 @@ describe('notifications', () => {
     [1, 'a rewritten list', ['Lob', 'Smash']],
     [0, 'one reworded item', ['Serve', 'Volleys']],
     [0, 'a removed item', ['Serve']],
-  ])('sends %i the next day for %s', async (expectedCount, _title, items) => {
+  ])('sends %i notifications the next day for %s', async (expectedCount, _title, items) => {
     const { coach, family, player, objective } = await createObjectiveFixture();
     await backdateNotification(server, 'objectives', objective);
 

@@ -88,7 +88,7 @@ describe('session notifications', () => {
     expect(await listNotificationTypes(club.family)).toEqual(['session_restored', 'session_cancelled']);
   });
 
-  it('announces a deletion as a cancellation, without a link to the session', async () => {
+  it('notifies of a deletion as a cancellation, without a link to the session', async () => {
     const club = await createClubFixture(server);
     const session = await createSession(club);
 

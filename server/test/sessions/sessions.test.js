@@ -176,7 +176,7 @@ describe('cancelling and deleting a session', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'SESSION_HAS_ATTENDANCE' } });
   });
 
-  it('announces nothing about a refused deletion', async () => {
+  it('sends no notification for a refused deletion', async () => {
     const club = await createClubFixture(server);
     const session = await createSession(club);
     await sendAttendanceUpdate(club.family, { session, player: club.player, status: 'excused' });

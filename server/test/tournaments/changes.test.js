@@ -39,7 +39,7 @@ async function createUnsharedEntryFixture(tournamentFields) {
 }
 
 describe('editing a tournament', () => {
-  it('announces new dates to the family of a player whom the organiser cannot see', async () => {
+  it('notifies the family of new dates, even if the organiser cannot see its player', async () => {
     const { organiser, tournament, family } = await createUnsharedEntryFixture();
 
     await updateTournament(organiser, tournament, NEW_DATES);
@@ -73,7 +73,7 @@ describe('editing a tournament', () => {
     expect(await listPushTexts(server, family, 'tournament_changed')).toHaveLength(expectedCount);
   });
 
-  it('announces nothing to the family of a withdrawn player', async () => {
+  it('does not notify the family of a withdrawn player', async () => {
     const { admin, tournament, family, subject } = await createTournamentFixture(server);
     const entry = await createProgrammeEntry(admin, subject);
     await getData(admin.client.patch(`/programme/${entry.id}`, { status: 'withdrawn' }));
@@ -83,7 +83,7 @@ describe('editing a tournament', () => {
     expect(await listPushTexts(server, family, 'tournament_changed')).toEqual([]);
   });
 
-  it('announces nothing about a call-up that was accepted under a share revoked since', async () => {
+  it('does not notify about a call-up that was accepted under a share revoked since', async () => {
     const { club, committee } = await createLeagueFixture(server);
     await sharePlayer(club, committee.organisation);
     const tournament = await createTournament(committee.admin);
@@ -96,7 +96,7 @@ describe('editing a tournament', () => {
     expect(await listPushTexts(server, club.family, 'tournament_changed')).toEqual([]);
   });
 
-  it('announces no correction of a past tournament', async () => {
+  it('does not notify of a correction to a past tournament', async () => {
     const { organiser, tournament, family } = await createUnsharedEntryFixture(PAST_DATES);
 
     await updateTournament(organiser, tournament, { location: 'Écully' });
@@ -135,7 +135,7 @@ describe('deleting a tournament', () => {
     ]);
   });
 
-  it('announces the cancellation of a future one', async () => {
+  it('notifies of the cancellation of a future one', async () => {
     const { organiser, tournament, family } = await createUnsharedEntryFixture();
 
     await deleteTournament(organiser, tournament);

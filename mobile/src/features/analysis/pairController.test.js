@@ -61,7 +61,7 @@ it('resumes the leader once the follower has caught up', () => {
 it.each([
   [590, 0],
   [610, 1],
-])('has, at %i ms, started %i times a follower that begins 600 ms later', (timeMs, expectedCount) => {
+])('at %i ms, calls play() %i times on a follower that begins 600 ms later', (timeMs, expectedCount) => {
   const { leader, follower, pair } = createPair(400);
   pair.showFrame(0);
   pair.play();

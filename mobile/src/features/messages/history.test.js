@@ -62,7 +62,7 @@ it.each([
   expect(hasOlderMessages(createHistory(buildPage(sequences)))).toBe(expected);
 });
 
-it('can load the messages that it drops again', () => {
+it('advances firstSequence when it drops older messages', () => {
   const history = keepLatestMessages(createHistory(buildPage([3, 2, 1])), 2);
 
   expect(history).toEqual({ messages: [buildText(2), buildText(3)], firstSequence: 2, revision: 3 });

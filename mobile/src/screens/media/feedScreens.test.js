@@ -208,7 +208,7 @@ describe('a post', () => {
     expect(bodies.map((body) => body.props.children)).toEqual(['Thank you', 'You are welcome']);
   });
 
-  it('gives way to the feed when the notification counts several posts', async () => {
+  it('is replaced by the feed when the notification counts several posts', async () => {
     await openFromPush('posts_added');
 
     expect(await screen.findByLabelText('Kind of media')).toBeOnTheScreen();
