@@ -50,7 +50,7 @@ export const texts = {
     readmeName: 'LISEZMOI.txt',
     title: '{{playerName}} : dossier Tamis',
     introduction:
-      'Téléchargé par {{display_name}} le {{date}}. Cette archive contient ce que ce compte pouvait voir sur le joueur, qu’il s’agisse du club, du comité ou de la ligue.',
+      'Téléchargé par {{display_name}} le {{date}}. Cette archive contient ce que ce compte pouvait voir sur le joueur, que les informations viennent du club, du comité ou de la ligue.',
     format:
       'Les fichiers .json s’ouvrent dans tout éditeur de texte ; leurs horodatages sont en UTC. Les photos, vidéos, notes vocales et PDF sont dans le dossier qui porte le nom de leur rubrique, et la ligne « file » d’un élément en donne le chemin.',
     medicalNote:
@@ -133,8 +133,8 @@ export const texts = {
       title: 'Assiduité',
       note_one: '{{count}} séance sur {{total}}',
       note_other: '{{count}} séances sur {{total}}',
-      present_one: '{{count}} présence',
-      present_other: '{{count}} présences',
+      present_one: '{{count}} à l’heure',
+      present_other: '{{count}} à l’heure',
       late_one: '{{count}} retard',
       late_other: '{{count}} retards',
       absent_one: '{{count}} absence',

@@ -70,11 +70,11 @@ describe('the PDF of a full quarter', () => {
   it.each([
     'Léa Martin October – December 2025 TC des Tilleuls',
     'Ranking 30/1 Up 2 this quarter',
-    'Win rate 50% 1 match out of 2',
+    'Win rate 50% 1 win out of 2',
     'Attendance 67% 2 sessions out of 3',
     'Overall assessment Good. Tactics Improving Bolder. Marc Girard',
     'Objectives Serve Achieved Volley To continue',
-    'Attendance 1 present 1 late 1 excused',
+    'Attendance 1 on time 1 late 1 excused',
     'Ranking 30/4 30/3 30/2 30/1 30 Sep Oct Nov Dec',
     'Results W Autumn Open 1 October · Semi-final · vs 30 6–4 6–3 L Match 31 December 4–6 3–6',
   ])('reads "%s"', (expectedText) => {
