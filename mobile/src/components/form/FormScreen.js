@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
+import { runWhenFocused } from '../../utils/navigation';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { LiveRegion } from '../LiveRegion';
@@ -63,8 +64,8 @@ export function FormScreen({
     }
     haptics.playSuccess();
     form.reset(form.getValues());
-    // The user may have left during the save; navigating then would remove another screen.
-    if (navigation.isFocused()) bypassGuard(() => handleSuccess(result));
+    // A push may have opened another screen during the save; navigating now would remove that one.
+    runWhenFocused(navigation, () => bypassGuard(() => handleSuccess(result)));
   }
 
   function submitForm(handleSuccess = () => navigation.goBack()) {

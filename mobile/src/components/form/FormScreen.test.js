@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { AdaptersContext } from '../../adapters/AdaptersContext';
@@ -13,6 +13,7 @@ import { FormScreen } from './FormScreen';
 import { confirmNavigatorChange } from './useDiscardGuard';
 
 const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
 const schema = object({ email: createEmailSchema() });
 
 function AccountForm(formProps) {
@@ -37,12 +38,16 @@ async function renderForm({
 }) {
   await renderAsync(
     <AdaptersContext value={{ dialogs: { confirm }, haptics: { playSuccess: jest.fn() } }}>
-      <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="List">{() => <Text>Accounts</Text>}</Stack.Screen>
           <Stack.Screen name="Form">
             {() => <AccountForm onSubmit={onSubmit} onDiscard={onDiscard} />}
           </Stack.Screen>
+          <Stack.Screen name="Inbox">{() => <Text>Inbox</Text>}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </AdaptersContext>,
@@ -116,6 +121,23 @@ it('goes back without a prompt after a save', async () => {
 
   expect(screen.queryByText('New account')).toBeNull();
   expect(confirm).not.toHaveBeenCalled();
+});
+
+describe('covered by another screen during its save', () => {
+  beforeEach(async () => {
+    await renderForm({ onSubmit: () => navigationRef.navigate('Inbox') });
+    await pressButtonAsync('Save');
+  });
+
+  it('leaves that screen open', () => {
+    expect(navigationRef.getCurrentRoute().name).toBe('Inbox');
+  });
+
+  it('closes when that screen does', () => {
+    act(() => navigationRef.goBack());
+
+    expect(navigationRef.getCurrentRoute().name).toBe('List');
+  });
 });
 
 it('goes back without a prompt when nothing changed', async () => {
