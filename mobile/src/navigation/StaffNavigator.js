@@ -74,9 +74,8 @@ export function StaffNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} UNSTABLE_router={extendStackRouter}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
-      {/* With getId, a notification about another session leaves the open roster and its marks alone. */}
       <Stack.Screen name="Roster" component={RosterScreen} getId={({ params }) => params.sessionId} />
-      <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} getId={({ params }) => params.playerId} />
       <Stack.Screen name="Progress" component={PlayerProgressScreen} />
       {coachPlanningScreens}
       {isManager && managerPlanningScreens}

@@ -7,7 +7,11 @@ import { Stack } from './navigators';
 
 export const attachmentScreens = (
   <>
-    <Stack.Screen name="SessionAttachments" component={SessionAttachmentsScreen} />
+    <Stack.Screen
+      name="SessionAttachments"
+      component={SessionAttachmentsScreen}
+      getId={({ params }) => params.sessionId}
+    />
     <Stack.Screen name="GroupAttachments" component={GroupAttachmentsScreen} />
     <Stack.Screen name="Attachment" component={AttachmentScreen} />
     <Stack.Screen name="NewAttachments" component={NewAttachmentsScreen} />

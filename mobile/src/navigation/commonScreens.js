@@ -29,12 +29,20 @@ export const commonScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <Stack.Screen name="Contacts" component={ContactsScreen} />
-    <Stack.Screen name="DeletedSession" component={DeletedSessionScreen} />
+    <Stack.Screen
+      name="DeletedSession"
+      component={DeletedSessionScreen}
+      getId={({ params }) => params.notificationId}
+    />
     <Stack.Screen name="FileViewer" component={FileViewerScreen} />
-    <Stack.Screen name="Group" component={GroupScreen} />
+    <Stack.Screen name="Group" component={GroupScreen} getId={({ params }) => params.groupId} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     <Stack.Screen name="Review" component={ReviewScreen} />
-    <Stack.Screen name="Share" component={ShareScreen} />
+    <Stack.Screen
+      name="Share"
+      component={ShareScreen}
+      getId={({ params }) => `${params.playerId} ${params.targetOrgId}`}
+    />
     {analysisScreens}
     {announcementScreens}
     {attachmentScreens}

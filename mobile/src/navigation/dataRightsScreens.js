@@ -8,7 +8,11 @@ import { Stack } from './navigators';
 
 export const ownDataScreens = (
   <>
-    <Stack.Screen name="DeletionRequest" component={DeletionRequestScreen} />
+    <Stack.Screen
+      name="DeletionRequest"
+      component={DeletionRequestScreen}
+      getId={({ params }) => params.playerId ?? 'account'}
+    />
     <Stack.Screen name="Export" component={ExportScreen} />
   </>
 );

@@ -18,7 +18,10 @@ function getTournamentTarget({ audience, player_id, subject_id }) {
     : { screen: 'TournamentPlayers', params: { tournamentId: subject_id } };
 }
 
-/** Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. */
+/**
+ * Returns the `tab` or the stack `screen` that shows a notification's subject, with its `params`. A screen with
+ * `params` needs a `getId`; without one, an open screen would keep its state and switch to the other record.
+ */
 function getTarget(notification) {
   switch (notification.type) {
     case 'attendance_absent':

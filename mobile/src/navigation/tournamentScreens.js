@@ -11,15 +11,23 @@ import { Stack } from './navigators';
 
 export const playerTournamentScreens = (
   <>
-    <Stack.Screen name="Tournaments" component={TournamentsScreen} />
-    <Stack.Screen name="Tournament" component={TournamentScreen} />
+    <Stack.Screen name="Tournaments" component={TournamentsScreen} getId={({ params }) => params.playerId} />
+    <Stack.Screen
+      name="Tournament"
+      component={TournamentScreen}
+      getId={({ params }) => `${params.tournamentId} ${params.playerId}`}
+    />
   </>
 );
 
 export const coachTournamentScreens = (
   <>
     <Stack.Screen name="TournamentsOverview" component={TournamentsOverviewScreen} />
-    <Stack.Screen name="TournamentPlayers" component={TournamentPlayersScreen} />
+    <Stack.Screen
+      name="TournamentPlayers"
+      component={TournamentPlayersScreen}
+      getId={({ params }) => params.tournamentId}
+    />
     <Stack.Screen name="NewProgrammeEntries" component={NewProgrammeEntriesScreen} />
     <Stack.Screen name="NewCallUps" component={NewCallUpsScreen} />
     <Stack.Screen name="EditCallUps" component={EditCallUpsScreen} />

@@ -1,5 +1,6 @@
 import { NOTIFICATION_TYPES } from '@tamis/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Children, Fragment } from 'react';
 import { buildAnnouncement } from '../../test/announcements';
 import { listRequests, mockData, mockList } from '../../test/apiMock';
 import { typeText } from '../../test/fields';
@@ -7,7 +8,7 @@ import { pressLabel, pressText } from '../../test/press';
 import { buildAccount, buildNotification, buildPushData } from '../../test/records';
 import { navigateTo } from '../../test/renderApp';
 import { buildSessionAt, family, hugo, lea, mockSchedule, renderSchedule } from '../../test/schedule';
-import { navigationRef } from './navigators';
+import { navigationRef, Stack } from './navigators';
 import { getNotificationRoute } from './notificationRoutes';
 
 const coach = buildAccount({ role: 'coach', players: [lea, hugo] });
@@ -35,6 +36,29 @@ function listTypesWithoutScreen(audience) {
       : !stackState.routeNames.includes(target.screen);
   });
 }
+
+function listScreenProps(element) {
+  return Children.toArray(element.props.children).flatMap((child) =>
+    child.type === Fragment ? listScreenProps(child) : child.props,
+  );
+}
+
+it.each([
+  ['family', family],
+  ['staff', buildAccount({ role: 'admin' })],
+])('gives a getId to each %s screen that a notification opens on a record', async (audience, account) => {
+  await renderSchedule({ account });
+  const targetNames = NOTIFICATION_TYPES.map((type) =>
+    buildNotification({ type, audience, subject_id: 'subject' }),
+  )
+    .map((notification) => getNotificationRoute(notification).params)
+    .filter((target) => target.params && !target.params.screen)
+    .map((target) => target.screen);
+
+  const screens = listScreenProps(screen.UNSAFE_getAllByType(Stack.Navigator).at(-1));
+
+  expect(screens.filter(({ name, getId }) => targetNames.includes(name) && !getId)).toEqual([]);
+});
 
 it('lacks a family screen only for types that go to staff alone', async () => {
   await renderSchedule();
