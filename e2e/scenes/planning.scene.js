@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { getDateInDays } from '@tamis/dev/testing/dates.js';
+import { createSeries } from '@tamis/dev/testing/sessionFixtures.js';
 import { pickDateTime, pressButton } from '../support/actions.js';
 import { goOffline } from '../support/network.js';
 import { checkPlayers, selectOption } from '../support/planning.js';
@@ -141,6 +143,50 @@ scene('class sessions', async ({ launchApp, captureScreen, t }) => {
   await chooseAction(page, t('sessions:actions.openSeries'));
   await page.getByRole('tab', { name: t('series:detail.segments.upcoming') }).click();
   await captureScreen(page, 'class-ended');
+});
+
+scene('correcting a mistaken class', async ({ launchApp, captureScreen, server, t }) => {
+  const club = await createClubFixture(server);
+  const series = await createSeries(club, { start_date: getDateInDays(-60) });
+  const page = await launchApp(club.admin);
+  await openSessions(page, t);
+  await pressButton(page, series.title);
+  await pressButton(page, t('series:detail.actions'));
+  await chooseAction(page, t('series:start.action'));
+  await pickDateTime(page, t('series:fields.startDate'), getDateInDays(-74));
+  await captureScreen(page, 'class-start-earlier');
+  await pickDateTime(page, t('series:fields.startDate'), getDateInDays(0));
+  await captureScreen(page, 'class-start-later');
+  await pressButton(page, t('common:save'));
+  await page.getByRole('tab', { name: t('series:detail.segments.past') }).click();
+  await expect(page.getByText(t('series:detail.noPastTitle'))).toBeVisible();
+
+  await pressButton(page, t('series:detail.actions'));
+  await chooseAction(page, t('series:delete.action'));
+  await captureScreen(page, 'class-delete-dialog');
+  await pressButton(page.getByRole('alertdialog'), t('common:delete'));
+  await expect(page.getByText(t('series:list.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'class-deleted');
+});
+
+scene('correcting a class that has attendance', async ({ launchApp, captureScreen, t }) => {
+  const page = await launchApp(TEST_LOGINS.sectionHead);
+  await openSessions(page, t);
+  await page.getByRole('searchbox').fill('U12 Comp');
+  await pressButton(page, 'U12 Compétition');
+  await pressButton(page, t('series:detail.actions'));
+  await chooseAction(page, t('series:start.action'));
+  await pickDateTime(page, t('series:fields.startDate'), getDateInDays(0));
+  await pressButton(page, t('common:save'));
+  await expect(page.getByText(t('errors:SERIES_STARTED_EARLIER'))).toBeVisible();
+  await captureScreen(page, 'class-start-refused');
+  await discardForm(page, t);
+
+  await pressButton(page, t('series:detail.actions'));
+  await chooseAction(page, t('series:delete.action'));
+  await pressButton(page.getByRole('alertdialog'), t('common:delete'));
+  await expect(page.getByText(t('errors:SERIES_HAS_HISTORY'))).toBeVisible();
+  await captureScreen(page, 'class-delete-refused');
 });
 
 scene('classes that do not load', async ({ launchApp, captureScreen, t }) => {

@@ -26,6 +26,10 @@ export async function transferPlayer(context, { params, body }) {
   await seriesService.transferPlayer(context, params.id, body);
 }
 
-export async function endSeries(context, { params, query }) {
-  await seriesService.endSeries(context, params.id, query.from_date);
+export async function deleteSeries(context, { params, query }) {
+  if (query.scope === 'all') {
+    await seriesService.deleteSeries(context, params.id);
+  } else {
+    await seriesService.endSeries(context, params.id, query.from_date);
+  }
 }

@@ -139,6 +139,16 @@ export async function saveSessions(context, sessions) {
   );
 }
 
+/** Returns those of `sessions` that have recorded attendance, an attachment or an announcement. */
+export async function filterSessionsWithHistory(context, sessions) {
+  const sessionIds = sessions.map((session) => session.id);
+  const rows = await runQuery(
+    context,
+    sql`SELECT id FROM unnest(${sessionIds}::uuid[]) AS id WHERE has_session_history(id)`,
+  );
+  return sessions.filter((session) => rows.some((row) => row.id === session.id));
+}
+
 /** Returns the deleted ids. A policy keeps every session that has recorded attendance. */
 export async function deleteSessions(context, sessionIds) {
   const sessions = await runQuery(

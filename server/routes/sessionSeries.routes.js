@@ -54,6 +54,6 @@ sessionSeriesRouter.post(
 sessionSeriesRouter.delete(
   '/session-series/:id',
   allowRoles(MANAGER_ROLES),
-  parseInput({ params: idParams, query: schemas.endSeriesQuery }),
-  respondAsAccount(controller.endSeries),
+  parseInput({ params: idParams, query: schemas.deleteSeriesQuery }),
+  respondAsAccount(controller.deleteSeries),
 );

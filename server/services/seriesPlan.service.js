@@ -48,25 +48,33 @@ function editSession(session, { series, editedSeries, changes, fromDate, timeZon
   return isBackInSeries ? { ...editedSession, cancelled_at: null } : editedSession;
 }
 
-// A session that was restored manually on a skipped date stays, until the series ends before it.
+function isBeforeNewStart({ series_date }, { series, editedSeries }) {
+  return series.start_date <= series_date && series_date < editedSeries.start_date;
+}
+
+// A session that was restored manually on a skipped date stays, until the series ends before it or starts after it.
 function isDropped({ previous, current }, { series, editedSeries }) {
   if (isSeriesActiveOn(series, previous.series_date)) {
     return !isSeriesActiveOn(editedSeries, current.series_date);
   }
-  return editedSeries.end_date < series.end_date && editedSeries.end_date < current.series_date;
+  const isAfterNewEnd =
+    editedSeries.end_date < series.end_date && editedSeries.end_date < current.series_date;
+  return isAfterNewEnd || isBeforeNewStart(current, { series, editedSeries });
 }
 
 function planAddedSessions(sessions, { series, editedSeries, fromDate, timeZone, now }) {
   const knownDates = [...listSeriesDates(series), ...sessions.map((session) => session.series_date)];
   const knownWeeks = new Set(knownDates.map(getWeekStartDate));
+  // An earlier start_date adds past sessions too, as it does when a series is created.
   const isAdded = (session) =>
-    !knownWeeks.has(getWeekStartDate(session.series_date)) && !hasSessionStarted(session, now);
+    !knownWeeks.has(getWeekStartDate(session.series_date)) &&
+    (!hasSessionStarted(session, now) || session.series_date < series.start_date);
   const isFollowing = (session) => getDateInSameWeek(session.series_date, series.weekday_index) >= fromDate;
 
   // Before fromDate, only the dates of the series change.
-  const { end_date, skipped_ranges } = editedSeries;
+  const { start_date, end_date, skipped_ranges } = editedSeries;
   return {
-    addedEarlierSessions: planSessions({ ...series, end_date, skipped_ranges }, timeZone).filter(
+    addedEarlierSessions: planSessions({ ...series, start_date, end_date, skipped_ranges }, timeZone).filter(
       (session) => isAdded(session) && !isFollowing(session),
     ),
     addedFollowingSessions: planSessions(editedSeries, timeZone).filter(
@@ -77,7 +85,8 @@ function planAddedSessions(sessions, { series, editedSeries, fromDate, timeZone,
 
 /**
  * Plans a "this and following" edit of `series`, whose stored sessions are `sessions`. Sessions that have
- * started never change, and a session that was deleted manually does not come back.
+ * started never change; those before a later `start_date` are the `deletedSessions`. A session that was deleted
+ * manually does not come back.
  */
 export function planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now }) {
   const seriesEdit = { series, editedSeries: { ...series, ...changes }, changes, fromDate, timeZone, now };
@@ -88,6 +97,9 @@ export function planSeriesEdit({ series, sessions, changes, fromDate, timeZone, 
   return {
     keptSessions: edits.filter((edit) => !isDropped(edit, seriesEdit)).map((edit) => edit.current),
     droppedSessions: edits.filter((edit) => isDropped(edit, seriesEdit)).map((edit) => edit.previous),
+    deletedSessions: sessions.filter(
+      (session) => hasSessionStarted(session, now) && isBeforeNewStart(session, seriesEdit),
+    ),
     ...planAddedSessions(sessions, seriesEdit),
   };
 }

@@ -43,8 +43,12 @@ async function addSessions(context, sessions, playerIds) {
   await attendanceRepo.addToRosters(context, sessionIds, playerIds);
 }
 
-/** Deletes the sessions, except those with attendance, which stay as cancelled. */
+/** Deletes the sessions, except those with history, which stay as cancelled. */
 async function dropSessions(context, sessions) {
+  if (sessions.length === 0) {
+    return;
+  }
+  const keptSessions = await sessionsRepo.filterSessionsWithHistory(context, sessions);
   const cancelledSessions = sessions
     .filter((session) => !session.cancelled_at)
     .map((session) => ({ ...session, cancelled_at: context.now }));
@@ -52,8 +56,18 @@ async function dropSessions(context, sessions) {
   await sessionsRepo.saveSessions(context, cancelledSessions);
   await sessionsRepo.deleteSessions(
     context,
-    sessions.map((session) => session.id),
+    sessions.filter((session) => !keptSessions.includes(session)).map((session) => session.id),
   );
+}
+
+/** Deletes sessions that were planned by mistake. If one has history, it throws a 409 with `errorCode`. */
+async function deleteUnusedSessions(context, sessions, errorCode) {
+  const [usedSession] = await sessionsRepo.filterSessionsWithHistory(context, sessions);
+  if (usedSession) {
+    const message = `Session ${usedSession.id} of ${usedSession.series_date} has attendance, an attachment or an announcement`;
+    throw new HttpError(409, errorCode, message);
+  }
+  await dropSessions(context, sessions);
 }
 
 function listFollowingSessions(sessions, fromDate, now) {
@@ -137,6 +151,7 @@ export async function updateSeries(context, seriesId, body) {
   const sessions = await sessionsRepo.listSeriesSessions(context, seriesId);
   const plan = planSeriesEdit({ series, sessions, changes, fromDate, timeZone, now: context.now });
 
+  await deleteUnusedSessions(context, plan.deletedSessions, 'SERIES_STARTED_EARLIER');
   await dropSessions(context, plan.droppedSessions);
   await sessionsRepo.saveSessions(context, plan.keptSessions);
   await addSessions(context, plan.addedEarlierSessions, series.player_ids);
@@ -186,5 +201,15 @@ export async function endSeries(context, seriesId, requestedFromDate) {
   await publishSessionChange(
     context,
     followingSessions.flatMap((session) => session.player_ids),
+  );
+}
+
+export async function deleteSeries(context, seriesId) {
+  const { sessions } = await lockSeries(context, seriesId);
+  await deleteUnusedSessions(context, sessions, 'SERIES_HAS_HISTORY');
+  await seriesRepo.deleteSeriesIfEmpty(context, seriesId);
+  await publishSessionChange(
+    context,
+    sessions.flatMap((session) => session.player_ids),
   );
 }

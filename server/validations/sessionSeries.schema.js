@@ -82,6 +82,7 @@ export const copySeriesBody = Joi.object({
 
 export const updateSeriesBody = seriesBody.keys({
   from_date: calendarDate,
+  start_date: calendarDate,
   skipped_ranges: skippedRanges,
   added_player_ids: playerIds.default([]),
   removed_player_ids: playerIds.default([]),
@@ -93,4 +94,7 @@ export const transferPlayerBody = Joi.object({
   from_date: calendarDate,
 });
 
-export const endSeriesQuery = Joi.object({ from_date: calendarDate });
+export const deleteSeriesQuery = Joi.object({
+  from_date: calendarDate,
+  scope: Joi.string().valid('all'),
+}).oxor('from_date', 'scope');

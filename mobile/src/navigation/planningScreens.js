@@ -1,6 +1,7 @@
 import { CopySeriesScreen } from '../screens/planning/CopySeriesScreen';
 import { EditSeriesPlayersScreen } from '../screens/planning/EditSeriesPlayersScreen';
 import { EditSeriesScreen } from '../screens/planning/EditSeriesScreen';
+import { EditSeriesStartScreen } from '../screens/planning/EditSeriesStartScreen';
 import { EditSessionScreen } from '../screens/planning/EditSessionScreen';
 import { EndSeriesScreen } from '../screens/planning/EndSeriesScreen';
 import { NewSeriesScreen } from '../screens/planning/NewSeriesScreen';
@@ -23,6 +24,7 @@ export const managerPlanningScreens = (
     <Stack.Screen name="CopySeries" component={CopySeriesScreen} />
     <Stack.Screen name="EditSeries" component={EditSeriesScreen} />
     <Stack.Screen name="EditSeriesPlayers" component={EditSeriesPlayersScreen} />
+    <Stack.Screen name="EditSeriesStart" component={EditSeriesStartScreen} />
     <Stack.Screen name="EndSeries" component={EndSeriesScreen} />
     <Stack.Screen name="NewSeries" component={NewSeriesScreen} />
     <Stack.Screen name="NewSession" component={NewSessionScreen} />

@@ -26,3 +26,7 @@ export async function transferPlayer(seriesId, transfer) {
 export async function endSeries(seriesId, fromDate) {
   await apiClient.delete(`/session-series/${seriesId}`, { params: { from_date: fromDate } });
 }
+
+export async function deleteSeries(seriesId) {
+  await apiClient.delete(`/session-series/${seriesId}`, { params: { scope: 'all' } });
+}

@@ -1,13 +1,23 @@
 import { MAX_PAGE_SIZE } from '@tamis/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmedDeletion } from '../../components/useConfirmedDeletion';
 import { fetchAllPages, useCursorList } from '../../services/pagination';
 import { useDetailQuery } from '../../services/useDetailQuery';
 import { formatWeekday, getTodayDate, toTimestamp } from '../../utils/dates';
 import { matchesSearch } from '../../utils/search';
 import { fetchSessionPage } from '../sessions/api';
 import { useScheduleMutation, useSessionListSelector } from '../sessions/hooks';
-import { createSeries, endSeries, fetchSeries, fetchSeriesPage, transferPlayer, updateSeries } from './api';
+import {
+  createSeries,
+  deleteSeries,
+  endSeries,
+  fetchSeries,
+  fetchSeriesPage,
+  transferPlayer,
+  updateSeries,
+} from './api';
 
 function toSearchText(series) {
   return [series.title, formatWeekday(series.weekday_index), series.coach_name].join(' ');
@@ -71,4 +81,19 @@ export function useTransferPlayer(seriesId) {
 
 export function useEndSeries(seriesId) {
   return useScheduleMutation(({ from_date }) => endSeries(seriesId, from_date));
+}
+
+/** Returns a function that asks for confirmation, deletes `series` whole, and resolves to true on success. */
+export function useDeleteSeries(series) {
+  const { t } = useTranslation('series');
+  const deletion = useScheduleMutation(deleteSeries);
+  const isNotified = series.upcoming_session_count > 0 && series.player_ids.length > 0;
+  const notificationNote = isNotified ? t('sessions:notes.notified') : t('sessions:notes.notNotified');
+
+  return useConfirmedDeletion({
+    title: t('delete.title'),
+    message: `${t('delete.message')} ${notificationNote}`,
+    successMessage: t('delete.done'),
+    deleteRecord: () => deletion.mutateAsync(series.id),
+  });
 }

@@ -62,7 +62,7 @@ export function SeriesScreen({ navigation, route }) {
       isNetworkRequired
       title={series.title}
       subtitle={hasEnded ? t('detail.ended') : t('detail.title')}
-      actions={isEditable && <SeriesActionsButton series={series} />}
+      actions={isManager && <SeriesActionsButton series={series} hasEnded={hasEnded} />}
       footer={isManager && editButton}
     >
       {segment === 'players' && <SeriesPlayers query={seriesQuery} header={header} isEditable={isEditable} />}

@@ -156,6 +156,33 @@ describe('class edit', () => {
   });
 });
 
+describe('class correction', () => {
+  it.each([
+    ['2027-01-11', 'Deletes the sessions before this date. Families won’t be notified.'],
+    ['2026-08-24', 'Adds 2 sessions. Families won’t be notified.'],
+  ])('moves the start date to %s after saying what that does', async (start_date, expectedNote) => {
+    await renderSeries('EditSeriesStart');
+    mockData(`PATCH ${SERIES_PATH}`);
+
+    await pickDateTime('Start date', `${start_date}T12:00`);
+    await screen.findByText(expectedNote);
+    await pressButton('Save');
+
+    expect(await waitForBody(`PATCH ${SERIES_PATH}`)).toEqual({ start_date });
+  });
+
+  it('deletes a class that has ended', async () => {
+    const series = [{ ...SERIES, end_date: '2027-01-10' }];
+    await renderPlanningScreen('Series', { params: { seriesId: SERIES.id }, series });
+    mockData(`DELETE ${SERIES_PATH}`);
+
+    await pressButton('Class actions');
+    await pressButton('Delete class');
+
+    expect((await waitForRequest(`DELETE ${SERIES_PATH}`)).params).toEqual({ scope: 'all' });
+  });
+});
+
 describe('class roster', () => {
   it('is read-only for a coach', async () => {
     await renderSeries('Series', COACH);
