@@ -15,6 +15,7 @@ const GUARDIAN_FIELD_SUFFIXES = {
 
 const MAX_CATEGORY_COUNT = 5;
 const NAME_CELL_PATTERN = /^(?!(oui|non|yes|no)$)\p{L}\D+$/iu;
+const RELATIONSHIP_PATTERN = /^([mp][eè]re|maman|papa|parents|mother|father|mum|dad)$/i;
 
 function matchesMostValues({ values }, pattern) {
   return values.filter((value) => pattern.test(value)).length > values.length / 2;
@@ -31,23 +32,39 @@ function getSubject(column) {
 }
 
 // A header such as "Adhérent" also stands above numbers, answers and categories.
-function containsNames(column) {
-  if (column.header.subject !== 'unspecified') {
-    return true;
-  }
+function containsPlayerNames(column) {
   const isVaried = new Set(column.values).size > Math.min(column.values.length / 2, MAX_CATEGORY_COUNT);
   return isVaried && matchesMostValues(column, NAME_CELL_PATTERN);
 }
 
+// "Adresse des parents" stands above postal addresses, and "Responsable légal" can stand above "Mère".
+function containsGuardianNames(column) {
+  return matchesMostValues(column, NAME_CELL_PATTERN) && !matchesMostValues(column, RELATIONSHIP_PATTERN);
+}
+
+/** Omits each header that names only a person, if its cells hold something else than that person's name. */
+function omitUnrelatedHeaders(headers, columns) {
+  const playerNameCount = headers.filter(
+    ({ subject, owner = 'player' }) => NAME_SUBJECTS.includes(subject) && owner === 'player',
+  ).length;
+  return headers.filter(({ subject, owner, index }) => {
+    const column = columns[index];
+    if (column.header.subject !== 'unspecified' || subject !== 'full_name' || owner === 'emergency') {
+      return true;
+    }
+    return owner === 'player'
+      ? playerNameCount === 1 || containsPlayerNames(column)
+      : column.values.length === 0 || containsGuardianNames(column);
+  });
+}
+
 // In the export of a registration form, "Nom" and "Prénom" beside "Enfant" name the adult who filled it in.
-function omitRespondentNames(headers, columns) {
+function omitRespondentNames(headers) {
   const nameHeaders = headers.filter(({ subject }) => NAME_SUBJECTS.includes(subject));
   const unownedHeaders = nameHeaders.filter(({ owner }) => !owner);
   const unownedSubjects = new Set(unownedHeaders.map(({ subject }) => subject));
   const isCompleteName = unownedSubjects.has('full_name') || unownedSubjects.size > 1;
-  const hasPlayerName = nameHeaders.some(
-    ({ owner, index }) => owner === 'player' && containsNames(columns[index]),
-  );
+  const hasPlayerName = nameHeaders.some(({ owner }) => owner === 'player');
   return isCompleteName && hasPlayerName
     ? headers.filter((header) => !unownedHeaders.includes(header))
     : headers;
@@ -133,7 +150,7 @@ export function guessFields(columns) {
   const allHeaders = columns.flatMap((column, index) =>
     column.header ? { ...column.header, subject: getSubject(column), index } : [],
   );
-  const headers = omitRespondentNames(allHeaders, columns);
+  const headers = omitRespondentNames(omitUnrelatedHeaders(allHeaders, columns));
   const headersByField = groupBy(headers, (header) => getCandidateField(header, headers));
   const fields = columns.map(() => null);
   for (const [field, candidates] of headersByField) {

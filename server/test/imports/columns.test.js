@@ -95,6 +95,19 @@ it.each([
   expect(await listFields(content)).toEqual(['last_name', 'first_name', 'birth_date', null]);
 });
 
+it('reads the player from "Nom Prénom" beside "N° adhérent"', async () => {
+  const rows = await readRows('N° adhérent;Nom Prénom;Né le\n41;MARTIN Léa;12/04/2015');
+
+  expect(rows).toMatchObject([{ first_name: 'Léa', last_name: 'Martin' }]);
+});
+
+it.each([
+  ['Adresse des parents', '12 rue des Lilas'],
+  ['Responsable légal', 'Mère'],
+])('does not take "%s" above %s for a guardian’s name', async (header, cell) => {
+  expect(await listOptionalFields(header, cell)).toEqual([null]);
+});
+
 it('does not choose between two "Nom" columns', async () => {
   await expect(readFile('Nom;Nom;Prénom;Né le\nDubois;Martin;Léa;12/04/2015')).rejects.toMatchObject({
     code: 'IMPORT_COLUMNS_MISSING',
