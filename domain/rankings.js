@@ -19,6 +19,9 @@ export const RANKING_WRITE_RULE = { isCollaborative: true };
 
 const RANKINGS_BY_SPELLING = new Map([
   ...RANKINGS.map((ranking) => [ranking.toLowerCase(), ranking]),
+  ['blanche', 'blanc'],
+  ['violette', 'violet'],
+  ['verte', 'vert'],
   ['white', 'blanc'],
   ['purple', 'violet'],
   ['red', 'rouge'],
@@ -33,7 +36,7 @@ export function getRankingIndex(ranking) {
   return RANKINGS.indexOf(ranking);
 }
 
-/** Returns the member of `RANKINGS` that `text` spells ("30-1", "n.c.", "N° 12", "Vert"), or null. */
+/** Returns the member of `RANKINGS` that `text` spells ("30-1", "n.c.", "N° 12", "Balle verte"), or null. */
 export function parseRanking(text) {
   const spelling = text
     .toLowerCase()
@@ -41,7 +44,8 @@ export function parseRanking(text) {
     .replace(/[\u0300-\u036f\s°º()]/g, '')
     .replace(/[–−]/g, '-')
     .replace(/(\d)[-/.,_]0?(\d)$/, '$1/$2')
-    .replace(/([a-z])[-.]/g, '$1');
+    .replace(/([a-z])[-./]/g, '$1')
+    .replace(/^(balle|niveau)(?=[a-z])|ball$/, '');
   return RANKINGS_BY_SPELLING.get(spelling) ?? null;
 }
 

@@ -22,7 +22,10 @@ describe('parseRanking', () => {
     ['n.c.', 'NC'],
     ['Non classé(e)', 'NC'],
     ['N° 12', 'N12'],
+    ['N/C', 'NC'],
     ['VERT', 'vert'],
+    ['Balle verte', 'vert'],
+    ['Orange ball', 'orange'],
     ['Red', 'rouge'],
   ])('reads %j as %s', (text, expectedRanking) => {
     expect(parseRanking(text)).toBe(expectedRanking);

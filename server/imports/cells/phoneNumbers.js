@@ -6,8 +6,9 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]\d+e\+?\d+$/i;
 const FRENCH_NUMBER_PATTERN = /^(?:0|(?:\+|00)?330?)?([1-9]\d{8})$/;
 const OTHER_NUMBER_PATTERN = /^((\+|00)[1-9]\d{7,14}|0[1-9]\d{9})$/;
 
-// What separates two numbers, or a number from its label: "06… (mère) / 07… (père)".
-const SEPARATOR_PATTERN = /[\p{L}/;,|:\n]+| - /u;
+// What separates two numbers, or a number from its label: "06… (mère) / 07… (père)". A space alone
+// separates only after ten digits from a leading 0.
+const SEPARATOR_PATTERN = /[\p{L}/;,|:&\n]+| [-–—] |(?<=^0[1-9](?:[ .-]?\d){8}) (?=[0+])/u;
 
 /** Returns the canonical spelling of one phone number, or null if `text` is not one. */
 export function formatPhoneNumber(text) {

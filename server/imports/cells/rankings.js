@@ -26,17 +26,18 @@ function recoverRanking({ year = '', month, day }) {
   return parseRanking(`${day}/${month}`) ?? parseRanking(`${month}/${day}`);
 }
 
-// Excel evaluates -2/6 and -4/6 as divisions.
-function restoreFraction(text) {
+// Excel evaluates -2/6 and -4/6 as divisions, and a number format shows 30 as 30,00.
+function undoNumberFormat(text) {
   return text
     .replace(/^=/, '')
+    .replace(/^(-?\d+)[.,]0+$/, '$1')
     .replace(/^-0[.,]33+$/, '-2/6')
     .replace(/^-0[.,]6+[67]\d?$/, '-4/6');
 }
 
 /** Returns the member of `RANKINGS` that a cell holds, even after Excel has turned it into a date. */
 export function parseRankingCell(text) {
-  const ranking = parseRanking(restoreFraction(text.replace(HISTORY_PATTERN, '')));
+  const ranking = parseRanking(undoNumberFormat(text.replace(HISTORY_PATTERN, '')));
   if (ranking) {
     return ranking;
   }

@@ -11,6 +11,7 @@ describe('a last name', () => {
     ['Martin Jr.', 'Martin Jr.'],
     ['Ｍａｒｔｉｎ', 'Martin'],
     ['McEnroe', 'McEnroe'],
+    ['BOŽIĆ Šarić', 'Božić Šarić'],
     ['de VILLIERS', 'de Villiers'],
     ['Mar\u200Btin', 'Martin'],
     ['Roux 👩\u200D🎨', 'Roux 👩\u200D🎨'],
@@ -75,6 +76,8 @@ describe('a phone number', () => {
     '+33 (0)6 39 98 12 34',
     '="0639981234"',
     '06 39 98 12 34 (mère) / 06 39 98 00 00 (père)',
+    '0639981234 0639980000',
+    '06 39 98 12 34 – 06 39 98 00 00',
   ])('reads %s', async (text) => {
     expect((await readSingleRow({ Portable: text })).emergency_phone).toBe('06 39 98 12 34');
   });
@@ -111,6 +114,7 @@ describe('a ranking', () => {
     ['30/01/2025', '30/1'],
     ['01/02/1930', '30/2'],
     ['45672', '15/1'],
+    ['30,00', '30'],
     ['-0,333333333', '-2/6'],
     ['-0.666666667', '-4/6'],
   ])('reads %s as %s', async (text, ranking) => {
