@@ -5,7 +5,7 @@ import { HttpError } from '../utils/errors.js';
 const READ_TIMEOUT_MS = 30_000;
 const MAX_HEAP_SIZE_MB = 256;
 
-// A large file would block every other request for seconds, and a sparse sheet can fill the heap.
+// A large file would block every other request for seconds, and a malformed sheet can fill the heap.
 const pool = new Piscina({
   filename: new URL('worker.js', import.meta.url).href,
   minThreads: 0,

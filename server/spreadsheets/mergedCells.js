@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import { toColumnIndex } from './usedRange.js';
 
 // read-excel-file returns the value of a merged range in its first cell only, and does not list the ranges.
 
@@ -17,10 +18,6 @@ function getSheetEntry(entries, sheetIndex) {
   const relationships = listElements(entries['xl/_rels/workbook.xml.rels'], 'Relationship');
   const { Target } = relationships.find(({ Id }) => Id === sheet.id);
   return entries[Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`];
-}
-
-function toColumnIndex(letters) {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
 import { parse } from 'csv-parse/sync';
 import { HttpError } from '../utils/errors.js';
-import { createTooManyRowsError } from './refusals.js';
+import { assertColumnCount, createTooManyRowsError } from './refusals.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const DATE_PATTERN = /^\d+[/.-]\d+[/.-]\d+$/;
@@ -19,6 +19,11 @@ function findDelimiter(text, isHeaderRow) {
   );
   const hasHeaderRow = (delimiter) => lines.some((line) => isHeaderRow(line.split(delimiter)));
   return delimiters.find(hasHeaderRow) ?? delimiters[0];
+}
+
+// Excel writes the delimiters of every formatted row, up to a million. csv-parse skips only empty lines cheaply.
+function clearBlankLines(text, delimiter) {
+  return text.replace(new RegExp(`^[ ${delimiter}]+$`, 'gm'), '');
 }
 
 // Two stray quotation marks make one cell of the rows between them. A row of players has a date cell.
@@ -47,6 +52,7 @@ export function readCsv(text, isHeaderRow) {
     if (recordCount > MAX_RECORD_COUNT) {
       throw createTooManyRowsError();
     }
+    assertColumnCount(cells.findLastIndex(Boolean) + 1);
     const number = records + empty_lines;
     if (cells.some((cell) => containsRow(cell, delimiter))) {
       throw createQuoteError(number);
@@ -55,8 +61,9 @@ export function readCsv(text, isHeaderRow) {
   }
 
   try {
-    return parse(text, {
+    return parse(clearBlankLines(text, delimiter), {
       delimiter,
+      ltrim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

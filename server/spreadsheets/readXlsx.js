@@ -1,10 +1,14 @@
-import { BYTES_PER_MB } from '@tamis/domain';
+import { BYTES_PER_MB, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { fillMergedCells } from './mergedCells.js';
 import { createTooLargeError, createUnsupportedFormatError } from './refusals.js';
+import { countUsedRangeCells } from './usedRange.js';
 
 const MAX_INFLATED_SIZE_MB = 40;
+
+// Leaves room for empty rows, and for sheets that are not imported.
+const MAX_CELL_COUNT = 2 * MAX_IMPORT_ROW_COUNT * MAX_IMPORT_COLUMN_COUNT;
 
 // fflate writes no more than an entry's declared size, so a false declaration cannot exceed the limit.
 function unzipXmlEntries(bytes) {
@@ -24,6 +28,14 @@ function unzipXmlEntries(bytes) {
   return unzipSync(bytes, { filter: isEntrySelected });
 }
 
+// read-excel-file allocates every cell of a sheet's used range, so one distant value would fill the heap.
+function assertCellCount(entries) {
+  const cellCount = Object.values(entries).reduce((count, entry) => count + countUsedRangeCells(entry), 0);
+  if (cellCount > MAX_CELL_COUNT) {
+    throw createTooLargeError(`its sheets span ${cellCount} cells; the limit is ${MAX_CELL_COUNT}`);
+  }
+}
+
 function toCellText(value) {
   return value instanceof Date ? (value.toJSON()?.slice(0, 10) ?? '###') : String(value ?? '');
 }
@@ -40,6 +52,7 @@ export async function readXlsx(bytes) {
   if (!entries['xl/workbook.xml']) {
     throw createUnsupportedFormatError();
   }
+  assertCellCount(entries);
   // read-excel-file inflates without a limit, so it gets only the checked entries.
   const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
   // A chart sheet has no data.

@@ -1,8 +1,14 @@
-import { MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
 import { HttpError } from '../utils/errors.js';
 
 export function createTooLargeError(reason) {
   return new HttpError(413, 'SPREADSHEET_TOO_LARGE', `The file is too large: ${reason}`);
+}
+
+export function assertColumnCount(columnCount) {
+  if (columnCount > MAX_IMPORT_COLUMN_COUNT) {
+    throw createTooLargeError(`it has more than ${MAX_IMPORT_COLUMN_COUNT} columns`);
+  }
 }
 
 export function createTooManyRowsError() {

@@ -4,8 +4,14 @@ import { CellError } from './CellError.js';
 /** Words that begin a last name. */
 export const NAME_PARTICLES = 'al ben d da das de del der des di do dos du el la le saint van von'.split(' ');
 
-// The replacement character, a question mark for a lost accent, or UTF-8 once saved as Windows-1252.
-const GARBLED_PATTERN = /\uFFFD|\p{L}\?|\?\p{L}|Ã[\u00A1-\u00BF‰€‡ˆ]/u;
+const GARBLED_PATTERNS = [
+  // The replacement character, or a question mark for a lost accent.
+  /\uFFFD|\p{L}\?|\?\p{L}/u,
+  // UTF-8 once saved as Windows-1252: "LÃ©a".
+  /Ã[\u00A1-\u00BF‰€‡ˆ]/u,
+  // Excel's Macintosh and MS-DOS CSV formats: "L‚a", "ZoŽ", "LŽa", "Ma‘l".
+  /[‚ƒˆ‰‹‡•™]|\p{Ll}[ŽŠŸŒ]|\p{L}[ŽŠŸŒ“”]\p{Ll}|[ao]‘[lt]/u,
+];
 
 // An address, a formula's error, a ditto mark, or no more than a number or a date.
 const NOT_A_NAME_PATTERN = /\S@\S|^#|^idem$|^[\d\s.,/?:_"”–—-]+$/i;
@@ -34,7 +40,7 @@ function assertName(text) {
   if (NOT_A_NAME_PATTERN.test(text)) {
     throw new CellError('NAME_INVALID');
   }
-  if (GARBLED_PATTERN.test(text)) {
+  if (GARBLED_PATTERNS.some((pattern) => pattern.test(text))) {
     throw new CellError('NAME_GARBLED');
   }
 }

@@ -1,5 +1,5 @@
-import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT, toMatchKey } from '@tamis/domain';
-import { createTooLargeError, createTooManyRowsError } from '../../spreadsheets/refusals.js';
+import { MAX_IMPORT_ROW_COUNT, toMatchKey } from '@tamis/domain';
+import { assertColumnCount, createTooManyRowsError } from '../../spreadsheets/refusals.js';
 import { parseDateParts } from '../cells/dates.js';
 import { isBirthDateHeader, isHeaderRow, isPartialHeaderRow, parseHeader } from './headers.js';
 
@@ -43,12 +43,6 @@ export function splitIntoBlocks({ rows }) {
 function toColumnLetter(index) {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
   return index < 26 ? letter : toColumnLetter(Math.floor(index / 26) - 1) + letter;
-}
-
-function assertColumnCount(columnCount) {
-  if (columnCount > MAX_IMPORT_COLUMN_COUNT) {
-    throw createTooLargeError(`it has more than ${MAX_IMPORT_COLUMN_COUNT} columns`);
-  }
 }
 
 // Columns of two blocks have an equal key when their headers mean the same, wherever they stand.

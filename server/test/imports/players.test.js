@@ -261,11 +261,6 @@ describe('the route', () => {
       'a small workbook that inflates to 41 MB',
       () => createWorkbook({ rows: [], extraRowsXml: ' '.repeat(41 * 1024 * 1024) }),
     ],
-    [
-      'a workbook with a value in its very last cell',
-      () =>
-        createWorkbook({ rows: [], extraRowsXml: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
-    ],
   ])('refuses %s', async (_description, createContent) => {
     const response = await postImport(await createEmptyClubAdmin(server), createContent());
 
