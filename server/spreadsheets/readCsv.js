@@ -1,14 +1,10 @@
-import { MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
 import { parse } from 'csv-parse/sync';
 import { HttpError } from '../utils/errors.js';
-import { assertColumnCount, createTooManyRowsError } from './refusals.js';
+import { assertColumnCount, assertFilledRowCount } from './refusals.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const DATE_PATTERN = /^\d+[/.-]\d+[/.-]\d+$/;
 const SAMPLE_LENGTH = 20_000;
-
-// Leaves room for title and header rows, which do not count towards the limit.
-const MAX_RECORD_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
 
 /** Returns the delimiter that yields a header row, or else the most frequent one. */
 function findDelimiter(text, isHeaderRow) {
@@ -42,16 +38,14 @@ function createQuoteError(rowNumber) {
 /** Returns the records of `text` that are not empty, as `{ number, cells }`. */
 export function readCsv(text, isHeaderRow) {
   const delimiter = findDelimiter(text, isHeaderRow);
-  let recordCount = 0;
+  let filledRowCount = 0;
 
   function toRow(cells, { records, empty_lines }) {
     if (cells.every((cell) => cell === '')) {
       return null;
     }
-    recordCount += 1;
-    if (recordCount > MAX_RECORD_COUNT) {
-      throw createTooManyRowsError();
-    }
+    filledRowCount += 1;
+    assertFilledRowCount(filledRowCount);
     assertColumnCount(cells.findLastIndex(Boolean) + 1);
     const number = records + empty_lines;
     if (cells.some((cell) => containsRow(cell, delimiter))) {

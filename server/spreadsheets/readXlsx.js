@@ -2,8 +2,8 @@ import { BYTES_PER_MB, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@ta
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { fillMergedCells } from './mergedCells.js';
-import { createTooLargeError, createUnsupportedFormatError } from './refusals.js';
-import { countUsedRangeCells } from './usedRange.js';
+import { assertFilledRowCount, createTooLargeError, createUnsupportedFormatError } from './refusals.js';
+import { measureUsedRange } from './usedRange.js';
 
 const MAX_INFLATED_SIZE_MB = 40;
 
@@ -29,8 +29,16 @@ function unzipXmlEntries(bytes) {
 }
 
 // read-excel-file allocates every cell of a sheet's used range, so one distant value would fill the heap.
-function assertCellCount(entries) {
-  const cellCount = Object.values(entries).reduce((count, entry) => count + countUsedRangeCells(entry), 0);
+function assertUsedRanges(entries) {
+  const ranges = Object.values(entries)
+    .map(measureUsedRange)
+    .filter((range) => range.cellCount > 0);
+  if (ranges.length === 0) {
+    return;
+  }
+  // Only the sheets to import have a row limit, and the shortest may be the only one.
+  assertFilledRowCount(Math.min(...ranges.map((range) => range.filledRowCount)));
+  const cellCount = ranges.reduce((count, range) => count + range.cellCount, 0);
   if (cellCount > MAX_CELL_COUNT) {
     throw createTooLargeError(`its sheets span ${cellCount} cells; the limit is ${MAX_CELL_COUNT}`);
   }
@@ -52,7 +60,7 @@ export async function readXlsx(bytes) {
   if (!entries['xl/workbook.xml']) {
     throw createUnsupportedFormatError();
   }
-  assertCellCount(entries);
+  assertUsedRanges(entries);
   // read-excel-file inflates without a limit, so it gets only the checked entries.
   const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
   // A chart sheet has no data.

@@ -1,6 +1,9 @@
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
 import { HttpError } from '../utils/errors.js';
 
+// Leaves room for title and header rows, which do not count towards the limit.
+const MAX_FILLED_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
+
 export function createTooLargeError(reason) {
   return new HttpError(413, 'SPREADSHEET_TOO_LARGE', `The file is too large: ${reason}`);
 }
@@ -13,6 +16,12 @@ export function assertColumnCount(columnCount) {
 
 export function createTooManyRowsError() {
   return new HttpError(413, 'SPREADSHEET_TOO_LONG', `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`);
+}
+
+export function assertFilledRowCount(filledRowCount) {
+  if (filledRowCount > MAX_FILLED_ROW_COUNT) {
+    throw createTooManyRowsError();
+  }
 }
 
 export function createUnsupportedFormatError() {

@@ -8,16 +8,25 @@ export function toColumnIndex(letters) {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
 }
 
-/** Returns the number of cells from A1 to the last row and column that have a value in the XML `entry`. */
-export function countUsedRangeCells(entry) {
-  let rowCount = 0;
+/**
+ * Returns the `cellCount` from A1 to the last row and column that have a value in the XML `entry`, and its
+ * `filledRowCount`. Both are 0 unless `entry` is a sheet with values.
+ */
+export function measureUsedRange(entry) {
+  let lastRowNumber = 0;
   let columnCount = 0;
+  let filledRowCount = 0;
   for (const [, attributes] of strFromU8(entry).matchAll(FILLED_CELL_PATTERN)) {
     const match = attributes.match(REFERENCE_PATTERN);
-    if (match) {
-      columnCount = Math.max(columnCount, toColumnIndex(match[1]) + 1);
-      rowCount = Math.max(rowCount, Number(match[2]));
+    if (!match) {
+      continue;
+    }
+    const [, letters, digits] = match;
+    columnCount = Math.max(columnCount, toColumnIndex(letters) + 1);
+    if (Number(digits) > lastRowNumber) {
+      lastRowNumber = Number(digits);
+      filledRowCount += 1;
     }
   }
-  return rowCount * columnCount;
+  return { cellCount: lastRowNumber * columnCount, filledRowCount };
 }

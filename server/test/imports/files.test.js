@@ -153,6 +153,15 @@ describe('a workbook', () => {
     });
   });
 
+  it('is refused for its length before its cells are parsed', async () => {
+    const rows = Array(10_001).fill([1]);
+    const outOfOrderRowXml = '<row r="1"/>';
+
+    await expect(readFile(createWorkbook({ rows, extraRowsXml: outOfOrderRowXml }))).rejects.toMatchObject({
+      code: 'SPREADSHEET_TOO_LONG',
+    });
+  });
+
   it('is read when its distant cells have only a format', async () => {
     const extraRowsXml = '<row r="20000"><c r="XFC20000" s="1"></c><c r="XFD20000" s="1"/></row>';
 
