@@ -20,6 +20,7 @@ export * from './messages.js';
 export * from './notifications.js';
 export * from './objectives.js';
 export * from './overview.js';
+export * from './phoneNumbers.js';
 export * from './posts.js';
 export * from './profiles.js';
 export * from './quarters.js';

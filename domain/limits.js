@@ -17,9 +17,6 @@ export const MAX_SEARCH_LENGTH = 100;
 export const MAX_REMARK_LENGTH = 2000;
 export const MIN_BIRTH_DATE = '1920-01-01';
 
-/** 6 to 17 digits, with an optional leading plus sign and the usual separators. */
-export const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[\s.()/-]{0,3}\d){6,17}\)?$/;
-
 export const MAX_ROSTER_SIZE = 200;
 export const MAX_SESSION_DURATION_HOURS = 24;
 export const MAX_SERIES_DURATION_DAYS = 400;

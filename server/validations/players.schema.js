@@ -4,6 +4,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_WEEK_SLOT_COUNT,
   MIN_BIRTH_DATE,
+  normalizePhoneNumber,
   PHONE_NUMBER_PATTERN,
   sortSlots,
 } from '@tamis/domain';
@@ -54,7 +55,10 @@ const weekSlot = Joi.object({
 const contactsBody = Joi.object({
   club_coach_id: uuid.allow(null),
   emergency_name: line.allow(null),
-  emergency_phone: line.pattern(PHONE_NUMBER_PATTERN, 'phone number').allow(null),
+  emergency_phone: line
+    .custom(normalizePhoneNumber)
+    .pattern(PHONE_NUMBER_PATTERN, 'phone number')
+    .allow(null),
 });
 
 const playerBody = contactsBody.keys({

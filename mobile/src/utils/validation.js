@@ -3,6 +3,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
+  normalizePhoneNumber,
   PHONE_NUMBER_PATTERN,
 } from '@tamis/domain';
 import { mixed, number, string } from 'yup';
@@ -54,9 +55,9 @@ export function createNewPasswordSchema() {
 }
 
 export function createOptionalPhoneSchema() {
-  return createOptionalTextSchema().matches(PHONE_NUMBER_PATTERN, {
-    message: createMessage('validation:phone'),
-  });
+  return createOptionalTextSchema()
+    .transform((text) => normalizePhoneNumber(text ?? '') || null)
+    .matches(PHONE_NUMBER_PATTERN, { message: createMessage('validation:phone') });
 }
 
 /** For a StepperField, which holds a whole number or null. */

@@ -40,6 +40,10 @@ it('casts a blank phone number to null', () => {
   expect(createOptionalPhoneSchema().validateSync(' ')).toBeNull();
 });
 
+it('accepts a phone number pasted with direction marks', () => {
+  expect(createOptionalPhoneSchema().validateSync('\u202d06 39 98 12 34\u202c')).toBe('06 39 98 12 34');
+});
+
 it('rejects a phone number with too few digits', () => {
   expect(() => createOptionalPhoneSchema().validateSync('06 39')).toThrow('Enter a phone number');
 });

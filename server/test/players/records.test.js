@@ -93,6 +93,14 @@ describe('player records', () => {
     });
   });
 
+  it('stores a pasted phone number without its direction marks and non-breaking hyphens', async () => {
+    const { admin } = await createClubFixture(server);
+
+    const player = await createPlayer(admin, { emergency_phone: '\u202a+1 202\u2011555\u20110123\u202c' });
+
+    expect(player.emergency_phone).toBe('+1 202-555-0123');
+  });
+
   it('lists the classes that have not ended', async () => {
     const club = await createClubFixture(server);
     await createSeries(club);
