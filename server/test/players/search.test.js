@@ -35,6 +35,8 @@ describe('player search', () => {
     ['ÉLOÏSE', 'Éloïse'],
     ['E\u0301loi\u0308se', 'Éloïse'],
     [' lefev   élo ', 'Éloïse'],
+    ['Lefèvre, Éloïse', 'Éloïse'],
+    ['É. Lefèvre.', 'Éloïse'],
     ['leboeuf', 'Hugo'],
     ['LEBŒUF', 'Hugo'],
     ['swiatek', 'Iga'],
