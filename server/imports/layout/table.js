@@ -54,9 +54,9 @@ function listBlockColumns({ headers, rows }) {
   for (let sourceIndex = 0; sourceIndex < columnCount; sourceIndex += 1) {
     const name = headers?.[sourceIndex] ?? '';
     const header = parseHeader(name);
-    const meaning = header ? JSON.stringify(header) : toMatchKey(name);
-    const occurrence = columns.filter((column) => column.meaning === meaning).length;
-    columns.push({ key: `${occurrence} ${meaning}`, meaning, sourceIndex, name, header });
+    const headerKey = header ? JSON.stringify(header) : toMatchKey(name);
+    const occurrence = columns.filter((column) => column.headerKey === headerKey).length;
+    columns.push({ key: `${occurrence} ${headerKey}`, headerKey, sourceIndex, name, header });
   }
   return columns.filter(({ sourceIndex }) => lines.some((cells) => cells[sourceIndex]));
 }
