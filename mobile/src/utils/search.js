@@ -8,6 +8,6 @@ function toSearchText(text) {
 export function matchesSearch(text, search) {
   const searchText = toSearchText(text);
   return toSearchText(search)
-    .split(/[\s-]+/)
+    .split(/\.?[\s,;-]+|\.$/)
     .every((word) => searchText.includes(word));
 }

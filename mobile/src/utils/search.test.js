@@ -6,6 +6,7 @@ it.each([
   ['Jean Baptiste Roy', 'jean-baptiste'],
   ['Łukasz Lebœuf', 'leboeuf lukasz'],
   ['Lea Martin', 'léa'],
+  ['Léa Martin', 'Martin, L.'],
   ['Léa Martin', ''],
 ])('finds %s with %j', (text, search) => {
   expect(matchesSearch(text, search)).toBe(true);
