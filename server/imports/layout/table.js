@@ -1,6 +1,7 @@
 import { MAX_IMPORT_ROW_COUNT, toMatchKey } from '@tamis/domain';
 import { assertColumnCount, createTooManyRowsError } from '../../spreadsheets/refusals.js';
 import { parseDateParts } from '../cells/dates.js';
+import { isGroupRow, qualifyHeaders } from './groupHeaders.js';
 import { isBirthDateHeader, isHeaderRow, isPartialHeaderRow, parseHeader } from './headers.js';
 
 // A block is a header row and the rows below it. Some clubs repeat the header above each class.
@@ -25,15 +26,26 @@ function listPlayerRows(rowsAboveHeader, headers) {
   );
 }
 
+/** Returns the `headers` at `rowIndex`, and the range of rows that they occupy with their group row. */
+function readHeaderRange(rows, rowIndex) {
+  const headers = rows[rowIndex].cells;
+  const previousCells = rows[rowIndex - 1]?.cells ?? [];
+  const endIndex = rowIndex + 1;
+  return isGroupRow(previousCells, headers)
+    ? { headers: qualifyHeaders(headers, previousCells), startIndex: rowIndex - 1, endIndex }
+    : { headers, startIndex: rowIndex, endIndex };
+}
+
 /** Returns the sheet's blocks as `{ headers, rows }`. `headers` is null in a sheet without a header row. */
 export function splitIntoBlocks({ rows }) {
   const headerIndexes = listHeaderIndexes(rows);
   if (headerIndexes.length === 0) {
     return [{ headers: null, rows }];
   }
-  const blocks = headerIndexes.map((rowIndex, blockIndex) => ({
-    headers: rows[rowIndex].cells,
-    rows: rows.slice(rowIndex + 1, headerIndexes[blockIndex + 1]),
+  const headerRanges = headerIndexes.map((rowIndex) => readHeaderRange(rows, rowIndex));
+  const blocks = headerRanges.map(({ headers, endIndex }, blockIndex) => ({
+    headers,
+    rows: rows.slice(endIndex, headerRanges[blockIndex + 1]?.startIndex),
   }));
   const { headers } = blocks[0];
   const leadingBlock = { headers, rows: listPlayerRows(rows.slice(0, headerIndexes[0]), headers) };

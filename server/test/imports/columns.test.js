@@ -1,10 +1,5 @@
 import { expect, it } from 'vitest';
-import { readFile, readRows } from '../support/imports.js';
-
-async function listFields(content) {
-  const { layout } = await readFile(content);
-  return layout.columns.map((column) => column.field);
-}
+import { listFields, readFile, readRows } from '../support/imports.js';
 
 async function listOptionalFields(headers, cells = '') {
   const fields = await listFields(`Nom;Prénom;Né le;${headers}\nMartin;Léa;12/04/2015;${cells}`);

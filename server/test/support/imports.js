@@ -31,3 +31,8 @@ export function listCodes(issues) {
 export async function createEmptyClubAdmin(server, fields) {
   return createActiveAccount(server, await createOrganisation(server), { role: 'admin', ...fields });
 }
+
+export async function listFields(...lines) {
+  const { layout } = await readFile(lines.join('\n'));
+  return layout.columns.map((column) => column.field);
+}
