@@ -149,6 +149,17 @@ describe('in one club', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it('does not reveal a private lesson by letting the family delete its photo', async () => {
+    const privateLesson = await createSession(club, { player_ids: [club.player.id] });
+    const photo = await createAttachment(club.coach, privateLesson, {
+      file_key: await uploadImage(club.coach),
+    });
+
+    const response = await club.family.client.delete(`/attachments/${photo.id}`);
+
+    expect(response.status).toBe(403);
+  });
+
   it('refuses a group that the author sees without being a member', async () => {
     const response = await postAttachment(club.admin, club.session, { group_id: club.group.id });
 
@@ -234,6 +245,18 @@ describe('across a share', () => {
     const { club, session } = await createCommitteeSession();
 
     expect((await postAttachment(club.admin, session)).status).toBe(403);
+  });
+
+  it("lets the family delete a group's photo once the share is revoked", async () => {
+    const { club, committee, session } = await createCommitteeSession();
+    const group = await createGroup(committee.admin, committee.player);
+    const fields = { group_id: group.id, file_key: await uploadImage(committee.admin) };
+    const photo = await createAttachment(committee.admin, session, fields);
+    await revokeShare(club, committee.organisation);
+
+    await getData(club.family.client.delete(`/attachments/${photo.id}`));
+
+    expect(await listAttachments(club.family, session)).toEqual([]);
   });
 
   it('hides a group attachment from its author once the share is revoked', async () => {
