@@ -1,8 +1,11 @@
 import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '@tamis/dev/seed/logins.js';
+import { postCancellation } from '@tamis/dev/testing/announcementFixtures.js';
 import { getData } from '@tamis/dev/testing/apiClient.js';
-import { createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
+import { createAttachment } from '@tamis/dev/testing/attachmentFixtures.js';
+import { createActiveAccount, createClubFixture } from '@tamis/dev/testing/clubFixtures.js';
 import { createSeries, createSession } from '@tamis/dev/testing/sessionFixtures.js';
+import { createGroup } from '@tamis/dev/testing/sharingFixtures.js';
 import { pressButton } from '../support/actions.js';
 import { launchFromPush } from '../support/pushes.js';
 import { scene } from '../support/scenes.js';
@@ -64,6 +67,45 @@ scene('the notification of an ended class', async ({ launchApp, captureScreen, s
   await pressButton(page, t('notifications:deletedSession.action'));
   await captureScreen(page, 'inbox-ended-class-day');
 });
+
+scene(
+  'the notifications of a player who left the roster',
+  async ({ launchApp, captureScreen, server, t }) => {
+    const club = await createClubFixture(server);
+    const specialist = await createActiveAccount(server, club.organisation, { role: 'specialist' });
+    const group = await createGroup(club.admin, club.player, { members: [specialist] });
+    const session = await createSession(club);
+    const attachment = await createAttachment(club.admin, session, { group_id: group.id });
+    await getData(club.admin.client.patch(`/sessions/${session.id}`, { player_ids: [] }));
+
+    const familyPage = await launchApp(club.family);
+    await openLatestNotification(familyPage, t);
+    await expect(familyPage.getByText(t('schedule:removed.message'))).toBeVisible();
+    await captureScreen(familyPage, 'inbox-left-roster-family');
+
+    const page = await launchApp(specialist);
+    await openLatestNotification(page, t);
+    await expect(page.getByRole('button', { name: attachment.file.file_name })).toBeVisible();
+    await captureScreen(page, 'inbox-left-roster-specialist');
+    await getData(club.admin.client.delete(`/sessions/${session.id}`));
+    await expect(page.getByText(t('errors:NOT_FOUND'))).toBeVisible();
+    await captureScreen(page, 'inbox-left-roster-no-file');
+  },
+);
+
+scene(
+  'the notification of a coach who became a specialist',
+  async ({ launchApp, captureScreen, server, t }) => {
+    const club = await createClubFixture(server);
+    const announcement = await getData(postCancellation(club.admin, [await createSession(club)]));
+    await getData(club.admin.client.delete(`/announcements/${announcement.id}`));
+    await getData(club.admin.client.patch(`/accounts/${club.coach.id}`, { role: 'specialist' }));
+    const page = await launchApp(club.coach);
+    await openLatestNotification(page, t);
+    await expect(page.getByText(t('errors:NOT_FOUND'))).toBeVisible();
+    await captureScreen(page, 'inbox-former-coach');
+  },
+);
 
 scene('a notification from a newer server', async ({ launchApp, captureScreen, server, t }) => {
   await server.database.owner.query(

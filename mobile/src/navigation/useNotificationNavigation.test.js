@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES } from '@tamis/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Children, Fragment } from 'react';
 import { buildAnnouncement } from '../../test/announcements';
-import { listRequests, mockData, mockList } from '../../test/apiMock';
+import { listRequests, mockData, mockError, mockList } from '../../test/apiMock';
 import { typeText } from '../../test/fields';
 import { pressLabel, pressText } from '../../test/press';
 import { buildAccount, buildNotification, buildPushData } from '../../test/records';
@@ -158,6 +158,16 @@ describe('a push about deleted sessions', () => {
 
     expect(await screen.findByRole('radio', { name: /^Monday 18 January/ })).toBeChecked();
   });
+});
+
+it('tells a coach who became a specialist that a session is unavailable, not deleted', async () => {
+  const account = buildAccount({ role: 'specialist' });
+  const notification = { ...staffNotification, type: 'cancellation_announced' };
+  mockError(`GET /sessions/${session.id}`, 404, 'NOT_FOUND');
+
+  await renderSchedule({ account, launchPushData: buildPushData(account, notification) });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 it('marks an opened notification read', async () => {

@@ -62,11 +62,12 @@ const RESOURCES_BY_EVENT = {
   'result.changed': ['results'],
   'review.changed': ['notifications', 'overview', 'review-worklist', 'reviews'],
   'programme.changed': ['callups', 'notifications', 'programme'],
-  // A roster decides which players a coach teaches.
+  // A roster decides which players a coach teaches, and which families read an attachment.
   'session.changed': [
     'announcements',
     'access',
     'assignments',
+    'attachments',
     'notifications',
     'overview',
     'players',

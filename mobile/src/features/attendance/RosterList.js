@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MANAGER_ROLES } from '@tamis/domain';
+import { COACHING_ROLES, MANAGER_ROLES } from '@tamis/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -25,6 +25,11 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
   const [openedPlayer, setOpenedPlayer] = useState(null);
   const session = sessionQuery.data;
   const canAddRemark = session?.players.length > 0 && canWriteRosterRemarks(account, session);
+  const deletedProps = {
+    icon: CalendarOff,
+    title: t('roster.deletedTitle'),
+    message: t('roster.deletedMessage'),
+  };
 
   function editSession() {
     navigation.navigate('EditSession', { sessionId: session.id });
@@ -77,9 +82,8 @@ export function RosterList({ sessionQuery, draft, isReadOnly }) {
         footer={canAddRemark && <RosterRemarkRow session={session} getStatus={draft.getStatus} />}
         skeleton={<Skeleton rowCount={6} />}
         unavailableProps={{
-          icon: CalendarOff,
-          title: t('roster.deletedTitle'),
-          message: t('roster.deletedMessage'),
+          // A specialist also loses sessions that still exist.
+          ...(COACHING_ROLES.includes(account.role) && deletedProps),
           actionLabel: t('roster.leave'),
           onAction: () => navigation.goBack(),
         }}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { UnavailableState } from '../../components/UnavailableState';
 import { AddAttachmentButton } from '../../features/attachments/AddAttachmentButton';
 import { AttachmentList } from '../../features/attachments/AttachmentList';
+import { useAttachments } from '../../features/attachments/hooks';
 import { ATTACHMENT_UPLOAD_TYPE } from '../../features/attachments/uploadHandler';
 import { usePendingUploads } from '../../features/files/hooks';
 import { formatDatedSessionTitle } from '../../features/sessions/formatters';
@@ -20,7 +21,17 @@ export function SessionAttachmentsScreen({ navigation, route }) {
   const account = useAccount();
   const { data: session, error } = useSession(sessionId);
   const uploads = usePendingUploads(ATTACHMENT_UPLOAD_TYPE, { session_id: sessionId });
-  const canAttach = !playerId && COACHING_ROLES.includes(account.role) && session?.org_id === account.org_id;
+  const filters = { session_id: sessionId, player_id: playerId };
+  const { data: attachments } = useAttachments(filters);
+  // Once a player leaves the roster, their family and specialists lose the session but keep their groups' files.
+  const isUnavailable = isAccessLost(error) && attachments?.length === 0;
+  const isCoachView = !playerId && COACHING_ROLES.includes(account.role);
+  const canAttach = isCoachView && session?.org_id === account.org_id;
+  const deletedProps = {
+    icon: CalendarOff,
+    title: t('attendance:roster.deletedTitle'),
+    message: t('empty.sessionDeleted'),
+  };
 
   function resumeDraft(upload) {
     navigation.navigate('NewAttachments', { session, files: [getQueuedFile(upload)], isResumed: true });
@@ -32,15 +43,11 @@ export function SessionAttachmentsScreen({ navigation, route }) {
       subtitle={session && formatDatedSessionTitle(session)}
       footer={canAttach && <AddAttachmentButton session={session} />}
     >
-      {isAccessLost(error) ? (
-        <UnavailableState
-          icon={CalendarOff}
-          title={t('attendance:roster.deletedTitle')}
-          message={t('empty.sessionDeleted')}
-        />
+      {isUnavailable ? (
+        <UnavailableState {...(isCoachView && deletedProps)} />
       ) : (
         <AttachmentList
-          filters={{ session_id: sessionId, player_id: playerId }}
+          filters={filters}
           uploads={playerId ? [] : uploads}
           emptyMessage={canAttach ? t('empty.authorMessage') : t('empty.readerMessage')}
           onResume={session && resumeDraft}

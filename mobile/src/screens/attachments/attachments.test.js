@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listRequests, mockData, mockList } from '../../../test/apiMock';
+import { listRequests, mockData, mockError, mockList } from '../../../test/apiMock';
 import {
   chloe,
   coach,
@@ -226,5 +226,25 @@ describe('reaching attachments', () => {
     await renderApp({ account: coach, launchPushData: buildPushData(coach, notification) });
 
     expect(await screen.findByText('Match routine.pdf')).toBeOnTheScreen();
+  });
+});
+
+describe("a specialist's push about a session that their player has left", () => {
+  it.each([
+    ["lists the group's file", [buildAttachment({ audience: 'group' })], 'Match routine.pdf'],
+    ['explains the loss of access once no file is left', [], 'No longer available'],
+  ])('%s', async (_, attachments, expectedText) => {
+    const account = buildAccount({ role: 'specialist' });
+    const notification = buildNotification({
+      type: 'attachment_added',
+      audience: 'staff',
+      session_id: session.id,
+    });
+    mockError(`GET /sessions/${session.id}`, 404, 'NOT_FOUND');
+    mockList('GET /attachments', attachments);
+
+    await renderApp({ account, launchPushData: buildPushData(account, notification) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
