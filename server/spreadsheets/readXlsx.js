@@ -1,4 +1,4 @@
-import { BYTES_PER_MB, MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@tamis/domain';
+import { BYTES_PER_MB } from '@tamis/domain';
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { fillMergedCells } from './mergedCells.js';
@@ -7,8 +7,8 @@ import { measureUsedRange } from './usedRange.js';
 
 const MAX_INFLATED_SIZE_MB = 40;
 
-// Leaves room for empty rows, and for sheets that are not imported.
-const MAX_CELL_COUNT = 2 * MAX_IMPORT_ROW_COUNT * MAX_IMPORT_COLUMN_COUNT;
+// At 8 bytes a cell, more would not fit in the heap of the import's worker.
+const MAX_CELL_COUNT = 32_000_000;
 
 // fflate writes no more than an entry's declared size, so a false declaration cannot exceed the limit.
 function unzipXmlEntries(bytes) {

@@ -168,6 +168,22 @@ describe('a workbook', () => {
     expect(await readRows(createWorkbook({ rows: [HEADERS, LEA], extraRowsXml }))).toHaveLength(1);
   });
 
+  it('is read when a formula without a result is filled down past the row limit', async () => {
+    const rowNumbers = Array.from({ length: 10_000 }, (_, index) => index + 3);
+    const extraRowsXml = rowNumbers
+      .map((number) => `<row r="${number}"><c r="D${number}" t="str"><f>""</f><v></v></c></row>`)
+      .join('');
+
+    expect(await readRows(createWorkbook({ rows: [HEADERS, LEA], extraRowsXml }))).toHaveLength(1);
+  });
+
+  it('is read when another sheet spans 3 million cells', async () => {
+    const extraRowsXml = '<row r="200"><c r="XFD200"><v>1</v></c></row>';
+    const notesSheet = { name: 'Notes', rows: [], extraRowsXml };
+
+    expect(await readRows(createWorkbook({ rows: [HEADERS, LEA] }, notesSheet))).toHaveLength(1);
+  });
+
   it('is read from its only sheet of players', async () => {
     const workbook = createWorkbook(
       { name: 'Lisez-moi', rows: [['Saison 2026']] },
