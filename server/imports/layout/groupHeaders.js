@@ -17,7 +17,12 @@ export function isGroupRow(cells, headers) {
   if (adultIndex === -1 || cells.some(parseDateParts)) {
     return false;
   }
-  return owners.includes('player') || isHeaderRow(headers.slice(0, adultIndex));
+  if (owners.includes('player')) {
+    return true;
+  }
+  // Above the player's ungrouped columns, a group row is empty, or repeats the headers that it is merged with.
+  const hasOwnText = cells.slice(0, adultIndex).some((text, index) => text && text !== headers[index]);
+  return !hasOwnText && isHeaderRow(headers.slice(0, adultIndex));
 }
 
 /** Adds its group to each of `headers` that names no person: "E-mail" becomes "E-mail (Enfant)". */

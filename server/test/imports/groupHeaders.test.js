@@ -48,12 +48,27 @@ it.each(['Joueurs;;;Saison 2026', 'Contacts;;;'])(
   },
 );
 
-it('keeps a player’s row that has "Mère" above repeated headers', async () => {
-  const headers = 'Nom;Prénom;Né le;Lien;E-mail';
+it.each(['Martin;Léa;12/04/2015;Mère', 'Martin;Léa;;Mère'])(
+  'keeps the row "%s" above repeated headers',
+  async (playerRow) => {
+    const headers = 'Nom;Prénom;Né le;Lien;E-mail';
 
-  const { rows } = await readFile(
-    [headers, 'Martin;Léa;12/04/2015;Mère', headers, 'Petit;Hugo;03/05/2014;Père'].join('\n'),
+    const { rows } = await readFile([headers, playerRow, headers, 'Petit;Hugo;03/05/2014;Père'].join('\n'));
+
+    expect(rows).toHaveLength(2);
+  },
+);
+
+it('keeps one e-mail column when the title of a class has "Responsable" above it', async () => {
+  const headers = 'Nom;Prénom;Né le;E-mail';
+
+  const fields = await listFields(
+    headers,
+    'Martin;Léa;12/04/2015;claire@example.org',
+    'Groupe B;;;Responsable',
+    headers,
+    'Petit;Hugo;03/05/2014;paul@example.org',
   );
 
-  expect(rows).toHaveLength(2);
+  expect(fields).toEqual([...PLAYER_FIELDS, 'guardian_1_email']);
 });
