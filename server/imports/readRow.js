@@ -1,23 +1,15 @@
-import { foldText } from '@tamis/domain';
 import { parseBirthDate } from './cells/birthDates.js';
 import { CellError } from './cells/CellError.js';
 import { combineGuardians, parseEmails } from './cells/guardians.js';
 import { parseDisplayName, parseFullName, parseName, parsePlayerFirstName } from './cells/names.js';
 import { parsePhoneNumber } from './cells/phoneNumbers.js';
+import { isPlaceholder } from './cells/placeholders.js';
 import { parseRankingCell } from './cells/rankings.js';
 
 const MAX_CELL_LENGTH = 600;
 const MAX_QUOTED_LENGTH = 100;
 
 const REQUIRED_FIELDS = ['last_name', 'first_name', 'full_name', 'birth_date'];
-
-// What people type in an optional cell instead of leaving it empty.
-const PLACEHOLDER_PATTERN = /^([-–—/?._ ]+|#?n\/a|n\.?[dr]\.?|aucune?|neant|none|null|inconnue?|unknown)$/;
-
-function isPlaceholder(text, field) {
-  // "NC" (non communiqué) and the 0 of an empty formula are rankings too.
-  return PLACEHOLDER_PATTERN.test(foldText(text)) || (field !== 'ranking' && /^(nc|0)$/i.test(text));
-}
 
 /** Returns the `errors` found so far, and functions that parse the cells of a field. */
 function createCellReader(cells, columns) {

@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, REPEATABLE_IMPORT_FIELDS } from '@tamis/domain';
 import { groupBy, removeDuplicates } from '../../utils/collections.js';
+import { isPlaceholder } from '../cells/placeholders.js';
 import { NAME_SUBJECTS } from './headers.js';
 
 const PARENT_OWNERS = ['mother', 'father'];
@@ -16,6 +17,10 @@ const GUARDIAN_FIELD_SUFFIXES = {
 const MAX_CATEGORY_COUNT = 5;
 const NAME_CELL_PATTERN = /^(?!(oui|non|yes|no)$)\p{L}\D+$/iu;
 const RELATIONSHIP_PATTERN = /^([mp][eè]re|maman|papa|parents|mother|father|mum|dad)$/i;
+
+function omitPlaceholders(column) {
+  return { ...column, values: column.values.filter((value) => !isPlaceholder(value)) };
+}
 
 function matchesMostValues({ values }, pattern) {
   return values.filter((value) => pattern.test(value)).length > values.length / 2;
@@ -145,8 +150,11 @@ function resolveNameField(field, column, candidateFields) {
   return field === 'last_name' && isOnlyName && matchesMostValues(column, /[\s,]/) ? 'full_name' : field;
 }
 
-/** Returns the member of `IMPORT_FIELDS`, or null, for each of `columns`: `{ header, values }`. */
-export function guessFields(columns) {
+/** Returns the member of `IMPORT_FIELDS`, or null, for each of `tableColumns`: `{ header, values }`. */
+export function guessFields(tableColumns) {
+  const columns = tableColumns.map((column) =>
+    column.header?.subject === 'unspecified' ? omitPlaceholders(column) : column,
+  );
   const allHeaders = columns.flatMap((column, index) =>
     column.header ? { ...column.header, subject: getSubject(column), index } : [],
   );

@@ -103,6 +103,12 @@ it.each([
   expect(await listOptionalFields(header, cell)).toEqual([null]);
 });
 
+it('reads "Parent 2" as a name when most of its cells are placeholders', async () => {
+  const rows = ['Paul Martin', '-', '-'].map((cell) => `Martin;Léa;12/04/2015;${cell}`);
+
+  expect(await listFields('Nom;Prénom;Né le;Parent 2', ...rows)).toContain('guardian_2_name');
+});
+
 it('does not choose between two "Nom" columns', async () => {
   await expect(readFile('Nom;Nom;Prénom;Né le\nDubois;Martin;Léa;12/04/2015')).rejects.toMatchObject({
     code: 'IMPORT_COLUMNS_MISSING',
