@@ -18,7 +18,7 @@ export async function requestPushPermission(pushNotifications) {
 export function startDeviceRegistration(pushNotifications) {
   const runExclusive = createMutex();
   let isStopped = false;
-  // The token that the server holds: null for none, undefined if unknown.
+  // The token that the server holds: null for none, undefined if unknown, as after a lost response.
   let registeredToken;
 
   function canRegister() {
@@ -28,6 +28,7 @@ export function startDeviceRegistration(pushNotifications) {
   function sendDevice(device) {
     runExclusive(async () => {
       if (canRegister() && device.token !== registeredToken) {
+        registeredToken = undefined;
         await registerDevice(device);
         registeredToken = device.token;
       }
@@ -38,7 +39,6 @@ export function startDeviceRegistration(pushNotifications) {
   function removeDevice() {
     runExclusive(async () => {
       if (!isStopped && registeredToken !== null) {
-        // The server may delete the token even if its response is lost.
         registeredToken = undefined;
         await unregisterDevice();
         registeredToken = null;

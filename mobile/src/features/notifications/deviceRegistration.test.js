@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestAdapters } from '../../../test/adapters';
-import { listRequests, mockData } from '../../../test/apiMock';
+import { listRequests, mockData, mockRoute } from '../../../test/apiMock';
 import { setAppState } from '../../../test/device';
 import { buildAccount } from '../../../test/records';
 import { navigateTo, renderApp } from '../../../test/renderApp';
@@ -77,6 +77,15 @@ describe('after notifications are turned off in the system settings', () => {
     await resumeWithPermission('denied');
 
     expect(listRequests('DELETE /devices')).toHaveLength(1);
+  });
+
+  it('removes a token whose registration got no response', async () => {
+    mockRoute('POST /devices').timeout();
+    await resumeWithPermission('granted');
+
+    await resumeWithPermission('denied');
+
+    expect(listRequests('DELETE /devices')).toHaveLength(2);
   });
 
   it('registers the same token again once they are turned on', async () => {
