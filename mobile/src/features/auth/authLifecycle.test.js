@@ -178,6 +178,17 @@ describe('restoring a sign-in', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it('deletes nothing while the Keychain is unreadable', async () => {
+    const account = buildAccount();
+    const adapters = createTestAdapters();
+    adapters.secureStore.readJson = () => Promise.reject(new Error('User interaction is not allowed'));
+    await writeAccountState({ account });
+
+    await expect(restoreSignIn(adapters)).rejects.toThrow('User interaction is not allowed');
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([`account:${account.id}`]);
+  });
+
   it('keeps one socket open when it runs twice', async () => {
     const account = buildAccount();
     const adapters = createTestAdapters();
