@@ -19,7 +19,7 @@ export function GroupHero({ group }) {
   const navigation = useNavigation();
   const audience = useAudience();
   const isStaff = audience === 'staff';
-  const openPlayer = () => navigation.navigate('Player', { playerId: group.player_id }, { pop: true });
+  const openPlayer = () => navigation.navigate('Player', { playerId: group.player_id });
 
   return (
     <HeroCard onPress={isStaff ? openPlayer : undefined}>

@@ -22,7 +22,7 @@ export function GroupRow({ group }) {
       }
       title={group.name}
       subtitle={group.archived_at ? t('archived') : formatRoleLabels(group.members)}
-      onPress={() => navigation.navigate('Group', { groupId: group.id }, { pop: true })}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
     >
       <OrganisationLabel record={group} />
     </ListRow>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { Field } from '../../components/form/Field';
+import { StrongText } from '../../components/StrongText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing, useTheme } from '../../theme';
@@ -36,7 +37,7 @@ export function EffortField({ name, label }) {
         ))}
       </View>
       <Text variant="caption" tone="secondary" style={styles.description}>
-        {selectedEffort && <Text variant="captionStrong">{`${formatEffortLevel(selectedEffort)}. `}</Text>}
+        {selectedEffort && <StrongText>{`${formatEffortLevel(selectedEffort)}. `}</StrongText>}
         {selectedEffort ? t(`effort.zones.${getEffortZone(selectedEffort).name}`) : t('effort.hint')}
       </Text>
     </Field>
