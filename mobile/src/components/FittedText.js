@@ -7,6 +7,9 @@ const MIN_SCALED_FONT_SIZE = 11;
 // About ten letters. A narrower word fits any line, which then needs no measuring.
 const MIN_LONG_WORD_WIDTH_EM = 6;
 
+// A paragraph, such as a message with a URL, keeps its size.
+const MAX_WORD_COUNT = 20;
+
 // U+200B is the zero-width space that `formatEmail` inserts.
 const LINE_BREAK_PATTERN = /[ \n\u200B/-]/;
 
@@ -27,11 +30,14 @@ function listWords(children) {
   );
 }
 
-export function hasLongWord(children) {
+function isLongWord(word) {
   // No character is wider than 1 em, so the length rules out most words without measuring them.
-  return listWords(children).some(
-    (word) => word.length > MIN_LONG_WORD_WIDTH_EM && getWordWidthEm(word) >= MIN_LONG_WORD_WIDTH_EM,
-  );
+  return word.length > MIN_LONG_WORD_WIDTH_EM && getWordWidthEm(word) >= MIN_LONG_WORD_WIDTH_EM;
+}
+
+export function needsFitting(children) {
+  const words = listWords(children);
+  return words.length <= MAX_WORD_COUNT && words.some(isLongWord);
 }
 
 /**

@@ -30,6 +30,14 @@ it.each([
   expect(screen.root).toHaveStyle({ fontSize: expectedFontSize });
 });
 
+it('keeps the size of a paragraph', () => {
+  renderText(<Text variant="subtitle">{`${'Well played today. '.repeat(7)}${NAME}`}</Text>);
+
+  setLayout(204);
+
+  expect(screen.root).toHaveStyle({ fontSize: 22 });
+});
+
 it('shrinks when a recycled row leaves it less width', () => {
   renderText(<Text variant="subtitle">{NAME}</Text>);
   setLayout(288);

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { typography, useTheme } from '../theme';
-import { FittedText, hasLongWord } from './FittedText';
+import { FittedText, needsFitting } from './FittedText';
 
 const COLOR_NAMES = { default: 'text', secondary: 'textSecondary' };
 
@@ -31,7 +31,7 @@ export function Text({ variant = 'body', tone = 'default', isTabular, isCentered
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale(variant);
   const color = colors[COLOR_NAMES[tone] ?? tone];
-  const isFitted = !textProps.adjustsFontSizeToFit && hasLongWord(textProps.children);
+  const isFitted = !textProps.adjustsFontSizeToFit && needsFitting(textProps.children);
   const Component = isFitted ? FittedText : NativeText;
 
   return (
