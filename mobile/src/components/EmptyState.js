@@ -6,19 +6,21 @@ import { CourtIllustration } from './CourtIllustration';
 import { Text } from './Text';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
-// The system bars, screen header, tab bar, illustration and margins; then the texts and the action.
+// The system bars, screen header, tab bar, illustration and margins.
 const FIXED_HEIGHT = 380;
-const TEXT_HEIGHT = 140;
+const TEXT_HEIGHT = 80;
+const ACTION_HEIGHT = 60;
 
 /**
  * `message` says what comes next. `children` holds any secondary action. The illustration is omitted where,
- * with the content above, it would push the action off the screen.
+ * with the content above, it would push the message or the action off the screen.
  */
 export function EmptyState({ icon, tone, title, message, actionLabel, onAction, style, children }) {
   const isNarrowScreen = useIsNarrowScreen();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [offsetY, setOffsetY] = useState(0);
-  const hasIllustration = offsetY + FIXED_HEIGHT + TEXT_HEIGHT * fontScale <= windowHeight;
+  const contentHeight = (TEXT_HEIGHT + (onAction || children ? ACTION_HEIGHT : 0)) * fontScale;
+  const hasIllustration = offsetY + FIXED_HEIGHT + contentHeight <= windowHeight;
 
   return (
     <View

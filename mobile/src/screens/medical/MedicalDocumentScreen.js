@@ -48,12 +48,17 @@ export function MedicalDocumentScreen({ navigation, route }) {
       )}
     </>
   );
+  const deleteButton = document.can_delete && <DeleteDocumentButton document={document} />;
 
   function renderContent() {
     if (document.is_restricted) {
       // A restricted document can be deleted only when its uploader has lost access, so nobody can be asked.
       const message = t(document.can_delete ? 'restricted.orphanMessage' : 'restricted.message');
-      return <EmptyState icon={Lock} title={t('restricted.title')} message={message} />;
+      return (
+        <EmptyState icon={Lock} title={t('restricted.title')} message={message}>
+          {deleteButton}
+        </EmptyState>
+      );
     }
     if (documentQuery.isPlaceholderData) {
       return (
@@ -80,7 +85,7 @@ export function MedicalDocumentScreen({ navigation, route }) {
     >
       <DocumentHero document={document} />
       {renderContent()}
-      {document.can_delete && <DeleteDocumentButton document={document} />}
+      {!document.is_restricted && deleteButton}
     </Screen>
   );
 }
