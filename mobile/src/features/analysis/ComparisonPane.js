@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { FramePosition } from './FramePosition';
@@ -20,6 +21,8 @@ export function ComparisonPane({
   const styles = useStyles();
   const frameAnnotations = useFrameAnnotations(controller, annotations);
   const label = t('comparison.video', { number });
+  // With large text, a row would wrap as the frame number grows, and resize the video during playback.
+  const isLegendStacked = useIsLargeText() || isNarrow;
 
   return (
     <View style={styles.pane}>
@@ -30,7 +33,7 @@ export function ComparisonPane({
         annotations={frameAnnotations}
         onTap={onTap}
       />
-      <View style={[styles.legend, !isNarrow && styles.wideLegend]}>
+      <View style={[styles.legend, !isLegendStacked && styles.wideLegend]}>
         <Badge
           label={`${label} · ${formatShortDate(post.created_at)}`}
           tone={isActive ? 'accent' : 'neutral'}
