@@ -39,7 +39,7 @@ export function IconButton({
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : <Icon size={20} color={color} />}
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors[badgeColorName] }]}>
-          <Text variant="micro" tone="onPrimary" isTabular isCentered>
+          <Text variant="micro" tone="onPrimary" isTabular isCentered maxFontSizeMultiplier={1.2}>
             {formatBadgeCount(badgeCount)}
           </Text>
         </View>
@@ -64,9 +64,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     top: -3,
     right: -3,
+    justifyContent: 'center',
     minWidth: 18,
+    minHeight: 18,
     paddingHorizontal: spacing.xs,
-    paddingVertical: 2,
     borderRadius: radii.pill,
   },
 }));

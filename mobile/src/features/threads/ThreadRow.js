@@ -111,9 +111,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   previewLine: { marginTop: 2 },
   fill: { flex: 1 },
   badge: {
+    justifyContent: 'center',
     minWidth: 22,
+    minHeight: 22,
     paddingHorizontal: 6,
-    paddingVertical: 2,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
