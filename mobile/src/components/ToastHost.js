@@ -69,6 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.inverseBorder,
     borderRadius: radii.control,
     backgroundColor: colors.inverse,
     boxShadow: `0 6px 16px ${colors.shadow}`,

@@ -14,6 +14,8 @@ const SHARED_COLORS = {
   backdrop: '#050912',
   // Behind onHero text or icons that lie over a picture.
   scrim: '#050912B8',
+  // Outlines the light theme's `inverse` on a screen that is always dark.
+  inverseBorder: '#34425F',
   shadow: '#0B122024',
   // Drawings over a video. Text on them is `backdrop`.
   shapes: { yellow: '#DFF24B', white: '#FFFFFF', red: '#FF5A5F', blue: '#4CC9FF' },
