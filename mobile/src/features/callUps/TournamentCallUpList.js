@@ -27,7 +27,7 @@ function sortCallUps(callUps) {
 export function TournamentCallUpList({ query, header }) {
   const { t } = useTranslation('callUps');
   const navigation = useNavigation();
-  const callUps = query.data ?? [];
+  const callUps = sortCallUps(query.data ?? []);
   const now = useDeadlineClock(callUps);
   const summary = callUps.length > 0 && summarizeCallUps(callUps);
 
@@ -53,7 +53,7 @@ export function TournamentCallUpList({ query, header }) {
   return (
     <QueryList
       query={query}
-      items={sortCallUps(callUps)}
+      items={callUps}
       header={
         <>
           {header}

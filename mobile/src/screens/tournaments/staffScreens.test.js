@@ -124,7 +124,7 @@ describe('call-ups', () => {
     await pressText('Save');
 
     expect(await waitForSave('PATCH /callups', 'Edit all')).toEqual({
-      call_up_ids: ['first', 'second'],
+      call_up_ids: ['second', 'first'],
       deadline: dayjs('2027-01-22T18:00').toISOString(),
     });
   });
