@@ -192,10 +192,19 @@ export async function transferPlayer(context, seriesId, { player_id, target_seri
 }
 
 export async function endSeries(context, seriesId, requestedFromDate) {
-  const { series, followingSessions, fromDate } = await lockSeries(context, seriesId, requestedFromDate);
+  const { series, sessions, followingSessions, fromDate } = await lockSeries(
+    context,
+    seriesId,
+    requestedFromDate,
+  );
   await dropSessions(context, followingSessions);
-  if (fromDate <= series.end_date) {
-    await seriesRepo.updateSeries(context, seriesId, { end_date: addDays(fromDate, -1) });
+  // A session that has started stays, so the series cannot end before it.
+  const startedDates = sessions
+    .filter((session) => hasSessionStarted(session, context.now))
+    .map((session) => session.series_date);
+  const end_date = [addDays(fromDate, -1), ...startedDates].sort().at(-1);
+  if (end_date < series.end_date) {
+    await seriesRepo.updateSeries(context, seriesId, { end_date });
   }
   await seriesRepo.deleteSeriesIfEmpty(context, seriesId);
   await publishSessionChange(

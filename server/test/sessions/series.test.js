@@ -154,6 +154,17 @@ describe('ending a series', () => {
     expect(await listSessions(admin)).toEqual(sessions);
   });
 
+  it('sets end_date no earlier than its last started session', async () => {
+    const { admin, series } = await createSeriesFixture(server, {
+      start_date: '2020-01-01',
+      end_date: '2020-01-12',
+    });
+
+    await admin.client.delete(`/session-series/${series.id}?from_date=2020-01-08`);
+
+    expect(await getData(admin.client.get('/session-series'))).toMatchObject([{ end_date: '2020-01-08' }]);
+  });
+
   it('cancels a session with attendance instead of deleting it', async () => {
     const { admin, family, player, series, sessions } = await createSeriesFixture(server);
     await sendAttendanceUpdate(family, { session: sessions[1], player, status: 'excused' });
