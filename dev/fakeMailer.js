@@ -11,7 +11,11 @@ export function createFakeMailer({ onSend } = {}) {
     return sentMails.filter((mail) => mail.to === email);
   }
 
-  return { send, listMailsTo };
+  function clearMails() {
+    sentMails.length = 0;
+  }
+
+  return { send, listMailsTo, clearMails };
 }
 
 /** Returns the activation or reset link of `mail` as a URL, or null. */

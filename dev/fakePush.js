@@ -13,5 +13,9 @@ export function createFakePushSender({ onSend } = {}) {
     return sentPushes.filter((push) => push.accountId === account.id);
   }
 
-  return { send, listPushesTo };
+  function clearPushes() {
+    sentPushes.length = 0;
+  }
+
+  return { send, listPushesTo, clearPushes };
 }

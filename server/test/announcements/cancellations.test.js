@@ -5,7 +5,7 @@ import { createActiveAccount, createClubFixture, createPlayer } from '@tamis/dev
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { createSession } from '@tamis/dev/testing/sessionFixtures.js';
 import dayjs from 'dayjs';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { listNotifications, listNotificationTypes, listSessions } from '../support/records.js';
 import { setUpServer } from '../support/server.js';
 
@@ -13,7 +13,7 @@ const server = setUpServer();
 
 // No account can receive a push, so each cancellation goes by e-mail.
 beforeAll(() => {
-  server.pushSender.send = async () => false;
+  vi.spyOn(server.pushSender, 'send').mockResolvedValue(false);
 });
 
 /** Léa has a session at 14:00 in Paris, and shares one at 17:00 with her twin Zoé. */

@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 import { createGatewayPushSender } from '../../adapters/gatewayPushSender.js';
 import { createSmtpMailer } from '../../adapters/smtpMailer.js';
 import { retryFailedJobs } from './jobQueue.js';
@@ -37,8 +37,8 @@ export function setUpDeliveryServer(smtpOptions) {
       PUSH_GATEWAY_URL: gateway.url,
     };
     const adapters = createDeliveryAdapters({ ...server, config });
-    server.mailer.send = adapters.mailer.send;
-    server.pushSender.send = adapters.pushSender.send;
+    vi.spyOn(server.mailer, 'send').mockImplementation(adapters.mailer.send);
+    vi.spyOn(server.pushSender, 'send').mockImplementation(adapters.pushSender.send);
     // Tests read the mails that the SMTP server has received.
     Object.assign(server, { mailer: smtpServer, gateway });
   });

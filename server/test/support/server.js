@@ -1,9 +1,7 @@
 import { rm } from 'node:fs/promises';
-import { createFakeMailer } from '@tamis/dev/fakeMailer.js';
-import { createFakePushSender } from '@tamis/dev/fakePush.js';
 import { waitForJobs } from '@tamis/dev/testing/jobs.js';
 import { startTestServer } from '@tamis/dev/testing/testServer.js';
-import { afterAll, test as baseTest, beforeAll, inject } from 'vitest';
+import { afterAll, test as baseTest, beforeAll, inject, vi } from 'vitest';
 import { createDiskFileStorage } from '../../adapters/diskFileStorage.js';
 import { discardWaitingJobs } from './jobQueue.js';
 import { queryAsOwner } from './ownerQueries.js';
@@ -40,9 +38,11 @@ async function resetServer(server) {
   await dropAddedTables(server);
   await deleteAllRows(server);
   await rm(server.config.STORAGE_DIRECTORY, { recursive: true });
-  Object.assign(server.fileStorage, await createDiskFileStorage(server.config));
-  Object.assign(server.mailer, createFakeMailer());
-  Object.assign(server.pushSender, createFakePushSender());
+  // Creates the storage's directories again.
+  await createDiskFileStorage(server.config);
+  vi.restoreAllMocks();
+  server.mailer.clearMails();
+  server.pushSender.clearPushes();
   server.logger.level = server.config.LOG_LEVEL;
 }
 
